@@ -8,6 +8,40 @@ const createNodeProject = (displayName, rootDir) => ({
   transformIgnorePatterns: ['/node_modules/(?!(@noble/hashes|jose)/)'],
 });
 
+// These dependencies publish untranspiled React Native source or ES modules.
+const TRANSPILED_APP_DEPENDENCIES = [
+  '@?react-native',
+  '@?expo',
+  '@noble/hashes',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+/** A file named *.ios.test.tsx runs on the iOS preset only; other app tests run on both. */
+const createAppProject = (platform, testPathIgnorePatterns) => ({
+  displayName: platform,
+  rootDir: 'apps/mobile',
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+  testPathIgnorePatterns,
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_APP_DEPENDENCIES.join('|')})`],
+});
+
 module.exports = {
-  projects: [createNodeProject('packages', 'packages')],
+  projects: [
+    createAppProject('ios', []),
+    createAppProject('android', ['\\.ios\\.test\\.']),
+    createNodeProject('tools', 'tools'),
+    createNodeProject('browser', 'e2e'),
+    createNodeProject('packages', 'packages'),
+  ],
 };

@@ -1,0 +1,10 @@
+import type { Scene } from '../harness/scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'not-found',
+    path: '/unknown',
+    viewports: ['phone', 'landscape'],
+    run: ({ page }) => page.getByText('Nothing here').waitFor(),
+  },
+];
