@@ -1,0 +1,70 @@
+/** Icon names in @iconify-json/fluent-emoji-flat. */
+export const AVATAR_IDS = [
+  'fox',
+  'owl',
+  'panda',
+  'frog',
+  'koala',
+  'lion',
+  'tiger-face',
+  'penguin',
+  'rabbit-face',
+  'bear',
+  'cat-face',
+  'dog-face',
+  'monkey-face',
+  'hamster',
+  'raccoon',
+  'wolf',
+  'pig-face',
+  'octopus',
+  'unicorn',
+  'hedgehog',
+] as const;
+export type AvatarId = (typeof AVATAR_IDS)[number];
+
+/** Icon names in @iconify-json/fluent-emoji-flat. */
+export const EMOJI_IDS = [
+  'thumbs-up',
+  'clapping-hands',
+  'face-with-tears-of-joy',
+  'smiling-face-with-sunglasses',
+  'thinking-face',
+  'face-with-open-mouth',
+  'loudly-crying-face',
+  'fire',
+] as const;
+export type EmojiId = (typeof EMOJI_IDS)[number];
+
+export const CARD_BACK_IDS = ['red', 'blue', 'green', 'purple', 'black', 'orange'] as const;
+export type CardBackId = (typeof CARD_BACK_IDS)[number];
+
+const BOT_CARD_BACK_ID: CardBackId = 'black';
+
+const CARD_BACK_ID_BY_AVATAR: Record<AvatarId, CardBackId> = {
+  fox: 'red',
+  owl: 'blue',
+  panda: 'green',
+  frog: 'green',
+  koala: 'purple',
+  lion: 'orange',
+  'tiger-face': 'orange',
+  penguin: 'blue',
+  'rabbit-face': 'purple',
+  bear: 'red',
+  'cat-face': 'orange',
+  'dog-face': 'blue',
+  'monkey-face': 'green',
+  hamster: 'orange',
+  raccoon: 'purple',
+  wolf: 'blue',
+  'pig-face': 'red',
+  octopus: 'red',
+  unicorn: 'purple',
+  hedgehog: 'green',
+};
+
+/** Returns the card back of a player with `avatarId`, or of a bot when `avatarId` is null. */
+export function getDefaultCardBackId(avatarId: AvatarId | null): CardBackId {
+  return avatarId === null ? BOT_CARD_BACK_ID : CARD_BACK_ID_BY_AVATAR[avatarId];
+}

@@ -1,0 +1,45 @@
+/** Every error code with its HTTP status. docs/api.md lists the causes and the `params`. */
+export const ERROR_STATUSES = {
+  invalidRequest: 400,
+  unauthorized: 401,
+  notMember: 403,
+  notHost: 403,
+  routeNotFound: 404,
+  gameNotFound: 404,
+  tableNotFound: 404,
+  matchNotFound: 404,
+  tableFull: 409,
+  seatTaken: 409,
+  alreadyInMatch: 409,
+  matchInProgress: 409,
+  matchNotInProgress: 409,
+  botsNeeded: 409,
+  playerNotIdle: 409,
+  nonceRejected: 409,
+  stalePrompt: 409,
+  payloadTooLarge: 413,
+  nameTooShort: 422,
+  nameTooLong: 422,
+  nameInvalid: 422,
+  nameNotAllowed: 422,
+  invalidSeat: 422,
+  invalidSeatCount: 422,
+  invalidHouseRules: 422,
+  illegalMove: 422,
+  rateLimited: 429,
+  internalError: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export type ErrorParams = Record<string, unknown>;
+
+export interface ErrorDetail {
+  code: ErrorCode;
+  /** For `illegalMove`, `params.reason` is the engine's `Message`. */
+  params: ErrorParams;
+}
+
+export interface ErrorResponse {
+  error: ErrorDetail;
+}

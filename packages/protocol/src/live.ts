@@ -1,0 +1,88 @@
+import type { GameEvent, PrivateView } from '@card-table/engine';
+import type { EmojiId } from './cosmetics';
+import type { ErrorDetail } from './errors';
+import type { PublicMatchState } from './match';
+import type { TableView } from './table';
+
+export const LIVE_PATH = '/live';
+
+export const CLOSE_CODES = {
+  invalidMessage: 4400,
+  /** Get a new session before reconnecting. */
+  unauthorized: 4401,
+  heartbeatTimeout: 4408,
+  /** The same device opened a newer socket. Do not reconnect automatically. */
+  replaced: 4409,
+} as const;
+
+/** `auth` comes first. A socket has one table subscription, which `subscribe` replaces. */
+export type ClientMessage =
+  | { type: 'auth'; token: string }
+  | { type: 'subscribe'; tableId: string }
+  | { type: 'unsubscribe' }
+  | { type: 'ping' };
+
+/** Any change to the table: seats, host, status, settings or the shuffle commitment. */
+export interface SeatUpdateEvent {
+  type: 'seat-update';
+  table: TableView;
+}
+
+/** The public effects of the move `seq`, or of the first deal when `seq` is 0. */
+export interface MoveEvent {
+  type: 'move';
+  tableId: string;
+  matchId: string;
+  seq: number;
+  events: GameEvent[];
+}
+
+/** The last event of its `seq`: the client applies it together with that `hand` and `move`. */
+export interface StateEvent extends PublicMatchState {
+  type: 'state';
+  tableId: string;
+}
+
+export interface EmojiEvent {
+  type: 'emoji';
+  tableId: string;
+  seatIndex: number;
+  emojiId: EmojiId;
+}
+
+/** Precedes the `move` of its `seq`, and is sent only when the seat sees more than the public. */
+export interface HandEvent {
+  type: 'hand';
+  tableId: string;
+  matchId: string;
+  seq: number;
+  hand: PrivateView;
+  /** The move's events as this seat sees them. They replace those of the `move` event. */
+  events: GameEvent[];
+}
+
+/** The user no longer has a seat at the table, and the subscription to it has ended. */
+export interface UnseatedEvent {
+  type: 'unseated';
+  tableId: string;
+  reason: 'left' | 'removed';
+}
+
+/** The committed position of the subscribed table. A client that is behind refetches the state. */
+export interface TablePosition {
+  tableId: string;
+  version: number;
+  /** Null until the match is dealt. */
+  seq: number | null;
+}
+
+export type TableRoomEvent = SeatUpdateEvent | MoveEvent | StateEvent | EmojiEvent;
+export type UserRoomEvent = HandEvent | UnseatedEvent;
+
+export type ServerMessage =
+  | TableRoomEvent
+  | UserRoomEvent
+  | { type: 'authenticated'; userId: string }
+  | { type: 'subscribed'; tableId: string }
+  | { type: 'subscribe-error'; tableId: string; error: ErrorDetail }
+  | { type: 'pong'; position: TablePosition | null };
