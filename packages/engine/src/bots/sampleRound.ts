@@ -1,0 +1,93 @@
+import { klona } from 'klona/json';
+import { HIDDEN_CARD, type Card } from '../cards/card';
+import { getItem } from '../collections/arrays';
+import { shuffleItems, swapItems, type Random } from '../random/random';
+import type { Round, SeatView } from '../round/round';
+import { cloneZones, getCards, getHandHolder, type ZoneId } from '../round/zones';
+import { getDeck, type GameOptions } from '../rules/rules';
+
+/** Says whether the play so far allows a seat to hold a card. */
+export type HoldConstraint = (seatIndex: number, card: Card) => boolean;
+
+interface HiddenSlot {
+  zoneId: ZoneId;
+  index: number;
+  holderIndex: number | null;
+}
+
+const MAX_ATTEMPT_COUNT = 8;
+const PLAYOUT_SHUFFLE_KEY = '00';
+
+function listHiddenSlots(view: SeatView): HiddenSlot[] {
+  return Object.keys(view.zones).flatMap((zoneId) => {
+    const holderIndex = getHandHolder(zoneId);
+    return getCards(view, zoneId).flatMap((card, index) =>
+      card === HIDDEN_CARD ? [{ zoneId, index, holderIndex }] : [],
+    );
+  });
+}
+
+/** Lists the cards of the deck whose position the viewer does not know. */
+export function listUnknownCards(view: SeatView): Card[] {
+  const knownCards = new Set(Object.values(view.zones).flat());
+  return getDeck(view.rules, view.seatCount).filter((card) => !knownCards.has(card));
+}
+
+/** Swaps each card that its slot cannot hold with one that fits both ways. */
+function repairAssignment(
+  cards: Card[],
+  slots: readonly HiddenSlot[],
+  canHold: HoldConstraint,
+  random: Random,
+): boolean {
+  const canAssign = (cardIndex: number, slotIndex: number): boolean => {
+    const { holderIndex } = getItem(slots, slotIndex);
+    return holderIndex === null || canHold(holderIndex, getItem(cards, cardIndex));
+  };
+  return slots.every((_slot, index) => {
+    if (canAssign(index, index)) return true;
+    const startIndex = random.nextIndex(slots.length);
+    for (let offset = 0; offset < slots.length; offset += 1) {
+      const otherIndex = (startIndex + offset) % slots.length;
+      if (canAssign(otherIndex, index) && canAssign(index, otherIndex)) {
+        swapItems(cards, index, otherIndex);
+        return true;
+      }
+    }
+    return false;
+  });
+}
+
+/**
+ * Returns a function that deals the unknown cards at random into the view's hidden slots. Where
+ * no attempt satisfies `canHold`, the last attempt stands: a rare unlikely world costs little.
+ */
+export function createRoundSampler<State, Options extends GameOptions, PrivateState>(
+  view: SeatView<State, Options, PrivateState>,
+  random: Random,
+  canHold: HoldConstraint = () => true,
+): () => Round<State, Options, PrivateState> {
+  const slots = listHiddenSlots(view);
+  const unknownCards = listUnknownCards(view);
+  return () => {
+    let cards = unknownCards;
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
+      cards = shuffleItems(unknownCards, random);
+      if (repairAssignment(cards, slots, canHold, random)) break;
+    }
+    const zones = cloneZones(view.zones);
+    slots.forEach((slot, slotIndex) => {
+      zones[slot.zoneId]?.splice(slot.index, 1, getItem(cards, slotIndex));
+    });
+    return {
+      ...view,
+      zones,
+      state: klona(view.state),
+      privateStates: klona(view.privateStates),
+      knownBy: {},
+      shuffleSource: { shuffleKey: PLAYOUT_SHUFFLE_KEY, dealIndex: 0, shuffleCount: 0 },
+      events: [],
+      isPlayout: true,
+    };
+  };
+}

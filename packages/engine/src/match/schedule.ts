@@ -1,0 +1,124 @@
+// When bots move and timers expire. The server and solo play both call this with their own clock.
+import type { BotLevel } from '../bots/bot';
+import { findMinBy, getItem, repeatItem } from '../collections/arrays';
+import type { Game } from '../games/game';
+import { getGame } from '../games/registry';
+import { createRandom } from '../random/random';
+import { redactEvents } from '../round/events';
+import { getAnimationDurationMs } from '../round/frames';
+import { listPendingSeats } from '../round/round';
+import type { Match, MatchStep } from './match';
+
+export type SeatControl = 'connected' | 'disconnected' | BotLevel;
+
+/** Times in milliseconds on the caller's clock. Each is the end of a move's animation. */
+export interface MatchClock {
+  promptStartedAt: number;
+  timerStartedAt: number;
+  /** Indexed by seat. */
+  lastMoveTimes: number[];
+}
+
+export interface Pacing {
+  /** Null when the turn timer is off. A race keeps its own timeout. */
+  turnTimeoutMs: number | null;
+  /** Multiplies bot delays and animation time; 1 in play. */
+  paceScale: number;
+}
+
+export interface AutomaticMove {
+  dueAt: number;
+  seatIndex: number;
+  /** The bot level that chooses the move, or `pass` for `PASS_MOVE`. */
+  source: BotLevel | 'pass';
+  /** Whether the timer ran out on the seat. */
+  isTimeout: boolean;
+}
+
+const BOT_TURN_DELAY_MS = 750;
+const DEFAULT_REACTION_RANGES_MS: NonNullable<Game['reactionRangesMs']> = {
+  easy: { min: 1200, max: 3000 },
+  hard: { min: 900, max: 2200 },
+};
+
+/** Starts every timer at `now`: after the deal, or when play resumes after an interruption. */
+export function startClock(match: Match, now: number): MatchClock {
+  const lastMoveTimes = repeatItem(now, match.config.seatCount);
+  return { promptStartedAt: now, timerStartedAt: now, lastMoveTimes };
+}
+
+/** Returns the time at which the players have watched `step`, which was played at `now`. */
+export function getAnimationEndTime(step: MatchStep, now: number, paceScale: number): number {
+  return now + Math.round(getAnimationDurationMs(redactEvents(step.events, null)) * paceScale);
+}
+
+/** Returns the clock after `seatIndex` took `previous` to `next`; see `getAnimationEndTime`. */
+export function advanceClock(
+  clock: MatchClock,
+  move: { previous: Match; next: Match; seatIndex: number },
+  animationEndTime: number,
+): MatchClock {
+  const { previous, next, seatIndex } = move;
+  return {
+    promptStartedAt: next.promptId === previous.promptId ? clock.promptStartedAt : animationEndTime,
+    timerStartedAt: next.timerId === previous.timerId ? clock.timerStartedAt : animationEndTime,
+    lastMoveTimes: clock.lastMoveTimes.map((time, index) =>
+      index === seatIndex ? animationEndTime : time,
+    ),
+  };
+}
+
+/** Returns the running timer, or null if the prompt waits without limit. */
+export function getTimer(
+  match: Match,
+  clock: MatchClock,
+  turnTimeoutMs: number | null,
+): { expiresAt: number; durationMs: number } | null {
+  if (match.prompt === null) return null;
+  const durationMs = match.prompt.kind === 'race' ? match.prompt.timeoutMs : turnTimeoutMs;
+  return durationMs === null ? null : { expiresAt: clock.timerStartedAt + durationMs, durationMs };
+}
+
+function getBotDelayMs(match: Match, level: BotLevel, seatIndex: number, startAt: number): number {
+  if (match.prompt?.kind !== 'race') return BOT_TURN_DELAY_MS;
+  const ranges = getGame(match.config.gameId).reactionRangesMs ?? DEFAULT_REACTION_RANGES_MS;
+  const { min, max } = ranges[level];
+  // Seeded by the start time, so that the delay stays the same while other seats move.
+  return min + createRandom(startAt * match.config.seatCount + seatIndex).nextIndex(max - min + 1);
+}
+
+function planSeatMove(
+  match: Match,
+  clock: MatchClock,
+  seat: { seatIndex: number; control: SeatControl },
+  paceScale: number,
+): AutomaticMove[] {
+  const { seatIndex, control } = seat;
+  if (control === 'connected') return [];
+  if (match.phase === 'roundSummary') {
+    return [{ dueAt: clock.promptStartedAt, seatIndex, source: 'pass', isTimeout: false }];
+  }
+  if (control === 'disconnected') return [];
+  const startAt = Math.max(clock.promptStartedAt, getItem(clock.lastMoveTimes, seatIndex));
+  const delayMs = Math.round(getBotDelayMs(match, control, seatIndex, startAt) * paceScale);
+  return [{ dueAt: startAt + delayMs, seatIndex, source: control, isTimeout: false }];
+}
+
+/** Returns the next move that nobody taps for, or null if the match only waits for players. */
+export function planAutomaticMove(
+  match: Match,
+  clock: MatchClock,
+  controls: readonly SeatControl[],
+  pacing: Pacing,
+): AutomaticMove | null {
+  const timer = getTimer(match, clock, pacing.turnTimeoutMs);
+  const isPassOnTimeout = match.phase === 'roundSummary' || match.prompt?.kind === 'race';
+  const plans = listPendingSeats(match.prompt).flatMap((seatIndex): AutomaticMove[] => {
+    const seat = { seatIndex, control: getItem(controls, seatIndex) };
+    const seatPlans = planSeatMove(match, clock, seat, pacing.paceScale);
+    if (timer === null) return seatPlans;
+    const source = isPassOnTimeout ? 'pass' : 'easy';
+    return [...seatPlans, { dueAt: timer.expiresAt, seatIndex, source, isTimeout: true }];
+  });
+  return plans.length === 0 ? null : findMinBy(plans, (plan) => plan.dueAt);
+}

@@ -1,0 +1,21 @@
+import { getSuit, type Card, type CardSuit } from '../cards/card';
+import { getRankStrength, type Rules } from '../rules/rules';
+
+/** How cards compare in one round. A game replaces the parts that its trumps change. */
+export interface CardRanking {
+  trump: CardSuit | null;
+  getSuit: (card: Card) => CardSuit;
+  /** Compares cards of one suit; higher wins. */
+  getStrength: (card: Card) => number;
+}
+
+export function createRanking(rules: Rules, trump: CardSuit | null): CardRanking {
+  return { trump, getSuit, getStrength: (card) => getRankStrength(rules, card) };
+}
+
+/** Of two identical cards the first played wins, so an equal card does not beat. */
+export function beatsCard(card: Card, winningCard: Card, ranking: CardRanking): boolean {
+  const suit = ranking.getSuit(card);
+  if (suit !== ranking.getSuit(winningCard)) return suit === ranking.trump;
+  return ranking.getStrength(card) > ranking.getStrength(winningCard);
+}
