@@ -1,0 +1,63 @@
+const APPLICATION_ID = 'app.cardtable.mobile';
+const BACKGROUND_COLOR = '#0C1815';
+
+// Invitation links point at the server, which also serves the domain association files.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'https://cardtable.example';
+const linkHost = new URL(serverUrl).hostname;
+
+const withoutMicrophone = { microphonePermission: false, recordAudioAndroid: false };
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Card Table',
+  slug: 'card-table',
+  version: '1.0.0',
+  scheme: 'cardtable',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './generated/appIcons/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    associatedDomains: [`applinks:${linkHost}`],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './generated/appIcons/foreground.png',
+      backgroundColor: '#14533F',
+    },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: linkHost, pathPrefix: '/join/' }],
+      },
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-audio', { ...withoutMicrophone, enableBackgroundPlayback: false }],
+    [
+      'expo-camera',
+      {
+        ...withoutMicrophone,
+        cameraPermission: 'Card Table uses the camera to scan the QR code of a table.',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './generated/appIcons/foreground.png',
+        imageWidth: 240,
+        backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
+  ],
+  extra: { serverUrl },
+};

@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytes } from 'expo-crypto';
+
+import { registerApp } from '../src/registerApp';
+import { REAL_TIMING, type Services } from '../src/services';
+import { getDevServerUrl } from './devServerUrl';
+import { fakeSecureStorage } from './fakeSecureStorage';
+
+declare global {
+  /** Set by the browser harness in e2e/ before the bundle runs. */
+  var serviceOverrides: Partial<Services> | undefined;
+}
+
+registerApp({
+  serverUrl: getDevServerUrl(),
+  storage: AsyncStorage,
+  secureStorage: fakeSecureStorage,
+  getRandomBytes,
+  // Expo Go lacks react-native-localize.
+  getPreferredLanguages: () => [Intl.DateTimeFormat().resolvedOptions().locale],
+  timing: REAL_TIMING,
+  ...globalThis.serviceOverrides,
+});

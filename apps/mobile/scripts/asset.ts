@@ -1,0 +1,6 @@
+export interface Asset {
+  /** Key of the asset in its group of the generated index. */
+  name: string;
+  extension: 'png' | 'wav';
+  render: () => Promise<Buffer>;
+}

@@ -1,0 +1,53 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { listAvatars, listEmojis } from './art/avatars';
+import { listCardBacks } from './art/cardBacks';
+import { listCardFaces, listSuitSymbols } from './art/cardFaces';
+import { listAppIcons, listDecorations, listIllustrations } from './art/illustrations';
+import type { Asset } from './asset';
+import { listSoundEffects } from './sounds/soundEffects';
+
+function getFileName(asset: Asset): string {
+  return `${asset.name}.${asset.extension}`;
+}
+
+async function writeGroup(groupDirectory: string, assets: Asset[]): Promise<void> {
+  await mkdir(groupDirectory, { recursive: true });
+  await Promise.all(
+    assets.map(async (asset) => {
+      await writeFile(path.join(groupDirectory, getFileName(asset)), await asset.render());
+    }),
+  );
+}
+
+function formatGroupExport(groupName: string, assets: Asset[]): string {
+  const imports = assets.map(
+    (asset, index) => `import ${groupName}${index} from './${groupName}/${getFileName(asset)}';`,
+  );
+  const entries = assets.map((asset, index) => `  '${asset.name}': ${groupName}${index},`);
+  return [...imports, `export const ${groupName} = {`, ...entries, '};', ''].join('\n');
+}
+
+/** Renders every asset, and an index.ts that exports one object per group. */
+export async function writeAssets(outputDirectory: string): Promise<void> {
+  const bundledGroups = Object.entries({
+    avatars: listAvatars(),
+    cardBacks: listCardBacks(),
+    cardFaces: listCardFaces(),
+    decorations: listDecorations(),
+    emojis: listEmojis(),
+    illustrations: listIllustrations(),
+    sounds: listSoundEffects(),
+    suitSymbols: listSuitSymbols(),
+  });
+
+  for (const [groupName, assets] of bundledGroups) {
+    await writeGroup(path.join(outputDirectory, groupName), assets);
+  }
+  // Only app.config.js refers to the app icons, so the index omits them.
+  await writeGroup(path.join(outputDirectory, 'appIcons'), listAppIcons());
+
+  const groupExports = bundledGroups.map(([name, assets]) => formatGroupExport(name, assets));
+  await writeFile(path.join(outputDirectory, 'index.ts'), groupExports.join('\n'));
+}

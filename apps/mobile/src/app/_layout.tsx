@@ -1,0 +1,45 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
+
+export { CrashScreen as ErrorBoundary } from '../features/fallback/CrashScreen';
+
+// A screen opened by a deep link has Home beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
+};
+
+export default function RootLayout(): ReactNode {
+  const areFontsReady = useAppFonts();
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (areFontsReady) hideSplashScreen();
+  }, [areFontsReady]);
+
+  if (!areFontsReady) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="light" />
+        <Stack
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        />
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

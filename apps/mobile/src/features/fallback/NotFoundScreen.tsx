@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen } from '../../ui';
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        illustration="search"
+        title={t('common.notFound.title')}
+        message={t('common.notFound.message')}
+        action={{
+          label: t('common.goHome'),
+          onPress: () => {
+            router.dismissTo('/');
+          },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+export const cards = {
+  /** The letters printed in the corner of a card. */
+  indexes: { A: 'A', J: 'J', N: 'C', Q: 'Q', K: 'K' },
+  ranks: {
+    '2': '2',
+    '3': '3',
+    '4': '4',
+    '5': '5',
+    '6': '6',
+    '7': '7',
+    '8': '8',
+    '9': '9',
+    '10': '10',
+    J: 'jack',
+    N: 'knight',
+    Q: 'queen',
+    K: 'king',
+    A: 'ace',
+  },
+  suits: { S: 'spades', H: 'hearts', D: 'diamonds', C: 'clubs', T: 'trumps' },
+  latinSuits: { S: 'swords', H: 'cups', D: 'coins', C: 'batons', T: 'trumps' },
+  name: '{{rank}} of {{suit}}',
+  excuse: 'the Excuse',
+  joker: 'joker',
+  hidden: 'face-down card',
+} as const;

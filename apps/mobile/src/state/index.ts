@@ -1,0 +1,3 @@
+export * from './createPersistedStore';
+export * from './profile';
+export * from './settings';

@@ -1,0 +1,6 @@
+import type { PersistedStore } from './createPersistedStore';
+import { profileStore } from './profile';
+import { settingsStore } from './settings';
+
+/** The stores that are hydrated before the first screen renders. */
+export const persistedStores: PersistedStore<object>[] = [profileStore, settingsStore];

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { colors, radii, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** One of a group of mutually exclusive choices. */
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <Text variant="captionStrong" color={isSelected ? 'background' : 'textPrimary'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raised,
+  },
+  selected: { backgroundColor: colors.textPrimary },
+});

@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes, type ColorName } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const BACKGROUND_COLORS = {
+  surface: 'rgba(255, 255, 255, 0.08)',
+  onMat: colors.tintDark,
+  plain: 'transparent',
+};
+
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: LucideIcon;
+  variant?: keyof typeof BACKGROUND_COLORS;
+  color?: ColorName;
+}
+
+export function IconButton({
+  icon: Icon,
+  variant = 'surface',
+  color = 'textPrimary',
+  style,
+  ...touchableProps
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      style={[styles.button, { backgroundColor: BACKGROUND_COLORS[variant] }, style]}
+      {...touchableProps}
+    >
+      <Icon size={sizes.icon} color={colors[color]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

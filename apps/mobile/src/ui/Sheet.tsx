@@ -1,0 +1,137 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { colors, radii, shadows, sizes, spacing } from './tokens';
+import { useReducedMotion } from './useReducedMotion';
+
+const ENTRY_OFFSET = 160;
+const DISMISS_DISTANCE = 80;
+const DRAG_THRESHOLD = 10;
+const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Omit for a sheet that only one of its own actions can close. */
+  onClose?: () => void;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, SLIDE_TIMING));
+  }, [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .enabled(onClose !== undefined)
+    .activeOffsetY(DRAG_THRESHOLD)
+    .onUpdate((event) => {
+      offset.set(Math.max(0, event.translationY));
+    })
+    .onEnd((event) => {
+      if (onClose && event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      offset.set(withTiming(0, SLIDE_TIMING));
+    });
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, slideStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View style={styles.header}>
+          {onClose && <View style={styles.handle} />}
+          <View style={styles.titles}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="caption" color="textMuted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {onClose && (
+            <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
+          )}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet. Render a dialog that it opens among its children: iOS rejects sibling modals. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <Overlay isVisible={props.isVisible} position="flex-end" onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}
+
+const HANDLE_WIDTH = 36;
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.columnWidth,
+    backgroundColor: colors.tabBar,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    boxShadow: shadows.floating,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    position: 'absolute',
+    top: 6,
+    width: HANDLE_WIDTH,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  titles: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+});

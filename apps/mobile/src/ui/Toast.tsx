@@ -1,0 +1,103 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { proxy, useSnapshot } from 'valtio';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { colors, radii, shadows, sizes, spacing } from './tokens';
+
+const TOAST_DURATION_MS = 4000;
+
+const TONES = {
+  neutral: { Icon: Info, color: colors.accent },
+  success: { Icon: CircleCheck, color: colors.success },
+  danger: { Icon: CircleAlert, color: colors.danger },
+};
+
+interface Toast {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+}
+
+const toastState = proxy<{ toast: Toast | null }>({ toast: null });
+
+/** Shows a brief message above every screen, replacing the previous one. */
+export function showToast(toast: Toast): void {
+  toastState.toast = toast;
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+function hideToast(): void {
+  toastState.toast = null;
+}
+
+export function ToastHost(): ReactNode {
+  const { toast } = useSnapshot(toastState);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => hideToast, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => {
+      clearTimeout(timeout);
+    };
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, tone = 'neutral', action } = toast;
+  const { Icon, color } = TONES[tone];
+
+  return (
+    <View style={[styles.host, { top: Math.max(insets.top, spacing.md) }]}>
+      <Animated.View entering={FadeIn} style={[styles.toast, !action && styles.inert]}>
+        <Icon size={sizes.icon} color={color} />
+        <Text variant="bodyStrong" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="ghost"
+            size="small"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+  inert: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,88 @@
+import {
+  getCopyNumber,
+  getRank,
+  getSuit,
+  HIDDEN_CARD,
+  type Card,
+  type DeckStyle,
+  type Suit,
+} from '@card-table/engine';
+import type { TFunction } from 'i18next';
+
+import { cardFaces } from '../../../generated';
+import { cards } from '../../i18n/en/cards';
+import { settings } from '../../state/settings';
+import { cardColors } from '../tokens';
+import { SUIT_DESIGN_COLORS, type SuitSet } from './suitDesign';
+
+export interface CardFace {
+  image: number;
+  /** Empty when the image has a symbol in place of the index. */
+  index: string;
+  inkColor: string;
+  paperColor: string;
+}
+
+function isKeyOf<Target extends object>(target: Target, key: PropertyKey): key is keyof Target {
+  return key in target;
+}
+
+function getFaceImage(faceName: string): number {
+  if (!isKeyOf(cardFaces, faceName)) throw new Error(`faceName "${faceName}" has no image`);
+  return cardFaces[faceName];
+}
+
+function getTrumpNumber(rank: string): string {
+  return rank.slice('T'.length);
+}
+
+export function getCardFace(t: TFunction, card: Card, suitSet: SuitSet): CardFace {
+  const rank = getRank(card);
+  const suit = getSuit(card);
+
+  if (rank === 'JK') {
+    const image = getCopyNumber(card) % 2 === 0 ? cardFaces.blackJoker : cardFaces.redJoker;
+    return { image, index: '', inkColor: cardColors.black, paperColor: cardColors.paper };
+  }
+  if (suit === 'T' || suit === 'none') {
+    return {
+      image: getFaceImage(rank),
+      index: rank === 'EX' ? '' : getTrumpNumber(rank),
+      inkColor: cardColors.trump,
+      paperColor: cardColors.trumpPaper,
+    };
+  }
+
+  const designId = suitSet[suit];
+  const hasLetterIndex = isKeyOf(cards.indexes, rank);
+  const isCourt = hasLetterIndex && rank !== 'A';
+  return {
+    image: getFaceImage(designId + (isCourt ? rank : 'Pip')),
+    index: hasLetterIndex ? t(`cards.indexes.${rank}`) : rank,
+    inkColor: SUIT_DESIGN_COLORS[designId],
+    paperColor: cardColors.paper,
+  };
+}
+
+/** Returns the plural name of a suit as the player sees it, such as "hearts" or "cups". */
+export function getSuitName(
+  t: TFunction,
+  suit: Suit | 'T',
+  deckStyle: DeckStyle = 'french',
+): string {
+  const isLatin = deckStyle === 'latin' && settings.latinSuits;
+  return isLatin ? t(`cards.latinSuits.${suit}`) : t(`cards.suits.${suit}`);
+}
+
+/** Returns the spoken name of a card, such as "queen of spades". */
+export function getCardName(t: TFunction, card: Card, deckStyle: DeckStyle = 'french'): string {
+  if (card === HIDDEN_CARD) return t('cards.hidden');
+
+  const rank = getRank(card);
+  const suit = getSuit(card);
+  if (rank === 'EX') return t('cards.excuse');
+  if (suit === 'none') return t('cards.joker');
+
+  const rankName = isKeyOf(cards.ranks, rank) ? t(`cards.ranks.${rank}`) : getTrumpNumber(rank);
+  return t('cards.name', { rank: rankName, suit: getSuitName(t, suit, deckStyle) });
+}

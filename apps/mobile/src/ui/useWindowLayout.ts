@@ -1,0 +1,39 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from './tokens';
+
+const MIN_TWO_COLUMN_WIDTH = 560;
+const MIN_TABLET_SIDE = 600;
+const MIN_TALL_HEIGHT = 480;
+
+export interface WindowLayout {
+  width: number;
+  height: number;
+  /** True when menus have room for two columns: on tablets and in landscape. */
+  isWide: boolean;
+  /** True on a phone in landscape. */
+  isShort: boolean;
+  isTablet: boolean;
+  /** Horizontal padding that clears the safe area and centres the content. */
+  sideMargin: number;
+  contentWidth: number;
+}
+
+export function useWindowLayout(maxContentWidth: number = sizes.contentWidth): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const minMargin = Math.max(insets.left, insets.right, isTablet ? spacing.xxl : spacing.lg);
+  const sideMargin = Math.max(minMargin, (width - maxContentWidth) / 2);
+
+  return {
+    width,
+    height,
+    isWide: width >= MIN_TWO_COLUMN_WIDTH,
+    isShort: height < MIN_TALL_HEIGHT,
+    isTablet,
+    sideMargin,
+    contentWidth: width - 2 * sideMargin,
+  };
+}
