@@ -5,6 +5,6 @@ export const scenes: Scene[] = [
     name: 'not-found',
     path: '/unknown',
     viewports: ['phone', 'landscape'],
-    run: ({ page }) => page.getByText('Nothing here').waitFor(),
+    run: ({ page }) => page.getByRole('heading', { name: 'Nothing here' }).waitFor(),
   },
 ];

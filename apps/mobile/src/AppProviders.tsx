@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { ApiProvider } from './api';
 import { i18n, initializeI18n } from './i18n';
 import { ServicesContext, type Services } from './services';
 import { persistedStores } from './state/persistedStores';
@@ -36,7 +37,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
 
   return (
     <ServicesContext value={services}>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      <I18nextProvider i18n={i18n}>
+        <ApiProvider>{children}</ApiProvider>
+      </I18nextProvider>
     </ServicesContext>
   );
 }

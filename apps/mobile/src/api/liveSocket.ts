@@ -1,0 +1,141 @@
+import {
+  CLOSE_CODES,
+  HEARTBEAT_INTERVAL_MS,
+  LIVE_PATH,
+  type ClientMessage,
+  type ServerMessage,
+} from '@card-table/protocol';
+import { z } from 'zod';
+
+import { getBackoffDelayMs } from './backoff';
+import type { TokenSource } from './guestSession';
+import { subscribeToResume } from './resumeEvents';
+
+/** How long the server may take to accept a connection or to answer a ping. */
+export const REPLY_TIMEOUT_MS = 5_000;
+
+export interface LiveSocketListener {
+  /** Every connection starts with an `authenticated` message. */
+  onMessage: (message: ServerMessage) => void;
+  /** After `replaced`, the socket waits for `reconnect`; otherwise it retries with backoff. */
+  onDisconnect: (reason: 'lost' | 'replaced') => void;
+}
+
+export interface LiveSocket {
+  /** Drops the message unless the socket is open. */
+  send: (message: ClientMessage) => void;
+  /** Replaces the connection now. */
+  reconnect: () => void;
+  /** Treats the connection as lost, and replaces it after the backoff delay. */
+  reportFailure: () => void;
+  close: () => void;
+}
+
+type Timeout = ReturnType<typeof setTimeout>;
+
+const serverMessageSchema = z.custom<ServerMessage>();
+
+/** Opens an authenticated connection to the server, and keeps it alive until `close`. */
+export function openLiveSocket(
+  serverUrl: string,
+  session: TokenSource,
+  listener: LiveSocketListener,
+): LiveSocket {
+  let socket: WebSocket | null = null;
+  // Identifies the current attempt, so that callbacks of an earlier one are ignored.
+  let attemptId = 0;
+  let retryCount = 0;
+  // One timer at a time: the reply deadline, the next ping, or the next attempt.
+  let timer: Timeout | undefined;
+
+  function setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function send(message: ClientMessage): void {
+    if (socket?.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
+  }
+
+  function disconnect(): void {
+    attemptId += 1;
+    clearTimeout(timer);
+    socket?.close();
+    socket = null;
+  }
+
+  function reportFailure(): void {
+    disconnect();
+    setTimer(reconnect, getBackoffDelayMs(retryCount));
+    retryCount += 1;
+    listener.onDisconnect('lost');
+  }
+
+  function sendPing(): void {
+    send({ type: 'ping' });
+    setTimer(reportFailure, REPLY_TIMEOUT_MS);
+  }
+
+  function handleMessage(message: ServerMessage): void {
+    // A connection counts as healthy only after a heartbeat, so one that keeps failing backs off.
+    if (message.type === 'pong') retryCount = 0;
+    if (message.type === 'authenticated' || message.type === 'pong') {
+      setTimer(sendPing, HEARTBEAT_INTERVAL_MS);
+    }
+    listener.onMessage(message);
+  }
+
+  function handleClose(code: number, token: string): void {
+    if (code === CLOSE_CODES.replaced) {
+      disconnect();
+      listener.onDisconnect('replaced');
+      return;
+    }
+    if (code === CLOSE_CODES.unauthorized) session.discardToken(token);
+    reportFailure();
+  }
+
+  function connect(token: string, isCurrent: () => boolean): void {
+    socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
+    setTimer(reportFailure, REPLY_TIMEOUT_MS);
+    socket.onopen = () => {
+      if (isCurrent()) send({ type: 'auth', token });
+    };
+    socket.onmessage = ({ data }: MessageEvent<string>) => {
+      if (isCurrent()) handleMessage(serverMessageSchema.parse(JSON.parse(data)));
+    };
+    socket.onerror = () => {
+      if (isCurrent()) reportFailure();
+    };
+    socket.onclose = ({ code }) => {
+      if (isCurrent()) handleClose(code, token);
+    };
+  }
+
+  function reconnect(): void {
+    disconnect();
+    const ownAttemptId = attemptId;
+    const isCurrent = (): boolean => ownAttemptId === attemptId;
+    session.getToken().then(
+      (token) => {
+        if (isCurrent()) connect(token, isCurrent);
+      },
+      () => {
+        if (isCurrent()) reportFailure();
+      },
+    );
+  }
+
+  const unsubscribeFromResume = subscribeToResume(reconnect);
+  reconnect();
+
+  return {
+    send,
+    reconnect,
+    reportFailure,
+    close() {
+      unsubscribeFromResume();
+      disconnect();
+    },
+  };
+}

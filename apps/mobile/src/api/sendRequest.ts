@@ -1,0 +1,61 @@
+import { ERROR_STATUSES, type ErrorCode } from '@card-table/protocol';
+import { z } from 'zod';
+
+import { ApiError } from './apiError';
+
+export const REQUEST_TIMEOUT_MS = 8_000;
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: object;
+}
+
+const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.custom<ErrorCode>((code) => typeof code === 'string' && code in ERROR_STATUSES),
+    params: z.record(z.string(), z.unknown()).default({}),
+  }),
+});
+
+async function fetchText(url: string, init: RequestInit): Promise<{ isOk: boolean; text: string }> {
+  const controller = new AbortController();
+  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    return { isOk: response.ok, text: await response.text() };
+  } catch {
+    throw new ApiError('offline');
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
+function parseBody(text: string): unknown {
+  try {
+    return text === '' ? undefined : JSON.parse(text);
+  } catch {
+    // A proxy or a Wi-Fi login page answered instead of the server.
+    throw new ApiError('offline');
+  }
+}
+
+/** Sends one JSON request. Rejects with an `ApiError`, at the latest after `REQUEST_TIMEOUT_MS`. */
+export async function sendRequest<ResponseBody>(
+  serverUrl: string,
+  { method, path, body }: ApiRequest,
+  token?: string,
+): Promise<ResponseBody> {
+  const headers: Record<string, string> = {};
+  if (body) headers['Content-Type'] = 'application/json';
+  if (token) headers.Authorization = `Bearer ${token}`;
+
+  const init = { method, headers, body: body && JSON.stringify(body) };
+  const { isOk, text } = await fetchText(serverUrl + path, init);
+  const responseBody = parseBody(text);
+  // The server is compiled against the same protocol types, so a success is not validated again.
+  if (isOk) return z.custom<ResponseBody>().parse(responseBody);
+
+  const error = errorResponseSchema.safeParse(responseBody).data?.error;
+  throw new ApiError(error?.code ?? 'internalError', error?.params);
+}

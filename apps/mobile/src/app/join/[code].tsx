@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { JoinScreen } from '../../features/join/JoinScreen';
+
+export default function JoinLinkRoute(): ReactNode {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <JoinScreen key={code} linkCode={code} />;
+}

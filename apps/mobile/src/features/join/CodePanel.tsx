@@ -1,0 +1,79 @@
+import { parseTableCode } from '@card-table/protocol';
+import { getStringAsync } from 'expo-clipboard';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, colors, radii, showToast, sizes, spacing, Text } from '../../ui';
+import { MatPanel } from '../lobby/MatPanel';
+import { CodeField } from './CodeField';
+
+interface CodePanelProps {
+  code: string;
+  errorMessage: string | null;
+  onChange: (code: string) => void;
+  onSubmit: () => void;
+}
+
+export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelProps): ReactNode {
+  const { t } = useTranslation();
+
+  async function pasteCode(): Promise<void> {
+    // Reading fails when the player refuses the system's paste prompt.
+    const pastedCode = parseTableCode(await getStringAsync().catch(() => ''));
+    if (pastedCode === null) showToast({ message: t('join.noCodeInClipboard') });
+    else onChange(pastedCode);
+  }
+
+  return (
+    <MatPanel style={styles.panel}>
+      <View style={styles.titles}>
+        <Text variant="display" role="heading" align="center">
+          {t('join.heading')}
+        </Text>
+        <Text color="textOnMat" align="center">
+          {t('join.instructions')}
+        </Text>
+      </View>
+      <CodeField
+        code={code}
+        isInvalid={errorMessage !== null}
+        onChange={onChange}
+        onSubmit={onSubmit}
+      />
+      {errorMessage !== null && (
+        <View style={styles.error}>
+          <CircleAlert size={sizes.icon} color={colors.danger} />
+          <Text variant="bodyStrong" role="alert" style={styles.errorText}>
+            {errorMessage}
+          </Text>
+        </View>
+      )}
+      <Button
+        label={t('join.paste')}
+        variant="onMat"
+        size="small"
+        icon={ClipboardPaste}
+        style={styles.paste}
+        onPress={() => void pasteCode()}
+      />
+    </MatPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl, gap: spacing.lg },
+  titles: { gap: spacing.xs },
+  error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.scrim,
+  },
+  errorText: { flex: 1 },
+  paste: { alignSelf: 'center' },
+});

@@ -1,0 +1,4 @@
+export * from './tableNavigation';
+export * from './useActiveTable';
+export * from './useCreateTable';
+export * from './useTakeSeat';

@@ -1,0 +1,20 @@
+/** Keyed by the code of a failed request. A code without an entry shows `internalError`. */
+export const errors = {
+  offline: 'No connection. Check your network and try again.',
+  internalError: 'Something went wrong on our side. Please try again.',
+  rateLimited: 'Too many attempts. Wait a moment, then try again.',
+  gameNotFound: 'This game is not available. Updating the app may help.',
+  tableNotFound: 'Table not found. Check the code with your host.',
+  tableFull: 'This table is full. Ask the host to free a seat.',
+  matchInProgress: 'The game at this table has already started.',
+  matchNotInProgress: 'This game has ended.',
+  alreadyInMatch: 'You are still in another game. Finish or leave it first.',
+  notMember: 'You no longer have a seat at this table.',
+  notHost: 'Only the host can do that.',
+  seatTaken: 'Someone just took that seat.',
+  botsNeeded: 'This game needs more players.',
+  playerNotIdle: 'Only a player who is away can be replaced.',
+  invalidSeatCount: 'This game cannot be played with that many players.',
+  invalidHouseRules: 'These house rules are not available for this game.',
+  nameNotAllowed: 'That name cannot be used online. Please choose another.',
+} as const;

@@ -1,0 +1,26 @@
+export const join = {
+  title: 'Join a table',
+  heading: 'Got a code?',
+  instructions: 'Type the six characters on your host’s screen, or paste their link.',
+  codeLabel: 'Table code',
+  invalidCode: 'Table codes never contain 0, O, 1 or I.',
+  paste: 'Paste',
+  noCodeInClipboard: 'There is no table code or link to paste.',
+  submit: 'Join table',
+  returnToGame: 'Return to your game',
+  scan: 'Scan QR code',
+  scanHint: 'Point your camera at your host’s screen.',
+  cameraDenied: {
+    title: 'Camera access is off',
+    message: 'Type the code instead, or allow the camera in Settings to scan.',
+    openSettings: 'Open Settings',
+  },
+  scanner: {
+    pinchHint: 'Pinch to zoom',
+    unknownCode: 'That is not a Card Table code.',
+    unavailable: 'The camera could not start. Type the code instead.',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    typeCode: 'Type the code',
+  },
+} as const;

@@ -1,0 +1,34 @@
+import { randomBytes } from 'node:crypto';
+
+import type { KeyValueStorage, Services } from '../src/services';
+
+// fetch refuses port 1 without opening a connection.
+export const UNREACHABLE_SERVER_URL = 'http://127.0.0.1:1';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key, value) => {
+      values.set(key, value);
+      return Promise.resolve();
+    },
+    removeItem: (key) => {
+      values.delete(key);
+      return Promise.resolve();
+    },
+  };
+}
+
+/** Returns the services of a fresh install that has no server and no animation or bot delays. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    serverUrl: UNREACHABLE_SERVER_URL,
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
+    getPreferredLanguages: () => ['en'],
+    timing: { paceScale: 0, playoutBudgetScale: 0.01 },
+    ...overrides,
+  };
+}
