@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
 
 export { CrashScreen as ErrorBoundary } from '../features/fallback/CrashScreen';
@@ -34,6 +35,7 @@ export default function RootLayout(): ReactNode {
         <Stack
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         />
+        <LaunchRedirect />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

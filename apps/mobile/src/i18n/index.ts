@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { en } from './en';
+import type { GameText } from './gameText';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,7 +13,7 @@ declare module 'i18next' {
 }
 
 const DEFAULT_LANGUAGE = 'en';
-const resources = { en: { translation: en } };
+const resources: Record<string, { translation: typeof en }> = { en: { translation: en } };
 
 export const i18n = createInstance();
 
@@ -30,4 +31,11 @@ export async function initializeI18n(preferredLanguages: string[]): Promise<void
     // React renders strings as text, so HTML escaping would only corrupt names.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
+}
+
+/** Returns a game's text in the current language. */
+export function getGameText(gameId: string): GameText {
+  const text = resources[i18n.language]?.translation.games[gameId];
+  if (!text) throw new Error(`gameId "${gameId}" has no text in language "${i18n.language}"`);
+  return text;
 }

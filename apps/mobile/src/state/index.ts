@@ -1,3 +1,4 @@
 export * from './createPersistedStore';
 export * from './profile';
 export * from './settings';
+export * from './setups';

@@ -1,6 +1,7 @@
 import type { PersistedStore } from './createPersistedStore';
 import { profileStore } from './profile';
 import { settingsStore } from './settings';
+import { setupsStore } from './setups';
 
 /** The stores that are hydrated before the first screen renders. */
-export const persistedStores: PersistedStore<object>[] = [profileStore, settingsStore];
+export const persistedStores: PersistedStore<object>[] = [profileStore, settingsStore, setupsStore];

@@ -14,7 +14,7 @@ export interface SegmentOption<Value> {
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly SegmentOption<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   /** "tabs" switches the content below; "choice" sets a value and sits inside a panel. */
   kind?: 'tabs' | 'choice';

@@ -3,6 +3,7 @@ export * from './Badge';
 export * from './Button';
 export * from './cards';
 export * from './Chip';
+export * from './ChoicePanel';
 export * from './Columns';
 export * from './ConfirmDialog';
 export * from './EmptyState';

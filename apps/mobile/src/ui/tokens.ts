@@ -20,6 +20,7 @@ export const colors = {
   accentLight: '#F7D27C',
   accentDark: '#E8B146',
   accentTint: 'rgba(240, 192, 90, 0.15)',
+  accentBorder: 'rgba(240, 192, 90, 0.4)',
   onAccent: '#241A04',
   success: '#5FD3A0',
   successTint: 'rgba(95, 211, 160, 0.14)',

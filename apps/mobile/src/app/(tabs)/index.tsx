@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/fallback/NotFoundScreen';
+export { HomeScreen as default } from '../../features/home/HomeScreen';

@@ -6,13 +6,18 @@ import { catalog } from './catalog';
 import { about } from './about';
 import { cards } from './cards';
 import { common } from './common';
+import { games } from './games';
+import { messages } from './messages';
 import { errors } from './errors';
+import { fairness } from './fairness';
 import { join } from './join';
 import { profile } from './profile';
 
 export const en = {
   cards,
   common,
+  games,
+  messages,
   setup,
   settings,
   home,
@@ -20,6 +25,7 @@ export const en = {
   catalog,
   about,
   errors,
+  fairness,
   join,
   profile,
 } as const;

@@ -1,13 +1,14 @@
 export const profile = {
   title: 'Name and avatar',
   subtitle: 'This is how other players see you',
-  edit: 'Change name and avatar',
+  edit: 'Edit profile',
+  editLabel: '{{name}}, edit profile',
   name: 'Name',
   avatar: 'Avatar',
   suggestName: 'Suggest a name',
   errors: {
-    nameTooShort: 'Use at least {{min}} characters.',
-    nameTooLong: 'Use at most {{max}} characters.',
+    nameTooShort: 'Use at least {{min, number}} characters.',
+    nameTooLong: 'Use at most {{max, number}} characters.',
     nameInvalid: 'Use at least one letter or digit, and no hidden characters.',
   },
   discard: {

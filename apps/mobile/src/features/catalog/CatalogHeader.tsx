@@ -1,0 +1,64 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Text, TextField } from '../../ui';
+
+interface CatalogHeaderProps {
+  /** Null while the search field is closed. */
+  query: string | null;
+  onChangeQuery: (query: string | null) => void;
+}
+
+export function CatalogHeader({ query, onChangeQuery }: CatalogHeaderProps): ReactNode {
+  const { t } = useTranslation();
+
+  if (query === null) {
+    return (
+      <View style={styles.header}>
+        <Text variant="display" role="heading">
+          {t('catalog.title')}
+        </Text>
+        <IconButton
+          icon={Search}
+          accessibilityLabel={t('catalog.search')}
+          onPress={() => onChangeQuery('')}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <TextField
+      label={t('catalog.search')}
+      placeholder={t('catalog.search')}
+      isLabelHidden
+      icon={Search}
+      value={query}
+      autoFocus
+      autoCorrect={false}
+      returnKeyType="search"
+      onChangeText={onChangeQuery}
+      accessory={
+        <IconButton
+          icon={X}
+          variant="plain"
+          accessibilityLabel={t('catalog.closeSearch')}
+          onPress={() => onChangeQuery(null)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    // As high as the search field, so that opening it does not move the list.
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

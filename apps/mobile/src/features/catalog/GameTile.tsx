@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, surfaceStyle, Text, Touchable, useWindowLayout } from '../../ui';
+import type { NamedGame } from './filterGames';
+import { GameCover } from './GameCover';
+import { Fact, TierBadge } from './GameFacts';
+import { formatSeatCounts } from './seatCounts';
+
+export const TILE_GAP = spacing.md;
+
+const MIN_COLUMN_COUNT = 2;
+const MIN_TILE_WIDTH = { phone: 160, tablet: 220 };
+const COVER_ASPECT_RATIO = 1.55;
+
+/** Returns how many tiles fit across the screen, and their width. */
+export function useTileGrid(): { columnCount: number; tileWidth: number } {
+  const { contentWidth, isTablet } = useWindowLayout();
+  const minTileWidth = isTablet ? MIN_TILE_WIDTH.tablet : MIN_TILE_WIDTH.phone;
+  const fittingCount = Math.floor((contentWidth + TILE_GAP) / (minTileWidth + TILE_GAP));
+  const columnCount = Math.max(MIN_COLUMN_COUNT, fittingCount);
+  return { columnCount, tileWidth: (contentWidth + TILE_GAP) / columnCount - TILE_GAP };
+}
+
+export const GameTile = memo(function GameTile({
+  game,
+  name,
+  width,
+}: NamedGame & { width: number }): ReactNode {
+  const { t } = useTranslation();
+  const range = formatSeatCounts(game.defaultRules.seatCounts);
+  const tier = t(`catalog.tiers.${game.catalog.tier}`);
+
+  return (
+    <Touchable
+      accessibilityLabel={t('catalog.tileLabel', { name, range, tier })}
+      onPress={() => router.push(`/games/${game.id}`)}
+      style={[styles.tile, { width }]}
+    >
+      <GameCover game={game} height={Math.round(width / COVER_ASPECT_RATIO)} />
+      <View style={styles.body}>
+        <Text variant="title" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <View style={styles.facts}>
+          <Fact icon={Users} label={range} />
+          <TierBadge game={game} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { ...surfaceStyle, overflow: 'hidden' },
+  body: { padding: spacing.md, paddingTop: 10, gap: 2 },
+  name: { fontSize: 18, lineHeight: 24 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

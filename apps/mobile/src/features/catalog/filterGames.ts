@@ -1,0 +1,35 @@
+import type { Game } from '@card-table/engine';
+
+const BIG_GROUP_SEAT_COUNT = 6;
+
+export const FILTER_IDS = ['all', 'twoPlayers', 'bigGroups', 'tricks', 'quick'] as const;
+export type FilterId = (typeof FILTER_IDS)[number];
+
+export interface NamedGame {
+  game: Game;
+  name: string;
+}
+
+const FILTERS: Record<FilterId, (game: Game) => boolean> = {
+  all: () => true,
+  twoPlayers: (game) => game.defaultRules.seatCounts.includes(2),
+  bigGroups: (game) => Math.max(...game.defaultRules.seatCounts) >= BIG_GROUP_SEAT_COUNT,
+  tricks: (game) => game.catalog.tags.includes('tricks'),
+  quick: (game) => game.catalog.tags.includes('quick'),
+};
+
+/** Drops case, accents, spaces, hyphens and apostrophes. */
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\p{M}\s'’-]/gu, '')
+    .toLowerCase();
+}
+
+export function filterGames(games: NamedGame[], filterId: FilterId, query: string): NamedGame[] {
+  const normalizedQuery = normalizeSearchText(query);
+  return games.filter(
+    ({ game, name }) =>
+      FILTERS[filterId](game) && normalizeSearchText(name).includes(normalizedQuery),
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import Bot from 'lucide-react-native/icons/bot';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Columns, IconButton, Screen, spacing, useWindowLayout } from '../../ui';
+import { ProfileButton } from '../profile/ProfileButton';
+import { ActionTile } from './ActionTile';
+import { ContinueCard } from './ContinueCard';
+import { FairPlayCard } from './FairPlayCard';
+import { GameShelf } from './GameShelf';
+import { Hero } from './Hero';
+import { SoloGamePicker } from './SoloGamePicker';
+import { useResumeTargets } from './useResumeTargets';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const targets = useResumeTargets();
+  const [isPickingSoloGame, setIsPickingSoloGame] = useState(false);
+
+  const header = (
+    <View style={styles.header}>
+      <ProfileButton />
+      <IconButton
+        icon={Settings}
+        accessibilityLabel={t('settings.title')}
+        onPress={() => router.push('/settings')}
+      />
+    </View>
+  );
+
+  return (
+    <Screen hasTabBar header={header}>
+      {targets.map((target) => (
+        <ContinueCard key={target.path} {...target} />
+      ))}
+      <Columns
+        left={<Hero />}
+        right={
+          <>
+            <View style={styles.tiles}>
+              <ActionTile
+                icon={ScanLine}
+                title={t('home.join.title')}
+                subtitle={t('home.join.subtitle')}
+                onPress={() => router.push('/join')}
+              />
+              <ActionTile
+                icon={Bot}
+                title={t('home.solo.title')}
+                subtitle={t('home.solo.subtitle')}
+                onPress={() => setIsPickingSoloGame(true)}
+              />
+            </View>
+            {isWide && <FairPlayCard />}
+          </>
+        }
+      />
+      <GameShelf />
+      {!isWide && <FairPlayCard />}
+      <SoloGamePicker isVisible={isPickingSoloGame} onClose={() => setIsPickingSoloGame(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  tiles: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
+});

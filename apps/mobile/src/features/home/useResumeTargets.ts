@@ -1,0 +1,21 @@
+import { findGame, type Game } from '@card-table/engine';
+
+import { useActiveTable } from '../lobby';
+
+export interface ResumeTarget {
+  game: Game;
+  status: 'lobby' | 'playing' | 'finished' | 'solo';
+  path: string;
+}
+
+/** Returns the matches that the player can return to: the online table, then the solo match. */
+export function useResumeTargets(): ResumeTarget[] {
+  const table = useActiveTable();
+  const tableGame = table && findGame(table.gameId);
+
+  const targets: ResumeTarget[] = [];
+  if (tableGame && table.status !== 'closed') {
+    targets.push({ game: tableGame, status: table.status, path: `/tables/${table.id}` });
+  }
+  return targets;
+}

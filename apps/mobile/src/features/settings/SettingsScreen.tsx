@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSnapshot } from 'valtio';
+
+import { REDUCED_MOTION_MODES, settings, updateSettings } from '../../state';
+import { ChoicePanel, Columns, ListRow, Panel, Screen, ScreenHeader } from '../../ui';
+import { ProfileButton } from '../profile/ProfileButton';
+import { CardSettings } from './CardSettings';
+import { FeedbackToggles } from './FeedbackToggles';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const current = useSnapshot(settings);
+
+  return (
+    <Screen header={<ScreenHeader title={t('settings.title')} />}>
+      <Columns
+        left={
+          <>
+            <Panel>
+              <ProfileButton />
+            </Panel>
+            <CardSettings />
+          </>
+        }
+        right={
+          <>
+            <Panel title={t('settings.feedback')}>
+              <FeedbackToggles />
+            </Panel>
+            <ChoicePanel
+              title={t('settings.reducedMotion.label')}
+              description={t('settings.reducedMotion.description')}
+              options={REDUCED_MOTION_MODES.map((mode) => ({
+                value: mode,
+                label: t(`settings.reducedMotion.${mode}`),
+              }))}
+              value={current.reducedMotion}
+              onChange={(reducedMotion) => updateSettings({ reducedMotion })}
+            />
+            <Panel>
+              <ListRow icon={Info} label={t('about.link')} onPress={() => router.push('/about')} />
+            </Panel>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+export const about = {
+  title: 'About',
+  link: 'About and credits',
+  tagline: 'Traditional card games, together on your own phones.',
+  version: 'Version {{version}}',
+  creditsTitle: 'Credits',
+  openFailed: 'That page could not be opened.',
+  credits: {
+    courts: { label: 'Kings, queens and jacks', source: 'Adrian Kennard, recoloured · CC0' },
+    illustrations: {
+      label: 'Trumps, knights and illustrations',
+      source: 'The artists of game-icons.net, recoloured · CC BY 3.0',
+    },
+    emojis: { label: 'Avatars and emojis', source: 'Fluent Emoji by Microsoft · MIT' },
+    icons: { label: 'Interface icons', source: 'Lucide · ISC' },
+    displayFont: { label: 'Fraunces typeface', source: 'Undercase Type · SIL Open Font License' },
+    textFont: { label: 'Figtree typeface', source: 'Erik Kennedy · SIL Open Font License' },
+  },
+} as const;

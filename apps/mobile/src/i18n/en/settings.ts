@@ -1,0 +1,19 @@
+export const settings = {
+  title: 'Settings',
+  feedback: 'Sound and touch',
+  sounds: 'Sounds',
+  vibration: 'Vibration',
+  cards: 'Cards',
+  fourColorDeck: { label: 'Four-colour deck', description: 'Blue diamonds and green clubs' },
+  latinSuits: {
+    label: 'Italian suits',
+    description: 'Cups, coins, swords and batons in Italian games',
+  },
+  reducedMotion: {
+    label: 'Reduced motion',
+    description: 'Cards fade into place instead of flying across the table.',
+    system: 'Same as device',
+    on: 'On',
+    off: 'Off',
+  },
+} as const;

@@ -1,0 +1,85 @@
+import type { Scene } from '../harness/scene';
+import { ALL_VIEWPORTS } from '../harness/viewports';
+
+const storage = { profile: { version: 1, value: { displayName: 'Camille', avatarId: 'fox' } } };
+
+export const scenes: Scene[] = [
+  {
+    name: 'menu-home',
+    storage,
+    viewports: ALL_VIEWPORTS,
+    run: ({ page }) => page.getByText('Deal your friends in').waitFor(),
+  },
+  {
+    name: 'menu-solo-picker',
+    storage,
+    run: async ({ page }) => {
+      await page.getByRole('button', { name: 'Solo' }).click();
+      await page.getByText('Play against bots').waitFor();
+    },
+  },
+  {
+    name: 'menu-profile',
+    storage,
+    run: async ({ page, capture }) => {
+      await page.getByRole('button', { name: 'edit profile' }).click();
+      await page.getByText('Name and avatar').waitFor();
+      await capture('open', ALL_VIEWPORTS);
+      await page.getByRole('textbox', { name: 'Name' }).fill('C');
+      await page.getByRole('button', { name: 'Save' }).click();
+      await capture('invalid');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByText('Discard your changes?').waitFor();
+    },
+  },
+  {
+    name: 'menu-catalog',
+    path: '/catalog',
+    run: async ({ page, capture }) => {
+      await page.getByRole('button', { name: /^Hearts/ }).waitFor();
+      await capture('all', ALL_VIEWPORTS);
+      await page.getByRole('button', { name: 'Search games' }).click();
+      await page.getByRole('textbox').fill('Chess');
+      await page.getByText('No games found').waitFor();
+    },
+  },
+  {
+    name: 'menu-game',
+    path: '/games/hearts',
+    run: async ({ page, capture }) => {
+      await page.getByText('The app handles').waitFor();
+      await capture('overview', ALL_VIEWPORTS);
+      await page.getByRole('tab', { name: 'Rules' }).click();
+      await capture('rules');
+      await page.getByRole('tab', { name: 'Tips' }).click();
+    },
+  },
+  {
+    name: 'menu-create-table',
+    path: '/games/hearts/create',
+    storage,
+    viewports: ALL_VIEWPORTS,
+    run: async ({ page }) => {
+      await page.getByRole('radio', { name: 'Omnibus' }).click();
+      await page.getByText('Players', { exact: true }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'menu-settings',
+    path: '/settings',
+    storage,
+    viewports: ALL_VIEWPORTS,
+    run: ({ page }) => page.getByRole('switch', { name: 'Four-colour deck' }).click(),
+  },
+  {
+    name: 'menu-about',
+    path: '/about',
+    viewports: ['phone', 'landscape'],
+    run: ({ page }) => page.getByText('Credits').waitFor(),
+  },
+  {
+    name: 'menu-not-found',
+    path: '/games/chess',
+    run: ({ page }) => page.getByText('Nothing here').waitFor(),
+  },
+];
