@@ -18,7 +18,7 @@ const gameZones = readdirSync(new URL(GAMES_DIRECTORY, import.meta.url), { withF
   .map((entry) => ({
     target: `${GAMES_DIRECTORY}/${entry.name}`,
     from: GAMES_DIRECTORY,
-    except: [entry.name],
+    except: [entry.name, 'game.ts'],
     message: 'A game never imports another game. Move the shared logic to mechanics/.',
   }));
 

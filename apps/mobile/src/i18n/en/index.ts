@@ -11,6 +11,7 @@ import { messages } from './messages';
 import { errors } from './errors';
 import { fairness } from './fairness';
 import { join } from './join';
+import { lobby } from './lobby';
 import { profile } from './profile';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   errors,
   fairness,
   join,
+  lobby,
   profile,
 } as const;

@@ -1,16 +1,14 @@
 import { getItem } from '../../collections/arrays';
-import type { Message } from '../../round/message';
 import { listSeats } from '../../round/seats';
 import { getCards, getHand, getWonZone } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
 import {
   describeIdleHand,
-  describePlayableHand,
   describeSelectableHand,
   markCards,
   sortBySuit,
 } from '../../table/describeHand';
-import { describeTrickArea, describeTrickInstruction } from '../../table/describeTrick';
+import { describeTrickPlay } from '../../table/describeTrick';
 import type { SeatDescription, Selection, TableDescription } from '../../table/tableDescription';
 import { createPassMove, findOpeningCard, validateMove } from './legalMoves';
 import { PASS_CARD_COUNT, getPassReceiver, getRanking, isPassing, type HeartsView } from './state';
@@ -49,29 +47,19 @@ function describeSeat(view: HeartsView, seatIndex: number): SeatDescription {
   return { note: { code: 'scoreWithRoundPoints', total: getItem(view.scores, seatIndex), value } };
 }
 
-function describeInstruction(view: HeartsView): Message {
-  const card = findOpeningCard(view);
-  return card === null
-    ? describeTrickInstruction(view, getRanking(view))
-    : { code: 'leadOpeningCard', card };
-}
-
 function describePlay(view: HeartsView): TableDescription {
   const { state, seatIndex } = view;
-  const ranking = getRanking(view);
-  const cards = sortBySuit(getHand(view), ranking);
-  const isOwnTurn = state.currentSeatIndex === seatIndex && cards.length > 0;
-  const hand = isOwnTurn
-    ? describePlayableHand(cards, (move) => validateMove(view, move))
-    : describeIdleHand(cards);
+  const trickPlay = describeTrickPlay(view, getRanking(view), validateMove);
+  const openingCard = trickPlay.instruction ? findOpeningCard(view) : null;
   const receivedCards = state.completedTricks.length === 0 ? view.privateStates[seatIndex] : null;
   return {
+    ...trickPlay,
     status: [{ code: state.areHeartsBroken ? 'broken' : 'unbroken', suit: 'H' }],
-    instruction: isOwnTurn ? describeInstruction(view) : undefined,
+    instruction: openingCard
+      ? { code: 'leadOpeningCard', card: openingCard }
+      : trickPlay.instruction,
     seats: listSeats(view).map((index) => describeSeat(view, index)),
-    areas: [describeTrickArea(view, ranking)],
-    hand: markCards(hand, receivedCards ?? []),
-    lastTrick: state.completedTricks.at(-1),
+    hand: markCards(trickPlay.hand, receivedCards ?? []),
   };
 }
 

@@ -29,7 +29,7 @@ function getPassDirection(context: RoundContext<HeartsOptions>): PassDirection {
 }
 
 /** Gives the lead to the holder of the lowest club. */
-function assignOpeningLead(round: HeartsRound): void {
+export function assignOpeningLead(round: HeartsRound): void {
   const { getStrength } = getRanking(round);
   const seatIndexes = listSeatsFrom(round, getNextSeat(round, round.dealerIndex));
   round.state.currentSeatIndex = findMinBy(seatIndexes, (seatIndex) =>

@@ -1,0 +1,2 @@
+export { hearts } from './hearts';
+export { war } from './war';
