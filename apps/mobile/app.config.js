@@ -2,8 +2,9 @@ const APPLICATION_ID = 'app.cardtable.mobile';
 const BACKGROUND_COLOR = '#0C1815';
 
 // Invitation links point at the server, which also serves the domain association files.
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? 'https://cardtable.example';
-const linkHost = new URL(serverUrl).hostname;
+const { origin: serverUrl, hostname: linkHost } = new URL(
+  process.env.EXPO_PUBLIC_SERVER_URL || 'https://cardtable.example',
+);
 
 const withoutMicrophone = { microphonePermission: false, recordAudioAndroid: false };
 

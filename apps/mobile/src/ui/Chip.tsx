@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   chip: {
     minWidth: sizes.touchTarget,
     alignItems: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.raised,

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { colors, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -79,14 +80,7 @@ export function ToggleRow({ value, onChange, ...content }: ToggleRowProps): Reac
       style={styles.row}
     >
       <RowContent {...content} />
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          trackColor={{ false: colors.selected, true: colors.success }}
-          thumbColor={colors.textPrimary}
-          ios_backgroundColor={colors.selected}
-        />
-      </View>
+      <SwitchIndicator isOn={value} />
     </Touchable>
   );
 }
@@ -100,5 +94,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   labels: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
 });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from './tokens';
+import { ScreenFooter } from './ScreenFooter';
+import { colors, spacing } from './tokens';
 import { useWindowLayout } from './useWindowLayout';
 
 interface ScreenProps {
@@ -37,7 +38,7 @@ export function Screen({
   const contentStyle = [
     styles.content,
     margins,
-    { paddingBottom: footer ? spacing.md : bottomInset },
+    { paddingBottom: footer ? spacing.lg : bottomInset },
   ];
 
   return (
@@ -53,11 +54,7 @@ export function Screen({
       ) : (
         <View style={[contentStyle, styles.fixedContent]}>{children}</View>
       )}
-      {footer && (
-        <View style={[margins, { paddingBottom: bottomInset }]}>
-          <View style={styles.footer}>{footer}</View>
-        </View>
-      )}
+      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
   );
 }
@@ -67,11 +64,4 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md },
   fixedContent: { flex: 1 },
-  footer: {
-    width: '100%',
-    maxWidth: sizes.columnWidth,
-    alignSelf: 'center',
-    paddingTop: spacing.sm,
-    gap: spacing.sm,
-  },
 });

@@ -5,6 +5,9 @@ import { Text } from './Text';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
+/** The number of characters that fit across the control on the narrowest phone. */
+const ROW_CHARACTER_COUNT = 24;
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -28,6 +31,8 @@ export function SegmentedControl<Value>({
   kind = 'choice',
 }: SegmentedControlProps<Value>): ReactNode {
   const isTabs = kind === 'tabs';
+  const longestLabelLength = Math.max(...options.map((option) => option.label.length));
+  const hasEqualWidths = longestLabelLength * options.length <= ROW_CHARACTER_COUNT;
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
@@ -46,7 +51,7 @@ export function SegmentedControl<Value>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, hasEqualWidths && styles.equalWidth]}
           >
             <View style={[styles.fill, isSelected && styles.selected]}>
               <Text
@@ -72,10 +77,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
+  equalWidth: { flexBasis: 0 },
   fill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.selected },

@@ -12,6 +12,7 @@ export * from './ListRow';
 export * from './Mat';
 export * from './Panel';
 export * from './Screen';
+export * from './ScreenFooter';
 export * from './ScreenHeader';
 export * from './SegmentedControl';
 export * from './Sheet';

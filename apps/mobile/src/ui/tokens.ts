@@ -30,6 +30,9 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
+/** Starts from the background colour at zero alpha, because "transparent" is black on iOS. */
+export const BACKGROUND_FADE = [`${colors.background}00`, colors.background] as const;
+
 export const cardColors = {
   paper: '#FFFDF6',
   red: '#C62F2A',

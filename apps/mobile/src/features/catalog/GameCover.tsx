@@ -6,8 +6,8 @@ import { CardFan, RadialBackground } from '../../ui';
 
 const TILE_CARD_COUNT = 3;
 // Fractions of the cover's height. The cards run off its bottom edge.
-const CARD_WIDTH_RATIO = 0.6;
-const CARD_TOP_RATIO = 0.3;
+const CARD_WIDTH_RATIO = 0.58;
+const CARD_TOP_RATIO = 0.32;
 
 /** Yellows and greens look brighter than other hues of equal lightness. */
 const BRIGHT_HUES = { min: 40, max: 190 };

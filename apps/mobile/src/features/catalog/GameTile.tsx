@@ -14,7 +14,12 @@ export const TILE_GAP = spacing.md;
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_TILE_WIDTH = { phone: 160, tablet: 220 };
-const COVER_ASPECT_RATIO = 1.55;
+const COVER_ASPECT_RATIO = 1.62;
+
+/** Rounds down, so that a full row never wraps. */
+export function getTileWidth(rowWidth: number, columnCount: number): number {
+  return Math.floor((rowWidth + TILE_GAP) / columnCount - TILE_GAP);
+}
 
 /** Returns how many tiles fit across the screen, and their width. */
 export function useTileGrid(): { columnCount: number; tileWidth: number } {
@@ -22,7 +27,7 @@ export function useTileGrid(): { columnCount: number; tileWidth: number } {
   const minTileWidth = isTablet ? MIN_TILE_WIDTH.tablet : MIN_TILE_WIDTH.phone;
   const fittingCount = Math.floor((contentWidth + TILE_GAP) / (minTileWidth + TILE_GAP));
   const columnCount = Math.max(MIN_COLUMN_COUNT, fittingCount);
-  return { columnCount, tileWidth: (contentWidth + TILE_GAP) / columnCount - TILE_GAP };
+  return { columnCount, tileWidth: getTileWidth(contentWidth, columnCount) };
 }
 
 export const GameTile = memo(function GameTile({
@@ -37,7 +42,7 @@ export const GameTile = memo(function GameTile({
   return (
     <Touchable
       accessibilityLabel={t('catalog.tileLabel', { name, range, tier })}
-      onPress={() => router.push(`/games/${game.id}`)}
+      onPress={() => router.navigate(`/games/${game.id}`)}
       style={[styles.tile, { width }]}
     >
       <GameCover game={game} height={Math.round(width / COVER_ASPECT_RATIO)} />

@@ -3,11 +3,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFan, colors } from '../../ui';
+import { BACKGROUND_FADE, CardFan } from '../../ui';
 import { CoverBackground } from '../catalog/GameCover';
 
-// Fades to the background colour at zero alpha, since "transparent" is black on iOS.
-const FADE_COLORS = [`${colors.background}00`, colors.background] as const;
 const FADE_LOCATIONS = [0.5, 1] as const;
 /** Leaves room for the outer cards, which hang below the middle one. */
 const BOTTOM_PADDING_RATIO = 0.42;
@@ -24,7 +22,7 @@ export function GameBanner({ game, cardWidth, paddingTop }: GameBannerProps): Re
   return (
     <View style={[styles.banner, { paddingTop, paddingBottom: cardWidth * BOTTOM_PADDING_RATIO }]}>
       <CoverBackground game={game} />
-      <LinearGradient colors={FADE_COLORS} locations={FADE_LOCATIONS} style={styles.fade} />
+      <LinearGradient colors={BACKGROUND_FADE} locations={FADE_LOCATIONS} style={styles.fade} />
       <CardFan cards={coverCards} cardWidth={cardWidth} deckStyle={deckStyle} />
     </View>
   );

@@ -1,125 +1,121 @@
 import type { Game } from '@card-table/engine';
-import { router } from 'expo-router';
-import Bot from 'lucide-react-native/icons/bot';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getGameText } from '../../i18n';
 import {
   BackButton,
-  Button,
   colors,
-  Columns,
+  ScreenFooter,
+  ScreenHeader,
   sizes,
   spacing,
-  Text,
   useWindowLayout,
-  type WindowLayout,
 } from '../../ui';
-import { GameFacts, TierBadge } from '../catalog/GameFacts';
+import { GameActions } from './GameActions';
 import { GameBanner } from './GameBanner';
+import { GameIntroduction } from './GameIntroduction';
 import { GameSections } from './GameSections';
 
 const MAX_CARD_WIDTH = 130;
+const SPLIT_CARD_WIDTH = 68;
 // The banner's card width, as fractions of the window.
 const CARD_WIDTH_PER_WINDOW_WIDTH = 0.225;
 const CARD_WIDTH_PER_WINDOW_HEIGHT = 0.115;
-/** Below this height, the two actions share one row to leave room for the text. */
-const MIN_HEIGHT_FOR_STACKED_ACTIONS = 700;
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
-function getBannerCardWidth({ width, height }: WindowLayout): number {
-  return Math.min(
+/** One scrolling page. An opaque header replaces the banner as that scrolls away. */
+function StackedLayout({ game }: { game: Game }): ReactNode {
+  const top = Math.max(useSafeAreaInsets().top, spacing.md);
+  const { width, height, sideMargin } = useWindowLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const margins = { paddingHorizontal: sideMargin };
+  const cardWidth = Math.min(
     MAX_CARD_WIDTH,
     width * CARD_WIDTH_PER_WINDOW_WIDTH,
     height * CARD_WIDTH_PER_WINDOW_HEIGHT,
   );
-}
 
-function GameIntroduction({ game }: { game: Game }): ReactNode {
-  const { name, tagline } = getGameText(game.id);
   return (
-    <View style={styles.introduction}>
-      <View style={styles.titleRow}>
-        <Text variant="display" role="heading">
-          {name}
-        </Text>
-        <TierBadge game={game} />
+    <View style={styles.screen}>
+      <View style={[styles.header, margins, { paddingTop: top }, isScrolled && styles.opaque]}>
+        {isScrolled ? (
+          <ScreenHeader title={getGameText(game.id).name} />
+        ) : (
+          <BackButton variant="onMat" />
+        )}
       </View>
-      <GameFacts game={game} />
-      <Text color="textSecondary" style={styles.tagline}>
-        {tagline}
-      </Text>
+      <ScrollView
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > cardWidth)}
+      >
+        <GameBanner game={game} cardWidth={cardWidth} paddingTop={top + sizes.touchTarget} />
+        <View style={[styles.content, margins]}>
+          <GameIntroduction game={game} />
+          <GameSections game={game} />
+        </View>
+      </ScrollView>
+      <ScreenFooter>
+        <GameActions game={game} />
+      </ScreenFooter>
     </View>
   );
 }
 
-function GameActions({ game, isRow }: { game: Game; isRow: boolean }): ReactNode {
-  const { t } = useTranslation();
+/** For a phone in landscape: the cover and the actions beside the text. */
+function SplitLayout({ game }: { game: Game }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { sideMargin } = useWindowLayout();
+  const paddingTop = Math.max(insets.top, spacing.lg);
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const leftMargins = { paddingLeft: sideMargin, paddingRight: spacing.lg };
+  const rightMargins = { paddingLeft: spacing.lg, paddingRight: sideMargin };
+
   return (
-    <View style={[styles.actions, isRow && styles.actionRow]}>
-      <Button
-        label={t('gamePage.createTable')}
-        onPress={() => router.push(`/games/${game.id}/create`)}
-        style={styles.action}
-      />
-      <Button
-        label={t('gamePage.playSolo')}
-        variant="secondary"
-        icon={Bot}
-        onPress={() => router.push(`/games/${game.id}/solo`)}
-        style={styles.action}
-      />
+    <View style={[styles.screen, styles.split]}>
+      <View style={[styles.header, { paddingTop, paddingLeft: sideMargin }]}>
+        <BackButton variant="onMat" />
+      </View>
+      <View style={[styles.pane, styles.coverPane]}>
+        <ScrollView>
+          <GameBanner game={game} cardWidth={SPLIT_CARD_WIDTH} paddingTop={sizes.touchTarget} />
+          <View style={[styles.content, leftMargins]}>
+            <GameIntroduction game={game} />
+          </View>
+        </ScrollView>
+        <View style={[leftMargins, { paddingBottom }]}>
+          <GameActions game={game} />
+        </View>
+      </View>
+      <ScrollView
+        style={styles.pane}
+        contentContainerStyle={[styles.content, rightMargins, { paddingTop, paddingBottom }]}
+      >
+        <GameSections game={game} />
+      </ScrollView>
     </View>
   );
 }
 
 export function GameScreen({ game }: { game: Game }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const layout = useWindowLayout();
-  const top = Math.max(insets.top, spacing.md);
-  const margins = { paddingHorizontal: layout.sideMargin };
-
-  return (
-    <View style={styles.screen}>
-      <ScrollView>
-        <GameBanner
-          game={game}
-          cardWidth={getBannerCardWidth(layout)}
-          paddingTop={layout.isShort ? top : top + sizes.touchTarget}
-        />
-        <View style={[margins, styles.content]}>
-          <Columns left={<GameIntroduction game={game} />} right={<GameSections game={game} />} />
-        </View>
-      </ScrollView>
-      <View style={[margins, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-        <GameActions
-          game={game}
-          isRow={layout.isWide || layout.height < MIN_HEIGHT_FOR_STACKED_ACTIONS}
-        />
-      </View>
-      <View style={[styles.backButton, { top, left: layout.sideMargin }]}>
-        <BackButton variant="onMat" />
-      </View>
-    </View>
-  );
+  const { isShort, isWide } = useWindowLayout();
+  return isShort && isWide ? <SplitLayout game={game} /> : <StackedLayout game={game} />;
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  backButton: { position: 'absolute' },
-  content: { paddingBottom: spacing.md },
-  introduction: { gap: 2 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  tagline: { marginTop: spacing.xs },
-  actions: {
-    width: '100%',
-    maxWidth: sizes.columnWidth,
-    alignSelf: 'center',
-    paddingTop: spacing.sm,
-    gap: spacing.sm,
+  split: { flexDirection: 'row' },
+  pane: { flex: 1 },
+  coverPane: { borderRightWidth: 1, borderRightColor: colors.border },
+  header: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
   },
-  actionRow: { flexDirection: 'row-reverse' },
-  action: { flexGrow: 1, flexShrink: 1 },
+  opaque: { backgroundColor: colors.background },
+  content: { gap: spacing.md, paddingBottom: spacing.lg },
 });

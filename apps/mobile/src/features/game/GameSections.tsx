@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Panel, SegmentedControl, spacing, Text } from '../../ui';
+import { Columns, Panel, SegmentedControl, spacing, Text, useWindowLayout } from '../../ui';
 import { GameRules } from './GameRules';
 import { IconLine } from './IconLine';
 
@@ -31,9 +31,9 @@ function Overview({ game }: { game: Game }): ReactNode {
   );
 }
 
-function Tips({ game }: { game: Game }): ReactNode {
+function Tips({ game, title }: { game: Game; title?: string }): ReactNode {
   return (
-    <Panel style={styles.tips}>
+    <Panel title={title} style={styles.tips}>
       {getGameText(game.id).tips.map((text) => (
         <IconLine key={text} icon={Lightbulb} iconColor="accent" text={text} />
       ))}
@@ -41,8 +41,7 @@ function Tips({ game }: { game: Game }): ReactNode {
   );
 }
 
-/** The Overview, Rules and Tips tabs of the game page. */
-export function GameSections({ game }: { game: Game }): ReactNode {
+function SectionTabs({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   const [sectionId, setSectionId] = useState<(typeof SECTION_IDS)[number]>('overview');
 
@@ -63,6 +62,29 @@ export function GameSections({ game }: { game: Game }): ReactNode {
       )}
       {sectionId === 'tips' && <Tips game={game} />}
     </>
+  );
+}
+
+/** The overview, rules and tips of a game: all at once on a tablet, in tabs on a phone. */
+export function GameSections({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation();
+  const { isTablet } = useWindowLayout();
+  if (!isTablet) return <SectionTabs game={game} />;
+
+  return (
+    <Columns
+      left={
+        <>
+          <Overview game={game} />
+          <Tips game={game} title={t('gamePage.sections.tips')} />
+        </>
+      }
+      right={
+        <Panel title={t('gamePage.sections.rules')}>
+          <GameRules game={game} />
+        </Panel>
+      }
+    />
   );
 }
 

@@ -31,5 +31,12 @@ export function ActionTile({ icon: Icon, title, subtitle, onPress }: ActionTileP
 }
 
 const styles = StyleSheet.create({
-  tile: { ...surfaceStyle, flex: 1, justifyContent: 'space-between', gap: spacing.md, padding: 14 },
+  tile: {
+    ...surfaceStyle,
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
 });

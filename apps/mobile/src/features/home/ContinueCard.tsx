@@ -18,7 +18,7 @@ export function ContinueCard({ game, status, path }: ResumeTarget): ReactNode {
     <Touchable
       accessibilityLabel={title}
       accessibilityHint={subtitle}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
       style={styles.card}
     >
       <GameThumbnail game={game} />

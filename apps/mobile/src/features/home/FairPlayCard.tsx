@@ -30,7 +30,14 @@ export function FairPlayCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { ...surfaceStyle, overflow: 'hidden', justifyContent: 'center', gap: 2, padding: 14 },
+  card: {
+    ...surfaceStyle,
+    minHeight: 97,
+    overflow: 'hidden',
+    justifyContent: 'center',
+    gap: 2,
+    padding: 14,
+  },
   watermark: { position: 'absolute', right: -spacing.md, top: -spacing.xs },
   title: { fontSize: 19, lineHeight: 24 },
   secondary: { color: TEXT_COLOR },

@@ -4,19 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, spacing, Text, useWindowLayout } from '../../ui';
-import { GameTile, TILE_GAP, useTileGrid } from '../catalog/GameTile';
+import { GameTile, getTileWidth, TILE_GAP, useTileGrid } from '../catalog/GameTile';
 import { useCatalogGames } from '../catalog/useCatalogGames';
 
-const MAX_TILE_COUNT = 6;
+const PHONE_TILE_COUNT = 6;
+const TABLET_ROW_COUNT = 2;
 /** Narrower tiles let the next one show at the edge, which signals that the row scrolls. */
 const SCROLLING_TILE_SCALE = 0.9;
 
 export function GameShelf(): ReactNode {
   const { t } = useTranslation();
-  const { sideMargin } = useWindowLayout();
-  const { columnCount, tileWidth } = useTileGrid();
-  const games = useCatalogGames().slice(0, MAX_TILE_COUNT);
-  const width = games.length > columnCount ? tileWidth * SCROLLING_TILE_SCALE : tileWidth;
+  const { sideMargin, contentWidth, isTablet } = useWindowLayout();
+  const { columnCount } = useTileGrid();
+  const games = useCatalogGames().slice(
+    0,
+    isTablet ? TABLET_ROW_COUNT * columnCount : PHONE_TILE_COUNT,
+  );
+  const isScrolling = !isTablet && games.length > columnCount;
+  // With fewer games than columns, a tablet's tiles widen to fill the row.
+  const gridTileWidth = getTileWidth(
+    contentWidth,
+    isTablet ? Math.min(columnCount, games.length) : columnCount,
+  );
+  const width = isScrolling ? gridTileWidth * SCROLLING_TILE_SCALE : gridTileWidth;
+  const tiles = games.map((namedGame) => (
+    <GameTile key={namedGame.game.id} {...namedGame} width={width} />
+  ));
 
   return (
     <View style={styles.shelf}>
@@ -32,16 +45,18 @@ export function GameShelf(): ReactNode {
           style={styles.link}
         />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -sideMargin }}
-        contentContainerStyle={{ paddingHorizontal: sideMargin, gap: TILE_GAP }}
-      >
-        {games.map((namedGame) => (
-          <GameTile key={namedGame.game.id} {...namedGame} width={width} />
-        ))}
-      </ScrollView>
+      {isScrolling ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -sideMargin }}
+          contentContainerStyle={{ paddingHorizontal: sideMargin, gap: TILE_GAP }}
+        >
+          {tiles}
+        </ScrollView>
+      ) : (
+        <View style={styles.grid}>{tiles}</View>
+      )}
     </View>
   );
 }
@@ -49,5 +64,6 @@ export function GameShelf(): ReactNode {
 const styles = StyleSheet.create({
   shelf: { marginTop: -spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   link: { paddingRight: spacing.xs },
 });

@@ -18,7 +18,7 @@ import { useResumeTargets } from './useResumeTargets';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
+  const { isWide, isTablet, contentWidth } = useWindowLayout();
   const targets = useResumeTargets();
   const [isPickingSoloGame, setIsPickingSoloGame] = useState(false);
 
@@ -28,38 +28,50 @@ export function HomeScreen(): ReactNode {
       <IconButton
         icon={Settings}
         accessibilityLabel={t('settings.title')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );
+
+  const tiles = (
+    <View style={styles.tiles}>
+      <ActionTile
+        icon={ScanLine}
+        title={t('home.join.title')}
+        subtitle={t('home.join.subtitle')}
+        onPress={() => router.navigate('/join')}
+      />
+      <ActionTile
+        icon={Bot}
+        title={t('home.solo.title')}
+        subtitle={t('home.solo.subtitle')}
+        onPress={() => setIsPickingSoloGame(true)}
+      />
+    </View>
+  );
+  const isHeroInColumn = isWide && !isTablet;
 
   return (
     <Screen hasTabBar header={header}>
       {targets.map((target) => (
         <ContinueCard key={target.path} {...target} />
       ))}
-      <Columns
-        left={<Hero />}
-        right={
-          <>
-            <View style={styles.tiles}>
-              <ActionTile
-                icon={ScanLine}
-                title={t('home.join.title')}
-                subtitle={t('home.join.subtitle')}
-                onPress={() => router.push('/join')}
-              />
-              <ActionTile
-                icon={Bot}
-                title={t('home.solo.title')}
-                subtitle={t('home.solo.subtitle')}
-                onPress={() => setIsPickingSoloGame(true)}
-              />
-            </View>
-            {isWide && <FairPlayCard />}
-          </>
-        }
-      />
+      {isHeroInColumn ? (
+        <Columns
+          left={<Hero width={(contentWidth - spacing.lg) / 2} />}
+          right={
+            <>
+              {tiles}
+              <FairPlayCard />
+            </>
+          }
+        />
+      ) : (
+        <>
+          <Hero width={contentWidth} />
+          {isWide ? <Columns left={tiles} right={<FairPlayCard />} /> : tiles}
+        </>
+      )}
       <GameShelf />
       {!isWide && <FairPlayCard />}
       <SoloGamePicker isVisible={isPickingSoloGame} onClose={() => setIsPickingSoloGame(false)} />
@@ -74,5 +86,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  tiles: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
+  tiles: { flexDirection: 'row', gap: spacing.md },
 });

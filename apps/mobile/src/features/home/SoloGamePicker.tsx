@@ -20,7 +20,7 @@ export function SoloGamePicker({ isVisible, onClose }: SoloGamePickerProps): Rea
 
   function openSoloSetup(gameId: string): void {
     onClose();
-    router.push(`/games/${gameId}/solo`);
+    router.navigate(`/games/${gameId}/solo`);
   }
 
   return (

@@ -41,7 +41,11 @@ export function SettingsScreen(): ReactNode {
               onChange={(reducedMotion) => updateSettings({ reducedMotion })}
             />
             <Panel>
-              <ListRow icon={Info} label={t('about.link')} onPress={() => router.push('/about')} />
+              <ListRow
+                icon={Info}
+                label={t('about.link')}
+                onPress={() => router.navigate('/about')}
+              />
             </Panel>
           </>
         }

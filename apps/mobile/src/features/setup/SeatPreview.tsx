@@ -1,58 +1,90 @@
-import { createRange } from '@card-table/engine';
+import { createRange, type Game } from '@card-table/engine';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { profile } from '../../state';
-import { Avatar, colors, Mat, radii, sizes, spacing, type MatId } from '../../ui';
+import { Avatar, CardFan, colors, Mat, radii, spacing, useWindowLayout } from '../../ui';
 
-const SEAT_SIZE = 44;
+const PHONE_SIZES = { height: 172, seatSize: 40, cardWidth: 34, tableWidth: '70%' } as const;
+const TABLET_SIZES = { height: 400, seatSize: 72, cardWidth: 92, tableWidth: '66%' } as const;
+
+/** Places seat 0 at the bottom of the table's ellipse, and the others clockwise from it. */
+function getSeatPosition(seatIndex: number, seatCount: number): ViewStyle {
+  const angle = (2 * Math.PI * seatIndex) / seatCount;
+  return { left: `${50 - 50 * Math.sin(angle)}%`, top: `${50 + 50 * Math.cos(angle)}%` };
+}
 
 interface SeatPreviewProps {
-  matId: MatId;
+  game: Game;
   seatCount: number;
   /** Fills the other seats with bots instead of leaving them open. */
   hasBots: boolean;
 }
 
 /** Pictures who will sit at the table. */
-export function SeatPreview({ matId, seatCount, hasBots }: SeatPreviewProps): ReactNode {
+export function SeatPreview({ game, seatCount, hasBots }: SeatPreviewProps): ReactNode {
   const { avatarId } = useSnapshot(profile);
+  const { isTablet } = useWindowLayout();
+  const { height, seatSize, cardWidth, tableWidth } = isTablet ? TABLET_SIZES : PHONE_SIZES;
+  const seatStyle = {
+    width: seatSize,
+    height: seatSize,
+    marginLeft: -seatSize / 2,
+    marginTop: -seatSize / 2,
+  };
+  const { mat, coverCards, deckStyle } = game.catalog;
+
   return (
-    <Mat aria-hidden matId={matId} style={styles.mat}>
-      <View>
-        <Avatar avatarId={avatarId} size={SEAT_SIZE} />
+    <Mat aria-hidden matId={mat} style={[styles.mat, { height }]}>
+      <View style={[styles.table, { width: tableWidth, height: height - seatSize - spacing.xl }]}>
+        <CardFan
+          cards={coverCards}
+          cardWidth={cardWidth}
+          deckStyle={deckStyle}
+          stepRatio={0.4}
+          stepDegrees={7}
+        />
+        {createRange(seatCount).map((seatIndex) => {
+          const isOpen = seatIndex > 0 && !hasBots;
+          const position = getSeatPosition(seatIndex, seatCount);
+          return (
+            <View key={seatIndex} style={[styles.seat, seatStyle, position, isOpen && styles.open]}>
+              {isOpen ? (
+                <UserPlus size={seatSize / 2.4} color={colors.textOnMat} />
+              ) : (
+                <Avatar avatarId={seatIndex === 0 ? avatarId : 'robot'} size={seatSize} />
+              )}
+            </View>
+          );
+        })}
       </View>
-      {createRange(seatCount - 1).map((index) => (
-        <View key={index} style={[styles.seat, !hasBots && styles.openSeat]}>
-          {hasBots ? (
-            <Avatar avatarId="robot" size={SEAT_SIZE} />
-          ) : (
-            <UserPlus size={sizes.smallIcon} color={colors.textOnMat} />
-          )}
-        </View>
-      ))}
     </Mat>
   );
 }
 
 const styles = StyleSheet.create({
   mat: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.lg,
-    borderRadius: radii.control,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  table: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: '50%',
+    borderWidth: 2,
+    borderColor: colors.tintLight,
   },
   seat: {
-    width: SEAT_SIZE,
-    height: SEAT_SIZE,
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: colors.tintDark,
+    backgroundColor: colors.raised,
   },
-  openSeat: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textMuted },
+  open: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textMuted },
 });

@@ -2,15 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGameText } from '../../i18n';
-import {
-  ChoicePanel,
-  Columns,
-  Panel,
-  Screen,
-  ScreenHeader,
-  SegmentedControl,
-  Text,
-} from '../../ui';
+import { ChoicePanel, Columns, Screen, ScreenHeader, useWindowLayout } from '../../ui';
 import { sortSeatCounts } from '../catalog/seatCounts';
 import { getMatchLengthLabel } from '../game/describeHouseRules';
 import { HouseRulesPanel } from './HouseRulesPanel';
@@ -30,29 +22,20 @@ export function SetupForm({ state, isSolo, footer, children }: SetupFormProps): 
   const { t } = useTranslation();
   const { game, setup, seatCounts, updateSetup } = state;
   const title = isSolo ? t('gamePage.playSolo') : t('gamePage.createTable');
-  const hasSeatChoice = seatCounts.length > 1;
+  const { isTablet, isShort } = useWindowLayout();
 
-  const fixedSeatCount = (
-    <Text variant="caption" color="textMuted">
-      {t('setup.seatCountChoice', { count: setup.seatCount })}
-    </Text>
-  );
+  const preview = <SeatPreview game={game} seatCount={setup.seatCount} hasBots={isSolo} />;
   const seatPanel = (
-    <Panel title={t('setup.seatCount')} accessory={!hasSeatChoice && fixedSeatCount}>
-      <SeatPreview matId={game.catalog.mat} seatCount={setup.seatCount} hasBots={isSolo} />
-      {hasSeatChoice && (
-        <SegmentedControl
-          accessibilityLabel={t('setup.seatCount')}
-          options={sortSeatCounts(seatCounts).map((count) => ({
-            value: count,
-            label: String(count),
-            accessibilityLabel: t('setup.seatCountChoice', { count }),
-          }))}
-          value={setup.seatCount}
-          onChange={(seatCount) => updateSetup({ seatCount })}
-        />
-      )}
-    </Panel>
+    <ChoicePanel
+      title={t('setup.seatCount')}
+      options={sortSeatCounts(seatCounts).map((count) => ({
+        value: count,
+        label: String(count),
+        accessibilityLabel: t('setup.seatCountChoice', { count }),
+      }))}
+      value={setup.seatCount}
+      onChange={(seatCount) => updateSetup({ seatCount })}
+    />
   );
   const matchLengthPanel = (
     <ChoicePanel
@@ -71,10 +54,12 @@ export function SetupForm({ state, isSolo, footer, children }: SetupFormProps): 
       header={<ScreenHeader title={title} subtitle={getGameText(game.id).name} />}
       footer={footer}
     >
+      {isTablet && preview}
       <Columns
         left={
           <>
-            {seatPanel}
+            {!isTablet && !isShort && preview}
+            {seatCounts.length > 1 && seatPanel}
             {matchLengthPanel}
             {children}
           </>

@@ -1,7 +1,7 @@
 export const about = {
   title: 'About',
   link: 'About and credits',
-  tagline: 'Traditional card games, together on your own phones.',
+  tagline: 'One table, everyone on their own phone.',
   version: 'Version {{version}}',
   creditsTitle: 'Credits',
   openFailed: 'That page could not be opened.',
@@ -9,7 +9,7 @@ export const about = {
     courts: { label: 'Kings, queens and jacks', source: 'Adrian Kennard, recoloured · CC0' },
     illustrations: {
       label: 'Trumps, knights and illustrations',
-      source: 'The artists of game-icons.net, recoloured · CC BY 3.0',
+      source: 'game-icons.net artists, recoloured · CC BY 3.0',
     },
     emojis: { label: 'Avatars and emojis', source: 'Fluent Emoji by Microsoft · MIT' },
     icons: { label: 'Interface icons', source: 'Lucide · ISC' },

@@ -13,6 +13,7 @@ import { fairness } from './fairness';
 import { join } from './join';
 import { lobby } from './lobby';
 import { profile } from './profile';
+import { result } from './result';
 
 export const en = {
   cards,
@@ -30,4 +31,5 @@ export const en = {
   join,
   lobby,
   profile,
+  result,
 } as const;

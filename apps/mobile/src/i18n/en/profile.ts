@@ -13,7 +13,7 @@ export const profile = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: 'Your name and avatar will stay as they were.',
+    message: 'Your name and avatar won’t change.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

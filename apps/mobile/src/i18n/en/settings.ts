@@ -12,7 +12,7 @@ export const settings = {
   reducedMotion: {
     label: 'Reduced motion',
     description: 'Cards fade into place instead of flying across the table.',
-    system: 'Same as device',
+    system: 'System',
     on: 'On',
     off: 'Off',
   },

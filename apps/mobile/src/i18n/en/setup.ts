@@ -5,7 +5,7 @@ export const setup = {
   timer: {
     title: 'Turn timer',
     seconds: '{{seconds, number}} s',
-    timed: 'When time runs out, a card is played for you.',
+    timed: 'When time runs out, a move is made for you.',
     untimed: 'Everyone takes as long as they like.',
   },
   botLevel: {

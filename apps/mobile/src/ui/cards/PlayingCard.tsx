@@ -13,8 +13,8 @@ import { useSuitSet } from './suitDesign';
 // Fractions of the card's width. Two digits are smaller, so that they end within the left 36%.
 const ONE_CHARACTER_INDEX = { fontSize: 0.37, letterSpacing: 0 };
 const TWO_CHARACTER_INDEX = { fontSize: 0.29, letterSpacing: -0.02 };
-const INDEX_CENTER_X = 0.19;
-const INDEX_BASELINE = 0.355;
+const INDEX_CENTER_X = 0.185;
+const INDEX_BASELINE = 0.36;
 /** Wider than any index, so that the text never wraps. */
 const INDEX_BOX_WIDTH = 0.6;
 
