@@ -27,6 +27,12 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Libraries and the project template declare these, but the app uses none of them.
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './generated/appIcons/foreground.png',
       backgroundColor: '#14533F',

@@ -40,7 +40,7 @@ export function SetupForm({ state, isSolo, footer, children }: SetupFormProps): 
   const matchLengthPanel = (
     <ChoicePanel
       title={t('setup.matchLength')}
-      options={(game.optionValues.matchLength ?? []).map((value) => ({
+      options={game.optionValues.matchLength.map((value) => ({
         value,
         label: getMatchLengthLabel(game, value),
       }))}
