@@ -9,6 +9,9 @@ import { getDeck, type GameOptions } from '../rules/rules';
 /** Says whether the play so far allows a seat to hold a card. */
 export type HoldConstraint = (seatIndex: number, card: Card) => boolean;
 
+/** Says whether a card may lie in a zone that is not a hand. */
+export type ZoneConstraint = (zoneId: ZoneId, card: Card) => boolean;
+
 interface HiddenSlot {
   zoneId: ZoneId;
   index: number;
@@ -38,11 +41,13 @@ function repairAssignment(
   cards: Card[],
   slots: readonly HiddenSlot[],
   canHold: HoldConstraint,
+  canContain: ZoneConstraint,
   random: Random,
 ): boolean {
   const canAssign = (cardIndex: number, slotIndex: number): boolean => {
-    const { holderIndex } = getItem(slots, slotIndex);
-    return holderIndex === null || canHold(holderIndex, getItem(cards, cardIndex));
+    const { zoneId, holderIndex } = getItem(slots, slotIndex);
+    const card = getItem(cards, cardIndex);
+    return holderIndex === null ? canContain(zoneId, card) : canHold(holderIndex, card);
   };
   return slots.every((_slot, index) => {
     if (canAssign(index, index)) return true;
@@ -66,6 +71,7 @@ export function createRoundSampler<State, Options extends GameOptions, PrivateSt
   view: SeatView<State, Options, PrivateState>,
   random: Random,
   canHold: HoldConstraint = () => true,
+  canContain: ZoneConstraint = () => true,
 ): () => Round<State, Options, PrivateState> {
   const slots = listHiddenSlots(view);
   const unknownCards = listUnknownCards(view);
@@ -73,7 +79,7 @@ export function createRoundSampler<State, Options extends GameOptions, PrivateSt
     let cards = unknownCards;
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
       cards = shuffleItems(unknownCards, random);
-      if (repairAssignment(cards, slots, canHold, random)) break;
+      if (repairAssignment(cards, slots, canHold, canContain, random)) break;
     }
     const zones = cloneZones(view.zones);
     slots.forEach((slot, slotIndex) => {

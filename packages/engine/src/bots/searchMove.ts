@@ -11,7 +11,7 @@ import {
 import { getSeatSide, listSeats } from '../round/seats';
 import type { GameOptions } from '../rules/rules';
 import type { BotContext } from './bot';
-import { createRoundSampler, type HoldConstraint } from './sampleRound';
+import { createRoundSampler, type HoldConstraint, type ZoneConstraint } from './sampleRound';
 
 export interface SearchStrategy<State, Options extends GameOptions, PrivateState> {
   /** The moves to compare. The first wins a tie, so list the Easy bot's choice first. */
@@ -21,6 +21,7 @@ export interface SearchStrategy<State, Options extends GameOptions, PrivateState
   /** Plays every seat in a playout. It sees a sampled world, never the real one. */
   choosePlayoutMove(view: SeatView<State, Options, PrivateState>, context: BotContext): Move;
   canHold?: HoldConstraint;
+  canContain?: ZoneConstraint;
   /** Stops a playout early, for games whose rounds are long. */
   maxPlayoutMoveCount?: number;
   /** Higher is better. `result` is null for a stopped playout. By default, the point margin. */
@@ -69,7 +70,12 @@ export function* searchMove<State, Options extends GameOptions, PrivateState>(
   context: BotContext,
   strategy: SearchStrategy<State, Options, PrivateState>,
 ): Generator<Move, Move> {
-  const sampleRound = createRoundSampler(view, context.random, strategy.canHold);
+  const sampleRound = createRoundSampler(
+    view,
+    context.random,
+    strategy.canHold,
+    strategy.canContain,
+  );
   let candidates: Candidate[] = strategy.candidates.map((move) => ({ move, totalValue: 0 }));
   let bestMove = getItem(candidates, 0).move;
   const stageBudget = context.playoutBudget / Math.ceil(Math.log2(candidates.length));
