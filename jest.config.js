@@ -42,6 +42,7 @@ module.exports = {
     createAppProject('android', ['\\.ios\\.test\\.']),
     createNodeProject('tools', 'tools'),
     createNodeProject('browser', 'e2e'),
+    createNodeProject('server', 'apps/server'),
     createNodeProject('packages', 'packages'),
   ],
 };

@@ -1,6 +1,5 @@
 export const MAX_BODY_BYTES = 16_384;
 export const MAX_FRAME_BYTES = 2_048;
-export const MAX_SEAT_COUNT = 10;
 
 /** Size of a device id or a shuffle nonce. Both travel as lowercase hexadecimal. */
 export const RANDOM_VALUE_BYTES = 32;

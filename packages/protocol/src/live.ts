@@ -1,4 +1,4 @@
-import type { GameEvent, PrivateView } from '@card-table/engine';
+import type { TableEvent, PrivateView } from '@card-table/engine';
 import type { EmojiId } from './cosmetics';
 import type { ErrorDetail } from './errors';
 import type { PublicMatchState } from './match';
@@ -34,7 +34,7 @@ export interface MoveEvent {
   tableId: string;
   matchId: string;
   seq: number;
-  events: GameEvent[];
+  events: TableEvent[];
 }
 
 /** The last event of its `seq`: the client applies it together with that `hand` and `move`. */
@@ -50,7 +50,10 @@ export interface EmojiEvent {
   emojiId: EmojiId;
 }
 
-/** Precedes the `move` of its `seq`, and is sent only when the seat sees more than the public. */
+/**
+ * Precedes the `move` of its `seq`. Without one, the seat keeps its previous `hand` and sees only
+ * the public events of that move.
+ */
 export interface HandEvent {
   type: 'hand';
   tableId: string;
@@ -58,7 +61,7 @@ export interface HandEvent {
   seq: number;
   hand: PrivateView;
   /** The move's events as this seat sees them. They replace those of the `move` event. */
-  events: GameEvent[];
+  events: TableEvent[];
 }
 
 /** The user no longer has a seat at the table, and the subscription to it has ended. */

@@ -1,0 +1,23 @@
+import { cors } from 'hono/cors';
+import path from 'node:path';
+import { createBotPool } from '../src/bots/botPool';
+import type { Config } from '../src/config';
+import { createServices, type Services } from '../src/services';
+import { getLanOrigin } from './lanAddress';
+
+const BOT_WORKER_PATH = path.join(__dirname, 'botWorker.cjs');
+const PREFLIGHT_MAX_AGE_SECONDS = 600;
+
+/** Adds CORS for the browser preview, and share links that a phone on the network can open. */
+export function createDevServices(
+  config: Config,
+  playoutBudgetScale: number,
+  overrides: Partial<Services> = {},
+): Services {
+  return createServices(config, {
+    botPool: overrides.botPool ?? createBotPool(BOT_WORKER_PATH, playoutBudgetScale),
+    middleware: [cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS })],
+    getPublicUrl: getLanOrigin,
+    ...overrides,
+  });
+}

@@ -1,0 +1,48 @@
+import { SessionService } from './auth/SessionService';
+import { createClientAddressReader, type GetClientAddress } from './http/clientAddress';
+import { createRateLimiters, type RateLimiters } from './http/RateLimiter';
+import { Uptime } from './maintenance/Uptime';
+import { MatchService } from './matches/MatchService';
+import { createMoveAppender } from './matches/moveRepository';
+import type { Services } from './services';
+import { HostService } from './tables/HostService';
+import { MembershipService } from './tables/MembershipService';
+import { PresenceService } from './tables/PresenceService';
+import { TableCodeLookup } from './tables/TableCodeLookup';
+import { TableStore } from './tables/TableStore';
+
+/** The server's long-lived objects, as routes, sockets and sweeps use them. */
+export interface Components extends Services {
+  getClientAddress: GetClientAddress;
+  rateLimiters: RateLimiters;
+  uptime: Uptime;
+  sessions: SessionService;
+  tables: TableStore;
+  tableCodes: TableCodeLookup;
+  membership: MembershipService;
+  presence: PresenceService;
+  matches: MatchService;
+  host: HostService;
+}
+
+export function createComponents(services: Services): Components {
+  const { config, database, clock, pubSub } = services;
+  const rateLimiters = createRateLimiters(config.rateLimits);
+  const uptime = new Uptime(database, clock);
+  const tables = new TableStore(database, clock, pubSub);
+  const appendMove = createMoveAppender(database);
+  const matches = new MatchService({ ...services, tables, uptime, appendMove });
+  return {
+    ...services,
+    getClientAddress: createClientAddressReader(config.trustedProxies),
+    rateLimiters,
+    uptime,
+    sessions: new SessionService(database, clock, rateLimiters.guestCreation, config.sessionSecret),
+    tables,
+    tableCodes: new TableCodeLookup(database, rateLimiters.failedLookup),
+    membership: new MembershipService(tables),
+    presence: new PresenceService(database, clock, tables),
+    matches,
+    host: new HostService(tables, matches),
+  };
+}

@@ -1,0 +1,109 @@
+import Joi from 'joi';
+import { StartupError } from './StartupError';
+
+const DEFAULT_PORT = 3000;
+const MIN_SESSION_SECRET_LENGTH = 32;
+
+export interface RateLimitConfig {
+  guestsPerHour: number;
+  failedLookupsPerMinute: number;
+  emojisPerMinute: number;
+  liveMessagesPerMinute: number;
+}
+
+export interface AppLinkConfig {
+  appleTeamId?: string;
+  androidFingerprints: string[];
+  appStoreUrl?: string;
+  playStoreUrl?: string;
+}
+
+export interface Config {
+  port: number;
+  databaseUrl: string;
+  sessionSecret: string;
+  publicUrl: string;
+  logLevel: string;
+  trustedProxies: string[];
+  rateLimits: RateLimitConfig;
+  appLinks: AppLinkConfig;
+}
+
+interface Environment {
+  PORT: number;
+  DATABASE_URL: string;
+  SESSION_SECRET: string;
+  PUBLIC_URL: string;
+  LOG_LEVEL: string;
+  TRUSTED_PROXIES: string[];
+  GUESTS_PER_HOUR: number;
+  FAILED_LOOKUPS_PER_MINUTE: number;
+  EMOJIS_PER_MINUTE: number;
+  LIVE_MESSAGES_PER_MINUTE: number;
+  APPLE_TEAM_ID?: string;
+  ANDROID_CERT_FINGERPRINTS: string[];
+  APP_STORE_URL?: string;
+  PLAY_STORE_URL?: string;
+}
+
+function createListSchema(itemSchema: Joi.StringSchema): Joi.AnySchema {
+  const listSchema = Joi.array<string[]>().items(itemSchema.trim());
+  return Joi.string()
+    .custom((list: string) => Joi.attempt(list.split(','), listSchema))
+    .default([]);
+}
+
+const httpUrl = Joi.string().uri({ scheme: ['http', 'https'] });
+const limit = Joi.number().integer().min(1);
+
+const environmentSchema = Joi.object<Environment>({
+  PORT: Joi.number().port().default(DEFAULT_PORT),
+  DATABASE_URL: Joi.string()
+    .pattern(/^postgres(ql)?:\/\//)
+    .required()
+    .messages({ 'string.pattern.base': '{{#label}} must start with postgres://' }),
+  SESSION_SECRET: Joi.string().min(MIN_SESSION_SECRET_LENGTH).required(),
+  PUBLIC_URL: httpUrl.required(),
+  LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
+  TRUSTED_PROXIES: createListSchema(Joi.string().ip()),
+  GUESTS_PER_HOUR: limit.default(120),
+  FAILED_LOOKUPS_PER_MINUTE: limit.default(30),
+  EMOJIS_PER_MINUTE: limit.default(20),
+  LIVE_MESSAGES_PER_MINUTE: limit.default(120),
+  APPLE_TEAM_ID: Joi.string().alphanum().length(10),
+  ANDROID_CERT_FINGERPRINTS: createListSchema(
+    Joi.string()
+      .uppercase()
+      .pattern(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'SHA-256 fingerprint'),
+  ),
+  APP_STORE_URL: httpUrl,
+  PLAY_STORE_URL: httpUrl,
+});
+
+/** Validates the environment variables that docs/server.md lists. */
+export function parseConfig(variables: NodeJS.ProcessEnv): Config {
+  const result = environmentSchema.validate(variables, { stripUnknown: true, abortEarly: false });
+  if (result.error) throw new StartupError(`Invalid environment: ${result.error.message}.`);
+
+  const environment = result.value;
+  return {
+    port: environment.PORT,
+    databaseUrl: environment.DATABASE_URL,
+    sessionSecret: environment.SESSION_SECRET,
+    publicUrl: environment.PUBLIC_URL,
+    logLevel: environment.LOG_LEVEL,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    rateLimits: {
+      guestsPerHour: environment.GUESTS_PER_HOUR,
+      failedLookupsPerMinute: environment.FAILED_LOOKUPS_PER_MINUTE,
+      emojisPerMinute: environment.EMOJIS_PER_MINUTE,
+      liveMessagesPerMinute: environment.LIVE_MESSAGES_PER_MINUTE,
+    },
+    appLinks: {
+      appleTeamId: environment.APPLE_TEAM_ID,
+      androidFingerprints: environment.ANDROID_CERT_FINGERPRINTS,
+      appStoreUrl: environment.APP_STORE_URL,
+      playStoreUrl: environment.PLAY_STORE_URL,
+    },
+  };
+}

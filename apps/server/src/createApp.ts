@@ -1,0 +1,43 @@
+import { LIVE_PATH, MAX_BODY_BYTES } from '@card-table/protocol';
+import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { createAuthRoutes } from './auth/authRoutes';
+import { requireSession } from './auth/requireSession';
+import type { Components } from './components';
+import { ApiError } from './http/ApiError';
+import type { HttpEnvironment } from './http/environment';
+import { createErrorHandler, respondWithError } from './http/errorHandler';
+import { createLinkRoutes } from './links/linkRoutes';
+import type { LiveEndpoint } from './live/LiveEndpoint';
+import { createMatchRoutes } from './matches/matchRoutes';
+import { createHostRoutes, createMemberRoutes } from './tables/tableRoutes';
+import { createUserRoutes } from './users/userRoutes';
+
+const AUTHENTICATED_PATHS = ['/me/*', '/tables/*', '/matches/*'];
+
+export function createApp(components: Components, live: LiveEndpoint): Hono<HttpEnvironment> {
+  const app = new Hono<HttpEnvironment>();
+  app.onError(createErrorHandler(components.logger));
+  app.notFound((context) => respondWithError(context, new ApiError('routeNotFound')));
+
+  app.get(LIVE_PATH, live.createHandler());
+
+  for (const middleware of components.middleware) app.use(middleware);
+  app.use(
+    bodyLimit({
+      maxSize: MAX_BODY_BYTES,
+      onError: (context) =>
+        respondWithError(context, new ApiError('payloadTooLarge', { maxBytes: MAX_BODY_BYTES })),
+    }),
+  );
+  for (const path of AUTHENTICATED_PATHS) app.use(path, requireSession(components.sessions));
+
+  app.get('/health', (context) => context.json({ status: 'ok' }));
+  app.route('/', createLinkRoutes(components));
+  app.route('/auth', createAuthRoutes(components));
+  app.route('/me', createUserRoutes(components));
+  app.route('/tables', createMemberRoutes(components));
+  app.route('/tables', createHostRoutes(components));
+  app.route('/', createMatchRoutes(components));
+  return app;
+}

@@ -1,0 +1,15 @@
+import { Migrator, type Migration } from 'kysely';
+import * as createTables from './migrations/001_createTables';
+import type { Database } from './schema';
+
+/** Applied in key order. A released migration never changes. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001_createTables': createTables,
+};
+
+/** Kysely holds an advisory lock meanwhile, so several processes can start together. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error !== undefined) throw new Error('Database migration failed', { cause: error });
+}

@@ -1,0 +1,42 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { RateLimitConfig } from '../config';
+import { ApiError } from './ApiError';
+
+const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 3_600;
+
+export class RateLimiter {
+  private readonly limiter: RateLimiterMemory;
+
+  constructor(points: number, durationSeconds: number) {
+    this.limiter = new RateLimiterMemory({ points, duration: durationSeconds });
+  }
+
+  /** Counts one use by `key`, and throws `rateLimited` when that exceeds the limit. */
+  async consume(key: string): Promise<void> {
+    const usage = await this.limiter.penalty(key);
+    if (usage.consumedPoints <= this.limiter.points) return;
+    throw new ApiError('rateLimited', { retryAfterSeconds: Math.ceil(usage.msBeforeNext / 1000) });
+  }
+
+  /** Reverses one `consume`. */
+  async refund(key: string): Promise<void> {
+    await this.limiter.reward(key);
+  }
+}
+
+export interface RateLimiters {
+  guestCreation: RateLimiter;
+  failedLookup: RateLimiter;
+  emoji: RateLimiter;
+  liveMessage: RateLimiter;
+}
+
+export function createRateLimiters(config: RateLimitConfig): RateLimiters {
+  return {
+    guestCreation: new RateLimiter(config.guestsPerHour, HOUR_SECONDS),
+    failedLookup: new RateLimiter(config.failedLookupsPerMinute, MINUTE_SECONDS),
+    emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
+    liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),
+  };
+}

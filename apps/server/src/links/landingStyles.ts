@@ -1,0 +1,66 @@
+/** The page's fonts: the path that serves each, and the package file behind it. */
+export const FONTS = [
+  {
+    family: 'Fraunces',
+    weight: 600,
+    path: '/fonts/fraunces-600.ttf',
+    file: '@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
+  },
+  {
+    family: 'Figtree',
+    weight: 500,
+    path: '/fonts/figtree-500.ttf',
+    file: '@expo-google-fonts/figtree/500Medium/Figtree_500Medium.ttf',
+  },
+  {
+    family: 'Figtree',
+    weight: 800,
+    path: '/fonts/figtree-800.ttf',
+    file: '@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf',
+  },
+];
+
+const FONT_FACES = FONTS.map(
+  ({ family, weight, path }) =>
+    `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(${path}); }`,
+);
+
+export const BACKGROUND_COLOR = '#0C1815';
+
+export const LANDING_STYLES = `
+${FONT_FACES.join('\n')}
+* { box-sizing: border-box; margin: 0; }
+body {
+  display: grid; place-items: center; min-height: 100dvh; padding: 24px 16px;
+  background: ${BACKGROUND_COLOR}; color: #F6F1E4;
+  font: 500 17px/22px Figtree, system-ui, sans-serif; text-align: center;
+}
+main { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; width: 100%; max-width: 420px; }
+h1, .brand { font-family: Fraunces, Georgia, serif; font-weight: 600; }
+.brand { font-size: 22px; line-height: 25px; color: #F0C05A; }
+h1 { font-size: 30px; line-height: 33px; overflow-wrap: anywhere; text-wrap: balance; }
+.mat {
+  display: grid; gap: 12px; padding: 28px 16px 24px; border: 1px solid #FFFFFF1F; border-radius: 24px;
+  background: radial-gradient(circle at 50% 25%, #21795A, #14533F 55%, #0B3227);
+}
+.mat p { color: #DCE8E2; text-wrap: balance; }
+.fan { width: 220px; margin: 0 auto; overflow: visible; font: 800 26px Figtree, sans-serif; }
+.fan rect { fill: #FFFDF6; filter: drop-shadow(0 3px 5px #00000059); }
+.code {
+  margin-top: 8px; white-space: nowrap; font-size: 26px; font-weight: 800;
+  -webkit-user-select: all; user-select: all;
+}
+.code span {
+  display: inline-block; width: min(46px, 14.5%); margin: 0 1%; border-radius: 12px;
+  background: #00000052; line-height: 54px;
+}
+.button {
+  display: grid; place-items: center; flex: 1; min-height: 52px; padding: 0 16px; border-radius: 16px;
+  background: #21352E; color: inherit; font-weight: 800; text-decoration: none;
+}
+.button.primary { background: linear-gradient(#F7D27C, #E8B146); color: #241A04; }
+.button:active { transform: scale(0.98); filter: brightness(0.92); }
+.button:focus-visible { outline: 3px solid #F6F1E4; outline-offset: 2px; }
+.stores { display: flex; gap: 12px; }
+.note { color: #B9CBC3; font-size: 15px; line-height: 21px; text-wrap: balance; }
+`;

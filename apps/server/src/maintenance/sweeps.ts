@@ -1,0 +1,75 @@
+// Each sweep finds candidates without locks, then confirms each one while its table is locked.
+import { BOT_TAKEOVER_MS, HEARTBEAT_TIMEOUT_MS, TABLE_IDLE_TIMEOUT_MS } from '@card-table/protocol';
+import type { Components } from '../components';
+import { listDueTableIds } from '../matches/moveRepository';
+import { closeTable, SUBSTITUTE_BOT_LEVEL } from '../tables/seating';
+import { requirePlayerSeat } from '../tables/table';
+import { listAbsentPlayers, listIdleTableIds } from '../tables/tableQueries';
+
+/** Returns the time `timeoutMs` ago, or null if the service has not been up for that long. */
+function getCutoff({ clock, uptime }: Components, timeoutMs: number): Date | null {
+  const cutoff = clock.now() - timeoutMs;
+  return cutoff >= uptime.resumedAt ? new Date(cutoff) : null;
+}
+
+/** A failure at one table does not keep the sweep from the others. */
+async function visitTables(
+  { logger }: Components,
+  tableIds: string[],
+  visitTable: (tableId: string) => Promise<unknown>,
+): Promise<void> {
+  const visits = [...new Set(tableIds)].map((tableId) =>
+    visitTable(tableId).catch((error: unknown) =>
+      logger.error({ err: error, tableId }, 'Sweep failed'),
+    ),
+  );
+  await Promise.all(visits);
+}
+
+async function sweepAbsentPlayers(
+  components: Components,
+  scope: 'connected' | 'playing',
+  timeoutMs: number,
+): Promise<void> {
+  const cutoff = getCutoff(components, timeoutMs);
+  if (!cutoff) return;
+  const candidates = await listAbsentPlayers(components.database, scope, cutoff);
+  const tableIds = candidates.map((candidate) => candidate.tableId);
+  await visitTables(components, tableIds, (tableId) =>
+    components.tables.update(tableId, async (table, { database }) => {
+      for (const { userId } of await listAbsentPlayers(database, scope, cutoff, tableId)) {
+        const seat = requirePlayerSeat(table, userId);
+        // A seat that has reconnected since the last flush of the presence times stays the player's.
+        if (scope === 'playing' && !seat.isConnected) seat.botLevel = SUBSTITUTE_BOT_LEVEL;
+        if (scope === 'connected') seat.isConnected = false;
+      }
+    }),
+  );
+}
+
+async function closeIdleTables(components: Components): Promise<void> {
+  const cutoff = getCutoff(components, TABLE_IDLE_TIMEOUT_MS);
+  if (!cutoff) return;
+  await visitTables(components, await listIdleTableIds(components.database, cutoff), (tableId) =>
+    components.tables.update(tableId, async (table, transaction) => {
+      const idleTableIds = await listIdleTableIds(transaction.database, cutoff, tableId);
+      if (idleTableIds.includes(tableId)) await closeTable(table, transaction);
+    }),
+  );
+}
+
+async function resumeDueMatches(components: Components): Promise<void> {
+  const { database, clock, matches } = components;
+  const tableIds = await listDueTableIds(database, new Date(clock.now()));
+  await visitTables(components, tableIds, (tableId) => matches.resume(tableId));
+}
+
+export async function runSweeps(components: Components): Promise<void> {
+  await components.uptime.recordHeartbeat();
+  await components.presence.flush();
+  // Covers the sockets of a process that ended without reporting their close.
+  await sweepAbsentPlayers(components, 'connected', HEARTBEAT_TIMEOUT_MS);
+  await sweepAbsentPlayers(components, 'playing', BOT_TAKEOVER_MS);
+  await closeIdleTables(components);
+  await resumeDueMatches(components);
+}

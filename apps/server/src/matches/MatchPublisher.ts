@@ -1,0 +1,55 @@
+import { createPrivateView, createPublicView, redactEvents, type Match } from '@card-table/engine';
+import type { PublicMatchState, SeatMatchState } from '@card-table/protocol';
+import type { Clock } from '../clock';
+import { publishToTable, publishToUser } from '../live/rooms';
+import type { PubSub } from '../pubSub';
+import type { Table } from '../tables/table';
+import type { ProgressStep } from './matchLifecycle';
+import { getTurnTimer, type MatchProgress } from './matchProgress';
+
+/** Turns one table's match into what clients may see. Nothing else sends match state. */
+export class MatchPublisher {
+  private lastMatch: Match | null = null;
+  /** The serialized private views of `lastMatch`, by seat index. */
+  private readonly lastHands = new Map<number, string>();
+
+  constructor(
+    private readonly pubSub: PubSub,
+    private readonly clock: Clock,
+  ) {}
+
+  createSeatState(table: Table, progress: MatchProgress, seatIndex: number): SeatMatchState {
+    const state = this.createPublicState(table, progress);
+    return { ...state, hand: createPrivateView(progress.match, seatIndex, state.view) };
+  }
+
+  /** `previousMatch` is the match before the move, or null for the first deal. */
+  publishStep(table: Table, step: ProgressStep, previousMatch: Match | null): void {
+    // When another process published the previous move, `lastHands` is not what the clients hold.
+    if (previousMatch === null || previousMatch !== this.lastMatch) this.lastHands.clear();
+    this.lastMatch = step.progress.match;
+
+    const state = this.createPublicState(table, step.progress);
+    const position = { tableId: table.id, matchId: state.matchId, seq: state.seq };
+    const publicEvents = redactEvents(step.events, null);
+    const publicEventsJson = JSON.stringify(publicEvents);
+    for (const { index, player } of table.seats) {
+      if (!player) continue;
+      const hand = createPrivateView(step.progress.match, index, state.view);
+      const handJson = JSON.stringify(hand);
+      const events = redactEvents(step.events, index);
+      const isHandUnchanged = this.lastHands.get(index) === handJson;
+      if (isHandUnchanged && JSON.stringify(events) === publicEventsJson) continue;
+      this.lastHands.set(index, handJson);
+      publishToUser(this.pubSub, player.id, { type: 'hand', ...position, hand, events });
+    }
+    publishToTable(this.pubSub, table.id, { type: 'move', ...position, events: publicEvents });
+    publishToTable(this.pubSub, table.id, { type: 'state', tableId: table.id, ...state });
+  }
+
+  private createPublicState(table: Table, progress: MatchProgress): PublicMatchState {
+    const { matchId, match } = progress;
+    const timer = getTurnTimer(table, progress, this.clock.now());
+    return { matchId, seq: match.seq, view: createPublicView(match), timer };
+  }
+}

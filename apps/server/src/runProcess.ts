@@ -1,0 +1,17 @@
+import { StartupError } from './StartupError';
+
+function exitWithError(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
+
+/** Runs a server as this process: SIGINT or SIGTERM stops it, and a failed start exits with 1. */
+export function runProcess(startServer: () => Promise<{ stop(): Promise<void> }>): void {
+  startServer()
+    .then(async (server) => {
+      await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+      await server.stop();
+      process.exit(0);
+    })
+    .catch(exitWithError);
+}

@@ -1,0 +1,44 @@
+import type { MiddlewareHandler } from 'hono';
+import path from 'node:path';
+import { pino, type Logger } from 'pino';
+import { createBotPool, type BotPool } from './bots/botPool';
+import { systemClock, type Clock } from './clock';
+import type { Config } from './config';
+import { createDatabase } from './database/connection';
+import type { Database } from './database/schema';
+import { createInProcessPubSub, type PubSub } from './pubSub';
+
+/** Everything that the server takes from outside. It closes `database` and `botPool` on stop. */
+export interface Services {
+  config: Config;
+  logger: Logger;
+  database: Database;
+  clock: Clock;
+  pubSub: PubSub;
+  botPool: BotPool;
+  /** Multiplies bot delays and the time allowed for animations; 1 in play. */
+  paceScale: number;
+  /** Runs before every route. */
+  middleware: MiddlewareHandler[];
+  /** Returns the origin of share links, for a request to `requestUrl`. */
+  getPublicUrl: (requestUrl: string) => string;
+}
+
+/** Returns the production services. The build puts botWorker.js beside the server bundle. */
+export function createServices(config: Config, overrides: Partial<Services> = {}): Services {
+  // PostgreSQL's `detail` and `where` quote row values, which can be seeds or hands.
+  const logger =
+    overrides.logger ?? pino({ level: config.logLevel, redact: ['err.detail', 'err.where'] });
+  return {
+    config,
+    logger,
+    database: createDatabase(config.databaseUrl, logger),
+    clock: systemClock,
+    pubSub: createInProcessPubSub(),
+    botPool: overrides.botPool ?? createBotPool(path.join(__dirname, 'botWorker.js'), 1),
+    paceScale: 1,
+    middleware: [],
+    getPublicUrl: () => config.publicUrl,
+    ...overrides,
+  };
+}

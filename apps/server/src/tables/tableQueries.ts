@@ -1,0 +1,96 @@
+import type { ActiveTable, TablePosition } from '@card-table/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../database/schema';
+
+export interface SeatReference {
+  tableId: string;
+  userId: string;
+}
+
+export function findActiveTable(
+  database: Database,
+  userId: string,
+): Promise<ActiveTable | undefined> {
+  return database
+    .selectFrom('seats')
+    .innerJoin('tables', 'tables.id', 'seats.table_id')
+    .select(['id', 'code', 'game_id as gameId', 'status'])
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+}
+
+export async function findOpenTableId(
+  database: Database,
+  code: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('tables')
+    .select('id')
+    .where('code', '=', code)
+    .where('status', '<>', sql.lit('closed' as const))
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export function findSeatPosition(
+  database: Database,
+  { tableId, userId }: SeatReference,
+): Promise<(TablePosition & { isConnected: boolean }) | undefined> {
+  // The snapshot of the first deal stands for seq 0, which has no move.
+  const seq = sql<number | null>`coalesce(
+    (select max(seq) from moves where match_id = tables.match_id),
+    (select max(seq) from round_snapshots where match_id = tables.match_id)
+  )`;
+  return database
+    .selectFrom('seats')
+    .innerJoin('tables', 'tables.id', 'seats.table_id')
+    .select(['id as tableId', 'version', 'is_connected as isConnected', seq.as('seq')])
+    .where('table_id', '=', tableId)
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+}
+
+/** Lists the players last seen at or before `cutoff`, among the connected or among those in play. */
+export function listAbsentPlayers(
+  database: Database,
+  scope: 'connected' | 'playing',
+  cutoff: Date,
+  tableId?: string,
+): Promise<SeatReference[]> {
+  let query = database
+    .selectFrom('seats')
+    .innerJoin('tables', 'tables.id', 'seats.table_id')
+    .innerJoin('users', 'users.id', 'seats.user_id')
+    .select(['tables.id as tableId', 'users.id as userId'])
+    .where('last_seen_at', '<=', cutoff);
+  if (tableId !== undefined) query = query.where('tables.id', '=', tableId);
+  if (scope === 'connected') return query.where('is_connected', '=', true).execute();
+  return query.where('status', '=', 'playing').where('bot_level', 'is', null).execute();
+}
+
+/** Lists the open tables with no player action after `cutoff`, optionally only `tableId`. */
+export async function listIdleTableIds(
+  database: Database,
+  cutoff: Date,
+  tableId?: string,
+): Promise<string[]> {
+  let query = database
+    .selectFrom('tables')
+    .select('id')
+    .where('status', '<>', sql.lit('closed' as const))
+    .where('last_activity_at', '<=', cutoff)
+    .where((tables) =>
+      tables.not(
+        tables.exists(
+          tables
+            .selectFrom('moves')
+            .select('seq')
+            .whereRef('moves.match_id', '=', 'tables.match_id')
+            .where('source', '=', 'player')
+            .where('moves.created_at', '>', cutoff),
+        ),
+      ),
+    );
+  if (tableId !== undefined) query = query.where('id', '=', tableId);
+  return (await query.execute()).map((row) => row.id);
+}

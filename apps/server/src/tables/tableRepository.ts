@@ -1,0 +1,124 @@
+import { pickRandomItem } from '@card-table/engine';
+import {
+  TABLE_CODE_ALPHABET,
+  TABLE_CODE_LENGTH,
+  type MatchCommitment,
+  type Player,
+} from '@card-table/protocol';
+import type { Insertable } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { randomInt } from 'node:crypto';
+import type { Database, Schema } from '../database/schema';
+import { ApiError } from '../http/ApiError';
+import { containsProfanity } from '../users/wordFilter';
+import type { Table } from './table';
+
+function generateTableCode(): string {
+  const alphabet = Array.from(TABLE_CODE_ALPHABET);
+  const pickCharacter = (): string => pickRandomItem(alphabet, { nextIndex: randomInt });
+  const code = Array.from({ length: TABLE_CODE_LENGTH }, pickCharacter).join('');
+  return containsProfanity(code) ? generateTableCode() : code;
+}
+
+/** Inserts the table, without seats, under a code that no open table has. Returns its id. */
+export async function insertTable(
+  database: Database,
+  row: Omit<Insertable<Schema['tables']>, 'code'>,
+): Promise<string> {
+  const insertedRow = await database
+    .insertInto('tables')
+    .values({ ...row, code: generateTableCode() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedRow?.id ?? insertTable(database, row);
+}
+
+export async function lockTableRow(transaction: Database, tableId: string): Promise<void> {
+  await transaction
+    .selectFrom('tables')
+    .select('id')
+    .where('id', '=', tableId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Reads the table with its seats in one statement, and so from one snapshot. */
+export async function loadTable(database: Database, tableId: string): Promise<Table> {
+  const table = await database
+    .selectFrom('tables')
+    .select((tables) => [
+      'id',
+      'version',
+      'code',
+      'status',
+      'game_id as gameId',
+      'host_id as hostId',
+      'house_rules as houseRules',
+      'turn_timeout_seconds as turnTimeoutSeconds',
+      'last_activity_at as lastActivityAt',
+      jsonObjectFrom<MatchCommitment>(
+        tables
+          .selectFrom('matches')
+          .select(['matches.id', 'seed_hash as seedHash', 'nonces'])
+          .whereRef('matches.id', '=', 'tables.match_id'),
+      ).as('match'),
+      jsonArrayFrom(
+        tables
+          .selectFrom('seats')
+          .select((seats) => [
+            'seat_index as index',
+            'bot_level as botLevel',
+            'is_ready as isReady',
+            'is_connected as isConnected',
+            'is_idle as isIdle',
+            'cosmetic_ids as cosmeticIds',
+            'seated_at_version as seatedAtVersion',
+            jsonObjectFrom<Player>(
+              seats
+                .selectFrom('users')
+                .select(['users.id', 'display_name as displayName', 'avatar_id as avatarId'])
+                .whereRef('users.id', '=', 'seats.user_id'),
+            ).as('player'),
+          ])
+          .whereRef('seats.table_id', '=', 'tables.id')
+          .orderBy('seat_index'),
+      ).as('seats'),
+    ])
+    .where('id', '=', tableId)
+    .executeTakeFirst();
+  if (!table) throw new ApiError('tableNotFound');
+  return table;
+}
+
+/** A closed table keeps no seats, which frees its players for another table. */
+export async function saveTable(transaction: Database, table: Table): Promise<void> {
+  await transaction
+    .updateTable('tables')
+    .set({
+      version: table.version,
+      host_id: table.hostId,
+      status: table.status,
+      seat_count: table.seats.length,
+      turn_timeout_seconds: table.turnTimeoutSeconds,
+      match_id: table.match?.id ?? null,
+      last_activity_at: table.lastActivityAt,
+    })
+    .where('id', '=', table.id)
+    .execute();
+  await transaction.deleteFrom('seats').where('table_id', '=', table.id).execute();
+  if (table.status === 'closed') return;
+
+  const seatRows = table.seats.map((seat) => ({
+    table_id: table.id,
+    seat_index: seat.index,
+    user_id: seat.player?.id ?? null,
+    bot_level: seat.botLevel,
+    is_ready: seat.isReady,
+    is_connected: seat.isConnected,
+    is_idle: seat.isIdle,
+    cosmetic_ids: JSON.stringify(seat.cosmeticIds),
+    seated_at_version: seat.seatedAtVersion,
+  }));
+  await transaction.insertInto('seats').values(seatRows).execute();
+}

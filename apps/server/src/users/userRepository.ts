@@ -1,0 +1,62 @@
+import type { Player, Profile } from '@card-table/protocol';
+import { sql } from 'kysely';
+import type { Database } from '../database/schema';
+
+const PLAYER_COLUMNS = ['id', 'display_name as displayName', 'avatar_id as avatarId'] as const;
+
+export function insertGuest(database: Database, profile: Profile, now: Date): Promise<Player> {
+  return database
+    .insertInto('users')
+    .values({
+      display_name: profile.displayName,
+      avatar_id: profile.avatarId,
+      created_at: now,
+      last_seen_at: now,
+    })
+    .returning(PLAYER_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function getPlayer(database: Database, userId: string): Promise<Player> {
+  return database
+    .selectFrom('users')
+    .select(PLAYER_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Records the user as present. In a transaction, this also locks the user's row. */
+export function markPlayerSeen(database: Database, userId: string, now: Date): Promise<Player> {
+  return database
+    .updateTable('users')
+    .set({ last_seen_at: now })
+    .where('id', '=', userId)
+    .returning(PLAYER_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function updateProfile(
+  database: Database,
+  userId: string,
+  profile: Profile,
+): Promise<Player> {
+  return database
+    .updateTable('users')
+    .set({ display_name: profile.displayName, avatar_id: profile.avatarId })
+    .where('id', '=', userId)
+    .returning(PLAYER_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateLastSeenTimes(
+  database: Database,
+  timesByUserId: Map<string, Date>,
+): Promise<void> {
+  const userIds = [...timesByUserId.keys()];
+  const times = [...timesByUserId.values()];
+  await sql`
+    update users set last_seen_at = greatest(users.last_seen_at, batch.last_seen_at)
+    from unnest(${userIds}::uuid[], ${times}::timestamptz[]) as batch (id, last_seen_at)
+    where users.id = batch.id
+  `.execute(database);
+}
