@@ -49,7 +49,14 @@ interface Environment {
 function createListSchema(itemSchema: Joi.StringSchema): Joi.AnySchema {
   const listSchema = Joi.array<string[]>().items(itemSchema.trim());
   return Joi.string()
-    .custom((list: string) => Joi.attempt(list.split(','), listSchema))
+    .custom((list: string, helpers) => {
+      const result = listSchema.validate(list.split(','), { errors: { label: false } });
+      if (!result.error) return result.value;
+      return helpers.message(
+        { custom: '{{#label}} has an item that {#reason}' },
+        { reason: result.error.message },
+      );
+    })
     .default([]);
 }
 
@@ -80,9 +87,13 @@ const environmentSchema = Joi.object<Environment>({
   PLAY_STORE_URL: httpUrl,
 });
 
-/** Validates the environment variables that docs/server.md lists. */
+/** Validates the environment variables that docs/server.md lists. An empty one counts as unset. */
 export function parseConfig(variables: NodeJS.ProcessEnv): Config {
-  const result = environmentSchema.validate(variables, { stripUnknown: true, abortEarly: false });
+  const setVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const result = environmentSchema.validate(setVariables, {
+    stripUnknown: true,
+    abortEarly: false,
+  });
   if (result.error) throw new StartupError(`Invalid environment: ${result.error.message}.`);
 
   const environment = result.value;
