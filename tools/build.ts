@@ -1,15 +1,14 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
 import { z } from 'zod';
 import { findNonProductionModules } from './bundleModules';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runExpoExport } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
-const SERVER_ENTRY_POINTS = ['apps/server/src/main.ts'];
-const SERVER_OUTPUT_DIRECTORY = 'dist/server';
+const SERVER_METAFILE_PATH = path.join(ROOT_DIRECTORY, 'apps/server/dist/metafile.json');
 const MOBILE_OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 
+const metafileSchema = z.object({ inputs: z.record(z.string(), z.unknown()) });
 const sourceMapSchema = z.object({ sources: z.array(z.string()).nonempty() });
 
 function assertProductionBundle(bundleName: string, modulePaths: string[]): void {
@@ -22,19 +21,14 @@ function assertProductionBundle(bundleName: string, modulePaths: string[]): void
   console.log(`Built ${bundleName}: ${modulePaths.length} modules, none from dev/ or test/`);
 }
 
-async function buildServer(): Promise<void> {
-  const { metafile } = await build({
-    absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: SERVER_ENTRY_POINTS,
-    entryNames: '[name]',
-    outdir: SERVER_OUTPUT_DIRECTORY,
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    sourcemap: true,
-    metafile: true,
-  });
-  assertProductionBundle('server', Object.keys(metafile.inputs));
+async function readJson(filePath: string): Promise<unknown> {
+  return JSON.parse(await readFile(filePath, 'utf8'));
+}
+
+/** The server's own build script has run before this one. */
+async function checkServerBundle(): Promise<void> {
+  const { inputs } = metafileSchema.parse(await readJson(SERVER_METAFILE_PATH));
+  assertProductionBundle('server', Object.keys(inputs));
 }
 
 async function listHermesModules(platform: string): Promise<string[]> {
@@ -44,8 +38,8 @@ async function listHermesModules(platform: string): Promise<string[]> {
   if (sourceMapName === undefined) {
     throw new Error(`No Hermes source map (*.hbc.map) in ${bundleDirectory}`);
   }
-  const sourceMapText = await readFile(path.join(bundleDirectory, sourceMapName), 'utf8');
-  const { sources } = sourceMapSchema.parse(JSON.parse(sourceMapText));
+  const sourceMap = await readJson(path.join(bundleDirectory, sourceMapName));
+  const { sources } = sourceMapSchema.parse(sourceMap);
   // The checkout itself may be under a directory named dev or test.
   return sources.map((source) => source.replace(ROOT_DIRECTORY, ''));
 }
@@ -62,4 +56,4 @@ async function buildApp(): Promise<void> {
   }
 }
 
-void buildServer().then(buildApp);
+void checkServerBundle().then(buildApp);

@@ -1,6 +1,9 @@
 import { chromium, type Browser, type Page } from 'playwright-core';
 import which from 'which';
-import { startServerProcess, type ServerProcessOptions } from '../../tools/serverProcess';
+import {
+  startServerProcess,
+  type ServerProcessOptions,
+} from '../../apps/server/test/serverProcess';
 import { startStaticServer } from './staticServer';
 import { applyViewport, type ViewportName } from './viewports';
 import { prepareWebExport } from './webExport';
@@ -11,6 +14,8 @@ const CHROMIUM_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-quic',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  '--use-fake-device-for-media-stream',
 ];
 
 export type ClientOptions = {

@@ -17,6 +17,7 @@ export * from './ScreenHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './SplitScreen';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, colors, radii, showToast, sizes, spacing, Text } from '../../ui';
+import { Button, colors, radii, showToast, sizes, spacing, Text, useWindowLayout } from '../../ui';
 import { MatPanel } from '../lobby/MatPanel';
 import { CodeField } from './CodeField';
 
@@ -19,6 +19,7 @@ interface CodePanelProps {
 
 export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
 
   async function pasteCode(): Promise<void> {
     // Reading fails when the player refuses the system's paste prompt.
@@ -33,9 +34,11 @@ export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelP
         <Text variant="display" role="heading" align="center">
           {t('join.heading')}
         </Text>
-        <Text color="textOnMat" align="center">
-          {t('join.instructions')}
-        </Text>
+        {!(isShort && errorMessage !== null) && (
+          <Text color="textOnMat" align="center">
+            {t('join.instructions')}
+          </Text>
+        )}
       </View>
       <CodeField
         code={code}
@@ -64,7 +67,7 @@ export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelP
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl, gap: spacing.lg },
+  panel: { gap: spacing.lg },
   titles: { gap: spacing.xs },
   error: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, getErrorMessage } from '../../api';
-import { Button, Columns, Screen, ScreenHeader, showToast } from '../../ui';
+import { Button, ScreenHeader, showToast, SplitScreen } from '../../ui';
 import { openTable, useTakeSeat } from '../lobby';
 import { CodePanel } from './CodePanel';
 import { QrScanner } from './QrScanner';
@@ -71,7 +71,7 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
   }
 
   return (
-    <Screen
+    <SplitScreen
       header={<ScreenHeader title={t('join.title')} />}
       footer={
         blockingTableId === null ? (
@@ -85,20 +85,17 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
           <Button label={t('join.returnToGame')} onPress={() => openTable(blockingTableId)} />
         )
       }
-    >
-      <Columns
-        left={
-          <CodePanel
-            code={code}
-            errorMessage={getFieldError()}
-            onChange={changeCode}
-            onSubmit={() => submitCode(code)}
-          />
-        }
-        right={
-          <ScanPanel isCameraDenied={cameraState === 'denied'} onScan={() => void openScanner()} />
-        }
-      />
-    </Screen>
+      first={
+        <CodePanel
+          code={code}
+          errorMessage={getFieldError()}
+          onChange={changeCode}
+          onSubmit={() => submitCode(code)}
+        />
+      }
+      second={
+        <ScanPanel isCameraDenied={cameraState === 'denied'} onScan={() => void openScanner()} />
+      }
+    />
   );
 }

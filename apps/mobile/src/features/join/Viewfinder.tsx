@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../ui';
@@ -9,14 +10,16 @@ const CORNERS_PATH =
 /** Four gold corners that mark where to hold the QR code. */
 export function Viewfinder({ size }: { size: number }): ReactNode {
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100">
-      <Path
-        d={CORNERS_PATH}
-        fill="none"
-        stroke={colors.accent}
-        strokeWidth={2}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <View>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Path
+          d={CORNERS_PATH}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
   );
 }

@@ -10,6 +10,8 @@ export function MatPanel({ style, ...matProps }: ComponentProps<typeof Mat>): Re
 
 const styles = StyleSheet.create({
   panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
     padding: spacing.lg,
     gap: spacing.md,
     borderRadius: radii.panel,

@@ -1,38 +1,45 @@
-import type { ActiveTable, ActiveTableResponse } from '@card-table/protocol';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect, usePathname } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import type { ActiveTable } from '@card-table/protocol';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
-import { useApi } from '../../api';
-import { openTable } from './tableNavigation';
+import { isTransientError, showErrorToast, useApi } from '../../api';
+import { navigateHome } from './tableNavigation';
 
-export const ACTIVE_TABLE_QUERY_KEY = ['activeTable'];
-
-function useActiveTableQuery(): UseQueryResult<ActiveTableResponse> {
-  const api = useApi();
-  return useQuery({ queryKey: ACTIVE_TABLE_QUERY_KEY, queryFn: api.getActiveTable });
-}
+const ACTIVE_TABLE_QUERY_KEY = ['activeTable'];
+const LEAVE_TABLE_MUTATION_KEY = ['leaveTable'];
 
 /** Returns the table where the player has a seat. Null when there is none or it is unknown. */
 export function useActiveTable(): ActiveTable | null {
-  const { data, refetch } = useActiveTableQuery();
+  const api = useApi();
+  const { data, refetch } = useQuery({
+    queryKey: ACTIVE_TABLE_QUERY_KEY,
+    queryFn: api.getActiveTable,
+  });
   useFocusEffect(
     useCallback(() => {
       void refetch({ cancelRefetch: false });
     }, [refetch]),
   );
-  return data?.table ?? null;
+  const isLeaving = useIsMutating({ mutationKey: LEAVE_TABLE_MUTATION_KEY }) > 0;
+  return isLeaving ? null : (data?.table ?? null);
 }
 
-/** Opens the player's table once per launch, unless a link or a tap has already led elsewhere. */
-export function useReturnToActiveTable(): void {
-  const { data, isFetched } = useActiveTableQuery();
-  const pathname = usePathname();
-  const isHandled = useRef(false);
-
-  useEffect(() => {
-    if (!isFetched || isHandled.current) return;
-    isHandled.current = true;
-    if (data?.table && pathname === '/') openTable(data.table.id);
-  }, [data, isFetched, pathname]);
+/** Returns a stable function that goes to Home at once and gives up the seat in the background. */
+export function useLeaveTable(tableId: string): () => void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationKey: LEAVE_TABLE_MUTATION_KEY,
+    mutationFn: api.getTableApi(tableId).leave,
+    onError: (error) => {
+      // Any other error means that the seat is already gone.
+      if (isTransientError(error)) showErrorToast(error);
+    },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ACTIVE_TABLE_QUERY_KEY }),
+  });
+  return useCallback(() => {
+    mutate();
+    navigateHome();
+  }, [mutate]);
 }

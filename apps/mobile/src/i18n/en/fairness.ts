@@ -40,8 +40,8 @@ export const fairness = {
   },
   deals: {
     title: 'Your cards',
-    round: 'Round {{number}}',
-    redeal: 'Round {{number}}, redeal',
+    round: 'Round {{number, number}}',
+    redeal: 'Round {{number, number}}, redeal',
     recorded: 'Recorded during the match',
     redealt: 'Re-dealt from the seed',
     matching_one: '{{count}} card matches',

@@ -1,7 +1,8 @@
 export const lobby = {
   subtitle: '{{matchLength}} · {{timer}}',
-  timer: '{{seconds}} s turns',
+  timer: '{{seconds, number}} s turns',
   noTimer: 'No timer',
+  opening: 'Opening the table',
   qrCode: 'QR code to join this table',
   tableCode: 'Table code {{code}}',
   shareLink: 'Share link',
@@ -10,13 +11,13 @@ export const lobby = {
   shareMessage: 'Join my {{game}} table on Card Table with the code {{code}}: {{url}}',
   shareFailed: 'Sharing is not available here.',
   players: 'Players',
-  seatsFilled: '{{occupiedCount}} of {{count}} seats',
+  seatsFilled: '{{occupiedCount, number}} of {{count}} seats',
   seat: {
     own: '{{name}} (you)',
     bot: 'Bot · {{level}}',
     empty: 'Empty seat',
-    number: 'Seat {{number}}',
-    team: 'Team {{number}}',
+    number: 'Seat {{number, number}}',
+    team: 'Team {{number, number}}',
     host: 'Host · {{position}}',
     ready: 'Ready',
     notReady: 'Not ready',
@@ -41,10 +42,12 @@ export const lobby = {
   start: 'Start game',
   fillWithBots: 'Fill with bots',
   botOffer: {
-    fillMessage: 'Bots take every empty seat.',
-    startTitle: 'Start with bots?',
-    fill: 'Add bots',
-    start: 'Add bots and start',
+    fill: { title: 'Fill with bots', message: 'Bots take every empty seat.', action: 'Add bots' },
+    start: {
+      title: 'Start with bots?',
+      message: 'This game cannot be played with this number of players.',
+      action: 'Add bots and start',
+    },
   },
   ready: 'I’m ready',
   cancelReady: 'Not ready after all',
@@ -75,7 +78,7 @@ export const lobby = {
   },
   exit: {
     left: { title: 'You left the table', message: 'Open a new table or join another one.' },
-    removed: { title: 'You were removed', message: 'The host gave up your seat at this table.' },
+    removed: { title: 'You were removed', message: 'The host removed you from this table.' },
     notMember: {
       title: 'You have no seat here',
       message: 'Ask the host for the code to join this table.',

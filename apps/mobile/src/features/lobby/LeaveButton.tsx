@@ -1,0 +1,39 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, IconButton } from '../../ui';
+import type { Lobby } from './lobby';
+
+function getMessageKey(lobby: Lobby): 'lastPlayerMessage' | 'hostMessage' | 'guestMessage' {
+  const playerCount = lobby.table.seats.filter((seat) => seat.player).length;
+  if (playerCount === 1) return 'lastPlayerMessage';
+  return lobby.isHost ? 'hostMessage' : 'guestMessage';
+}
+
+export function LeaveButton({ lobby, onLeave }: { lobby: Lobby; onLeave: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={LogOut}
+        accessibilityLabel={t('lobby.leave.action')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('lobby.leave.title')}
+        message={t(`lobby.leave.${getMessageKey(lobby)}`)}
+        confirmLabel={t('lobby.leave.confirm')}
+        cancelLabel={t('lobby.leave.cancel')}
+        onConfirm={() => {
+          setIsConfirming(false);
+          onLeave();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

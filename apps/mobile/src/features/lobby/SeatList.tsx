@@ -1,0 +1,112 @@
+import { isSeatOccupied, type Seat } from '@card-table/protocol';
+import Check from 'lucide-react-native/icons/check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, colors, Panel, sizes, spacing, Text, Touchable } from '../../ui';
+import { getSeatName, type Lobby } from './lobby';
+import { SeatIdentity, seatRowStyle } from './SeatIdentity';
+import { isSeatReady } from './startStatus';
+
+interface SeatProps {
+  lobby: Lobby;
+  seat: Seat;
+}
+
+function SeatStatus({ lobby, seat }: SeatProps): ReactNode {
+  const { t } = useTranslation();
+  const isOwnSeat = seat.index === lobby.ownSeat.index;
+  if (seat.player && !seat.isConnected && !isOwnSeat) {
+    return <Badge tone="danger" icon={WifiOff} label={t('lobby.seat.offline')} />;
+  }
+  if (isSeatReady(seat, lobby.table.hostId)) {
+    return <Badge tone="success" icon={Check} label={t('lobby.seat.ready')} />;
+  }
+  return (
+    <Text variant="caption" color="textMuted">
+      {t('lobby.seat.notReady')}
+    </Text>
+  );
+}
+
+function EmptySeatRow({ lobby, seat }: SeatProps): ReactNode {
+  const { t } = useTranslation();
+  const botLevel = lobby.table.seats.find((other) => other.botLevel)?.botLevel ?? 'easy';
+  return (
+    <View style={seatRowStyle}>
+      <SeatIdentity lobby={lobby} seat={seat} />
+      {lobby.isHost && (
+        <Button
+          label={t('lobby.seat.addBot')}
+          variant="secondary"
+          size="small"
+          isDisabled={lobby.isBusy}
+          onPress={() => lobby.send((api) => api.addBots({ botLevel, seatIndex: seat.index }))}
+        />
+      )}
+    </View>
+  );
+}
+
+function SeatRow({ lobby, seat, onPress }: SeatProps & { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  if (!isSeatOccupied(seat)) return <EmptySeatRow lobby={lobby} seat={seat} />;
+
+  const content = (
+    <>
+      <SeatIdentity lobby={lobby} seat={seat} />
+      <SeatStatus lobby={lobby} seat={seat} />
+    </>
+  );
+  if (!lobby.isHost) return <View style={seatRowStyle}>{content}</View>;
+
+  const readiness = isSeatReady(seat, lobby.table.hostId) ? 'ready' : 'notReady';
+  return (
+    <Touchable
+      accessibilityLabel={t('lobby.seat.options', { name: getSeatName(t, seat) })}
+      aria-valuetext={t(`lobby.seat.${readiness}`)}
+      style={seatRowStyle}
+      onPress={onPress}
+    >
+      {content}
+      <View style={styles.menuIcon}>
+        <EllipsisVertical size={sizes.smallIcon} color={colors.textMuted} />
+      </View>
+    </Touchable>
+  );
+}
+
+interface SeatListProps {
+  lobby: Lobby;
+  onSelectSeat: (seat: Seat) => void;
+}
+
+export function SeatList({ lobby, onSelectSeat }: SeatListProps): ReactNode {
+  const { t } = useTranslation();
+  const { seats } = lobby.table;
+  const occupiedCount = seats.filter(isSeatOccupied).length;
+
+  return (
+    <Panel
+      title={t('lobby.players')}
+      style={styles.panel}
+      accessory={
+        <Text variant="caption" color="textMuted" aria-live="polite">
+          {t('lobby.seatsFilled', { occupiedCount, count: seats.length })}
+        </Text>
+      }
+    >
+      {seats.map((seat) => (
+        <SeatRow key={seat.index} lobby={lobby} seat={seat} onPress={() => onSelectSeat(seat)} />
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 6 },
+  menuIcon: { marginHorizontal: -spacing.xs },
+});

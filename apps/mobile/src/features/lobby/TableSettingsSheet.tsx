@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../ui';
+import { TurnTimerChoice } from '../setup/TurnTimerChoice';
+import type { Lobby } from './lobby';
+import { GameRulesPanel, HouseRulesPanel } from './RulesPanels';
+
+interface TableSettingsSheetProps {
+  lobby: Lobby;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function TableSettingsSheet({ lobby, ...sheetProps }: TableSettingsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('lobby.settings')} {...sheetProps}>
+      {lobby.isHost && (
+        <TurnTimerChoice
+          value={lobby.table.turnTimeoutSeconds}
+          onChange={(turnTimeoutSeconds) => lobby.send((api) => api.update({ turnTimeoutSeconds }))}
+        />
+      )}
+      <HouseRulesPanel lobby={lobby} />
+      <GameRulesPanel lobby={lobby} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,134 @@
+import { listPendingSeats, type Game, type Move, type MoveRejection } from '@card-table/engine';
+import { UNTIMED_IDLE_MS, type EmojiId } from '@card-table/protocol';
+import { proxy } from 'valtio';
+
+import { createRandomValue, showErrorToast, type ApiClient, type TableApi } from '../../api';
+import type { Services } from '../../services';
+import type { ShuffleEvidence } from '../fairness/VerifyShuffleScreen';
+import type { WitnessRecorder } from '../fairness/witnessRecorder';
+import type {
+  OnlineActions,
+  TableSession,
+  TableSessionState,
+  TableUpdate,
+} from '../table/tableSession';
+import { submitRemoteMove } from './submitRemoteMove';
+import { listTablePlayers } from './tablePlayers';
+import type { TableSnapshot } from './tableSnapshot';
+
+type UpdateListener = (update: TableUpdate) => void;
+type EmojiListener = (seatIndex: number, emojiId: EmojiId) => void;
+
+export interface RemoteSessionOptions {
+  game: Game;
+  matchId: string;
+  api: ApiClient;
+  services: Services;
+  witnessRecorder: WitnessRecorder;
+  refetch: () => void;
+  leave: () => void;
+}
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
+
+/** One dealt match on the server. Its table passes in what the connection receives. */
+export class RemoteSession implements TableSession {
+  readonly game: Game;
+  readonly state = proxy<TableSessionState>({ players: [], isOffline: false });
+  readonly leave: () => void;
+
+  private readonly tableApi: TableApi;
+  private readonly updateListeners = new Set<UpdateListener>();
+  private readonly emojiListeners = new Set<EmojiListener>();
+  private isPromptStalled = false;
+  private stallTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly options: RemoteSessionOptions,
+    private snapshot: TableSnapshot,
+    private update: TableUpdate,
+  ) {
+    this.game = options.game;
+    this.leave = options.leave;
+    this.tableApi = options.api.getTableApi(snapshot.table.id);
+    this.refreshPlayers();
+    this.restartStallTimeout();
+  }
+
+  readonly online: OnlineActions = {
+    sendEmoji: (emojiId) => void this.tableApi.sendEmoji({ emojiId }).catch(showErrorToast),
+    subscribeToEmojis: (listener) => addListener(this.emojiListeners, listener),
+    replaceWithBot: (seatIndex) => void this.tableApi.clearSeat(seatIndex).catch(showErrorToast),
+  };
+
+  getUpdate = (): TableUpdate => this.update;
+
+  subscribeToUpdates = (listener: UpdateListener): (() => void) =>
+    addListener(this.updateListeners, listener);
+
+  submitMove = async (move: Move, promptId: number): Promise<MoveRejection | null> => {
+    if (this.state.isOffline) return { code: 'noConnection' };
+    const { matchId, services, refetch } = this.options;
+    const moveId = createRandomValue(services);
+    const rejection = await submitRemoteMove(this.tableApi, { moveId, matchId, promptId, move });
+    // The phone checks each move first, so a refusal suggests that its view is out of date.
+    if (rejection !== null) refetch();
+    return rejection;
+  };
+
+  loadShuffleEvidence = async (): Promise<ShuffleEvidence> => {
+    const { api, matchId, witnessRecorder } = this.options;
+    const { record } = await api.getMatchRecord(matchId);
+    return { record, witness: await witnessRecorder.getWitness() };
+  };
+
+  receiveSeats(snapshot: TableSnapshot): void {
+    // The score sheet keeps the names of players who leave once the match is over.
+    if (this.update.view.phase === 'finished') return;
+    this.snapshot = snapshot;
+    this.refreshPlayers();
+  }
+
+  receiveUpdate(update: TableUpdate): void {
+    const isNewPrompt = update.view.promptId !== this.update.view.promptId;
+    this.update = update;
+    if (isNewPrompt) this.restartStallTimeout();
+    this.refreshPlayers();
+    this.updateListeners.forEach((listener) => listener(update));
+  }
+
+  receiveEmoji(seatIndex: number, emojiId: EmojiId): void {
+    this.emojiListeners.forEach((listener) => listener(seatIndex, emojiId));
+  }
+
+  setOffline(isOffline: boolean): void {
+    this.state.isOffline = isOffline;
+  }
+
+  dispose(): void {
+    clearTimeout(this.stallTimeout);
+  }
+
+  /** With the timer off, no turn times out, so the server never marks a seat as idle. */
+  private restartStallTimeout(): void {
+    clearTimeout(this.stallTimeout);
+    this.isPromptStalled = false;
+    if (this.snapshot.table.turnTimeoutSeconds !== null) return;
+    this.stallTimeout = setTimeout(() => {
+      this.isPromptStalled = true;
+      this.refreshPlayers();
+    }, UNTIMED_IDLE_MS);
+  }
+
+  private refreshPlayers(): void {
+    const stalledSeats = this.isPromptStalled ? listPendingSeats(this.update.view.prompt) : [];
+    const players = listTablePlayers(this.snapshot, stalledSeats);
+    if (JSON.stringify(players) !== JSON.stringify(this.state.players))
+      this.state.players = players;
+  }
+}

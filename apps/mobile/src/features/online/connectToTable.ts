@@ -1,0 +1,180 @@
+import type { EmojiEvent, ServerMessage, StateEvent, TableView } from '@card-table/protocol';
+
+import { getErrorCode, type ApiClient, type ApiErrorCode } from '../../api';
+import {
+  applyStateEvent,
+  applyTableView,
+  isSnapshotBehind,
+  type PendingEvents,
+  type TableSnapshot,
+  type SnapshotUpdate,
+} from './tableSnapshot';
+
+/** `replaced` means that this device opened the table in another window. */
+export type ConnectionStatus = 'connecting' | 'online' | 'offline' | 'replaced';
+
+/** Why the table is no longer open to the player. */
+export type ExitReason = 'left' | 'removed' | 'notMember' | 'tableNotFound';
+
+export interface TableListener {
+  onUpdate: (update: SnapshotUpdate) => void;
+  onStatusChange: (status: ConnectionStatus) => void;
+  onEmoji: (event: EmojiEvent) => void;
+  onExit: (reason: ExitReason) => void;
+}
+
+export interface TableConnection {
+  /** Applies the table that a request returned, without waiting for its event. */
+  applyTable: (table: TableView) => void;
+  /** Fetches the whole state again. */
+  refetch: () => void;
+  reconnect: () => void;
+  close: () => void;
+}
+
+function getEventTableId(message: ServerMessage): string | undefined {
+  if (message.type === 'seat-update') return message.table.id;
+  return 'tableId' in message ? message.tableId : undefined;
+}
+
+/**
+ * Keeps a snapshot of one table current. It subscribes before it fetches, so that no event falls
+ * between the two, and fetches again after a gap in the events or a new connection.
+ */
+export function connectToTable(
+  api: ApiClient,
+  tableId: string,
+  listener: TableListener,
+): TableConnection {
+  let userId: string | null = null;
+  let snapshot: TableSnapshot | null = null;
+  const pendingEvents: PendingEvents = {};
+  // Holds the events that arrive while the state is being fetched; null at any other time.
+  let eventBuffer: ServerMessage[] | null = null;
+
+  function publish(update: SnapshotUpdate): void {
+    snapshot = update.snapshot;
+    listener.onUpdate(update);
+  }
+
+  function close(): void {
+    eventBuffer = null;
+    socket.close();
+  }
+
+  function exit(reason: ExitReason): void {
+    close();
+    listener.onExit(reason);
+  }
+
+  function handleFailure(code: ApiErrorCode): void {
+    if (code === 'notMember' || code === 'tableNotFound') exit(code);
+    // The id in the link is malformed.
+    else if (code === 'invalidRequest') exit('tableNotFound');
+    else socket.reportFailure();
+  }
+
+  async function fetchState(): Promise<void> {
+    const ownBuffer = [...(eventBuffer ?? [])];
+    eventBuffer = ownBuffer;
+    const isSuperseded = (): boolean => eventBuffer !== ownBuffer;
+
+    const fetchedSnapshot = await api
+      .getTableApi(tableId)
+      .getState()
+      .catch((error: unknown) => {
+        if (!isSuperseded()) handleFailure(getErrorCode(error));
+      });
+    if (!fetchedSnapshot || isSuperseded()) return;
+
+    eventBuffer = null;
+    publish({ snapshot: fetchedSnapshot, events: [] });
+    listener.onStatusChange('online');
+    ownBuffer.forEach(handleTableEvent);
+  }
+
+  function refetch(): void {
+    void fetchState();
+  }
+
+  function handleStateEvent(currentSnapshot: TableSnapshot, event: StateEvent): void {
+    const outcome = applyStateEvent(currentSnapshot, event, pendingEvents);
+    if (outcome === 'gap') refetch();
+    else if (outcome !== 'duplicate') publish(outcome);
+  }
+
+  function handleTableEvent(message: ServerMessage): void {
+    if (eventBuffer !== null) {
+      eventBuffer.push(message);
+      return;
+    }
+    if (snapshot === null) return;
+
+    switch (message.type) {
+      case 'seat-update': {
+        if (message.table.status === 'closed') {
+          exit('tableNotFound');
+          return;
+        }
+        const nextSnapshot = applyTableView(snapshot, message.table, userId);
+        if (nextSnapshot !== snapshot) publish({ snapshot: nextSnapshot, events: [] });
+        return;
+      }
+      case 'hand':
+        pendingEvents.hand = message;
+        return;
+      case 'move':
+        pendingEvents.move = message;
+        return;
+      case 'state':
+        handleStateEvent(snapshot, message);
+        return;
+      case 'pong':
+        if (message.position && isSnapshotBehind(snapshot, message.position)) refetch();
+        return;
+      default:
+        return;
+    }
+  }
+
+  function handleMessage(message: ServerMessage): void {
+    // The user's private room also carries the events of a table that they have just left.
+    if ((getEventTableId(message) ?? tableId) !== tableId) return;
+
+    switch (message.type) {
+      case 'authenticated':
+        userId = message.userId;
+        socket.send({ type: 'subscribe', tableId });
+        return;
+      case 'subscribed':
+        refetch();
+        return;
+      case 'subscribe-error':
+        handleFailure(message.error.code);
+        return;
+      case 'unseated':
+        exit(message.reason);
+        return;
+      case 'emoji':
+        listener.onEmoji(message);
+        return;
+      default:
+        handleTableEvent(message);
+    }
+  }
+
+  const socket = api.openSocket({
+    onMessage: handleMessage,
+    onDisconnect(reason) {
+      eventBuffer = null;
+      listener.onStatusChange(reason === 'replaced' ? 'replaced' : 'offline');
+    },
+  });
+
+  return {
+    applyTable: (table) => handleTableEvent({ type: 'seat-update', table }),
+    refetch,
+    reconnect: socket.reconnect,
+    close,
+  };
+}

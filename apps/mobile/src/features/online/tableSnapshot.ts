@@ -1,0 +1,74 @@
+import type { PrivateView, TableEvent } from '@card-table/engine';
+import type {
+  HandEvent,
+  MoveEvent,
+  StateEvent,
+  TablePosition,
+  TableStateResponse,
+  TableView,
+} from '@card-table/protocol';
+
+/** Everything that the server has told this seat about its table. */
+export type TableSnapshot = TableStateResponse;
+
+/** A snapshot, and the events that led to it. A fetched snapshot has none. */
+export interface SnapshotUpdate {
+  snapshot: TableSnapshot;
+  events: TableEvent[];
+}
+
+/** The latest parts of a move, which wait for their `state` event. */
+export interface PendingEvents {
+  hand?: HandEvent;
+  move?: MoveEvent;
+}
+
+const EMPTY_HAND: PrivateView = { zones: {}, privateState: null };
+const SEQ_BEFORE_DEAL = -1;
+
+function getSeq(snapshot: TableSnapshot): number {
+  return snapshot.match?.seq ?? SEQ_BEFORE_DEAL;
+}
+
+/** Returns `snapshot` itself when `table` is not newer. */
+export function applyTableView(
+  snapshot: TableSnapshot,
+  table: TableView,
+  userId: string | null,
+): TableSnapshot {
+  if (table.version <= snapshot.table.version) return snapshot;
+  const ownSeat = table.seats.find((seat) => seat.player?.id === userId);
+  const isSameMatch = table.match?.id === snapshot.match?.matchId;
+  return {
+    ...snapshot,
+    table,
+    seatIndex: ownSeat?.index ?? snapshot.seatIndex,
+    match: isSameMatch ? snapshot.match : null,
+  };
+}
+
+/** Applies a `state` event together with its `hand` and `move`. After a `gap`, fetch the state. */
+export function applyStateEvent(
+  snapshot: TableSnapshot,
+  { matchId, seq, view, timer }: StateEvent,
+  pending: PendingEvents,
+): SnapshotUpdate | 'duplicate' | 'gap' {
+  if (matchId !== snapshot.table.match?.id) return 'gap';
+  if (seq <= getSeq(snapshot)) return 'duplicate';
+
+  const isPartOfMove = (event?: HandEvent | MoveEvent): boolean =>
+    event?.matchId === matchId && event.seq === seq;
+  const move = isPartOfMove(pending.move) ? pending.move : undefined;
+  const hand = isPartOfMove(pending.hand) ? pending.hand : undefined;
+  if (seq > getSeq(snapshot) + 1 || move === undefined) return 'gap';
+
+  // A move without a `hand` event leaves the private view unchanged.
+  const privateView = hand?.hand ?? snapshot.match?.hand ?? EMPTY_HAND;
+  const match = { matchId, seq, view, timer, hand: privateView };
+  return { snapshot: { ...snapshot, match }, events: hand?.events ?? move.events };
+}
+
+export function isSnapshotBehind(snapshot: TableSnapshot, position: TablePosition): boolean {
+  const committedSeq = position.seq ?? SEQ_BEFORE_DEAL;
+  return position.version > snapshot.table.version || committedSeq > getSeq(snapshot);
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Screen } from './Screen';
+import { spacing } from './tokens';
+import { useWindowLayout } from './useWindowLayout';
+
+const MAX_PORTRAIT_WIDTH = 640;
+
+interface SplitScreenProps {
+  header?: ReactNode;
+  background?: ReactNode;
+  first: ReactNode;
+  second: ReactNode;
+  footer: ReactNode;
+}
+
+/**
+ * Stacks `first`, `second` and `footer` in portrait. In landscape, `first` takes the left column
+ * and the others share the right one. Rotation remounts all three, so keep their state above.
+ */
+export function SplitScreen({
+  first,
+  second,
+  footer,
+  ...screenProps
+}: SplitScreenProps): ReactNode {
+  const { width, height } = useWindowLayout();
+
+  if (height >= width) {
+    return (
+      <Screen {...screenProps} footer={footer} maxContentWidth={MAX_PORTRAIT_WIDTH}>
+        {first}
+        {second}
+      </Screen>
+    );
+  }
+
+  const scrollProps = {
+    contentContainerStyle: styles.content,
+    keyboardShouldPersistTaps: 'handled',
+  } as const;
+  return (
+    <Screen {...screenProps} isScrollable={false}>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <ScrollView {...scrollProps}>{first}</ScrollView>
+        </View>
+        <View style={styles.column}>
+          <ScrollView {...scrollProps}>{second}</ScrollView>
+          {footer}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1, gap: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md },
+});
