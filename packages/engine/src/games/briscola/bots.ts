@@ -1,0 +1,79 @@
+import { yieldMove, type BotContext } from '../../bots/bot';
+import { getPointMargin, listCandidates, searchMove } from '../../bots/searchMove';
+import type { Card } from '../../cards/card';
+import { findMaxBy } from '../../collections/arrays';
+import { beatsCard, type CardRanking } from '../../mechanics/cardRanking';
+import { isSameSide } from '../../mechanics/sideCards';
+import { findWinningPlay } from '../../mechanics/tricks';
+import { createPlayMove, type Move } from '../../round/move';
+import { getHand } from '../../round/zones';
+import { getCardValue, sumCardValues } from '../../rules/rules';
+import { findSwapMove, listLegalMoves } from './legalMoves';
+import { applyMove, getPrompt } from './round';
+import { getRanking, sumSidePoints, type BriscolaRound, type BriscolaView } from './state';
+
+/** The probability that a winning card keeps the trick while an opponent has yet to play. */
+const TRUMP_HOLD_PROBABILITY = 0.85;
+const PLAIN_HOLD_PROBABILITY = 0.25;
+/** The probability that a partner who has yet to play takes the trick from an opponent. */
+const PARTNER_WIN_PROBABILITY = 0.3;
+/** The points that keeping a trump is expected to win in a later trick. */
+const TRUMP_KEEP_VALUE = 5;
+const TRUMP_STRENGTH_WEIGHT = 0.5;
+const PLAIN_STRENGTH_WEIGHT = 0.05;
+/** In card points: what Hard gives for winning the round, besides the margin. */
+const WIN_BONUS = 15;
+
+/** Estimates the probability that the viewer's side takes the trick if the viewer plays `card`. */
+function estimateWinProbability(view: BriscolaView, card: Card, ranking: CardRanking): number {
+  const { trick } = view.state;
+  const winningPlay = findWinningPlay(trick, ranking);
+  const takesLead = !winningPlay || beatsCard(card, winningPlay.card, ranking);
+  const isSideWinning = takesLead || isSameSide(view, winningPlay.seatIndex, view.seatIndex);
+  const remainingSeatCount = view.seatCount - trick.cards.length - 1;
+  if (!isSideWinning) {
+    const hasPartnerToPlay = remainingSeatCount >= view.scores.length;
+    return hasPartnerToPlay ? PARTNER_WIN_PROBABILITY : 0;
+  }
+  if (remainingSeatCount === 0) return 1;
+  const isTrump = ranking.getSuit(takesLead ? card : winningPlay.card) === ranking.trump;
+  return isTrump ? TRUMP_HOLD_PROBABILITY : PLAIN_HOLD_PROBABILITY;
+}
+
+function getKeepValue(view: BriscolaView, card: Card, ranking: CardRanking): number {
+  const strength = ranking.getStrength(card);
+  if (ranking.getSuit(card) !== ranking.trump) return PLAIN_STRENGTH_WEIGHT * strength;
+  return TRUMP_KEEP_VALUE + TRUMP_STRENGTH_WEIGHT * strength + getCardValue(view.rules, card);
+}
+
+/** Weighs the points at stake in this trick against the value of keeping each card. */
+export function chooseEasyMove(view: BriscolaView): Move {
+  const swapMove = findSwapMove(view);
+  if (swapMove) return swapMove;
+  const ranking = getRanking(view);
+  const trickPoints = sumCardValues(view.rules, view.state.trick.cards);
+  const bestCard = findMaxBy(getHand(view), (card) => {
+    const stake = trickPoints + getCardValue(view.rules, card);
+    const winProbability = estimateWinProbability(view, card, ranking);
+    const expectedMargin = stake * winProbability - stake * (1 - winProbability);
+    return expectedMargin - getKeepValue(view, card, ranking);
+  });
+  return createPlayMove(bestCard);
+}
+
+function evaluateRound(view: BriscolaView, round: BriscolaRound): number {
+  const margin = getPointMargin(view, sumSidePoints(round));
+  return margin + WIN_BONUS * Math.sign(margin);
+}
+
+export function chooseHardMove(view: BriscolaView, context: BotContext): Generator<Move, Move> {
+  const easyMove = chooseEasyMove(view);
+  if (easyMove.action === 'declare') return yieldMove(easyMove);
+  return searchMove(view, context, {
+    candidates: listCandidates(easyMove, listLegalMoves(view)),
+    getPrompt,
+    applyMove,
+    choosePlayoutMove: chooseEasyMove,
+    evaluate: (round) => evaluateRound(view, round),
+  });
+}
