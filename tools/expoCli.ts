@@ -17,7 +17,13 @@ export function spawnExpo(commandArguments: string[], options: ExpoOptions): Chi
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
     cwd: options.projectDirectory,
     stdio: options.stdio,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.environment },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...options.environment,
+    },
   });
 }
 

@@ -16,7 +16,7 @@ export function subscribeToResume(listener: () => void): () => void {
   // NetInfo reports the current network first, and repeats it when only its details change.
   let previousNetwork: string | null = null;
   const unsubscribeFromNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {
-    const network = isConnected ? type : 'none';
+    const network = `${type}:${String(isConnected)}`;
     const hasChanged = previousNetwork !== null && network !== previousNetwork;
     previousNetwork = network;
     if (hasChanged) listener();
