@@ -60,6 +60,10 @@ function isSameDecision(previous: Match, next: Match): boolean {
   return false;
 }
 
+function getRaceRevision(match: Match): number | undefined {
+  return match.prompt?.kind === 'race' ? match.prompt.revision : undefined;
+}
+
 /** Validates `move`, and returns the match that follows it. `match` is left unchanged. */
 export function playMove(match: Match, seatIndex: number, move: Move): MoveOutcome {
   const game = getGame(match.config.gameId);
@@ -73,11 +77,12 @@ export function playMove(match: Match, seatIndex: number, move: Move): MoveOutco
   const { prompt } = step.match;
   const isNewDecision = !isSameDecision(match, step.match);
   const isNewTurn = isNewDecision && !(prompt?.kind === 'turn' && prompt.isContinuation);
+  const isRaceRevised = getRaceRevision(match) !== getRaceRevision(step.match);
   const next: Match = {
     ...step.match,
     seq: match.seq + 1,
     promptId: match.promptId + (isNewDecision ? 1 : 0),
-    timerId: match.timerId + (isNewTurn ? 1 : 0),
+    timerId: match.timerId + (isNewTurn || isRaceRevised ? 1 : 0),
   };
   const isCapped = next.seq >= MAX_MOVE_COUNT;
   return { isAccepted: true, match: isCapped ? finishMatch(next) : next, events: step.events };

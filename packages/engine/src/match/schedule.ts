@@ -99,7 +99,8 @@ function planSeatMove(
     return [{ dueAt: clock.promptStartedAt, seatIndex, source: 'pass', isTimeout: false }];
   }
   if (control === 'disconnected') return [];
-  const startAt = Math.max(clock.promptStartedAt, getItem(clock.lastMoveTimes, seatIndex));
+  const lastMoveTime = getItem(clock.lastMoveTimes, seatIndex);
+  const startAt = Math.max(clock.promptStartedAt, clock.timerStartedAt, lastMoveTime);
   const delayMs = Math.round(getBotDelayMs(match, control, seatIndex, startAt) * paceScale);
   return [{ dueAt: startAt + delayMs, seatIndex, source: control, isTimeout: false }];
 }
@@ -120,5 +121,10 @@ export function planAutomaticMove(
     const source = isPassOnTimeout ? 'pass' : 'easy';
     return [...seatPlans, { dueAt: timer.expiresAt, seatIndex, source, isTimeout: true }];
   });
+  const notifiedSeatIndexes = match.prompt?.kind === 'race' ? match.prompt.notifiedSeatIndexes : [];
+  for (const seatIndex of notifiedSeatIndexes ?? []) {
+    const seat = { seatIndex, control: getItem(controls, seatIndex) };
+    plans.push(...planSeatMove(match, clock, seat, pacing.paceScale));
+  }
   return plans.length === 0 ? null : findMinBy(plans, (plan) => plan.dueAt);
 }

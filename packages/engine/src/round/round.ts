@@ -98,9 +98,13 @@ export interface RacePrompt {
   seatIndexes: number[];
   /** Seats that may still act, although the race does not wait for them. */
   optionalSeatIndexes?: number[];
+  /** The optional seats that have something new to react to, for which a bot gets a move. */
+  notifiedSeatIndexes?: number[];
   timeoutMs: number;
   /** Changes when the decision does (a new claim, new centre cards), and only then. */
   raceId: number;
+  /** Changes with the table during one race. It restarts the timer and the bots' reaction times. */
+  revision?: number;
 }
 
 export type OpenPrompt = TurnPrompt | SimultaneousPrompt | RacePrompt;
