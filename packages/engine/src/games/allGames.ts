@@ -1,6 +1,10 @@
 export { belote } from './belote';
 export { briscola } from './briscola';
+export { cheat } from './cheat';
+export { durak } from './durak';
 export { hearts } from './hearts';
+export { kems } from './kems';
+export { president } from './president';
 export { scopa } from './scopa';
 export { tarot } from './tarot';
 export { tressette } from './tressette';

@@ -1,0 +1,51 @@
+// Belote, following the Fédération Française de Belote:
+// https://www.ffbelote.org/reglements-de-la-belote-avec-ou-sans-annonce/.
+// The federation describes four players only. With fewer, each plays alone: two are dealt six cards
+// and then three, and three remove the sevens and eights. A failed taker's points go to the best
+// defender.
+// Deviations: belote and rebelote are called automatically, and a belote can end the match for a
+// side that won no trick. Points in dispute accumulate over consecutive litiges.
+import { validateDeckSize } from '../../rules/validateDeckSize';
+import type { Game } from '../game';
+import { chooseEasyMove, chooseHardMove } from './bots';
+import { describeTable } from './describeTable';
+import { listLegalMoves, validateMove } from './legalMoves';
+import { applyMove, dealRound, getPrompt } from './round';
+import { DEFAULT_OPTIONS, SECOND_DEAL_SIZE, createRules, type BeloteOptions } from './rules';
+import type { BeloteCarryOver, BeloteState } from './state';
+
+const PARTNERSHIP_SEAT_COUNT = 4;
+const TEAM_COUNT = 2;
+
+export const belote: Game<BeloteState, BeloteOptions, BeloteCarryOver, null> = {
+  id: 'belote',
+  rulesVersion: 1,
+  catalog: {
+    tier: 'free',
+    tags: ['tricks', 'teams'],
+    durationMinutes: 30,
+    deckStyle: 'french',
+    mat: 'wine',
+    coverCards: ['AS', '9H', 'JH', 'QH', 'KH'],
+    coverHue: 218,
+  },
+  defaultRules: createRules(DEFAULT_OPTIONS),
+  optionValues: {
+    matchLength: [201, 501, 1001, 1501],
+    declarations: [false, true],
+    mustUndertrump: [false, true],
+  },
+  presets: [],
+  createRules,
+  validateRules: (rules) => validateDeckSize(rules, (seatCount) => seatCount * SECOND_DEAL_SIZE),
+  getSideCount: (seatCount) => (seatCount === PARTNERSHIP_SEAT_COUNT ? TEAM_COUNT : seatCount),
+  dealRound,
+  getPrompt,
+  validateMove,
+  listLegalMoves,
+  applyMove,
+  describeTable,
+  chooseEasyMove,
+  chooseHardMove,
+  playoutBudget: 300,
+};

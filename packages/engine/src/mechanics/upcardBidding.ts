@@ -1,0 +1,71 @@
+// Two rounds of bidding over an upcard, as in Belote and Euchre: first its suit, then any other.
+import { getSuit, type Card, type Suit } from '../cards/card';
+import { getItem } from '../collections/arrays';
+import { emitCall, emitHold } from '../round/events';
+import type { MoveRejection } from '../round/message';
+import type { Move } from '../round/move';
+import type { Round, RoundData } from '../round/round';
+import { getNextSeat } from '../round/seats';
+import { FACE_UP, drawCards } from '../round/transferCards';
+import { STOCK_ZONE, getCards, type ZoneId } from '../round/zones';
+import { UNAVAILABLE_MOVE } from './restrictions';
+
+export interface UpcardBiddingState {
+  currentSeatIndex: number;
+  /** Counts the passes of both rounds. */
+  passCount: number;
+}
+
+type BiddingRound = RoundData<UpcardBiddingState>;
+
+export const UPCARD_ZONE: ZoneId = 'upcard';
+
+const BIDDING_ROUND_COUNT = 2;
+
+export function turnUpcard(round: Round): void {
+  drawCards(round, STOCK_ZONE, UPCARD_ZONE, 1, FACE_UP);
+}
+
+export function getUpcard(round: RoundData): Card {
+  return getItem(getCards(round, UPCARD_ZONE), 0);
+}
+
+export function isSecondRound(round: BiddingRound): boolean {
+  return round.state.passCount >= round.seatCount;
+}
+
+/** Returns how many more passes would throw the deal in; 0 once it is thrown in. */
+export function countRemainingPasses(round: BiddingRound): number {
+  return BIDDING_ROUND_COUNT * round.seatCount - round.state.passCount;
+}
+
+export function listBiddableSuits(round: BiddingRound): Suit[] {
+  const upcardSuit = getSuit(getUpcard(round));
+  return round.rules.deck.suits.filter((suit) =>
+    isSecondRound(round) ? suit !== upcardSuit : suit === upcardSuit,
+  );
+}
+
+export function createSuitBid(suit: Suit): Move {
+  return { action: 'bid', cards: [], suit };
+}
+
+/** Accepts a pass, or a bid of a suit that the current round allows. */
+export function validateUpcardBid(round: BiddingRound, move: Move): MoveRejection | null {
+  if (move.cards.length > 0) return UNAVAILABLE_MOVE;
+  if (move.action === 'pass') return null;
+  if (move.action !== 'bid' || move.suit === undefined) return UNAVAILABLE_MOVE;
+  if (listBiddableSuits(round).includes(move.suit)) return null;
+  const suit = getSuit(getUpcard(round));
+  return { code: isSecondRound(round) ? 'upcardSuitRefused' : 'upcardSuitOnly', suit };
+}
+
+export function passUpcardBid(round: Round<UpcardBiddingState>, seatIndex: number): void {
+  const { state } = round;
+  state.passCount += 1;
+  state.currentSeatIndex = getNextSeat(round, seatIndex);
+  if (state.passCount !== round.seatCount) return;
+  // The second round clears the bubbles, so the last pass of the first needs a call of its own.
+  emitCall(round, seatIndex, { code: 'pass' });
+  emitHold(round);
+}

@@ -1,0 +1,26 @@
+import { getItem } from '../collections/arrays';
+import {
+  getContract,
+  getContractRanking,
+  validateBelotePlay,
+  type BelotePlayView,
+} from '../mechanics/belotePlay';
+import { sumCardPoints } from '../mechanics/beloteScoring';
+import { getSeatSide, listSeats } from '../round/seats';
+import { describeTrickPlay } from './describeTrick';
+import type { SeatDescription, TableDescription } from './tableDescription';
+
+/** The taker's seat shows its side's card points, which every seat needs to judge the contract. */
+function describeSeat(view: BelotePlayView, seatIndex: number): SeatDescription {
+  if (seatIndex !== getContract(view).takerIndex) return {};
+  const value = getItem(sumCardPoints(view), getSeatSide(view, seatIndex));
+  return { note: { code: 'takerNote', value } };
+}
+
+/** Describes the card play of Belote and Coinche. Each game adds its contract as the status. */
+export function describeBelotePlay(view: BelotePlayView): Omit<TableDescription, 'status'> {
+  return {
+    ...describeTrickPlay(view, getContractRanking(view), validateBelotePlay),
+    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
+  };
+}
