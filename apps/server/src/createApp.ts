@@ -1,12 +1,12 @@
-import { LIVE_PATH, MAX_BODY_BYTES } from '@card-table/protocol';
+import { LIVE_PATH } from '@card-table/protocol';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { createAuthRoutes } from './auth/authRoutes';
 import { requireSession } from './auth/requireSession';
 import type { Components } from './components';
 import { ApiError } from './http/ApiError';
 import type { HttpEnvironment } from './http/environment';
 import { createErrorHandler, respondWithError } from './http/errorHandler';
+import { limitBodySize } from './http/limitBodySize';
 import { createLinkRoutes } from './links/linkRoutes';
 import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
@@ -23,13 +23,7 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.get(LIVE_PATH, live.createHandler());
 
   for (const middleware of components.middleware) app.use(middleware);
-  app.use(
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: (context) =>
-        respondWithError(context, new ApiError('payloadTooLarge', { maxBytes: MAX_BODY_BYTES })),
-    }),
-  );
+  app.use(limitBodySize);
   for (const path of AUTHENTICATED_PATHS) app.use(path, requireSession(components.sessions));
 
   app.get('/health', (context) => context.json({ status: 'ok' }));

@@ -1,4 +1,4 @@
-import { createRange, getGame, getItem, type BotLevel } from '@card-table/engine';
+import { getGame, getItem, repeatItem, type BotLevel } from '@card-table/engine';
 import { HEARTBEAT_INTERVAL_MS, type CreateTableRequest, type Profile } from '@card-table/protocol';
 import { afterAll, afterEach, beforeAll, beforeEach, jest } from '@jest/globals';
 import { dropDatabase } from '../dev/databaseAdmin';
@@ -58,7 +58,7 @@ export class ServerFixture {
   }
 
   /** Starts a further server on the same database and clock. */
-  async startServer(options: TestServerOptions = this.options): Promise<TestServer> {
+  async startServer(options = this.options): Promise<TestServer> {
     const services = { ...options.services, clock: this.clock };
     const server = await startTestServer({ ...options, databaseUrl: this.databaseUrl, services });
     this.servers.push(server);
@@ -111,7 +111,7 @@ export class ServerFixture {
   /** Advances the clock while every open socket keeps sending its heartbeat. */
   async advanceTime(durationMs: number): Promise<void> {
     const intervalCount = Math.floor(durationMs / HEARTBEAT_INTERVAL_MS);
-    const steps = createRange(intervalCount).map(() => HEARTBEAT_INTERVAL_MS);
+    const steps = repeatItem(HEARTBEAT_INTERVAL_MS, intervalCount);
     for (const stepMs of [...steps, durationMs % HEARTBEAT_INTERVAL_MS]) {
       await this.receiveEvents();
       await this.clock.advance(stepMs);

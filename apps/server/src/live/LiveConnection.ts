@@ -5,12 +5,12 @@ import {
   type ServerMessage,
 } from '@card-table/protocol';
 import { Mutex } from 'async-mutex';
-import type { WSContext } from 'hono/ws';
 import { randomUUID } from 'node:crypto';
 import type { CancelTimer } from '../clock';
 import type { Components } from '../components';
 import { ApiError } from '../http/ApiError';
 import type { Unsubscribe } from '../pubSub';
+import type { LiveSocket } from './LiveSocket';
 import { parseClientMessage } from './parseClientMessage';
 import { getDeviceChannel, getRevocationChannel, getUserRoom } from './rooms';
 import { TableSubscription } from './TableSubscription';
@@ -36,7 +36,7 @@ export class LiveConnection {
 
   constructor(
     private readonly components: Components,
-    private readonly socket: WSContext,
+    private readonly socket: LiveSocket,
   ) {
     this.resetHeartbeatTimer();
   }

@@ -1,9 +1,11 @@
 import { MAX_FRAME_BYTES } from '@card-table/protocol';
 import { upgradeWebSocket } from '@hono/node-server';
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { WebSocketServer } from 'ws';
 import type { Components } from '../components';
+import type { HttpEnvironment } from '../http/environment';
 import { LiveConnection } from './LiveConnection';
+import { createLiveSocket } from './LiveSocket';
 
 /** Accepts the sockets of `/live` and tracks them for shutdown. */
 export class LiveEndpoint {
@@ -13,10 +15,11 @@ export class LiveEndpoint {
   constructor(private readonly components: Components) {}
 
   createHandler(): MiddlewareHandler {
-    return upgradeWebSocket(() => {
+    return upgradeWebSocket((context: Context<HttpEnvironment>) => {
       let connection: LiveConnection;
       return {
-        onOpen: (_event, socket) => {
+        onOpen: (_event, webSocket) => {
+          const socket = createLiveSocket(webSocket, context.env.incoming.socket);
           connection = new LiveConnection(this.components, socket);
           this.connections.add(connection);
         },

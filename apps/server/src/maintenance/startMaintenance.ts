@@ -1,7 +1,7 @@
 import type { Components } from '../components';
 import { runSweeps } from './sweeps';
 
-export const SWEEP_INTERVAL_MS = 5_000;
+const SWEEP_INTERVAL_MS = 5_000;
 
 /** Runs the sweeps now and then repeatedly. Returns the function that stops them. */
 export function startMaintenance(components: Components): () => Promise<void> {

@@ -3,8 +3,8 @@ import { BOT_TAKEOVER_MS, HEARTBEAT_TIMEOUT_MS, TABLE_IDLE_TIMEOUT_MS } from '@c
 import type { Components } from '../components';
 import { listDueTableIds } from '../matches/moveRepository';
 import { closeTable, SUBSTITUTE_BOT_LEVEL } from '../tables/seating';
-import { requirePlayerSeat } from '../tables/table';
-import { listAbsentPlayers, listIdleTableIds } from '../tables/tableQueries';
+import { requirePlayerSeat, type TableSeat } from '../tables/table';
+import { listAbsentPlayers, listIdleTableIds, type AbsenceScope } from '../tables/tableQueries';
 
 /** Returns the time `timeoutMs` ago, or null if the service has not been up for that long. */
 function getCutoff({ clock, uptime }: Components, timeoutMs: number): Date | null {
@@ -26,10 +26,11 @@ async function visitTables(
   await Promise.all(visits);
 }
 
-async function sweepAbsentPlayers(
+async function updateAbsentSeats(
   components: Components,
-  scope: 'connected' | 'playing',
+  scope: AbsenceScope,
   timeoutMs: number,
+  changes: Partial<TableSeat>,
 ): Promise<void> {
   const cutoff = getCutoff(components, timeoutMs);
   if (!cutoff) return;
@@ -38,10 +39,7 @@ async function sweepAbsentPlayers(
   await visitTables(components, tableIds, (tableId) =>
     components.tables.update(tableId, async (table, { database }) => {
       for (const { userId } of await listAbsentPlayers(database, scope, cutoff, tableId)) {
-        const seat = requirePlayerSeat(table, userId);
-        // A seat that has reconnected since the last flush of the presence times stays the player's.
-        if (scope === 'playing' && !seat.isConnected) seat.botLevel = SUBSTITUTE_BOT_LEVEL;
-        if (scope === 'connected') seat.isConnected = false;
+        Object.assign(requirePlayerSeat(table, userId), changes);
       }
     }),
   );
@@ -68,8 +66,10 @@ export async function runSweeps(components: Components): Promise<void> {
   await components.uptime.recordHeartbeat();
   await components.presence.flush();
   // Covers the sockets of a process that ended without reporting their close.
-  await sweepAbsentPlayers(components, 'connected', HEARTBEAT_TIMEOUT_MS);
-  await sweepAbsentPlayers(components, 'playing', BOT_TAKEOVER_MS);
+  await updateAbsentSeats(components, 'connected', HEARTBEAT_TIMEOUT_MS, { isConnected: false });
+  await updateAbsentSeats(components, 'inPlay', BOT_TAKEOVER_MS, {
+    botLevel: SUBSTITUTE_BOT_LEVEL,
+  });
   await closeIdleTables(components);
   await resumeDueMatches(components);
 }

@@ -86,7 +86,7 @@ export class MatchRunner {
       await this.runningAction;
     } catch (error) {
       logger.error({ err: error, tableId: this.cache.table.id }, 'Automatic action failed');
-      return;
+      if (this.cache.table.status === 'playing') return;
     } finally {
       this.runningAction = null;
     }

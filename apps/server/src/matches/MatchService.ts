@@ -83,9 +83,9 @@ export class MatchService {
   private getRunner(table: Table): MatchRunner {
     const existingRunner = this.runnersByTableId.get(table.id);
     if (existingRunner) return existingRunner;
-    const runner = new MatchRunner(this.dependencies, table, () =>
-      this.runnersByTableId.delete(table.id),
-    );
+    const runner = new MatchRunner(this.dependencies, table, () => {
+      if (this.runnersByTableId.get(table.id) === runner) this.runnersByTableId.delete(table.id);
+    });
     this.runnersByTableId.set(table.id, runner);
     return runner;
   }

@@ -50,10 +50,13 @@ export function findSeatPosition(
     .executeTakeFirst();
 }
 
-/** Lists the players last seen at or before `cutoff`, among the connected or among those in play. */
+/** Seats marked connected, or disconnected seats in a match that no bot plays for yet. */
+export type AbsenceScope = 'connected' | 'inPlay';
+
+/** Lists the players last seen at or before `cutoff`, optionally only those at `tableId`. */
 export function listAbsentPlayers(
   database: Database,
-  scope: 'connected' | 'playing',
+  scope: AbsenceScope,
   cutoff: Date,
   tableId?: string,
 ): Promise<SeatReference[]> {
@@ -62,10 +65,12 @@ export function listAbsentPlayers(
     .innerJoin('tables', 'tables.id', 'seats.table_id')
     .innerJoin('users', 'users.id', 'seats.user_id')
     .select(['tables.id as tableId', 'users.id as userId'])
-    .where('last_seen_at', '<=', cutoff);
+    .where('last_seen_at', '<=', cutoff)
+    .where('is_connected', '=', scope === 'connected');
+  if (scope === 'inPlay')
+    query = query.where('status', '=', 'playing').where('bot_level', 'is', null);
   if (tableId !== undefined) query = query.where('tables.id', '=', tableId);
-  if (scope === 'connected') return query.where('is_connected', '=', true).execute();
-  return query.where('status', '=', 'playing').where('bot_level', 'is', null).execute();
+  return query.execute();
 }
 
 /** Lists the open tables with no player action after `cutoff`, optionally only `tableId`. */
