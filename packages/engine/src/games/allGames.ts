@@ -1,6 +1,7 @@
 export { belote } from './belote';
 export { briscola } from './briscola';
 export { cheat } from './cheat';
+export { crazyEights } from './crazyEights';
 export { durak } from './durak';
 export { hearts } from './hearts';
 export { kems } from './kems';

@@ -1,0 +1,124 @@
+import type { Card } from '../../cards/card';
+import { createRanking } from '../../mechanics/cardRanking';
+import type { Message } from '../../round/message';
+import { createPlayMove } from '../../round/move';
+import { listSeats } from '../../round/seats';
+import { DISCARD_ZONE, STOCK_ZONE, getHand, getSeatHand } from '../../round/zones';
+import { describeIdleHand, sortBySuit } from '../../table/describeHand';
+import type {
+  ButtonDescription,
+  HandDescription,
+  SeatDescription,
+  Selection,
+  StackArea,
+  TableDescription,
+} from '../../table/tableDescription';
+import {
+  DRAW_MOVE,
+  describeRequirement,
+  getFallbackMove,
+  listCardMoves,
+  listPlayableCards,
+  requiresSuit,
+  validateCard,
+  validateMove,
+} from './legalMoves';
+import { isWild } from './rules';
+import { getActiveSuit, isRoundOver, type CrazyEightsView } from './state';
+
+const STOCK_AREA: StackArea = { kind: 'stack', zoneId: STOCK_ZONE, showsCount: true };
+const DISCARD_AREA: StackArea = { kind: 'stack', zoneId: DISCARD_ZONE, spreadCount: 3 };
+
+/** Sorts by suit, with the wild cards on the right. */
+function sortHand(view: CrazyEightsView): Card[] {
+  const cards = sortBySuit(getHand(view), createRanking(view.rules, null));
+  return [
+    ...cards.filter((card) => !isWild(view.rules, card)),
+    ...cards.filter((card) => isWild(view.rules, card)),
+  ];
+}
+
+function describeStatus(view: CrazyEightsView): Message[] {
+  const { pendingDrawCount, isReversed } = view.state;
+  const requirement: Message =
+    pendingDrawCount > 0
+      ? { code: 'pendingDraw', value: pendingDrawCount }
+      : { code: 'activeSuit', suit: getActiveSuit(view) };
+  return isReversed ? [requirement, { code: 'reversed' }] : [requirement];
+}
+
+function describeSeat(view: CrazyEightsView, seatIndex: number): SeatDescription {
+  const hasLastCard = getSeatHand(view, seatIndex).length === 1 && !isRoundOver(view);
+  return hasLastCard ? { bubble: { code: `${view.rules.options.cardSet}LastCard` } } : {};
+}
+
+function describeHand(view: CrazyEightsView): HandDescription {
+  const drawnCard = view.state.hasDrawn ? getHand(view).at(-1) : undefined;
+  const cards = sortHand(view).map((card) => ({
+    card,
+    move: requiresSuit(view, card) ? null : createPlayMove(card),
+    rejection: validateCard(view, card),
+    isMarked: card === drawnCard,
+  }));
+  return { cards, maxSelectionCount: 1 };
+}
+
+function describeInstruction(view: CrazyEightsView, canPlay: boolean): Message {
+  const { hasDrawn, pendingDrawCount } = view.state;
+  if (hasDrawn) return { code: canPlay ? 'playDrawnCard' : 'drawnCardUnplayable' };
+  if (canPlay || pendingDrawCount > 0) return describeRequirement(view);
+  return { code: getFallbackMove(view) === DRAW_MOVE ? 'noMatchDraw' : 'noMatchPass' };
+}
+
+function describeFallbackLabel(view: CrazyEightsView): Message {
+  const { hasDrawn, pendingDrawCount } = view.state;
+  if (hasDrawn) return { code: 'keepCard' };
+  if (getFallbackMove(view) !== DRAW_MOVE) return { code: 'pass' };
+  if (pendingDrawCount > 0) return { code: 'drawPenalty', value: pendingDrawCount };
+  return { code: view.rules.options.drawRule === 'untilPlayable' ? 'drawToMatch' : 'drawCard' };
+}
+
+function listFallbackButtons(view: CrazyEightsView, canPlay: boolean): ButtonDescription[] {
+  const move = getFallbackMove(view);
+  if (validateMove(view, move)) return [];
+  return [{ label: describeFallbackLabel(view), move, isPrimary: !canPlay }];
+}
+
+function listSuitButtons(view: CrazyEightsView, card: Card): ButtonDescription[] {
+  return listCardMoves(view, card).map((move) => ({
+    label: { code: 'suitIcon', suit: move.suit },
+    move,
+  }));
+}
+
+export function describeTable(view: CrazyEightsView, selection: Selection): TableDescription {
+  const { state } = view;
+  const description: TableDescription = {
+    status: describeStatus(view),
+    caption: state.lastAction ?? undefined,
+    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
+    areas: [STOCK_AREA, DISCARD_AREA],
+    hand: describeIdleHand(sortHand(view)),
+  };
+  if (state.currentSeatIndex !== view.seatIndex || isRoundOver(view)) return description;
+
+  const hand = describeHand(view);
+  const wildCard = selection.cards.find((card) => requiresSuit(view, card));
+  if (wildCard !== undefined) {
+    return {
+      ...description,
+      hand,
+      question: { code: 'whichSuit' },
+      instruction: { code: 'nextPlayerFollows' },
+      buttons: listSuitButtons(view, wildCard),
+    };
+  }
+  const canPlay = listPlayableCards(view).length > 0;
+  return {
+    ...description,
+    hand,
+    instruction: describeInstruction(view, canPlay),
+    areas: [{ ...STOCK_AREA, move: state.hasDrawn ? undefined : DRAW_MOVE }, DISCARD_AREA],
+    buttons: listFallbackButtons(view, canPlay),
+  };
+}
