@@ -46,7 +46,7 @@ export interface TrickArea {
 }
 
 interface ZoneArea {
-  /** A zone that belongs to a seat is drawn at that seat; any other in the centre. */
+  /** A grid is drawn at its seat, as are the viewer's zones in a game without a hand. */
   zoneId: ZoneId;
   label?: Message;
   /** Shows backs even for cards that the viewer knows. */
@@ -123,6 +123,8 @@ export interface TableDescription {
   caption?: Message;
   /** Indexed by seat. */
   seats: SeatDescription[];
+  /** Seats up to five opponents along the top, which leaves the full width to table cards. */
+  hasWideCenter?: boolean;
   areas: TableArea[];
   hand: HandDescription;
   pickers?: Picker[];
