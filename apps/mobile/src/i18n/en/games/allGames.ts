@@ -1,8 +1,10 @@
 export { belote } from './belote';
 export { briscola } from './briscola';
 export { cheat } from './cheat';
+export { coinche } from './coinche';
 export { crazyEights } from './crazyEights';
 export { durak } from './durak';
+export { euchre } from './euchre';
 export { hearts } from './hearts';
 export { kems } from './kems';
 export { president } from './president';

@@ -1,0 +1,79 @@
+import { createTarotRound } from '../../../test/createTarotRound';
+import { createTestRound, playTestCards } from '../../../test/createTestRound';
+import { createSeatView } from '../../round/seatView';
+import { tarot } from '.';
+import { chooseEasyMove } from './bots';
+import { createHoldConstraint } from './inference';
+
+function createViewAfterCards(hands, cards, state) {
+  const round = createTarotRound({ hands, state });
+  playTestCards(tarot, round, cards);
+  return createSeatView(round, round.state.currentSeatIndex);
+}
+
+const chooseAfterCards = (...setup) => chooseEasyMove(createViewAfterCards(...setup));
+
+describe('Easy', () => {
+  test.each([
+    ['T2 T5 T9 2S 3S 4S JS 2H 3H 4H QH 2D 3D 4D 2C 3C 4C 5C', undefined],
+    ['T21 EX T18 T12 T9 T5 T4 T3 KS 2S 3S KH 2H 2D 3D 2C 3C 4C', 'garde'],
+  ])('with %s bids %s', (hand, expectedContract) => {
+    const round = createTestRound(tarot, { hands: [hand, '', '', ''] });
+
+    expect(chooseEasyMove(createSeatView(round, 0)).choice).toBe(expectedContract);
+  });
+
+  test('calls the king beside its own queen', () => {
+    const move = chooseAfterCards(['KS 2H QD 2C', '', '', '', ''], '', { phase: 'calling' });
+
+    expect(move).toMatchObject({ claimedRank: 'K', suit: 'D' });
+  });
+
+  test('empties a short suit in the écart', () => {
+    const state = { phase: 'discarding', chienCards: ['2S', '3S'] };
+
+    const move = chooseAfterCards(['KS 2S 3S 4S QH 2H T5', '', '', ''], '', state);
+
+    expect(move.cards).toEqual(['QH', '2H']);
+  });
+
+  test('loads a trick that the taker has lost', () => {
+    expect(chooseAfterCards(['2H', '', '3H QH', '5H'], '2H 5H').cards).toEqual(['QH']);
+  });
+
+  test('saves the Petit by trumping a new suit', () => {
+    expect(chooseAfterCards(['2H', '', '', 'T1 T8 T20'], '2H').cards).toEqual(['T1']);
+  });
+
+  test('plays the Excuse instead of losing the Petit', () => {
+    expect(chooseAfterCards(['T21', '', '', 'T1 EX 2S'], 'T21').cards).toEqual(['EX']);
+  });
+
+  test('feeds the taker as the secret partner', () => {
+    const state = { calledCard: { rank: 'K', suit: 'S' } };
+
+    const move = chooseAfterCards(['KH', '', '', '', 'KS QH 2H'], 'KH', state);
+
+    expect(move.cards).toEqual(['QH']);
+  });
+});
+
+describe('Hard infers that', () => {
+  test('a seat that undertrumps has no higher trump', () => {
+    const canHold = createHoldConstraint(createViewAfterCards(['T10', '', '', 'T2'], 'T10 T2'));
+
+    expect([canHold(3, 'T9'), canHold(3, 'T11')]).toEqual([true, false]);
+  });
+
+  test('a seat that discards has no trump', () => {
+    const canHold = createHoldConstraint(createViewAfterCards(['2H', '', '', '2S'], '2H 2S'));
+
+    expect(canHold(3, 'T1')).toBe(false);
+  });
+
+  test('no defender holds a card of the chien', () => {
+    const view = createViewAfterCards(['2H', '', '', ''], '2H', { chienCards: ['KS'] });
+
+    expect(createHoldConstraint(view)(2, 'KS')).toBe(false);
+  });
+});

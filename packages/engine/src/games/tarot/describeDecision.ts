@@ -1,0 +1,122 @@
+// The controls of the seat whose turn it is.
+import { EXCUSE, SUITS } from '../../cards/card';
+import { getItem, getLastItem } from '../../collections/arrays';
+import { PASS_MOVE, type Move } from '../../round/move';
+import { getHand } from '../../round/zones';
+import { describeSelectableHand, markCards, sortBySuit } from '../../table/describeHand';
+import type {
+  ButtonDescription,
+  Picker,
+  Selection,
+  TableDescription,
+} from '../../table/tableDescription';
+import {
+  createBidMove,
+  createCallMove,
+  findContract,
+  listCallableRanks,
+  listOpenContracts,
+} from './auction';
+import { createDiscardMove, validateDiscardedCard } from './chien';
+import { findPoignee, listDeclarationMoves } from './declarations';
+import { SLAM_MOVE } from './legalMoves';
+import { MULTIPLIERS } from './scoring';
+import { getRanking, type TarotView } from './state';
+
+type Decision = Partial<TableDescription>;
+
+function describeBid(view: TarotView, selection: Selection): Decision {
+  const { winningBid } = view.state;
+  const contracts = listOpenContracts(view);
+  const contract = findContract(selection.choices.contract) ?? getItem(contracts, 0);
+  const choices = contracts.map((value) => ({ value, label: { code: value } }));
+  return {
+    question: winningBid
+      ? { code: 'outbidQuestion', seatIndex: winningBid.takerIndex, term: winningBid.contract }
+      : { code: 'bidQuestion' },
+    instruction: { code: `${contract}Hint`, count: MULTIPLIERS[contract] },
+    pickers: choices.length > 1 ? [{ id: 'contract', choices, selectedValue: contract }] : [],
+    buttons: [
+      { label: { code: 'pass' }, move: PASS_MOVE },
+      { label: { code: contract }, move: createBidMove(contract), isPrimary: true },
+    ],
+  };
+}
+
+function describeCall(view: TarotView, selection: Selection): Decision {
+  const hand = getHand(view);
+  const ranks = listCallableRanks(view);
+  const rank = ranks.find((item) => item === selection.choices.rank) ?? getLastItem(ranks);
+  const suit =
+    SUITS.find((item) => item === selection.choices.suit) ??
+    SUITS.find((item) => !hand.includes(rank + item)) ??
+    SUITS[0];
+  const rankPicker: Picker = {
+    id: 'rank',
+    choices: ranks.map((value) => ({ value, label: { code: 'rankName', rank: value } })),
+    selectedValue: rank,
+  };
+  const suitPicker: Picker = {
+    id: 'suit',
+    choices: SUITS.map((value) => ({ value, label: { code: 'suitIcon', suit: value } })),
+    selectedValue: suit,
+  };
+  const label = { code: 'callCard', card: rank + suit };
+  return {
+    question: { code: 'callQuestion', rank },
+    instruction: { code: hand.includes(rank + suit) ? 'callAloneHint' : 'callHint' },
+    pickers: ranks.length > 1 ? [rankPicker, suitPicker] : [suitPicker],
+    buttons: [{ label, move: createCallMove({ rank, suit }), isPrimary: true }],
+  };
+}
+
+function describeDiscard(view: TarotView, selection: Selection): Decision {
+  const { chienCards } = view.state;
+  const count = chienCards.length;
+  const cards = sortBySuit(getHand(view), getRanking(view));
+  const hand = describeSelectableHand(cards, count, (card) => validateDiscardedCard(view, card));
+  const label = { code: 'setAside', value: selection.cards.length, total: count };
+  return {
+    instruction: { code: 'chooseEcart', count },
+    hand: markCards(hand, chienCards),
+    buttons: [{ label, move: createDiscardMove(selection.cards), isPrimary: true }],
+  };
+}
+
+const ANNOUNCEMENT: Decision = {
+  question: { code: 'slamQuestion' },
+  instruction: { code: 'slamHint' },
+  buttons: [
+    { label: { code: 'announceSlam' }, move: SLAM_MOVE },
+    { label: { code: 'startPlay' }, move: PASS_MOVE, isPrimary: true },
+  ],
+};
+
+function describeDeclaration(move: Move): ButtonDescription {
+  const isPoignee = findPoignee(move.choice) !== null;
+  const count = move.cards.length;
+  return { label: isPoignee ? { code: 'showPoignee', count } : { code: 'declareMisere' }, move };
+}
+
+function describeCardChoice(view: TarotView): Decision {
+  const buttons = listDeclarationMoves(view).map(describeDeclaration);
+  if (buttons.length > 0) return { buttons, instruction: { code: 'declareOrPlay' } };
+  const hand = getHand(view);
+  const isLastChance = hand.length === 2 && hand.includes(EXCUSE);
+  return isLastChance ? { instruction: { code: 'lastChanceForExcuse' } } : {};
+}
+
+export function describeDecision(view: TarotView, selection: Selection): Decision {
+  switch (view.state.phase) {
+    case 'bidding':
+      return describeBid(view, selection);
+    case 'calling':
+      return describeCall(view, selection);
+    case 'discarding':
+      return describeDiscard(view, selection);
+    case 'announcing':
+      return ANNOUNCEMENT;
+    case 'playing':
+      return describeCardChoice(view);
+  }
+}

@@ -1,0 +1,71 @@
+import { getItem } from '../../collections/arrays';
+import type { Message } from '../../round/message';
+import { listSeats } from '../../round/seats';
+import { getHand } from '../../round/zones';
+import { describeIdleHand, sortBySuit } from '../../table/describeHand';
+import { describeTrickPlay } from '../../table/describeTrick';
+import type {
+  SeatDescription,
+  Selection,
+  TableArea,
+  TableDescription,
+} from '../../table/tableDescription';
+import { describeDecision } from './describeDecision';
+import { validateMove } from './legalMoves';
+import { CHIEN_ZONE, SHOWN_ZONE, getRanking, holdsCalledCard, type TarotView } from './state';
+
+const CENTRE_AREAS: TableArea[] = [
+  { kind: 'row', zoneId: CHIEN_ZONE },
+  { kind: 'meld', zoneId: SHOWN_ZONE },
+];
+
+const WAITING_CAPTIONS = {
+  calling: { code: 'isCalling' },
+  discarding: { code: 'isDiscarding' },
+};
+
+function describeStatus(view: TarotView): Message[] {
+  const { phase, winningBid, calledCard, isSlamAnnounced } = view.state;
+  if (phase === 'bidding' || winningBid === null) return [{ code: 'bidding' }];
+  const contract = { code: winningBid.contract };
+  if (isSlamAnnounced) return [contract, { code: 'slam' }];
+  if (calledCard) return [contract, { code: 'calledCard', ...calledCard }];
+  return [contract, { code: 'takes', seatIndex: winningBid.takerIndex }];
+}
+
+function describeSeat(view: TarotView, seatIndex: number): SeatDescription {
+  const { phase, bids, winningBid, calledSeatIndex } = view.state;
+  const value = getItem(view.scores, seatIndex);
+  if (phase === 'bidding') {
+    const bid = bids[seatIndex];
+    return { note: { code: 'score', value }, bubble: bid ? { code: bid } : undefined };
+  }
+  if (seatIndex === winningBid?.takerIndex) return { note: { code: 'takerScore', value } };
+  const isSecretPartner = seatIndex === view.seatIndex && holdsCalledCard(view);
+  const isPartner = seatIndex === calledSeatIndex || isSecretPartner;
+  return { note: { code: isPartner ? 'partnerScore' : 'score', value } };
+}
+
+function describeScene(view: TarotView): Omit<TableDescription, 'status' | 'seats'> {
+  const { phase, currentSeatIndex } = view.state;
+  const ranking = getRanking(view);
+  if (phase === 'playing') {
+    const trickPlay = describeTrickPlay(view, ranking, validateMove);
+    return { ...trickPlay, areas: [...trickPlay.areas, ...CENTRE_AREAS] };
+  }
+  const scene = { areas: CENTRE_AREAS, hand: describeIdleHand(sortBySuit(getHand(view), ranking)) };
+  if (currentSeatIndex === view.seatIndex || phase === 'bidding' || phase === 'announcing') {
+    return scene;
+  }
+  return { ...scene, caption: { ...WAITING_CAPTIONS[phase], seatIndex: currentSeatIndex } };
+}
+
+export function describeTable(view: TarotView, selection: Selection): TableDescription {
+  const isDeciding = view.state.currentSeatIndex === view.seatIndex && getHand(view).length > 0;
+  return {
+    status: describeStatus(view),
+    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
+    ...describeScene(view),
+    ...(isDeciding ? describeDecision(view, selection) : {}),
+  };
+}

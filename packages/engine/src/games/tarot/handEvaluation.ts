@@ -1,0 +1,95 @@
+// How a bot judges its hand before the play: what to bid, whom to call and what to set aside.
+import { EXCUSE, SUITS, filterBySuit, getRank, getSuit, type Card } from '../../cards/card';
+import { countWhere, findMaxBy, sortBy, sumBy } from '../../collections/arrays';
+import { PASS_MOVE, type Move } from '../../round/move';
+import { getHand } from '../../round/zones';
+import { getCardValue, getRankStrength } from '../../rules/rules';
+import { createBidMove, createCallMove, listCallableCards, listOpenContracts } from './auction';
+import { selectDiscard } from './chien';
+import { CONTRACTS, type Contract } from './rules';
+import { PETIT, type TarotView } from './state';
+
+// A point count. `MIN_STRENGTHS` was calibrated against these weights by self-play.
+const HONOUR_WEIGHTS: Partial<Record<string, number>> = { T21: 8, EX: 8, K: 6, Q: 3, N: 2, J: 1 };
+const TRUMP_WEIGHT = 2;
+const MAJOR_TRUMP_WEIGHT = 2;
+const LOWEST_MAJOR_TRUMP: Card = 'T16';
+const MAX_PETIT_WEIGHT = 9;
+/** The Petit is worth nothing until this many trumps, itself included, protect it. */
+const UNPROTECTED_TRUMP_COUNT = 3;
+/** Each card of a suit beyond this length weighs as much as a trump. */
+const ORDINARY_SUIT_LENGTH = 4;
+
+/** The least hand strength for each of `CONTRACTS`, by seat count. */
+const MIN_STRENGTHS: Partial<Record<number, number[]>> = {
+  3: [49, 54, 65, 72],
+  4: [40, 44, 56, 63],
+  5: [31, 35, 46, 53],
+};
+
+/** How many cards of length a king adds to its suit when the taker looks for a suit to shorten. */
+const KING_LENGTH_COST = 4;
+
+export function getHandStrength(view: TarotView): number {
+  const { rules } = view;
+  const hand = getHand(view);
+  const trumps = filterBySuit(hand, 'T');
+  const majorStrength = getRankStrength(rules, LOWEST_MAJOR_TRUMP);
+  const majorCount = countWhere(trumps, (card) => getRankStrength(rules, card) >= majorStrength);
+  const protectorCount = trumps.length + (hand.includes(EXCUSE) ? 1 : 0) - UNPROTECTED_TRUMP_COUNT;
+  const petitWeight = Math.min(MAX_PETIT_WEIGHT, Math.max(0, protectorCount * TRUMP_WEIGHT));
+  const longCardCount = sumBy(SUITS, (suit) =>
+    Math.max(0, filterBySuit(hand, suit).length - ORDINARY_SUIT_LENGTH),
+  );
+  return (
+    sumBy(hand, (card) => HONOUR_WEIGHTS[getRank(card)] ?? 0) +
+    TRUMP_WEIGHT * (trumps.length + longCardCount) +
+    MAJOR_TRUMP_WEIGHT * majorCount +
+    (hand.includes(PETIT) ? petitWeight : 0)
+  );
+}
+
+/** Lists the contracts that the viewer's hand would justify with `allowance` more strength. */
+export function listJustifiedContracts(view: TarotView, allowance = 0): Contract[] {
+  const strength = getHandStrength(view) + allowance;
+  const minStrengths = MIN_STRENGTHS[view.seatCount] ?? [];
+  return CONTRACTS.filter((_contract, index) => strength >= (minStrengths[index] ?? Infinity));
+}
+
+export function chooseBid(view: TarotView): Move {
+  const contract = listJustifiedContracts(view).at(-1);
+  const isOpen = contract !== undefined && listOpenContracts(view).includes(contract);
+  return isOpen ? createBidMove(contract) : PASS_MOVE;
+}
+
+/** Calls a card that it lacks, in the suit where its own court cards gain most from it. */
+export function chooseCall(view: TarotView): Move {
+  const hand = getHand(view);
+  return createCallMove(
+    findMaxBy(listCallableCards(view), ({ rank, suit }) =>
+      hand.includes(rank + suit)
+        ? -1
+        : sumBy(filterBySuit(hand, suit), (card) => getCardValue(view.rules, card)),
+    ),
+  );
+}
+
+/**
+ * Empties short suits that have no king, and banks the court cards that no king protects. The
+ * cards of `firstSuit`, if given, go before all others.
+ */
+export function chooseDiscard(view: TarotView, firstSuit?: string): Move {
+  const { rules } = view;
+  const hand = getHand(view);
+  const orderedHand = sortBy(hand, (card) => {
+    const suit = getSuit(card);
+    if (suit === 'T') return getRankStrength(rules, card);
+    const value = getCardValue(rules, card);
+    if (suit === firstSuit) return -hand.length - value;
+    const suitLength = filterBySuit(hand, suit).length;
+    const isBesideKing = hand.includes(`K${suit}`);
+    if (!isBesideKing) return suitLength - value;
+    return suitLength + KING_LENGTH_COST + (getRank(card) === 'Q' ? value : -value);
+  });
+  return selectDiscard(view, orderedHand);
+}
