@@ -2,6 +2,12 @@ import type { PersistedStore } from './createPersistedStore';
 import { profileStore } from './profile';
 import { settingsStore } from './settings';
 import { setupsStore } from './setups';
+import { soloStore } from './soloMatch';
 
 /** The stores that are hydrated before the first screen renders. */
-export const persistedStores: PersistedStore<object>[] = [profileStore, settingsStore, setupsStore];
+export const persistedStores: PersistedStore<object>[] = [
+  profileStore,
+  settingsStore,
+  setupsStore,
+  soloStore,
+];

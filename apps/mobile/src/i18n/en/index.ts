@@ -8,6 +8,7 @@ import { cards } from './cards';
 import { common } from './common';
 import { games } from './games';
 import { messages } from './messages';
+import { table } from './table';
 import { errors } from './errors';
 import { fairness } from './fairness';
 import { join } from './join';
@@ -20,6 +21,7 @@ export const en = {
   common,
   games,
   messages,
+  table,
   setup,
   settings,
   home,

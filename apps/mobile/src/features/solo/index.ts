@@ -1,0 +1,1 @@
+export { useSavedSoloMatch, useStartSoloMatch } from './useSoloMatch';

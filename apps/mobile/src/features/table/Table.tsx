@@ -1,0 +1,145 @@
+import { PASS_MOVE, listPendingSeats } from '@card-table/engine';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSnapshot } from 'valtio';
+
+import { Mat, colors, radii, spacing } from '../../ui';
+import { OfflineBanner } from '../lobby/OfflineBanner';
+import { Board } from './board/Board';
+import { CardLayer } from './cards/CardLayer';
+import { Controls } from './controls/Controls';
+import { EmojiBar, EmojiButton } from './controls/EmojiBar';
+import { LAYERS } from './layers';
+import { createSprites } from './layout/createSprites';
+import { getBottom, getRight } from './layout/geometry';
+import { layoutTable } from './layout/layoutTable';
+import { RoundSummary } from './scores/RoundSummary';
+import { Opponents } from './seats/Opponents';
+import { TableSheet, type SheetId } from './sheets/TableSheet';
+import { describeScene } from './state/describeScene';
+import type { TableController } from './state/tableController';
+import { TableHeader } from './TableHeader';
+import type { TableSession } from './tableSession';
+import { useBackHandler } from './useBackHandler';
+
+interface TableProps {
+  session: TableSession;
+  controller: TableController;
+  onFinish: () => void;
+}
+
+/** Renders the controller's state: describes it, lays it out, and draws each layer. */
+export function Table({ session, controller, onFinish }: TableProps): ReactNode {
+  const { game, online } = session;
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const viewport = useMemo(() => ({ width, height, insets }), [width, height, insets]);
+  const state = useSnapshot(controller.state).current;
+  const { isOffline } = useSnapshot(session.state);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const [sheetId, setSheetId] = useState<SheetId | null>(null);
+  const [isEmojiBarOpen, setIsEmojiBarOpen] = useState(false);
+  useBackHandler(() => setSheetId('menu'));
+
+  const { scene, handPositionCount, pendingMove } = state;
+  const view = scene.previousView ?? scene.view;
+  const { seatIndex } = view.round;
+  const selectedCards = state.selection.cards;
+  const { description, zones, pendingCards } = describeScene(game, state);
+  const layout = layoutTable({
+    viewport,
+    description,
+    zones,
+    seatIndex,
+    selectedCards,
+    handPositionCount,
+    controlsHeight,
+  });
+  const frame = { ...scene.frame, zones };
+  const sprites = createSprites({
+    layout,
+    frame,
+    frameId: scene.id,
+    seatIndex,
+    selectedCards,
+    pendingCards,
+  });
+  const { regions } = layout;
+
+  const activeSeatIndexes = scene.previousView ? [] : listPendingSeats(view.prompt);
+  const awaitsContinue = view.phase === 'finished' || activeSeatIndexes.includes(seatIndex);
+  const isRoundShown = state.isSettled && awaitsContinue && !pendingMove;
+  const emojiButton = online && (
+    <EmojiButton isOpen={isEmojiBarOpen} onToggle={() => setIsEmojiBarOpen(!isEmojiBarOpen)} />
+  );
+  const emojiBarPosition = regions.isInline
+    ? { right: width - getRight(regions.header), top: getBottom(regions.header) + spacing.sm }
+    : {
+        right: width - getRight(regions.controls),
+        bottom: height - getBottom(regions.controls) + controlsHeight,
+      };
+  const bannerPosition = {
+    left: regions.controls.x,
+    width: regions.controls.width,
+    top: getBottom(regions.header) + spacing.sm,
+  };
+
+  return (
+    <Mat testID="table" matId={game.catalog.mat} style={styles.table}>
+      <TableHeader
+        {...{ layout, view }}
+        status={description.status}
+        accessory={regions.isInline && emojiButton}
+        onOpenMenu={() => setSheetId('menu')}
+        onOpenScores={() => setSheetId('scores')}
+      />
+      <Board
+        {...{ layout, description, zones, controller }}
+        onShowLastTrick={() => setSheetId('lastTrick')}
+      />
+      <Opponents
+        {...{ layout, view, description, zones, activeSeatIndexes }}
+        timer={scene.timer}
+        remarks={state.remarks}
+        screenWidth={width}
+      />
+      <Controls
+        {...{ regions, state, view, description, activeSeatIndexes, controller }}
+        screenHeight={height}
+        accessory={emojiButton}
+        onHeightChange={setControlsHeight}
+      />
+      <CardLayer {...{ sprites, layout, controller }} notice={state.notice} />
+      {isEmojiBarOpen && (
+        <View style={[styles.floating, emojiBarPosition]}>
+          <EmojiBar
+            onSelect={(emojiId) => {
+              online?.sendEmoji(emojiId);
+              setIsEmojiBarOpen(false);
+            }}
+          />
+        </View>
+      )}
+      {isRoundShown && view.lastResult && (
+        <RoundSummary
+          {...{ view, regions, viewport }}
+          result={view.lastResult}
+          onContinue={view.phase === 'finished' ? onFinish : () => controller.submitMove(PASS_MOVE)}
+        />
+      )}
+      {isOffline && (
+        <View style={[styles.floating, styles.banner, bannerPosition]}>
+          <OfflineBanner />
+        </View>
+      )}
+      {sheetId && <TableSheet {...{ sheetId, session, view, description }} onChange={setSheetId} />}
+    </Mat>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flex: 1 },
+  floating: { position: 'absolute', zIndex: LAYERS.header },
+  banner: { borderRadius: radii.button, backgroundColor: colors.background },
+});

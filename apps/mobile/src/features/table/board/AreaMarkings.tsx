@@ -1,0 +1,134 @@
+import { getCards, type Move, type Zones } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CARD_RADIUS_RATIO, Touchable, colors, getCardName, shadows, sizes } from '../../../ui';
+import { LAYERS } from '../layers';
+import { getBottom, getCardRect, getCenter, getRectStyle, type Rect } from '../layout/geometry';
+import type { AreaLayout } from '../layout/layoutFlow';
+import type { TableController } from '../state/tableController';
+import { formatSpokenMessage } from '../text/formatMessage';
+import { MessageText, useMessageContext } from '../text/MessageText';
+import { COUNT_BADGE_SIZE, CountBadge } from './CountBadge';
+
+const LABEL_WIDTH = 140;
+const TARGET_MARGIN = 3;
+
+/** The outline of a position where a card can lie. */
+export function EmptySlot({ rect }: { rect: Rect }): ReactNode {
+  const borderRadius = rect.width * CARD_RADIUS_RATIO;
+  return <View style={[getRectStyle(rect), styles.emptySlot, { borderRadius }]} />;
+}
+
+interface TargetProps {
+  rect: Rect;
+  cardWidth: number;
+  move: Move;
+  label: string;
+  testID: string;
+  controller: TableController;
+}
+
+/** Glows while its move is legal. Otherwise a tap states the reason. */
+function Target({ rect, cardWidth, move, label, testID, controller }: TargetProps): ReactNode {
+  const isLegal = controller.validateMove(move) === null;
+  const borderRadius = cardWidth * CARD_RADIUS_RATIO + TARGET_MARGIN;
+  return (
+    <Touchable
+      testID={testID}
+      accessibilityLabel={label}
+      hitSlop={Math.max(0, (sizes.touchTarget - rect.width) / 2)}
+      onPress={() => controller.submitMove(move)}
+      style={[getRectStyle(rect), styles.target]}
+    >
+      {isLegal && <View style={[styles.glow, { borderRadius }]} />}
+    </Touchable>
+  );
+}
+
+interface AreaMarkingsProps {
+  layout: AreaLayout;
+  zones: Zones;
+  controller: TableController;
+}
+
+/** Everything of an area but its cards: its outline, label, count and touch targets. */
+export function AreaMarkings({ layout, zones, controller }: AreaMarkingsProps): ReactNode {
+  const context = useMessageContext();
+  const { area, rect, cardWidth, cardCount, slots } = layout;
+  const { zoneId, label, move } = area;
+  const { t, game } = context;
+  const cardMoves = area.kind === 'stack' ? [] : (area.cardMoves ?? []);
+  const showsCount = area.kind === 'stack' && area.showsCount && cardCount > 0;
+  const nameCard = (card: string): string => getCardName(t, card, game.catalog.deckStyle);
+  const spokenCards = area.kind === 'stack' ? [] : getCards({ zones }, zoneId).map(nameCard);
+  const spokenName = label ? [formatSpokenMessage(context, label)] : [t('table.pile')];
+  const countPosition = {
+    left: rect.x + cardWidth - COUNT_BADGE_SIZE * 0.75,
+    top: getBottom(rect) - COUNT_BADGE_SIZE * 0.85,
+  };
+
+  return (
+    <>
+      {cardCount === 0 && <EmptySlot rect={rect} />}
+      {label && (
+        <View
+          style={[
+            styles.label,
+            { left: getCenter(rect).x - LABEL_WIDTH / 2, top: getBottom(rect) },
+          ]}
+        >
+          <MessageText message={label} variant="caption" color="textOnMat" numberOfLines={1} />
+        </View>
+      )}
+      {move && (
+        <Target
+          {...{ rect, cardWidth, move, controller }}
+          label={[...spokenName, ...spokenCards].join(', ')}
+          testID={`area-${zoneId}`}
+        />
+      )}
+      {slots.map(({ index, card, placement }) => {
+        const cardMove = cardMoves[index];
+        return (
+          cardMove && (
+            <Target
+              key={index}
+              {...{ cardWidth, controller }}
+              rect={getCardRect(placement)}
+              move={cardMove}
+              label={nameCard(card)}
+              testID={`area-${zoneId}-${index}`}
+            />
+          )
+        );
+      })}
+      {showsCount && <CountBadge count={cardCount} style={[styles.count, countPosition]} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptySlot: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accentBorder,
+    pointerEvents: 'none',
+  },
+  label: {
+    position: 'absolute',
+    width: LABEL_WIDTH,
+    paddingTop: 4,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  target: { zIndex: LAYERS.targets },
+  glow: {
+    position: 'absolute',
+    inset: -TARGET_MARGIN,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    boxShadow: shadows.accentGlow,
+  },
+  count: { position: 'absolute', zIndex: LAYERS.targets },
+});

@@ -1,0 +1,27 @@
+import type { Message } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../../ui';
+import { MessageText } from '../text/MessageText';
+
+export const pillStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  flexShrink: 1,
+  paddingHorizontal: spacing.md,
+  paddingVertical: spacing.xs,
+  borderRadius: radii.control,
+  backgroundColor: colors.tintDark,
+} as const;
+
+/** What just happened. */
+export function Caption({ message }: { message: Message }): ReactNode {
+  return (
+    <View aria-live="polite" style={styles.pill}>
+      <MessageText message={message} variant="captionStrong" align="center" numberOfLines={2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pill: pillStyle });

@@ -1,0 +1,141 @@
+import { HIDDEN_CARD, type Card, type DeckStyle } from '@card-table/engine';
+import type { CardBackId } from '@card-table/protocol';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import {
+  CARD_RADIUS_RATIO,
+  PlayingCard,
+  colors,
+  getCardName,
+  getCardSize,
+  shadows,
+} from '../../../ui';
+import { CountBadge } from '../board/CountBadge';
+import type { Sprite } from '../layout/createSprites';
+import { useCardDrag, type Release } from './useCardDrag';
+import { useCardMotion, type Motion } from './useCardMotion';
+
+interface CardSpriteProps {
+  sprite: Sprite;
+  zIndex: number;
+  /** Every card is drawn at this width and scaled, so that only transforms animate. */
+  baseWidth: number;
+  deckStyle: DeckStyle;
+  backId: CardBackId;
+  motion: Motion;
+  shakeId: number | null;
+  onTap: (card: Card) => void;
+  onRelease: (card: Card, release: Release) => void;
+}
+
+function CardSpriteView(props: CardSpriteProps): ReactNode {
+  const { sprite, baseWidth, deckStyle, motion, shakeId, onRelease } = props;
+  const { card, hand, isHighlighted, isDimmed } = sprite;
+  const { t } = useTranslation();
+  const size = getCardSize(baseWidth);
+  const pose = useCardMotion(sprite, motion);
+  const isInHand = hand !== null;
+  const drag = useCardDrag({ card: sprite.key, isEnabled: isInHand, motion, shakeId, onRelease });
+  const { offsetX, offsetY } = drag;
+
+  const poseStyle = useAnimatedStyle(() => {
+    const { x, y, width, rotation, opacity } = pose.get();
+    return {
+      // A card stays opaque for most of its way.
+      opacity: Math.min(1, opacity * 4),
+      transform: [
+        { translateX: x - size.width / 2 + offsetX.get() },
+        { translateY: y - size.height / 2 + offsetY.get() },
+        { rotate: `${rotation}deg` },
+        { scale: width / size.width },
+      ],
+    };
+  });
+
+  const name = getCardName(t, card, deckStyle);
+  const corners = { borderRadius: baseWidth * CARD_RADIUS_RATIO };
+  const isSpoken = card !== HIDDEN_CARD && !sprite.isLeaving;
+  return (
+    <GestureDetector gesture={drag.gesture}>
+      <Animated.View
+        aria-hidden={!isSpoken}
+        style={[
+          styles.sprite,
+          size,
+          { zIndex: props.zIndex },
+          !isInHand && styles.inert,
+          poseStyle,
+        ]}
+      >
+        <Pressable
+          testID={isInHand ? `hand-card-${card}` : undefined}
+          role={isInHand ? 'button' : 'img'}
+          aria-label={isInHand && isDimmed ? t('table.unplayableCard', { name }) : name}
+          aria-selected={isInHand && isHighlighted}
+          onPress={() => {
+            if (isInHand && !drag.hasDragged.get()) props.onTap(card);
+          }}
+        >
+          <PlayingCard card={card} width={baseWidth} deckStyle={deckStyle} backId={props.backId} />
+          {hand?.handCard.isMarked && <View style={[styles.mark, corners]} />}
+          {isDimmed && <View style={[styles.dim, corners]} />}
+          {isHighlighted && <View style={[styles.outline, corners]} />}
+          {hand && hand.pileSize > 1 && (
+            <CountBadge count={hand.pileSize} style={styles.pileSize} />
+          )}
+        </Pressable>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+/** Sprites are recreated for every scene, so they are compared by what they draw. */
+function serializeSprite({
+  card,
+  placement,
+  isLeaving,
+  isHighlighted,
+  isDimmed,
+  hand,
+}: Sprite): string {
+  const { x, y, width, rotation } = placement;
+  const handState = hand && [hand.pileSize, hand.handCard.isMarked];
+  return [card, x, y, width, rotation, isLeaving, isHighlighted, isDimmed, handState].join();
+}
+
+function arePropsEqual(previous: CardSpriteProps, next: CardSpriteProps): boolean {
+  const keys = [
+    'zIndex',
+    'baseWidth',
+    'backId',
+    'motion',
+    'shakeId',
+    'onTap',
+    'onRelease',
+  ] as const;
+  return (
+    keys.every((key) => previous[key] === next[key]) &&
+    serializeSprite(previous.sprite) === serializeSprite(next.sprite)
+  );
+}
+
+export const CardSprite = memo(CardSpriteView, arePropsEqual);
+
+const styles = StyleSheet.create({
+  sprite: { position: 'absolute', left: 0, top: 0 },
+  inert: { pointerEvents: 'none' },
+  dim: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(12, 24, 21, 0.3)' },
+  mark: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(240, 192, 90, 0.26)' },
+  outline: {
+    position: 'absolute',
+    inset: -2,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    boxShadow: shadows.accentGlow,
+  },
+  pileSize: { position: 'absolute', left: '2%', top: '54%' },
+});

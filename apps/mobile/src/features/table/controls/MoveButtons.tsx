@@ -1,0 +1,98 @@
+import type { ButtonDescription } from '@card-table/engine';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
+import type { TableController } from '../state/tableController';
+import { formatSpokenMessage } from '../text/formatMessage';
+import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+
+/** From this many buttons in a row, the labels are set smaller. */
+const CROWDED_BUTTON_COUNT = 3;
+
+interface MoveButtonsProps {
+  buttons: ButtonDescription[];
+  controller: TableController;
+  isInline: boolean;
+  isCompact: boolean;
+  isOnPanel: boolean;
+}
+
+/** The game's buttons. One whose move is illegal looks disabled, and a tap states the reason. */
+export function MoveButtons(props: MoveButtonsProps): ReactNode {
+  const { buttons, controller, isInline, isCompact, isOnPanel } = props;
+  const context = useMessageContext();
+  const isCrowded = isInline || buttons.length >= CROWDED_BUTTON_COUNT;
+
+  return (
+    <View style={styles.row}>
+      {buttons.map(({ label, move, isPrimary }, index) => {
+        const isLegal = controller.validateMove(move) === null;
+        const isGold = isPrimary === true && isLegal;
+        const idleColor = isLegal ? 'textPrimary' : 'textSecondary';
+        return (
+          <Touchable
+            key={index}
+            testID={`move-button-${index}`}
+            accessibilityLabel={formatSpokenMessage(context, label)}
+            onPress={() => controller.submitMove(move)}
+            style={[
+              styles.button,
+              { backgroundColor: isOnPanel ? colors.raised : colors.tintDark },
+              isCompact && styles.compact,
+              isInline ? styles.inline : { flexGrow: isPrimary ? 2 : 1 },
+              !isLegal && styles.illegal,
+            ]}
+          >
+            {isGold && (
+              <LinearGradient
+                colors={[colors.accentLight, colors.accentDark]}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            <View style={styles.content}>
+              <MessageText
+                message={label}
+                variant={isCrowded ? 'bodyStrong' : 'heading'}
+                color={isGold ? 'onAccent' : idleColor}
+                align="center"
+                isOnLight={isGold}
+              />
+              {label.cards && (
+                <SmallCards cards={label.cards} deckStyle={context.game.catalog.deckStyle} />
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  button: {
+    minWidth: sizes.buttonHeight,
+    minHeight: sizes.buttonHeight,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: radii.button,
+    overflow: 'hidden',
+  },
+  compact: { minHeight: sizes.touchTarget },
+  inline: { paddingHorizontal: spacing.lg },
+  illegal: { opacity: 0.7 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,63 @@
+import type { Picker } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
+import type { TableController } from '../state/tableController';
+import { formatSpokenMessage } from '../text/formatMessage';
+import { MessageText, useMessageContext } from '../text/MessageText';
+
+interface PickerRowProps {
+  picker: Picker;
+  controller: TableController;
+  /** Where height is scarce, the choices scroll sideways instead of wrapping. */
+  isSingleLine: boolean;
+}
+
+export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps): ReactNode {
+  const context = useMessageContext();
+  const choices = picker.choices.map(({ value, label }) => {
+    const isSelected = value === picker.selectedValue;
+    return (
+      <Touchable
+        key={value}
+        testID={`choice-${picker.id}-${value}`}
+        role="radio"
+        aria-checked={isSelected}
+        accessibilityLabel={formatSpokenMessage(context, label)}
+        onPress={() => controller.selectChoice(picker.id, value)}
+        style={[styles.choice, isSelected && styles.selected]}
+      >
+        <MessageText
+          message={label}
+          variant="bodyStrong"
+          color={isSelected ? 'background' : 'textPrimary'}
+          isOnLight={isSelected}
+        />
+      </Touchable>
+    );
+  });
+
+  if (!isSingleLine) return <View style={[styles.choices, styles.wrapping]}>{choices}</View>;
+  return (
+    <ScrollView horizontal style={styles.scrollView} contentContainerStyle={styles.choices}>
+      {choices}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, maxWidth: '100%' },
+  choices: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
+  choice: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.raised,
+  },
+  selected: { backgroundColor: colors.textPrimary },
+});

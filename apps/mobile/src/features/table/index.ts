@@ -1,0 +1,4 @@
+export { ScoreSheet } from './scores/ScoreSheet';
+export * from './TableScreen';
+export * from './tableSession';
+export * from './text/playerNames';

@@ -1,0 +1,11 @@
+/** The `zIndex` of each part of the table. Cards add their drawing order to their layer's. */
+export const LAYERS = {
+  seats: 1,
+  tableCards: 10,
+  targets: 300,
+  bubbles: 310,
+  controls: 320,
+  handCards: 400,
+  overlay: 600,
+  header: 610,
+} as const;

@@ -1,0 +1,153 @@
+// Chooses where the seats and the shared areas go, from the kinds of area that a game describes.
+import {
+  getZoneOwner,
+  type PegboardArea,
+  type SpreadArea,
+  type TableDescription,
+  type Zones,
+} from '@card-table/engine';
+
+import { spacing } from '../../../ui/tokens';
+import type { ZoneArea } from './areaShapes';
+import { createRect, getBottom, getRight, type Rect } from './geometry';
+import { layoutFlow, type AreaLayout } from './layoutFlow';
+import { layoutGrids } from './layoutGrids';
+import { layoutSeats, type SeatLayout } from './layoutSeats';
+import type { Regions } from './regions';
+
+export interface ArrangementInput {
+  regions: Regions;
+  description: TableDescription;
+  /** Every stack and spread that is not drawn among the viewer's own cards. */
+  areas: ZoneArea[];
+  zones: Zones;
+  opponentIndexes: number[];
+  controlsTop: number;
+}
+
+export interface Arrangement {
+  opponents: SeatLayout[];
+  areas: AreaLayout[];
+  /** Where the trick goes, and cards whose zone is not shown. */
+  center: Rect;
+  lastTrickRect?: Rect;
+  pegboard?: { area: PegboardArea; rect: Rect };
+  /** Shared areas that found no room, and join the viewer's own. */
+  overflowAreas?: ZoneArea[];
+}
+
+export const CAPTION_HEIGHT = 30;
+const PEG_LANE_HEIGHT = 20;
+const PEGBOARD_PADDING = 12;
+const INLINE_PEGBOARD_SHARE = 0.42;
+// Fractions of the largest card width.
+const CORNER_HEIGHT_RATIO = 1.15;
+const CORNER_WIDTH_RATIO = 1.3;
+const CORNER_CARD_RATIO = 0.62;
+const STACK_STRIP_RATIO = 1.35;
+const MIN_GRID_CARD_RATIO = 0.42;
+
+function reserveCaption({ isInline }: Regions, rect: Rect): Rect {
+  return isInline ? rect : { ...rect, height: Math.max(0, rect.height - CAPTION_HEIGHT) };
+}
+
+function seatOpponents(input: ArrangementInput, cornerHeight: number): Arrangement {
+  const { opponents, center } = layoutSeats(input.regions, {
+    opponentCount: input.opponentIndexes.length,
+    hasWideCenter: input.description.hasWideCenter ?? false,
+    controlsTop: input.controlsTop,
+    cornerHeight,
+  });
+  return { opponents, center: reserveCaption(input.regions, center), areas: [] };
+}
+
+/** The trick in the middle, with the stock in one bottom corner and the last trick in the other. */
+function arrangeTrick(input: ArrangementInput): Arrangement {
+  const { regions, areas, zones } = input;
+  const { maxCardWidth, isInline, table } = regions;
+  const [width, height] = [CORNER_WIDTH_RATIO * maxCardWidth, CORNER_HEIGHT_RATIO * maxCardWidth];
+  const { opponents, center } = seatOpponents(input, isInline ? 0 : height);
+  const bounds = isInline ? center : table;
+  const y = isInline ? center.y + (center.height - height) / 2 : input.controlsTop - height;
+
+  const stacks = areas.filter((area) => area.kind === 'stack');
+  const spreads = areas.filter((area) => area.kind !== 'stack');
+  const stackRect = { x: bounds.x + spacing.xs, y, width, height };
+  return {
+    opponents,
+    center,
+    areas: [
+      ...layoutFlow(stacks, zones, stackRect, CORNER_CARD_RATIO * maxCardWidth),
+      ...layoutFlow(spreads, zones, center, maxCardWidth),
+    ],
+    lastTrickRect: { x: getRight(bounds) - height, y, width: height, height },
+  };
+}
+
+/** Stacks, rows and melds in the middle, under or beside a pegboard if the game has one. */
+function arrangeFlow(input: ArrangementInput): Arrangement {
+  const { regions, description, areas, zones } = input;
+  const { opponents, center } = seatOpponents(input, 0);
+  const area = description.areas.find((candidate) => candidate.kind === 'pegboard');
+  if (!area) {
+    return { opponents, center, areas: layoutFlow(areas, zones, center, regions.maxCardWidth) };
+  }
+  const height = area.scores.length * PEG_LANE_HEIGHT + PEGBOARD_PADDING;
+  const rect = regions.isInline
+    ? {
+        ...center,
+        y: center.y + (center.height - height) / 2,
+        width: center.width * INLINE_PEGBOARD_SHARE,
+        height,
+      }
+    : { ...center, height };
+  const rest = regions.isInline
+    ? createRect(getRight(rect) + spacing.md, center.y, getRight(center), getBottom(center))
+    : createRect(center.x, getBottom(rect) + spacing.sm, getRight(center), getBottom(center));
+  const layouts = layoutFlow(areas, zones, rest, regions.maxCardWidth);
+  return { opponents, center: rest, areas: layouts, pegboard: { area, rect } };
+}
+
+/** The opponents' grids as tiles. The shared stacks go beneath them while the cards stay legible. */
+function arrangeGrids(input: ArrangementInput, grids: SpreadArea[]): Arrangement {
+  const { regions, zones } = input;
+  const { table, sideCenter, maxCardWidth } = regions;
+  const shared = input.areas.filter((area) => area.kind !== 'grid');
+  const bounds = sideCenter
+    ? table
+    : reserveCaption(regions, { ...table, height: input.controlsTop - table.y });
+  const stripHeight = sideCenter ? 0 : STACK_STRIP_RATIO * maxCardWidth;
+  const above = layoutGrids(
+    grids,
+    zones,
+    { ...bounds, height: bounds.height - stripHeight },
+    maxCardWidth,
+  );
+
+  if (sideCenter || above.cardWidth >= MIN_GRID_CARD_RATIO * maxCardWidth) {
+    const strip = createRect(
+      bounds.x,
+      above.bottom + spacing.sm,
+      getRight(bounds),
+      getBottom(bounds),
+    );
+    const center = sideCenter ?? strip;
+    const areas = [...above.areas, ...layoutFlow(shared, zones, center, maxCardWidth)];
+    return { opponents: above.opponents, center, areas };
+  }
+  const { opponents, areas } = layoutGrids(grids, zones, bounds, maxCardWidth);
+  return { opponents, areas, center: bounds, overflowAreas: shared };
+}
+
+export function arrangeTable(input: ArrangementInput): Arrangement {
+  const grids = input.opponentIndexes.flatMap((seatIndex) =>
+    input.areas.filter(
+      (area): area is SpreadArea => area.kind === 'grid' && getZoneOwner(area.zoneId) === seatIndex,
+    ),
+  );
+  if (grids.length > 0) return arrangeGrids(input, grids);
+  const kinds = input.description.areas.map((area) => area.kind);
+  return kinds.includes('trick') && !kinds.includes('pegboard')
+    ? arrangeTrick(input)
+    : arrangeFlow(input);
+}

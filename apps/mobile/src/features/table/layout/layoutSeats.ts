@@ -1,0 +1,146 @@
+// Seats the opponents in a U, clockwise from the viewer's left.
+import { createRange, getItem } from '@card-table/engine';
+
+import { spacing } from '../../../ui/tokens';
+import {
+  createRect,
+  getBottom,
+  getCenter,
+  getCenteredOffset,
+  getRight,
+  type Point,
+  type Rect,
+} from './geometry';
+import type { Regions } from './regions';
+
+export interface SeatLayout extends Point {
+  /** `x` and `y` are the centre of the avatar. A `tile` is a single line above the seat's grid. */
+  edge: 'left' | 'top' | 'right' | 'tile';
+  avatarSize: number;
+  /** The widest that the name plate may be. */
+  width: number;
+  /** Whether the plate has room for a second line. */
+  hasNote: boolean;
+}
+
+export interface Seating {
+  /** From the viewer's left to the viewer's right. */
+  opponents: SeatLayout[];
+  /** What the seats leave free. */
+  center: Rect;
+}
+
+/** The seats on each side, by the number of opponents. The others sit along the top. */
+const TALL_SIDE_COUNTS = [0, 0, 1, 1, 1, 2, 2, 2, 3, 3];
+const WIDE_SIDE_COUNTS = [0, 0, 1, 1, 1, 1, 1, 2, 2, 2];
+const MAX_TOP_ROW_COUNT = 5;
+/** The room at each end of an inline top row for the header's buttons and status. */
+export const INLINE_HEADER_WIDTH = 184;
+const MIN_AVATAR_SIZE = 28;
+const NAME_HEIGHT = 22;
+const NOTE_HEIGHT = 15;
+// Fractions of the avatar's size.
+const ABOVE_CENTER_RATIO = 0.86;
+const BELOW_CENTER_RATIO = 0.5;
+const WIDTH_RATIO = 1.85;
+const MAX_TOP_PITCH_RATIO = 2.6;
+const MAX_SIDE_PITCH_RATIO = 2.6;
+
+type SeatSize = Pick<SeatLayout, 'avatarSize' | 'hasNote'>;
+
+export function getPlateHeight({ hasNote }: SeatSize): number {
+  return NAME_HEIGHT + (hasNote ? NOTE_HEIGHT : 0);
+}
+
+function getSeatHeight(size: SeatSize): number {
+  return size.avatarSize * (ABOVE_CENTER_RATIO + BELOW_CENTER_RATIO) + getPlateHeight(size);
+}
+
+/** Drops the plate's second line, then shrinks the avatar, until a seat fits `maxHeight`. */
+function fitSeat(avatarSize: number, maxHeight: number): SeatSize {
+  if (getSeatHeight({ avatarSize, hasNote: true }) <= maxHeight)
+    return { avatarSize, hasNote: true };
+  const fittingSize = (maxHeight - NAME_HEIGHT) / (ABOVE_CENTER_RATIO + BELOW_CENTER_RATIO);
+  return {
+    avatarSize: Math.max(MIN_AVATAR_SIZE, Math.min(avatarSize, fittingSize)),
+    hasNote: false,
+  };
+}
+
+function layoutTopRow(count: number, regions: Regions, size: SeatSize): SeatLayout[] {
+  const { table, isInline } = regions;
+  const rowWidth = table.width - (isInline ? 2 * INLINE_HEADER_WIDTH : 0);
+  const pitch = Math.min(rowWidth / count, size.avatarSize * MAX_TOP_PITCH_RATIO);
+  return createRange(count).map((index) => ({
+    ...size,
+    edge: 'top',
+    width: pitch - spacing.xs,
+    x: getCenter(table).x + getCenteredOffset(index, count) * pitch,
+    y: table.y + size.avatarSize * ABOVE_CENTER_RATIO,
+  }));
+}
+
+/** Returns the avatars' heights from top to bottom, near `middleY` but within `top` and `bottom`. */
+function listSideYs(
+  count: number,
+  size: SeatSize,
+  { top, bottom, middleY }: { top: number; bottom: number; middleY: number },
+): number[] {
+  const seatHeight = getSeatHeight(size);
+  const pitch = Math.min((bottom - top) / count, size.avatarSize * MAX_SIDE_PITCH_RATIO);
+  const columnHeight = pitch * (count - 1) + seatHeight;
+  const columnTop = Math.max(top, Math.min(middleY - columnHeight / 2, bottom - columnHeight));
+  const firstY = columnTop + size.avatarSize * ABOVE_CENTER_RATIO;
+  return createRange(count).map((index) => firstY + index * pitch);
+}
+
+export interface SeatingNeeds {
+  opponentCount: number;
+  hasWideCenter: boolean;
+  /** Where the controls begin, which is above the table's bottom while they are tall. */
+  controlsTop: number;
+  /** The height that the bottom corners keep for the stock and the last trick. */
+  cornerHeight: number;
+}
+
+export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
+  const { table, isInline, header } = regions;
+  const { opponentCount, controlsTop } = needs;
+  const isWide = table.width > table.height * 1.5;
+  const isTopRowOnly = needs.hasWideCenter && opponentCount <= MAX_TOP_ROW_COUNT;
+  const sideCounts = isWide ? WIDE_SIDE_COUNTS : TALL_SIDE_COUNTS;
+  const sideCount = isTopRowOnly ? 0 : getItem(sideCounts, opponentCount);
+  const topCount = opponentCount - 2 * sideCount;
+
+  // Inline controls lie between the side seats, so those reach down to the hand.
+  const sideBottom = isInline ? regions.own.y : controlsTop - needs.cornerHeight;
+  const sharesColumn = !isInline && topCount > 1;
+  const columnTop = isInline ? getBottom(header) : table.y;
+  const columnSeatCount = sideCount + (sharesColumn ? 1 : 0);
+  const size = fitSeat(regions.avatarSize, (sideBottom - columnTop) / Math.max(1, columnSeatCount));
+
+  const topBottom = table.y + (topCount > 0 ? getSeatHeight(size) : 0);
+  const sideYs = listSideYs(sideCount, size, {
+    top: sharesColumn ? topBottom : columnTop,
+    bottom: sideBottom,
+    middleY: (topBottom + (isInline ? sideBottom : getBottom(table) - needs.cornerHeight / 2)) / 2,
+  });
+  const width = Math.max(size.avatarSize, MIN_AVATAR_SIZE + spacing.md) * WIDTH_RATIO;
+  const createSide = (edge: 'left' | 'right', x: number): SeatLayout[] =>
+    sideYs.map((y) => ({ ...size, edge, width, x, y }));
+  const sideWidth = sideCount > 0 ? width : spacing.sm;
+
+  return {
+    opponents: [
+      ...createSide('left', table.x + width / 2).reverse(),
+      ...layoutTopRow(topCount, regions, size),
+      ...createSide('right', getRight(table) - width / 2),
+    ],
+    center: createRect(
+      table.x + sideWidth,
+      topBottom + spacing.xs,
+      getRight(table) - sideWidth,
+      controlsTop - spacing.xs,
+    ),
+  };
+}

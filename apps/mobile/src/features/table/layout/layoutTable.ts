@@ -1,0 +1,131 @@
+// The layout of the whole table: a pure function of the viewport and of what the game describes.
+import {
+  createRange,
+  getZoneOwner,
+  type Card,
+  type TableDescription,
+  type Zones,
+} from '@card-table/engine';
+
+import { spacing } from '../../../ui/tokens';
+import type { ZoneArea } from './areaShapes';
+import { arrangeTable, type Arrangement } from './arrangements';
+import { getBottom, getCardRect, getCenter, type Point, type Rect } from './geometry';
+import { layoutFlow, LABEL_HEIGHT, type AreaLayout } from './layoutFlow';
+import { layoutHand, type HandSlot } from './layoutHand';
+import type { SeatLayout } from './layoutSeats';
+import { layoutTrick, type TrickLayout } from './layoutTrick';
+import { computeRegions, type RegionNeeds, type Regions, type Viewport } from './regions';
+
+export interface TableLayoutInput {
+  viewport: Viewport;
+  description: TableDescription;
+  zones: Zones;
+  seatIndex: number;
+  selectedCards: readonly Card[];
+  /** The most positions that the hand has taken in this deal, which its region keeps room for. */
+  handPositionCount: number;
+  /** As measured. */
+  controlsHeight: number;
+}
+
+export interface TableLayout extends Pick<Arrangement, 'center' | 'lastTrickRect' | 'pegboard'> {
+  regions: Regions;
+  opponents: (SeatLayout & { seatIndex: number })[];
+  /** Indexed by seat: where cards go that a seat takes out of sight. */
+  seatPoints: Point[];
+  areas: AreaLayout[];
+  trick: TrickLayout | null;
+  hand: HandSlot[];
+  captionTop: number;
+}
+
+/** A game whose hand never exceeds this keeps the viewer's own zones where a hand would be. */
+const MAX_HANDLESS_POSITION_COUNT = 1;
+
+function listOwnAreas(input: TableLayoutInput, areas: readonly ZoneArea[]): ZoneArea[] {
+  if (input.handPositionCount > MAX_HANDLESS_POSITION_COUNT) return [];
+  return areas.filter((area) => getZoneOwner(area.zoneId) === input.seatIndex);
+}
+
+function getOwnContent(ownAreas: readonly ZoneArea[]): RegionNeeds['ownContent'] {
+  if (ownAreas.length === 0) return 'hand';
+  return ownAreas.some((area) => area.kind === 'grid') ? 'grid' : 'stacks';
+}
+
+/** The caption follows the lowest card in the centre. */
+function getCaptionTop(
+  center: Rect,
+  areas: readonly AreaLayout[],
+  trick: TrickLayout | null,
+): number {
+  const ownRect = trick?.ownPlacement && getCardRect(trick.ownPlacement);
+  const bottoms = [
+    ...areas.map(({ area, rect }) => getBottom(rect) + (area.label ? LABEL_HEIGHT : 0)),
+    ...(trick?.slots ?? []).map((slot) => getBottom(getCardRect(slot.placement))),
+    ownRect ? getBottom(ownRect) : getCenter(center).y,
+  ];
+  return Math.min(getBottom(center) + spacing.xs, Math.max(...bottoms) + spacing.md);
+}
+
+export function layoutTable(input: TableLayoutInput): TableLayout {
+  const { description, zones, seatIndex, handPositionCount } = input;
+  const seatCount = description.seats.length;
+  const zoneAreas = description.areas.filter((area) => 'zoneId' in area);
+  const ownAreas = listOwnAreas(input, zoneAreas);
+  const ownContent = getOwnContent(ownAreas);
+  const regions = computeRegions(input.viewport, { ownContent, handPositionCount });
+  const controlsHeight = Math.max(input.controlsHeight, regions.controlsHeight);
+  const opponentIndexes = createRange(seatCount - 1).map(
+    (step) => (seatIndex + step + 1) % seatCount,
+  );
+
+  const arrangement = arrangeTable({
+    regions,
+    description,
+    areas: zoneAreas.filter((area) => !ownAreas.includes(area)),
+    zones,
+    opponentIndexes,
+    controlsTop: getBottom(regions.controls) - controlsHeight,
+  });
+  const { center, overflowAreas = [] } = arrangement;
+  const opponents = arrangement.opponents.map((seat, step) => ({
+    ...seat,
+    seatIndex: (seatIndex + step + 1) % seatCount,
+  }));
+  const ownPoint = getCenter(regions.own);
+  const seatPoints = createRange(seatCount).map(
+    (index) => opponents.find((seat) => seat.seatIndex === index) ?? ownPoint,
+  );
+
+  const trickArea = description.areas.find((area) => area.kind === 'trick');
+  const trick =
+    trickArea &&
+    layoutTrick({
+      seats: [
+        { seatIndex, point: ownPoint },
+        ...opponents.map((seat) => ({ ...seat, point: seat })),
+      ],
+      zones,
+      highlightedCards: trickArea.highlightedCards,
+      rect: center,
+      maxCardWidth: regions.maxCardWidth,
+    });
+  const ownLayouts = layoutFlow(
+    [...overflowAreas, ...ownAreas],
+    zones,
+    regions.own,
+    regions.maxCardWidth,
+  );
+
+  return {
+    ...arrangement,
+    regions,
+    opponents,
+    seatPoints,
+    areas: [...arrangement.areas, ...ownLayouts],
+    trick: trick ?? null,
+    hand: layoutHand(description.hand, input.selectedCards, regions.own, regions),
+    captionTop: getCaptionTop(center, arrangement.areas, trick ?? null),
+  };
+}

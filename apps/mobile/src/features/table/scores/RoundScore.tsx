@@ -1,0 +1,118 @@
+import type { MatchView, RoundResult, ScoreItem } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Text, spacing } from '../../../ui';
+import { formatNumber, formatSignedNumber } from '../text/formatMessage';
+import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+import { listSides, type Side } from '../text/playerNames';
+import { RowLabel, listLeaders } from './ScoreSheet';
+import { ScoreTable } from './ScoreTable';
+
+/** With more sides than this, each gets a line instead of a column. */
+const MAX_COLUMN_COUNT = 4;
+
+interface RoundScoreProps {
+  view: MatchView;
+  result: RoundResult;
+}
+
+function ItemLabel({ label }: Pick<ScoreItem, 'label'>): ReactNode {
+  const { game } = useMessageContext();
+  return (
+    <>
+      <MessageText message={label} variant="caption" color="textSecondary" />
+      {label.cards && <SmallCards cards={label.cards} deckStyle={game.catalog.deckStyle} />}
+    </>
+  );
+}
+
+function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): ReactNode {
+  const { sideIndex, name, avatarIds } = side;
+  const items = result.items.filter((item) => item.values[sideIndex] !== null);
+  return (
+    <View accessible style={styles.sideLine}>
+      <Avatar avatarId={avatarIds[0] ?? 'robot'} size={28} />
+      <View style={styles.sideDetails}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {name}
+        </Text>
+        {items.map(({ label, values }, index) => (
+          <View key={index} style={styles.item}>
+            <ItemLabel label={label} />
+            {items.length > 1 && <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>}
+          </View>
+        ))}
+      </View>
+      <Text isTabular align="right" style={styles.number}>
+        {formatSignedNumber(result.points[sideIndex] ?? 0)}
+      </Text>
+      <Text
+        variant="heading"
+        color={listLeaders(view).includes(sideIndex) ? 'accent' : 'textPrimary'}
+        isTabular
+        align="right"
+        style={styles.number}
+      >
+        {formatNumber(view.scores[sideIndex] ?? 0)}
+      </Text>
+    </View>
+  );
+}
+
+/** One round's itemized score, and the totals after it. */
+export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
+  const { t, players, seatIndex } = useMessageContext();
+  const sides = listSides(t, players, { seatIndex, sideCount: view.scores.length });
+
+  if (sides.length > MAX_COLUMN_COUNT) {
+    return (
+      <View>
+        <View style={[styles.sideLine, styles.columnNames]}>
+          <RowLabel>{t('table.scores.roundColumn')}</RowLabel>
+          <Text variant="caption" color="textSecondary" align="right" style={styles.number}>
+            {t('table.scores.total')}
+          </Text>
+        </View>
+        {sides.map((side) => (
+          <SideLine key={side.sideIndex} view={view} result={result} side={side} />
+        ))}
+      </View>
+    );
+  }
+
+  const itemRows = result.items.map(({ label, values }) => ({
+    label: <ItemLabel label={label} />,
+    cells: values.map((value) => (value === null ? '' : formatNumber(value))),
+  }));
+  const roundRow = {
+    label: <Text variant="captionStrong">{t('table.scores.thisRound')}</Text>,
+    cells: result.points.map(formatSignedNumber),
+    isStrong: true,
+  };
+  return (
+    <ScoreTable
+      sides={sides}
+      rows={[...itemRows, roundRow]}
+      total={{
+        label: <RowLabel>{t('table.scores.total')}</RowLabel>,
+        cells: view.scores.map(formatNumber),
+      }}
+      leadingSideIndexes={listLeaders(view)}
+      labelFlex={2.1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sideLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  columnNames: { justifyContent: 'flex-end' },
+  sideDetails: { flex: 1 },
+  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  number: { minWidth: 44 },
+});

@@ -1,0 +1,86 @@
+import type { MatchView, RoundResult } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Button, Text, colors, radii, shadows, sizes, spacing } from '../../../ui';
+import { LAYERS } from '../layers';
+import { getBottom } from '../layout/geometry';
+import type { Regions, Viewport } from '../layout/regions';
+import { MessageText, useMessageContext } from '../text/MessageText';
+import { RoundScore } from './RoundScore';
+
+interface RoundSummaryProps {
+  view: MatchView;
+  result: RoundResult;
+  regions: Regions;
+  viewport: Viewport;
+  onContinue: () => void;
+}
+
+/** The score of the round just played. It is not a modal, so the menu stays within reach. */
+export function RoundSummary(props: RoundSummaryProps): ReactNode {
+  const { view, result, regions, viewport } = props;
+  const { t } = useMessageContext();
+  const isShort = viewport.height < viewport.width && regions.own.y < sizes.columnWidth;
+  const padding = {
+    paddingTop: isShort ? spacing.sm : getBottom(regions.header) + spacing.sm,
+    paddingBottom: Math.max(viewport.insets.bottom, spacing.md),
+  };
+  const button = (
+    <Button
+      testID="continue-button"
+      label={t(view.phase === 'finished' ? 'table.summary.showResult' : 'table.summary.continue')}
+      size={isShort ? 'small' : 'regular'}
+      onPress={props.onContinue}
+    />
+  );
+
+  return (
+    <Animated.View entering={FadeIn} style={[styles.scrim, padding]}>
+      <View style={styles.panel}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text variant="title" role="heading">
+              {t('table.round', { count: view.roundPoints.length })}
+            </Text>
+            {result.headline && (
+              <MessageText message={result.headline} variant="bodyStrong" color="accent" />
+            )}
+          </View>
+          {isShort && button}
+        </View>
+        <ScrollView style={styles.scrollView}>
+          <RoundScore view={view} result={result} />
+        </ScrollView>
+        {!isShort && button}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    zIndex: LAYERS.overlay,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+    backgroundColor: 'rgba(3, 9, 7, 0.45)',
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.columnWidth,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.tabBar,
+    boxShadow: shadows.floating,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: 2 },
+  scrollView: { flexGrow: 0 },
+});

@@ -1,0 +1,49 @@
+import { listLeadingSides, type MatchView } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '../../../ui';
+import type { TablePlayer } from '../tableSession';
+import { formatNumber } from '../text/formatMessage';
+import { listSides } from '../text/playerNames';
+import { ScoreTable } from './ScoreTable';
+
+/** Lists the sides in the lead; none while all are level. */
+export function listLeaders({ round, scores }: MatchView): number[] {
+  const sideIndexes = listLeadingSides(round.rules.winCondition, scores);
+  return sideIndexes.length === scores.length ? [] : sideIndexes;
+}
+
+export function RowLabel({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {children}
+    </Text>
+  );
+}
+
+interface ScoreSheetProps {
+  view: MatchView;
+  players: readonly TablePlayer[];
+}
+
+/** Each round's points and the totals, for 2 to 10 sides. */
+export function ScoreSheet({ view, players }: ScoreSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { scores, roundPoints, round } = view;
+  return (
+    <ScoreTable
+      sides={listSides(t, players, { seatIndex: round.seatIndex, sideCount: scores.length })}
+      rows={roundPoints.map((points, roundIndex) => ({
+        label: <RowLabel>{roundIndex + 1}</RowLabel>,
+        cells: points.map(formatNumber),
+      }))}
+      total={{
+        label: <RowLabel>{t('table.scores.total')}</RowLabel>,
+        cells: scores.map(formatNumber),
+      }}
+      leadingSideIndexes={listLeaders(view)}
+      labelFlex={0.13 * scores.length}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Text, colors, spacing } from '../../../ui';
+import type { Side } from '../text/playerNames';
+
+export interface ScoreRow {
+  label: ReactNode;
+  /** Indexed by side. */
+  cells: string[];
+  isStrong?: boolean;
+}
+
+interface ScoreTableProps {
+  sides: Side[];
+  rows: ScoreRow[];
+  total: ScoreRow;
+  leadingSideIndexes: readonly number[];
+  /** The label column's share of the width, where each side's is 1. */
+  labelFlex: number;
+}
+
+/** With more sides than this, the names go and the numbers are set smaller. */
+const MAX_ROOMY_SIDE_COUNT = 5;
+const AVATAR_SIZE = 26;
+
+export function ScoreTable(props: ScoreTableProps): ReactNode {
+  const { sides, rows, total, leadingSideIndexes, labelFlex } = props;
+  const isRoomy = sides.length <= MAX_ROOMY_SIDE_COUNT;
+  const variants = isRoomy
+    ? ({ regular: 'body', strong: 'bodyStrong', total: 'heading' } as const)
+    : ({ regular: 'caption', strong: 'captionStrong', total: 'captionStrong' } as const);
+  const labelStyle = [styles.label, { flex: labelFlex }];
+
+  const renderRow = (row: ScoreRow, key: number): ReactNode => {
+    const isTotal = row === total;
+    const rowVariant = row.isStrong ? variants.strong : variants.regular;
+    return (
+      <View key={key} accessible style={[styles.row, isTotal && styles.totalRow]}>
+        <View style={labelStyle}>{row.label}</View>
+        {sides.map(({ sideIndex }) => (
+          <Text
+            key={sideIndex}
+            variant={isTotal ? variants.total : rowVariant}
+            color={isTotal && leadingSideIndexes.includes(sideIndex) ? 'accent' : 'textPrimary'}
+            align="center"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.cell}
+          >
+            {row.cells[sideIndex]}
+          </Text>
+        ))}
+      </View>
+    );
+  };
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={labelStyle} />
+        {sides.map(({ sideIndex, name, avatarIds }) => (
+          <View key={sideIndex} accessible aria-label={name} style={styles.heading}>
+            <View style={styles.avatars}>
+              {avatarIds.map((avatarId, index) => (
+                <View key={index} style={index > 0 && styles.overlapping}>
+                  <Avatar avatarId={avatarId} size={isRoomy ? AVATAR_SIZE : AVATAR_SIZE - 4} />
+                </View>
+              ))}
+            </View>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={!isRoomy && styles.tinyName}
+            >
+              {name}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {rows.map(renderRow)}
+      {renderRow(total, rows.length)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  totalRow: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  label: { alignItems: 'flex-start', gap: 2 },
+  cell: { flex: 1 },
+  heading: { flex: 1, alignItems: 'center', gap: 2, overflow: 'hidden' },
+  avatars: { flexDirection: 'row' },
+  overlapping: { marginLeft: -spacing.sm },
+  tinyName: { fontSize: 10 },
+});

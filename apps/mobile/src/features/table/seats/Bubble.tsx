@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Emoji, colors, radii, shadows, spacing } from '../../../ui';
+import type { Remark } from '../state/tableState';
+import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+
+const EMOJI_SIZE = 30;
+
+/** What a seat says: a bid, a call or an emoji. */
+export function Bubble({ remark }: { remark: Remark }): ReactNode {
+  const { t, game } = useMessageContext();
+  if ('emojiId' in remark) {
+    return (
+      <View
+        accessible
+        aria-label={t(`table.emojis.${remark.emojiId}`)}
+        style={[styles.bubble, styles.emoji]}
+      >
+        <Emoji emojiId={remark.emojiId} size={EMOJI_SIZE} />
+      </View>
+    );
+  }
+  const { message } = remark;
+  return (
+    <View aria-live="polite" style={styles.bubble}>
+      <MessageText
+        message={message}
+        variant="captionStrong"
+        color="background"
+        align="center"
+        isOnLight
+      />
+      {message.cards && <SmallCards cards={message.cards} deckStyle={game.catalog.deckStyle} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.textPrimary,
+    boxShadow: shadows.card,
+  },
+  emoji: { paddingHorizontal: 5, paddingVertical: 5, borderRadius: radii.tile },
+});

@@ -1,0 +1,129 @@
+import { HIDDEN_CARD, repeatItem, type SeatDescription } from '@card-table/engine';
+import Bot from 'lucide-react-native/icons/bot';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardFan, Text, colors, radii, spacing } from '../../../ui';
+import { COUNT_BADGE_SIZE, CountBadge } from '../board/CountBadge';
+import { LAYERS } from '../layers';
+import type { SeatLayout } from '../layout/layoutSeats';
+import type { TablePlayer, TurnTimer } from '../tableSession';
+import { getPlayerAvatarId } from '../text/playerNames';
+import { SeatNote } from './SeatNote';
+import { TurnAvatar } from './TurnAvatar';
+
+const MAX_FAN_SIZE = 5;
+/** One array for each size, so that the memoized fan renders only when its size changes. */
+const FANS = repeatItem(HIDDEN_CARD, MAX_FAN_SIZE + 1).map((card, size) => repeatItem(card, size));
+// Fractions of the avatar's size.
+const FAN_CARD_RATIO = 0.56;
+const FAN_RISE_RATIO = 0.34;
+
+export interface OpponentSeatProps {
+  layout: SeatLayout;
+  player: TablePlayer;
+  name: string;
+  seat: SeatDescription;
+  defaultNote: string;
+  cardCount: number;
+  isActive: boolean;
+  timer: TurnTimer | null;
+}
+
+/** Marks a player who is disconnected, and the bot that stands in for them. */
+function AbsenceBadge({ player }: { player: TablePlayer }): ReactNode {
+  const { t } = useTranslation();
+  if (player.profile === null || (player.isConnected && player.botLevel === null)) return null;
+  const Icon = player.botLevel ? Bot : WifiOff;
+  const label = t(player.botLevel ? 'table.botStandsIn' : 'table.disconnected');
+  return (
+    <View accessible aria-label={label} style={styles.absence}>
+      <Icon size={13} color={colors.onAccent} />
+    </View>
+  );
+}
+
+export function OpponentSeat(props: OpponentSeatProps): ReactNode {
+  const { layout, player, name, seat, cardCount, isActive } = props;
+  const { t } = useTranslation();
+  const { x, y, width, avatarSize } = layout;
+  const isTile = layout.edge === 'tile';
+  const position = { left: x - width / 2, top: y - avatarSize / 2, width };
+  const showsCards = !isTile && cardCount > 0;
+
+  return (
+    <View style={[styles.seat, position, isTile && styles.tile, seat.isOut && styles.out]}>
+      {showsCards && (
+        <CardFan
+          cards={FANS[Math.min(cardCount, MAX_FAN_SIZE)] ?? []}
+          cardWidth={avatarSize * FAN_CARD_RATIO}
+          backId={player.backId}
+          stepRatio={0.36}
+          stepDegrees={13}
+          style={[styles.fan, { top: -avatarSize * FAN_RISE_RATIO }]}
+        />
+      )}
+      <View accessible aria-label={t('table.seat', { name, count: cardCount })}>
+        <TurnAvatar
+          avatarId={getPlayerAvatarId(player)}
+          size={avatarSize}
+          isActive={isActive}
+          timer={isActive ? props.timer : null}
+        />
+        {showsCards && <CountBadge count={cardCount} style={styles.count} />}
+      </View>
+      <View
+        style={[
+          styles.absenceAnchor,
+          { left: isTile ? 0 : (width - avatarSize) / 2, top: avatarSize },
+        ]}
+      >
+        <AbsenceBadge player={player} />
+      </View>
+      <View style={isTile ? styles.tilePlate : styles.plate}>
+        <Text
+          variant="captionStrong"
+          color={isActive ? 'accent' : 'textPrimary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {layout.hasNote && <SeatNote seat={seat} defaultText={props.defaultNote} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  seat: { position: 'absolute', zIndex: LAYERS.seats, alignItems: 'center', pointerEvents: 'none' },
+  tile: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  out: { opacity: 0.55 },
+  fan: { position: 'absolute' },
+  count: { position: 'absolute', right: -10, bottom: -2 },
+  absenceAnchor: { position: 'absolute' },
+  absence: {
+    left: -10,
+    top: 2 - COUNT_BADGE_SIZE,
+    width: COUNT_BADGE_SIZE,
+    height: COUNT_BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.danger,
+  },
+  plate: {
+    maxWidth: '100%',
+    marginTop: 3,
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm - 2,
+    paddingVertical: 1,
+    borderRadius: 9,
+    backgroundColor: colors.tintDark,
+  },
+  tilePlate: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1, maxWidth: '100%' },
+});

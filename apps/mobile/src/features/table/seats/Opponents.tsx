@@ -1,0 +1,110 @@
+import {
+  getItem,
+  getSeatHand,
+  getSeatSide,
+  type MatchView,
+  type TableDescription,
+  type Zones,
+} from '@card-table/engine';
+import type { TFunction } from 'i18next';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { LAYERS } from '../layers';
+import { getPlateHeight, type SeatLayout } from '../layout/layoutSeats';
+import type { TableLayout } from '../layout/layoutTable';
+import type { Remark, TableState } from '../state/tableState';
+import type { TurnTimer } from '../tableSession';
+import { formatNumber } from '../text/formatMessage';
+import { useMessageContext } from '../text/MessageText';
+import { getPlayerName } from '../text/playerNames';
+import { Bubble } from './Bubble';
+import { OpponentSeat } from './OpponentSeat';
+
+const BUBBLE_WIDTH = 190;
+const BUBBLE_HALF_HEIGHT = 13;
+const BUBBLE_GAP = 14;
+
+/** A team's score is in the header, so its seats say which team they are on. */
+export function getDefaultNote(t: TFunction, view: MatchView, seatIndex: number): string {
+  const { round, scores } = view;
+  const sideIndex = getSeatSide(round, seatIndex);
+  const points = t('table.points', { points: formatNumber(getItem(scores, sideIndex)) });
+  if (scores.length === round.seatCount) return points;
+  const isPartner =
+    seatIndex !== round.seatIndex && sideIndex === getSeatSide(round, round.seatIndex);
+  if (isPartner) return t('table.partner');
+  return scores.length === 2 ? '' : points;
+}
+
+export function getSeatRemark(
+  remarks: TableState['remarks'],
+  description: TableDescription,
+  seatIndex: number,
+): Remark | undefined {
+  const message = description.seats[seatIndex]?.bubble;
+  return remarks[seatIndex] ?? (message && { message });
+}
+
+/** A bubble lies on the side of its seat that faces the centre, and stays on the screen. */
+function getBubbleStyle(seat: SeatLayout, tableWidth: number): ViewStyle {
+  const { x, y, edge, avatarSize } = seat;
+  const reach = avatarSize / 2 + BUBBLE_GAP;
+  const top = y - BUBBLE_HALF_HEIGHT - avatarSize / 6;
+  if (edge === 'left') return { left: x + reach, top, alignItems: 'flex-start' };
+  if (edge === 'right') return { left: x - reach - BUBBLE_WIDTH, top, alignItems: 'flex-end' };
+  const halfWidth = Math.min(BUBBLE_WIDTH / 2, x, tableWidth - x);
+  const plateHeight = edge === 'tile' ? 0 : getPlateHeight(seat);
+  const belowPlate = y + avatarSize / 2 + plateHeight + 4;
+  return { left: x - halfWidth, width: 2 * halfWidth, top: belowPlate, alignItems: 'center' };
+}
+
+interface OpponentsProps {
+  layout: TableLayout;
+  view: MatchView;
+  description: TableDescription;
+  zones: Zones;
+  activeSeatIndexes: number[];
+  timer: TurnTimer | null;
+  remarks: TableState['remarks'];
+  screenWidth: number;
+}
+
+export function Opponents(props: OpponentsProps): ReactNode {
+  const { view, description, zones } = props;
+  const { t, players } = useMessageContext();
+
+  return props.layout.opponents.map((seatLayout) => {
+    const { seatIndex } = seatLayout;
+    const seat = getItem(description.seats, seatIndex);
+    const remark = getSeatRemark(props.remarks, description, seatIndex);
+    return (
+      <Fragment key={seatIndex}>
+        <OpponentSeat
+          layout={seatLayout}
+          player={getItem(players, seatIndex)}
+          name={getPlayerName(t, players, seatIndex)}
+          seat={seat}
+          defaultNote={getDefaultNote(t, view, seatIndex)}
+          cardCount={seat.cardCount ?? getSeatHand({ zones }, seatIndex).length}
+          isActive={props.activeSeatIndexes.includes(seatIndex)}
+          timer={props.timer}
+        />
+        {remark && (
+          <View style={[styles.bubble, getBubbleStyle(seatLayout, props.screenWidth)]}>
+            <Bubble remark={remark} />
+          </View>
+        )}
+      </Fragment>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    position: 'absolute',
+    zIndex: LAYERS.bubbles,
+    width: BUBBLE_WIDTH,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,62 @@
+import { getItem, type TableDescription } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayingCard, Text, getCardName, spacing } from '../../../ui';
+import { useMessageContext } from '../text/MessageText';
+import { getPlayerName } from '../text/playerNames';
+
+const CARD_WIDTH = 64;
+
+/** The cards of a trick in the order played, each with its player. */
+export function LastTrick({
+  trick,
+}: {
+  trick: NonNullable<TableDescription['lastTrick']>;
+}): ReactNode {
+  const { t, game, players, seatIndex } = useMessageContext();
+  const { deckStyle } = game.catalog;
+  return (
+    <View style={styles.plays}>
+      {trick.cards.map((card, index) => {
+        const playerIndex = getItem(trick.seatIndexes, index);
+        const name =
+          playerIndex === seatIndex ? t('table.you') : getPlayerName(t, players, playerIndex);
+        const isWinner = playerIndex === trick.winnerIndex;
+        return (
+          <View
+            key={card}
+            accessible
+            aria-label={`${name}, ${getCardName(t, card, deckStyle)}`}
+            style={styles.play}
+          >
+            <PlayingCard card={card} width={CARD_WIDTH} deckStyle={deckStyle} />
+            <Text
+              variant="captionStrong"
+              color={isWinner ? 'accent' : 'textSecondary'}
+              numberOfLines={1}
+            >
+              {name}
+            </Text>
+            {isWinner && (
+              <Text variant="caption" color="accent">
+                {t('table.trickWinner')}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plays: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  play: { width: CARD_WIDTH + spacing.sm, alignItems: 'center', gap: spacing.xs },
+});

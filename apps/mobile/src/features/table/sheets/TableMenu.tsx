@@ -1,0 +1,98 @@
+import type { MatchView } from '@card-table/engine';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bot from 'lucide-react-native/icons/bot';
+import House from 'lucide-react-native/icons/house';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactNode } from 'react';
+
+import { ConfirmDialog, ListRow, Panel } from '../../../ui';
+import { HouseRulesSummary } from '../../game/HouseRulesSummary';
+import { navigateHome } from '../../lobby/tableNavigation';
+import { FeedbackToggles } from '../../settings/FeedbackToggles';
+import type { TableSession } from '../tableSession';
+import { useMessageContext } from '../text/MessageText';
+import { getPlayerName } from '../text/playerNames';
+
+interface TableMenuProps {
+  session: TableSession;
+  view: MatchView;
+  onShowRules: () => void;
+  onClose: () => void;
+}
+
+export function TableMenu({ session, view, onShowRules, onClose }: TableMenuProps): ReactNode {
+  const { t, game, players } = useMessageContext();
+  const [confirmation, setConfirmation] = useState<'leave' | { seatIndex: number } | null>(null);
+  const mode = session.online ? 'online' : 'solo';
+  const replacedIndex = typeof confirmation === 'object' ? confirmation?.seatIndex : undefined;
+  const replacedName = getPlayerName(t, players, replacedIndex ?? 0);
+
+  const dialog =
+    replacedIndex === undefined
+      ? {
+          title: t(`table.menu.leave.${mode}.title`),
+          message: t(`table.menu.leave.${mode}.message`),
+          confirmLabel: t(`table.menu.leave.${mode}.label`),
+        }
+      : {
+          title: t('table.menu.replace.label', { name: replacedName }),
+          message: t('table.menu.replace.message', { name: replacedName }),
+          confirmLabel: t('table.menu.replace.confirm'),
+        };
+
+  function handleConfirm(): void {
+    onClose();
+    if (replacedIndex === undefined) session.leave();
+    else session.online?.replaceWithBot(replacedIndex);
+  }
+
+  return (
+    <>
+      <Panel title={t('table.menu.houseRules')}>
+        <HouseRulesSummary game={game} options={view.round.rules.options} />
+      </Panel>
+      <Panel>
+        <ListRow icon={BookOpen} label={t('table.menu.rules')} onPress={onShowRules} />
+        <FeedbackToggles />
+      </Panel>
+      <Panel>
+        {players.map(
+          (player, seatIndex) =>
+            player.isReplaceable && (
+              <ListRow
+                key={seatIndex}
+                icon={Bot}
+                label={t('table.menu.replace.label', {
+                  name: getPlayerName(t, players, seatIndex),
+                })}
+                onPress={() => setConfirmation({ seatIndex })}
+              />
+            ),
+        )}
+        {!session.online && (
+          <ListRow
+            icon={House}
+            label={t('table.menu.finishLater')}
+            onPress={() => {
+              onClose();
+              navigateHome();
+            }}
+          />
+        )}
+        <ListRow
+          icon={LogOut}
+          label={t(`table.menu.leave.${mode}.label`)}
+          isDestructive
+          onPress={() => setConfirmation('leave')}
+        />
+      </Panel>
+      <ConfirmDialog
+        {...dialog}
+        isVisible={confirmation !== null}
+        isDestructive
+        onConfirm={handleConfirm}
+        onCancel={() => setConfirmation(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import type { MatchView, TableDescription } from '@card-table/engine';
+import type { ReactNode } from 'react';
+
+import { getGameText } from '../../../i18n';
+import { Panel, Sheet, Text } from '../../../ui';
+import { getMatchLengthLabel } from '../../game/describeHouseRules';
+import { GameRules } from '../../game/GameRules';
+import { ScoreSheet } from '../scores/ScoreSheet';
+import type { TableSession } from '../tableSession';
+import { useMessageContext } from '../text/MessageText';
+import { LastTrick } from './LastTrick';
+import { TableMenu } from './TableMenu';
+
+export type SheetId = 'menu' | 'rules' | 'scores' | 'lastTrick';
+
+interface TableSheetProps {
+  sheetId: SheetId;
+  session: TableSession;
+  view: MatchView;
+  description: TableDescription;
+  onChange: (sheetId: SheetId | null) => void;
+}
+
+/** The table's one modal. Its content changes, because iOS cannot swap two modals at once. */
+export function TableSheet(props: TableSheetProps): ReactNode {
+  const { sheetId, session, view, description, onChange } = props;
+  const { t, game, players } = useMessageContext();
+  const gameName = getGameText(game.id).name;
+  const matchLength = getMatchLengthLabel(game, view.round.rules.options.matchLength);
+  const close = (): void => onChange(null);
+  const titles = {
+    menu: gameName,
+    rules: t('table.menu.rules'),
+    scores: t('table.scores.title'),
+    lastTrick: t('table.lastTrick'),
+  };
+  const subtitle = sheetId === 'scores' ? `${gameName} · ${matchLength}` : undefined;
+
+  return (
+    <Sheet isVisible title={titles[sheetId]} subtitle={subtitle} onClose={close}>
+      {sheetId === 'menu' && (
+        <TableMenu
+          session={session}
+          view={view}
+          onShowRules={() => onChange('rules')}
+          onClose={close}
+        />
+      )}
+      {sheetId === 'rules' && <GameRules game={game} />}
+      {sheetId === 'scores' && (
+        <Panel>
+          <ScoreSheet view={view} players={players} />
+          {view.roundPoints.length === 0 && (
+            <Text variant="caption" color="textMuted" align="center">
+              {t('table.scores.empty')}
+            </Text>
+          )}
+        </Panel>
+      )}
+      {sheetId === 'lastTrick' && description.lastTrick && (
+        <LastTrick trick={description.lastTrick} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,128 @@
+// Connects a session to the table's state: updates go through the queue, input goes back as moves.
+import { EMPTY_SELECTION, canSeatAct, getHand, type Selection } from '@card-table/engine';
+
+import type { Feedback } from '../../../ui';
+import { countHandPositions } from '../layout/layoutHand';
+import type { TableSession } from '../tableSession';
+import { createAnimationQueue, type Scene } from './animationQueue';
+import { createSceneFeedback } from './sceneFeedback';
+import { createTableInput, type TableInput } from './tableInput';
+import { createTableStore, type Remark, type TableState, type TableStore } from './tableState';
+
+export interface TableController extends TableInput {
+  state: TableStore['state'];
+  setAutomatic: (isAutomatic: boolean) => void;
+  dismissNotice: () => void;
+  /** Starts following the session, and returns the function that stops it. */
+  start: () => () => void;
+}
+
+const REMARK_DURATION_MS = 2600;
+const AUTOMATIC_MOVE_DELAY_MS = 450;
+
+/** A selection lasts as long as its decision. In a race, the lifted cards outlast that. */
+function keepSelection({ scene, selection }: TableState, next: Scene): Selection {
+  const hand = getHand(next.view.round);
+  const cards = selection.cards.filter((card) => hand.includes(card));
+  if (next.view.promptId === scene.view.promptId) return { ...selection, cards };
+  const isRace = scene.view.prompt?.kind === 'race' && next.view.prompt?.kind === 'race';
+  return isRace ? { cards, choices: {} } : EMPTY_SELECTION;
+}
+
+export function createTableController(
+  session: TableSession,
+  { feedback, paceScale }: { feedback: Feedback; paceScale: number },
+): TableController {
+  const { game } = session;
+  const initialUpdate = session.getUpdate();
+  const isDealing = paceScale > 0 && initialUpdate.events[0]?.kind === 'deal';
+  const store = createTableStore(initialUpdate.view, isDealing);
+  const input = createTableInput(session, store, feedback);
+  const sceneFeedback = createSceneFeedback(feedback);
+  const timeouts = new Map<string, ReturnType<typeof setTimeout>>();
+
+  function restartTimeout(id: string, callback: () => void, delayMs: number): void {
+    clearTimeout(timeouts.get(id));
+    timeouts.set(id, setTimeout(callback, delayMs));
+  }
+
+  function showRemark(seatIndex: number, remark: Remark | undefined): void {
+    store.update({ remarks: { ...store.state.current.remarks, [seatIndex]: remark } });
+    if (!remark) return;
+    restartTimeout(
+      `remark/${seatIndex}`,
+      () => showRemark(seatIndex, undefined),
+      REMARK_DURATION_MS,
+    );
+  }
+
+  function showScene(scene: Scene): void {
+    const state = store.state.current;
+    const { pendingMove } = state;
+    const { hand } = game.describeTable(scene.view.round, EMPTY_SELECTION);
+    const isNewDeal =
+      scene.frame.isDeal ||
+      (scene.previousView ?? state.scene.view).dealIndex !== scene.view.dealIndex;
+    const isPendingMoveShown = pendingMove?.isAccepted && scene.view.seq > pendingMove.seq;
+    store.update({
+      scene,
+      isSettled: false,
+      selection: keepSelection(state, scene),
+      pendingMove: isPendingMoveShown ? null : pendingMove,
+      handOrder: isNewDeal ? [] : state.handOrder,
+      handPositionCount: Math.max(
+        isNewDeal ? 0 : state.handPositionCount,
+        countHandPositions(hand),
+      ),
+    });
+    for (const { seatIndex, message } of scene.frame.calls) showRemark(seatIndex, { message });
+    sceneFeedback.play(scene);
+  }
+
+  function playAutomaticMove(): void {
+    const { isAutomatic, scene, pendingMove } = store.state.current;
+    const { phase, prompt, round } = scene.view;
+    if (!isAutomatic || phase !== 'playing' || !canSeatAct(prompt, round.seatIndex)) return;
+    const { automaticMove } = game.describeTable(round, EMPTY_SELECTION);
+    if (automaticMove && !pendingMove) input.submitMove(automaticMove);
+    scheduleAutomaticMove();
+  }
+
+  function scheduleAutomaticMove(): void {
+    if (!store.state.current.isAutomatic) return;
+    restartTimeout('automaticMove', playAutomaticMove, AUTOMATIC_MOVE_DELAY_MS * paceScale);
+  }
+
+  function start(): () => void {
+    const onIdle = (): void => {
+      store.update({ isSettled: true });
+      scheduleAutomaticMove();
+    };
+    const queue = createAnimationQueue({ paceScale, showScene, onIdle });
+    const update = session.getUpdate();
+    // Only a deal can be animated without the view that came before it.
+    queue.enqueue(update.events[0]?.kind === 'deal' ? update : { ...update, events: [] });
+    const unsubscribeFromUpdates = session.subscribeToUpdates(queue.enqueue);
+    const unsubscribeFromEmojis = session.online?.subscribeToEmojis((seatIndex, emojiId) =>
+      showRemark(seatIndex, { emojiId }),
+    );
+    return () => {
+      unsubscribeFromUpdates();
+      unsubscribeFromEmojis?.();
+      queue.stop();
+      sceneFeedback.stop();
+      timeouts.forEach((timeout) => clearTimeout(timeout));
+    };
+  }
+
+  return {
+    ...input,
+    state: store.state,
+    start,
+    dismissNotice: () => store.update({ notice: null }),
+    setAutomatic(isAutomatic) {
+      store.update({ isAutomatic });
+      scheduleAutomaticMove();
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type {
+  BotLevel,
+  Game,
+  MatchRecord,
+  MatchView,
+  Move,
+  MoveRejection,
+  ShuffleWitness,
+  TableEvent,
+} from '@card-table/engine';
+import type { AvatarId, CardBackId, EmojiId } from '@card-table/protocol';
+
+export interface TablePlayer {
+  /** Null for a seat that only a bot holds. */
+  profile: { displayName: string; avatarId: AvatarId } | null;
+  /** Set together with `profile` while a bot stands in for a disconnected player. */
+  botLevel: BotLevel | null;
+  backId: CardBackId;
+  isConnected: boolean;
+  /** The viewer is the host, and may replace this player with a bot. */
+  isReplaceable: boolean;
+}
+
+export interface TurnTimer {
+  /** On this device's clock, as `Date.now()` gives it. */
+  expiresAt: number;
+  durationMs: number;
+}
+
+export interface TableUpdate {
+  view: MatchView;
+  /** What led to `view`. Empty for a state that was fetched or restored. */
+  events: TableEvent[];
+  timer: TurnTimer | null;
+}
+
+/** A valtio proxy. Replace a field only when its content changes. */
+export interface TableSessionState {
+  /** Indexed by seat. */
+  players: TablePlayer[];
+  isOffline: boolean;
+}
+
+/** What only a table with other people offers. */
+export interface OnlineActions {
+  sendEmoji: (emojiId: EmojiId) => void;
+  subscribeToEmojis: (listener: (seatIndex: number, emojiId: EmojiId) => void) => () => void;
+  /** Reports its own failure to the player. */
+  replaceWithBot: (seatIndex: number) => void;
+}
+
+/** One dealt match as one seat plays it, on this device or on the server. A rematch is a new one. */
+export interface TableSession {
+  game: Game;
+  state: TableSessionState;
+  online: OnlineActions | null;
+  /** Returns the latest update. Before the first move, its events are the deal. */
+  getUpdate: () => TableUpdate;
+  subscribeToUpdates: (listener: (update: TableUpdate) => void) => () => void;
+  /**
+   * Answers the prompt `promptId`. Resolves to null once the move is accepted, and never rejects:
+   * a move that could not be delivered resolves to the code `noConnection`, and one whose prompt
+   * has passed to `tooLate`.
+   */
+  submitMove: (move: Move, promptId: number) => Promise<MoveRejection | null>;
+  /** Gives up the seat and navigates away. */
+  leave: () => void;
+  /** Available once the match has finished. */
+  loadShuffleEvidence: () => Promise<{ record: MatchRecord; witness: ShuffleWitness | null }>;
+}

@@ -1,0 +1,89 @@
+import type { CardSuit, Game, Message, Rank } from '@card-table/engine';
+import type { TFunction } from 'i18next';
+
+import { getCardName, getSuitName } from '../../../ui';
+import type { TablePlayer } from '../tableSession';
+import { getPlayerName } from './playerNames';
+
+export interface MessageContext {
+  t: TFunction;
+  game: Game;
+  players: readonly TablePlayer[];
+  seatIndex: number;
+}
+
+/** Marks where the suit's symbol goes: U+FFFC, the object replacement character. */
+export const SUIT_ICON_MARKER = '\uFFFC';
+
+export function formatSignedNumber(value: number): string {
+  return value > 0 ? `+${value}` : formatNumber(value);
+}
+
+/** Uses the minus sign, which lines up with the plus sign and the digits. */
+export function formatNumber(value: number): string {
+  return String(value).replace('-', '−');
+}
+
+function formatSeat(context: MessageContext, seatIndex: number | undefined): string {
+  if (seatIndex === undefined) return '';
+  const { t, players } = context;
+  return seatIndex === context.seatIndex
+    ? t('table.youInSentence')
+    : getPlayerName(t, players, seatIndex);
+}
+
+function formatSuit({ t, game }: MessageContext, suit: CardSuit | undefined): string {
+  return suit && suit !== 'none' ? getSuitName(t, suit, game.catalog.deckStyle) : '';
+}
+
+function formatRank(t: TFunction, rank: Rank | undefined): { rank: string; ranks: string } {
+  if (rank === undefined) return { rank: '', ranks: '' };
+  const singular = t(`cards.ranks.${rank}`, { defaultValue: rank });
+  return { rank: singular, ranks: t(`table.pluralRanks.${rank}`, { defaultValue: singular }) };
+}
+
+function translateCode(context: MessageContext, message: Message, suitIcon: string): string {
+  const { t, game } = context;
+  const { code, seatIndex, card, value = 0, total = 0, term } = message;
+  return t([`games.${game.id}.messages.${code}`, `messages.${code}`], {
+    context: seatIndex === context.seatIndex ? 'self' : undefined,
+    count: message.count,
+    replace: {
+      ...formatRank(t, message.rank),
+      count: message.count,
+      player: formatSeat(context, seatIndex),
+      otherPlayer: formatSeat(context, message.otherSeatIndex),
+      suit: formatSuit(context, message.suit),
+      suitIcon,
+      card: card === undefined ? '' : getCardName(t, card, game.catalog.deckStyle),
+      value: formatNumber(value),
+      signedValue: formatSignedNumber(value),
+      total: formatNumber(total),
+      term:
+        term === undefined
+          ? ''
+          : translateCode(context, { ...message, code: term, term: undefined }, suitIcon),
+    },
+  });
+}
+
+function capitalize(context: MessageContext, text: string): string {
+  const startsWithName = context.players.some(
+    ({ profile }) => profile !== null && text.startsWith(profile.displayName),
+  );
+  return startsWithName ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns the text to draw, with `SUIT_ICON_MARKER` where the suit's symbol goes. */
+export function formatMessage(context: MessageContext, message: Message): string {
+  return capitalize(context, translateCode(context, message, SUIT_ICON_MARKER));
+}
+
+/** Returns the text for a screen reader, with the suit and the cards named. */
+export function formatSpokenMessage(context: MessageContext, message: Message): string {
+  const text = translateCode(context, message, formatSuit(context, message.suit));
+  const cardNames = (message.cards ?? []).map((card) =>
+    getCardName(context.t, card, context.game.catalog.deckStyle),
+  );
+  return [capitalize(context, text), ...cardNames].join(', ');
+}
