@@ -88,7 +88,7 @@ const environmentSchema = Joi.object<Environment>({
 });
 
 /** Validates the environment variables that docs/server.md lists. An empty one counts as unset. */
-export function parseConfig(variables: NodeJS.ProcessEnv): Config {
+export function parseConfig(variables: NodeJS.Dict<string>): Config {
   const setVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
   const result = environmentSchema.validate(setVariables, {
     stripUnknown: true,
