@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, colors, Laurel, radii } from '../../ui';
-import type { TablePlayer } from '../table/tableSession';
+import { getPlayerAvatarId, type TablePlayer } from '../table';
 
 // Fractions of the emblem's size.
 const SINGLE_AVATAR_RATIO = 0.54;
@@ -19,7 +19,7 @@ function getAvatarRatio(avatarCount: number): number {
 }
 
 interface WinnerEmblemProps {
-  players: TablePlayer[];
+  players: readonly TablePlayer[];
   size: number;
   /** Dims the laurel when nobody has won. */
   isMuted: boolean;
@@ -36,9 +36,9 @@ export function WinnerEmblem({ players, size, isMuted }: WinnerEmblemProps): Rea
         <Laurel size={size} />
       </View>
       <View style={[styles.avatars, { width: size * GROUP_WIDTH_RATIO }]}>
-        {shownPlayers.map(({ profile }, index) => (
+        {shownPlayers.map((player, index) => (
           <View key={index} style={[styles.avatar, { margin: -avatarSize * OVERLAP_RATIO }]}>
-            <Avatar avatarId={profile?.avatarId ?? 'robot'} size={avatarSize} />
+            <Avatar avatarId={getPlayerAvatarId(player)} size={avatarSize} />
           </View>
         ))}
       </View>

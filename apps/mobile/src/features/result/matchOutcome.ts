@@ -25,6 +25,10 @@ export function getOutcome(view: MatchView): Outcome {
   return isWinner ? 'win' : 'loss';
 }
 
+export function isVictory(outcome: Outcome): boolean {
+  return outcome === 'win' || outcome === 'sharedWin';
+}
+
 export function getStanding(view: MatchView): Standing {
   const { winCondition } = view.round.rules;
   const ownSide = getOwnSide(view);

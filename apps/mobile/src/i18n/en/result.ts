@@ -25,5 +25,5 @@ export const result = {
   rematch: 'Rematch',
   rematchRequests_one: '{{name}} wants a rematch',
   rematchRequests_other: '{{count}} players want a rematch',
-  leave: 'Leave table',
+  leave: 'Leave',
 } as const;

@@ -1,0 +1,85 @@
+import { getItem, getSideIndex, type Game, type MatchView } from '@card-table/engine';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getGameText } from '../../i18n';
+import { spacing, Text, useWindowLayout, type WindowLayout } from '../../ui';
+import { getMatchLengthLabel } from '../game/describeHouseRules';
+import { getPlayerName, type TablePlayer } from '../table';
+import { getOutcome, isVictory } from './matchOutcome';
+import { SuitConfetti } from './SuitConfetti';
+import { WinnerEmblem } from './WinnerEmblem';
+
+const EMBLEM_SIZES = { compact: 104, phone: 150, tablet: 240 };
+const MIN_REGULAR_HEIGHT = 700;
+const MS_PER_MINUTE = 60_000;
+
+interface ResultHeroProps {
+  game: Game;
+  view: MatchView;
+  players: readonly TablePlayer[];
+  durationMs?: number;
+}
+
+function getEmblemSize({ isTablet, isShort, height }: WindowLayout): number {
+  if (isTablet) return EMBLEM_SIZES.tablet;
+  return isShort || height >= MIN_REGULAR_HEIGHT ? EMBLEM_SIZES.phone : EMBLEM_SIZES.compact;
+}
+
+function getTitle(t: TFunction, { view, players }: ResultHeroProps): string {
+  const outcome = getOutcome(view);
+  const hasTeams = view.scores.length < players.length;
+  if (outcome === 'win') return t(hasTeams ? 'result.title.teamWin' : 'result.title.win');
+  if (outcome !== 'loss') return t(`result.title.${outcome}`);
+
+  const sideIndex = getItem(view.winningSideIndexes, 0);
+  if (!hasTeams) return t('result.title.loss', { name: getPlayerName(t, players, sideIndex) });
+  if (view.scores.length === 2) return t('result.title.teamLoss');
+  return t('result.title.loss', { name: t('table.team', { count: sideIndex + 1 }) });
+}
+
+function getSubtitle(t: TFunction, { game, view, durationMs }: ResultHeroProps): string {
+  if (view.phase !== 'finished') return t('result.abandonedMessage');
+  const params = {
+    game: getGameText(game.id).name,
+    matchLength: getMatchLengthLabel(game, view.round.rules.options.matchLength),
+  };
+  if (durationMs === undefined) return t('result.subtitle', params);
+  const minutes = Math.max(1, Math.round(durationMs / MS_PER_MINUTE));
+  return t('result.subtitleWithDuration', { ...params, minutes });
+}
+
+export function ResultHero(props: ResultHeroProps): ReactNode {
+  const { view, players } = props;
+  const { t } = useTranslation();
+  const outcome = getOutcome(view);
+  const winners = players.filter((_, seatIndex) =>
+    view.winningSideIndexes.includes(getSideIndex(seatIndex, view.scores.length)),
+  );
+
+  return (
+    <View style={styles.hero}>
+      <View style={styles.emblem}>
+        {isVictory(outcome) && <SuitConfetti />}
+        <WinnerEmblem
+          players={outcome === 'abandoned' ? players : winners}
+          size={getEmblemSize(useWindowLayout())}
+          isMuted={outcome === 'abandoned'}
+        />
+      </View>
+      <Text variant="display" role="heading" align="center">
+        {getTitle(t, props)}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {getSubtitle(t, props)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'center' },
+  emblem: { alignItems: 'center', marginBottom: spacing.xs },
+});

@@ -1,0 +1,110 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSnapshot } from 'valtio';
+
+import {
+  Button,
+  colors,
+  Panel,
+  RadialBackground,
+  spacing,
+  SplitScreen,
+  useFeedback,
+  useWindowLayout,
+} from '../../ui';
+import { VerifyShuffleScreen } from '../fairness/VerifyShuffleScreen';
+import { ScoreSheet, type TableSession } from '../table';
+import { useBackHandler } from '../table/useBackHandler';
+import { getOutcome, isVictory } from './matchOutcome';
+import { ResultHero } from './ResultHero';
+import { StandingTiles } from './StandingTiles';
+
+const VICTORY_GLOW = ['#3F3C1C', '#1D2518', colors.background];
+const NEUTRAL_GLOW = ['#1C4535', '#12281F', colors.background];
+
+interface ResultScreenProps {
+  session: TableSession;
+  durationMs?: number;
+  /** The primary action, which differs between solo and online play. */
+  rematchAction: ReactNode;
+}
+
+/** The End of game screen. */
+export function ResultScreen({ session, durationMs, rematchAction }: ResultScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowLayout();
+  const { playSound, triggerHaptic } = useFeedback();
+  const { players } = useSnapshot(session.state);
+  const [isVerifying, setIsVerifying] = useState(false);
+  const { view } = session.getUpdate();
+  const hasWon = isVictory(getOutcome(view));
+
+  useEffect(() => {
+    if (!hasWon) return;
+    playSound('win');
+    triggerHaptic('win');
+  }, [hasWon, playSound, triggerHaptic]);
+
+  const stopVerifying = (): void => setIsVerifying(false);
+  useBackHandler(isVerifying ? stopVerifying : session.leave);
+
+  if (isVerifying) {
+    return (
+      <VerifyShuffleScreen loadEvidence={session.loadShuffleEvidence} onClose={stopVerifying} />
+    );
+  }
+
+  return (
+    <SplitScreen
+      background={
+        <View style={width > height ? styles.leftHalf : styles.topHalf}>
+          <RadialBackground colors={hasWon ? VICTORY_GLOW : NEUTRAL_GLOW} radius={56} />
+        </View>
+      }
+      first={
+        <ResultHero game={session.game} view={view} players={players} durationMs={durationMs} />
+      }
+      second={
+        <View style={styles.scores}>
+          <Panel>
+            <ScoreSheet view={view} players={players} />
+          </Panel>
+          {view.phase === 'finished' && <StandingTiles view={view} />}
+        </View>
+      }
+      footer={
+        <>
+          {rematchAction}
+          <View style={styles.buttons}>
+            <Button
+              label={t('fairness.title')}
+              variant="secondary"
+              icon={ShieldCheck}
+              iconColor="success"
+              style={styles.button}
+              onPress={() => setIsVerifying(true)}
+            />
+            <Button
+              label={t('result.leave')}
+              variant="secondary"
+              icon={LogOut}
+              style={styles.button}
+              onPress={session.leave}
+            />
+          </View>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  topHalf: { ...StyleSheet.absoluteFill, bottom: '50%' },
+  leftHalf: { ...StyleSheet.absoluteFill, right: '42%' },
+  scores: { gap: spacing.md },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
