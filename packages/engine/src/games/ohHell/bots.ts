@@ -1,0 +1,53 @@
+import type { BotContext } from '../../bots/bot';
+import { listCandidates, searchMove } from '../../bots/searchMove';
+import { chooseDuckingCard, chooseWinningCard, estimateTricks } from '../../bots/trickBidTactics';
+import { countWhere, createRange, findMinBy } from '../../collections/arrays';
+import { createTrickBidMove, getBid, isBidding } from '../../mechanics/trickBidding';
+import { createVoidConstraint } from '../../mechanics/trickInference';
+import { createPlayMove, type Move } from '../../round/move';
+import { findForbiddenBid, listLegalMoves, listPlayableCards } from './legalMoves';
+import { applyMove, getPrompt } from './round';
+import { getRanking, type OhHellView } from './state';
+
+/** Hard compares the bids that are at most this far from its estimate. */
+const BID_RANGE = 2;
+
+/** Returns the legal bid nearest to the tricks that the hand is likely to take. */
+export function estimateBid(view: OhHellView): number {
+  const estimate = estimateTricks(view, getRanking(view));
+  const forbiddenBid = findForbiddenBid(view);
+  const bids = createRange(view.state.handSize + 1).filter((bid) => bid !== forbiddenBid);
+  return findMinBy(bids, (bid) => Math.abs(bid - estimate));
+}
+
+function needsTricks(view: OhHellView): boolean {
+  const { seatIndex, state } = view;
+  const bid = getBid(view, seatIndex);
+  const trickCount = countWhere(state.completedTricks, (trick) => trick.winnerIndex === seatIndex);
+  const profitsFromMore = trickCount > bid && view.rules.options.missedBidScoring !== 'penalty';
+  return trickCount < bid || profitsFromMore;
+}
+
+/** Bids its likely tricks, takes them as early as it can, then ducks. */
+export function chooseEasyMove(view: OhHellView): Move {
+  if (isBidding(view)) return createTrickBidMove(estimateBid(view));
+  const chooseCard = needsTricks(view) ? chooseWinningCard : chooseDuckingCard;
+  return createPlayMove(chooseCard(view, listPlayableCards(view), getRanking(view)));
+}
+
+function listSearchMoves(view: OhHellView): Move[] {
+  const moves = listLegalMoves(view);
+  if (!isBidding(view)) return moves;
+  const estimate = estimateBid(view);
+  return moves.filter(({ bidValue = 0 }) => Math.abs(bidValue - estimate) <= BID_RANGE);
+}
+
+export function chooseHardMove(view: OhHellView, context: BotContext): Generator<Move, Move> {
+  return searchMove(view, context, {
+    candidates: listCandidates(chooseEasyMove(view), listSearchMoves(view)),
+    getPrompt,
+    applyMove,
+    choosePlayoutMove: chooseEasyMove,
+    canHold: createVoidConstraint(view, getRanking(view)),
+  });
+}

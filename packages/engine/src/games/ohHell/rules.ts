@@ -1,0 +1,74 @@
+import { RANKS_52, createDeck, createDeckRules } from '../../cards/deck';
+import { createRange } from '../../collections/arrays';
+import { getDealSize, getDeck, type Rules } from '../../rules/rules';
+
+export type HandSequence = 'down' | 'downUp' | 'up' | 'upDown';
+/** What a seat scores when it misses its bid: its tricks, nothing, or a loss for each trick off. */
+export type MissedBidScoring = 'tricks' | 'nothing' | 'penalty';
+
+export type OhHellOptions = {
+  /** The size of the largest hand, where the deck allows it. */
+  matchLength: number;
+  dealerBidRestricted: boolean;
+  handSequence: HandSequence;
+  exactBidBonus: number;
+  pointsPerTrick: number;
+  missedBidScoring: MissedBidScoring;
+};
+
+export const DEFAULT_OPTIONS: OhHellOptions = {
+  matchLength: 10,
+  dealerBidRestricted: true,
+  handSequence: 'down',
+  exactBidBonus: 10,
+  pointsPerTrick: 1,
+  missedBidScoring: 'tricks',
+};
+
+export const UPCARD_COUNT = 1;
+const SEAT_COUNTS = [4, 3, 5, 6, 7];
+
+function getMaxHandSize(deckSize: number, seatCount: number): number {
+  return Math.floor((deckSize - UPCARD_COUNT) / seatCount);
+}
+
+export function createRules(options: OhHellOptions): Rules<OhHellOptions> {
+  const deck = createDeckRules(RANKS_52);
+  const deckSize = createDeck(deck).length;
+  const overrides = SEAT_COUNTS.flatMap((seatCount) => {
+    const dealSize = getMaxHandSize(deckSize, seatCount);
+    return dealSize < options.matchLength ? [[seatCount, { dealSize }] as const] : [];
+  });
+  return {
+    seatCounts: SEAT_COUNTS,
+    deck,
+    dealSize: options.matchLength,
+    seatCountOverrides: Object.fromEntries(overrides),
+    rankOrder: RANKS_52,
+    cardValues: {},
+    trump: 'variable',
+    direction: 'clockwise',
+    // The number of rounds depends on the seat count, so the last round ends the match itself.
+    winCondition: { targetScore: null, roundCount: null, winningScore: 'highest', initialScore: 0 },
+    options,
+  };
+}
+
+/** Lists the hand size of each round of the match. */
+export function listHandSizes(rules: Rules<OhHellOptions>, seatCount: number): number[] {
+  const dealSize = getDealSize(rules, seatCount);
+  const largestSize =
+    dealSize === 'all' ? getMaxHandSize(getDeck(rules, seatCount).length, seatCount) : dealSize;
+  const ascending = createRange(largestSize).map((index) => index + 1);
+  const descending = [...ascending].reverse();
+  switch (rules.options.handSequence) {
+    case 'down':
+      return descending;
+    case 'downUp':
+      return [...descending, ...ascending.slice(1)];
+    case 'up':
+      return ascending;
+    case 'upDown':
+      return [...ascending, ...descending.slice(1)];
+  }
+}
