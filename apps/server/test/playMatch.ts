@@ -8,6 +8,7 @@ import {
   type Move,
 } from '@card-table/engine';
 import type { TableStateResponse } from '@card-table/protocol';
+import { randomUUID } from 'node:crypto';
 import { requireRules } from '../src/tables/table';
 import type { ManualClock } from './ManualClock';
 import type { TestClient } from './TestClient';
@@ -27,29 +28,37 @@ export function chooseEasyMove(state: TableStateResponse): Move | null {
   return getGame(state.table.gameId).chooseEasyMove(view.round, context);
 }
 
-/** Plays one move for each of `clients` that a prompt waits for. Returns whether any moved. */
-export async function playPendingMoves(clients: TestClient[]): Promise<boolean> {
-  let hasMoved = false;
-  for (const client of clients) {
-    const move = chooseEasyMove(await client.getState());
-    if (!move) continue;
-    const { error } = (await client.sendMove(move)).body;
-    if (error) throw new Error(`${move.action} move failed with ${JSON.stringify(error)}`);
-    hasMoved = true;
-  }
-  return hasMoved;
+/** Plays the client's move if a prompt waits for it. Returns whether it moved. */
+async function playPendingMove(client: TestClient): Promise<boolean> {
+  const state = await client.getState();
+  const move = chooseEasyMove(state);
+  if (!move) return false;
+  const request = { moveId: randomUUID(), promptId: state.match?.view.promptId, move };
+  await client.requestBody('POST', `/tables/${client.tableId}/moves`, request);
+  return true;
 }
 
-/** Plays for `clients`, and runs the bots, until `isDone` accepts the first client's view. */
+/** Plays one move for each of `clients` that a prompt waits for, in order. */
+export async function playPendingMoves(clients: TestClient[]): Promise<void> {
+  for (const client of clients) await playPendingMove(client);
+}
+
+/** Plays one move: a bot's if one is due, or else that of the first client with a prompt. */
+async function playNextMove(clock: ManualClock, clients: TestClient[]): Promise<void> {
+  if (await clock.runNextTimer()) return;
+  for (const client of clients) {
+    if (await playPendingMove(client)) return;
+  }
+  throw new Error('No client has a prompt and no timer is due');
+}
+
+/** Plays for `clients` and runs the bots until `isDone` accepts the first client's view. */
 export async function playUntil(
   clock: ManualClock,
   clients: [TestClient, ...TestClient[]],
   isDone: (view: MatchView) => boolean,
 ): Promise<void> {
-  while (!isDone(toMatchView(await clients[0].getState()))) {
-    const hasProgressed = (await playPendingMoves(clients)) || (await clock.runNextTimer());
-    if (!hasProgressed) throw new Error(`The match at tableId ${clients[0].tableId} is stuck`);
-  }
+  while (!isDone(toMatchView(await clients[0].getState()))) await playNextMove(clock, clients);
 }
 
 export function isFinished(view: MatchView): boolean {

@@ -101,12 +101,8 @@ test('an off-suit card is rejected with the reason, and the turn does not change
       .map(createPlayMove)
       .find((move) => getGame('hearts').validateMove(view.round, move)?.code === 'mustFollowSuit');
   const isHostTurn = (view) => view.prompt.kind === 'turn' && view.prompt.seatIndex === 0;
-  let view = toMatchView(await host.getState());
-  while (!isHostTurn(view) || !findOffSuitMove(view)) {
-    const hasMoved = (await playPendingMoves([host])) || (await playPendingMoves([guest]));
-    if (!hasMoved) await server.clock.runNextTimer();
-    view = toMatchView(await host.getState());
-  }
+  await playUntil(server.clock, [host, guest], (view) => isHostTurn(view) && findOffSuitMove(view));
+  const view = toMatchView(await host.getState());
 
   const response = await host.sendMove(findOffSuitMove(view));
 

@@ -1,6 +1,6 @@
 import { deriveShuffleKey, GAMES } from '@card-table/engine';
 import { findLeakedCards } from '../../test/findLeakedCards';
-import { isFinished, playUntil } from '../../test/playMatch';
+import { isFinished, playPendingMoves, playUntil } from '../../test/playMatch';
 import { ServerFixture } from '../../test/ServerFixture';
 
 /** A longer match is abandoned here, which reveals its record as well. */
@@ -54,7 +54,7 @@ test("the leak check reports a hand that is checked against another seat's knowl
 test("a player's move sends no hand event to a seat whose private view is unchanged", async () => {
   const { host, guest } = await server.startMatch({ gameId: 'hearts' });
 
-  await playUntil(server.clock, [host], (view) => view.seq === 1);
+  await playPendingMoves([host]);
 
   await server.receiveEvents();
   expect(guest.socket.listMessages('hand').map((event) => event.seq)).toEqual([0]);
