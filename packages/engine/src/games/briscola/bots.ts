@@ -1,12 +1,12 @@
 import { yieldMove, type BotContext } from '../../bots/bot';
 import { getPointMargin, listCandidates, searchMove } from '../../bots/searchMove';
 import type { Card } from '../../cards/card';
-import { findMaxBy } from '../../collections/arrays';
+import { findMaxBy, sumBy } from '../../collections/arrays';
 import { beatsCard, type CardRanking } from '../../mechanics/cardRanking';
-import { isSameSide } from '../../mechanics/sideCards';
+import { isSameSide, listTeamSeats } from '../../mechanics/sideCards';
 import { findWinningPlay } from '../../mechanics/tricks';
 import { createPlayMove, type Move } from '../../round/move';
-import { getHand } from '../../round/zones';
+import { STOCK_ZONE, getCards, getHand, getSeatHand } from '../../round/zones';
 import { getCardValue, sumCardValues } from '../../rules/rules';
 import { findSwapMove, listLegalMoves } from './legalMoves';
 import { applyMove, getPrompt } from './round';
@@ -23,6 +23,9 @@ const TRUMP_STRENGTH_WEIGHT = 0.5;
 const PLAIN_STRENGTH_WEIGHT = 0.05;
 /** In card points: what Hard gives for winning the round, besides the margin. */
 const WIN_BONUS = 15;
+const LOOKAHEAD_TRICK_COUNT = 2;
+/** With at most this many draws left for each seat, Hard plays the round out. */
+const ENDGAME_DRAW_COUNT = 3;
 
 /** Estimates the probability that the viewer's side takes the trick if the viewer plays `card`. */
 function estimateWinProbability(view: BriscolaView, card: Card, ranking: CardRanking): number {
@@ -61,9 +64,26 @@ export function chooseEasyMove(view: BriscolaView): Move {
   return createPlayMove(bestCard);
 }
 
-function evaluateRound(view: BriscolaView, round: BriscolaRound): number {
+function evaluateFinishedRound(view: BriscolaView, round: BriscolaRound): number {
   const margin = getPointMargin(view, sumSidePoints(round));
   return margin + WIN_BONUS * Math.sign(margin);
+}
+
+/** Credits each side with its points and with the value of the cards that it still holds. */
+function evaluateStoppedRound(view: BriscolaView, round: BriscolaRound): number {
+  const ranking = getRanking(view);
+  const values = sumSidePoints(round).map((points, sideIndex) => {
+    const heldCards = listTeamSeats(round, sideIndex).flatMap((seat) => getSeatHand(round, seat));
+    return points + sumBy(heldCards, (card) => getKeepValue(view, card, ranking));
+  });
+  return getPointMargin(view, values);
+}
+
+/** Stops early playouts after a few tricks, because later draws add only noise. */
+function getPlayoutMoveLimit(view: BriscolaView): number | undefined {
+  const { seatCount } = view;
+  if (getCards(view, STOCK_ZONE).length <= ENDGAME_DRAW_COUNT * seatCount) return undefined;
+  return LOOKAHEAD_TRICK_COUNT * seatCount - view.state.trick.cards.length - 1;
 }
 
 export function chooseHardMove(view: BriscolaView, context: BotContext): Generator<Move, Move> {
@@ -74,6 +94,8 @@ export function chooseHardMove(view: BriscolaView, context: BotContext): Generat
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,
-    evaluate: (round) => evaluateRound(view, round),
+    maxPlayoutMoveCount: getPlayoutMoveLimit(view),
+    evaluate: (round, result) =>
+      result ? evaluateFinishedRound(view, round) : evaluateStoppedRound(view, round),
   });
 }

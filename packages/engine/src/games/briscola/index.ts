@@ -39,5 +39,5 @@ export const briscola: Game<BriscolaState, BriscolaOptions, null, null> = {
   describeTable,
   chooseEasyMove,
   chooseHardMove,
-  playoutBudget: 600,
+  playoutBudget: 300,
 };

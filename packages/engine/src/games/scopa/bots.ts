@@ -1,15 +1,18 @@
 import type { BotContext } from '../../bots/bot';
-import { listCandidates, searchMove } from '../../bots/searchMove';
+import { getPointMargin, listCandidates, searchMove } from '../../bots/searchMove';
 import { getFace, getRank, getSuit, type Card } from '../../cards/card';
 import { findMaxBy, getItem, sumBy } from '../../collections/arrays';
+import { listWonCardsBySide } from '../../mechanics/sideCards';
 import type { Move } from '../../round/move';
+import { listSeats } from '../../round/seats';
+import { STOCK_ZONE, getCards, getSeatHand } from '../../round/zones';
 import { getCardValue, sumCardValues } from '../../rules/rules';
 import { getCaptureTotal, isAceSweep } from './captures';
 import { getCapturedCards, listLegalMoves } from './legalMoves';
 import { applyMove, getPrompt } from './round';
 import { ESCOBA_TOTAL } from './rules';
 import { PRIMIERA_COURT_VALUE, getPrimieraValue } from './scoring';
-import { COINS, SETTEBELLO, getLayout, type ScopaView } from './state';
+import { COINS, SETTEBELLO, getLayout, type ScopaRound, type ScopaView } from './state';
 
 // Estimates of what each thing is worth, where one plain card is 1.
 const COIN_WORTH = 2;
@@ -61,11 +64,31 @@ export function chooseEasyMove(view: ScopaView): Move {
   return findMaxBy(listLegalMoves(view), (move) => evaluateMove(view, move, layoutTotal));
 }
 
+/** Estimates each side's score from the cards that it has captured so far. */
+function evaluateStoppedRound(view: ScopaView, round: ScopaRound): number {
+  const points = listWonCardsBySide(round).map((cards, sideIndex) => {
+    const cardPoints = sumBy(cards, (card) => getCardWorth(view, card)) / POINT_WORTH;
+    return cardPoints + getItem(round.state.sweepCounts, sideIndex);
+  });
+  return getPointMargin(view, points);
+}
+
+/** Stops early playouts soon after the next deal, because later deals add only noise. */
+function getPlayoutMoveLimit(view: ScopaView): number | undefined {
+  if (getCards(view, STOCK_ZONE).length === 0) return undefined;
+  return (
+    sumBy(listSeats(view), (seatIndex) => getSeatHand(view, seatIndex).length) + view.seatCount - 1
+  );
+}
+
 export function chooseHardMove(view: ScopaView, context: BotContext): Generator<Move, Move> {
   return searchMove(view, context, {
     candidates: listCandidates(chooseEasyMove(view), listLegalMoves(view)),
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,
+    maxPlayoutMoveCount: getPlayoutMoveLimit(view),
+    evaluate: (round, result) =>
+      result ? getPointMargin(view, result.points) : evaluateStoppedRound(view, round),
   });
 }

@@ -39,5 +39,5 @@ export const tressette: Game<TressetteState, TressetteOptions, null, null> = {
   describeTable,
   chooseEasyMove,
   chooseHardMove,
-  playoutBudget: 300,
+  playoutBudget: 280,
 };
