@@ -1,7 +1,8 @@
+import { HIDDEN_CARD } from '../../cards/card';
 import { excludeItems, getItem } from '../../collections/arrays';
-import { isTeamRound, listTeamSeats } from '../../mechanics/sideCards';
+import { isSameSide, isTeamRound } from '../../mechanics/sideCards';
 import { getSeatSide, listSeats } from '../../round/seats';
-import { STOCK_ZONE, getHandZone } from '../../round/zones';
+import { STOCK_ZONE, getSeatHand } from '../../round/zones';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
 import type {
   ButtonDescription,
@@ -13,29 +14,31 @@ import { findSwapMove, validateMove } from './legalMoves';
 import { isSingleRound } from './rules';
 import { getRanking, getUpcard, sumSidePoints, type BriscolaView } from './state';
 
+const STOCK_AREA: TableArea = {
+  kind: 'stack',
+  zoneId: STOCK_ZONE,
+  showsCount: true,
+  showsBottomCard: true,
+};
+
+/** A partner shows their hand once the stock is empty. */
+function describePartner(view: BriscolaView, seatIndex: number): SeatDescription {
+  const cards = excludeItems(getSeatHand(view, seatIndex), [HIDDEN_CARD]);
+  const showsHand = getUpcard(view) === null && cards.length > 0;
+  return showsHand ? { bubble: { code: 'partnerHand', cards } } : {};
+}
+
 function describeSeats(view: BriscolaView): SeatDescription[] {
   const cardPoints = sumSidePoints(view);
   const showsWins = !isTeamRound(view) && !isSingleRound(view.rules.options);
-  const partnerIndexes = listPartners(view);
   return listSeats(view).map((seatIndex) => {
-    if (partnerIndexes.includes(seatIndex)) return {};
+    const isPartner = seatIndex !== view.seatIndex && isSameSide(view, seatIndex, view.seatIndex);
+    if (isPartner) return describePartner(view, seatIndex);
     const sideIndex = getSeatSide(view, seatIndex);
     const value = getItem(cardPoints, sideIndex);
     const total = getItem(view.scores, sideIndex);
     return { note: { code: showsWins && total > 0 ? 'pointsAndWins' : 'points', value, total } };
   });
-}
-
-function listPartners(view: BriscolaView): number[] {
-  return excludeItems(listTeamSeats(view, view.seatIndex), [view.seatIndex]);
-}
-
-/** Describes the stock while it lasts, then the hands that the viewer's partners show. */
-function describeSideAreas(view: BriscolaView): TableArea[] {
-  if (getUpcard(view) !== null) {
-    return [{ kind: 'stack', zoneId: STOCK_ZONE, showsCount: true, showsBottomCard: true }];
-  }
-  return listPartners(view).map((seatIndex) => ({ kind: 'meld', zoneId: getHandZone(seatIndex) }));
 }
 
 function describeSwapButtons(view: BriscolaView): ButtonDescription[] {
@@ -53,7 +56,7 @@ export function describeTable(view: BriscolaView): TableDescription {
     ...trickPlay,
     status: [describeTrump(ranking)],
     seats: describeSeats(view),
-    areas: [...trickPlay.areas, ...describeSideAreas(view)],
+    areas: getUpcard(view) === null ? trickPlay.areas : [...trickPlay.areas, STOCK_AREA],
   };
   const isOwnTurn = trickPlay.instruction !== undefined;
   if (!isOwnTurn) return description;

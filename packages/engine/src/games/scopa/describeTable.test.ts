@@ -29,7 +29,7 @@ test('a table card can be tapped only if it belongs to exactly one capture', () 
 });
 
 test('with many captures the button plays the one chosen in the picker', () => {
-  const { buttons } = describeSelection('7S', 'AH 6D 2C 5C 3H 4D', { 'capture:7S': 1 });
+  const { buttons } = describeSelection('7S', 'AH 6D 2C 5C 3H 4D 6C', { 'capture:7S': 1 });
 
   expect(buttons.map(({ move }) => move.targetCards)).toEqual([['AH', '2C', '4D']]);
 });

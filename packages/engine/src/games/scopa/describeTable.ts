@@ -2,7 +2,7 @@ import type { Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { isTeamRound } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
-import type { Move } from '../../round/move';
+import { createPlayMove, type Move } from '../../round/move';
 import { getSeatSide, listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards, getHand } from '../../round/zones';
 import { getCardValue } from '../../rules/rules';
@@ -18,8 +18,8 @@ import type {
 import { getCapturedCards, listCardMoves } from './legalMoves';
 import { LAYOUT_ZONE, getLayout, type ScopaView } from './state';
 
-/** With more captures than this, their cards would not fit on buttons side by side. */
-const MAX_CAPTURE_BUTTON_COUNT = 2;
+/** More captures than this go in a picker. */
+const MAX_CAPTURE_BUTTON_COUNT = 4;
 const LAYOUT_AREA: SpreadArea = { kind: 'row', zoneId: LAYOUT_ZONE };
 
 type Controls = Pick<TableDescription, 'instruction' | 'areas' | 'buttons' | 'pickers'>;
@@ -76,20 +76,17 @@ function describeCapturePicker(
 ): Controls {
   // Each card has its own picker, so a choice does not carry over to another card.
   const id = `capture:${card}`;
-  const chosenIndex = Math.max(
-    0,
-    moves.findIndex((_move, index) => index === selection.choices[id]),
-  );
-  const chosenMove = getItem(moves, chosenIndex);
+  const chosenMove = moves.find((_move, index) => index === selection.choices[id]);
   const choices = moves.map((move, index) => ({
     value: index,
     label: { code: 'captureChoice', cards: [...getCapturedCards(move)] },
   }));
   return {
     instruction: { code: 'chooseCapture' },
-    areas: [describeLayout(view, [chosenMove])],
-    pickers: [{ id, choices, selectedValue: chosenIndex }],
-    buttons: [describeCaptureButton(chosenMove, true)],
+    areas: [describeLayout(view, chosenMove ? [chosenMove] : moves)],
+    pickers: [{ id, choices, selectedValue: selection.choices[id] ?? null }],
+    // Without a choice the move is illegal, which disables the button.
+    buttons: [describeCaptureButton(chosenMove ?? createPlayMove(card), true)],
   };
 }
 
@@ -129,6 +126,7 @@ export function describeTable(view: ScopaView, selection: Selection): TableDescr
     status: [describeStatus(view)],
     caption: state.lastAction ?? undefined,
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
+    hasWideCenter: true,
     areas: [LAYOUT_AREA],
     hand: describeIdleHand(cards),
   };

@@ -97,7 +97,7 @@ export const scopa: GameText = {
     tookRemainingCards: '{{player}} took what was left',
     newHands: 'New cards for everyone',
     kingsRedeal: 'Too many kings: dealing again',
-    mustCapture: 'The {{card}} can capture, so it must',
+    mustCapture: 'The {{card}} must capture: choose what it takes',
     mustTakeSingleCard: 'Take the single matching card, not a sum',
     wrongCaptureTotal: 'The cards you take must add up to {{total}}',
     cardNotOnTable: 'That card is not on the table',
