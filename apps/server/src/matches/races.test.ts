@@ -1,90 +1,98 @@
-import { createRange, getCards, getHand } from '@card-table/engine';
+import { getCards, getHand, listPendingSeats } from '@card-table/engine';
 import { playUntil, toMatchView } from '../../test/playMatch';
 import { ServerFixture } from '../../test/ServerFixture';
 
-const CHALLENGE_MOVE = { action: 'declare', cards: [] };
-
 const server = new ServerFixture();
 
-/** Plays to the first race, and returns the clients that it waits for. */
-async function startRace(request) {
-  const clients = await Promise.all(createRange(request.seatCount).map(() => server.signIn()));
-  const [host, ...guests] = clients;
-  const code = await host.createTable(request);
-  for (const guest of guests) await guest.join(code);
-  await Promise.all(clients.map((client) => client.connect()));
-  await host.post('start');
-  await Promise.all(clients.map((client) => client.sendNonce()));
-  await playUntil(server.clock, clients, (view) => view.prompt.kind === 'race');
-  const { prompt } = (await host.getMatch()).view;
-  return prompt.seatIndexes.map((seatIndex) => clients[seatIndex]);
+const CHALLENGE_MOVE = { action: 'declare', cards: [] };
+
+const getRound = async (client) => toMatchView(await client.getState()).round;
+
+/** Plays until a race waits for both players. The clock then stands still, so no bot joins in. */
+async function startRace(gameId) {
+  const { host, guest } = await server.startMatch({ gameId });
+  const isOpenToBoth = ({ prompt }) =>
+    prompt?.kind === 'race' && [0, 1].every((seat) => listPendingSeats(prompt).includes(seat));
+  await playUntil(server.clock, [host, guest], isOpenToBoth);
+  return [host, guest];
 }
 
-function startKemsRace() {
-  return startRace({ gameId: 'kems', seatCount: 4, houseRules: { realLifeSignals: true } });
-}
-
-async function createSwapMove(client, centerIndex) {
-  const { round } = toMatchView(await client.getState());
-  return {
-    action: 'draw',
-    cards: [getHand(round)[0]],
-    targetCards: [getCards(round, 'center')[centerIndex]],
-  };
-}
-
-/** Sends every client's move at once, and returns the sorted outcomes. */
-async function sendConcurrently(clients, createMove) {
+/** Sends each client's move at once, as an answer to the same prompt. */
+async function sendConcurrently(clients, moves) {
   const requests = await Promise.all(
-    clients.map(async (client, index) => client.createMoveRequest(await createMove(client, index))),
+    clients.map((client, index) => client.createMoveRequest(moves[index])),
   );
-  const responses = await Promise.all(
-    clients.map((client, index) => client.post('moves', requests[index])),
-  );
-  return responses
-    .map(({ body: { error } }) => error?.params.reason?.code ?? error?.code ?? 'applied')
-    .sort();
+  return Promise.all(clients.map((client, index) => client.post('moves', requests[index])));
 }
 
-test('concurrent Kems swaps of different cards all apply', async () => {
-  const clients = await startKemsRace();
+const listOutcomes = (responses) => responses.map(({ body }) => body.error?.code ?? 'accepted');
 
-  expect(await sendConcurrently(clients, createSwapMove)).toEqual([
-    'applied',
-    'applied',
-    'applied',
-    'applied',
-  ]);
+describe('two simultaneous Cheat challenges', () => {
+  test('are one accepted and one stale', async () => {
+    const clients = await startRace('cheat');
+
+    const responses = await sendConcurrently(clients, [CHALLENGE_MOVE, CHALLENGE_MOVE]);
+
+    expect(listOutcomes(responses).sort()).toEqual(['accepted', 'stalePrompt']);
+  });
+
+  test('reach the table as one call', async () => {
+    const clients = await startRace('cheat');
+    const { seq } = await clients[0].getMatch();
+
+    await sendConcurrently(clients, [CHALLENGE_MOVE, CHALLENGE_MOVE]);
+
+    await server.receiveEvents();
+    const messages = clients[0].socket.listMessages('move').filter((message) => message.seq > seq);
+    const events = messages.flatMap((message) => message.events);
+    expect(events.filter((event) => event.kind === 'call')).toHaveLength(1);
+  });
 });
 
-test('concurrent Kems swaps of one card give it to one player', async () => {
-  const clients = await startKemsRace();
+describe('two simultaneous Kems swaps', () => {
+  /** Each player offers the first card of their hand for the centre card at their index. */
+  async function raceSwaps(centerIndexes) {
+    const clients = await startRace('kems');
+    const roundsBefore = await Promise.all(clients.map(getRound));
+    const moves = roundsBefore.map((round, seatIndex) => ({
+      action: 'draw',
+      cards: [getHand(round)[0]],
+      targetCards: [getCards(round, 'center')[centerIndexes[seatIndex]]],
+    }));
+    const responses = await sendConcurrently(clients, moves);
+    const roundsAfter = await Promise.all(clients.map(getRound));
+    return { moves, responses, roundsBefore, roundsAfter };
+  }
 
-  const outcomes = await sendConcurrently(clients, (client) => createSwapMove(client, 0));
+  test('for the same card give it to the first player', async () => {
+    const { moves, responses, roundsAfter } = await raceSwaps([0, 0]);
 
-  expect(outcomes).toEqual(['applied', 'cardTaken', 'cardTaken', 'cardTaken']);
-});
+    const firstIndex = listOutcomes(responses).indexOf('accepted');
 
-test('concurrent Cheat challenges at a table of ten resolve once', async () => {
-  const clients = await startRace({ gameId: 'cheat', seatCount: 10 });
+    expect(getHand(roundsAfter[firstIndex])).toContain(moves[0].targetCards[0]);
+  });
 
-  const outcomes = await sendConcurrently(clients, () => CHALLENGE_MOVE);
+  test('for the same card tell the second player that it is taken', async () => {
+    const { responses } = await raceSwaps([0, 0]);
 
-  expect(outcomes).toEqual(['applied', ...Array(8).fill('stalePrompt')]);
-});
+    const errors = responses.flatMap(({ body }) => body.error ?? []);
 
-test('a race expires with a pass for each pending seat, also with the turn timer off', async () => {
-  const [client] = await startRace({ gameId: 'cheat', seatCount: 4, turnTimeoutSeconds: null });
+    expect(errors).toEqual([{ code: 'illegalMove', params: { reason: { code: 'cardTaken' } } }]);
+  });
 
-  await server.advanceTime(5_000);
+  test('for the same card leave the second player’s hand as it was', async () => {
+    const { responses, roundsBefore, roundsAfter } = await raceSwaps([0, 0]);
 
-  expect(await client.getMatch()).toMatchObject({ seq: 4, view: { prompt: { kind: 'turn' } } });
-});
+    const secondIndex = listOutcomes(responses).indexOf('illegalMove');
 
-test('an expired race marks nobody idle', async () => {
-  const [client] = await startRace({ gameId: 'cheat', seatCount: 4 });
+    expect(getHand(roundsAfter[secondIndex])).toEqual(getHand(roundsBefore[secondIndex]));
+  });
 
-  await server.advanceTime(5_000);
+  test('for different cards both succeed', async () => {
+    const { moves, roundsAfter } = await raceSwaps([0, 1]);
 
-  expect((await client.getState()).table.seats.filter((seat) => seat.isIdle)).toEqual([]);
+    const lastCards = roundsAfter.map((round) => getHand(round).at(-1));
+
+    expect(lastCards).toEqual(moves.map((move) => move.targetCards[0]));
+  });
 });

@@ -1,4 +1,4 @@
-import type { BotContext } from '../../bots/bot';
+import { yieldMove, type BotContext } from '../../bots/bot';
 import { listCandidates, searchMove } from '../../bots/searchMove';
 import { getSuit, type Card } from '../../cards/card';
 import { excludeItems, findMinBy, getItem, sortBy } from '../../collections/arrays';
@@ -21,6 +21,8 @@ import { getPhase, getRanking, type DurakView } from './state';
 const KEPT_RANK_COUNT = 2;
 /** How often Easy leads its second-lowest card, so that an endgame cannot repeat forever. */
 const LEAD_VARIATION_RATE = 0.1;
+/** With a larger stock, playouts are too long to tell the moves apart. */
+const MAX_SEARCH_STOCK_SIZE = 10;
 
 /** Orders cards by worth: the plain suits by rank, then the trumps. */
 function getWorth(view: DurakView, card: Card): number {
@@ -86,9 +88,12 @@ export function chooseEasyMove(view: DurakView, { random }: BotContext): Move {
   }
 }
 
+/** Remembers every card that it has seen, and plays the round out once the stock is short. */
 export function chooseHardMove(view: DurakView, context: BotContext): Generator<Move, Move> {
+  const move = chooseEasyMove(view, context);
+  if (getCards(view, STOCK_ZONE).length > MAX_SEARCH_STOCK_SIZE) return yieldMove(move);
   return searchMove(view, context, {
-    candidates: listCandidates(chooseEasyMove(view, context), listLegalMoves(view)),
+    candidates: listCandidates(move, listLegalMoves(view)),
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,

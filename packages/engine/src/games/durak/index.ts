@@ -41,6 +41,6 @@ export const durak: Game<DurakState, DurakOptions, DurakCarryOver, null> = {
   describeTable,
   chooseEasyMove,
   chooseHardMove,
-  playoutBudget: 300,
+  playoutBudget: 150,
   reactionRangesMs: { easy: { min: 900, max: 1800 }, hard: { min: 750, max: 1500 } },
 };

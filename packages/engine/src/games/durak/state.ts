@@ -57,7 +57,9 @@ export function isRoundOver(round: DurakData): boolean {
 }
 
 export function listBoutCards(round: DurakData): Card[] {
-  return PAIR_ZONES.flatMap((zoneId) => getCards(round, zoneId));
+  const cards: Card[] = [];
+  for (const zoneId of PAIR_ZONES) cards.push(...getCards(round, zoneId));
+  return cards;
 }
 
 /** Returns how many more cards may attack `defenderIndex`: six in all, and no more than it held. */
