@@ -1,5 +1,6 @@
 export { coincheChecker } from './coinche';
 export { euchreChecker } from './euchre';
+export { ginRummyChecker } from './ginRummy';
 export { heartsChecker } from './hearts';
 export { ohHellChecker } from './ohHell';
 export { spadesChecker } from './spades';

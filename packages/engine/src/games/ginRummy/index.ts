@@ -1,0 +1,48 @@
+// Gin Rummy, following https://www.pagat.com/rummy/ginrummy.html.
+// Deviations: gin and an undercut each earn 25, and a house rule restores 20 and 10. The deal
+// alternates. The knocker shows the melds with the least deadwood. The game and box bonuses, which
+// settle stakes once the winner is known, are left out.
+import { validateDeckSize } from '../../rules/validateDeckSize';
+import type { Game } from '../game';
+import { chooseEasyMove, chooseHardMove } from './bots';
+import { describeTable } from './describeTable';
+import { listLegalMoves, validateMove } from './legalMoves';
+import { applyMove, dealRound, getPrompt } from './round';
+import { DEAD_STOCK_SIZE, DEFAULT_OPTIONS, createRules, type GinOptions } from './rules';
+import type { GinState } from './state';
+
+/** The upcard, one card to draw, and the cards that are never drawn. */
+const EXTRA_CARD_COUNT = 2 + DEAD_STOCK_SIZE;
+
+export const ginRummy: Game<GinState, GinOptions, null, null> = {
+  id: 'ginRummy',
+  rulesVersion: 1,
+  catalog: {
+    tier: 'premium',
+    tags: ['melds'],
+    durationMinutes: 20,
+    deckStyle: 'french',
+    mat: 'blue',
+    coverCards: ['4S', '5S', 'KC', 'KH', 'KS'],
+    coverHue: 190,
+  },
+  defaultRules: createRules(DEFAULT_OPTIONS),
+  optionValues: {
+    matchLength: [1, 50, 100, 150],
+    oklahoma: [false, true],
+    bigGin: [false, true],
+    classicBonuses: [false, true],
+  },
+  presets: [{ id: 'oklahoma', options: { oklahoma: true } }],
+  createRules,
+  validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
+  dealRound,
+  getPrompt,
+  validateMove,
+  listLegalMoves,
+  applyMove,
+  describeTable,
+  chooseEasyMove,
+  chooseHardMove,
+  playoutBudget: 0,
+};
