@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
@@ -71,13 +72,16 @@ async function captureScreenshots(filters: string[]): Promise<void> {
   if (scenes.length === 0) throw new Error(`No scene name contains any of: ${filters.join(', ')}`);
 
   const harness = await startHarness();
-  try {
-    for (const scene of scenes) {
+  const captureNextScenes = async (): Promise<void> => {
+    for (let scene = scenes.shift(); scene; scene = scenes.shift()) {
       for (const error of await captureScene(harness, scene)) {
         console.error(`Scene ${scene.name} failed:`, error);
         process.exitCode = 1;
       }
     }
+  };
+  try {
+    await Promise.all(Array.from({ length: availableParallelism() }, captureNextScenes));
   } finally {
     await harness.stop();
   }

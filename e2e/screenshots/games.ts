@@ -34,9 +34,9 @@ const TRICK_CODE = /^(leadCard|playAnyCard|followSuit|must.*|noPoints.*)$/;
 
 /** Names the decision that the player faces; null while the match waits for a bot. */
 function getPhaseName(game: Game, match: Match): string | null {
-  if (match.phase === 'roundSummary') return 'summary';
   const isPlayerPending = listPendingSeats(match.prompt).join() === '0';
   if (!isPlayerPending) return null;
+  if (match.phase === 'roundSummary') return 'summary';
   const description = game.describeTable(createSeatView(match.round, 0), EMPTY_SELECTION);
   const code = (description.question ?? description.instruction)?.code ?? 'play';
   return TRICK_CODE.test(code) ? 'play' : code;
@@ -89,7 +89,8 @@ function createScene(game: Game, seatCount: number): Scene {
       await page.clock.setFixedTime(Date.now());
       for (const [phaseName, phase] of findPhases(game, seatCount)) {
         const entry = [SOLO_STORAGE_KEY, JSON.stringify(createStoredValue(phase.saved))] as const;
-        await page.goto('/about');
+        // A file of the same origin, so that no running app overwrites the storage.
+        await page.goto('/metadata.json');
         await page.evaluate(([key, value]) => localStorage.setItem(key, value), entry);
         await page.goto('/solo');
         const isFinished = phase.saved.match.phase === 'finished';

@@ -125,6 +125,8 @@ export interface TableDescription {
   seats: SeatDescription[];
   /** Seats up to five opponents along the top, which leaves the full width to table cards. */
   hasWideCenter?: boolean;
+  /** Marks the dealer's seat, where that affects the play. */
+  showsDealer?: boolean;
   areas: TableArea[];
   hand: HandDescription;
   pickers?: Picker[];

@@ -6,6 +6,7 @@ export const messages: Record<string, string> = {
   tooLate: 'Too late: the table has moved on',
   moveUnavailable: 'You can’t do that right now',
   cardNotHeld: 'That card is not in your hand',
+  mustBeOneRank: 'The cards must all be the same rank',
   wrongCardCount_zero: 'This needs no cards',
   wrongCardCount_one: 'Choose one card',
   wrongCardCount_other: 'Choose {{count}} cards',

@@ -5,6 +5,8 @@ export const table = {
   them: 'Them',
   team: 'Team {{count}}',
   partner: 'Partner',
+  dealer: 'Dealer',
+  dealerInitial: 'D',
   botName: 'Bot {{name}}',
   botNames: ['Ada', 'Ben', 'Cy', 'Dot', 'Eli', 'Fay', 'Gus', 'Hal', 'Ivy', 'Jo'],
   points: '{{points}} pts',

@@ -33,7 +33,7 @@ function describePass(view: HeartsView, selection: Selection): TableDescription 
     hand: describeSelectableHand(cards, PASS_CARD_COUNT),
     buttons: [
       {
-        label: { code: 'passCards', count: PASS_CARD_COUNT, term: passDirection },
+        label: { code: 'passCards', term: passDirection },
         move: createPassMove(selection.cards),
         isPrimary: true,
       },

@@ -12,6 +12,7 @@ import {
   colors,
   getCardName,
   getCardSize,
+  radii,
   shadows,
 } from '../../../ui';
 import { CountBadge } from '../board/CountBadge';
@@ -81,8 +82,8 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
           }}
         >
           <PlayingCard card={card} width={baseWidth} deckStyle={deckStyle} backId={props.backId} />
-          {hand?.handCard.isMarked && <View style={[styles.mark, corners]} />}
           {isDimmed && <View style={[styles.dim, corners]} />}
+          {hand?.handCard.isMarked && <View style={styles.mark} />}
           {isHighlighted && <View style={[styles.outline, corners]} />}
           {hand && hand.pileSize > 1 && (
             <CountBadge count={hand.pileSize} style={styles.pileSize} />
@@ -129,7 +130,15 @@ const styles = StyleSheet.create({
   sprite: { position: 'absolute', left: 0, top: 0 },
   inert: { pointerEvents: 'none' },
   dim: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(12, 24, 21, 0.3)' },
-  mark: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(240, 192, 90, 0.26)' },
+  mark: {
+    position: 'absolute',
+    left: '9%',
+    top: -6,
+    width: '20%',
+    height: 9,
+    borderRadius: radii.pill,
+    backgroundColor: colors.success,
+  },
   outline: {
     position: 'absolute',
     inset: -2,

@@ -56,6 +56,7 @@ export function Controls(props: ControlsProps): ReactNode {
       avatarId={getPlayerAvatarId(getItem(players, seatIndex))}
       size={AVATAR_SIZE}
       isActive={isActive}
+      isDealer={description.showsDealer === true && view.round.dealerIndex === seatIndex}
       timer={isActive ? state.scene.timer : null}
     />
   );

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
 import type { TableController } from '../state/tableController';
 import { formatSpokenMessage } from '../text/formatMessage';
-import { MessageText, useMessageContext } from '../text/MessageText';
+import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
 
 interface PickerRowProps {
   picker: Picker;
@@ -34,6 +34,9 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
           color={isSelected ? 'background' : 'textPrimary'}
           isOnLight={isSelected}
         />
+        {label.cards && (
+          <SmallCards cards={label.cards} deckStyle={context.game.catalog.deckStyle} />
+        )}
       </Touchable>
     );
   });
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
   choice: {
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

@@ -31,8 +31,6 @@ export interface CardSlot {
 export const CARD_HEIGHT_RATIO = 7 / 5;
 /** The left part of a card that holds its whole index. */
 export const INDEX_WIDTH_RATIO = 0.36;
-/** The top part of a card that holds its index and the suit beneath it. */
-export const INDEX_HEIGHT_RATIO = 0.74;
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);

@@ -18,7 +18,7 @@ type ShapedArea = AreaShape & { area: ZoneArea };
 export const LABEL_HEIGHT = 20;
 const MIN_CARD_WIDTH = 18;
 const WIDTH_STEP = 2;
-const GAP_RATIO = 0.2;
+const GAP_RATIO = 0.26;
 /** Keeps the labels of neighbouring areas apart. */
 const MIN_LABELLED_WIDTH = 60;
 

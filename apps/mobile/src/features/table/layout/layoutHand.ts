@@ -9,7 +9,6 @@ import {
 
 import {
   CARD_HEIGHT_RATIO,
-  INDEX_HEIGHT_RATIO,
   INDEX_WIDTH_RATIO,
   getBottom,
   getCenter,
@@ -21,6 +20,8 @@ export interface HandSizing {
   maxCardWidth: number;
   /** How much of the lowest row's height is on screen, as a fraction of the card's width. */
   visibleHeightRatio: number;
+  /** The distance between rows. At 0.74 a card shows just its index and the suit beneath it. */
+  rowStepRatio: number;
 }
 
 export interface HandSlot {
@@ -31,6 +32,8 @@ export interface HandSlot {
 }
 
 export const LIFT_RATIO = 0.28;
+/** Lifts less, so that a card does not hide the suits of the row behind it. */
+const MULTI_ROW_LIFT_RATIO = 0.2;
 const MIN_CARD_WIDTH = 60;
 const MIN_EXPOSED_WIDTH = 22;
 const MAX_STEP_RATIO = 0.66;
@@ -81,7 +84,7 @@ export function measureHandHeight(
   sizing: HandSizing,
 ): number {
   const { rowCount, cardWidth } = fitRows(positionCount, width, sizing.maxCardWidth);
-  const height = ((rowCount - 1) * INDEX_HEIGHT_RATIO + sizing.visibleHeightRatio) * cardWidth;
+  const height = ((rowCount - 1) * sizing.rowStepRatio + sizing.visibleHeightRatio) * cardWidth;
   return Math.max(height, sizing.visibleHeightRatio * sizing.maxCardWidth);
 }
 
@@ -125,12 +128,12 @@ export function layoutHand(
   const lowestY = getBottom(rect) + (CARD_HEIGHT_RATIO / 2 - sizing.visibleHeightRatio) * cardWidth;
   const slots = createRange(rowCount).flatMap((rowIndex) => {
     const rowPiles = piles.slice(rowIndex * rowLength, (rowIndex + 1) * rowLength);
-    const y = lowestY - (rowCount - 1 - rowIndex) * INDEX_HEIGHT_RATIO * cardWidth;
+    const y = lowestY - (rowCount - 1 - rowIndex) * sizing.rowStepRatio * cardWidth;
     return layoutRow(rowPiles, rect, cardWidth, y);
   });
   return slots.map((slot) => {
     if (!selectedCards.includes(slot.handCard.card)) return slot;
-    const y = slot.placement.y - LIFT_RATIO * cardWidth;
+    const y = slot.placement.y - (rowCount > 1 ? MULTI_ROW_LIFT_RATIO : LIFT_RATIO) * cardWidth;
     return { ...slot, placement: { ...slot.placement, y } };
   });
 }

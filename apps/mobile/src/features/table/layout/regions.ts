@@ -39,24 +39,38 @@ const SIZINGS = {
   tablet: {
     maxCardWidth: 124,
     visibleHeightRatio: FULL_CARD_RATIO,
+    rowStepRatio: 0.92,
     avatarSize: 64,
     controlsHeight: 124,
   },
   phone: {
     maxCardWidth: 84,
     visibleHeightRatio: FULL_CARD_RATIO,
+    rowStepRatio: 0.92,
     avatarSize: 48,
     controlsHeight: 116,
   },
-  small: { maxCardWidth: 72, visibleHeightRatio: 1.15, avatarSize: 36, controlsHeight: 108 },
-  short: { maxCardWidth: 76, visibleHeightRatio: 1.2, avatarSize: 40, controlsHeight: 44 },
+  small: {
+    maxCardWidth: 72,
+    visibleHeightRatio: 1.15,
+    rowStepRatio: 0.78,
+    avatarSize: 36,
+    controlsHeight: 108,
+  },
+  short: {
+    maxCardWidth: 76,
+    visibleHeightRatio: 1.2,
+    rowStepRatio: 0.74,
+    avatarSize: 40,
+    controlsHeight: 44,
+  },
 } satisfies Record<string, DeviceSizing>;
 
 /** The room beside an inline hand for the viewer's avatar. */
-const INLINE_HAND_MARGIN = 68;
+const INLINE_HAND_MARGIN = 78;
 /** The room beside inline controls for the side seats. */
 const INLINE_CONTROLS_MARGIN = 92;
-const HAND_MARGIN = 14;
+const HAND_MARGIN = 15;
 const MAX_HAND_WIDTH = 760;
 /** The height of the viewer's own zones, in card widths: a stack with a label, or a grid. */
 const OWN_HEIGHT_RATIOS = { stacks: 1.75, grid: 2.15 };
@@ -122,7 +136,9 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
       : sizing.maxCardWidth * (isInline ? CARD_HEIGHT_RATIO : OWN_HEIGHT_RATIOS[needs.ownContent]);
   const own = { ...ownColumn, y: ownBottom - ownHeight, height: ownHeight };
 
-  const liftHeight = hasHand ? LIFT_RATIO * sizing.maxCardWidth : spacing.sm;
+  const liftHeight = hasHand
+    ? LIFT_RATIO * sizing.maxCardWidth + (isInline ? 0 : spacing.xs)
+    : spacing.md;
   const controlsTop = own.y - liftHeight - sizing.controlsHeight;
   const controlsRow = { ...safe, y: controlsTop, height: sizing.controlsHeight };
   const controls = isInline

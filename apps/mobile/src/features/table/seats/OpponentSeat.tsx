@@ -29,6 +29,7 @@ export interface OpponentSeatProps {
   defaultNote: string;
   cardCount: number;
   isActive: boolean;
+  isDealer: boolean;
   timer: TurnTimer | null;
 }
 
@@ -70,6 +71,7 @@ export function OpponentSeat(props: OpponentSeatProps): ReactNode {
           avatarId={getPlayerAvatarId(player)}
           size={avatarSize}
           isActive={isActive}
+          isDealer={props.isDealer}
           timer={isActive ? props.timer : null}
         />
         {showsCards && <CountBadge count={cardCount} style={styles.count} />}

@@ -88,6 +88,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
           defaultNote={getDefaultNote(t, view, seatIndex)}
           cardCount={seat.cardCount ?? getSeatHand({ zones }, seatIndex).length}
           isActive={props.activeSeatIndexes.includes(seatIndex)}
+          isDealer={description.showsDealer === true && view.round.dealerIndex === seatIndex}
           timer={props.timer}
         />
         {remark && (

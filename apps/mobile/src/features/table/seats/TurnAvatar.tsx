@@ -13,6 +13,7 @@ import Animated, {
 
 import { Avatar, colors, radii, shadows } from '../../../ui';
 import type { TurnTimer } from '../tableSession';
+import { DealerChip } from './DealerChip';
 
 const RING_WIDTH = 3;
 const RING_GAP = 2;
@@ -69,6 +70,7 @@ interface TurnAvatarProps {
   size: number;
   /** The match waits for this seat. */
   isActive: boolean;
+  isDealer: boolean;
   timer: TurnTimer | null;
 }
 
@@ -83,6 +85,7 @@ export const TurnAvatar = memo(function TurnAvatar(props: TurnAvatarProps): Reac
         {isActive && !timer && <View style={[styles.ring, StyleSheet.absoluteFill]} />}
       </View>
       <Avatar avatarId={avatarId} size={size} />
+      {props.isDealer && <DealerChip />}
     </View>
   );
 });
