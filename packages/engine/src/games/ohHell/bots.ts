@@ -9,12 +9,14 @@ import { findForbiddenBid, listLegalMoves, listPlayableCards } from './legalMove
 import { applyMove, getPrompt } from './round';
 import { getRanking, type OhHellView } from './state';
 
+/** Rounds the estimate down a little, because losing a trick is easier than winning one. */
+const BID_CAUTION = 0.15;
 /** Hard compares the bids that are at most this far from its estimate. */
 const BID_RANGE = 2;
 
 /** Returns the legal bid nearest to the tricks that the hand is likely to take. */
 export function estimateBid(view: OhHellView): number {
-  const estimate = estimateTricks(view, getRanking(view));
+  const estimate = estimateTricks(view, getRanking(view)) - BID_CAUTION;
   const forbiddenBid = findForbiddenBid(view);
   const bids = createRange(view.state.handSize + 1).filter((bid) => bid !== forbiddenBid);
   return findMinBy(bids, (bid) => Math.abs(bid - estimate));

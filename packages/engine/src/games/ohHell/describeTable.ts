@@ -23,6 +23,7 @@ function describeBidding(view: OhHellView, selection: Selection): TableDescripti
   const ranking = getRanking(view);
   const description: TableDescription = {
     status: [describeTrump(ranking)],
+    showsDealer: true,
     seats: bids.map((value) => (value === null ? {} : { bubble: { code: 'bidValue', value } })),
     areas: [UPCARD_AREA],
     hand: describeIdleHand(sortBySuit(getHand(view), ranking)),

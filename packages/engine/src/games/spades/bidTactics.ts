@@ -16,7 +16,7 @@ const MAX_NIL_TRUMP_COUNT = 3;
 const DESPERATE_DEFICIT = 200;
 const STRONG_PARTNER_BID = 4;
 /** Rounds the estimate down a little, because a missed bid costs more than a bag. */
-const BID_CAUTION = 0.2;
+const BID_CAUTION = 0.45;
 
 /** Returns the bid of a hand that is not played as a nil. */
 export function estimateBid(view: SpadesView): number {

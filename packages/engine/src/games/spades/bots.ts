@@ -29,16 +29,26 @@ import {
 
 /** With at most this many unbid tricks, setting the opponents is worth the risk of bags. */
 const MAX_SPARE_TRICK_COUNT = 1;
+/** A bot plays low at an opponent's nil while it holds more cards than this per missing trick. */
+const CARDS_PER_MISSING_TRICK = 1.5;
 /** Hard considers a nil when its hand would otherwise bid at most this. */
 const MAX_NIL_ESTIMATE = 2;
 /** Nobody bids nil after seeing one of this many top trumps. */
 const TOP_TRUMP_COUNT = 2;
 
+/** Returns how many more tricks the team of `seatIndex` needs for its contract. */
+function countMissingTricks(
+  view: SpadesView,
+  seatIndex: number,
+  trickCounts: readonly number[],
+): number {
+  const contract = getContractProgress(view, getSeatSide(view, seatIndex), trickCounts);
+  return Math.max(0, contract.bid - contract.trickCount);
+}
+
 function needsTricks(view: SpadesView, trickCounts: readonly number[]): boolean {
-  const isShort = (seatIndex: number): boolean => {
-    const contract = getContractProgress(view, getSeatSide(view, seatIndex), trickCounts);
-    return contract.trickCount < contract.bid;
-  };
+  const isShort = (seatIndex: number): boolean =>
+    countMissingTricks(view, seatIndex, trickCounts) > 0;
   if (isShort(view.seatIndex)) return true;
   const spareTrickCount = getHand(view).length + view.state.completedTricks.length - sumBids(view);
   return spareTrickCount <= MAX_SPARE_TRICK_COUNT && isShort(getNextSeat(view, view.seatIndex));
@@ -58,8 +68,15 @@ function chooseCard(view: SpadesView): Card {
   const isPartnerAtRisk = winnerIndex === partnerIndex || !trick.seatIndexes.includes(partnerIndex);
   if (hasLiveNil(partnerIndex) && isPartnerAtRisk) return chooseWinningCard(view, cards, ranking);
 
-  const isNilOpponentWinning = winnerIndex !== undefined && hasLiveNil(winnerIndex);
-  if (isNilOpponentWinning || !needsTricks(view, trickCounts)) {
+  const exposesNil = (seatIndex: number): boolean => {
+    if (!hasLiveNil(seatIndex)) return false;
+    if (trick.seatIndexes.includes(seatIndex)) return seatIndex === winnerIndex;
+    const missingCount = countMissingTricks(view, view.seatIndex, trickCounts);
+    return getHand(view).length > CARDS_PER_MISSING_TRICK * missingCount;
+  };
+  const opponentIndex = getNextSeat(view, view.seatIndex);
+  const attacksNil = exposesNil(opponentIndex) || exposesNil(getPartner(view, opponentIndex));
+  if (attacksNil || !needsTricks(view, trickCounts)) {
     return chooseDuckingCard(view, cards, ranking);
   }
   return chooseTrickCard(view, cards, {

@@ -71,6 +71,7 @@ function describeBidding(view: SpadesView, selection: Selection): TableDescripti
     status: describeStatus(view),
     seats: listSeats(view).map((index) => describeBiddingSeat(view, index)),
     areas: [{ kind: 'row', zoneId: getUnseenZone(seatIndex) }],
+    showsDealer: true,
     caption: isBlind ? { code: 'cardsUnseen' } : undefined,
     hand: describeIdleHand(sortBySuit(getHand(view), getRanking(view))),
     ...(view.state.currentSeatIndex === seatIndex ? describeBidDecision(view, selection) : {}),

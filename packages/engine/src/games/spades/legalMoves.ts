@@ -22,7 +22,7 @@ import { getPartner, getRanking, hasUnseenCards, isExchanging, type SpadesView }
 
 export const LOOK_MOVE: Move = { action: 'draw', cards: [] };
 /** Bidding nil before picking the cards up is what makes it blind. */
-export const NIL_MOVE: Move = createTrickBidMove(NIL_BID);
+export const NIL_MOVE = createTrickBidMove(NIL_BID);
 
 export function createExchangeMove(cards: Card[]): Move {
   return { action: 'pass', cards };

@@ -64,6 +64,7 @@ export function describeTable(view: TarotView, selection: Selection): TableDescr
   const isDeciding = view.state.currentSeatIndex === view.seatIndex && getHand(view).length > 0;
   return {
     status: describeStatus(view),
+    showsDealer: view.state.phase === 'bidding',
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
     ...describeScene(view),
     ...(isDeciding ? describeDecision(view, selection) : {}),

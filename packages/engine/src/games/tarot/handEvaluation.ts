@@ -1,5 +1,13 @@
 // How a bot judges its hand before the play: what to bid, whom to call and what to set aside.
-import { EXCUSE, SUITS, filterBySuit, getRank, getSuit, type Card } from '../../cards/card';
+import {
+  EXCUSE,
+  SUITS,
+  filterBySuit,
+  getRank,
+  getSuit,
+  type Card,
+  type Suit,
+} from '../../cards/card';
 import { countWhere, findMaxBy, sortBy, sumBy } from '../../collections/arrays';
 import { PASS_MOVE, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
@@ -22,13 +30,13 @@ const ORDINARY_SUIT_LENGTH = 4;
 
 /** The least hand strength for each of `CONTRACTS`, by seat count. */
 const MIN_STRENGTHS: Partial<Record<number, number[]>> = {
-  3: [49, 54, 65, 72],
-  4: [40, 44, 56, 63],
-  5: [31, 35, 46, 53],
+  3: [47, 54, 65, 72],
+  4: [38, 44, 56, 63],
+  5: [30, 35, 46, 53],
 };
 
-/** How many cards of length a king adds to its suit when the taker looks for a suit to shorten. */
-const KING_LENGTH_COST = 4;
+/** How many cards of suit length one point banked in the écart outweighs. */
+const BANKED_POINT_WEIGHT = 2;
 
 export function getHandStrength(view: TarotView): number {
   const { rules } = view;
@@ -75,10 +83,10 @@ export function chooseCall(view: TarotView): Move {
 }
 
 /**
- * Empties short suits that have no king, and banks the court cards that no king protects. The
+ * Banks court cards and empties short suits, but keeps a queen that is beside its king. The
  * cards of `firstSuit`, if given, go before all others.
  */
-export function chooseDiscard(view: TarotView, firstSuit?: string): Move {
+export function chooseDiscard(view: TarotView, firstSuit?: Suit): Move {
   const { rules } = view;
   const hand = getHand(view);
   const orderedHand = sortBy(hand, (card) => {
@@ -86,10 +94,9 @@ export function chooseDiscard(view: TarotView, firstSuit?: string): Move {
     if (suit === 'T') return getRankStrength(rules, card);
     const value = getCardValue(rules, card);
     if (suit === firstSuit) return -hand.length - value;
-    const suitLength = filterBySuit(hand, suit).length;
     const isBesideKing = hand.includes(`K${suit}`);
-    if (!isBesideKing) return suitLength - value;
-    return suitLength + KING_LENGTH_COST + (getRank(card) === 'Q' ? value : -value);
+    if (isBesideKing && getRank(card) === 'Q') return hand.length;
+    return filterBySuit(hand, suit).length + (isBesideKing ? 1 : 0) - BANKED_POINT_WEIGHT * value;
   });
   return selectDiscard(view, orderedHand);
 }
