@@ -10,10 +10,11 @@ import {
   type BelotePlayView,
 } from '../mechanics/belotePlay';
 import { getBeloteRanking, type BeloteRanking, type BeloteTrump } from '../mechanics/beloteRanking';
-import { getTakerSide } from '../mechanics/beloteScoring';
+import { getContract } from '../mechanics/contract';
 import { findRejection } from '../mechanics/restrictions';
+import { isSameSide, isTeamRound } from '../mechanics/sideCards';
 import { getLedSuit, type Trick } from '../mechanics/tricks';
-import { getSeatSide, listSeats } from '../round/seats';
+import { listSeats } from '../round/seats';
 import { getHand } from '../round/zones';
 import { getDeck, type Rules } from '../rules/rules';
 import type { HoldConstraint } from './sampleRound';
@@ -59,7 +60,7 @@ function countOutstandingTrumps(view: BelotePlayView, ranking: BeloteRanking): n
 
 /** Returns the trump to lead, while the takers still have trumps to draw. */
 function chooseTrumpLead(view: BelotePlayView, ranking: BeloteRanking): Card | null {
-  const isTakerSide = getSeatSide(view, view.seatIndex) === getTakerSide(view);
+  const isTakerSide = isSameSide(view, view.seatIndex, getContract(view).takerIndex);
   if (ranking.trump === null || !isTakerSide) return null;
   const trumps = filterBySuit(getHand(view), ranking.trump);
   const trumpTricks = view.state.completedTricks.filter(
@@ -69,15 +70,16 @@ function chooseTrumpLead(view: BelotePlayView, ranking: BeloteRanking): Card | n
     trick.cards.every(
       (card, index) =>
         getSuit(card) !== ranking.trump ||
-        getSeatSide(view, getItem(trick.seatIndexes, index)) === getTakerSide(view),
+        isSameSide(view, getItem(trick.seatIndexes, index), view.seatIndex),
     ),
   );
   if (trumps.length === 0 || areOpponentsVoid) return null;
   if (countOutstandingTrumps(view, ranking) === 0) return null;
   const masterTrump = trumps.find((card) => isMasterCard(view, card, ranking));
   if (masterTrump !== undefined) return masterTrump;
-  const hasPartner = view.scores.length < view.seatCount;
-  return hasPartner && trumpTricks.length === 0 ? findMinBy(trumps, ranking.getStrength) : null;
+  return isTeamRound(view) && trumpTricks.length === 0
+    ? findMinBy(trumps, ranking.getStrength)
+    : null;
 }
 
 /** Sets aside the plain aces that would be discarded, if another plain card can be. */
@@ -100,10 +102,10 @@ export function chooseBeloteCard(view: BelotePlayView): Card {
   const ranking = getContractRanking(view);
   const trumpLead = view.state.trick.cards.length === 0 ? chooseTrumpLead(view, ranking) : null;
   if (trumpLead !== null) return trumpLead;
-  const sideIndex = getSeatSide(view, view.seatIndex);
+
   return chooseTrickCard(view, excludeDiscardedAces(view, cards, ranking), {
     ranking,
-    isAlly: (seatIndex) => getSeatSide(view, seatIndex) === sideIndex,
+    isAlly: (seatIndex) => isSameSide(view, seatIndex, view.seatIndex),
     getValue: ranking.getValue,
     drawsTrumps: false,
   });

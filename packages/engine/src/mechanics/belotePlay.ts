@@ -4,12 +4,14 @@ import { emitCall } from '../round/events';
 import type { MoveRejection } from '../round/message';
 import type { Move } from '../round/move';
 import type { Round, RoundData, SeatView } from '../round/round';
-import { getSeatSide } from '../round/seats';
+
 import { getHand, getSeatHand } from '../round/zones';
 import type { GameOptions } from '../rules/rules';
 import { getBeloteRanking, type BeloteRanking, type BeloteTrump } from './beloteRanking';
 import { beatsCard } from './cardRanking';
+import { getContract } from './contract';
 import { listAllowedCards, validateCardPlay, type Restriction } from './restrictions';
+import { isSameSide } from './sideCards';
 import {
   collectTrick,
   createFollowSuitRestriction,
@@ -41,12 +43,6 @@ export type BelotePlayView = SeatView<BelotePlayState, BelotePlayOptions>;
 
 const BELOTE_RANKS: readonly Rank[] = ['K', 'Q'];
 
-export function getContract<Contract>(round: RoundData<{ contract: Contract | null }>): Contract {
-  const { contract } = round.state;
-  if (contract === null) throw new Error('state.contract is null: the bidding has not ended');
-  return contract;
-}
-
 export function getContractRanking(round: BelotePlayData): BeloteRanking {
   return getBeloteRanking(round.rules, getContract(round).trump);
 }
@@ -63,8 +59,7 @@ export function listBeloteRestrictions(
   if (ledSuit === null || winningPlay === null) return [];
 
   const followSuit = createFollowSuitRestriction(ledSuit, ranking);
-  const isPartnerWinning =
-    getSeatSide(round, winningPlay.seatIndex) === getSeatSide(round, seatIndex);
+  const isPartnerWinning = isSameSide(round, winningPlay.seatIndex, seatIndex);
   if (isPartnerWinning && !ranking.hasTrumpOrder(ledSuit)) return [followSuit];
 
   const isTrumpWinning = ranking.hasTrumpOrder(getSuit(winningPlay.card));

@@ -1,5 +1,13 @@
 // The order and the value of the cards in Belote and Coinche, which depend on the trump.
-import { getRank, getSuit, type Card, type CardSuit, type Rank, type Suit } from '../cards/card';
+import {
+  ALL_CARDS,
+  getRank,
+  getSuit,
+  type Card,
+  type CardSuit,
+  type Rank,
+  type Suit,
+} from '../cards/card';
 import { excludeItems } from '../collections/arrays';
 import { getCardValue, type CardValues, type Rules } from '../rules/rules';
 import type { CardRanking } from './cardRanking';
@@ -42,12 +50,18 @@ function getValueOverride(trump: BeloteTrump, card: Card): number | undefined {
 function createBeloteRanking(rules: Rules, trump: BeloteTrump): BeloteRanking {
   const trumpOrder = getTrumpOrder(rules);
   const hasTrumpOrder = (suit: CardSuit): boolean => trump === 'allTrump' || suit === trump;
+  const strengths = new Map<Card, number>();
+  const values = new Map<Card, number>();
+  for (const card of ALL_CARDS) {
+    const order = hasTrumpOrder(getSuit(card)) ? trumpOrder : rules.rankOrder;
+    strengths.set(card, order.indexOf(getRank(card)));
+    values.set(card, getValueOverride(trump, card) ?? getCardValue(rules, card));
+  }
   return {
     trump: getTrumpSuit(trump),
     getSuit,
-    getStrength: (card) =>
-      (hasTrumpOrder(getSuit(card)) ? trumpOrder : rules.rankOrder).indexOf(getRank(card)),
-    getValue: (card) => getValueOverride(trump, card) ?? getCardValue(rules, card),
+    getStrength: (card) => strengths.get(card) ?? 0,
+    getValue: (card) => values.get(card) ?? 0,
     hasTrumpOrder,
   };
 }

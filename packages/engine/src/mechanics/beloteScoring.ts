@@ -2,7 +2,8 @@
 import { countWhere, createRange, getItem, getLastItem, sumBy } from '../collections/arrays';
 import type { ScoreItem } from '../round/round';
 import { getSeatSide } from '../round/seats';
-import { getContract, getContractRanking, type BelotePlayData } from './belotePlay';
+import { getContractRanking, type BelotePlayData } from './belotePlay';
+import { getContract } from './contract';
 import { createScoreItem, createSideItem } from './scoreItems';
 
 export const LAST_TRICK_POINTS = 10;

@@ -1,11 +1,11 @@
 import { getItem } from '../collections/arrays';
 import {
-  getContract,
   getContractRanking,
   validateBelotePlay,
   type BelotePlayView,
 } from '../mechanics/belotePlay';
 import { sumCardPoints } from '../mechanics/beloteScoring';
+import { getContract } from '../mechanics/contract';
 import { getSeatSide, listSeats } from '../round/seats';
 import { describeTrickPlay } from './describeTrick';
 import type { SeatDescription, TableDescription } from './tableDescription';

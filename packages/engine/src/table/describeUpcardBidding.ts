@@ -48,7 +48,7 @@ export function listUpcardAreas(isFaceDown: boolean): TableArea[] {
 /** Describes what every seat sees of the bidding: who has passed in this round, and which it is. */
 export function describeUpcardBidding(
   view: BiddingView,
-): Pick<TableDescription, 'status' | 'seats' | 'caption'> {
+): Pick<TableDescription, 'status' | 'seats' | 'caption' | 'showsDealer'> {
   const { state, seatCount } = view;
   const roundPassCount = state.passCount - (isSecondRound(view) ? seatCount : 0);
   const biddingOrder = listSeatsFrom(view, getNextSeat(view, view.dealerIndex));
@@ -56,6 +56,7 @@ export function describeUpcardBidding(
   const suit = getSuit(getUpcard(view));
   return {
     status: [],
+    showsDealer: true,
     seats: listSeats(view).map((seatIndex) =>
       passedSeatIndexes.includes(seatIndex) ? { bubble: { code: 'pass' } } : {},
     ),

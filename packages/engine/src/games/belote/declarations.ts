@@ -4,10 +4,11 @@ import { RANKS_52 } from '../../cards/deck';
 import { excludeItems, getItem, groupBy, sortBy } from '../../collections/arrays';
 import { getContractRanking } from '../../mechanics/belotePlay';
 import { getTrumpOrder } from '../../mechanics/beloteRanking';
+import { isSameSide } from '../../mechanics/sideCards';
 import { LONG_HOLD_DURATION_MS, emitCall, emitHold } from '../../round/events';
 import type { Move } from '../../round/move';
 import type { RoundData } from '../../round/round';
-import { getSeatSide } from '../../round/seats';
+
 import { revealCards } from '../../round/transferCards';
 import { getHandZone, getSeatHand } from '../../round/zones';
 import type { BeloteOptions } from './rules';
@@ -130,9 +131,9 @@ export function settleDeclarations(round: BeloteRound): void {
   );
   const [bestDeclaration] = declarations;
   if (!bestDeclaration) return;
-  const sideIndex = getSeatSide(round, bestDeclaration.seatIndex);
-  const sideDeclarations = declarations.filter(
-    ({ seatIndex }) => getSeatSide(round, seatIndex) === sideIndex,
+
+  const sideDeclarations = declarations.filter(({ seatIndex }) =>
+    isSameSide(round, seatIndex, bestDeclaration.seatIndex),
   );
   const [bestOpposing] = excludeItems(declarations, sideDeclarations);
   if (bestOpposing && compareDeclarations(round, bestDeclaration, bestOpposing) === 0) {

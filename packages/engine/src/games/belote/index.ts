@@ -5,6 +5,7 @@
 // defender.
 // Deviations: belote and rebelote are called automatically, and a belote can end the match for a
 // side that won no trick. Points in dispute accumulate over consecutive litiges.
+import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
@@ -13,9 +14,6 @@ import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, SECOND_DEAL_SIZE, createRules, type BeloteOptions } from './rules';
 import type { BeloteCarryOver, BeloteState } from './state';
-
-const PARTNERSHIP_SEAT_COUNT = 4;
-const TEAM_COUNT = 2;
 
 export const belote: Game<BeloteState, BeloteOptions, BeloteCarryOver, null> = {
   id: 'belote',
@@ -38,7 +36,7 @@ export const belote: Game<BeloteState, BeloteOptions, BeloteCarryOver, null> = {
   presets: [],
   createRules,
   validateRules: (rules) => validateDeckSize(rules, (seatCount) => seatCount * SECOND_DEAL_SIZE),
-  getSideCount: (seatCount) => (seatCount === PARTNERSHIP_SEAT_COUNT ? TEAM_COUNT : seatCount),
+  getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,
   validateMove,

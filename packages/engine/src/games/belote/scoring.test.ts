@@ -1,23 +1,13 @@
 import { createTestRound, getTestResult } from '../../../test/createTestRound';
-import { createWonTricks } from '../../../test/createWonTricks';
+import {
+  BELOTE_TRICKS as TRICKS,
+  CLUBS,
+  DIAMONDS,
+  HEARTS,
+  SPADES,
+  createWonTricks,
+} from '../../../test/createWonTricks';
 import { belote } from '.';
-
-// Hearts are trumps: they are worth 62, and each other suit 30.
-const HEARTS = '7H 8H 9H 10H JH QH KH AH';
-const SPADES = '7S 8S 9S 10S JS QS KS AS';
-const DIAMONDS = '7D 8D 9D 10D JD QD KD AD';
-const CLUBS = '7C 8C 9C 10C JC QC KC AC';
-
-// prettier-ignore
-const TRICKS = {
-  /** 92 to 70. */
-  made: [[0, HEARTS], [2, SPADES], [1, DIAMONDS], [3, CLUBS]],
-  /** 72 to 90. */
-  failed: [[1, SPADES], [1, DIAMONDS], [3, CLUBS], [0, HEARTS]],
-  /** 81 to 81. */
-  tied: [[0, `${HEARTS} 10S KS QS JS`], [1, `AS ${DIAMONDS}`], [1, CLUBS]],
-  capot: [[0, HEARTS], [2, SPADES], [0, DIAMONDS], [2, CLUBS]],
-};
 
 const createBelote = (seatIndex) => ({ belotes: [{ seatIndex, suit: 'H' }] });
 const createFifty = (seatIndex) => ({
@@ -34,11 +24,11 @@ function scoreTricks(tricks, state = {}, seatCount = 4) {
 
 describe('a made contract', () => {
   test('lets each side keep its share of 162', () => {
-    expect(scoreTricks(TRICKS.made).points).toEqual([92, 70]);
+    expect(scoreTricks(TRICKS.won92To70).points).toEqual([92, 70]);
   });
 
   test('itemizes the cards, the last trick and the belote', () => {
-    expect(scoreTricks(TRICKS.made, createBelote(2)).items).toEqual([
+    expect(scoreTricks(TRICKS.won92To70, createBelote(2)).items).toEqual([
       { label: { code: 'cardPointsItem' }, values: [92, 60] },
       { label: { code: 'lastTrickItem' }, values: [null, 10] },
       { label: { code: 'beloteItem' }, values: [20, null] },
@@ -46,21 +36,21 @@ describe('a made contract', () => {
   });
 
   test('can rest on the belote', () => {
-    expect(scoreTricks(TRICKS.failed, createBelote(0)).points).toEqual([92, 90]);
+    expect(scoreTricks(TRICKS.lost72To90, createBelote(0)).points).toEqual([92, 90]);
   });
 
   test('can rest on a declaration', () => {
-    expect(scoreTricks(TRICKS.failed, createFifty(2)).points).toEqual([122, 90]);
+    expect(scoreTricks(TRICKS.lost72To90, createFifty(2)).points).toEqual([122, 90]);
   });
 });
 
 describe('a failed contract', () => {
   test('gives the defenders all 162', () => {
-    expect(scoreTricks(TRICKS.failed).points).toEqual([0, 162]);
+    expect(scoreTricks(TRICKS.lost72To90).points).toEqual([0, 162]);
   });
 
   test('names the taker and both totals', () => {
-    expect(scoreTricks(TRICKS.failed).headline).toEqual({
+    expect(scoreTricks(TRICKS.lost72To90).headline).toEqual({
       code: 'failedContract',
       seatIndex: 0,
       value: 72,
@@ -69,25 +59,15 @@ describe('a failed contract', () => {
   });
 
   test('can result from the belote of the defenders', () => {
-    expect(scoreTricks(TRICKS.tied, createBelote(1)).points).toEqual([0, 182]);
+    expect(scoreTricks(TRICKS.tied81To81, createBelote(1)).points).toEqual([0, 182]);
   });
 
   test('leaves the takers their belote', () => {
-    const tricks = [
-      [0, SPADES],
-      [1, `${HEARTS} ${DIAMONDS} ${CLUBS}`],
-    ];
-
-    expect(scoreTricks(tricks, createBelote(0)).points).toEqual([20, 162]);
+    expect(scoreTricks(TRICKS.lost30To132, createBelote(0)).points).toEqual([20, 162]);
   });
 
   test('gives the declarations of the takers to the defenders', () => {
-    const tricks = [
-      [0, SPADES],
-      [1, `${HEARTS} ${DIAMONDS} ${CLUBS}`],
-    ];
-
-    expect(scoreTricks(tricks, createFifty(0)).points).toEqual([0, 212]);
+    expect(scoreTricks(TRICKS.lost30To132, createFifty(0)).points).toEqual([0, 212]);
   });
 });
 
@@ -103,12 +83,7 @@ describe('a capot', () => {
   });
 
   test('is prevented by a trick without points', () => {
-    const tricks = [
-      [1, '7S 8S 9S'],
-      [0, `${HEARTS} 10S JS QS KS AS ${DIAMONDS} ${CLUBS}`],
-    ];
-
-    expect(scoreTricks(tricks).points).toEqual([162, 0]);
+    expect(scoreTricks(TRICKS.won162To0).points).toEqual([162, 0]);
   });
 
   test('leaves the losers their belote', () => {
@@ -122,23 +97,23 @@ describe('a capot', () => {
 
 describe('a litige', () => {
   test('scores for the defenders only', () => {
-    expect(scoreTricks(TRICKS.tied).points).toEqual([0, 81]);
+    expect(scoreTricks(TRICKS.tied81To81).points).toEqual([0, 81]);
   });
 
   test('carries the points of the takers over', () => {
-    expect(scoreTricks(TRICKS.tied).carryOver).toBe(81);
+    expect(scoreTricks(TRICKS.tied81To81).carryOver).toBe(81);
   });
 
   test('adds to the points of an earlier litige', () => {
-    expect(scoreTricks(TRICKS.tied, { disputedPoints: 81 }).carryOver).toBe(162);
+    expect(scoreTricks(TRICKS.tied81To81, { disputedPoints: 81 }).carryOver).toBe(162);
   });
 
   test('goes to the next takers when they make their contract', () => {
-    expect(scoreTricks(TRICKS.made, { disputedPoints: 81 }).points).toEqual([173, 70]);
+    expect(scoreTricks(TRICKS.won92To70, { disputedPoints: 81 }).points).toEqual([173, 70]);
   });
 
   test('goes to the next defenders when the contract fails', () => {
-    expect(scoreTricks(TRICKS.failed, { disputedPoints: 81 }).points).toEqual([0, 243]);
+    expect(scoreTricks(TRICKS.lost72To90, { disputedPoints: 81 }).points).toEqual([0, 243]);
   });
 });
 

@@ -1,11 +1,11 @@
 import { createRange, excludeItems, getItem, sumBy } from '../../collections/arrays';
-import { getContract } from '../../mechanics/belotePlay';
 import {
   createBeloteItem,
   findCapotSide,
   getTakerSide,
   listTrickItems,
 } from '../../mechanics/beloteScoring';
+import { getContract } from '../../mechanics/contract';
 import {
   createScoreItem,
   createSideItem,

@@ -67,7 +67,6 @@ export const belote: GameText = {
     showsDeclaration_self: 'You declare {{value}}',
     declarationsTie: 'The declarations cancel out',
     capotDeclarationsItem: 'Declarations lost to the capot',
-    failedContractItem: 'Failed contract',
     litigeItem: 'Litige: held for the next winner',
     litigeAwardItem: 'Held from the litige',
     madeContract: '{{player}} took and won, {{value}} to {{total}}',

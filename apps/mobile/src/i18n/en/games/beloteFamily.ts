@@ -32,4 +32,5 @@ export const BELOTE_MESSAGES: GameText['messages'] = {
   lastTrickItem: 'Last trick',
   capotItem: 'Capot: every trick',
   beloteItem: 'Belote-rebelote',
+  failedContractItem: 'Failed contract',
 };

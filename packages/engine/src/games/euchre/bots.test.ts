@@ -1,0 +1,36 @@
+import { createTestRound } from '../../../test/createTestRound';
+import { createSuitBid } from '../../mechanics/upcardBidding';
+import { PASS_MOVE } from '../../round/move';
+import { createSeatView } from '../../round/seatView';
+import { euchre } from '.';
+import { chooseEasyMove } from './bots';
+import { createAloneBid } from './legalMoves';
+
+/** Seat 3 deals and turns up the queen of hearts. */
+function chooseFor(seatIndex, hand, state = {}) {
+  const hands = [0, 1, 2, 3].map((index) => (index === seatIndex ? hand : ''));
+  const round = createTestRound(euchre, { hands, zones: { upcard: 'QH' }, state });
+  return chooseEasyMove(createSeatView(round, seatIndex));
+}
+
+test('Easy orders a borderline hand up to its partner', () => {
+  expect(chooseFor(1, 'JD 9H AS 9C 10C')).toEqual(createSuitBid('H'));
+});
+
+test('Easy does not order the same hand up to an opponent', () => {
+  expect(chooseFor(0, 'JD 9H AS 9C 10C')).toEqual(PASS_MOVE);
+});
+
+test('Easy goes alone with both bowers and two more trumps', () => {
+  expect(chooseFor(0, 'JH JD AH KH AS')).toEqual(createAloneBid('H'));
+});
+
+test('Easy calls its best suit as a stuck dealer', () => {
+  expect(chooseFor(3, 'KS 9S 9H 9D 10C', { passCount: 7 })).toEqual(createSuitBid('S'));
+});
+
+test('Easy discards a singleton so that it can trump the suit', () => {
+  const state = { contract: { makerIndex: 3, trump: 'H', isAlone: false }, isDiscarding: true };
+
+  expect(chooseFor(3, 'JD AS KC 9D 10D', state).cards).toEqual(['KC']);
+});

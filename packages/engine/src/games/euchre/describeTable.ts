@@ -1,0 +1,125 @@
+import type { Suit } from '../../cards/card';
+import { getItem } from '../../collections/arrays';
+import { createRanking } from '../../mechanics/cardRanking';
+import { getContract } from '../../mechanics/contract';
+import { countTricks } from '../../mechanics/tricks';
+import { createSuitBid, getUpcard, isSecondRound } from '../../mechanics/upcardBidding';
+import type { Message } from '../../round/message';
+import { PASS_MOVE } from '../../round/move';
+import { listSeats } from '../../round/seats';
+import { getHand } from '../../round/zones';
+import {
+  describeIdleHand,
+  describePlayableHand,
+  markCards,
+  sortBySuit,
+} from '../../table/describeHand';
+import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
+import {
+  describeUpcardBidding,
+  getSelectedSuit,
+  isViewerBidding,
+  listSuitPickers,
+  listUpcardAreas,
+} from '../../table/describeUpcardBidding';
+import type {
+  ButtonDescription,
+  SeatDescription,
+  Selection,
+  TableDescription,
+} from '../../table/tableDescription';
+import { createAloneBid, isDealerStuck, validateMove } from './legalMoves';
+import { createEuchreRanking, getRanking, isLeftBower } from './ranking';
+import { getPartner, isSittingOut, type EuchreView } from './state';
+
+function describeBidLabel(view: EuchreView, suit: Suit): Message {
+  if (isSecondRound(view)) return { code: 'callSuit', suit };
+  return { code: view.seatIndex === view.dealerIndex ? 'pickUp' : 'orderUp', suit };
+}
+
+function describeBidPrompt(
+  view: EuchreView,
+  suit: Suit,
+): { question: Message; instruction: Message } {
+  if (!isSecondRound(view)) {
+    return {
+      question: { code: 'upcardQuestion', suit },
+      instruction: { code: 'wouldPickUp', seatIndex: view.dealerIndex, card: getUpcard(view) },
+    };
+  }
+  return {
+    question: { code: isDealerStuck(view) ? 'stuckQuestion' : 'otherSuitQuestion' },
+    instruction: { code: isDealerStuck(view) ? 'dealerMustCall' : 'callInstruction' },
+  };
+}
+
+function listBidButtons(view: EuchreView, suit: Suit): ButtonDescription[] {
+  const buttons = [
+    { label: { code: 'goAlone' }, move: createAloneBid(suit) },
+    { label: describeBidLabel(view, suit), move: createSuitBid(suit), isPrimary: true },
+  ];
+  return isDealerStuck(view) ? buttons : [{ label: { code: 'pass' }, move: PASS_MOVE }, ...buttons];
+}
+
+function describeBidding(view: EuchreView, selection: Selection): TableDescription {
+  const suit = getSelectedSuit(view, selection);
+  // The second round has no single proposed trump, and the hand must not move with the picker.
+  const ranking = isSecondRound(view)
+    ? createRanking(view.rules, null)
+    : createEuchreRanking(view.rules, suit);
+  const description: TableDescription = {
+    ...describeUpcardBidding(view),
+    areas: listUpcardAreas(isSecondRound(view)),
+    hand: describeIdleHand(sortBySuit(getHand(view), ranking)),
+  };
+  if (!isViewerBidding(view)) return description;
+  return {
+    ...description,
+    ...describeBidPrompt(view, suit),
+    pickers: listSuitPickers(view, suit),
+    buttons: listBidButtons(view, suit),
+  };
+}
+
+/** Both partners show their side's tricks, since only the sum matters. */
+function describeSeat(view: EuchreView, seatIndex: number): SeatDescription {
+  if (isSittingOut(view, seatIndex)) return { isOut: true, note: { code: 'sittingOut' } };
+  const trickCounts = countTricks(view);
+  const count = getItem(trickCounts, seatIndex) + getItem(trickCounts, getPartner(view, seatIndex));
+  const isMaker = seatIndex === getContract(view).makerIndex;
+  return { note: { code: isMaker ? 'makerNote' : 'trickCount', count } };
+}
+
+function describeDiscard(
+  view: EuchreView,
+): Pick<TableDescription, 'instruction' | 'areas' | 'hand' | 'caption'> {
+  const cards = sortBySuit(getHand(view), getRanking(view));
+  const isDealer = view.seatIndex === view.dealerIndex;
+  return {
+    instruction: isDealer ? { code: 'discardInstruction' } : undefined,
+    caption: { code: 'picksUp', seatIndex: view.dealerIndex, card: getUpcard(view) },
+    areas: listUpcardAreas(false),
+    hand: isDealer
+      ? describePlayableHand(cards, (move) => validateMove(view, move))
+      : describeIdleHand(cards),
+  };
+}
+
+function describePlay(view: EuchreView): TableDescription {
+  const { trump, isAlone } = getContract(view);
+  const ranking = getRanking(view);
+  const play = view.state.isDiscarding
+    ? describeDiscard(view)
+    : describeTrickPlay(view, ranking, validateMove);
+  const leftBowers = getHand(view).filter((card) => isLeftBower(card, trump));
+  return {
+    ...play,
+    status: [isAlone ? { code: 'aloneStatus', suit: trump } : describeTrump(ranking)],
+    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
+    hand: markCards(play.hand, leftBowers),
+  };
+}
+
+export function describeTable(view: EuchreView, selection: Selection): TableDescription {
+  return view.state.contract ? describePlay(view) : describeBidding(view, selection);
+}

@@ -1,0 +1,42 @@
+// Euchre, following the North American game of https://www.pagat.com/euchre/euchre.html.
+// Deviations: stick the dealer is on by default. The dealer never discards the upcard, a defender
+// cannot go alone, and the seat after the dealer leads even against a lone maker.
+import { validateDeckSize } from '../../rules/validateDeckSize';
+import type { Game } from '../game';
+import { chooseEasyMove, chooseHardMove } from './bots';
+import { describeTable } from './describeTable';
+import { listLegalMoves, validateMove } from './legalMoves';
+import { applyMove, dealRound, getPrompt } from './round';
+import { DEFAULT_OPTIONS, TEAM_COUNT, createRules, type EuchreOptions } from './rules';
+import type { EuchreState } from './state';
+
+const UPCARD_COUNT = 1;
+
+export const euchre: Game<EuchreState, EuchreOptions, null, null> = {
+  id: 'euchre',
+  rulesVersion: 1,
+  catalog: {
+    tier: 'premium',
+    tags: ['tricks', 'teams'],
+    durationMinutes: 20,
+    deckStyle: 'french',
+    mat: 'green',
+    coverCards: ['QD', 'KD', 'AD', 'JH', 'JD'],
+    coverHue: 48,
+  },
+  defaultRules: createRules(DEFAULT_OPTIONS),
+  optionValues: { matchLength: [3, 5, 10, 15], stickTheDealer: [false, true] },
+  presets: [],
+  createRules,
+  validateRules: (rules) => validateDeckSize(rules, () => UPCARD_COUNT),
+  getSideCount: () => TEAM_COUNT,
+  dealRound,
+  getPrompt,
+  validateMove,
+  listLegalMoves,
+  applyMove,
+  describeTable,
+  chooseEasyMove,
+  chooseHardMove,
+  playoutBudget: 500,
+};

@@ -1,0 +1,37 @@
+import type { Suit } from '../../cards/card';
+import { getContract } from '../../mechanics/contract';
+import type { TrickState } from '../../mechanics/tricks';
+import type { UpcardBiddingState } from '../../mechanics/upcardBidding';
+import type { Round, RoundData, SeatView } from '../../round/round';
+import { getNextSeat } from '../../round/seats';
+import { TEAM_COUNT, type EuchreOptions } from './rules';
+
+export interface EuchreContract {
+  makerIndex: number;
+  trump: Suit;
+  isAlone: boolean;
+}
+
+export interface EuchreState extends TrickState, UpcardBiddingState {
+  /** Null until the bidding has ended. */
+  contract: EuchreContract | null;
+  /** The dealer has yet to exchange a card for the upcard. */
+  isDiscarding: boolean;
+}
+
+export type EuchreData = RoundData<EuchreState, EuchreOptions>;
+export type EuchreRound = Round<EuchreState, EuchreOptions, null>;
+export type EuchreView = SeatView<EuchreState, EuchreOptions, null>;
+
+export function getPartner(round: EuchreData, seatIndex: number): number {
+  return getNextSeat(round, seatIndex, TEAM_COUNT);
+}
+
+export function isSittingOut(round: EuchreData, seatIndex: number): boolean {
+  const { isAlone, makerIndex } = getContract(round);
+  return isAlone && seatIndex === getPartner(round, makerIndex);
+}
+
+export function getTrickSize(round: EuchreData): number {
+  return getContract(round).isAlone ? round.seatCount - 1 : round.seatCount;
+}
