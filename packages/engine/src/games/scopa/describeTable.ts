@@ -79,7 +79,7 @@ function describeCapturePicker(
   const chosenMove = moves.find((_move, index) => index === selection.choices[id]);
   const choices = moves.map((move, index) => ({
     value: index,
-    label: { code: 'captureChoice', cards: [...getCapturedCards(move)] },
+    label: { code: 'number', value: index + 1, cards: [...getCapturedCards(move)] },
   }));
   return {
     instruction: { code: 'chooseCapture' },
@@ -127,6 +127,7 @@ export function describeTable(view: ScopaView, selection: Selection): TableDescr
     caption: state.lastAction ?? undefined,
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
     hasWideCenter: true,
+    showsDealer: true,
     areas: [LAYOUT_AREA],
     hand: describeIdleHand(cards),
   };

@@ -16,7 +16,7 @@ import { ESCOBA_TOTAL, getLayoutSize, type ScopaOptions } from './rules';
 import { scoreRound } from './scoring';
 import { LAYOUT_ZONE, getLayout, type ScopaRound } from './state';
 
-/** With this many kings on the table, one can never be captured, so no scopa is possible. */
+/** With this many kings in it, the layout can never be cleared, so no scopa is possible. */
 const REDEAL_KING_COUNT = 3;
 const CAPTURE_HOLD_DURATION_MS = 1000;
 

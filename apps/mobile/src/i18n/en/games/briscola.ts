@@ -53,7 +53,7 @@ export const briscola: GameText = {
   messages: {
     points: '{{value}} pts',
     pointsAndWins: '{{value}} pts · {{total}} won',
-    partnerHand: '',
+    partnerHand: 'I have',
     swapUpcard: 'Swap the {{card}} for',
     swapCall: 'Swap',
     swapped: '{{player}} took the {{card}}',

@@ -83,7 +83,6 @@ export const scopa: GameText = {
     capturesNothing: 'A value of {{value}} takes nothing',
     confirmCapture: 'Take the lit cards',
     chooseCapture: 'Choose what to take',
-    captureChoice: '',
     take: 'Take',
     layDown: 'Lay it down',
     scopaCall: 'Scopa!',
