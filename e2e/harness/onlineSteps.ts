@@ -44,3 +44,9 @@ export async function joinByLink(
   await client.page.getByRole('button', { name: 'I’m ready' }).waitFor();
   return client;
 }
+
+/** Plays War on the Auto setting, up to End of game. */
+export async function playWar(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: 'Auto' }).click();
+  await pressButton(page, 'See the result');
+}

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { startServerProcess, type ServerProcess } from '../../server/test/serverProcess';
 import { TestClient } from '../../server/test/TestClient';
+import { DEVICE_ID_KEY } from '../src/api/guestSession';
 import { renderApp, type RenderedApp } from './renderApp';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -38,6 +39,15 @@ export class OnlineFixture {
   async hostTable(request: CreateTableRequest): Promise<{ host: TestClient; code: string }> {
     const host = await TestClient.signIn(this, { displayName: 'Luca' });
     return { host, code: await host.createTable(request) };
+  }
+
+  /** Signs in with the app's device id, to read and play the app's seat from outside. */
+  async shareSeat(app: RenderedApp, tableId: string): Promise<TestClient> {
+    const deviceId = await app.services.secureStorage.getItem(DEVICE_ID_KEY);
+    if (deviceId === null) throw new Error('The app has not opened a session');
+    const client = await TestClient.signIn(this, { deviceId });
+    client.tableId = tableId;
+    return client;
   }
 
   /** Joins a table on Ines's device. */

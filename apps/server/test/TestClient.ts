@@ -3,10 +3,10 @@ import type {
   CreateTableRequest,
   CreateTableResponse,
   ErrorResponse,
+  GuestSessionRequest,
   MoveRequest,
   MoveResponse,
   Player,
-  Profile,
   SeatMatchState,
   SessionResponse,
   TableStateResponse,
@@ -60,8 +60,11 @@ export class TestClient {
     readonly user: Player,
   ) {}
 
-  static async signIn(server: ServerAddress, profile: Partial<Profile> = {}): Promise<TestClient> {
-    const body = { deviceId: createRandomValue(), ...profile };
+  static async signIn(
+    server: ServerAddress,
+    request: Partial<GuestSessionRequest> = {},
+  ): Promise<TestClient> {
+    const body = { deviceId: createRandomValue(), ...request };
     const response = await sendRequest<SessionResponse>(`${server.url}/auth/guest`, {
       method: 'POST',
       body,

@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { createRandomValue } from './randomValue';
 import { sendRequest } from './sendRequest';
 
-const DEVICE_ID_KEY = 'deviceId';
+export const DEVICE_ID_KEY = 'deviceId';
 
 export interface TokenSource {
   getToken: () => Promise<string>;

@@ -1,0 +1,111 @@
+import { getGame, type Match, type OptionSelection } from '@card-table/engine';
+import type { Page } from 'playwright-core';
+import type { SavedMatch } from '../../apps/mobile/src/state/soloMatch';
+import {
+  createStoredValue,
+  findSoloMatch,
+  SOLO_STORAGE_KEY,
+} from '../../apps/mobile/test/soloMatch';
+import {
+  createProfileStorage,
+  createTable,
+  joinByLink,
+  playWar,
+  pressButton,
+} from '../harness/onlineSteps';
+import type { Scene } from '../harness/scene';
+import { ALL_VIEWPORTS } from '../harness/viewports';
+
+const storage = createProfileStorage('Camille');
+const OTHER_SEED = 'ab'.repeat(32);
+
+const isFinished = (match: Match): boolean => match.phase === 'finished';
+
+/** Simulates matches until one has `winningSideIndexes`, where side 0 is the player's. */
+function findResult(
+  gameId: string,
+  winningSideIndexes: number[],
+  setup: { seatCount?: number; options?: OptionSelection } = {},
+): SavedMatch {
+  for (let seedNumber = 1; ; seedNumber += 1) {
+    const saved = findSoloMatch(getGame(gameId), isFinished, { ...setup, seedNumber });
+    if (saved.match.winningSideIndexes.join() === winningSideIndexes.join()) return saved;
+  }
+}
+
+async function openResult(page: Page, saved: SavedMatch): Promise<void> {
+  await page.goto('/about');
+  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+    SOLO_STORAGE_KEY,
+    JSON.stringify(createStoredValue(saved)),
+  ] as const);
+  await page.goto('/solo');
+  await page.getByRole('button', { name: 'Rematch' }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'result-solo',
+    storage,
+    run: async ({ page, capture }) => {
+      await openResult(page, findResult('hearts', [0], { options: { matchLength: 50 } }));
+      await page.waitForFunction('document.getAnimations().length === 0');
+      await capture('win', ALL_VIEWPORTS);
+      await openResult(page, findResult('hearts', [2], { seatCount: 5 }));
+      await capture('loss');
+      await openResult(page, findResult('spades', [0]));
+      await capture('team-win');
+      await openResult(page, findResult('president', [3], { seatCount: 10 }));
+      await capture('ten-seats', ['phone', 'small']);
+      await openResult(page, findResult('war', [0, 1], { options: { matchLength: 10 } }));
+    },
+  },
+  {
+    name: 'verify-solo',
+    storage,
+    run: async ({ page, capture }) => {
+      const saved = findResult('hearts', [0], { options: { matchLength: 50 } });
+      await openResult(page, saved);
+      await pressButton(page, 'Verify shuffle');
+      await page.getByText('The shuffle was fair').waitFor();
+      await capture('passed', ALL_VIEWPORTS);
+      await page.getByText('Share these values').scrollIntoViewIfNeeded();
+      await capture('values');
+
+      const config = { ...saved.match.config, seed: OTHER_SEED };
+      await openResult(page, { ...saved, match: { ...saved.match, config } });
+      await pressButton(page, 'Verify shuffle');
+      await page.getByText('The shuffle does not match').waitFor();
+    },
+  },
+  {
+    name: 'result-online',
+    storage,
+    run: async ({ page, openClient, serverUrl, capture }) => {
+      const code = await createTable(page, 'war', ['10 battles']);
+      const luca = await joinByLink(openClient, 'Luca', code);
+      // Without this phone's nonce, the deal waits, and the shuffle is only partly verified.
+      await page.route(`${serverUrl}/tables/*/nonce`, (route) => route.abort());
+      await pressButton(page, 'Start game');
+      await page.getByText('Shuffling').waitFor();
+      await capture('shuffling');
+
+      await Promise.all([playWar(page), playWar(luca.page)]);
+      await pressButton(luca.page, 'Rematch');
+      await page.getByText('Luca wants a rematch').waitFor();
+      await capture('rematch-request', ['phone', 'landscape']);
+
+      await page.route(`${serverUrl}/matches/*`, (route) => route.abort(), { times: 1 });
+      await pressButton(page, 'Verify shuffle');
+      await page.getByText('The seed could not be loaded').waitFor();
+      await capture('verify-offline');
+      await pressButton(page, 'Retry');
+      await page.getByText('Partly verified').waitFor();
+      await capture('verify-partly');
+      await pressButton(page, 'Close');
+
+      await page.context().setOffline(true);
+      await page.getByText('No connection').waitFor();
+    },
+  },
+];
