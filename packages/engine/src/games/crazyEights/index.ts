@@ -62,5 +62,5 @@ export const crazyEights: Game<CrazyEightsState, CrazyEightsOptions, null, null>
   describeTable,
   chooseEasyMove,
   chooseHardMove,
-  playoutBudget: 600,
+  playoutBudget: 400,
 };

@@ -84,6 +84,7 @@ export function describeTable(view: GinView, selection: Selection): TableDescrip
     status: describeStatus(view, selection),
     caption: state.lastAction ?? undefined,
     hasWideCenter: true,
+    showsDealer: true,
     seats: listSeats(view).map(() => ({})),
     // The shown hands take the place of the piles.
     areas: shownAreas.length > 0 ? shownAreas : piles,

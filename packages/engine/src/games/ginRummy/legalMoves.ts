@@ -16,7 +16,7 @@ import { getKnockLimit, listLayOffTargets, type GinView } from './state';
 /** A knock without a discard. */
 export const BIG_GIN_MOVE: Move = { action: 'declare', cards: [] };
 /** Makes the defender's best remaining lay-offs, and shows its hand. */
-export const SHOW_HAND_MOVE: Move = PASS_MOVE;
+export const SHOW_HAND_MOVE = PASS_MOVE;
 
 export function createKnockMove(discard: Card): Move {
   return { action: 'declare', cards: [discard] };

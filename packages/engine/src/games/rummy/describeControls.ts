@@ -14,7 +14,7 @@ import { getRequiredCard, getTableMelds, mustOpen, type RummyView } from './stat
 const JOKER_PICKER_ID = 'jokerEnd';
 const JOKER_HIGH = 'jokerHigh';
 
-export interface MeldOffers {
+interface MeldOffers {
   /** Lays the selection as new melds. With no selection, the opening if the hand holds one. */
   meldMove: Move;
   /** Indexed by meld; empty while no card is selected. */

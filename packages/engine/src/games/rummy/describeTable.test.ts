@@ -16,13 +16,15 @@ test('lets the player reorder the hand', () => {
   expect(describeSelection({ hand: '7H 9C' }).hand.isReorderable).toBe(true);
 });
 
-test('highlights each meld that the selected card fits', () => {
-  const zones = { meld0: '7S 7D 7C', meld1: 'JS QS KS', meld2: '4H 5H 6H' };
+test('makes each meld a target for the selected card', () => {
+  const zones = { meld0: '7S 7D 7C', meld1: '4H 5H 6H' };
 
   const { areas } = describeSelection({ hand: '7H 9C', selected: '7H', zones });
 
-  const targets = areas.filter((area) => area.highlightedCards?.length > 0);
-  expect(targets.map((area) => area.zoneId)).toEqual(['meld0', 'meld2']);
+  expect(areas.filter((area) => area.kind === 'meld').map((area) => area.move)).toEqual([
+    { action: 'declare', cards: ['7H'], meldIndex: 0 },
+    { action: 'declare', cards: ['7H'], meldIndex: 1 },
+  ]);
 });
 
 test('offers a lay-off button when the selected card fits a single meld', () => {

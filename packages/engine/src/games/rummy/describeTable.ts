@@ -1,6 +1,7 @@
 import type { Card } from '../../cards/card';
 import { createRanking } from '../../mechanics/cardRanking';
 import type { Message } from '../../round/message';
+import type { Move } from '../../round/move';
 import { listSeats } from '../../round/seats';
 import { getHand } from '../../round/zones';
 import { describeSelectableHand, markCards, sortBySuit } from '../../table/describeHand';
@@ -21,7 +22,6 @@ import {
   listButtons,
   listJokerPickers,
   listMeldOffers,
-  type MeldOffers,
 } from './describeControls';
 import {
   MAX_REFILL_COUNT,
@@ -49,17 +49,12 @@ function describeHand(
   return { ...hand, isReorderable: true };
 }
 
-function describeMelds(view: RummyView, offers?: MeldOffers): SpreadArea[] {
-  return getTableMelds(view).map((cards, meldIndex) => {
-    const move = offers?.layOffMoves[meldIndex];
-    const isTarget = move !== undefined && offers?.legalMoves.includes(move);
-    return {
-      kind: 'meld',
-      zoneId: getMeldZone(meldIndex),
-      move,
-      highlightedCards: isTarget ? [...cards] : [],
-    };
-  });
+function describeMelds(view: RummyView, layOffMoves: readonly Move[] = []): SpreadArea[] {
+  return getTableMelds(view).map((_meld, meldIndex) => ({
+    kind: 'meld',
+    zoneId: getMeldZone(meldIndex),
+    move: layOffMoves[meldIndex],
+  }));
 }
 
 function describeMelding(view: RummyView, selection: Selection): Partial<TableDescription> {
@@ -67,7 +62,7 @@ function describeMelding(view: RummyView, selection: Selection): Partial<TableDe
   const openingCards = selection.cards.length === 0 ? offers.meldMove.cards : [];
   return {
     instruction: describeInstruction(view, selection, offers),
-    areas: [...describeActivePiles(view, selection), ...describeMelds(view, offers)],
+    areas: [...describeActivePiles(view, selection), ...describeMelds(view, offers.layOffMoves)],
     hand: describeHand(
       view,
       getHand(view).length,

@@ -1,5 +1,5 @@
 import { isJoker, type Card } from '../../cards/card';
-import { countWhere, findMaxBy, listCombinations } from '../../collections/arrays';
+import { countWhere, listCombinations } from '../../collections/arrays';
 import { createLayOffMove } from '../../mechanics/layOffs';
 import { listArrangements, type Arrangement } from '../../mechanics/meldArrangement';
 import { listMeldCards } from '../../mechanics/melds';
@@ -31,27 +31,25 @@ export function previewTake(view: RummyView): RummyView {
   };
 }
 
-/** Lists the choices of new melds that the viewer may lay in one move. */
-export function listLegalArrangements(view: RummyView): Arrangement[] {
-  const isOpening = mustOpen(view, view.seatIndex);
-  return listArrangements(getRunRanks(view.rules), getHand(view)).filter(
-    ({ melds, deadwood }) =>
-      melds.length > 0 &&
-      validateLaidCards(view, listMeldCards(melds), deadwood.length) === null &&
-      !(isOpening && validateOpening(view.rules, melds)),
-  );
+function canLayArrangement(view: RummyView, { melds, deadwood }: Arrangement): boolean {
+  if (melds.length === 0) return false;
+  if (mustOpen(view, view.seatIndex) && validateOpening(view.rules, melds)) return false;
+  return validateLaidCards(view, listMeldCards(melds), deadwood.length) === null;
 }
 
 /** Returns the legal move that melds the most natural cards, with the fewest jokers. */
 export function findLargestMeldMove(view: RummyView): Move | null {
-  const arrangements = listLegalArrangements(view);
-  if (arrangements.length === 0) return null;
-  const handSize = getHand(view).length;
-  const { melds } = findMaxBy(arrangements, ({ deadwood }) => {
-    const keptJokerCount = countWhere(deadwood, isJoker);
-    return keptJokerCount - (deadwood.length - keptJokerCount) * handSize;
-  });
-  return createMeldMove(listMeldCards(melds));
+  const hand = getHand(view);
+  let best: { arrangement: Arrangement; score: number } | null = null;
+  for (const arrangement of listArrangements(getRunRanks(view.rules), hand)) {
+    const keptJokerCount = countWhere(arrangement.deadwood, isJoker);
+    const keptNaturalCount = arrangement.deadwood.length - keptJokerCount;
+    const score = keptJokerCount - keptNaturalCount * hand.length;
+    // Only an improvement is validated, because several jokers make thousands of arrangements.
+    const isImprovement = best === null || score > best.score;
+    if (isImprovement && canLayArrangement(view, arrangement)) best = { arrangement, score };
+  }
+  return best && createMeldMove(listMeldCards(best.arrangement.melds));
 }
 
 /** Lists single cards, and for a required card also the pairs in which another card bridges to it. */
