@@ -29,6 +29,7 @@ export const messages: Record<string, string> = {
   bidByName: 'Bid {{term}}',
   bidValue: 'Bid {{value}}',
   tricksOfBid: '{{value}} of {{total}}',
+  bidAndTricks: 'Bid {{total}}, took {{value}}',
   passedOut: 'Everyone passed: new deal',
   upcardRefused: 'Everyone passed on {{suit}}',
   upcardSuitOnly: 'Only {{suit}} can be trump this time round',

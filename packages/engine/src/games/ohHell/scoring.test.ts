@@ -19,9 +19,12 @@ test.each([
   expect(scoreTricks(options).points).toEqual(expectedPoints);
 });
 
-test('itemizes the tricks and the bonus', () => {
+test('itemizes each seat’s bid and tricks, and the bonus', () => {
   expect(scoreTricks().items).toEqual([
-    { label: { code: 'tricksItem' }, values: [2, null, 3, 1] },
+    { label: { code: 'bidAndTricks', total: 2, value: 2 }, values: [2, null, null, null] },
+    { label: { code: 'bidAndTricks', total: 0, value: 0 }, values: [null, 0, null, null] },
+    { label: { code: 'bidAndTricks', total: 1, value: 3 }, values: [null, null, 3, null] },
+    { label: { code: 'bidAndTricks', total: 2, value: 1 }, values: [null, null, null, 1] },
     { label: { code: 'exactBidItem' }, values: [10, 10, null, null] },
   ]);
 });

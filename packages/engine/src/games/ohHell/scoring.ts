@@ -1,11 +1,16 @@
 import { getItem } from '../../collections/arrays';
-import { createScoreItem, omitBlankItems, sumScoreItems } from '../../mechanics/scoreItems';
+import {
+  createScoreItem,
+  createSideItem,
+  omitBlankItems,
+  sumScoreItems,
+} from '../../mechanics/scoreItems';
 import { getBid } from '../../mechanics/trickBidding';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
 import type { RoundResult } from '../../round/round';
 import { listSeats } from '../../round/seats';
-import { listHandSizes } from './rules';
+import { listHandSizes, type OhHellOptions } from './rules';
 import type { OhHellData } from './state';
 
 function describeHeadline(exactSeatIndexes: readonly number[]): Message {
@@ -14,28 +19,35 @@ function describeHeadline(exactSeatIndexes: readonly number[]): Message {
   return { code: 'exactBidCount', count };
 }
 
+function getTrickPoints(options: OhHellOptions, bid: number, trickCount: number): number {
+  const { missedBidScoring, pointsPerTrick } = options;
+  if (trickCount === bid || missedBidScoring === 'tricks') return trickCount * pointsPerTrick;
+  return missedBidScoring === 'penalty' ? -Math.abs(trickCount - bid) * pointsPerTrick : 0;
+}
+
 export function scoreRound(round: OhHellData): RoundResult<null> {
   const { rules, seatCount } = round;
-  const { exactBidBonus, pointsPerTrick, missedBidScoring } = rules.options;
   const trickCounts = countTricks(round);
-  const errors = trickCounts.map((count, seatIndex) => Math.abs(count - getBid(round, seatIndex)));
-
-  const trickPoints = trickCounts.map((count, seatIndex) =>
-    errors[seatIndex] === 0 || missedBidScoring === 'tricks' ? count * pointsPerTrick : 0,
+  const isExact = (seatIndex: number): boolean =>
+    trickCounts[seatIndex] === getBid(round, seatIndex);
+  const trickItems = trickCounts.map((trickCount, seatIndex) => {
+    const bid = getBid(round, seatIndex);
+    const label = { code: 'bidAndTricks', total: bid, value: trickCount };
+    return createSideItem(
+      label,
+      seatCount,
+      seatIndex,
+      getTrickPoints(rules.options, bid, trickCount),
+    );
+  });
+  const bonuses = listSeats(round).map((seatIndex) =>
+    isExact(seatIndex) ? rules.options.exactBidBonus : 0,
   );
-  const bonuses = errors.map((error) => (error === 0 ? exactBidBonus : 0));
-  const penalties = errors.map((error) =>
-    missedBidScoring === 'penalty' ? -error * pointsPerTrick : 0,
-  );
-  const items = omitBlankItems([
-    createScoreItem({ code: 'tricksItem' }, trickPoints),
-    createScoreItem({ code: 'exactBidItem' }, bonuses),
-    createScoreItem({ code: 'missedBidItem' }, penalties),
-  ]);
+  const items = omitBlankItems([...trickItems, createScoreItem({ code: 'exactBidItem' }, bonuses)]);
   return {
     points: sumScoreItems(items, seatCount),
     items,
-    headline: describeHeadline(listSeats(round).filter((seatIndex) => errors[seatIndex] === 0)),
+    headline: describeHeadline(listSeats(round).filter(isExact)),
     carryOver: null,
     trickCounts,
     endsMatch: round.roundIndex === listHandSizes(rules, seatCount).length - 1,

@@ -51,8 +51,8 @@ test('bags carry past ten', () => {
 
 test('itemizes the contracts, the nil and the bags', () => {
   expect(scoreTricks([0, 4, 4, 5], [0, 4, 5, 4]).items).toEqual([
-    { label: { code: 'contractItem', total: 4, value: 5 }, values: [40, null] },
-    { label: { code: 'contractItem', total: 9, value: 8 }, values: [null, -90] },
+    { label: { code: 'bidAndTricks', total: 4, value: 5 }, values: [40, null] },
+    { label: { code: 'bidAndTricks', total: 9, value: 8 }, values: [null, -90] },
     { label: { code: 'nilMadeItem', seatIndex: 0, term: 'nil' }, values: [100, null] },
     { label: { code: 'bagsItem' }, values: [1, null] },
   ]);

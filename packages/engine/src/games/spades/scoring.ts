@@ -33,7 +33,7 @@ function isMade(contract: ContractProgress): boolean {
 function listContractItems(contracts: readonly ContractProgress[]): ScoreItem[] {
   return contracts.flatMap((contract, teamIndex) => {
     if (contract.bid === 0) return [];
-    const label = { code: 'contractItem', total: contract.bid, value: contract.trickCount };
+    const label = { code: 'bidAndTricks', total: contract.bid, value: contract.trickCount };
     const points = POINTS_PER_BID_TRICK * (isMade(contract) ? contract.bid : -contract.bid);
     return [createSideItem(label, TEAM_COUNT, teamIndex, points)];
   });

@@ -83,14 +83,23 @@ function describeDiscard(view: TarotView, selection: Selection): Decision {
   };
 }
 
-const ANNOUNCEMENT: Decision = {
-  question: { code: 'slamQuestion' },
-  instruction: { code: 'slamHint' },
-  buttons: [
-    { label: { code: 'announceSlam' }, move: SLAM_MOVE },
-    { label: { code: 'startPlay' }, move: PASS_MOVE, isPrimary: true },
-  ],
-};
+/** A slam takes two taps, so that a stray tap after the écart cannot announce one. */
+function describeAnnouncement(selection: Selection): Decision {
+  const isSlam = selection.choices.slam === 'slam';
+  const choices = [
+    { value: 'noSlam', label: { code: 'noSlam' } },
+    { value: 'slam', label: { code: 'slam' } },
+  ];
+  const button = isSlam
+    ? { label: { code: 'announceSlam' }, move: SLAM_MOVE }
+    : { label: { code: 'startPlay' }, move: PASS_MOVE };
+  return {
+    question: { code: 'slamQuestion' },
+    instruction: { code: 'slamHint' },
+    pickers: [{ id: 'slam', choices, selectedValue: isSlam ? 'slam' : 'noSlam' }],
+    buttons: [{ ...button, isPrimary: true }],
+  };
+}
 
 function describeDeclaration(move: Move): ButtonDescription {
   const isPoignee = findPoignee(move.choice) !== null;
@@ -115,7 +124,7 @@ export function describeDecision(view: TarotView, selection: Selection): Decisio
     case 'discarding':
       return describeDiscard(view, selection);
     case 'announcing':
-      return ANNOUNCEMENT;
+      return describeAnnouncement(selection);
     case 'playing':
       return describeCardChoice(view);
   }

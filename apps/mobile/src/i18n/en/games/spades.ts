@@ -73,7 +73,6 @@ export const spades: GameText = {
     chooseExchangeCards: 'Choose {{count}} cards for {{player}}',
     exchangeCards: 'Pass {{count}} cards',
     spadesNotBroken: 'You can’t lead a spade until one has been played',
-    contractItem: 'Bid {{total}}, took {{value}}',
     nilMadeItem: '{{player}} made a {{term}}',
     nilFailedItem: '{{player}} failed a {{term}}',
     bagsItem: 'Bags',

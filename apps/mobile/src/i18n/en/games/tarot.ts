@@ -120,7 +120,8 @@ export const tarot: GameText = {
 
     slamQuestion: 'Ready to play?',
     slamHint: 'A slam promises every trick',
-    announceSlam: 'Call a slam',
+    noSlam: 'No slam',
+    announceSlam: 'Announce a slam',
     startPlay: 'Play',
     slam: 'Slam',
     slamCall: 'Slam!',
