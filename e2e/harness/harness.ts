@@ -13,6 +13,7 @@ const PLAYOUT_BUDGET_SCALE = 0.01;
 const CHROMIUM_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
+  '--disable-gpu',
   '--disable-quic',
   // A phone plays sounds without a prior touch.
   '--autoplay-policy=no-user-gesture-required',

@@ -25,6 +25,19 @@ export const scenes: Scene[] = [
       await page.getByText('This table is full').waitFor();
       await capture('full');
 
+      await pressButton(host.page, 'Start game');
+      await host.page.getByTestId('table').waitFor();
+      await pressButton(page, 'Join table');
+      await page.getByText(/already started/).waitFor();
+      await capture('playing');
+
+      const json = { error: { code: 'rateLimited', params: {} } };
+      const headers = { 'Access-Control-Allow-Origin': '*' };
+      await page.route('**/tables/join', (route) => route.fulfill({ status: 429, headers, json }));
+      await pressButton(page, 'Join table');
+      await page.getByText('Too many attempts').waitFor();
+      await capture('rate-limited');
+
       await page.context().setOffline(true);
       await pressButton(page, 'Join table');
       await page.getByText('No connection').waitFor();

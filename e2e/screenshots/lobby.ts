@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Fill with bots');
       await capture('bot-offer');
       await pressButton(page, 'Add bots');
-      await pressButton(page, 'Options for Bot · Easy');
+      await pressButton(page, 'Options for Bot Dot · Easy');
       await capture('bot-seat', ['phone', 'landscape']);
       await pressButton(page, 'Close');
 
@@ -38,6 +38,20 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Leave table');
       await capture('leave');
       await pressButton(page, 'Stay');
+    },
+  },
+  {
+    name: 'lobby-teams',
+    storage,
+    run: async ({ page, capture }) => {
+      await createTable(page, 'kems', ['6 players']);
+      for (const occupiedCount of [2, 3, 4, 5]) {
+        await page.getByRole('button', { name: 'Add bot' }).first().click();
+        await page.getByText(`${occupiedCount} of 6 seats`).waitFor();
+      }
+      await capture('five-of-six');
+      await pressButton(page, 'Start game');
+      await page.getByText('Start with bots?').waitFor();
     },
   },
   {

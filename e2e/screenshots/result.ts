@@ -1,5 +1,6 @@
 import { getGame, type Match, type OptionSelection } from '@card-table/engine';
 import type { Page } from 'playwright-core';
+import { z } from 'zod';
 import type { SavedMatch } from '../../apps/mobile/src/state/soloMatch';
 import {
   createStoredValue,
@@ -18,6 +19,8 @@ import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');
 const OTHER_SEED = 'ab'.repeat(32);
+
+const frameSchema = z.object({ type: z.string(), table: z.looseObject({}).optional() });
 
 const isFinished = (match: Match): boolean => match.phase === 'finished';
 
@@ -106,6 +109,28 @@ export const scenes: Scene[] = [
 
       await page.context().setOffline(true);
       await page.getByText('No connection').waitFor();
+    },
+  },
+  {
+    name: 'result-abandoned',
+    storage,
+    run: async ({ page, openClient }) => {
+      // A table closes after 30 idle minutes, so this scene turns an emoji into that event.
+      let latestTable: object = {};
+      await page.routeWebSocket(/\/live$/, (socket) => {
+        socket.connectToServer().onMessage((frame) => {
+          const { type, table } = frameSchema.parse(JSON.parse(frame.toString()));
+          latestTable = table ?? latestTable;
+          const closure = { type: 'seat-update', table: { ...latestTable, status: 'closed' } };
+          socket.send(type === 'emoji' ? JSON.stringify(closure) : frame);
+        });
+      });
+      const code = await createTable(page, 'war');
+      await joinByLink(openClient, 'Luca', code);
+      await pressButton(page, 'Start game');
+      await pressButton(page, 'Send an emoji');
+      await pressButton(page, 'Applause');
+      await page.getByText('Match abandoned').waitFor();
     },
   },
 ];

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from './Screen';
-import { spacing } from './tokens';
+import { sizes, spacing } from './tokens';
 import { useWindowLayout } from './useWindowLayout';
-
-const MAX_PORTRAIT_WIDTH = 640;
 
 interface SplitScreenProps {
   header?: ReactNode;
@@ -29,7 +27,7 @@ export function SplitScreen({
 
   if (height >= width) {
     return (
-      <Screen {...screenProps} footer={footer} maxContentWidth={MAX_PORTRAIT_WIDTH}>
+      <Screen {...screenProps} footer={footer} maxContentWidth={sizes.columnWidth}>
         {first}
         {second}
       </Screen>

@@ -16,6 +16,7 @@ export * from './ScreenFooter';
 export * from './ScreenHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './sizeClass';
 export * from './Skeleton';
 export * from './SplitScreen';
 export * from './Text';

@@ -171,11 +171,11 @@ describe('Lobby', () => {
   test('lets the host change the level of a bot', async () => {
     await createTableInApp('war');
     await pressButton('Add bot');
-    await pressButton('Options for Bot · Easy');
+    await pressButton('Options for Bot Ben · Easy');
 
     await userEvent.press(screen.getByRole('radio', { name: 'Hard' }));
 
-    expect(await screen.findByRole('heading', { name: 'Bot · Hard' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Bot Ben · Hard' })).toBeOnTheScreen();
   });
 
   test('lets the host swap two seats', async () => {

@@ -105,7 +105,7 @@ describe('acceptance check 6: Verify shuffle after a finished match', () => {
     await pressButton('Verify shuffle');
 
     expect(await screen.findByText('The shuffle does not match')).toBeOnTheScreen();
-    expect(screen.getByText(/^The seed does not match the hash/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The seed does not match the published/)).toBeOnTheScreen();
   });
 
   test('fails when the seed is right but the deal differs from it', async () => {
@@ -116,7 +116,7 @@ describe('acceptance check 6: Verify shuffle after a finished match', () => {
     await pressButton('Verify shuffle');
 
     expect(await screen.findByText('The shuffle does not match')).toBeOnTheScreen();
-    expect(screen.getByText(/^The seed matches the hash/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The seed matches the published/)).toBeOnTheScreen();
   });
 
   test('is partly verified on a phone that has lost its record', async () => {

@@ -9,10 +9,21 @@ import { useQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
-import { Columns, EmptyState, IconButton, Screen, ScreenHeader, Skeleton } from '../../ui';
+import {
+  Columns,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  sizes,
+  Skeleton,
+  spacing,
+  Text,
+  useWindowLayout,
+} from '../../ui';
 import { CheckList } from './CheckList';
 import { DealComparison } from './DealComparison';
 import { ShuffleValues } from './ShuffleValues';
@@ -31,23 +42,31 @@ interface ShuffleReportProps extends ShuffleEvidence {
 }
 
 function ShuffleReport({ record, witness, verification }: ShuffleReportProps): ReactNode {
+  const { t } = useTranslation();
   const { deckStyle } = getGame(record.config.gameId).catalog;
   const { deals, status } = verification;
+  const checks = (
+    <>
+      <Verdict status={status} />
+      <CheckList verification={verification} />
+    </>
+  );
+  const details = (
+    <>
+      {deals.length > 0 && <DealComparison deals={deals} deckStyle={deckStyle} />}
+      <ShuffleValues config={record.config} witness={witness} verification={verification} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('fairness.limit')}
+      </Text>
+    </>
+  );
+  const { width, height } = useWindowLayout();
+  if (width > height) return <Columns left={checks} right={details} />;
   return (
-    <Columns
-      left={
-        <>
-          <Verdict status={status} />
-          <CheckList verification={verification} />
-        </>
-      }
-      right={
-        <>
-          {deals.length > 0 && <DealComparison deals={deals} deckStyle={deckStyle} />}
-          <ShuffleValues config={record.config} witness={witness} verification={verification} />
-        </>
-      }
-    />
+    <View style={styles.column}>
+      {checks}
+      {details}
+    </View>
   );
 }
 
@@ -99,3 +118,7 @@ export function VerifyShuffleScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center', gap: spacing.md },
+});

@@ -10,24 +10,18 @@ import {
   Button,
   cardColors,
   colors,
+  getSizeClass,
   radii,
   showToast,
   spacing,
   useWindowLayout,
-  type WindowLayout,
 } from '../../ui';
 import { CodeBoxes } from './CodeBoxes';
 import { MatPanel } from './MatPanel';
 import { shareText } from './shareText';
 
 const QR_SIZES = { compact: 108, phone: 120, tablet: 220 };
-const MIN_REGULAR_HEIGHT = 700;
 const MIN_WIDTH_FOR_ICONS = 360;
-
-function getQrSize({ isTablet, height }: WindowLayout): number {
-  if (isTablet) return QR_SIZES.tablet;
-  return height < MIN_REGULAR_HEIGHT ? QR_SIZES.compact : QR_SIZES.phone;
-}
 
 interface InvitePanelProps {
   code: string;
@@ -51,7 +45,7 @@ export function InvitePanel({ code, joinUrl, gameName }: InvitePanelProps): Reac
         <QRCode
           value={joinUrl}
           ecl="L"
-          size={getQrSize(layout)}
+          size={QR_SIZES[getSizeClass(layout)]}
           color={colors.background}
           backgroundColor={cardColors.paper}
         />

@@ -2,6 +2,7 @@ import type { Game, Rules } from '@card-table/engine';
 import type { Seat, TableView } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 
+import { getBotName } from '../table/text/playerNames';
 import type { TableRequest } from './useTableRequest';
 
 /** Bots either `fill` every empty seat, or make up a valid seat count and `start` the match. */
@@ -19,10 +20,13 @@ export interface Lobby {
   send: (request: TableRequest) => void;
 }
 
-export function getSeatName(t: TFunction, { player, botLevel }: Seat): string {
+export function getSeatName(t: TFunction, { index, player, botLevel }: Seat): string {
   if (player) return player.displayName;
-  if (botLevel) return t('lobby.seat.bot', { level: t(`setup.botLevel.${botLevel}`) });
-  return t('lobby.seat.empty');
+  if (botLevel === null) return t('lobby.seat.empty');
+  return t('lobby.seat.bot', {
+    name: getBotName(t, index),
+    level: t(`setup.botLevel.${botLevel}`),
+  });
 }
 
 export function getHostName(table: TableView): string {

@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { spacing, Text, useWindowLayout, type WindowLayout } from '../../ui';
+import { getSizeClass, spacing, Text, useWindowLayout } from '../../ui';
 import { getMatchLengthLabel } from '../game/describeHouseRules';
 import { getPlayerName, type TablePlayer } from '../table';
 import { getOutcome, isVictory } from './matchOutcome';
 import { SuitConfetti } from './SuitConfetti';
 import { WinnerEmblem } from './WinnerEmblem';
 
-const EMBLEM_SIZES = { compact: 104, phone: 150, tablet: 240 };
-const MIN_REGULAR_HEIGHT = 700;
+const EMBLEM_SIZES = { compact: 112, phone: 150, tablet: 260 };
 const MS_PER_MINUTE = 60_000;
 
 interface ResultHeroProps {
@@ -21,11 +20,6 @@ interface ResultHeroProps {
   view: MatchView;
   players: readonly TablePlayer[];
   durationMs?: number;
-}
-
-function getEmblemSize({ isTablet, isShort, height }: WindowLayout): number {
-  if (isTablet) return EMBLEM_SIZES.tablet;
-  return isShort || height >= MIN_REGULAR_HEIGHT ? EMBLEM_SIZES.phone : EMBLEM_SIZES.compact;
 }
 
 function getTitle(t: TFunction, { view, players }: ResultHeroProps): string {
@@ -54,6 +48,7 @@ function getSubtitle(t: TFunction, { game, view, durationMs }: ResultHeroProps):
 export function ResultHero(props: ResultHeroProps): ReactNode {
   const { view, players } = props;
   const { t } = useTranslation();
+  const layout = useWindowLayout();
   const outcome = getOutcome(view);
   const winners = players.filter((_, seatIndex) =>
     view.winningSideIndexes.includes(getSideIndex(seatIndex, view.scores.length)),
@@ -65,7 +60,7 @@ export function ResultHero(props: ResultHeroProps): ReactNode {
         {isVictory(outcome) && <SuitConfetti />}
         <WinnerEmblem
           players={outcome === 'abandoned' ? players : winners}
-          size={getEmblemSize(useWindowLayout())}
+          size={EMBLEM_SIZES[getSizeClass(layout)]}
           isMuted={outcome === 'abandoned'}
         />
       </View>

@@ -8,6 +8,7 @@ import { useSnapshot } from 'valtio';
 import {
   Button,
   colors,
+  getSizeClass,
   Panel,
   RadialBackground,
   spacing,
@@ -25,6 +26,9 @@ import { StandingTiles } from './StandingTiles';
 const VICTORY_GLOW = ['#3F3C1C', '#1D2518', colors.background];
 const NEUTRAL_GLOW = ['#1C4535', '#12281F', colors.background];
 
+/** Each ends within a row, which shows that more rounds follow. */
+const MAX_ROWS_HEIGHTS = { compact: 102, phone: 160, tablet: 360 };
+
 interface ResultScreenProps {
   session: TableSession;
   durationMs?: number;
@@ -35,12 +39,14 @@ interface ResultScreenProps {
 /** The End of game screen. */
 export function ResultScreen({ session, durationMs, rematchAction }: ResultScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowLayout();
+  const layout = useWindowLayout();
+  const isLandscape = layout.width > layout.height;
   const { playSound, triggerHaptic } = useFeedback();
   const { players } = useSnapshot(session.state);
   const [isVerifying, setIsVerifying] = useState(false);
   const { view } = session.getUpdate();
-  const hasWon = isVictory(getOutcome(view));
+  const outcome = getOutcome(view);
+  const hasWon = isVictory(outcome);
 
   useEffect(() => {
     if (!hasWon) return;
@@ -57,23 +63,31 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
     );
   }
 
+  const tiles = outcome !== 'abandoned' && outcome !== 'draw' && <StandingTiles view={view} />;
   return (
     <SplitScreen
       background={
-        <View style={width > height ? styles.leftHalf : styles.topHalf}>
+        <View style={isLandscape ? styles.leftHalf : styles.topHalf}>
           <RadialBackground colors={hasWon ? VICTORY_GLOW : NEUTRAL_GLOW} radius={56} />
         </View>
       }
       first={
-        <ResultHero game={session.game} view={view} players={players} durationMs={durationMs} />
+        <>
+          <ResultHero game={session.game} view={view} players={players} durationMs={durationMs} />
+          {isLandscape && tiles}
+        </>
       }
       second={
-        <View style={styles.scores}>
-          <Panel>
-            <ScoreSheet view={view} players={players} />
+        <>
+          <Panel style={isLandscape && styles.fullHeightPanel}>
+            <ScoreSheet
+              view={view}
+              players={players}
+              maxRowsHeight={MAX_ROWS_HEIGHTS[getSizeClass(layout)]}
+            />
           </Panel>
-          {view.phase === 'finished' && <StandingTiles view={view} />}
-        </View>
+          {!isLandscape && tiles}
+        </>
       }
       footer={
         <>
@@ -104,7 +118,7 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
 const styles = StyleSheet.create({
   topHalf: { ...StyleSheet.absoluteFill, bottom: '50%' },
   leftHalf: { ...StyleSheet.absoluteFill, right: '42%' },
-  scores: { gap: spacing.md },
+  fullHeightPanel: { flexGrow: 1, justifyContent: 'center' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

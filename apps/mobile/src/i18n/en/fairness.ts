@@ -16,13 +16,15 @@ export const fairness = {
       message: 'No check failed, but your phone lacks what it needs to run all three.',
     },
   },
+  limit:
+    'These checks show that the deal followed the seed. Online, the server still sees every card.',
   status: { passed: 'Passed', failed: 'Failed', unavailable: 'Not verified' },
   checks: {
     title: 'Checks',
     hash: {
       title: 'Seed locked before the deal',
-      passed: 'The seed matches the hash published before the deal.',
-      failed: 'The seed does not match the hash published before the deal.',
+      passed: 'The seed matches the published hash.',
+      failed: 'The seed does not match the published hash.',
       unavailable: 'This phone has no record of the published hash.',
     },
     nonce: {

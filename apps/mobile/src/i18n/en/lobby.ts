@@ -14,7 +14,7 @@ export const lobby = {
   seatsFilled: '{{occupiedCount, number}} of {{count}} seats',
   seat: {
     own: '{{name}} (you)',
-    bot: 'Bot · {{level}}',
+    bot: '{{name}} · {{level}}',
     empty: 'Empty seat',
     number: 'Seat {{number, number}}',
     team: 'Team {{number, number}}',
@@ -64,7 +64,7 @@ export const lobby = {
   },
   shuffling: {
     title: 'Shuffling',
-    message: 'Every phone cuts the deck, so nobody can stack it.',
+    message: 'Every phone is cutting the deck.',
   },
   offline: {
     title: 'No connection',

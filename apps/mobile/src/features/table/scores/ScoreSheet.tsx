@@ -25,10 +25,11 @@ export function RowLabel({ children }: { children: ReactNode }): ReactNode {
 interface ScoreSheetProps {
   view: MatchView;
   players: readonly TablePlayer[];
+  maxRowsHeight?: number;
 }
 
 /** Each round's points and the totals, for 2 to 10 sides. */
-export function ScoreSheet({ view, players }: ScoreSheetProps): ReactNode {
+export function ScoreSheet({ view, players, maxRowsHeight }: ScoreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { scores, roundPoints, round } = view;
   return (
@@ -43,6 +44,7 @@ export function ScoreSheet({ view, players }: ScoreSheetProps): ReactNode {
         cells: scores.map(formatNumber),
       }}
       leadingSideIndexes={listLeaders(view)}
+      maxRowsHeight={maxRowsHeight}
       labelFlex={0.13 * scores.length}
     />
   );

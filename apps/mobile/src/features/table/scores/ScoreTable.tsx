@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Avatar, Text, colors, spacing } from '../../../ui';
 import type { Side } from '../text/playerNames';
@@ -18,6 +18,8 @@ interface ScoreTableProps {
   leadingSideIndexes: readonly number[];
   /** The label column's share of the width, where each side's is 1. */
   labelFlex: number;
+  /** Beyond this height the rows scroll, between the names and the totals. */
+  maxRowsHeight?: number;
 }
 
 /** With more sides than this, the names go and the numbers are set smaller. */
@@ -80,7 +82,13 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
           </View>
         ))}
       </View>
-      {rows.map(renderRow)}
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        style={{ maxHeight: props.maxRowsHeight }}
+      >
+        {rows.map(renderRow)}
+      </ScrollView>
       {renderRow(total, rows.length)}
     </View>
   );
