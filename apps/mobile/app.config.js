@@ -27,9 +27,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
-    // Libraries and the project template declare these, but the app uses none of them.
+    // The project template declares these, but the app uses no shared storage.
     blockedPermissions: [
-      'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

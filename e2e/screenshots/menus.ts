@@ -65,6 +65,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'menu-solo-setup',
+    path: '/games/war/solo',
+    storage,
+    run: async ({ page, capture }) => {
+      await page.getByRole('button', { name: 'Deal the cards' }).waitFor();
+      await capture('form', ['phone', 'small']);
+      await page.getByRole('button', { name: 'Deal the cards' }).click();
+      await page.waitForURL('/solo');
+      await page.goto('/games/hearts/solo');
+      await page.getByRole('button', { name: 'Deal the cards' }).click();
+      await page.getByText('Start a new match?').waitFor();
+      await capture('replace');
+      await page.getByRole('button', { name: 'Cancel' }).click();
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByText('Continue War').waitFor();
+    },
+  },
+  {
     name: 'menu-settings',
     path: '/settings',
     storage,

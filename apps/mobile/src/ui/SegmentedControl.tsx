@@ -1,12 +1,21 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
-import { colors, radii, sizes, spacing } from './tokens';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
-/** The number of characters that fit across the control on the narrowest phone. */
-const ROW_CHARACTER_COUNT = 24;
+/** A generous average for the label font, in points. */
+const CHARACTER_WIDTH = 8;
+
+/** Returns the segments per row: all of them if they fit, otherwise a count that evens the rows. */
+export function getSegmentsPerRow(labels: string[], trackWidth: number, fontScale: number): number {
+  const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
+  const segmentWidth = Math.max(sizes.touchTarget, labelWidth + spacing.md);
+  const fittingCount = Math.max(1, Math.floor(trackWidth / segmentWidth));
+  const rowCount = Math.ceil(labels.length / fittingCount);
+  return Math.ceil(labels.length / rowCount);
+}
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -31,12 +40,18 @@ export function SegmentedControl<Value>({
   kind = 'choice',
 }: SegmentedControlProps<Value>): ReactNode {
   const isTabs = kind === 'tabs';
-  const longestLabelLength = Math.max(...options.map((option) => option.label.length));
-  const hasEqualWidths = longestLabelLength * options.length <= ROW_CHARACTER_COUNT;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [trackWidth, setTrackWidth] = useState(windowWidth);
+  const labels = options.map((option) => option.label);
+  const segmentsPerRow = getSegmentsPerRow(labels, trackWidth, Math.min(fontScale, MAX_FONT_SCALE));
+  // Rounded down, so that a full row never wraps.
+  const segmentPercent = Math.floor(1000 / segmentsPerRow) / 10;
+
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}
       accessibilityLabel={accessibilityLabel}
+      onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
       style={[styles.track, { backgroundColor: isTabs ? colors.surface : colors.background }]}
     >
       {options.map((option) => {
@@ -51,7 +66,7 @@ export function SegmentedControl<Value>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={[styles.segment, hasEqualWidths && styles.equalWidth]}
+            style={[styles.segment, { width: `${segmentPercent}%` }]}
           >
             <View style={[styles.fill, isSelected && styles.selected]}>
               <Text
@@ -72,16 +87,12 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.button },
   segment: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
-  equalWidth: { flexBasis: 0 },
   fill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.selected },

@@ -9,13 +9,18 @@ const TILE_CARD_COUNT = 3;
 const CARD_WIDTH_RATIO = 0.58;
 const CARD_TOP_RATIO = 0.32;
 
-/** Yellows and greens look brighter than other hues of equal lightness. */
-const BRIGHT_HUES = { min: 40, max: 190 };
+/** Evens out hues that look brighter than others at equal saturation and lightness. */
+const HUE_CORRECTIONS = [
+  { minHue: 40, maxHue: 190, saturation: 56, lightness: 37 },
+  { minHue: 250, maxHue: 340, saturation: 42, lightness: 46 },
+];
+const DEFAULT_TONE = { saturation: 56, lightness: 48 };
 
 export function CoverBackground({ game }: { game: Game }): ReactNode {
   const hue = game.catalog.coverHue;
-  const lightness = hue >= BRIGHT_HUES.min && hue <= BRIGHT_HUES.max ? 37 : 48;
-  const stops = [`hsl(${hue}, 58%, ${lightness}%)`, `hsl(${hue}, 60%, ${lightness / 2}%)`];
+  const { saturation, lightness } =
+    HUE_CORRECTIONS.find(({ minHue, maxHue }) => hue >= minHue && hue <= maxHue) ?? DEFAULT_TONE;
+  const stops = [lightness, lightness / 2].map((value) => `hsl(${hue}, ${saturation}%, ${value}%)`);
   return <RadialBackground colors={stops} centerY={5} radius={100} />;
 }
 

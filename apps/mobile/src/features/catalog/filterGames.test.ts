@@ -32,6 +32,7 @@ test.each([
 test.each([
   [[2], '2'],
   [[4, 3, 5], '3–5'],
+  [[2, 3, 4, 6], '2–4, 6'],
   [[6, 4, 8], '4, 6, 8'],
 ])('formats the seat counts %j as "%s"', (seatCounts, expectedText) => {
   expect(formatSeatCounts(seatCounts)).toBe(expectedText);

@@ -1,6 +1,7 @@
 import { findGame, type Game } from '@card-table/engine';
 
 import { useActiveTable } from '../lobby';
+import { useSavedSoloMatch } from '../solo/useSoloMatch';
 
 export interface ResumeTarget {
   game: Game;
@@ -12,10 +13,13 @@ export interface ResumeTarget {
 export function useResumeTargets(): ResumeTarget[] {
   const table = useActiveTable();
   const tableGame = table && findGame(table.gameId);
+  const soloMatch = useSavedSoloMatch();
+  const soloGame = soloMatch && findGame(soloMatch.gameId);
 
   const targets: ResumeTarget[] = [];
   if (tableGame && table.status !== 'closed') {
     targets.push({ game: tableGame, status: table.status, path: `/tables/${table.id}` });
   }
+  if (soloGame) targets.push({ game: soloGame, status: 'solo', path: '/solo' });
   return targets;
 }

@@ -8,6 +8,8 @@ import { profile } from '../../state';
 import { Avatar, CardFan, colors, Mat, radii, spacing, useWindowLayout } from '../../ui';
 
 const PHONE_SIZES = { height: 172, seatSize: 40, cardWidth: 34, tableWidth: '70%' } as const;
+const CROWDED_PHONE_SIZES = { ...PHONE_SIZES, seatSize: 32 } as const;
+const MAX_UNCROWDED_SEAT_COUNT = 8;
 const TABLET_SIZES = { height: 400, seatSize: 72, cardWidth: 92, tableWidth: '66%' } as const;
 
 /** Places seat 0 at the bottom of the table's ellipse, and the others clockwise from it. */
@@ -27,7 +29,8 @@ interface SeatPreviewProps {
 export function SeatPreview({ game, seatCount, hasBots }: SeatPreviewProps): ReactNode {
   const { avatarId } = useSnapshot(profile);
   const { isTablet } = useWindowLayout();
-  const { height, seatSize, cardWidth, tableWidth } = isTablet ? TABLET_SIZES : PHONE_SIZES;
+  const phoneSizes = seatCount > MAX_UNCROWDED_SEAT_COUNT ? CROWDED_PHONE_SIZES : PHONE_SIZES;
+  const { height, seatSize, cardWidth, tableWidth } = isTablet ? TABLET_SIZES : phoneSizes;
   const seatStyle = {
     width: seatSize,
     height: seatSize,

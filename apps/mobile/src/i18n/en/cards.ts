@@ -2,6 +2,7 @@ export const cards = {
   /** The letters printed in the corner of a card. */
   indexes: { A: 'A', J: 'J', N: 'C', Q: 'Q', K: 'K' },
   ranks: {
+    '1': '1',
     '2': '2',
     '3': '3',
     '4': '4',

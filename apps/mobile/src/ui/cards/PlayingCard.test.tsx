@@ -36,6 +36,12 @@ test('prints diamonds in blue with the four-colour deck', () => {
   expect(getIndex('7')).toHaveStyle({ color: '#1D63C9' });
 });
 
+test('prints an ace of a Tarot deck as 1', () => {
+  render(<PlayingCard card="AH" width={80} deckStyle="tarot" />, { wrapper });
+
+  expect(getIndex('1')).toBeOnTheScreen();
+});
+
 test('shows swords for a spade of a Latin deck', () => {
   render(<PlayingCard card="7S" width={80} deckStyle="latin" />, { wrapper });
 
@@ -76,6 +82,7 @@ test.each([
   ['10H#2', 'french', '10 of hearts'],
   ['ND', 'latin', 'knight of coins'],
   ['T21', 'tarot', '21 of trumps'],
+  ['AH', 'tarot', '1 of hearts'],
   ['EX', 'tarot', 'the Excuse'],
   ['JK2', 'french', 'joker'],
   [HIDDEN_CARD, 'french', 'face-down card'],

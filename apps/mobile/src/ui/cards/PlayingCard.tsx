@@ -58,7 +58,7 @@ interface PlayingCardProps extends CardBackProps {
 
 function FaceUpCard({ card, width, deckStyle = 'french' }: PlayingCardProps): ReactNode {
   const { t } = useTranslation();
-  const face = getCardFace(t, card, useSuitSet(deckStyle));
+  const face = getCardFace(t, card, deckStyle, useSuitSet(deckStyle));
   return (
     <View style={getPaperStyle(width, face.paperColor)}>
       <Image source={face.image} fadeDuration={0} style={getCardSize(width)} />

@@ -5,6 +5,7 @@ import {
   HIDDEN_CARD,
   type Card,
   type DeckStyle,
+  type Rank,
   type Suit,
 } from '@card-table/engine';
 import type { TFunction } from 'i18next';
@@ -36,8 +37,19 @@ function getTrumpNumber(rank: string): string {
   return rank.slice('T'.length);
 }
 
-export function getCardFace(t: TFunction, card: Card, suitSet: SuitSet): CardFace {
+/** In a Tarot deck the ace is the lowest card of its suit, and is printed and spoken as "1". */
+function getPrintedRank(card: Card, deckStyle: DeckStyle): Rank | '1' {
   const rank = getRank(card);
+  return rank === 'A' && deckStyle === 'tarot' ? '1' : rank;
+}
+
+export function getCardFace(
+  t: TFunction,
+  card: Card,
+  deckStyle: DeckStyle,
+  suitSet: SuitSet,
+): CardFace {
+  const rank = getPrintedRank(card, deckStyle);
   const suit = getSuit(card);
 
   if (rank === 'JK') {
@@ -78,7 +90,7 @@ export function getSuitName(
 export function getCardName(t: TFunction, card: Card, deckStyle: DeckStyle = 'french'): string {
   if (card === HIDDEN_CARD) return t('cards.hidden');
 
-  const rank = getRank(card);
+  const rank = getPrintedRank(card, deckStyle);
   const suit = getSuit(card);
   if (rank === 'EX') return t('cards.excuse');
   if (suit === 'none') return t('cards.joker');
