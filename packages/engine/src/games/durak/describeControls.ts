@@ -1,16 +1,11 @@
-import { filterByRank, getRank, type Card } from '../../cards/card';
+import { getRank, type Card } from '../../cards/card';
 import { findMaxBy, getItem } from '../../collections/arrays';
 import { beatsCard } from '../../mechanics/cardRanking';
 import type { Message } from '../../round/message';
 import { PASS_MOVE, createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
-import {
-  describeIdleHand,
-  describePlayableHand,
-  describeSelectableHand,
-  sortBySuit,
-} from '../../table/describeHand';
-import { describeSet } from '../../table/describeSet';
+import { describeIdleHand, describePlayableHand, sortBySuit } from '../../table/describeHand';
+import { describeSet, describeSetLeadHand } from '../../table/describeSet';
 import type { ButtonDescription, Selection, TableDescription } from '../../table/tableDescription';
 import {
   TAKE_MOVE,
@@ -24,20 +19,13 @@ import { getPhase, getRanking, isRoundOver, listThrowingSeats, type DurakView } 
 
 type Controls = Pick<TableDescription, 'instruction' | 'hand' | 'buttons'>;
 
-/** A card is played directly, unless others of its rank could be selected to attack with it. */
 function describeLead(view: DurakView, cards: Card[], selection: Selection): Controls {
   const instruction = { code: 'attackPlayer', seatIndex: view.state.defenderIndex };
   const rank = selection.cards.map(getRank).at(0);
-  const rankCards = rank ? filterByRank(cards, rank) : [];
   const label = rank
     ? { code: 'attackWithSet', ...describeSet(rank, selection.cards.length) }
     : { code: 'attack' };
-  const hand =
-    rankCards.length > 1
-      ? describeSelectableHand(cards, rankCards.length, (card) =>
-          rankCards.includes(card) ? null : { code: 'mustBeOneRank' },
-        )
-      : describePlayableHand(cards, (move) => validateMove(view, move));
+  const hand = describeSetLeadHand(cards, selection);
   const move = createAttackMove(selection.cards);
   return { instruction, hand, buttons: [{ label, move, isPrimary: true }] };
 }

@@ -59,6 +59,7 @@ export function describeTable(view: DurakView, selection: Selection): TableDescr
   return {
     ...describeControls(view, selection),
     status: [describeTrump(getRanking(view))],
+    hasWideCenter: true,
     caption: describeCaption(view),
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
     areas: [...describeStock(view), ...describePairs(view, selection)],

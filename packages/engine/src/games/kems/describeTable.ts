@@ -85,7 +85,9 @@ function describeInstruction(view: KemsView, selection: Selection): Message {
   if (hasFourOfAKind(view, view.seatIndex)) {
     return { code: 'signalPartner', seatIndex: getPartner(view, view.seatIndex) };
   }
-  return { code: selection.cards.length > 0 ? 'tapCenterCard' : 'chooseSwapCard' };
+  if (selection.cards.length > 0) return { code: 'tapCenterCard' };
+  const hasPassed = view.state.passedSeatIndexes.includes(view.seatIndex);
+  return { code: hasPassed ? 'canStillAct' : 'chooseSwapCard' };
 }
 
 function describeButtons(view: KemsView, gesture: Gesture | null): ButtonDescription[] {

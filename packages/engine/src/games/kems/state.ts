@@ -1,6 +1,7 @@
 import { isSingleRank } from '../../mechanics/rankSets';
+import { isSameSide } from '../../mechanics/sideCards';
 import type { Round, RoundData, SeatView } from '../../round/round';
-import { getSeatSide, listSeats } from '../../round/seats';
+import { listSeats } from '../../round/seats';
 import { getSeatHand, type ZoneId } from '../../round/zones';
 import { TEAM_SIZE, type KemsOptions } from './rules';
 
@@ -62,8 +63,7 @@ export function getPartner(round: KemsData, seatIndex: number): number {
 }
 
 export function listOpponents(round: KemsData, seatIndex: number): number[] {
-  const sideIndex = getSeatSide(round, seatIndex);
-  return listSeats(round).filter((index) => getSeatSide(round, index) !== sideIndex);
+  return listSeats(round).filter((index) => !isSameSide(round, index, seatIndex));
 }
 
 /** The hand of `seatIndex` must be known. */

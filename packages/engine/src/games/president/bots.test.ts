@@ -33,6 +33,13 @@ test('Hard leads its two first, and then goes out with its last card', () => {
   expect(chooseCards('hard', ['2S 3H', '5C', '6C'])).toEqual(['2S']);
 });
 
+test('Hard keeps its only ace while it has many low cards to lead', () => {
+  const hands = ['3S 4S 5S 6S AS', '3H 4H 5H 6H 7H 8H 9H 10H JH QH KH AH 2H 2S'];
+  const otherHand = '3D 4D 5D 6D 7D 8D 9D 10D JD QD KD AD 2D 2C';
+
+  expect(chooseCards('hard', [...hands, otherHand], { pile: '9C' })).toEqual([]);
+});
+
 test('Hard leads a pair against opponents with one card each', () => {
   expect(chooseCards('hard', ['3H 7S 7D', '5C', '6C'])).toEqual(['7S', '7D']);
 });

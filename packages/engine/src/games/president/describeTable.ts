@@ -1,6 +1,6 @@
 import { filterByRank, getRank, type Card } from '../../cards/card';
 import { excludeItems, getItem } from '../../collections/arrays';
-import { isSingleRank, listRankSets } from '../../mechanics/rankSets';
+import { isSingleRank } from '../../mechanics/rankSets';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
 import { listSeats } from '../../round/seats';
@@ -12,7 +12,7 @@ import {
   markCards,
   sortByRank,
 } from '../../table/describeHand';
-import { describeSet } from '../../table/describeSet';
+import { describeSet, describeSetLeadHand } from '../../table/describeSet';
 import type {
   ButtonDescription,
   HandDescription,
@@ -100,19 +100,19 @@ function describePlayButton(view: PresidentView, selection: Selection): ButtonDe
   return { label, move: createSetMove(cards), isPrimary: true };
 }
 
-function describeTurnHand(view: PresidentView, cards: Card[]): HandDescription {
-  const largestSetSize = Math.max(...listRankSets(cards).map((set) => set.length));
-  const maxSetSize = view.state.lastPlay?.cards.length ?? largestSetSize;
-  if (maxSetSize === 1) return describePlayableHand(cards, (move) => validateMove(view, move));
-  return describeSelectableHand(cards, maxSetSize, (card) => validateCard(view, card));
+function describeAnswerHand(view: PresidentView, cards: Card[], setSize: number): HandDescription {
+  if (setSize === 1) return describePlayableHand(cards, (move) => validateMove(view, move));
+  return describeSelectableHand(cards, setSize, (card) => validateCard(view, card));
 }
 
 function describeTurn(view: PresidentView, cards: Card[], selection: Selection): Controls {
   const { lastPlay, isReversed } = view.state;
-  const hand = describeTurnHand(view, cards);
   const playButton = describePlayButton(view, selection);
-  if (lastPlay === null) return { instruction: { code: 'leadSet' }, hand, buttons: [playButton] };
-
+  if (lastPlay === null) {
+    const hand = describeSetLeadHand(cards, selection);
+    return { instruction: { code: 'leadSet' }, hand, buttons: [playButton] };
+  }
+  const hand = describeAnswerHand(view, cards, lastPlay.cards.length);
   const set = describePlayedSet(lastPlay.cards);
   const passButton = { label: { code: 'pass' }, move: PASS_MOVE };
   if (listPlayableSets(view).length === 0) {

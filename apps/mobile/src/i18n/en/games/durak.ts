@@ -82,7 +82,6 @@ export const durak: GameText = {
     done: 'Done',
     mustAttack: 'It is your attack, so you can’t pass',
     chooseAttackCard: 'Choose a card to attack with',
-    mustBeOneRank: 'An attack opens with cards of one rank',
     rankNotOnTable: 'You can only throw in a rank that is on the table',
     attackTooLarge_one: 'The defender can only face one more card',
     attackTooLarge_other: 'The defender can only face {{count}} more cards',

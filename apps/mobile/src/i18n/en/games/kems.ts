@@ -69,6 +69,7 @@ export const kems: GameText = {
     partnerChose: '{{player}} suggests {{term}}',
     useSignal: 'Use {{term}}',
     chooseSwapCard: 'Pick a card to swap, or pass',
+    canStillAct: 'You can still swap or call',
     tapCenterCard: 'Now tap the card you want',
     signalPartner: 'Four of a kind! Signal {{player}}',
     makeGesture: 'Do {{term}}',

@@ -102,7 +102,6 @@ export const president: GameText = {
     demoted: '{{player}} went out on a {{rank}}: Scum!',
     mustLead: 'You lead, so you can’t pass',
     chooseCardsFirst: 'Choose the cards to play first',
-    mustBeOneRank: 'The cards must all be the same rank',
     mustPlayHigher: 'That doesn’t beat {{ranks}}',
     mustPlayLower: 'In a revolution you must go under {{ranks}}',
     setTooSmall_one: 'You need one {{rank}}',
