@@ -201,4 +201,18 @@ describe('when the discard must be used at once', () => {
       createLayOffMove(['7H', '8H'], 0),
     ]);
   });
+
+  test('allows taking a joker for a meld while another joker is in hand', () => {
+    const round = createPosition({ hand: '2H 2S JK1 9C', discard: 'JK2', options, state: {} });
+
+    expect(validate(round, TAKE_DISCARD_MOVE)).toBeNull();
+  });
+
+  test('allows discarding a taken joker that was used and then won back', () => {
+    const round = takeDiscard({ hand: '7H', discard: 'JK1', meld0: '4H 5H 6H' });
+    playTestMove(rummy, round, createLayOffMove(['JK1'], 0));
+    playTestMove(rummy, round, createLayOffMove(['7H'], 0));
+
+    expect(validate(round, createPlayMove('JK1'))).toBeNull();
+  });
 });

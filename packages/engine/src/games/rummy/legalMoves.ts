@@ -39,7 +39,8 @@ function canLayArrangement(view: RummyView, { melds, deadwood }: Arrangement): b
 
 /** Returns the legal move that melds the most natural cards, with the fewest jokers. */
 export function findLargestMeldMove(view: RummyView): Move | null {
-  const hand = getHand(view);
+  // The search uses the first joker first, and a joker just taken may be the required card.
+  const hand = [...getHand(view)].reverse();
   let best: { arrangement: Arrangement; score: number } | null = null;
   for (const arrangement of listArrangements(getRunRanks(view.rules), hand)) {
     const keptJokerCount = countWhere(arrangement.deadwood, isJoker);

@@ -68,6 +68,8 @@ function layMelds(round: RummyRound, seatIndex: number, move: Move): Message {
 function applyMeldMove(round: RummyRound, seatIndex: number, move: Move): void {
   const { state } = round;
   state.lastAction = layMelds(round, seatIndex, move);
+  // A taken joker can return to the hand on the same turn, and is then free of any obligation.
+  if (move.cards.some((card) => card === state.takenCard)) state.takenCard = null;
   if (state.openedSeatIndexes.includes(seatIndex)) return;
   state.openedSeatIndexes.push(seatIndex);
   state.hasJustOpened = true;

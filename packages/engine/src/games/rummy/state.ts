@@ -2,7 +2,7 @@ import type { Card } from '../../cards/card';
 import { listTableMelds, type TableMeld } from '../../mechanics/layOffs';
 import type { MeldTurnState } from '../../mechanics/meldTurn';
 import type { Round, RoundData, SeatView } from '../../round/round';
-import { getHand, getSeatHand, type ZoneId } from '../../round/zones';
+import { getSeatHand, type ZoneId } from '../../round/zones';
 import { hasOpeningRule, type RummyOptions } from './rules';
 
 export interface RummyState extends MeldTurnState {
@@ -35,9 +35,7 @@ export function mustOpen(round: RummyData, seatIndex: number): boolean {
 
 /** Returns the card that the viewer's next move must meld or lay off. */
 export function getRequiredCard(view: RummyView): Card | null {
-  const { takenCard } = view.state;
-  if (takenCard === null || !view.rules.options.meldTakenCard) return null;
-  return getHand(view).includes(takenCard) ? takenCard : null;
+  return view.rules.options.meldTakenCard ? view.state.takenCard : null;
 }
 
 /** The turn stays with a seat that has gone out. */
