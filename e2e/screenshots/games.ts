@@ -28,6 +28,8 @@ interface Phase {
   tableCardCount: number;
 }
 
+/** A file of the app's origin, where no running app overwrites the storage. */
+const STATIC_PATH = '/metadata.json';
 const SEED_COUNT = 4;
 /** Following suit and being void look alike, so they count as one phase. */
 const TRICK_CODE = /^(leadCard|playAnyCard|followSuit|must.*|noPoints.*)$/;
@@ -57,7 +59,7 @@ function countShownCards({ round }: Match): number {
 function findPhases(game: Game, seatCount: number): Map<string, Phase> {
   const phases = new Map<string, Phase>();
   for (let seedNumber = 1; seedNumber <= SEED_COUNT; seedNumber += 1) {
-    const options = { ...getShortestLength(game) };
+    const options = getShortestLength(game);
     const saves = [...simulateSoloMatch(game, { seatCount, options, seedNumber })];
     saves.forEach((saved, index) => {
       const isLast = index === saves.length - 1;
@@ -83,14 +85,14 @@ function createScene(game: Game, seatCount: number): Scene {
   const name = `game-${game.id}-${seatCount}`;
   return {
     name,
+    path: STATIC_PATH,
     viewports: [],
     async run({ page, capture }) {
       // With the date held still, no race expires while its screenshot is taken.
       await page.clock.setFixedTime(Date.now());
       for (const [phaseName, phase] of findPhases(game, seatCount)) {
         const entry = [SOLO_STORAGE_KEY, JSON.stringify(createStoredValue(phase.saved))] as const;
-        // A file of the same origin, so that no running app overwrites the storage.
-        await page.goto('/metadata.json');
+        await page.goto(STATIC_PATH);
         await page.evaluate(([key, value]) => localStorage.setItem(key, value), entry);
         await page.goto('/solo');
         const isFinished = phase.saved.match.phase === 'finished';

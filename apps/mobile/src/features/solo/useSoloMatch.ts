@@ -1,6 +1,7 @@
 import { getGame, resolveRules, type BotLevel, type OptionSelection } from '@card-table/engine';
 import { router } from 'expo-router';
-import { useSnapshot } from 'valtio';
+import { useSyncExternalStore } from 'react';
+import { subscribe } from 'valtio';
 
 import { createRandomValue } from '../../api';
 import { useServices, type Services } from '../../services';
@@ -35,8 +36,17 @@ export function useStartSoloMatch(): (choices: SoloChoices) => void {
   };
 }
 
-/** Returns the unfinished solo match, if there is one. */
+function subscribeToSoloMatch(listener: () => void): () => void {
+  return subscribe(soloStore.state, listener);
+}
+
+function getUnfinishedGameId(): string | null {
+  const match = soloStore.state.saved?.match;
+  return match && match.phase !== 'finished' ? match.config.gameId : null;
+}
+
+/** Returns the unfinished solo match, if there is one. A move does not render the caller again. */
 export function useSavedSoloMatch(): { gameId: string } | null {
-  const match = useSnapshot(soloStore.state).saved?.match;
-  return match && match.phase !== 'finished' ? { gameId: match.config.gameId } : null;
+  const gameId = useSyncExternalStore(subscribeToSoloMatch, getUnfinishedGameId);
+  return gameId === null ? null : { gameId };
 }

@@ -1,5 +1,5 @@
 import { PASS_MOVE, listPendingSeats } from '@card-table/engine';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -9,7 +9,7 @@ import { OfflineBanner } from '../lobby/OfflineBanner';
 import { Board } from './board/Board';
 import { CardLayer } from './cards/CardLayer';
 import { Controls } from './controls/Controls';
-import { EmojiBar, EmojiButton } from './controls/EmojiBar';
+import { EmojiBar } from './controls/EmojiBar';
 import { LAYERS } from './layers';
 import { createSprites } from './layout/createSprites';
 import { getBottom, getRight } from './layout/geometry';
@@ -40,6 +40,8 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const [controlsHeight, setControlsHeight] = useState(0);
   const [sheetId, setSheetId] = useState<SheetId | null>(null);
   const [isEmojiBarOpen, setIsEmojiBarOpen] = useState(false);
+  const toggleEmojiBar = useCallback(() => setIsEmojiBarOpen((isOpen) => !isOpen), []);
+  const showLastTrick = useCallback(() => setSheetId('lastTrick'), []);
   useBackHandler(() => setSheetId('menu'));
 
   const { scene, handPositionCount, pendingMove } = state;
@@ -70,9 +72,8 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const activeSeatIndexes = scene.previousView ? [] : listPendingSeats(view.prompt);
   const awaitsContinue = view.phase === 'finished' || activeSeatIndexes.includes(seatIndex);
   const isRoundShown = state.isSettled && awaitsContinue && !pendingMove;
-  const emojiButton = online && (
-    <EmojiButton isOpen={isEmojiBarOpen} onToggle={() => setIsEmojiBarOpen(!isEmojiBarOpen)} />
-  );
+  const onToggleEmojis = online && toggleEmojiBar;
+  const topSeatCount = layout.opponents.filter((seat) => seat.edge === 'top').length;
   const emojiBarPosition = regions.isInline
     ? { right: width - getRight(regions.header), top: getBottom(regions.header) + spacing.sm }
     : {
@@ -88,16 +89,16 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   return (
     <Mat testID="table" matId={game.catalog.mat} style={styles.table}>
       <TableHeader
-        {...{ layout, view }}
+        rect={regions.header}
+        inlineSeatCount={regions.isInline ? topSeatCount : null}
+        scores={view.scores}
+        roundIndex={view.round.roundIndex}
+        roundCount={view.round.rules.winCondition.roundCount}
         status={description.status}
-        accessory={regions.isInline && emojiButton}
-        onOpenMenu={() => setSheetId('menu')}
-        onOpenScores={() => setSheetId('scores')}
+        onToggleEmojis={regions.isInline ? onToggleEmojis : null}
+        onOpenSheet={setSheetId}
       />
-      <Board
-        {...{ layout, description, zones, controller }}
-        onShowLastTrick={() => setSheetId('lastTrick')}
-      />
+      <Board {...{ layout, description, zones, controller }} onShowLastTrick={showLastTrick} />
       <Opponents
         {...{ layout, view, description, zones, activeSeatIndexes }}
         timer={scene.timer}
@@ -107,7 +108,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
       <Controls
         {...{ regions, state, view, description, activeSeatIndexes, controller }}
         screenHeight={height}
-        accessory={emojiButton}
+        onToggleEmojis={onToggleEmojis}
         onHeightChange={setControlsHeight}
       />
       <CardLayer {...{ sprites, layout, controller }} notice={state.notice} />

@@ -1,13 +1,16 @@
-import type { MatchView, Message } from '@card-table/engine';
+import type { Message, RoundData } from '@card-table/engine';
+import { dequal } from 'dequal/lite';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Menu from 'lucide-react-native/icons/menu';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text, colors, sizes, spacing } from '../../ui';
+import { EmojiButton } from './controls/EmojiBar';
 import { LAYERS } from './layers';
+import type { Rect } from './layout/geometry';
 import { INLINE_HEADER_WIDTH } from './layout/layoutSeats';
-import type { TableLayout } from './layout/layoutTable';
+import type { SheetId } from './sheets/TableSheet';
 import { formatNumber } from './text/formatMessage';
 import { MessageText, useMessageContext } from './text/MessageText';
 import { listSides } from './text/playerNames';
@@ -15,11 +18,12 @@ import { listSides } from './text/playerNames';
 const FACT_TEXT = { variant: 'caption', maxFontSizeMultiplier: 1.15 } as const;
 const SINGLE_SEAT_CLEARANCE = 64;
 
+type MatchFactProps = Pick<RoundData, 'scores' | 'roundIndex'> & { roundCount: number | null };
+
 /** The scores of two teams, or else the round. */
-function MatchFact({ view }: { view: MatchView }): ReactNode {
+function MatchFact({ scores, roundIndex, roundCount }: MatchFactProps): ReactNode {
   const { t, players, seatIndex } = useMessageContext();
-  const { scores, round } = view;
-  if (scores.length === 2 && round.seatCount > 2) {
+  if (scores.length === 2 && players.length > 2) {
     return listSides(t, players, { seatIndex, sideCount: 2 }).map(({ sideIndex, name }) => (
       <Text key={sideIndex} {...FACT_TEXT}>
         {name}{' '}
@@ -29,9 +33,8 @@ function MatchFact({ view }: { view: MatchView }): ReactNode {
       </Text>
     ));
   }
-  const { roundCount } = round.rules.winCondition;
   if (roundCount === 1) return null;
-  const count = round.roundIndex + 1;
+  const count = roundIndex + 1;
   return (
     <Text {...FACT_TEXT} variant="captionStrong">
       {roundCount === null
@@ -41,50 +44,52 @@ function MatchFact({ view }: { view: MatchView }): ReactNode {
   );
 }
 
-interface TableHeaderProps {
-  layout: TableLayout;
-  view: MatchView;
+interface TableHeaderProps extends MatchFactProps {
+  rect: Rect;
+  /** On a phone on its side, the seats that share the header's line. Otherwise null. */
+  inlineSeatCount: number | null;
   status: Message[];
-  /** The emoji button, on a phone on its side. */
-  accessory: ReactNode;
-  onOpenMenu: () => void;
-  onOpenScores: () => void;
+  /** Set where the header holds the emoji button. */
+  onToggleEmojis: (() => void) | null;
+  onOpenSheet: (sheetId: SheetId) => void;
 }
 
-export function TableHeader(props: TableHeaderProps): ReactNode {
+function TableHeaderView(props: TableHeaderProps): ReactNode {
+  const { rect, inlineSeatCount, onToggleEmojis, onOpenSheet } = props;
   const { t } = useMessageContext();
-  const { header, isInline } = props.layout.regions;
-  const topSeatCount = props.layout.opponents.filter((seat) => seat.edge === 'top').length;
+  const isInline = inlineSeatCount !== null;
   const inlineWidth =
-    topSeatCount > 1 ? INLINE_HEADER_WIDTH : header.width / 2 - SINGLE_SEAT_CLEARANCE;
+    isInline && inlineSeatCount > 1 ? INLINE_HEADER_WIDTH : rect.width / 2 - SINGLE_SEAT_CLEARANCE;
   const inlinePill = { maxWidth: inlineWidth - sizes.touchTarget - spacing.md };
 
   return (
-    <View style={[styles.header, { left: header.x, top: header.y, width: header.width }]}>
+    <View style={[styles.header, { left: rect.x, top: rect.y, width: rect.width }]}>
       <IconButton
         icon={Menu}
         variant="onMat"
         accessibilityLabel={t('table.menu.title')}
-        onPress={props.onOpenMenu}
+        onPress={() => onOpenSheet('menu')}
       />
       <View style={[styles.middle, isInline && styles.inlineMiddle]}>
         <View style={[styles.pill, isInline && inlinePill]}>
-          <MatchFact view={props.view} />
+          <MatchFact {...props} />
           {props.status.map((message, index) => (
             <MessageText key={index} message={message} {...FACT_TEXT} />
           ))}
         </View>
       </View>
-      {props.accessory}
+      {onToggleEmojis && <EmojiButton onPress={onToggleEmojis} />}
       <IconButton
         icon={ListOrdered}
         variant="onMat"
         accessibilityLabel={t('table.scores.title')}
-        onPress={props.onOpenScores}
+        onPress={() => onOpenSheet('scores')}
       />
     </View>
   );
 }
+
+export const TableHeader = memo(TableHeaderView, dequal);
 
 const styles = StyleSheet.create({
   header: {

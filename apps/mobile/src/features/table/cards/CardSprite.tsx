@@ -1,5 +1,6 @@
 import { HIDDEN_CARD, type Card, type DeckStyle } from '@card-table/engine';
 import type { CardBackId } from '@card-table/protocol';
+import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -83,7 +84,7 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
         >
           <PlayingCard card={card} width={baseWidth} deckStyle={deckStyle} backId={props.backId} />
           {isDimmed && <View style={[styles.dim, corners]} />}
-          {hand?.handCard.isMarked && <View style={styles.mark} />}
+          {hand?.isMarked && <View style={styles.mark} />}
           {isHighlighted && <View style={[styles.outline, corners]} />}
           {hand && hand.pileSize > 1 && (
             <CountBadge count={hand.pileSize} style={styles.pileSize} />
@@ -94,37 +95,8 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
   );
 }
 
-/** Sprites are recreated for every scene, so they are compared by what they draw. */
-function serializeSprite({
-  card,
-  placement,
-  isLeaving,
-  isHighlighted,
-  isDimmed,
-  hand,
-}: Sprite): string {
-  const { x, y, width, rotation } = placement;
-  const handState = hand && [hand.pileSize, hand.handCard.isMarked];
-  return [card, x, y, width, rotation, isLeaving, isHighlighted, isDimmed, handState].join();
-}
-
-function arePropsEqual(previous: CardSpriteProps, next: CardSpriteProps): boolean {
-  const keys = [
-    'zIndex',
-    'baseWidth',
-    'backId',
-    'motion',
-    'shakeId',
-    'onTap',
-    'onRelease',
-  ] as const;
-  return (
-    keys.every((key) => previous[key] === next[key]) &&
-    serializeSprite(previous.sprite) === serializeSprite(next.sprite)
-  );
-}
-
-export const CardSprite = memo(CardSpriteView, arePropsEqual);
+// Sprites are recreated for every scene, so they are compared by value.
+export const CardSprite = memo(CardSpriteView, dequal);
 
 const styles = StyleSheet.create({
   sprite: { position: 'absolute', left: 0, top: 0 },

@@ -15,6 +15,7 @@ import type { TableController } from '../state/tableController';
 import type { TableState } from '../state/tableState';
 import { MessageText, useMessageContext } from '../text/MessageText';
 import { getPlayerAvatarId } from '../text/playerNames';
+import { EmojiButton } from './EmojiBar';
 import { MoveButtons } from './MoveButtons';
 import { Notice } from './Notice';
 import { PickerRow } from './PickerRow';
@@ -33,8 +34,8 @@ interface ControlsProps {
   description: TableDescription;
   activeSeatIndexes: number[];
   controller: TableController;
-  /** The emoji button, where the header does not hold it. */
-  accessory: ReactNode;
+  /** Null in solo play. */
+  onToggleEmojis: (() => void) | null;
   onHeightChange: (height: number) => void;
 }
 
@@ -138,7 +139,7 @@ export function Controls(props: ControlsProps): ReactNode {
               </View>
               {bubble}
               {automaticToggle}
-              {!isOnPanel && props.accessory}
+              {props.onToggleEmojis && <EmojiButton onPress={props.onToggleEmojis} />}
             </View>
             {pickerRows}
             {buttonRow}

@@ -1,6 +1,6 @@
 import { EMOJI_IDS, type EmojiId } from '@card-table/protocol';
 import Smile from 'lucide-react-native/icons/smile';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,24 +10,21 @@ const COLUMN_COUNT = 4;
 const EMOJI_SIZE = 32;
 const CELL_SIZE = sizes.touchTarget + spacing.xs;
 
-interface EmojiButtonProps {
-  isOpen: boolean;
-  onToggle: () => void;
-}
-
-export function EmojiButton({ isOpen, onToggle }: EmojiButtonProps): ReactNode {
+export const EmojiButton = memo(function EmojiButton({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <IconButton
       icon={Smile}
       variant="onMat"
-      color={isOpen ? 'accent' : 'textPrimary'}
-      aria-expanded={isOpen}
       accessibilityLabel={t('table.sendEmoji')}
-      onPress={onToggle}
+      onPress={onPress}
     />
   );
-}
+});
 
 export function EmojiBar({ onSelect }: { onSelect: (emojiId: EmojiId) => void }): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import {
   getZoneOwner,
   type Card,
   type Frame,
-  type HandCard,
   type TransferEvent,
   type ZoneId,
 } from '@card-table/engine';
@@ -31,7 +30,7 @@ export interface Sprite {
   /** The seat whose card back it shows; null for the neutral back. */
   ownerIndex: number | null;
   /** Set for a card of the viewer's hand. */
-  hand: { handCard: HandCard; pileSize: number } | null;
+  hand: { isMarked: boolean; pileSize: number } | null;
 }
 
 export interface SpriteInput {
@@ -96,7 +95,7 @@ function listHandSprites(input: SpriteInput): Sprite[] {
     ...createSlotSprite(input, { zoneId, index, card: handCard.card, placement }),
     isHighlighted: input.selectedCards.includes(handCard.card),
     isDimmed: handCard.rejection !== null,
-    hand: { handCard, pileSize },
+    hand: { isMarked: handCard.isMarked ?? false, pileSize },
   }));
 }
 

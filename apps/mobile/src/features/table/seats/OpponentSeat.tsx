@@ -1,7 +1,8 @@
 import { HIDDEN_CARD, repeatItem, type SeatDescription } from '@card-table/engine';
+import { dequal } from 'dequal/lite';
 import Bot from 'lucide-react-native/icons/bot';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,7 +47,7 @@ function AbsenceBadge({ player }: { player: TablePlayer }): ReactNode {
   );
 }
 
-export function OpponentSeat(props: OpponentSeatProps): ReactNode {
+function OpponentSeatView(props: OpponentSeatProps): ReactNode {
   const { layout, player, name, seat, cardCount, isActive } = props;
   const { t } = useTranslation();
   const { x, y, width, avatarSize } = layout;
@@ -72,7 +73,7 @@ export function OpponentSeat(props: OpponentSeatProps): ReactNode {
           size={avatarSize}
           isActive={isActive}
           isDealer={props.isDealer}
-          timer={isActive ? props.timer : null}
+          timer={props.timer}
         />
         {showsCards && <CountBadge count={cardCount} style={styles.count} />}
       </View>
@@ -99,6 +100,8 @@ export function OpponentSeat(props: OpponentSeatProps): ReactNode {
     </View>
   );
 }
+
+export const OpponentSeat = memo(OpponentSeatView, dequal);
 
 const styles = StyleSheet.create({
   seat: { position: 'absolute', zIndex: LAYERS.seats, alignItems: 'center', pointerEvents: 'none' },

@@ -78,6 +78,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
     const { seatIndex } = seatLayout;
     const seat = getItem(description.seats, seatIndex);
     const remark = getSeatRemark(props.remarks, description, seatIndex);
+    const isActive = props.activeSeatIndexes.includes(seatIndex);
     return (
       <Fragment key={seatIndex}>
         <OpponentSeat
@@ -87,9 +88,9 @@ export function Opponents(props: OpponentsProps): ReactNode {
           seat={seat}
           defaultNote={getDefaultNote(t, view, seatIndex)}
           cardCount={seat.cardCount ?? getSeatHand({ zones }, seatIndex).length}
-          isActive={props.activeSeatIndexes.includes(seatIndex)}
+          isActive={isActive}
           isDealer={description.showsDealer === true && view.round.dealerIndex === seatIndex}
-          timer={props.timer}
+          timer={isActive ? props.timer : null}
         />
         {remark && (
           <View style={[styles.bubble, getBubbleStyle(seatLayout, props.screenWidth)]}>

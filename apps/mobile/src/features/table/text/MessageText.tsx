@@ -1,5 +1,6 @@
 import type { Card, DeckStyle, Message } from '@card-table/engine';
-import { createContext, use, type ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardFan, SuitSymbol, Text, spacing, type TextProps } from '../../../ui';
@@ -45,13 +46,7 @@ interface MessageTextProps extends Omit<TextProps, 'children'> {
   isOnLight?: boolean;
 }
 
-/** An engine message in the player's language, with its suit symbol drawn in the line. */
-export function MessageText({
-  message,
-  isOnLight,
-  style,
-  ...textProps
-}: MessageTextProps): ReactNode {
+function MessageTextView({ message, isOnLight, style, ...textProps }: MessageTextProps): ReactNode {
   const context = useMessageContext();
   const [before = '', after] = formatMessage(context, message).split(SUIT_ICON_MARKER);
   const { suit } = message;
@@ -83,6 +78,9 @@ export function MessageText({
     </View>
   );
 }
+
+/** An engine message in the player's language, with its suit symbol drawn in the line. */
+export const MessageText = memo(MessageTextView, dequal);
 
 const styles = StyleSheet.create({
   line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
