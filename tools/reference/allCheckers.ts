@@ -1,4 +1,5 @@
 export { coincheChecker } from './coinche';
+export { cribbageChecker } from './cribbage';
 export { euchreChecker } from './euchre';
 export { ginRummyChecker } from './ginRummy';
 export { heartsChecker } from './hearts';

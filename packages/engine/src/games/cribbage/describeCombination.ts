@@ -1,0 +1,13 @@
+import { getItem } from '../../collections/arrays';
+import type { Message } from '../../round/message';
+import type { Combination } from './combinations';
+
+const PAIR_TERMS = ['pair', 'pairRoyal', 'doublePairRoyal'];
+const PAIR_SIZE = 2;
+
+/** Returns the fields of a message that embeds the combination's name and its points. */
+export function describeCombination(combination: Combination): Omit<Message, 'code'> {
+  const { kind, cards, points } = combination;
+  const term = kind === 'pair' ? getItem(PAIR_TERMS, cards.length - PAIR_SIZE) : kind;
+  return { term, count: cards.length, value: points };
+}
