@@ -11,6 +11,8 @@ interface SplitScreenProps {
   first: ReactNode;
   second: ReactNode;
   footer: ReactNode;
+  /** Defaults to the width of one column. */
+  maxPortraitWidth?: number;
 }
 
 /**
@@ -21,13 +23,14 @@ export function SplitScreen({
   first,
   second,
   footer,
+  maxPortraitWidth = sizes.columnWidth,
   ...screenProps
 }: SplitScreenProps): ReactNode {
   const { width, height } = useWindowLayout();
 
   if (height >= width) {
     return (
-      <Screen {...screenProps} footer={footer} maxContentWidth={sizes.columnWidth}>
+      <Screen {...screenProps} footer={footer} maxContentWidth={maxPortraitWidth}>
         {first}
         {second}
       </Screen>

@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import QRCode from 'react-native-qrcode-svg';
 
-import { updateProfile } from '../../src/state';
+import { profile, updateProfile } from '../../src/state';
 import { OnlineFixture, pressButton } from '../onlineFixture';
 import { renderApp } from '../renderApp';
 
@@ -221,6 +221,16 @@ describe('Lobby', () => {
     updateProfile({ displayName: 'Camille' });
 
     expect(await screen.findByText('Camille (you)')).toBeOnTheScreen();
+  });
+
+  test('reverts a name that the word filter refuses', async () => {
+    await joinLucasTable('war');
+    const acceptedName = profile.displayName;
+
+    updateProfile({ displayName: 'Shit Happens' });
+
+    await screen.findByText(/^That name cannot be used online/);
+    expect(profile.displayName).toBe(acceptedName);
   });
 
   test('gives the host controls to the player when the host leaves', async () => {

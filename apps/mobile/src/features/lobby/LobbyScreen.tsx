@@ -3,7 +3,7 @@ import type { Seat, TableStateResponse, TableView } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 
 import { getGameText } from '../../i18n';
-import { SplitScreen, useWindowLayout } from '../../ui';
+import { Columns, sizes, SplitScreen, useWindowLayout } from '../../ui';
 import { BotOfferSheet } from './BotOfferSheet';
 import { GuestActions } from './GuestActions';
 import { HostActions } from './HostActions';
@@ -28,7 +28,7 @@ interface LobbyScreenProps {
 export function LobbyScreen(props: LobbyScreenProps): ReactNode {
   const { game, rules, isOffline, onTableChange, onLeave } = props;
   const { table, joinUrl, seatIndex } = props.snapshot;
-  const { isTablet } = useWindowLayout();
+  const { isTablet, width, height } = useWindowLayout();
   const { send, isPending } = useTableRequest(table.id, onTableChange);
   const [selectedSeat, setSelectedSeat] = useState<Seat | null>(null);
   const [botOffer, setBotOffer] = useState<BotOffer | null>(null);
@@ -42,17 +42,27 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
     (seat) => seat.index === selectedSeat?.index && seat.player?.id === selectedSeat.player?.id,
   );
 
+  const seatList = <SeatList lobby={lobby} onSelectSeat={setSelectedSeat} />;
+  const houseRules = <HouseRulesPanel lobby={lobby} />;
+
   return (
     <>
       <SplitScreen
+        maxPortraitWidth={sizes.contentWidth}
         header={<LobbyHeader lobby={lobby} onLeave={onLeave} />}
         first={
           <InvitePanel code={table.code} joinUrl={joinUrl} gameName={getGameText(game.id).name} />
         }
         second={
           <>
-            <SeatList lobby={lobby} onSelectSeat={setSelectedSeat} />
-            <HouseRulesPanel lobby={lobby} />
+            {isTablet && height >= width ? (
+              <Columns left={seatList} right={houseRules} />
+            ) : (
+              <>
+                {seatList}
+                {houseRules}
+              </>
+            )}
             {isTablet && <GameRulesPanel lobby={lobby} />}
           </>
         }

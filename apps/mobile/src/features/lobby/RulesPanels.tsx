@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Panel } from '../../ui';
 import { GameRules } from '../game/GameRules';
@@ -9,7 +10,7 @@ import type { Lobby } from './lobby';
 export function HouseRulesPanel({ lobby }: { lobby: Lobby }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Panel title={t('setup.houseRules')}>
+    <Panel title={t('setup.houseRules')} style={styles.panel}>
       <HouseRulesSummary game={lobby.game} options={lobby.table.houseRules} />
     </Panel>
   );
@@ -23,3 +24,7 @@ export function GameRulesPanel({ lobby }: { lobby: Lobby }): ReactNode {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1 },
+});

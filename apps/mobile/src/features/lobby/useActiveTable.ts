@@ -6,6 +6,7 @@ import { useCallback } from 'react';
 import { isTransientError, showErrorToast, useApi } from '../../api';
 import { navigateHome } from './tableNavigation';
 
+const RETRY_COUNT = 3;
 const ACTIVE_TABLE_QUERY_KEY = ['activeTable'];
 const LEAVE_TABLE_MUTATION_KEY = ['leaveTable'];
 
@@ -15,6 +16,8 @@ export function useActiveTable(): ActiveTable | null {
   const { data, refetch } = useQuery({
     queryKey: ACTIVE_TABLE_QUERY_KEY,
     queryFn: api.getActiveTable,
+    // One failed request at launch must not keep a player from their match.
+    retry: RETRY_COUNT,
   });
   useFocusEffect(
     useCallback(() => {

@@ -18,11 +18,13 @@ function connect() {
   const socket = { send: jest.fn(), reportFailure: jest.fn(), close: jest.fn() };
   const openSocket = jest.fn(() => socket);
   const listener = { onUpdate: jest.fn(), onStatusChange: jest.fn(), onExit: jest.fn() };
-  connectToTable({ openSocket, getTableApi: () => ({ getState }) }, tableId, listener);
+  const api = { openSocket, getTableApi: () => ({ getState }) };
+  const connection = connectToTable(api, tableId, listener);
 
   const deliver = openSocket.mock.lastCall[0].onMessage;
   deliver({ type: 'authenticated', userId: 'user' });
   return {
+    connection,
     getState,
     socket,
     listener,
@@ -137,4 +139,13 @@ test('reconnects when the state cannot be fetched', async () => {
   await flushPromises();
 
   expect(socket.reportFailure).toHaveBeenCalledTimes(1);
+});
+
+test('does not fetch the state after the player was removed', async () => {
+  const { connection, getState, deliver } = await connectAtSeq3();
+  deliver({ type: 'unseated', tableId, reason: 'removed' });
+
+  connection.refetch();
+
+  expect(getState).toHaveBeenCalledTimes(1);
 });

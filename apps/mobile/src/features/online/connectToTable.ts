@@ -26,7 +26,7 @@ export interface TableListener {
 export interface TableConnection {
   /** Applies the table that a request returned, without waiting for its event. */
   applyTable: (table: TableView) => void;
-  /** Fetches the whole state again. */
+  /** Fetches the whole state again. While disconnected, the next subscription does that. */
   refetch: () => void;
   reconnect: () => void;
   close: () => void;
@@ -47,6 +47,7 @@ export function connectToTable(
   listener: TableListener,
 ): TableConnection {
   let userId: string | null = null;
+  let isSubscribed = false;
   let snapshot: TableSnapshot | null = null;
   const pendingEvents: PendingEvents = {};
   // Holds the events that arrive while the state is being fetched; null at any other time.
@@ -57,8 +58,13 @@ export function connectToTable(
     listener.onUpdate(update);
   }
 
-  function close(): void {
+  function endSubscription(): void {
+    isSubscribed = false;
     eventBuffer = null;
+  }
+
+  function close(): void {
+    endSubscription();
     socket.close();
   }
 
@@ -94,7 +100,7 @@ export function connectToTable(
   }
 
   function refetch(): void {
-    void fetchState();
+    if (isSubscribed) void fetchState();
   }
 
   function handleStateEvent(currentSnapshot: TableSnapshot, event: StateEvent): void {
@@ -147,6 +153,7 @@ export function connectToTable(
         socket.send({ type: 'subscribe', tableId });
         return;
       case 'subscribed':
+        isSubscribed = true;
         refetch();
         return;
       case 'subscribe-error':
@@ -166,7 +173,7 @@ export function connectToTable(
   const socket = api.openSocket({
     onMessage: handleMessage,
     onDisconnect(reason) {
-      eventBuffer = null;
+      endSubscription();
       listener.onStatusChange(reason === 'replaced' ? 'replaced' : 'offline');
     },
   });

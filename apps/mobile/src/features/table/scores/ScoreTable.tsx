@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Text, colors, spacing } from '../../../ui';
 import type { Side } from '../text/playerNames';
+import { ScrollingRows } from './ScrollingRows';
 
 export interface ScoreRow {
   label: ReactNode;
@@ -22,7 +23,7 @@ interface ScoreTableProps {
   maxRowsHeight?: number;
 }
 
-/** With more sides than this, the names go and the numbers are set smaller. */
+/** With more sides than this, the names and the numbers are set smaller. */
 const MAX_ROOMY_SIDE_COUNT = 5;
 const AVATAR_SIZE = 26;
 
@@ -62,7 +63,7 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
     <View>
       <View style={styles.row}>
         <View style={labelStyle} />
-        {sides.map(({ sideIndex, name, avatarIds }) => (
+        {sides.map(({ sideIndex, name, shortName, avatarIds }) => (
           <View key={sideIndex} accessible aria-label={name} style={styles.heading}>
             <View style={styles.avatars}>
               {avatarIds.map((avatarId, index) => (
@@ -77,18 +78,12 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
               numberOfLines={1}
               style={!isRoomy && styles.tinyName}
             >
-              {name}
+              {isRoomy ? name : shortName}
             </Text>
           </View>
         ))}
       </View>
-      <ScrollView
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        style={{ maxHeight: props.maxRowsHeight }}
-      >
-        {rows.map(renderRow)}
-      </ScrollView>
+      <ScrollingRows maxHeight={props.maxRowsHeight}>{rows.map(renderRow)}</ScrollingRows>
       {renderRow(total, rows.length)}
     </View>
   );
