@@ -3,7 +3,7 @@ import { PASS_MOVE, SUITS, createSeatView, getItem, type Move } from '@card-tabl
 import { euchre } from '../../packages/engine/src/games/euchre';
 import { ALONE_CHOICE } from '../../packages/engine/src/games/euchre/legalMoves';
 import type { EuchreRound } from '../../packages/engine/src/games/euchre/state';
-import { UPCARD_ZONE } from '../../packages/engine/src/mechanics/upcardBidding';
+import { turnUpcard } from '../../packages/engine/src/mechanics/upcardBidding';
 import {
   createTestRound,
   getTestResult,
@@ -78,10 +78,11 @@ export const euchreChecker: ReferenceChecker = {
     const { result } = record;
     const round = createTestRound(euchre, {
       hands: record.hands,
-      zones: { [UPCARD_ZONE]: record.upcard, stock: record.kitty.join(' ') },
+      zones: { stock: [...record.kitty, record.upcard].join(' ') },
       options: { stickTheDealer: record.options.stickTheDealer },
       context: { dealerIndex: record.dealer },
     });
+    turnUpcard(round);
     replaySteps(round, record.steps);
 
     const { contract } = round.state;

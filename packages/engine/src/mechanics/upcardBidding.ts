@@ -1,13 +1,13 @@
 // Two rounds of bidding over an upcard, as in Belote and Euchre: first its suit, then any other.
 import { getSuit, type Card, type Suit } from '../cards/card';
-import { getItem } from '../collections/arrays';
+import { getLastItem } from '../collections/arrays';
 import { emitCall, emitHold } from '../round/events';
 import type { MoveRejection } from '../round/message';
 import type { Move } from '../round/move';
 import type { Round, RoundData } from '../round/round';
 import { getNextSeat } from '../round/seats';
-import { FACE_UP, drawCards } from '../round/transferCards';
-import { STOCK_ZONE, getCards, type ZoneId } from '../round/zones';
+import { drawCards, revealCards } from '../round/transferCards';
+import { STOCK_ZONE, getCards, getHandZone } from '../round/zones';
 import { UNAVAILABLE_MOVE } from './restrictions';
 
 export interface UpcardBiddingState {
@@ -18,16 +18,19 @@ export interface UpcardBiddingState {
 
 type BiddingRound = RoundData<UpcardBiddingState>;
 
-export const UPCARD_ZONE: ZoneId = 'upcard';
-
 const BIDDING_ROUND_COUNT = 2;
 
-export function turnUpcard(round: Round): void {
-  drawCards(round, STOCK_ZONE, UPCARD_ZONE, 1, FACE_UP);
+/** The upcard stays on top of the stock until a seat picks it up. */
+export function getUpcard(round: RoundData): Card {
+  return getLastItem(getCards(round, STOCK_ZONE));
 }
 
-export function getUpcard(round: RoundData): Card {
-  return getItem(getCards(round, UPCARD_ZONE), 0);
+export function turnUpcard(round: Round): void {
+  revealCards(round, STOCK_ZONE, [getUpcard(round)]);
+}
+
+export function pickUpUpcard(round: Round, seatIndex: number): void {
+  drawCards(round, STOCK_ZONE, getHandZone(seatIndex), 1);
 }
 
 export function isSecondRound(round: BiddingRound): boolean {

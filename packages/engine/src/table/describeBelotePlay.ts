@@ -6,13 +6,16 @@ import {
 } from '../mechanics/belotePlay';
 import { sumCardPoints } from '../mechanics/beloteScoring';
 import { getContract } from '../mechanics/contract';
+import { isTeamRound } from '../mechanics/sideCards';
 import { getSeatSide, listSeats } from '../round/seats';
 import { describeTrickPlay } from './describeTrick';
 import type { SeatDescription, TableDescription } from './tableDescription';
 
-/** The taker's seat shows its side's card points, which every seat needs to judge the contract. */
+/** Marks the taker. Teams have their scores in the header, which leaves room for its card points. */
 function describeSeat(view: BelotePlayView, seatIndex: number): SeatDescription {
   if (seatIndex !== getContract(view).takerIndex) return {};
+  if (!isTeamRound(view))
+    return { note: { code: 'loneTakerNote', total: getItem(view.scores, seatIndex) } };
   const value = getItem(sumCardPoints(view), getSeatSide(view, seatIndex));
   return { note: { code: 'takerNote', value } };
 }

@@ -1,7 +1,6 @@
 import { filterBySuit, getSuit, type Suit } from '../cards/card';
 import { findMaxBy } from '../collections/arrays';
 import {
-  UPCARD_ZONE,
   countRemainingPasses,
   getUpcard,
   isSecondRound,
@@ -11,39 +10,21 @@ import {
 import type { SeatView } from '../round/round';
 import { getNextSeat, listSeats, listSeatsFrom } from '../round/seats';
 import { STOCK_ZONE, getHand } from '../round/zones';
-import type { Picker, Selection, TableArea, TableDescription } from './tableDescription';
+import type { StackArea, TableDescription } from './tableDescription';
 
 type BiddingView = SeatView<UpcardBiddingState>;
-
-const SUIT_PICKER_ID = 'suit';
 
 export function isViewerBidding(view: BiddingView): boolean {
   return view.state.currentSeatIndex === view.seatIndex && countRemainingPasses(view) > 0;
 }
 
-/** Returns the suit that the bid button names: the one picked, or else the viewer's longest. */
-export function getSelectedSuit(view: BiddingView, selection: Selection): Suit {
-  const suits = listBiddableSuits(view);
-  const pickedSuit = suits.find((suit) => suit === selection.choices[SUIT_PICKER_ID]);
-  return pickedSuit ?? findMaxBy(suits, (suit) => filterBySuit(getHand(view), suit).length);
+/** Returns the suit of the primary button: the viewer's longest of those that it may bid. */
+export function getSuggestedSuit(view: BiddingView): Suit {
+  return findMaxBy(listBiddableSuits(view), (suit) => filterBySuit(getHand(view), suit).length);
 }
 
-/** The first round offers one suit, and so needs no picker. */
-export function listSuitPickers(view: BiddingView, selectedSuit: Suit): Picker[] {
-  if (!isSecondRound(view)) return [];
-  const choices = listBiddableSuits(view).map((suit) => ({
-    value: suit,
-    label: { code: 'suitIcon', suit },
-  }));
-  return [{ id: SUIT_PICKER_ID, choices, selectedValue: selectedSuit }];
-}
-
-export function listUpcardAreas(isFaceDown: boolean): TableArea[] {
-  return [
-    { kind: 'stack', zoneId: STOCK_ZONE },
-    { kind: 'stack', zoneId: UPCARD_ZONE, isFaceDown },
-  ];
-}
+/** The stock, with the upcard fanned out on top of it. */
+export const UPCARD_AREA: StackArea = { kind: 'stack', zoneId: STOCK_ZONE, spreadCount: 2 };
 
 /** Describes what every seat sees of the bidding: who has passed in this round, and which it is. */
 export function describeUpcardBidding(
@@ -54,12 +35,14 @@ export function describeUpcardBidding(
   const biddingOrder = listSeatsFrom(view, getNextSeat(view, view.dealerIndex));
   const passedSeatIndexes = biddingOrder.slice(0, roundPassCount);
   const suit = getSuit(getUpcard(view));
+  // The question already tells the seat in turn which round it is.
+  const needsCaption = isSecondRound(view) && !isViewerBidding(view);
   return {
     status: [],
     showsDealer: true,
     seats: listSeats(view).map((seatIndex) =>
       passedSeatIndexes.includes(seatIndex) ? { bubble: { code: 'pass' } } : {},
     ),
-    caption: isSecondRound(view) ? { code: 'upcardRefused', suit } : undefined,
+    caption: needsCaption ? { code: 'upcardRefused', suit } : undefined,
   };
 }

@@ -1,12 +1,15 @@
 import { createTestRound, playTestCards } from '../../../test/createTestRound';
 import { createBeloteConstraint } from '../../bots/beloteTactics';
+import { turnUpcard } from '../../mechanics/upcardBidding';
 import { createSeatView } from '../../round/seatView';
 import { belote } from '.';
 import { chooseEasyMove } from './bots';
 
 function chooseBid(hand, upcard, passCount = 0) {
-  const setup = { hands: [hand, '', '', ''], zones: { upcard }, state: { passCount } };
-  return chooseEasyMove(createSeatView(createTestRound(belote, setup), 0));
+  const setup = { hands: [hand, '', '', ''], zones: { stock: upcard }, state: { passCount } };
+  const round = createTestRound(belote, setup);
+  turnUpcard(round);
+  return chooseEasyMove(createSeatView(round, 0));
 }
 
 /** Hearts are trumps. `hands` are in the order of play, which is seats 0, 3, 2, 1. */

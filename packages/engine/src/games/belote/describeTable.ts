@@ -1,18 +1,22 @@
-import { sumBy } from '../../collections/arrays';
+import { excludeItems, sumBy } from '../../collections/arrays';
 import { getContractRanking } from '../../mechanics/belotePlay';
 import { getBeloteRanking } from '../../mechanics/beloteRanking';
-import { createSuitBid, getUpcard, isSecondRound } from '../../mechanics/upcardBidding';
+import {
+  createSuitBid,
+  getUpcard,
+  isSecondRound,
+  listBiddableSuits,
+} from '../../mechanics/upcardBidding';
 import { PASS_MOVE } from '../../round/move';
 import { getHand } from '../../round/zones';
 import { describeBelotePlay } from '../../table/describeBelotePlay';
 import { describeIdleHand, markCards, sortBySuit } from '../../table/describeHand';
 import { describeTrump } from '../../table/describeTrick';
 import {
+  UPCARD_AREA,
   describeUpcardBidding,
-  getSelectedSuit,
+  getSuggestedSuit,
   isViewerBidding,
-  listSuitPickers,
-  listUpcardAreas,
 } from '../../table/describeUpcardBidding';
 import type { Selection, TableDescription } from '../../table/tableDescription';
 import { SILENT_CHOICE, createSilentMove, listPendingDeclarations } from './declarations';
@@ -21,25 +25,30 @@ import type { BeloteView, Declaration } from './state';
 const DECLARATION_PICKER_ID = 'declaration';
 const DECLARE_CHOICE = 'declare';
 
-function describeBidding(view: BeloteView, selection: Selection): TableDescription {
+function describeBidding(view: BeloteView): TableDescription {
   const { disputedPoints } = view.state;
-  const suit = getSelectedSuit(view, selection);
-  // The second round has no single proposed trump, and the hand must not move with the picker.
+  const suit = getSuggestedSuit(view);
+
   const ranking = getBeloteRanking(view.rules, isSecondRound(view) ? 'noTrump' : suit);
   const description: TableDescription = {
     ...describeUpcardBidding(view),
     status: disputedPoints > 0 ? [{ code: 'litigeStatus', value: disputedPoints }] : [],
-    areas: listUpcardAreas(false),
+    areas: [UPCARD_AREA],
     hand: describeIdleHand(sortBySuit(getHand(view), ranking)),
   };
   if (!isViewerBidding(view)) return description;
+  const otherSuitButtons = excludeItems(listBiddableSuits(view), [suit]).map((otherSuit) => ({
+    label: { code: 'suitIcon', suit: otherSuit },
+    move: createSuitBid(otherSuit),
+  }));
   return {
     ...description,
     question: { code: isSecondRound(view) ? 'takeOtherSuitQuestion' : 'takeQuestion', suit },
-    instruction: { code: 'wouldPickUp', seatIndex: view.seatIndex, card: getUpcard(view) },
-    pickers: listSuitPickers(view, suit),
+    instruction: { code: 'wouldPickUp', card: getUpcard(view) },
+
     buttons: [
       { label: { code: 'pass' }, move: PASS_MOVE },
+      ...otherSuitButtons,
       { label: { code: 'takeSuit', suit }, move: createSuitBid(suit), isPrimary: true },
     ],
   };
@@ -84,5 +93,5 @@ function describePlay(view: BeloteView, selection: Selection): TableDescription 
 }
 
 export function describeTable(view: BeloteView, selection: Selection): TableDescription {
-  return view.state.contract ? describePlay(view, selection) : describeBidding(view, selection);
+  return view.state.contract ? describePlay(view, selection) : describeBidding(view);
 }

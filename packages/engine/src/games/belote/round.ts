@@ -4,9 +4,9 @@ import { playBeloteCard } from '../../mechanics/belotePlay';
 import { createPassedOutResult } from '../../mechanics/redeal';
 import { createTrickState } from '../../mechanics/tricks';
 import {
-  UPCARD_ZONE,
   countRemainingPasses,
   passUpcardBid,
+  pickUpUpcard,
   turnUpcard,
 } from '../../mechanics/upcardBidding';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -14,7 +14,7 @@ import { emitCall, emitHold } from '../../round/events';
 import type { Move } from '../../round/move';
 import type { Prompt } from '../../round/round';
 import { getNextSeat, listSeatsFrom } from '../../round/seats';
-import { drawCards, transferZone } from '../../round/transferCards';
+import { drawCards } from '../../round/transferCards';
 import { STOCK_ZONE, getHandZone, getSeatHand } from '../../round/zones';
 import { SILENT_CHOICE, announceDeclarations, settleDeclarations } from './declarations';
 import { SECOND_DEAL_SIZE, type BeloteOptions } from './rules';
@@ -53,7 +53,7 @@ function takeContract(round: BeloteRound, takerIndex: number, suit: Suit): void 
   round.state.currentSeatIndex = leaderIndex;
   emitCall(round, takerIndex, { code: 'takeSuit', suit });
   emitHold(round, { caption: { code: 'tookSuit', seatIndex: takerIndex, suit } });
-  transferZone(round, UPCARD_ZONE, getHandZone(takerIndex));
+  pickUpUpcard(round, takerIndex);
   for (const seatIndex of listSeatsFrom(round, leaderIndex)) {
     const cardCount = seatIndex === takerIndex ? SECOND_DEAL_SIZE - 1 : SECOND_DEAL_SIZE;
     drawCards(round, STOCK_ZONE, getHandZone(seatIndex), cardCount);

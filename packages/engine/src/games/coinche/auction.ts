@@ -88,14 +88,8 @@ function closeAuction(round: CoincheRound, lastSeatIndex: number, bid: Bid): voi
   state.currentSeatIndex = getNextSeat(round, round.dealerIndex);
   // The card play clears the bubbles, so the last seat's answer needs a call of its own.
   emitCall(round, lastSeatIndex, { code: state.double === 'surcoinche' ? 'surcoinche' : 'pass' });
-  const isCapot = bid.bidValue === getCapotValue(round);
-  emitHold(round, {
-    caption: {
-      ...describeBid(round, bid),
-      code: isCapot ? 'playsCapot' : 'playsContract',
-      seatIndex: bid.takerIndex,
-    },
-  });
+  const caption = describeBid(round, bid, { code: 'playsContract' }, { code: 'playsCapot' });
+  emitHold(round, { caption: { ...caption, seatIndex: bid.takerIndex } });
 }
 
 export function applyCall(round: CoincheRound, seatIndex: number, move: Move): void {

@@ -54,11 +54,13 @@ export function getTrumpTerm(trump: BeloteTrump): Pick<Message, 'suit'> & { term
   return suit === null ? { term: trump } : { term: 'suitIcon', suit };
 }
 
-export function describeBid(round: CoincheData, bid: Omit<Bid, 'takerIndex'>): Message {
-  const isCapot = bid.bidValue === getCapotValue(round);
-  return {
-    code: isCapot ? 'capotBid' : 'pointBid',
-    value: bid.bidValue,
-    ...getTrumpTerm(bid.trump),
-  };
+/** Fills `bid` into `pointMessage`, or into `capotMessage` where the bid is a capot. */
+export function describeBid(
+  round: CoincheData,
+  { bidValue, trump }: Omit<Bid, 'takerIndex'>,
+  pointMessage: Message = { code: 'pointBid' },
+  capotMessage: Message = { code: 'capotBid' },
+): Message {
+  const message = bidValue === getCapotValue(round) ? capotMessage : pointMessage;
+  return { ...message, value: bidValue, ...getTrumpTerm(trump) };
 }

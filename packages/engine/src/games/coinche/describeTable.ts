@@ -1,5 +1,5 @@
 import { rateBeloteHand } from '../../bots/beloteTactics';
-import { findMaxBy, getItem, getLastItem } from '../../collections/arrays';
+import { findMaxBy, getItem } from '../../collections/arrays';
 import { getBeloteRanking, type BeloteTrump } from '../../mechanics/beloteRanking';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
@@ -34,7 +34,8 @@ const PASS_BUTTON: ButtonDescription = { label: { code: 'pass' }, move: PASS_MOV
 
 function describeStatus(view: CoincheView, bid: Bid | undefined): Message[] {
   if (!bid) return [];
-  const bidMessage = describeBid(view, bid);
+  // The trump comes first, so that the value does not run into the scores beside it.
+  const bidMessage = describeBid(view, bid, { code: 'pointStatus' }, { code: 'capotStatus' });
   if (view.state.double === null) return [bidMessage];
   return [bidMessage, { code: 'multiplier', value: getMultiplier(view) }];
 }
@@ -89,9 +90,9 @@ function describeBidControls(view: CoincheView, selection: Selection): Controls 
     trump:
       listTrumps(view).find((trump) => trump === choices[TRUMP_PICKER_ID]) ?? getDefaultTrump(view),
   };
-  const isCapot = bid.bidValue === getCapotValue(view);
+
   const bidButton = {
-    label: { ...describeBid(view, bid), code: isCapot ? 'capotBid' : 'placeBid' },
+    label: describeBid(view, bid, { code: 'placeBid' }),
     move: createBidMove(bid.bidValue, bid.trump),
     isPrimary: true,
   };
@@ -99,7 +100,7 @@ function describeBidControls(view: CoincheView, selection: Selection): Controls 
   return {
     question: { code: lastBid ? 'raiseQuestion' : 'openQuestion' },
     instruction: lastBid
-      ? { ...describeBid(view, lastBid), code: 'highestBid', seatIndex: lastBid.takerIndex }
+      ? describeBid(view, lastBid, { code: 'highestBid', seatIndex: lastBid.takerIndex })
       : { code: 'openInstruction' },
     pickers: listBidPickers(view, bid),
     buttons: [PASS_BUTTON, ...listDoubleButtons(view), bidButton],
@@ -110,10 +111,7 @@ function describeBidControls(view: CoincheView, selection: Selection): Controls 
 function describeDoubleControls(view: CoincheView): Controls {
   const isCoinched = view.state.double !== null;
   return {
-    question: {
-      code: isCoinched ? 'surcoincheQuestion' : 'coincheQuestion',
-      seatIndex: getLastItem(view.state.bids).takerIndex,
-    },
+    question: { code: isCoinched ? 'surcoincheQuestion' : 'coincheQuestion' },
     instruction: { code: isCoinched ? 'surcoincheInstruction' : 'coincheInstruction' },
     buttons: [...listDoubleButtons(view), { ...PASS_BUTTON, isPrimary: true }],
   };

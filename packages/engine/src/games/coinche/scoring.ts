@@ -78,8 +78,7 @@ function listStakeItems(
   const createWinnerItem = (label: Message, points: number): ScoreItem =>
     createSideItem(label, TEAM_COUNT, outcome.winnerSideIndex, points);
 
-  const isCapot = contract.bidValue === getCapotValue(round);
-  const bidLabel = { ...describeBid(round, contract), code: isCapot ? 'capotBidItem' : 'bidItem' };
+  const bidLabel = describeBid(round, contract, { code: 'bidItem' }, { code: 'capotBidItem' });
   const items = scoresBid ? [createWinnerItem(bidLabel, stake)] : [];
   const { double } = round.state;
   if (double === null) return items;

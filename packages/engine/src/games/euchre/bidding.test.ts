@@ -5,7 +5,7 @@ import {
   playTestMove,
   validateTestMove,
 } from '../../../test/createTestRound';
-import { createSuitBid } from '../../mechanics/upcardBidding';
+import { createSuitBid, turnUpcard } from '../../mechanics/upcardBidding';
 import { PASS_MOVE, createPlayMove } from '../../round/move';
 import { createSeatView } from '../../round/seatView';
 import { getSeatHand } from '../../round/zones';
@@ -15,16 +15,17 @@ import { createAloneBid } from './legalMoves';
 /** Seat 3 deals and turns up the jack of hearts. */
 function createRoundAfter(passCount, bid, options) {
   const hands = ['9S 10S', '9D 10D', '9C 10C', 'AS AD'];
-  const round = createTestRound(euchre, { hands, zones: { upcard: 'JH' }, options });
+  const round = createTestRound(euchre, { hands, zones: { stock: 'JH' }, options });
+  turnUpcard(round);
   for (let index = 0; index < passCount; index += 1) playTestMove(euchre, round, PASS_MOVE);
   if (bid) playTestMove(euchre, round, bid);
   return round;
 }
 
-test('deals five cards each, an upcard and a kitty of three', () => {
+test('deals five cards each and leaves a kitty of four', () => {
   const { zones } = createTestRound(euchre);
 
-  expect(Object.values(zones).map((cards) => cards.length)).toEqual([3, 5, 5, 5, 5, 1]);
+  expect(Object.values(zones).map((cards) => cards.length)).toEqual([4, 5, 5, 5, 5]);
 });
 
 describe('ordering up', () => {

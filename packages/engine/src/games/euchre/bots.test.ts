@@ -1,5 +1,5 @@
 import { createTestRound } from '../../../test/createTestRound';
-import { createSuitBid } from '../../mechanics/upcardBidding';
+import { createSuitBid, turnUpcard } from '../../mechanics/upcardBidding';
 import { PASS_MOVE } from '../../round/move';
 import { createSeatView } from '../../round/seatView';
 import { euchre } from '.';
@@ -9,7 +9,8 @@ import { createAloneBid } from './legalMoves';
 /** Seat 3 deals and turns up the queen of hearts. */
 function chooseFor(seatIndex, hand, state = {}) {
   const hands = [0, 1, 2, 3].map((index) => (index === seatIndex ? hand : ''));
-  const round = createTestRound(euchre, { hands, zones: { upcard: 'QH' }, state });
+  const round = createTestRound(euchre, { hands, zones: { stock: 'QH' }, state });
+  turnUpcard(round);
   return chooseEasyMove(createSeatView(round, seatIndex));
 }
 

@@ -3,7 +3,12 @@ import { getItem } from '../../collections/arrays';
 import { createRanking } from '../../mechanics/cardRanking';
 import { getContract } from '../../mechanics/contract';
 import { countTricks } from '../../mechanics/tricks';
-import { createSuitBid, getUpcard, isSecondRound } from '../../mechanics/upcardBidding';
+import {
+  createSuitBid,
+  getUpcard,
+  isSecondRound,
+  listBiddableSuits,
+} from '../../mechanics/upcardBidding';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
 import { listSeats } from '../../round/seats';
@@ -16,14 +21,14 @@ import {
 } from '../../table/describeHand';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
 import {
+  UPCARD_AREA,
   describeUpcardBidding,
-  getSelectedSuit,
+  getSuggestedSuit,
   isViewerBidding,
-  listSuitPickers,
-  listUpcardAreas,
 } from '../../table/describeUpcardBidding';
 import type {
   ButtonDescription,
+  Picker,
   SeatDescription,
   Selection,
   TableDescription,
@@ -31,6 +36,22 @@ import type {
 import { createAloneBid, isDealerStuck, validateMove } from './legalMoves';
 import { createEuchreRanking, getRanking, isLeftBower } from './ranking';
 import { getPartner, isSittingOut, type EuchreView } from './state';
+
+const SUIT_PICKER_ID = 'suit';
+const TURNED_DOWN_AREA = { ...UPCARD_AREA, spreadCount: 1, isFaceDown: true };
+
+function getSelectedSuit(view: EuchreView, selection: Selection): Suit {
+  const pickedValue = selection.choices[SUIT_PICKER_ID];
+  return listBiddableSuits(view).find((suit) => suit === pickedValue) ?? getSuggestedSuit(view);
+}
+
+function describeSuitPicker(view: EuchreView, selectedSuit: Suit): Picker {
+  const choices = listBiddableSuits(view).map((suit) => ({
+    value: suit,
+    label: { code: 'suitIcon', suit },
+  }));
+  return { id: SUIT_PICKER_ID, choices, selectedValue: selectedSuit };
+}
 
 function describeBidLabel(view: EuchreView, suit: Suit): Message {
   if (isSecondRound(view)) return { code: 'callSuit', suit };
@@ -44,7 +65,7 @@ function describeBidPrompt(
   if (!isSecondRound(view)) {
     return {
       question: { code: 'upcardQuestion', suit },
-      instruction: { code: 'wouldPickUp', seatIndex: view.dealerIndex, card: getUpcard(view) },
+      instruction: { code: 'wouldPickUp', seatIndex: view.dealerIndex },
     };
   }
   return {
@@ -69,14 +90,14 @@ function describeBidding(view: EuchreView, selection: Selection): TableDescripti
     : createEuchreRanking(view.rules, suit);
   const description: TableDescription = {
     ...describeUpcardBidding(view),
-    areas: listUpcardAreas(isSecondRound(view)),
+    areas: [isSecondRound(view) ? TURNED_DOWN_AREA : UPCARD_AREA],
     hand: describeIdleHand(sortBySuit(getHand(view), ranking)),
   };
   if (!isViewerBidding(view)) return description;
   return {
     ...description,
     ...describeBidPrompt(view, suit),
-    pickers: listSuitPickers(view, suit),
+    pickers: isSecondRound(view) ? [describeSuitPicker(view, suit)] : [],
     buttons: listBidButtons(view, suit),
   };
 }
@@ -98,7 +119,7 @@ function describeDiscard(
   return {
     instruction: isDealer ? { code: 'discardInstruction' } : undefined,
     caption: { code: 'picksUp', seatIndex: view.dealerIndex, card: getUpcard(view) },
-    areas: listUpcardAreas(false),
+    areas: [UPCARD_AREA],
     hand: isDealer
       ? describePlayableHand(cards, (move) => validateMove(view, move))
       : describeIdleHand(cards),

@@ -3,10 +3,10 @@ import { getItem } from '../../collections/arrays';
 import { createPassedOutResult } from '../../mechanics/redeal';
 import { collectTrick, createTrickState, playToTrick } from '../../mechanics/tricks';
 import {
-  UPCARD_ZONE,
   countRemainingPasses,
   isSecondRound,
   passUpcardBid,
+  pickUpUpcard,
   turnUpcard,
 } from '../../mechanics/upcardBidding';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -14,7 +14,7 @@ import { emitCall, emitHold } from '../../round/events';
 import type { Move } from '../../round/move';
 import type { Prompt } from '../../round/round';
 import { getNextSeat } from '../../round/seats';
-import { transferCards, transferZone } from '../../round/transferCards';
+import { transferCards } from '../../round/transferCards';
 import { STOCK_ZONE, getHandZone, getSeatHand } from '../../round/zones';
 import { ALONE_CHOICE } from './legalMoves';
 import { getRanking } from './ranking';
@@ -65,9 +65,8 @@ function makeTrump(round: EuchreRound, contract: EuchreContract): void {
 
 /** The discard comes first, so that it is never the upcard and every seat knows where that is. */
 function exchangeUpcard(round: EuchreRound, card: Card): void {
-  const handZone = getHandZone(round.dealerIndex);
-  transferCards(round, handZone, STOCK_ZONE, [card], { toIndex: 0 });
-  transferZone(round, UPCARD_ZONE, handZone);
+  transferCards(round, getHandZone(round.dealerIndex), STOCK_ZONE, [card], { toIndex: 0 });
+  pickUpUpcard(round, round.dealerIndex);
   round.state.isDiscarding = false;
   passTurnFrom(round, round.dealerIndex);
 }

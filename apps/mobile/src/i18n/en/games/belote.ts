@@ -53,6 +53,7 @@ export const belote: GameText = {
     ...BELOTE_MESSAGES,
     takeQuestion: 'Take {{suit}} as trump?',
     takeOtherSuitQuestion: 'Take with another suit?',
+    wouldPickUp: 'You would pick up the {{card}}',
     takeSuit: 'Take {{suitIcon}}',
     tookSuit: '{{player}} takes with {{suit}}',
     tookSuit_self: 'You take with {{suit}}',

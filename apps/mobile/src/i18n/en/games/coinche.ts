@@ -65,6 +65,8 @@ export const coinche: GameText = {
     surcoinche: 'Surcoinche',
     pointBid: '{{value}} {{term}}',
     capotBid: 'Capot {{term}}',
+    pointStatus: '{{term}} {{value}}',
+    capotStatus: '{{term}} capot',
     multiplier: '×{{value}}',
     placeBid: 'Bid {{value}} {{term}}',
     openQuestion: 'Open the bidding?',

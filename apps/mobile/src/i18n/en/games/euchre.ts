@@ -55,6 +55,7 @@ export const euchre: GameText = {
   presets: {},
   messages: {
     upcardQuestion: 'Make {{suit}} trump?',
+    wouldPickUp: '{{player}} would pick it up',
     otherSuitQuestion: 'Call another suit?',
     stuckQuestion: 'Choose the trump',
     callInstruction: 'Your team would need 3 tricks',
