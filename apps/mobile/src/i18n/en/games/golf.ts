@@ -56,8 +56,6 @@ export const golf: GameText = {
   messages: {
     drawn: 'Drawn',
     draw: 'Draw',
-    knock: 'Knock',
-    knocked: '{{player}} knocked',
     knockedNote: 'Knocked',
     lastTurns: 'Last turns',
     showing: 'You show {{value}}',

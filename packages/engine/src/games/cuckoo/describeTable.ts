@@ -1,0 +1,57 @@
+import {
+  describeLoss,
+  getNextActiveSeat,
+  isShowdownOver,
+  listLosingCards,
+} from '../../mechanics/lives';
+import type { Message } from '../../round/message';
+import { listSeats } from '../../round/seats';
+import { STOCK_ZONE, getHand } from '../../round/zones';
+import { describeIdleHand } from '../../table/describeHand';
+import { describeElimination, describeLivesSeat } from '../../table/describeLives';
+import type { SeatDescription, TableDescription } from '../../table/tableDescription';
+import { KEEP_MOVE, SWAP_MOVE } from './legalMoves';
+import { findGivenCard, getCurrentSeat, type CuckooView } from './state';
+
+type Controls = Pick<TableDescription, 'question' | 'instruction' | 'buttons'>;
+
+function describeSeat(view: CuckooView, seatIndex: number): SeatDescription {
+  const { outcomes, activeSeatIndexes } = view.state;
+  const seat = describeLivesSeat(view, seatIndex);
+  const outcome = outcomes[activeSeatIndexes.indexOf(seatIndex)];
+  return outcome && !isShowdownOver(view) ? { ...seat, bubble: { code: outcome } } : seat;
+}
+
+function describeInstruction(view: CuckooView): Message {
+  const card = findGivenCard(view);
+  if (card !== null) return { code: 'gaveCard', card };
+  if (view.seatIndex === view.dealerIndex) return { code: 'swapWithStock' };
+  return { code: 'swapWithNeighbor', seatIndex: getNextActiveSeat(view, view.seatIndex) };
+}
+
+function describeControls(view: CuckooView): Controls {
+  if (getCurrentSeat(view) !== view.seatIndex) return { instruction: describeElimination(view) };
+  const isDealer = view.seatIndex === view.dealerIndex;
+  return {
+    question: { code: 'keepThisCard' },
+    instruction: describeInstruction(view),
+    buttons: [
+      { label: { code: isDealer ? 'cut' : 'swap' }, move: SWAP_MOVE },
+      { label: { code: 'keep' }, move: KEEP_MOVE, isPrimary: true },
+    ],
+  };
+}
+
+export function describeTable(view: CuckooView): TableDescription {
+  return {
+    status: [{ code: 'deals', seatIndex: view.dealerIndex }],
+    caption: isShowdownOver(view) ? describeLoss(view) : (view.state.caption ?? undefined),
+    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
+    areas: [
+      { kind: 'trick', highlightedCards: listLosingCards(view) },
+      { kind: 'stack', zoneId: STOCK_ZONE },
+    ],
+    hand: describeIdleHand(getHand(view)),
+    ...describeControls(view),
+  };
+}
