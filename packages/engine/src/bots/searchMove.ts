@@ -16,6 +16,8 @@ import { createRoundSampler, type HoldConstraint, type ZoneConstraint } from './
 export interface SearchStrategy<State, Options extends GameOptions, PrivateState> {
   /** The moves to compare. The first wins a tie, so list the Easy bot's choice first. */
   candidates: readonly Move[];
+  /** By how much on average another candidate must beat the first, so that noise cannot. */
+  minAdvantage?: number;
   getPrompt(round: Round<State, Options, PrivateState>): Prompt;
   applyMove(round: Round<State, Options, PrivateState>, seatIndex: number, move: Move): void;
   /** Plays every seat in a playout. It sees a sampled world, never the real one. */
@@ -90,6 +92,9 @@ export function* searchMove<State, Options extends GameOptions, PrivateState>(
         const result = runPlayout(round, strategy, context);
         const margin = result ? getPointMargin(view, result.points) : 0;
         candidate.totalValue += strategy.evaluate?.(round, result) ?? margin;
+        if (candidate.move === strategy.candidates[0]) {
+          candidate.totalValue += strategy.minAdvantage ?? 0;
+        }
         yield bestMove;
       }
       bestMove = findMaxBy(candidates, (candidate) => candidate.totalValue).move;
