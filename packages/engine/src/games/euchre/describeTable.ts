@@ -1,8 +1,6 @@
-import type { Suit } from '../../cards/card';
-import { getItem } from '../../collections/arrays';
+import { getSuit, type Suit } from '../../cards/card';
 import { createRanking } from '../../mechanics/cardRanking';
 import { getContract } from '../../mechanics/contract';
-import { countTricks } from '../../mechanics/tricks';
 import {
   createSuitBid,
   getUpcard,
@@ -35,7 +33,7 @@ import type {
 } from '../../table/tableDescription';
 import { createAloneBid, isDealerStuck, validateMove } from './legalMoves';
 import { createEuchreRanking, getRanking, isLeftBower } from './ranking';
-import { getPartner, isSittingOut, type EuchreView } from './state';
+import { countSideTricks, isSittingOut, type EuchreView } from './state';
 
 const SUIT_PICKER_ID = 'suit';
 const TURNED_DOWN_AREA = { ...UPCARD_AREA, spreadCount: 1, isFaceDown: true };
@@ -70,7 +68,10 @@ function describeBidPrompt(
   }
   return {
     question: { code: isDealerStuck(view) ? 'stuckQuestion' : 'otherSuitQuestion' },
-    instruction: { code: isDealerStuck(view) ? 'dealerMustCall' : 'callInstruction' },
+    instruction: {
+      code: isDealerStuck(view) ? 'dealerMustCall' : 'callInstruction',
+      suit: getSuit(getUpcard(view)),
+    },
   };
 }
 
@@ -102,13 +103,16 @@ function describeBidding(view: EuchreView, selection: Selection): TableDescripti
   };
 }
 
-/** Both partners show their side's tricks, since only the sum matters. */
+/** The viewer's own seat shows the tricks of both sides, its own first. */
 function describeSeat(view: EuchreView, seatIndex: number): SeatDescription {
-  if (isSittingOut(view, seatIndex)) return { isOut: true, note: { code: 'sittingOut' } };
-  const trickCounts = countTricks(view);
-  const count = getItem(trickCounts, seatIndex) + getItem(trickCounts, getPartner(view, seatIndex));
-  const isMaker = seatIndex === getContract(view).makerIndex;
-  return { note: { code: isMaker ? 'makerNote' : 'trickCount', count } };
+  const isOut = isSittingOut(view, seatIndex);
+  if (seatIndex === view.seatIndex) {
+    const value = countSideTricks(view, seatIndex);
+    const total = view.state.completedTricks.length - value;
+    return { isOut, note: { code: 'trickTally', value, total } };
+  }
+  if (isOut) return { isOut, note: { code: 'sittingOut' } };
+  return seatIndex === getContract(view).makerIndex ? { note: { code: 'maker' } } : {};
 }
 
 function describeDiscard(
@@ -135,6 +139,7 @@ function describePlay(view: EuchreView): TableDescription {
   const leftBowers = getHand(view).filter((card) => isLeftBower(card, trump));
   return {
     ...play,
+    instruction: isSittingOut(view, view.seatIndex) ? { code: 'partnerIsAlone' } : play.instruction,
     status: [isAlone ? { code: 'aloneStatus', suit: trump } : describeTrump(ranking)],
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
     hand: markCards(play.hand, leftBowers),

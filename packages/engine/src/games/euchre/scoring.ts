@@ -1,13 +1,11 @@
-import { countWhere } from '../../collections/arrays';
 import { getContract } from '../../mechanics/contract';
 import { createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
-import { isSameSide } from '../../mechanics/sideCards';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
 import type { RoundResult } from '../../round/round';
 import { getNextSeat, getSeatSide } from '../../round/seats';
 import { TEAM_COUNT } from './rules';
-import type { EuchreRound } from './state';
+import { countSideTricks, type EuchreRound } from './state';
 
 interface Outcome {
   points: number;
@@ -38,9 +36,7 @@ function getOutcome(round: EuchreRound, makerTrickCount: number): Outcome {
 export function scoreRound(round: EuchreRound): RoundResult<null> {
   const { completedTricks } = round.state;
   const { makerIndex } = getContract(round);
-  const makerTrickCount = countWhere(completedTricks, (trick) =>
-    isSameSide(round, trick.winnerIndex, makerIndex),
-  );
+  const makerTrickCount = countSideTricks(round, makerIndex);
   const outcome = getOutcome(round, makerTrickCount);
   const scoringSeatIndex = outcome === EUCHRE ? getNextSeat(round, makerIndex) : makerIndex;
   const label = { ...outcome.label, value: makerTrickCount, total: completedTricks.length };

@@ -1,5 +1,7 @@
 import type { Suit } from '../../cards/card';
+import { countWhere } from '../../collections/arrays';
 import { getContract } from '../../mechanics/contract';
+import { isSameSide } from '../../mechanics/sideCards';
 import type { TrickState } from '../../mechanics/tricks';
 import type { UpcardBiddingState } from '../../mechanics/upcardBidding';
 import type { Round, RoundData, SeatView } from '../../round/round';
@@ -34,4 +36,11 @@ export function isSittingOut(round: EuchreData, seatIndex: number): boolean {
 
 export function getTrickSize(round: EuchreData): number {
   return getContract(round).isAlone ? round.seatCount - 1 : round.seatCount;
+}
+
+/** Counts the tricks that `seatIndex` and its partner have won. */
+export function countSideTricks(round: EuchreData, seatIndex: number): number {
+  return countWhere(round.state.completedTricks, (trick) =>
+    isSameSide(round, trick.winnerIndex, seatIndex),
+  );
 }
