@@ -5,9 +5,14 @@ import { createDatabaseIfMissing } from './databaseAdmin';
 import { readDevEnvironment } from './devEnvironment';
 import { createDevServices } from './devServices';
 import { getLanAddress } from './lanAddress';
+import { startSmtpListener } from './smtpListener';
 
 runProcess(async () => {
-  const config = parseConfig(readDevEnvironment());
+  // The subject starts with the code. A configured SMTP_URL takes precedence.
+  const smtpListener = await startSmtpListener(({ recipients, subject = '' }) =>
+    console.log(`Email to ${recipients.join(', ')}: ${subject}`),
+  );
+  const config = parseConfig({ SMTP_URL: smtpListener.url, ...readDevEnvironment() });
   await createDatabaseIfMissing(config.databaseUrl);
   const server = await createServer(createDevServices(config, 1));
   console.log(`Card Table server: http://${getLanAddress()}:${server.port}`);

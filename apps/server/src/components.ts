@@ -1,3 +1,5 @@
+import { AccountService } from './accounts/AccountService';
+import { EmailCodeService } from './accounts/EmailCodeService';
 import { SessionService } from './auth/SessionService';
 import { createClientAddressReader, type GetClientAddress } from './http/clientAddress';
 import { createRateLimiters, type RateLimiters } from './http/RateLimiter';
@@ -17,6 +19,8 @@ export interface Components extends Services {
   rateLimiters: RateLimiters;
   uptime: Uptime;
   sessions: SessionService;
+  emailCodes: EmailCodeService;
+  accounts: AccountService;
   tables: TableStore;
   tableCodes: TableCodeLookup;
   membership: MembershipService;
@@ -32,12 +36,22 @@ export function createComponents(services: Services): Components {
   const tables = new TableStore(database, clock, pubSub);
   const appendMove = createMoveAppender(database);
   const matches = new MatchService({ ...services, tables, uptime, appendMove });
+  const sessions = new SessionService(
+    database,
+    clock,
+    pubSub,
+    rateLimiters.guestCreation,
+    config.sessionSecret,
+  );
+  const emailCodes = new EmailCodeService(services, rateLimiters);
   return {
     ...services,
     getClientAddress: createClientAddressReader(config.trustedProxies),
     rateLimiters,
     uptime,
-    sessions: new SessionService(database, clock, rateLimiters.guestCreation, config.sessionSecret),
+    sessions,
+    emailCodes,
+    accounts: new AccountService(database, sessions, emailCodes, tables),
     tables,
     tableCodes: new TableCodeLookup(database, rateLimiters.failedLookup),
     membership: new MembershipService(tables),

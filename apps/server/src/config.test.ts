@@ -4,6 +4,7 @@ const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://localhost/card_table',
   SESSION_SECRET: 's'.repeat(32),
   PUBLIC_URL: 'https://cardtable.example',
+  SMTP_URL: 'smtps://mail.cardtable.example',
 };
 
 test('the port defaults to 3000', () => {
@@ -21,6 +22,8 @@ test.each([
   ['DATABASE_URL', 'localhost'],
   ['SESSION_SECRET', 'secret'],
   ['PUBLIC_URL', 'cardtable.example'],
+  ['SMTP_URL', undefined],
+  ['SMTP_URL', 'mail.cardtable.example'],
   ['PORT', 'http'],
   ['TRUSTED_PROXIES', '10.0.0.1,proxy'],
   ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],

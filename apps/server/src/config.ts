@@ -6,6 +6,8 @@ const MIN_SESSION_SECRET_LENGTH = 32;
 
 export interface RateLimitConfig {
   guestsPerHour: number;
+  codesPerEmailPerHour: number;
+  codesPerClientPerHour: number;
   failedLookupsPerMinute: number;
   emojisPerMinute: number;
   liveMessagesPerMinute: number;
@@ -23,6 +25,8 @@ export interface Config {
   databaseUrl: string;
   sessionSecret: string;
   publicUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
   logLevel: string;
   trustedProxies: string[];
   rateLimits: RateLimitConfig;
@@ -34,9 +38,13 @@ interface Environment {
   DATABASE_URL: string;
   SESSION_SECRET: string;
   PUBLIC_URL: string;
+  SMTP_URL: string;
+  MAIL_FROM?: string;
   LOG_LEVEL: string;
   TRUSTED_PROXIES: string[];
   GUESTS_PER_HOUR: number;
+  CODES_PER_EMAIL_PER_HOUR: number;
+  CODES_PER_CLIENT_PER_HOUR: number;
   FAILED_LOOKUPS_PER_MINUTE: number;
   EMOJIS_PER_MINUTE: number;
   LIVE_MESSAGES_PER_MINUTE: number;
@@ -71,9 +79,15 @@ const environmentSchema = Joi.object<Environment>({
     .messages({ 'string.pattern.base': '{{#label}} must start with postgres://' }),
   SESSION_SECRET: Joi.string().min(MIN_SESSION_SECRET_LENGTH).required(),
   PUBLIC_URL: httpUrl.required(),
+  SMTP_URL: Joi.string()
+    .uri({ scheme: ['smtp', 'smtps'] })
+    .required(),
+  MAIL_FROM: Joi.string(),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   TRUSTED_PROXIES: createListSchema(Joi.string().ip()),
   GUESTS_PER_HOUR: limit.default(120),
+  CODES_PER_EMAIL_PER_HOUR: limit.default(5),
+  CODES_PER_CLIENT_PER_HOUR: limit.default(60),
   FAILED_LOOKUPS_PER_MINUTE: limit.default(30),
   EMOJIS_PER_MINUTE: limit.default(20),
   LIVE_MESSAGES_PER_MINUTE: limit.default(120),
@@ -102,10 +116,15 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
     databaseUrl: environment.DATABASE_URL,
     sessionSecret: environment.SESSION_SECRET,
     publicUrl: environment.PUBLIC_URL,
+    smtpUrl: environment.SMTP_URL,
+    mailFrom:
+      environment.MAIL_FROM ?? `Card Table <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,
     logLevel: environment.LOG_LEVEL,
     trustedProxies: environment.TRUSTED_PROXIES,
     rateLimits: {
       guestsPerHour: environment.GUESTS_PER_HOUR,
+      codesPerEmailPerHour: environment.CODES_PER_EMAIL_PER_HOUR,
+      codesPerClientPerHour: environment.CODES_PER_CLIENT_PER_HOUR,
       failedLookupsPerMinute: environment.FAILED_LOOKUPS_PER_MINUTE,
       emojisPerMinute: environment.EMOJIS_PER_MINUTE,
       liveMessagesPerMinute: environment.LIVE_MESSAGES_PER_MINUTE,

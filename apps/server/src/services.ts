@@ -6,6 +6,7 @@ import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import { createDatabase } from './database/connection';
 import type { Database } from './database/schema';
+import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createInProcessPubSub, type PubSub } from './pubSub';
 
 /** Everything that the server takes from outside. It closes `database` and `botPool` on stop. */
@@ -15,6 +16,7 @@ export interface Services {
   database: Database;
   clock: Clock;
   pubSub: PubSub;
+  mailer: Mailer;
   botPool: BotPool;
   /** Multiplies bot delays and the time allowed for animations; 1 in play. */
   paceScale: number;
@@ -35,6 +37,7 @@ export function createServices(config: Config, overrides: Partial<Services> = {}
     database: createDatabase(config.databaseUrl, logger),
     clock: systemClock,
     pubSub: createInProcessPubSub(),
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     botPool: overrides.botPool ?? createBotPool(path.join(__dirname, 'botWorker.js'), 1),
     paceScale: 1,
     middleware: [],

@@ -3,6 +3,7 @@ import { HEARTBEAT_INTERVAL_MS, type CreateTableRequest, type Profile } from '@c
 import { afterAll, afterEach, beforeAll, beforeEach, jest } from '@jest/globals';
 import { dropDatabase } from '../dev/databaseAdmin';
 import type { Database } from '../src/database/schema';
+import { signInWithEmail } from './accounts';
 import { ManualClock } from './ManualClock';
 import { TestClient } from './TestClient';
 import {
@@ -76,6 +77,13 @@ export class ServerFixture {
 
   async signIn(profile?: Partial<Profile>): Promise<TestClient> {
     const client = await TestClient.signIn(this, profile);
+    this.clients.push(client);
+    return client;
+  }
+
+  /** Signs a new guest in, by default to a new account. */
+  async signInAccount(profile?: Partial<Profile>, email?: string): Promise<TestClient> {
+    const client = await signInWithEmail(await TestClient.signIn(this, profile), email);
     this.clients.push(client);
     return client;
   }

@@ -5,6 +5,7 @@ import { createDevServices } from '../dev/devServices';
 import { parseConfig } from '../src/config';
 import { createServer } from '../src/createServer';
 import type { Services } from '../src/services';
+import { startTestMailbox } from './testMailbox';
 
 const DATABASE_SUFFIX_BYTES = 6;
 const TEST_PLAYOUT_BUDGET_SCALE = 0.01;
@@ -40,13 +41,17 @@ export async function createTestDatabase(): Promise<string> {
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { paceScale = 0, playoutBudgetScale = TEST_PLAYOUT_BUDGET_SCALE } = options;
   const databaseUrl = options.databaseUrl ?? (await createTestDatabase());
+  const mailbox = await startTestMailbox();
   const config = parseConfig({
     PORT: '0',
     DATABASE_URL: databaseUrl,
     SESSION_SECRET: 'session-secret-of-the-test-server',
     PUBLIC_URL: 'https://cardtable.example',
+    SMTP_URL: mailbox.url,
     LOG_LEVEL: 'error',
     GUESTS_PER_HOUR: UNREACHABLE_LIMIT,
+    CODES_PER_EMAIL_PER_HOUR: UNREACHABLE_LIMIT,
+    CODES_PER_CLIENT_PER_HOUR: UNREACHABLE_LIMIT,
     FAILED_LOOKUPS_PER_MINUTE: UNREACHABLE_LIMIT,
     EMOJIS_PER_MINUTE: UNREACHABLE_LIMIT,
     LIVE_MESSAGES_PER_MINUTE: UNREACHABLE_LIMIT,
@@ -57,12 +62,14 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     getPublicUrl: () => config.publicUrl,
     ...options.services,
   });
+  services.middleware.push(mailbox.middleware);
   const server = await createServer(services);
   return {
     url: `http://127.0.0.1:${server.port}`,
     services,
     async stop() {
       await server.stop();
+      await mailbox.stop();
       if (options.databaseUrl === undefined) await dropDatabase(databaseUrl);
     },
   };

@@ -2,6 +2,7 @@
 export const ERROR_STATUSES = {
   invalidRequest: 400,
   unauthorized: 401,
+  accountRequired: 403,
   notMember: 403,
   notHost: 403,
   routeNotFound: 404,
@@ -17,7 +18,9 @@ export const ERROR_STATUSES = {
   playerNotIdle: 409,
   nonceRejected: 409,
   stalePrompt: 409,
+  codeExpired: 410,
   payloadTooLarge: 413,
+  codeIncorrect: 422,
   nameTooShort: 422,
   nameTooLong: 422,
   nameInvalid: 422,
@@ -28,6 +31,7 @@ export const ERROR_STATUSES = {
   illegalMove: 422,
   rateLimited: 429,
   internalError: 500,
+  mailUnavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,4 +1,5 @@
 import type { BotLevel, MatchRecord, Move, OptionSelection } from '@card-table/engine';
+import type { Account, Settings } from './account';
 import type { EmojiId } from './cosmetics';
 import type { TurnTimeoutSeconds } from './limits';
 import type { SeatMatchState } from './match';
@@ -9,17 +10,23 @@ export interface GuestSessionRequest extends Partial<Profile> {
   deviceId: string;
 }
 
-export interface SessionResponse {
+/** `POST /auth/guest`, `POST /auth/verify` */
+export interface SessionResponse extends UserResponse {
   token: string;
-  user: Player;
 }
 
 /** `PATCH /me` */
-export type UpdateProfileRequest = Partial<Profile>;
+export interface UpdateProfileRequest extends Partial<Profile> {
+  settings?: Partial<Settings>;
+}
 
 /** `GET /me`, `PATCH /me` */
 export interface UserResponse {
   user: Player;
+  /** Null for a guest. */
+  account: Account | null;
+  /** The settings that any of the user's devices has saved. */
+  settings: Partial<Settings>;
 }
 
 export interface ActiveTable {

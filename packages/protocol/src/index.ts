@@ -1,3 +1,4 @@
+export * from './account';
 export * from './cosmetics';
 export * from './displayName';
 export * from './errors';

@@ -1,28 +1,39 @@
 import type { GuestSessionRequest, SessionResponse } from '@card-table/protocol';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import { createHash, createSecretKey, type KeyObject } from 'node:crypto';
+import { createSecretKey, type KeyObject } from 'node:crypto';
+import { loadUser } from '../accounts/accountRepository';
 import type { Clock } from '../clock';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/ApiError';
 import type { RateLimiter } from '../http/RateLimiter';
+import { getSessionEndChannel, SESSION_REVOCATIONS_CHANNEL } from '../live/rooms';
+import type { PubSub } from '../pubSub';
 import { generateGuestProfile, mergeProfile } from '../users/profile';
-import { getPlayer, insertGuest } from '../users/userRepository';
-import { findActiveSession, insertSession, lockDevice, type Session } from './sessionRepository';
+import { insertGuest } from '../users/userRepository';
+import {
+  findActiveSession,
+  hashDeviceId,
+  insertSession,
+  lockDevice,
+  type Session,
+} from './sessionRepository';
 
 const TOKEN_ALGORITHM = 'HS256';
 const TOKEN_LIFETIME_MS = 90 * 24 * 3_600_000;
-/** A revoked session stays usable for at most this long. */
+/** A session whose revocation was not announced stays usable for at most this long. */
 const TOKEN_CACHE_TTL_MS = 30_000;
 const TOKEN_CACHE_SIZE = 50_000;
 
 export class SessionService {
   private readonly signingKey: KeyObject;
   private readonly sessionsByToken: LRUCache<string, Session>;
+  private readonly revokedSessionIds = new LRUCache<string, true>({ max: TOKEN_CACHE_SIZE });
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly pubSub: PubSub,
     private readonly guestCreationLimiter: RateLimiter,
     sessionSecret: string,
   ) {
@@ -33,11 +44,12 @@ export class SessionService {
       ttlResolution: 0,
       perf: clock,
     });
+    pubSub.subscribe(SESSION_REVOCATIONS_CHANNEL, (id) => this.revokedSessionIds.set(id, true));
   }
 
-  /** Returns a token for the device's guest, and creates that guest on the first call. */
+  /** Returns a token for the device's user, and creates a guest for a device that has none. */
   async signInGuest(request: GuestSessionRequest, clientAddress: string): Promise<SessionResponse> {
-    const deviceIdHash = createHash('sha256').update(request.deviceId).digest('hex');
+    const deviceIdHash = hashDeviceId(request.deviceId);
     const session = await this.database.transaction().execute(async (transaction) => {
       await lockDevice(transaction, deviceIdHash);
       const existingSession = await findActiveSession(transaction, 'device_id_hash', deviceIdHash);
@@ -49,15 +61,27 @@ export class SessionService {
       const guest = await insertGuest(transaction, profile, now);
       return insertSession(transaction, guest.id, deviceIdHash, now);
     });
+    return this.createResponse(session);
+  }
+
+  async createResponse(session: Session): Promise<SessionResponse> {
     return {
       token: await this.signToken(session),
-      user: await getPlayer(this.database, session.userId),
+      ...(await loadUser(this.database, session.userId)),
     };
+  }
+
+  /** Makes every process refuse the sessions at once, and close their sockets. */
+  announceRevocations(sessionIds: string[]): void {
+    for (const sessionId of sessionIds) {
+      this.pubSub.publish(SESSION_REVOCATIONS_CHANNEL, sessionId);
+      this.pubSub.publish(getSessionEndChannel(sessionId), sessionId);
+    }
   }
 
   async authenticate(token: string): Promise<Session> {
     const cachedSession = this.sessionsByToken.get(token);
-    if (cachedSession) return cachedSession;
+    if (cachedSession && !this.revokedSessionIds.has(cachedSession.id)) return cachedSession;
 
     const session = await findActiveSession(this.database, 'id', await this.readSessionId(token));
     if (!session) throw new ApiError('unauthorized');

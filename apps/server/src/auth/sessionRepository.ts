@@ -1,9 +1,22 @@
 import { sql } from 'kysely';
+import { createHash } from 'node:crypto';
 import type { Database } from '../database/schema';
 
 export interface Session {
   id: string;
   userId: string;
+  /** Constant, since signing in replaces the session. */
+  isGuest: boolean;
+}
+
+const SESSION_COLUMNS = [
+  'id',
+  'user_id as userId',
+  sql<boolean>`(select is_guest from users where users.id = sessions.user_id)`.as('isGuest'),
+] as const;
+
+export function hashDeviceId(deviceId: string): string {
+  return createHash('sha256').update(deviceId).digest('hex');
 }
 
 /** Serializes concurrent sign-ins of one device until the transaction ends. */
@@ -20,7 +33,7 @@ export function findActiveSession(
 ): Promise<Session | undefined> {
   return database
     .selectFrom('sessions')
-    .select(['id', 'user_id as userId'])
+    .select(SESSION_COLUMNS)
     .where(column, '=', value)
     .where('revoked_at', 'is', null)
     .executeTakeFirst();
@@ -35,6 +48,23 @@ export function insertSession(
   return database
     .insertInto('sessions')
     .values({ user_id: userId, device_id_hash: deviceIdHash, created_at: now })
-    .returning(['id', 'user_id as userId'])
+    .returning(SESSION_COLUMNS)
     .executeTakeFirstOrThrow();
+}
+
+/** Returns the ids of the sessions that were active. */
+export async function revokeSessions(
+  database: Database,
+  column: 'id' | 'user_id',
+  value: string,
+  now: Date,
+): Promise<string[]> {
+  const rows = await database
+    .updateTable('sessions')
+    .set({ revoked_at: now })
+    .where(column, '=', value)
+    .where('revoked_at', 'is', null)
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
 }

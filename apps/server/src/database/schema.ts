@@ -9,7 +9,15 @@ import type {
   RoundResult,
   Rules,
 } from '@card-table/engine';
-import type { AvatarId, CosmeticIds, TableStatus, TurnTimeoutSeconds } from '@card-table/protocol';
+import type {
+  AvatarId,
+  CosmeticIds,
+  Language,
+  Role,
+  Settings,
+  TableStatus,
+  TurnTimeoutSeconds,
+} from '@card-table/protocol';
 import type { ColumnType, Generated, Kysely } from 'kysely';
 
 /** Read as a parsed value and written as JSON text. */
@@ -18,6 +26,7 @@ type NullableJson<Value> = ColumnType<Value | null, string | undefined, string>;
 
 export type MatchStatus = 'playing' | 'finished' | 'abandoned';
 export type MatchOutcome = 'win' | 'draw' | 'loss';
+export type CodePurpose = 'signIn' | 'deletion';
 export type MoveSource = 'player' | 'bot' | 'timeout';
 
 interface UserRow {
@@ -25,6 +34,11 @@ interface UserRow {
   display_name: string;
   avatar_id: AvatarId;
   is_guest: Generated<boolean>;
+  email: string | null;
+  friend_code: string | null;
+  role: Generated<Role>;
+  settings: ColumnType<Partial<Settings>, undefined, string>;
+  language: Generated<Language>;
   created_at: Date;
   last_seen_at: Date;
 }
@@ -35,6 +49,14 @@ interface SessionRow {
   device_id_hash: string;
   created_at: Date;
   revoked_at: Date | null;
+}
+
+interface EmailCodeRow {
+  email: string;
+  purpose: CodePurpose;
+  code_hash: string;
+  attempt_count: number;
+  expires_at: Date;
 }
 
 interface TableRow {
@@ -131,6 +153,7 @@ interface UptimeRow {
 export interface Schema {
   users: UserRow;
   sessions: SessionRow;
+  email_codes: EmailCodeRow;
   tables: TableRow;
   seats: SeatRow;
   matches: MatchRow;

@@ -27,6 +27,8 @@ export class RateLimiter {
 
 export interface RateLimiters {
   guestCreation: RateLimiter;
+  codePerEmail: RateLimiter;
+  codePerClient: RateLimiter;
   failedLookup: RateLimiter;
   emoji: RateLimiter;
   liveMessage: RateLimiter;
@@ -35,6 +37,8 @@ export interface RateLimiters {
 export function createRateLimiters(config: RateLimitConfig): RateLimiters {
   return {
     guestCreation: new RateLimiter(config.guestsPerHour, HOUR_SECONDS),
+    codePerEmail: new RateLimiter(config.codesPerEmailPerHour, HOUR_SECONDS),
+    codePerClient: new RateLimiter(config.codesPerClientPerHour, HOUR_SECONDS),
     failedLookup: new RateLimiter(config.failedLookupsPerMinute, MINUTE_SECONDS),
     emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
     liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),

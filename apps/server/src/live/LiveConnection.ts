@@ -12,7 +12,7 @@ import { ApiError } from '../http/ApiError';
 import type { Unsubscribe } from '../pubSub';
 import type { LiveSocket } from './LiveSocket';
 import { parseClientMessage } from './parseClientMessage';
-import { getDeviceChannel, getRevocationChannel, getUserRoom } from './rooms';
+import { getDeviceChannel, getRevocationChannel, getSessionEndChannel, getUserRoom } from './rooms';
 import { TableSubscription } from './TableSubscription';
 
 const CLOSE_GOING_AWAY = 1001;
@@ -106,6 +106,10 @@ export class LiveConnection {
     this.unsubscribers = [
       pubSub.subscribe(getUserRoom(userId), forwardEvent),
       pubSub.subscribe(getRevocationChannel(userId), (tableId) => subscription.revoke(tableId)),
+      pubSub.subscribe(
+        getSessionEndChannel(sessionId),
+        () => void this.close(CLOSE_CODES.unauthorized),
+      ),
       pubSub.subscribe(getDeviceChannel(sessionId), (connectionId) => {
         if (connectionId !== this.id)
           void this.close(CLOSE_CODES.replaced, { keepsSeatConnected: true });

@@ -19,6 +19,14 @@ export function getDeviceChannel(sessionId: string): string {
   return `device:${sessionId}`;
 }
 
+/** Carries the id of every revoked session, to each process's token cache. */
+export const SESSION_REVOCATIONS_CHANNEL = 'session-revocations';
+
+/** Tells the session's socket that the session is revoked. */
+export function getSessionEndChannel(sessionId: string): string {
+  return `session-end:${sessionId}`;
+}
+
 export function publishToTable(pubSub: PubSub, tableId: string, event: TableRoomEvent): void {
   pubSub.publish(getTableRoom(tableId), JSON.stringify(event));
 }

@@ -72,4 +72,5 @@ export async function runSweeps(components: Components): Promise<void> {
   });
   await closeIdleTables(components);
   await resumeDueMatches(components);
+  await components.emailCodes.deleteExpiredCodes();
 }

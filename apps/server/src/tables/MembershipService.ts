@@ -22,7 +22,7 @@ import { insertTable } from './tableRepository';
 import type { TableStore, TableTransaction } from './TableStore';
 
 /** Leaving a match is a loss, so creating or joining a table never does it implicitly. */
-async function leavePreviousTable(
+export async function leavePreviousTable(
   table: Table,
   userId: string,
   transaction: TableTransaction,
@@ -34,7 +34,7 @@ async function leavePreviousTable(
 }
 
 /** Locks `tableId`, after taking the user out of any other table. */
-async function lockNextTable(
+export async function lockNextTable(
   tableId: string,
   userId: string,
   transaction: TableTransaction,

@@ -1,24 +1,10 @@
-import { pickRandomItem } from '@card-table/engine';
-import {
-  TABLE_CODE_ALPHABET,
-  TABLE_CODE_LENGTH,
-  type MatchCommitment,
-  type Player,
-} from '@card-table/protocol';
+import { TABLE_CODE_LENGTH, type MatchCommitment, type Player } from '@card-table/protocol';
 import type { Insertable } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { randomInt } from 'node:crypto';
 import type { Database, Schema } from '../database/schema';
+import { generateCode } from '../generateCode';
 import { ApiError } from '../http/ApiError';
-import { containsProfanity } from '../users/wordFilter';
 import type { Table } from './table';
-
-function generateTableCode(): string {
-  const alphabet = Array.from(TABLE_CODE_ALPHABET);
-  const pickCharacter = (): string => pickRandomItem(alphabet, { nextIndex: randomInt });
-  const code = Array.from({ length: TABLE_CODE_LENGTH }, pickCharacter).join('');
-  return containsProfanity(code) ? generateTableCode() : code;
-}
 
 /** Inserts the table, without seats, under a code that no open table has. Returns its id. */
 export async function insertTable(
@@ -27,7 +13,7 @@ export async function insertTable(
 ): Promise<string> {
   const insertedRow = await database
     .insertInto('tables')
-    .values({ ...row, code: generateTableCode() })
+    .values({ ...row, code: generateCode(TABLE_CODE_LENGTH) })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

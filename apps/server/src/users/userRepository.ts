@@ -1,6 +1,7 @@
 import type { Player, Profile } from '@card-table/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { ApiError } from '../http/ApiError';
 
 const PLAYER_COLUMNS = ['id', 'display_name as displayName', 'avatar_id as avatarId'] as const;
 
@@ -32,7 +33,7 @@ export function markPlayerSeen(database: Database, userId: string, now: Date): P
     .set({ last_seen_at: now })
     .where('id', '=', userId)
     .returning(PLAYER_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
 }
 
 export function updateProfile(

@@ -1,27 +1,39 @@
-import type { ActiveTableResponse, UpdateProfileRequest, UserResponse } from '@card-table/protocol';
+import type { ActiveTableResponse, UpdateProfileRequest } from '@card-table/protocol';
 import { Hono } from 'hono';
 import Joi from 'joi';
+import { loadUser, mergeSettings } from '../accounts/accountRepository';
+import { settingsSchema } from '../accounts/accountSchemas';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
 import { readBody } from '../http/validation';
 import { findActiveTable } from '../tables/tableQueries';
 import { profileSchemaKeys } from './profile';
-import { getPlayer } from './userRepository';
 
-const updateProfileSchema = Joi.object<UpdateProfileRequest>(profileSchemaKeys).min(1);
+const updateProfileSchema = Joi.object<UpdateProfileRequest>({
+  ...profileSchemaKeys,
+  settings: settingsSchema,
+}).min(1);
 
-export function createUserRoutes({ database, membership }: Components): Hono<HttpEnvironment> {
+export function createUserRoutes({
+  database,
+  membership,
+  accounts,
+}: Components): Hono<HttpEnvironment> {
   const routes = new Hono<HttpEnvironment>();
 
-  routes.get('/', async (context) => {
-    const user = await getPlayer(database, context.var.userId);
-    return context.json({ user } satisfies UserResponse);
-  });
+  routes.get('/', async (context) => context.json(await loadUser(database, context.var.userId)));
 
   routes.patch('/', async (context) => {
-    const changes = await readBody(context, updateProfileSchema);
-    const user = await membership.changeProfile(context.var.userId, changes);
-    return context.json({ user } satisfies UserResponse);
+    const { userId } = context.var;
+    const { settings, ...profileChanges } = await readBody(context, updateProfileSchema);
+    await membership.changeProfile(userId, profileChanges);
+    if (settings) await mergeSettings(database, userId, settings);
+    return context.json(await loadUser(database, userId));
+  });
+
+  routes.delete('/', async (context) => {
+    await accounts.deleteUser(context.var.userId);
+    return context.body(null, 204);
   });
 
   routes.get('/table', async (context) => {

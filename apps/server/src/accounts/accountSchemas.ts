@@ -1,0 +1,38 @@
+import {
+  LANGUAGES,
+  parseEmail,
+  parseEmailCode,
+  REDUCED_MOTION_MODES,
+  type EmailCodeRequest,
+  type Settings,
+  type VerifyCodeRequest,
+} from '@card-table/protocol';
+import Joi from 'joi';
+import { randomValueSchema } from '../http/validation';
+
+function createParsedSchema(parseInput: (input: string) => string | null): Joi.StringSchema {
+  return Joi.string()
+    .required()
+    .custom((input: string, helpers) => parseInput(input) ?? helpers.error('any.invalid'));
+}
+
+const emailCodeKeys = {
+  email: createParsedSchema(parseEmail),
+  language: Joi.string().valid(...LANGUAGES),
+};
+
+export const emailCodeSchema = Joi.object<EmailCodeRequest>(emailCodeKeys);
+
+export const verifyCodeSchema = Joi.object<VerifyCodeRequest>({
+  ...emailCodeKeys,
+  code: createParsedSchema(parseEmailCode),
+  deviceId: randomValueSchema,
+});
+
+export const settingsSchema = Joi.object<Settings, true>({
+  sounds: Joi.boolean(),
+  vibration: Joi.boolean(),
+  fourColorDeck: Joi.boolean(),
+  latinSuits: Joi.boolean(),
+  reducedMotion: Joi.string().valid(...REDUCED_MOTION_MODES),
+});
