@@ -37,7 +37,7 @@ export function describeTakeButton(view: SeatView): ButtonDescription {
 
 export function listDrawButtons(view: SeatView): ButtonDescription[] {
   return [
-    { label: { code: 'drawCard' }, move: DRAW_STOCK_MOVE, isPrimary: true },
+    { label: { code: 'drawFromPile' }, move: DRAW_STOCK_MOVE, isPrimary: true },
     describeTakeButton(view),
   ];
 }

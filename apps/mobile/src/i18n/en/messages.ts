@@ -69,6 +69,7 @@ export const messages: Record<string, string> = {
   drawCard: 'Draw a card',
   alreadyDrawn: 'You have already drawn this turn',
   drawOrTake: 'Draw, or take the discard',
+  drawFromPile: 'Draw',
   takeDiscard: 'Take',
   discardCard: 'Discard',
   mustDrawFirst: 'Draw a card first',

@@ -3,12 +3,11 @@ import { createRanking } from '../../mechanics/cardRanking';
 import type { Message } from '../../round/message';
 import { createPlayMove } from '../../round/move';
 import { listSeats } from '../../round/seats';
-import { DISCARD_ZONE, STOCK_ZONE, getHand, getSeatHand } from '../../round/zones';
+import { DISCARD_ZONE, STOCK_ZONE, getHand } from '../../round/zones';
 import { describeIdleHand, sortBySuit } from '../../table/describeHand';
 import type {
   ButtonDescription,
   HandDescription,
-  SeatDescription,
   Selection,
   StackArea,
   TableDescription,
@@ -23,11 +22,10 @@ import {
   validateCard,
   validateMove,
 } from './legalMoves';
-import { isWild } from './rules';
+import { getCardSet, isWild } from './rules';
 import { getActiveSuit, isRoundOver, type CrazyEightsView } from './state';
 
 const STOCK_AREA: StackArea = { kind: 'stack', zoneId: STOCK_ZONE, showsCount: true };
-const DISCARD_AREA: StackArea = { kind: 'stack', zoneId: DISCARD_ZONE, spreadCount: 3 };
 
 /** Sorts by suit, with the wild cards on the right. */
 function sortHand(view: CrazyEightsView): Card[] {
@@ -38,18 +36,23 @@ function sortHand(view: CrazyEightsView): Card[] {
   ];
 }
 
-function describeStatus(view: CrazyEightsView): Message[] {
-  const { pendingDrawCount, isReversed } = view.state;
-  const requirement: Message =
+/** The label matters most on a wild card, whose printed suit is not the one to follow. */
+function describeDiscards(view: CrazyEightsView): StackArea {
+  const { pendingDrawCount } = view.state;
+  const label: Message =
     pendingDrawCount > 0
       ? { code: 'pendingDraw', value: pendingDrawCount }
       : { code: 'activeSuit', suit: getActiveSuit(view) };
-  return isReversed ? [requirement, { code: 'reversed' }] : [requirement];
+  return { kind: 'stack', zoneId: DISCARD_ZONE, label };
 }
 
-function describeSeat(view: CrazyEightsView, seatIndex: number): SeatDescription {
-  const hasLastCard = getSeatHand(view, seatIndex).length === 1 && !isRoundOver(view);
-  return hasLastCard ? { bubble: { code: `${view.rules.options.cardSet}LastCard` } } : {};
+function describeStatus(view: CrazyEightsView): Message[] {
+  const { rules, state, seatCount } = view;
+  if (rules.options.reverse && seatCount > 2) {
+    const isClockwise = (rules.direction === 'clockwise') !== state.isReversed;
+    return [{ code: isClockwise ? 'playsClockwise' : 'playsCounterClockwise' }];
+  }
+  return [{ code: 'wildRank', rank: getCardSet(rules).wildRank }];
 }
 
 function describeHand(view: CrazyEightsView): HandDescription {
@@ -96,8 +99,8 @@ export function describeTable(view: CrazyEightsView, selection: Selection): Tabl
   const description: TableDescription = {
     status: describeStatus(view),
     caption: state.lastAction ?? undefined,
-    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
-    areas: [STOCK_AREA, DISCARD_AREA],
+    seats: listSeats(view).map(() => ({})),
+    areas: [STOCK_AREA, describeDiscards(view)],
     hand: describeIdleHand(sortHand(view)),
   };
   if (state.currentSeatIndex !== view.seatIndex || isRoundOver(view)) return description;
@@ -118,7 +121,10 @@ export function describeTable(view: CrazyEightsView, selection: Selection): Tabl
     ...description,
     hand,
     instruction: describeInstruction(view, canPlay),
-    areas: [{ ...STOCK_AREA, move: state.hasDrawn ? undefined : DRAW_MOVE }, DISCARD_AREA],
+    areas: [
+      { ...STOCK_AREA, move: state.hasDrawn ? undefined : DRAW_MOVE },
+      describeDiscards(view),
+    ],
     buttons: listFallbackButtons(view, canPlay),
   };
 }

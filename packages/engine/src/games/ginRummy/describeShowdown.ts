@@ -3,7 +3,7 @@ import { createLayOffMove, planLayOffs } from '../../mechanics/layOffs';
 import type { Move } from '../../round/move';
 import { listSeats } from '../../round/seats';
 import { getCards, getHand, getPlayedZone } from '../../round/zones';
-import { markCards } from '../../table/describeHand';
+import { describeIdleHand, markCards } from '../../table/describeHand';
 import type {
   HandDescription,
   Selection,
@@ -38,7 +38,8 @@ function describeLayOffCards(view: GinView, cards: readonly Card[]): HandDescrip
     const [move = null] = listLayOffMoves(view, card);
     return { card, move, rejection: move ? null : { code: 'fitsNoMeld' } };
   });
-  return { cards: handCards, maxSelectionCount: 1 };
+  const canLayOff = handCards.some(({ move }) => move !== null);
+  return canLayOff ? { cards: handCards, maxSelectionCount: 1 } : describeIdleHand(cards);
 }
 
 /** Describes the defender's turn, in which it may add to the knocker's melds. */

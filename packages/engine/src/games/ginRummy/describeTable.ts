@@ -25,7 +25,8 @@ function describeStatus(view: GinView, selection: Selection): Message[] {
   return [{ code: 'deadwood', value: getDeadwoodAfter(view, selection.cards) }];
 }
 
-function describeKnockRule(view: GinView): Message {
+function describeOklahomaRule(view: GinView): Message | undefined {
+  if (!view.rules.options.oklahoma) return undefined;
   const value = getKnockLimit(view);
   if (value === 0) return { code: isDoubled(view) ? 'ginOnlyDoubled' : 'ginOnly' };
   return { code: isDoubled(view) ? 'knockLimitDoubled' : 'knockLimit', value };
@@ -79,7 +80,7 @@ export function describeTable(view: GinView, selection: Selection): TableDescrip
   const isOwnTurn = state.currentSeatIndex === view.seatIndex && state.phase !== 'finished';
   const shownAreas = listShownAreas(view);
   const [stock, discards] = isOwnTurn ? describeActivePiles(view, selection) : describeIdlePiles();
-  const piles = [{ ...stock, label: describeKnockRule(view) }, discards];
+  const piles = [{ ...stock, label: describeOklahomaRule(view) }, discards];
   const description: TableDescription = {
     status: describeStatus(view, selection),
     caption: state.lastAction ?? undefined,

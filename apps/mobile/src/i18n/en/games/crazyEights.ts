@@ -86,7 +86,9 @@ export const crazyEights: GameText = {
   messages: {
     activeSuit: '{{suitIcon}} to play',
     pendingDraw: 'Draw {{value}}',
-    reversed: 'Reversed',
+    wildRank: '{{ranks}} are wild',
+    playsClockwise: 'Clockwise',
+    playsCounterClockwise: 'Counter-clockwise',
     matchSuitOrRank: 'Play {{suit}} or {{ranks}}',
     matchNamedSuit: 'Play {{suit}} or a wild card',
     stackOrDraw: 'Play another {{rank}} or draw {{value}}',
