@@ -30,14 +30,21 @@ function describeLead(view: DurakView, cards: Card[], selection: Selection): Con
   return { instruction, hand, buttons: [{ label, move, isPrimary: true }] };
 }
 
-/** Played directly, a card beats the best card that it can, or else transfers the attack. */
-function createDefaultDefence(view: DurakView, card: Card): Move {
-  const { unbeatenCards } = view.state;
+/** Returns the highest unbeaten card that one of `cards` beats, or else the first unbeaten card. */
+function chooseTarget(view: DurakView, cards: readonly Card[]): Card {
   const ranking = getRanking(view);
-  const targets = unbeatenCards.filter((attackCard) => beatsCard(card, attackCard, ranking));
-  if (targets.length > 0) return createBeatMove(card, findMaxBy(targets, ranking.getStrength));
-  const canTransfer = validateTransfer(view, card) === null;
-  return canTransfer ? createPlayMove(card) : createBeatMove(card, getItem(unbeatenCards, 0));
+  return findMaxBy(view.state.unbeatenCards, (attackCard) =>
+    cards.some((card) => beatsCard(card, attackCard, ranking))
+      ? ranking.getStrength(attackCard)
+      : -1,
+  );
+}
+
+/** Played directly, a card beats what it can, and transfers the attack only if it beats nothing. */
+function createDefaultDefence(view: DurakView, card: Card): Move {
+  const beatMove = createBeatMove(card, chooseTarget(view, [card]));
+  const isTransfer = validateMove(view, beatMove) !== null && validateTransfer(view, card) === null;
+  return isTransfer ? createPlayMove(card) : beatMove;
 }
 
 function describeTransferButtons(
@@ -60,24 +67,30 @@ function describeDefenceInstruction(view: DurakView, canPlay: boolean): Message 
 function describeDefence(view: DurakView, cards: Card[], selection: Selection): Controls {
   const hand = describePlayableHand(
     cards,
-    (move) => validateMove(view, move),
+    (cardMove) => validateMove(view, cardMove),
     (card) => createDefaultDefence(view, card),
   );
   const canPlay = hand.cards.some(({ rejection }) => rejection === null);
+  const instruction = describeDefenceInstruction(view, canPlay);
   const takeButton = { label: { code: 'take' }, move: TAKE_MOVE, isPrimary: !canPlay };
-  return {
-    instruction: describeDefenceInstruction(view, canPlay),
-    hand,
-    buttons: [takeButton, ...describeTransferButtons(view, cards, selection)],
-  };
+  if (!canPlay) return { instruction, hand, buttons: [takeButton] };
+
+  const targetCards = [chooseTarget(view, selection.cards)];
+  const move: Move = { action: 'play', cards: selection.cards, targetCards };
+  const beatButton = { label: { code: 'beat' }, move, isPrimary: true };
+  const transferButtons = describeTransferButtons(view, cards, selection);
+  return { instruction, hand, buttons: [takeButton, ...transferButtons, beatButton] };
 }
 
-function describeThrowIn(view: DurakView, cards: Card[]): Controls {
+function describeThrowIn(view: DurakView, cards: Card[], selection: Selection): Controls {
   const canThrow = listThrowableCards(view).length > 0;
+  const doneButton = { label: { code: 'done' }, move: PASS_MOVE, isPrimary: !canThrow };
+  const move = createAttackMove(selection.cards);
+  const throwButton = { label: { code: 'throwCard' }, move, isPrimary: true };
   return {
     instruction: { code: canThrow ? 'throwIn' : 'nothingToThrow' },
-    hand: describePlayableHand(cards, (move) => validateMove(view, move)),
-    buttons: [{ label: { code: 'done' }, move: PASS_MOVE, isPrimary: true }],
+    hand: describePlayableHand(cards, (cardMove) => validateMove(view, cardMove)),
+    buttons: canThrow ? [doneButton, throwButton] : [doneButton],
   };
 }
 
@@ -92,7 +105,7 @@ export function describeControls(view: DurakView, selection: Selection): Control
     return describeDefence(view, cards, selection);
   }
   if (phase === 'throwIn' && listThrowingSeats(view).includes(seatIndex)) {
-    return describeThrowIn(view, cards);
+    return describeThrowIn(view, cards, selection);
   }
   return { hand: describeIdleHand(cards) };
 }

@@ -17,13 +17,9 @@ function describeSeat(view: DurakView, seatIndex: number): SeatDescription {
     view.state;
   if (finishedSeatIndexes.includes(seatIndex)) return { note: { code: 'safe' }, isOut: true };
   if (isRoundOver(view)) return { note: { code: 'durak' } };
-  if (seatIndex === defenderIndex) {
-    return { note: { code: 'defender' }, bubble: isTaking ? { code: 'takeBubble' } : undefined };
-  }
-  return {
-    note: seatIndex === attackerIndex ? { code: 'attacker' } : undefined,
-    bubble: passedSeatIndexes.includes(seatIndex) ? { code: 'done' } : undefined,
-  };
+  if (seatIndex === defenderIndex) return { note: { code: isTaking ? 'taking' : 'defender' } };
+  if (passedSeatIndexes.includes(seatIndex)) return { note: { code: 'done' } };
+  return seatIndex === attackerIndex ? { note: { code: 'attacker' } } : {};
 }
 
 function describeCaption(view: DurakView): Message | undefined {

@@ -37,7 +37,7 @@ function validateAttack(view: DurakView, move: Move): MoveRejection | null {
   if (move.action === 'pass') {
     return isLead ? { code: 'mustAttack' } : validateHandMove(view, move, 'pass', 0);
   }
-  if (cards.length === 0) return { code: 'chooseAttackCard' };
+  if (cards.length === 0) return { code: 'chooseCardFirst' };
   const rejection = validateHandMove(view, move, 'play', cards.length);
   if (rejection) return rejection;
   if (isLead && !isSingleRank(cards)) return { code: 'mustBeOneRank' };

@@ -1,6 +1,7 @@
 import { filterBySuit, getSuit } from '../../cards/card';
 import { findMinBy, getItem } from '../../collections/arrays';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
+import { emitCall } from '../../round/events';
 import type { Move } from '../../round/move';
 import type { Prompt } from '../../round/round';
 import { getNextSeat, listSeats } from '../../round/seats';
@@ -97,6 +98,7 @@ export function getPrompt(round: DurakRound): Prompt<DurakCarryOver> {
 function applyDefence(round: DurakRound, move: Move): void {
   const [attackCard] = move.targetCards ?? [];
   if (move.action === 'draw') {
+    emitCall(round, round.state.defenderIndex, { code: 'takeCall' });
     round.state.isTaking = true;
     round.state.passedSeatIndexes = [];
   } else if (attackCard === undefined) {

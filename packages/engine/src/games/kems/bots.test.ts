@@ -17,7 +17,8 @@ function createPlayingRound({
 } = {}) {
   const state = { choosingSeatIndexes: [], layoutCount: 1 };
   const round = createTestRound(kems, { hands, zones: { center, discard }, state, options });
-  if (!options?.realLifeSignals) round.privateStates.splice(0, 4, 'wink', 'yawn', 'wink', 'yawn');
+  if (!options?.realLifeSignals)
+    round.privateStates.splice(0, 4, 'wink', 'snooze', 'wink', 'snooze');
   return round;
 }
 
@@ -32,9 +33,9 @@ function chooseMove(level, round, seatIndex = 0) {
 
 test('a bot keeps the signal that its partner chose', () => {
   const round = createTestRound(kems);
-  playTestMove(kems, round, createGestureMove('wave'), 2);
+  playTestMove(kems, round, createGestureMove('halo'), 2);
 
-  expect(chooseMove('easy', round)).toEqual(createGestureMove('wave'));
+  expect(chooseMove('easy', round)).toEqual(createGestureMove('halo'));
 });
 
 test('a bot takes a third card of a rank', () => {
@@ -55,7 +56,7 @@ test('a bot with four of a kind makes the signal', () => {
 
 test.each([
   ['the signal', 2, 'wink', KEMS_MOVE],
-  ['a decoy', 2, 'wave', PASS_MOVE],
+  ['a decoy', 2, 'halo', PASS_MOVE],
   ['the same gesture from an opponent', 3, 'wink', PASS_MOVE],
 ])('a bot that has passed answers %s', (_title, seatIndex, gesture, expectedMove) => {
   const round = createPlayingRound();
@@ -68,7 +69,7 @@ test.each([
 test('Hard counters an opponent who gestures after taking four of a kind', () => {
   const round = createPlayingRound();
   showCards(round, 'KS KH KD KC');
-  playTestMove(kems, round, createGestureMove('yawn'), 1);
+  playTestMove(kems, round, createGestureMove('snooze'), 1);
 
   expect(chooseMove('hard', round)).toEqual(COUNTER_MOVE);
 });

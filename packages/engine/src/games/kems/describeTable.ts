@@ -7,12 +7,12 @@ import { describeIdleHand, describeSelectableHand, sortByRank } from '../../tabl
 import type {
   ButtonDescription,
   Picker,
+  SeatDescription,
   Selection,
   TableDescription,
 } from '../../table/tableDescription';
 import { describeCall } from './calls';
 import { COUNTER_MOVE, KEMS_MOVE, createGestureMove, createSwapMove } from './legalMoves';
-import { CENTER_CARD_COUNT } from './rules';
 import {
   CENTER_ZONE,
   GESTURES,
@@ -51,6 +51,7 @@ function describeSignalChoice(
   const description: TableDescription = {
     status: describeStatus(view),
     caption: { code: 'choosingSignals' },
+    hasWideCenter: true,
     seats: listSeats(view).map((seatIndex) =>
       choosingSeatIndexes.includes(seatIndex) ? {} : { bubble: { code: 'ready' } },
     ),
@@ -102,25 +103,34 @@ function describeButtons(view: KemsView, gesture: Gesture | null): ButtonDescrip
   return [{ label, move: createGestureMove(gesture), isPrimary: isSignalDue }, ...buttons];
 }
 
+/** A pass is a note, so that the only bubbles are gestures and none stays over the cards. */
+function describeSeat(view: KemsView, seatIndex: number): SeatDescription {
+  if (!view.state.passedSeatIndexes.includes(seatIndex)) return {};
+  const isPartner = seatIndex === getPartner(view, view.seatIndex);
+  return { note: { code: isPartner ? 'partnerPassed' : 'passed' } };
+}
+
+function describeCaption(view: KemsView): Message | undefined {
+  if (view.state.call) return describeCall(view.state.call);
+  return getCards(view, STOCK_ZONE).length === 0 ? { code: 'lastLayout' } : undefined;
+}
+
 function describePlay(view: KemsView, cards: Card[], selection: Selection): TableDescription {
-  const { passedSeatIndexes, call } = view.state;
   const centerCards = getCards(view, CENTER_ZONE);
   const [handCard] = selection.cards;
   const cardMoves = centerCards.map((card) => (handCard ? createSwapMove(handCard, card) : null));
-  const count = Math.ceil(getCards(view, STOCK_ZONE).length / CENTER_CARD_COUNT);
   const description: TableDescription = {
     status: describeStatus(view),
-    caption: call ? describeCall(call) : { code: 'layoutsLeft', count },
-    seats: listSeats(view).map((seatIndex) =>
-      !call && passedSeatIndexes.includes(seatIndex) ? { bubble: { code: 'pass' } } : {},
-    ),
+    caption: describeCaption(view),
+    hasWideCenter: true,
+    seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
     areas: [
       { kind: 'row', zoneId: CENTER_ZONE, cardMoves },
       { kind: 'meld', zoneId: SHOWN_ZONE },
     ],
     hand: describeIdleHand(cards),
   };
-  if (centerCards.length === 0 || call) return description;
+  if (centerCards.length === 0) return description;
 
   const gesture = view.rules.options.realLifeSignals ? null : getSelectedGesture(view, selection);
   return {

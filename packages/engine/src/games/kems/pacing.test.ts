@@ -30,7 +30,7 @@ const createFirstSwap = ({ round }) =>
 
 describe.each([
   ['a swap', createFirstSwap],
-  ['a gesture', () => createGestureMove('yawn')],
+  ['a gesture', () => createGestureMove('snooze')],
 ])('%s', (_title, createMove) => {
   const before = createPassedTable();
   const after = playAt(before, MOVE_TIME, 0, createMove(before.match));

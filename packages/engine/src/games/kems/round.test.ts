@@ -66,9 +66,9 @@ describe('a signal', () => {
     const round = createTestRound(kems);
     playTestMove(kems, round, WINK_MOVE, 0);
 
-    playTestMove(kems, round, createGestureMove('yawn'), 2);
+    playTestMove(kems, round, createGestureMove('snooze'), 2);
 
-    expect(round.privateStates[0]).toBe('yawn');
+    expect(round.privateStates[0]).toBe('snooze');
   });
 
   test('from every seat turns up the centre cards', () => {

@@ -39,16 +39,28 @@ function describePlayedSet(cards: readonly Card[]): Omit<Message, 'code'> {
   return describeSet(getRank(getItem(cards, 0)), cards.length);
 }
 
-/** A seat shows the title that it has just won once it is out, and its previous one until then. */
+function describeTitle(
+  view: PresidentView,
+  order: number[],
+  seatIndex: number,
+): Message | undefined {
+  const orderIndex = order.indexOf(seatIndex);
+  return orderIndex === -1 ? undefined : { code: getTitle(orderIndex, view.seatCount) };
+}
+
+/** The titles change hands when the round ends, so that no two seats show the same one. */
+function describeNote(view: PresidentView, seatIndex: number): Message | undefined {
+  const finishingOrder = listFinishingOrder(view);
+  if (isRoundOver(view)) return describeTitle(view, finishingOrder, seatIndex);
+  if (hasCards(view, seatIndex)) return describeTitle(view, view.state.previousOrder, seatIndex);
+  return { code: 'finishedAt', value: finishingOrder.indexOf(seatIndex) + 1 };
+}
+
 function describeSeat(view: PresidentView, seatIndex: number): SeatDescription {
-  const { previousOrder, passedSeatIndexes } = view.state;
-  const isOut = !hasCards(view, seatIndex);
-  const order = isOut || isRoundOver(view) ? listFinishingOrder(view) : previousOrder;
-  const hasTitle = order.includes(seatIndex);
   return {
-    note: hasTitle ? { code: getTitle(order.indexOf(seatIndex), view.seatCount) } : undefined,
-    bubble: passedSeatIndexes.includes(seatIndex) ? { code: 'pass' } : undefined,
-    isOut,
+    note: describeNote(view, seatIndex),
+    bubble: view.state.passedSeatIndexes.includes(seatIndex) ? { code: 'pass' } : undefined,
+    isOut: !hasCards(view, seatIndex),
   };
 }
 
@@ -73,10 +85,7 @@ function describeExchange(view: PresidentView, cards: Card[], selection: Selecti
   const tributeCards = listTributeCards(view);
   const move = createGiveMove(tributeCards);
   return {
-    question: {
-      code: 'tributeDue',
-      term: getTitle(view.state.previousOrder.indexOf(view.seatIndex), view.seatCount),
-    },
+    question: { code: 'tributeDue' },
     instruction: { code: 'giveBestCards', count, seatIndex },
     hand: markCards(describeIdleHand(cards), tributeCards),
     buttons: [{ label: { code: 'give', cards: tributeCards }, move, isPrimary: true }],
