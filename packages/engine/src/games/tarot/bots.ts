@@ -1,8 +1,9 @@
-import type { BotContext } from '../../bots/bot';
+import { yieldMove, type BotContext } from '../../bots/bot';
 import { listCandidates, searchMove } from '../../bots/searchMove';
 import { SUITS, getSuit, type Card } from '../../cards/card';
 import { findMaxBy, findMinBy, groupBy } from '../../collections/arrays';
 import { PASS_MOVE, createPlayMove, type Move } from '../../round/move';
+import { getHand } from '../../round/zones';
 import { getCardValue } from '../../rules/rules';
 import { createBidMove, listOpenContracts } from './auction';
 import { listPlayableCards } from './cardPlay';
@@ -11,11 +12,27 @@ import { MISERE_MOVE, listDeclarationMoves } from './declarations';
 import { chooseBid, chooseCall, chooseDiscard, listJustifiedContracts } from './handEvaluation';
 import { createHoldConstraint, createZoneConstraint } from './inference';
 import { SLAM_MOVE } from './legalMoves';
+import { countOutcome } from './outcome';
 import { applyMove, getPrompt } from './round';
-import { getRanking, getWinningBid, isOudler, type TarotView } from './state';
+import { sumBonusPoints } from './scoring';
+import {
+  getRanking,
+  getWinningBid,
+  isAttacker,
+  isOudler,
+  type TarotRound,
+  type TarotView,
+} from './state';
 
-/** Hard tries out the contracts that its hand misses by at most this much strength. */
-const BID_ALLOWANCE = 6;
+/** Hard requires this much more strength than Easy for a petite, which often fails. */
+const PETITE_CAUTION = 4;
+/** What making the contract adds to a playout's value, in card points. */
+const CONTRACT_WEIGHT = 8;
+/** The noise of a playout grows with the cards left, and so does the lead that a move needs. */
+const MIN_ADVANTAGE_PER_CARD = 0.07;
+/** The hand size at which a decision gets the game's playout budget; shorter playouts get more. */
+const BUDGET_HAND_SIZE = 14;
+const MAX_BUDGET_SCALE = 2;
 
 /** A misère is always worth declaring; a poignée only to the taker, who expects to win. */
 function chooseDeclaration(view: TarotView): Move | undefined {
@@ -53,13 +70,18 @@ function listDistinctCards(view: TarotView): Card[] {
   return [...new Set([...cards.filter(isOudler), ...extremes])];
 }
 
+/** Takes a garde where it expects to win, since that doubles the gain, and otherwise passes. */
+function chooseHardBid(view: TarotView): Move {
+  const contract = listJustifiedContracts(view).at(-1);
+  const isMarginal = listJustifiedContracts(view, -PETITE_CAUTION).length === 0;
+  if (contract === undefined || isMarginal) return PASS_MOVE;
+  const bid = contract === 'petite' ? 'garde' : contract;
+  return listOpenContracts(view).includes(bid) ? createBidMove(bid) : PASS_MOVE;
+}
+
 function listSearchMoves(view: TarotView): Move[] {
   switch (view.state.phase) {
-    case 'bidding': {
-      const justifiedContracts = listJustifiedContracts(view, BID_ALLOWANCE);
-      const contracts = listOpenContracts(view).filter((item) => justifiedContracts.includes(item));
-      return [PASS_MOVE, ...contracts.map(createBidMove)];
-    }
+    case 'bidding':
     case 'calling':
       return [];
     case 'discarding':
@@ -71,13 +93,28 @@ function listSearchMoves(view: TarotView): Move[] {
   }
 }
 
+/** Values a playout for the side of `seatIndex`, with less noise than the score itself has. */
+function evaluateRound(round: TarotRound, seatIndex: number): number {
+  const outcome = countOutcome(round);
+  const margin = outcome.cardPoints - outcome.targetPoints;
+  const contractValue = margin >= 0 ? CONTRACT_WEIGHT : -CONTRACT_WEIGHT;
+  const value = margin + contractValue + sumBonusPoints(outcome);
+  return isAttacker(round, seatIndex) ? value : -value;
+}
+
 export function chooseHardMove(view: TarotView, context: BotContext): Generator<Move, Move> {
-  return searchMove(view, context, {
+  if (view.state.phase === 'bidding') return yieldMove(chooseHardBid(view));
+  const handSize = getHand(view).length;
+  const budgetScale = Math.min(MAX_BUDGET_SCALE, BUDGET_HAND_SIZE / handSize);
+  const scaledContext = { ...context, playoutBudget: context.playoutBudget * budgetScale };
+  return searchMove(view, scaledContext, {
     candidates: listCandidates(chooseEasyMove(view), listSearchMoves(view)),
+    minAdvantage: MIN_ADVANTAGE_PER_CARD * handSize,
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,
     canHold: createHoldConstraint(view),
     canContain: createZoneConstraint(view),
+    evaluate: (round) => evaluateRound(round, view.seatIndex),
   });
 }

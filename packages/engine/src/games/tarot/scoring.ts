@@ -1,4 +1,4 @@
-import { countWhere } from '../../collections/arrays';
+import { countWhere, sumBy } from '../../collections/arrays';
 import { createScoreItem, sumScoreItems } from '../../mechanics/scoreItems';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
@@ -22,7 +22,7 @@ export const MULTIPLIERS: Record<Contract, number> = {
   gardeContre: 6,
 };
 
-export const POIGNEE_POINTS: Record<Poignee, number> = {
+const POIGNEE_POINTS: Record<Poignee, number> = {
   simplePoignee: 20,
   doublePoignee: 30,
   triplePoignee: 40,
@@ -74,8 +74,8 @@ function listSlamPayments({ isSlamAnnounced, slamSide }: DealOutcome): Payment[]
   return payments;
 }
 
-function listPayments(outcome: DealOutcome): Payment[] {
-  const payments = listContractPayments(outcome);
+function listBonusPayments(outcome: DealOutcome): Payment[] {
+  const payments: Payment[] = [];
   if (outcome.petitAuBoutSide !== null) {
     const count = MULTIPLIERS[outcome.contract];
     payments.push({
@@ -89,6 +89,11 @@ function listPayments(outcome: DealOutcome): Payment[] {
     payments.push({ label: { code: poignee }, amount: isContractMade(outcome) ? points : -points });
   }
   return [...payments, ...listSlamPayments(outcome)];
+}
+
+/** Returns what the bonuses are worth to the attack, in card points. */
+export function sumBonusPoints(outcome: DealOutcome): number {
+  return sumBy(listBonusPayments(outcome), ({ amount }) => amount) / MULTIPLIERS[outcome.contract];
 }
 
 /** Each defender pays one share, a partner receives one, and the taker receives the rest. */
@@ -111,7 +116,8 @@ function createSharedItem(payment: Payment, attack: Attack): ScoreItem {
 
 /** Itemizes the score of a contract. Every line sums to zero. */
 export function listContractItems(outcome: DealOutcome, attack: Attack): ScoreItem[] {
-  return listPayments(outcome).map((payment) => createSharedItem(payment, attack));
+  const payments = [...listContractPayments(outcome), ...listBonusPayments(outcome)];
+  return payments.map((payment) => createSharedItem(payment, attack));
 }
 
 /** A misère is personal: every other seat pays it, whatever the sides. */
