@@ -1,6 +1,6 @@
 import type { Card } from '../cards/card';
 import { createRange } from '../collections/arrays';
-import type { RoundData } from '../round/round';
+import type { RoundData, SeatView } from '../round/round';
 import { getSeatSide, listSideSeats } from '../round/seats';
 import { getCards, getWonZone } from '../round/zones';
 
@@ -18,6 +18,10 @@ export function isTeamRound(round: RoundData): boolean {
 
 export function isSameSide(round: RoundData, seatIndex: number, otherSeatIndex: number): boolean {
   return getSeatSide(round, seatIndex) === getSeatSide(round, otherSeatIndex);
+}
+
+export function isPartner(view: SeatView, seatIndex: number): boolean {
+  return seatIndex !== view.seatIndex && isSameSide(view, seatIndex, view.seatIndex);
 }
 
 /** Lists the seats of the side that `seatIndex` plays for, `seatIndex` included. */

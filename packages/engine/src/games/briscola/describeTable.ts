@@ -1,6 +1,6 @@
 import { HIDDEN_CARD } from '../../cards/card';
 import { excludeItems, getItem } from '../../collections/arrays';
-import { isSameSide, isTeamRound } from '../../mechanics/sideCards';
+import { isPartner, isTeamRound } from '../../mechanics/sideCards';
 import { getSeatSide, listSeats } from '../../round/seats';
 import { STOCK_ZONE, getSeatHand } from '../../round/zones';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
@@ -32,8 +32,7 @@ function describeSeats(view: BriscolaView): SeatDescription[] {
   const cardPoints = sumSidePoints(view);
   const showsWins = !isTeamRound(view) && !isSingleRound(view.rules.options);
   return listSeats(view).map((seatIndex) => {
-    const isPartner = seatIndex !== view.seatIndex && isSameSide(view, seatIndex, view.seatIndex);
-    if (isPartner) return describePartner(view, seatIndex);
+    if (isPartner(view, seatIndex)) return describePartner(view, seatIndex);
     const sideIndex = getSeatSide(view, seatIndex);
     const value = getItem(cardPoints, sideIndex);
     const total = getItem(view.scores, sideIndex);

@@ -1,11 +1,10 @@
 import type { Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
-import { isTeamRound } from '../../mechanics/sideCards';
+import { isPartner, isTeamRound } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
 import { createPlayMove, type Move } from '../../round/move';
 import { getSeatSide, listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards, getHand } from '../../round/zones';
-import { getCardValue } from '../../rules/rules';
 import { describeIdleHand, sortByRank } from '../../table/describeHand';
 import type {
   ButtonDescription,
@@ -15,6 +14,7 @@ import type {
   SpreadArea,
   TableDescription,
 } from '../../table/tableDescription';
+import { getCaptureTotal } from './captures';
 import { getCapturedCards, listCardMoves } from './legalMoves';
 import { LAYOUT_ZONE, getLayout, type ScopaView } from './state';
 
@@ -33,7 +33,7 @@ function describeStatus(view: ScopaView): Message {
 function describeSeat(view: ScopaView, seatIndex: number): SeatDescription {
   const sideIndex = getSeatSide(view, seatIndex);
   const count = getItem(view.state.sweepCounts, sideIndex);
-  if (count === 0) return {};
+  if (count === 0 || isPartner(view, seatIndex)) return {};
   // The header shows the scores of teams.
   if (isTeamRound(view)) {
     return { note: { code: view.rules.options.fifteen ? 'escobaCount' : 'scopaCount', count } };
@@ -100,10 +100,10 @@ function describeControls(view: ScopaView, selection: Selection): Controls {
 
   const moves = listCardMoves(view, card);
   const firstMove = getItem(moves, 0);
-  const value = getCardValue(view.rules, card);
-  if (getCapturedCards(firstMove).length === 0) {
+  const captureSize = getCapturedCards(firstMove).length;
+  if (captureSize === 0) {
     return {
-      instruction: { code: 'capturesNothing', value },
+      instruction: { code: 'capturesNothing', total: getCaptureTotal(view.rules, card) },
       areas: [{ ...LAYOUT_AREA, move: firstMove }],
       buttons: [{ label: { code: 'layDown' }, move: firstMove, isPrimary: true }],
     };
@@ -113,7 +113,7 @@ function describeControls(view: ScopaView, selection: Selection): Controls {
   }
   const isOnlyCapture = moves.length === 1;
   return {
-    instruction: { code: isOnlyCapture ? 'confirmCapture' : 'chooseCapture' },
+    instruction: { code: isOnlyCapture ? 'confirmCapture' : 'chooseCapture', count: captureSize },
     areas: [describeLayout(view, moves)],
     buttons: moves.map((move) => describeCaptureButton(move, isOnlyCapture)),
   };

@@ -78,7 +78,7 @@ export function scoreRound(round: ScopaRound): RoundResult<null> {
   const items = [
     createMajorityItem({ code: 'cards' }, cardCounts),
     createMajorityItem({ code: 'suitName', suit: COINS }, coinCounts),
-    createScoreItem({ code: 'settebelloItem', cards: [SETTEBELLO] }, settebelloPoints),
+    createScoreItem({ code: 'settebelloItem' }, settebelloPoints),
     createPrimieraItem(rules, wonCards),
     ...omitBlankItems([
       createScoreItem(sweepLabel, state.sweepCounts),

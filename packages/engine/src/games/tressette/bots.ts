@@ -10,7 +10,7 @@ import {
 import { filterBySuit, getSuit, type Card } from '../../cards/card';
 import { excludeItems, findMaxBy } from '../../collections/arrays';
 import { beatsCard } from '../../mechanics/cardRanking';
-import { isSameSide } from '../../mechanics/sideCards';
+import { isPartner, isSameSide } from '../../mechanics/sideCards';
 import { createVoidConstraint } from '../../mechanics/trickInference';
 import { findWinningPlay } from '../../mechanics/tricks';
 import { createPlayMove, type Move } from '../../round/move';
@@ -45,10 +45,7 @@ function chooseLead(view: TressetteView, tactics: TrickTactics): Card {
 
   const requestedSuit = view.state.signals.find(
     ({ signal, seatIndex, suit }) =>
-      signal === 'busso' &&
-      seatIndex !== view.seatIndex &&
-      tactics.isAlly(seatIndex) &&
-      filterBySuit(hand, suit).length > 0,
+      signal === 'busso' && isPartner(view, seatIndex) && filterBySuit(hand, suit).length > 0,
   )?.suit;
   if (requestedSuit) return findCheapestCard(filterBySuit(hand, requestedSuit), tactics);
   const longSuitCard = findMaxBy(hand, (card) => filterBySuit(hand, getSuit(card)).length);

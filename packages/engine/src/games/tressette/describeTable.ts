@@ -60,7 +60,7 @@ function addSignalPicker(
   const choices = [NO_SIGNAL, ...SIGNALS].map((value) => ({ value, label: { code: value } }));
   return {
     ...description,
-    instruction: signal ? { code: `${signal}Instruction` } : description.instruction,
+    instruction: { code: signal ? `${signal}Instruction` : 'leadOrSignal' },
     pickers: [{ id: SIGNAL_PICKER_ID, choices, selectedValue: signal ?? NO_SIGNAL }],
     hand: describePlayableHand(
       description.hand.cards.map(({ card }) => card),

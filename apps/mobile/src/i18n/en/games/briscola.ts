@@ -51,6 +51,7 @@ export const briscola: GameText = {
   },
   presets: { brisca: 'Brisca' },
   messages: {
+    trump: '{{suitIcon}} {{suit}} trump',
     points: '{{value}} pts',
     pointsAndWins: '{{value}} pts · {{total}} won',
     partnerHand: 'I have',
