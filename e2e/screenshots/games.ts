@@ -19,7 +19,6 @@ import {
 import { findInteraction, listTestIds } from '../../packages/engine/test/findInteraction';
 import { getShortestLength } from '../../packages/engine/test/simulateMatch';
 import type { Scene } from '../harness/scene';
-import { tapControl } from '../harness/tableSteps';
 
 interface Phase {
   saved: SavedMatch;
@@ -77,7 +76,8 @@ function findPhases(game: Game, seatCount: number): Map<string, Phase> {
 async function selectForMove(page: Page, game: Game, { saved, move }: Phase): Promise<void> {
   const interaction = move && findInteraction(game, createSeatView(saved.match.round, 0), move);
   for (const testId of interaction ? listTestIds(interaction).slice(0, -1) : []) {
-    await tapControl(page, testId);
+    // A card may lie under another of its rank, where a pointer cannot reach it.
+    await page.getByTestId(testId).dispatchEvent('click');
   }
 }
 

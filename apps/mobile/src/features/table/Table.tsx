@@ -91,7 +91,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
       <TableHeader
         rect={regions.header}
         inlineSeatCount={regions.isInline ? topSeatCount : null}
-        scores={view.scores}
+        scores={layout.pegboard?.area.scores ?? view.scores}
         roundIndex={view.round.roundIndex}
         roundCount={view.round.rules.winCondition.roundCount}
         status={description.status}
@@ -103,7 +103,6 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
         {...{ layout, view, description, zones, activeSeatIndexes }}
         timer={scene.timer}
         remarks={state.remarks}
-        screenWidth={width}
       />
       <Controls
         {...{ regions, state, view, description, activeSeatIndexes, controller }}

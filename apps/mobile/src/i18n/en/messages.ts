@@ -28,7 +28,7 @@ export const messages: Record<string, string> = {
   bidTricks_other: 'Bid {{count}} tricks',
   bidByName: 'Bid {{term}}',
   bidValue: 'Bid {{value}}',
-  tricksOfBid: '{{value}} of {{total}}',
+  tricksOfBid: 'Won {{value}}/{{total}}',
   bidAndTricks: 'Bid {{total}}, took {{value}}',
   passedOut: 'Everyone passed: new deal',
   upcardRefused: 'Everyone passed on {{suit}}',

@@ -1,14 +1,14 @@
 import type { DeckStyle, Suit } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { suitSymbols } from '../../../generated';
-import { colors } from '../tokens';
+import { cardColors, colors } from '../tokens';
 import { getSuitName } from './cardFace';
 import { useSuitSet, type SuitDesignId } from './suitDesign';
 
-/** Latin symbols have several colours, so they are never tinted. */
+/** Latin symbols have several colours, so they get a light backing instead of a tint. */
 const TINTS_ON_DARK: Partial<Record<SuitDesignId | 'trumps', string>> = {
   spades: colors.textPrimary,
   hearts: colors.danger,
@@ -36,13 +36,18 @@ export function SuitSymbol({
   const { t } = useTranslation();
   const suitSet = useSuitSet(deckStyle);
   const designId = suit === 'T' ? 'trumps' : suitSet[suit];
+  const tintColor = isOnDark ? TINTS_ON_DARK[designId] : undefined;
   return (
     <Image
       source={suitSymbols[designId]}
       accessibilityLabel={getSuitName(t, suit, deckStyle)}
-      tintColor={isOnDark ? TINTS_ON_DARK[designId] : undefined}
+      tintColor={tintColor}
       fadeDuration={0}
-      style={{ width: size, height: size }}
+      style={[{ width: size, height: size }, isOnDark && !tintColor && styles.disc]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: 4, backgroundColor: cardColors.paper },
+});

@@ -65,7 +65,7 @@ export function AreaMarkings({ layout, zones, controller }: AreaMarkingsProps): 
   const spokenName = label ? [formatSpokenMessage(context, label)] : [t('table.pile')];
   const countPosition = {
     left: rect.x + cardWidth - COUNT_BADGE_SIZE * 0.75,
-    top: getBottom(rect) - COUNT_BADGE_SIZE * 0.85,
+    top: getBottom(rect) - COUNT_BADGE_SIZE,
   };
 
   return (

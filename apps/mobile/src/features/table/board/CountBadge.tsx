@@ -5,16 +5,22 @@ import { Text, colors, radii, shadows, spacing } from '../../../ui';
 
 export const COUNT_BADGE_SIZE = 22;
 
-export function CountBadge({
-  count,
-  style,
-}: {
+interface CountBadgeProps {
   count: number;
+  /** Dark, so that it stands out on the face of a card. */
+  isOnCard?: boolean;
   style?: StyleProp<ViewStyle>;
-}): ReactNode {
+}
+
+export function CountBadge({ count, isOnCard = false, style }: CountBadgeProps): ReactNode {
   return (
-    <View aria-hidden style={[styles.badge, style]}>
-      <Text variant="captionStrong" color="background" isTabular allowFontScaling={false}>
+    <View aria-hidden style={[styles.badge, isOnCard && styles.dark, style]}>
+      <Text
+        variant="captionStrong"
+        color={isOnCard ? 'textPrimary' : 'background'}
+        isTabular
+        allowFontScaling={false}
+      >
         {count}
       </Text>
     </View>
@@ -33,4 +39,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
     pointerEvents: 'none',
   },
+  dark: { backgroundColor: colors.raised },
 });

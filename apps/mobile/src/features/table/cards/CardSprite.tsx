@@ -87,7 +87,7 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
           {hand?.isMarked && <View style={styles.mark} />}
           {isHighlighted && <View style={[styles.outline, corners]} />}
           {hand && hand.pileSize > 1 && (
-            <CountBadge count={hand.pileSize} style={styles.pileSize} />
+            <CountBadge count={hand.pileSize} isOnCard style={styles.pileSize} />
           )}
         </Pressable>
       </Animated.View>
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     boxShadow: shadows.accentGlow,
   },
-  pileSize: { position: 'absolute', left: '2%', top: '54%' },
+  pileSize: { position: 'absolute', left: '5%', top: '55%' },
 });

@@ -1,108 +1,103 @@
-import { canSeatAct, getItem, type MatchView, type TableDescription } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Text, colors, radii, shadows, spacing } from '../../../ui';
-import { Caption, pillStyle } from '../board/Caption';
+import { Chip, colors, radii, shadows, spacing } from '../../../ui';
+import { pillStyle } from '../board/Caption';
 import { LAYERS } from '../layers';
 import { getBottom } from '../layout/geometry';
 import type { Regions } from '../layout/regions';
-import { Bubble } from '../seats/Bubble';
-import { getDefaultNote, getSeatRemark } from '../seats/Opponents';
-import { SeatNote } from '../seats/SeatNote';
-import { TurnAvatar } from '../seats/TurnAvatar';
 import type { TableController } from '../state/tableController';
-import type { TableState } from '../state/tableState';
 import { MessageText, useMessageContext } from '../text/MessageText';
-import { getPlayerAvatarId } from '../text/playerNames';
 import { EmojiButton } from './EmojiBar';
 import { MoveButtons } from './MoveButtons';
 import { Notice } from './Notice';
+import { OwnAvatar, OwnBubble, OwnNote, type OwnSeatProps } from './OwnSeat';
 import { PickerRow } from './PickerRow';
-import { getPromptTitle } from './promptTitle';
+import { Instruction, PromptTitle } from './PromptText';
 
-const AVATAR_SIZE = 42;
 /** Up to this avatar size the screen is small, and the controls save height. */
 const MAX_COMPACT_AVATAR_SIZE = 40;
-const INLINE_SEAT_WIDTH = 84;
+const INLINE_SEAT_WIDTH = 96;
 
-interface ControlsProps {
+interface ControlsProps extends OwnSeatProps {
   regions: Regions;
   screenHeight: number;
-  state: TableState;
-  view: MatchView;
-  description: TableDescription;
-  activeSeatIndexes: number[];
   controller: TableController;
   /** Null in solo play. */
   onToggleEmojis: (() => void) | null;
   onHeightChange: (height: number) => void;
 }
 
-/** The viewer's seat and decision: whose turn it is, what to do, and the buttons to do it with. */
-export function Controls(props: ControlsProps): ReactNode {
-  const { regions, state, view, description, activeSeatIndexes, controller } = props;
-  const context = useMessageContext();
-  const { t, players, seatIndex } = context;
-  const { isInline, controls } = regions;
-  const { question, instruction, caption, automaticMove, pickers = [], buttons = [] } = description;
-  const isCompact = regions.avatarSize <= MAX_COMPACT_AVATAR_SIZE;
-  const isActive = activeSeatIndexes.length > 0 && canSeatAct(view.prompt, seatIndex);
-  const isOnPanel = !isInline && (question !== undefined || pickers.length > 0);
-  const title = getPromptTitle(context, view, activeSeatIndexes);
-  const remark = getSeatRemark(state.remarks, description, seatIndex);
-
-  const avatar = (
-    <TurnAvatar
-      avatarId={getPlayerAvatarId(getItem(players, seatIndex))}
-      size={AVATAR_SIZE}
-      isActive={isActive}
-      isDealer={description.showsDealer === true && view.round.dealerIndex === seatIndex}
-      timer={isActive ? state.scene.timer : null}
-    />
-  );
-  const note = (
-    <SeatNote
-      seat={getItem(description.seats, seatIndex)}
-      defaultText={getDefaultNote(t, view, seatIndex)}
-    />
-  );
-  const titleProps = { variant: isInline ? 'captionStrong' : 'heading', numberOfLines: 2 } as const;
-  const heading = question ? (
-    <MessageText message={question} {...titleProps} />
-  ) : (
-    title !== '' && (
-      <Text {...titleProps} color={isActive ? 'accent' : 'textPrimary'}>
-        {title}
-      </Text>
-    )
-  );
-  const detail = instruction && (
-    <MessageText message={instruction} variant="caption" color="textOnMat" />
-  );
-  const automaticToggle = automaticMove && (
+function AutomaticToggle({ state, description, controller }: ControlsProps): ReactNode {
+  const { t } = useMessageContext();
+  if (!description.automaticMove) return null;
+  const { isAutomatic } = state;
+  return (
     <Chip
       label={t('table.automatic')}
-      isSelected={state.isAutomatic}
-      onPress={() => controller.setAutomatic(!state.isAutomatic)}
+      isSelected={isAutomatic}
+      onPress={() => controller.setAutomatic(!isAutomatic)}
     />
   );
+}
+
+/** Upright: the viewer's avatar beside the prompt. */
+function SeatRow(props: ControlsProps): ReactNode {
+  return (
+    <View style={styles.seatRow}>
+      <OwnAvatar {...props} />
+      <View aria-live="polite" style={styles.texts}>
+        <View style={styles.titleLine}>
+          <PromptTitle {...props} variant="heading" />
+          {!props.description.question && <OwnNote {...props} />}
+        </View>
+        <Instruction {...props} />
+      </View>
+      <OwnBubble {...props} />
+      <AutomaticToggle {...props} />
+      {props.onToggleEmojis && <EmojiButton onPress={props.onToggleEmojis} />}
+    </View>
+  );
+}
+
+/** On its side: what just happened above what to do, since the table has no room for a caption. */
+function InlinePrompt(props: ControlsProps): ReactNode {
+  const { caption } = props.description;
+  if (!caption && props.activeSeatIndexes.length === 0) return null;
+  return (
+    <View aria-live="polite" style={styles.inlinePrompt}>
+      {caption && <MessageText message={caption} variant="caption" align="center" />}
+      <View style={styles.inlineLine}>
+        <PromptTitle {...props} variant="captionStrong" />
+        <Instruction {...props} />
+      </View>
+    </View>
+  );
+}
+
+/** The viewer's seat and decision: whose turn it is, what to do, and the buttons to do it with. */
+export function Controls(props: ControlsProps): ReactNode {
+  const { regions, state, description, controller, screenHeight } = props;
+  const { controls, isInline, isDocked } = regions;
+  const { question, pickers = [], buttons = [] } = description;
+  const isCompact = regions.avatarSize <= MAX_COMPACT_AVATAR_SIZE;
+  const isOnPanel = !isInline && (question !== undefined || pickers.length > 0);
+  const isOneLine = isInline && !isDocked;
+
   const pickerRows = pickers.map((picker) => (
     <PickerRow key={picker.id} picker={picker} controller={controller} isSingleLine={isCompact} />
   ));
   const buttonRow = buttons.length > 0 && (
-    <MoveButtons {...{ buttons, controller, isInline, isCompact, isOnPanel }} />
+    <MoveButtons {...{ buttons, controller, isCompact, isOnPanel }} isInline={isOneLine} />
   );
-  const bubble = remark && <Bubble remark={remark} />;
-
   const position = {
     left: controls.x,
     width: controls.width,
-    bottom: props.screenHeight - getBottom(controls),
+    bottom: screenHeight - getBottom(controls),
   };
-  const inlineSeatPosition = {
-    left: regions.table.x - spacing.sm,
-    bottom: props.screenHeight - getBottom(regions.own) + spacing.md,
+  const seatPosition = {
+    left: regions.table.x - spacing.md,
+    bottom: screenHeight - getBottom(regions.own) + spacing.md,
   };
 
   return (
@@ -111,39 +106,17 @@ export function Controls(props: ControlsProps): ReactNode {
         onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
         style={[styles.controls, position, isOnPanel && styles.panel]}
       >
-        {isInline ? (
-          <>
-            {pickerRows}
-            <View style={styles.inlineRow}>
-              {caption && <Caption message={caption} />}
-              {heading && (
-                <View style={styles.inlinePrompt}>
-                  {heading}
-                  {detail}
-                </View>
-              )}
-              {buttonRow}
-              {automaticToggle}
-            </View>
-          </>
-        ) : (
-          <>
-            <View style={styles.seatRow}>
-              {avatar}
-              <View aria-live="polite" style={styles.texts}>
-                {heading}
-                <View style={styles.details}>
-                  {detail}
-                  {note}
-                </View>
-              </View>
-              {bubble}
-              {automaticToggle}
-              {props.onToggleEmojis && <EmojiButton onPress={props.onToggleEmojis} />}
-            </View>
-            {pickerRows}
+        {!isInline && <SeatRow {...props} />}
+        {isDocked && <InlinePrompt {...props} />}
+        {pickerRows}
+        {isOneLine ? (
+          <View style={styles.inlineRow}>
+            <InlinePrompt {...props} />
             {buttonRow}
-          </>
+            <AutomaticToggle {...props} />
+          </View>
+        ) : (
+          buttonRow
         )}
         {state.notice && (
           <Notice
@@ -154,10 +127,10 @@ export function Controls(props: ControlsProps): ReactNode {
         )}
       </View>
       {isInline && (
-        <View style={[styles.inlineSeat, inlineSeatPosition]}>
-          {bubble}
-          {avatar}
-          {note}
+        <View style={[styles.inlineSeat, seatPosition]}>
+          <OwnBubble {...props} />
+          <OwnAvatar {...props} />
+          <OwnNote {...props} />
         </View>
       )}
     </>
@@ -186,15 +159,26 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.xs,
   },
-  texts: { flex: 1, paddingLeft: spacing.xs },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  texts: { flex: 1, paddingLeft: spacing.xs, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   inlineRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  inlinePrompt: { ...pillStyle, flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
+  inlinePrompt: { ...pillStyle, flexDirection: 'column' },
+  inlineLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   inlineSeat: {
     position: 'absolute',
     zIndex: LAYERS.controls,

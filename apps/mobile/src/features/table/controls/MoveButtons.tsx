@@ -23,10 +23,10 @@ interface MoveButtonsProps {
 export function MoveButtons(props: MoveButtonsProps): ReactNode {
   const { buttons, controller, isInline, isCompact, isOnPanel } = props;
   const context = useMessageContext();
-  const isCrowded = isInline || buttons.length >= CROWDED_BUTTON_COUNT;
+  const isCrowded = isCompact || buttons.length >= CROWDED_BUTTON_COUNT;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isInline && styles.wrapping]}>
       {buttons.map(({ label, move, isPrimary }, index) => {
         const isLegal = controller.validateMove(move) === null;
         const isGold = isPrimary === true && isLegal;
@@ -71,13 +71,8 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
   button: {
     minWidth: sizes.buttonHeight,
     minHeight: sizes.buttonHeight,
@@ -87,7 +82,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compact: { minHeight: sizes.touchTarget },
-  inline: { paddingHorizontal: spacing.lg },
+  inline: { paddingHorizontal: 14 },
   illegal: { opacity: 0.7 },
   content: {
     flexDirection: 'row',

@@ -7,6 +7,9 @@ import type { TableController } from '../state/tableController';
 import { formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
 
+/** Up to this many choices share the whole width of their line. */
+const MAX_STRETCHED_CHOICE_COUNT = 6;
+
 interface PickerRowProps {
   picker: Picker;
   controller: TableController;
@@ -16,6 +19,7 @@ interface PickerRowProps {
 
 export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps): ReactNode {
   const context = useMessageContext();
+  const isShort = picker.choices.length <= MAX_STRETCHED_CHOICE_COUNT;
   const choices = picker.choices.map(({ value, label }) => {
     const isSelected = value === picker.selectedValue;
     return (
@@ -26,7 +30,7 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
         aria-checked={isSelected}
         accessibilityLabel={formatSpokenMessage(context, label)}
         onPress={() => controller.selectChoice(picker.id, value)}
-        style={[styles.choice, isSelected && styles.selected]}
+        style={[styles.choice, isShort && styles.stretched, isSelected && styles.selected]}
       >
         <MessageText
           message={label}
@@ -50,7 +54,7 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, maxWidth: '100%' },
+  scrollView: { flexGrow: 0 },
   choices: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   wrapping: { flexWrap: 'wrap' },
   choice: {
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.raised,
   },
+  stretched: { flexGrow: 1 },
   selected: { backgroundColor: colors.textPrimary },
 });

@@ -41,7 +41,7 @@ const PEG_LANE_HEIGHT = 20;
 const PEGBOARD_PADDING = 12;
 const INLINE_PEGBOARD_SHARE = 0.42;
 // Fractions of the largest card width.
-const CORNER_HEIGHT_RATIO = 1.15;
+const CORNER_HEIGHT_RATIO = 1.2;
 const CORNER_WIDTH_RATIO = 1.3;
 const CORNER_CARD_RATIO = 0.62;
 const STACK_STRIP_RATIO = 1.35;
@@ -66,7 +66,7 @@ function arrangeTrick(input: ArrangementInput): Arrangement {
   const { regions, areas, zones } = input;
   const { maxCardWidth, isInline, table } = regions;
   const [width, height] = [CORNER_WIDTH_RATIO * maxCardWidth, CORNER_HEIGHT_RATIO * maxCardWidth];
-  const { opponents, center } = seatOpponents(input, isInline ? 0 : height);
+  const { opponents, center } = seatOpponents(input, isInline ? 0 : height + spacing.sm);
   const bounds = isInline ? center : table;
   const y = isInline ? center.y + (center.height - height) / 2 : input.controlsTop - height;
 

@@ -1,4 +1,5 @@
 import {
+  countWhere,
   createRange,
   getRank,
   groupBy,
@@ -40,7 +41,7 @@ const MAX_STEP_RATIO = 0.66;
 /** Several rows take height from the table, so their cards stay this much smaller. */
 const MULTI_ROW_SCALE = 0.8;
 /** The gap between groups, in steps. */
-const GROUP_GAP = 0.45;
+const GROUP_GAP = 0.6;
 const MAX_UNGROUPED_CARD_COUNT = 26;
 const EDGE_ROTATION = 6;
 
@@ -53,6 +54,14 @@ function createPiles(hand: HandDescription, selectedCards: readonly Card[]): Han
     selectedCards.includes(card) ? card : getRank(card),
   );
   return [...piles.values()];
+}
+
+function startsGroup(piles: readonly HandCard[][], index: number): boolean {
+  return index > 0 && piles[index]?.[0]?.groupIndex !== piles[index - 1]?.[0]?.groupIndex;
+}
+
+function countGaps(piles: readonly HandCard[][]): number {
+  return countWhere(createRange(piles.length), (index) => startsGroup(piles, index));
 }
 
 /** Returns the number of positions that the hand takes while nothing is selected. */
@@ -89,10 +98,8 @@ export function measureHandHeight(
 }
 
 function layoutRow(piles: HandCard[][], rect: Rect, cardWidth: number, y: number): HandSlot[] {
-  const startsGroup = (index: number): boolean =>
-    index > 0 && piles[index]?.[0]?.groupIndex !== piles[index - 1]?.[0]?.groupIndex;
   const stepCount = piles.length - 1;
-  const gapCount = createRange(piles.length).filter(startsGroup).length;
+  const gapCount = countGaps(piles);
   const maxSpan = rect.width - cardWidth;
   const minStep = Math.max(MIN_EXPOSED_WIDTH, INDEX_WIDTH_RATIO * cardWidth);
   const evenStep = maxSpan / Math.max(1, stepCount + gapCount * GROUP_GAP);
@@ -102,7 +109,7 @@ function layoutRow(piles: HandCard[][], rect: Rect, cardWidth: number, y: number
 
   let offset = -span / 2 - step;
   return piles.flatMap((pile, index) => {
-    offset += step + (startsGroup(index) ? gap : 0);
+    offset += step + (startsGroup(piles, index) ? gap : 0);
     const rotation = (offset / (maxSpan / 2)) * EDGE_ROTATION;
     // On a circle, the chord from the top makes half the angle of the tangent.
     const drop = offset * Math.tan((rotation * Math.PI) / 360);
@@ -123,7 +130,15 @@ export function layoutHand(
   sizing: HandSizing,
 ): HandSlot[] {
   const piles = createPiles(hand, selectedCards);
-  const { rowCount, cardWidth } = fitRows(piles.length, rect.width, sizing.maxCardWidth);
+  const plainFit = fitRows(piles.length, rect.width, sizing.maxCardWidth);
+  // The cards shrink to make room for the gaps between groups, but gaps never cost a row.
+  const gappedFit = fitRows(
+    piles.length + countGaps(piles) * GROUP_GAP,
+    rect.width,
+    sizing.maxCardWidth,
+  );
+  const { rowCount } = plainFit;
+  const cardWidth = gappedFit.rowCount === rowCount ? gappedFit.cardWidth : MIN_CARD_WIDTH;
   const rowLength = Math.ceil(piles.length / rowCount);
   const lowestY = getBottom(rect) + (CARD_HEIGHT_RATIO / 2 - sizing.visibleHeightRatio) * cardWidth;
   const slots = createRange(rowCount).flatMap((rowIndex) => {

@@ -37,7 +37,10 @@ const MAX_TOP_ROW_COUNT = 5;
 /** The room at each end of an inline top row for the header's buttons and status. */
 export const INLINE_HEADER_WIDTH = 184;
 const MIN_AVATAR_SIZE = 28;
-const NAME_HEIGHT = 22;
+export const NAME_HEIGHT = 22;
+const BUBBLE_HEIGHT = 30;
+/** A centre at least this tall leaves room above it for the top seats' bubbles. */
+const MIN_ROOMY_CENTER_HEIGHT = 220;
 const NOTE_HEIGHT = 15;
 // Fractions of the avatar's size.
 const ABOVE_CENTER_RATIO = 0.86;
@@ -128,6 +131,7 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
   const width = Math.max(size.avatarSize, MIN_AVATAR_SIZE + spacing.md) * WIDTH_RATIO;
   const createSide = (edge: 'left' | 'right', x: number): SeatLayout[] =>
     sideYs.map((y) => ({ ...size, edge, width, x, y }));
+  const hasBubbleRoom = !isInline && controlsTop - topBottom > MIN_ROOMY_CENTER_HEIGHT;
   const sideWidth = sideCount > 0 ? width : spacing.sm;
 
   return {
@@ -138,8 +142,8 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
     ],
     center: createRect(
       table.x + sideWidth,
-      topBottom + spacing.xs,
-      getRight(table) - sideWidth,
+      topBottom + (hasBubbleRoom ? BUBBLE_HEIGHT : spacing.sm),
+      regions.isDocked ? regions.controls.x - spacing.sm : getRight(table) - sideWidth,
       controlsTop - spacing.xs,
     ),
   };

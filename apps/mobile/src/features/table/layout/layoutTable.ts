@@ -1,6 +1,8 @@
 // The layout of the whole table: a pure function of the viewport and of what the game describes.
 import {
   createRange,
+  getCards,
+  getPlayedZone,
   getZoneOwner,
   type Card,
   type TableDescription,
@@ -53,6 +55,17 @@ function getOwnContent(ownAreas: readonly ZoneArea[]): RegionNeeds['ownContent']
   return ownAreas.some((area) => area.kind === 'grid') ? 'grid' : 'stacks';
 }
 
+function isCrowded({ description, zones }: TableLayoutInput): boolean {
+  const hasCenterCards = description.areas.some((area) =>
+    'zoneId' in area
+      ? getCards({ zones }, area.zoneId).length > 0
+      : description.seats.some(
+          (_seat, index) => getCards({ zones }, getPlayedZone(index)).length > 0,
+        ),
+  );
+  return hasCenterCards && (description.pickers ?? []).length > 0;
+}
+
 /** The caption follows the lowest card in the centre. */
 function getCaptionTop(
   center: Rect,
@@ -74,8 +87,14 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
   const zoneAreas = description.areas.filter((area) => 'zoneId' in area);
   const ownAreas = listOwnAreas(input, zoneAreas);
   const ownContent = getOwnContent(ownAreas);
-  const regions = computeRegions(input.viewport, { ownContent, handPositionCount });
-  const controlsHeight = Math.max(input.controlsHeight, regions.controlsHeight);
+  const regions = computeRegions(input.viewport, {
+    ownContent,
+    handPositionCount,
+    isCrowded: isCrowded(input),
+  });
+  const controlsHeight = regions.isDocked
+    ? 0
+    : Math.max(input.controlsHeight, regions.controlsHeight);
   const opponentIndexes = createRange(seatCount - 1).map(
     (step) => (seatIndex + step + 1) % seatCount,
   );

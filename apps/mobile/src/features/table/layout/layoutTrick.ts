@@ -1,5 +1,12 @@
 // Lays each seat's played cards in a ring that mirrors the seats.
-import { getCards, getPlayedZone, sortBy, type Card, type Zones } from '@card-table/engine';
+import {
+  createRange,
+  getCards,
+  getPlayedZone,
+  sortBy,
+  type Card,
+  type Zones,
+} from '@card-table/engine';
 
 import {
   CARD_HEIGHT_RATIO,
@@ -30,40 +37,59 @@ export interface TrickInput {
 
 const MAX_RING_SEAT_COUNT = 7;
 const RING_ROTATION = 7;
+const ROTATED_WIDTH_RATIO = 1.15;
+const ARCH_HEIGHT = 0.4;
+/** Far enough apart for the piles of a war. */
+const FLAT_PAIR_OFFSETS = [
+  { x: 1.2, y: 0 },
+  { x: -1.2, y: 0 },
+];
 /** Shown hands lie over their seats' avatars, at this share of the largest card width. */
 const SHOWN_HAND_SCALE = 0.52;
 const MAX_PILE_SPAN_RATIO = 1.7;
 /** How much a step down outweighs a step left in drawing order, which keeps every index clear. */
 const DEPTH_PER_Y = 0.6;
 
-/** Returns the ring's radii as fractions of the card's width. */
-function getRadii(seatCount: number, rect: Rect): Point {
-  const isFlat = rect.width > rect.height * 2;
-  if (isFlat) return { x: Math.max(1.2, 0.3 * seatCount), y: seatCount === 2 ? 0.1 : 0.38 };
-  if (seatCount === 2) return { x: 0.6, y: 0.76 };
-  return seatCount <= 4 ? { x: 0.66, y: 0.76 } : { x: 0.14 * seatCount + 0.1, y: 0.16 * seatCount };
+/** Returns each card's offset from the centre in card widths, clockwise from the viewer's. */
+function listRingOffsets(seatCount: number): Point[] {
+  const isLarge = seatCount > 4;
+  const radiusX = isLarge ? 0.12 * seatCount + 0.15 : 0.66;
+  const radiusY = isLarge ? 0.17 * seatCount : 0.76;
+  return createRange(seatCount).map((index) => {
+    const angle = (2 * Math.PI * index) / seatCount;
+    return { x: -Math.sin(angle) * radiusX, y: Math.cos(angle) * radiusY };
+  });
+}
+
+/** Like `listRingOffsets` for a flat centre: the opponents' cards arch over the viewer's. */
+function listArchOffsets(seatCount: number): Point[] {
+  if (seatCount === 2) return FLAT_PAIR_OFFSETS;
+  const halfSpan = Math.max(1.2, 0.55 * (seatCount - 2));
+  const opponentOffsets = createRange(seatCount - 1).map((index) => {
+    const position = (2 * index) / (seatCount - 2) - 1;
+    return { x: position * halfSpan, y: ARCH_HEIGHT * (position ** 2 - 1) };
+  });
+  return [{ x: 0, y: ARCH_HEIGHT }, ...opponentOffsets];
 }
 
 function listRingPlacements({ seats, rect, maxCardWidth }: TrickInput): Placement[] {
-  const radii = getRadii(seats.length, rect);
+  const isFlat = rect.width > rect.height * 2;
+  const offsets = isFlat ? listArchOffsets(seats.length) : listRingOffsets(seats.length);
+  const halfWidth = Math.max(...offsets.map(({ x }) => x));
+  const ys = offsets.map(({ y }) => y);
+  const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
   const width = Math.min(
     maxCardWidth,
-    rect.width / (1.1 + 2 * radii.x),
-    rect.height / (CARD_HEIGHT_RATIO + 2 * radii.y),
+    rect.width / (ROTATED_WIDTH_RATIO + 2 * halfWidth),
+    rect.height / (CARD_HEIGHT_RATIO + bottom - top),
   );
   const center = getCenter(rect);
-  // Two flat seats would overlap one above the other, so they lie side by side.
-  const skew = seats.length === 2 && radii.x > 1 ? 1.45 : 0;
-  return seats.map((_seat, index) => {
-    const angle = (2 * Math.PI * index) / seats.length;
-    const [sine, cosine] = [Math.sin(angle), Math.cos(angle)];
-    return {
-      x: center.x + (cosine * skew - sine * radii.x) * width,
-      y: center.y + cosine * radii.y * width,
-      width,
-      rotation: -sine * RING_ROTATION,
-    };
-  });
+  return offsets.map(({ x, y }) => ({
+    x: center.x + x * width,
+    y: center.y + (y - (top + bottom) / 2) * width,
+    width,
+    rotation: seats.length === 2 ? 0 : (x / halfWidth) * RING_ROTATION,
+  }));
 }
 
 function listSeatPlacements({ seats, rect, maxCardWidth }: TrickInput): Placement[] {

@@ -18,6 +18,8 @@ interface DeviceSizing extends HandSizing {
 export interface Regions extends DeviceSizing {
   /** A phone on its side, where the controls are one line and the top seats share the header's. */
   isInline: boolean;
+  /** Inline controls that are tall stand to the right of the centre instead of under it. */
+  isDocked: boolean;
   header: Rect;
   /** The seats and the centre. */
   table: Rect;
@@ -70,6 +72,7 @@ const SIZINGS = {
 const INLINE_HAND_MARGIN = 78;
 /** The room beside inline controls for the side seats. */
 const INLINE_CONTROLS_MARGIN = 92;
+const DOCKED_CONTROLS_WIDTH = 320;
 const HAND_MARGIN = 15;
 const MAX_HAND_WIDTH = 760;
 /** The height of the viewer's own zones, in card widths: a stack with a label, or a grid. */
@@ -80,6 +83,8 @@ const GRID_COLUMN_SHARE = 0.56;
 export interface RegionNeeds {
   ownContent: 'hand' | 'stacks' | 'grid';
   handPositionCount: number;
+  /** The controls have pickers, and the centre has cards to show at the same time. */
+  isCrowded: boolean;
 }
 
 function getSizing({ width, height }: Viewport): DeviceSizing {
@@ -110,6 +115,7 @@ function splitForGrids(safe: Rect, header: Rect, sizing: DeviceSizing): Regions 
     ...sizing,
     controlsHeight: SIZINGS.small.controlsHeight,
     isInline: false,
+    isDocked: false,
     header,
     table: createRect(header.x, top, splitX, getBottom(safe)),
     sideCenter: createColumnRect(top, controlsTop),
@@ -141,11 +147,16 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
     : spacing.md;
   const controlsTop = own.y - liftHeight - sizing.controlsHeight;
   const controlsRow = { ...safe, y: controlsTop, height: sizing.controlsHeight };
-  const controls = isInline
+  const isDocked = isInline && needs.isCrowded;
+  const controlsColumn = isInline
     ? centerColumn(controlsRow, INLINE_CONTROLS_MARGIN, Infinity)
     : centerColumn(controlsRow, spacing.lg, sizes.columnWidth);
+  const dockedX = getRight(controlsColumn) - DOCKED_CONTROLS_WIDTH;
+  const controls = isDocked
+    ? { ...controlsColumn, x: dockedX, width: DOCKED_CONTROLS_WIDTH }
+    : controlsColumn;
   const tableTop = isInline ? header.y : getBottom(header) + spacing.xs;
   const tableRow = createRect(safe.x, tableTop, getRight(safe), controlsTop);
   const table = centerColumn(tableRow, spacing.xs, sizes.contentWidth);
-  return { ...sizing, isInline, header, table, controls, own, sideCenter: null };
+  return { ...sizing, isInline, isDocked, header, table, controls, own, sideCenter: null };
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Button, Text, colors, radii, shadows, sizes, spacing } from '../../../ui';
+import { Button, Text, colors, radii, shadows, sizes, spacing, useWindowLayout } from '../../../ui';
 import { LAYERS } from '../layers';
 import { getBottom } from '../layout/geometry';
 import type { Regions, Viewport } from '../layout/regions';
@@ -22,7 +22,7 @@ interface RoundSummaryProps {
 export function RoundSummary(props: RoundSummaryProps): ReactNode {
   const { view, result, regions, viewport } = props;
   const { t } = useMessageContext();
-  const isShort = viewport.height < viewport.width && regions.own.y < sizes.columnWidth;
+  const { isShort } = useWindowLayout();
   const padding = {
     paddingTop: isShort ? spacing.sm : getBottom(regions.header) + spacing.sm,
     paddingBottom: Math.max(viewport.insets.bottom, spacing.md),
@@ -37,7 +37,7 @@ export function RoundSummary(props: RoundSummaryProps): ReactNode {
   );
 
   return (
-    <Animated.View entering={FadeIn} style={[styles.scrim, padding]}>
+    <Animated.View entering={FadeIn} style={[styles.scrim, padding, isShort && styles.aboveHeader]}>
       <View style={styles.panel}>
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     backgroundColor: 'rgba(3, 9, 7, 0.45)',
   },
+  aboveHeader: { zIndex: LAYERS.header + 1 },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -10,8 +10,10 @@ import type { TFunction } from 'i18next';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { spacing } from '../../../ui';
 import { LAYERS } from '../layers';
-import { getPlateHeight, type SeatLayout } from '../layout/layoutSeats';
+import { getRight } from '../layout/geometry';
+import { NAME_HEIGHT, getPlateHeight, type SeatLayout } from '../layout/layoutSeats';
 import type { TableLayout } from '../layout/layoutTable';
 import type { Remark, TableState } from '../state/tableState';
 import type { TurnTimer } from '../tableSession';
@@ -30,11 +32,12 @@ export function getDefaultNote(t: TFunction, view: MatchView, seatIndex: number)
   const { round, scores } = view;
   const sideIndex = getSeatSide(round, seatIndex);
   const points = t('table.points', { points: formatNumber(getItem(scores, sideIndex)) });
-  if (scores.length === round.seatCount) return points;
+  const hasScores = round.rules.winCondition.roundCount !== 1;
+  if (scores.length === round.seatCount) return hasScores ? points : '';
   const isPartner =
     seatIndex !== round.seatIndex && sideIndex === getSeatSide(round, round.seatIndex);
   if (isPartner) return t('table.partner');
-  return scores.length === 2 ? '' : points;
+  return scores.length > 2 && hasScores ? points : '';
 }
 
 export function getSeatRemark(
@@ -46,17 +49,31 @@ export function getSeatRemark(
   return remarks[seatIndex] ?? (message && { message });
 }
 
-/** A bubble lies on the side of its seat that faces the centre, and stays on the screen. */
-function getBubbleStyle(seat: SeatLayout, tableWidth: number): ViewStyle {
+/**
+ * A bubble lies under its seat, and stays on the screen. Where another seat is under it, it lies
+ * beside the avatar; where the centre is, it covers the plate's second line.
+ */
+function getBubbleStyle(seat: SeatLayout, layout: TableLayout): ViewStyle {
   const { x, y, edge, avatarSize } = seat;
+  const { table, isInline } = layout.regions;
+  const isInColumn = layout.opponents.some(
+    (other) => other !== seat && other.x === x && other.edge === edge,
+  );
   const reach = avatarSize / 2 + BUBBLE_GAP;
-  const top = y - BUBBLE_HALF_HEIGHT - avatarSize / 6;
-  if (edge === 'left') return { left: x + reach, top, alignItems: 'flex-start' };
-  if (edge === 'right') return { left: x - reach - BUBBLE_WIDTH, top, alignItems: 'flex-end' };
-  const halfWidth = Math.min(BUBBLE_WIDTH / 2, x, tableWidth - x);
-  const plateHeight = edge === 'tile' ? 0 : getPlateHeight(seat);
-  const belowPlate = y + avatarSize / 2 + plateHeight + 4;
-  return { left: x - halfWidth, width: 2 * halfWidth, top: belowPlate, alignItems: 'center' };
+  const besideTop = y - BUBBLE_HALF_HEIGHT;
+  if (edge === 'left' && isInColumn)
+    return { left: x + reach, top: besideTop, alignItems: 'flex-start' };
+  if (edge === 'right' && isInColumn) {
+    return { left: x - reach - BUBBLE_WIDTH, top: besideTop, alignItems: 'flex-end' };
+  }
+  const plateHeight =
+    isInline && edge === 'top' ? NAME_HEIGHT - spacing.xs : getPlateHeight(seat) + spacing.xs;
+  const top = y + avatarSize / 2 + (edge === 'tile' ? spacing.xs : plateHeight);
+  if (edge === 'left') return { left: table.x + spacing.sm, top, alignItems: 'flex-start' };
+  if (edge === 'right')
+    return { left: getRight(table) - spacing.sm - BUBBLE_WIDTH, top, alignItems: 'flex-end' };
+  const halfWidth = Math.min(BUBBLE_WIDTH / 2, x - table.x, getRight(table) - x);
+  return { left: x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
 }
 
 interface OpponentsProps {
@@ -67,7 +84,6 @@ interface OpponentsProps {
   activeSeatIndexes: number[];
   timer: TurnTimer | null;
   remarks: TableState['remarks'];
-  screenWidth: number;
 }
 
 export function Opponents(props: OpponentsProps): ReactNode {
@@ -93,7 +109,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
           timer={isActive ? props.timer : null}
         />
         {remark && (
-          <View style={[styles.bubble, getBubbleStyle(seatLayout, props.screenWidth)]}>
+          <View style={[styles.bubble, getBubbleStyle(seatLayout, props.layout)]}>
             <Bubble remark={remark} />
           </View>
         )}

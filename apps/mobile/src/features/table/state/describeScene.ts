@@ -70,7 +70,7 @@ function describeTransition(
   const cards = getSeatHand(scene.frame, round.seatIndex);
   const previousIds = previous.areas.map(getAreaId);
   const newSpreads = next.areas.filter(
-    (area) => 'zoneId' in area && area.kind !== 'stack' && !previousIds.includes(area.zoneId),
+    (area) => area.kind !== 'stack' && !previousIds.includes(getAreaId(area)),
   );
   const hasNewCards = cards.some((card) => !previous.hand.cards.some((item) => item.card === card));
   const description = {

@@ -1,12 +1,15 @@
-import { getItem, listSideSeats } from '@card-table/engine';
+import { createRange, getItem, listSideSeats } from '@card-table/engine';
 import type { AvatarId } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 
 import type { TablePlayer } from '../tableSession';
 
+function getBotGivenName(t: TFunction, seatIndex: number): string {
+  return getItem(t('table.botNames', { returnObjects: true }), seatIndex);
+}
+
 export function getBotName(t: TFunction, seatIndex: number): string {
-  const name = getItem(t('table.botNames', { returnObjects: true }), seatIndex);
-  return t('table.botName', { name });
+  return t('table.botName', { name: getBotGivenName(t, seatIndex) });
 }
 
 export function getPlayerName(
@@ -24,6 +27,8 @@ export function getPlayerAvatarId(player: TablePlayer): AvatarId | 'robot' {
 export interface Side {
   sideIndex: number;
   name: string;
+  /** For a narrow column, under an avatar that already shows whether it is a bot. */
+  shortName: string;
   avatarIds: (AvatarId | 'robot')[];
 }
 
@@ -34,13 +39,22 @@ export function listSides(
   { seatIndex, sideCount }: { seatIndex: number; sideCount: number },
 ): Side[] {
   const hasTeams = sideCount < players.length;
-  return players.slice(0, sideCount).map((_player, step) => {
+  const getName = (sideIndex: number): string => {
+    if (sideIndex === seatIndex % sideCount) return t(hasTeams ? 'table.us' : 'table.you');
+    if (!hasTeams) return getPlayerName(t, players, sideIndex);
+    return sideCount === 2 ? t('table.them') : t('table.team', { count: sideIndex + 1 });
+  };
+  return createRange(sideCount).map((step) => {
     const sideIndex = (seatIndex + step) % sideCount;
     const seatIndexes = listSideSeats(sideIndex, sideCount, players.length);
     const avatarIds = seatIndexes.map((index) => getPlayerAvatarId(getItem(players, index)));
-    if (step === 0) return { sideIndex, avatarIds, name: t(hasTeams ? 'table.us' : 'table.you') };
-    if (!hasTeams) return { sideIndex, avatarIds, name: getPlayerName(t, players, sideIndex) };
-    const name = sideCount === 2 ? t('table.them') : t('table.team', { count: sideIndex + 1 });
-    return { sideIndex, avatarIds, name };
+    const name = getName(sideIndex);
+    const isLoneBot = !hasTeams && getItem(players, sideIndex).profile === null;
+    return {
+      sideIndex,
+      avatarIds,
+      name,
+      shortName: isLoneBot ? getBotGivenName(t, sideIndex) : name,
+    };
   });
 }

@@ -1,0 +1,71 @@
+import { canSeatAct, getItem, type MatchView, type TableDescription } from '@card-table/engine';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../../ui';
+import { Bubble } from '../seats/Bubble';
+import { getDefaultNote, getSeatRemark } from '../seats/Opponents';
+import { SeatNote } from '../seats/SeatNote';
+import { TurnAvatar } from '../seats/TurnAvatar';
+import type { TableState } from '../state/tableState';
+import { useMessageContext } from '../text/MessageText';
+import { getPlayerAvatarId } from '../text/playerNames';
+
+const AVATAR_SIZE = 42;
+
+/** What the parts of the viewer's seat are drawn from. */
+export interface OwnSeatProps {
+  state: TableState;
+  view: MatchView;
+  description: TableDescription;
+  activeSeatIndexes: number[];
+}
+
+export function isViewerActive({ view, activeSeatIndexes }: OwnSeatProps): boolean {
+  return activeSeatIndexes.length > 0 && canSeatAct(view.prompt, view.round.seatIndex);
+}
+
+export function OwnAvatar(props: OwnSeatProps): ReactNode {
+  const { players, seatIndex } = useMessageContext();
+  const isActive = isViewerActive(props);
+  return (
+    <TurnAvatar
+      avatarId={getPlayerAvatarId(getItem(players, seatIndex))}
+      size={AVATAR_SIZE}
+      isActive={isActive}
+      isDealer={
+        props.description.showsDealer === true && props.view.round.dealerIndex === seatIndex
+      }
+      timer={isActive ? props.state.scene.timer : null}
+    />
+  );
+}
+
+/** The viewer's score, role or lives. */
+export function OwnNote({ view, description }: OwnSeatProps): ReactNode {
+  const { t, seatIndex } = useMessageContext();
+  const seat = getItem(description.seats, seatIndex);
+  const defaultText = getDefaultNote(t, view, seatIndex);
+  if (!seat.note && !seat.lifeCount && defaultText === '') return null;
+  return (
+    <View style={styles.note}>
+      <SeatNote seat={seat} defaultText={defaultText} />
+    </View>
+  );
+}
+
+export function OwnBubble({ state, description }: OwnSeatProps): ReactNode {
+  const { seatIndex } = useMessageContext();
+  const remark = getSeatRemark(state.remarks, description, seatIndex);
+  return remark && <Bubble remark={remark} />;
+}
+
+const styles = StyleSheet.create({
+  note: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tintDark,
+  },
+});
