@@ -40,8 +40,9 @@ const BLIND_NIL_DECISION: Partial<TableDescription> = {
 function describeStatus(view: SpadesView): Message[] {
   const teamIndex = getSeatSide(view, view.seatIndex);
   const { bid, trickCount, bagCount } = getContractProgress(view, teamIndex, countTricks(view));
-  const bags = { code: 'bagCount', count: getItem(view.state.bags, teamIndex) + bagCount };
-  return isBidding(view) ? [bags] : [{ code: 'tricksOfBid', value: trickCount, total: bid }, bags];
+  const bags = { code: 'bagCount', value: getItem(view.state.bags, teamIndex) + bagCount };
+  if (isBidding(view) || bid === 0) return [bags];
+  return [{ code: trickCount < bid ? 'tricksNeeded' : 'bidMade', value: bid - trickCount }, bags];
 }
 
 function describeBiddingSeat(view: SpadesView, seatIndex: number): SeatDescription {

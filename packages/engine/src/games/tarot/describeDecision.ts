@@ -38,7 +38,11 @@ function describeBid(view: TarotView, selection: Selection): Decision {
     pickers: choices.length > 1 ? [{ id: 'contract', choices, selectedValue: contract }] : [],
     buttons: [
       { label: { code: 'pass' }, move: PASS_MOVE },
-      { label: { code: contract }, move: createBidMove(contract), isPrimary: true },
+      {
+        label: { code: 'bidByName', term: contract },
+        move: createBidMove(contract),
+        isPrimary: true,
+      },
     ],
   };
 }

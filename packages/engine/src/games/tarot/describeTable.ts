@@ -1,4 +1,3 @@
-import { getItem } from '../../collections/arrays';
 import type { Message } from '../../round/message';
 import { listSeats } from '../../round/seats';
 import { getHand } from '../../round/zones';
@@ -7,17 +6,15 @@ import { describeTrickPlay } from '../../table/describeTrick';
 import type {
   SeatDescription,
   Selection,
-  TableArea,
+  SpreadArea,
   TableDescription,
 } from '../../table/tableDescription';
 import { describeDecision } from './describeDecision';
 import { validateMove } from './legalMoves';
 import { CHIEN_ZONE, SHOWN_ZONE, getRanking, holdsCalledCard, type TarotView } from './state';
 
-const CENTRE_AREAS: TableArea[] = [
-  { kind: 'row', zoneId: CHIEN_ZONE },
-  { kind: 'meld', zoneId: SHOWN_ZONE },
-];
+const CHIEN_AREA: SpreadArea = { kind: 'meld', zoneId: CHIEN_ZONE };
+const SHOWN_AREA: SpreadArea = { kind: 'meld', zoneId: SHOWN_ZONE };
 
 const WAITING_CAPTIONS = {
   calling: { code: 'isCalling' },
@@ -29,21 +26,19 @@ function describeStatus(view: TarotView): Message[] {
   if (phase === 'bidding' || winningBid === null) return [{ code: 'bidding' }];
   const contract = { code: winningBid.contract };
   if (isSlamAnnounced) return [contract, { code: 'slam' }];
-  if (calledCard) return [contract, { code: 'calledCard', ...calledCard }];
-  return [contract, { code: 'takes', seatIndex: winningBid.takerIndex }];
+  return calledCard ? [contract, { code: 'calledCard', ...calledCard }] : [contract];
 }
 
 function describeSeat(view: TarotView, seatIndex: number): SeatDescription {
   const { phase, bids, winningBid, calledSeatIndex } = view.state;
-  const value = getItem(view.scores, seatIndex);
   if (phase === 'bidding') {
     const bid = bids[seatIndex];
-    return { note: { code: 'score', value }, bubble: bid ? { code: bid } : undefined };
+    return bid ? { bubble: { code: bid } } : {};
   }
-  if (seatIndex === winningBid?.takerIndex) return { note: { code: 'takerScore', value } };
+  if (seatIndex === winningBid?.takerIndex) return { note: { code: 'taker' } };
   const isSecretPartner = seatIndex === view.seatIndex && holdsCalledCard(view);
   const isPartner = seatIndex === calledSeatIndex || isSecretPartner;
-  return { note: { code: isPartner ? 'partnerScore' : 'score', value } };
+  return isPartner ? { note: { code: 'partner' } } : {};
 }
 
 function describeScene(view: TarotView): Omit<TableDescription, 'status' | 'seats'> {
@@ -51,9 +46,10 @@ function describeScene(view: TarotView): Omit<TableDescription, 'status' | 'seat
   const ranking = getRanking(view);
   if (phase === 'playing') {
     const trickPlay = describeTrickPlay(view, ranking, validateMove);
-    return { ...trickPlay, areas: [...trickPlay.areas, ...CENTRE_AREAS] };
+    return { ...trickPlay, areas: [...trickPlay.areas, CHIEN_AREA, SHOWN_AREA] };
   }
-  const scene = { areas: CENTRE_AREAS, hand: describeIdleHand(sortBySuit(getHand(view), ranking)) };
+  const areas = [{ ...CHIEN_AREA, label: { code: 'chien' } }, SHOWN_AREA];
+  const scene = { areas, hand: describeIdleHand(sortBySuit(getHand(view), ranking)) };
   if (currentSeatIndex === view.seatIndex || phase === 'bidding' || phase === 'announcing') {
     return scene;
   }
