@@ -2,11 +2,7 @@ import { getGame, type Match, type OptionSelection } from '@card-table/engine';
 import type { Page } from 'playwright-core';
 import { z } from 'zod';
 import type { SavedMatch } from '../../apps/mobile/src/state/soloMatch';
-import {
-  createStoredValue,
-  findSoloMatch,
-  SOLO_STORAGE_KEY,
-} from '../../apps/mobile/test/soloMatch';
+import { findSoloMatch } from '../../apps/mobile/test/soloMatch';
 import {
   createProfileStorage,
   createTable,
@@ -15,6 +11,7 @@ import {
   pressButton,
 } from '../harness/onlineSteps';
 import type { Scene } from '../harness/scene';
+import { openSavedMatch } from '../harness/soloSteps';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');
@@ -37,12 +34,7 @@ function findResult(
 }
 
 async function openResult(page: Page, saved: SavedMatch): Promise<void> {
-  await page.goto('/about');
-  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
-    SOLO_STORAGE_KEY,
-    JSON.stringify(createStoredValue(saved)),
-  ] as const);
-  await page.goto('/solo');
+  await openSavedMatch(page, saved);
   await page.getByRole('button', { name: 'Rematch' }).waitFor();
 }
 

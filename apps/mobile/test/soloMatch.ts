@@ -21,12 +21,17 @@ export function createStoredValue(saved: SavedMatch): unknown {
   return { version: 1, value: { saved } };
 }
 
+/** The bots act first, so that the player is often the only seat that the match waits for. */
+function selectSeat(seatIndexes: readonly number[]): number {
+  return Math.max(...seatIndexes);
+}
+
 /** Yields a solo match as it would be saved after the deal and after each move of Easy bots. */
 export function* simulateSoloMatch(game: Game, setup: ConfigSetup = {}): Generator<SavedMatch> {
   const { rules, seatCount, seed } = createTestConfig(game, setup);
   let saved = createSoloMatch({ game, rules, seatCount, botLevel: 'easy' }, { seed, nonce: seed });
   yield saved;
-  for (const { match, seatIndex, move } of simulateMatch(saved.match.config)) {
+  for (const { match, seatIndex, move } of simulateMatch(saved.match.config, { selectSeat })) {
     const moves: LoggedMove[] = [...saved.moves, { seatIndex, move }];
     const witness = recordSightings(saved.witness, createMatchView(match, SOLO_SEAT_INDEX));
     saved = { ...saved, match, moves, witness, durationMs: moves.length * 1500 };

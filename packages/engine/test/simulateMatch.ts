@@ -64,16 +64,30 @@ export function choosePolicyMove(
   return finishSearch(chooseBotMove(game, view, { level: policy, botSeed, playoutBudgetScale }));
 }
 
-/** Plays a match to its end, yielding each move. Where several seats may act, any can be first. */
+export interface SimulatedPlayers {
+  /** Indexed by seat; Easy by default. */
+  policies?: readonly Policy[];
+  botSeed?: number;
+  playoutBudgetScale?: number;
+  /** Chooses who acts next among several pending seats; by default, any of them. */
+  selectSeat?: (seatIndexes: readonly number[], random: Random) => number;
+}
+
+/** Plays a match to its end, yielding each move. */
 export function* simulateMatch(
   config: MatchConfig,
-  players: { policies?: readonly Policy[]; botSeed?: number; playoutBudgetScale?: number } = {},
+  players: SimulatedPlayers = {},
 ): Generator<SimulatedStep> {
-  const { policies = [], botSeed = 1, playoutBudgetScale = 1 } = players;
+  const {
+    policies = [],
+    botSeed = 1,
+    playoutBudgetScale = 1,
+    selectSeat = pickRandomItem,
+  } = players;
   const random = createRandom(botSeed);
   let { match } = createMatch(config);
   while (match.phase !== 'finished') {
-    const seatIndex = pickRandomItem(listPendingSeats(match.prompt), random);
+    const seatIndex = selectSeat(listPendingSeats(match.prompt), random);
     const policy = policies[seatIndex] ?? 'easy';
     const move = choosePolicyMove(match, seatIndex, { policy, random, playoutBudgetScale });
     const step = playLegalMove(match, seatIndex, move);

@@ -1,13 +1,17 @@
+import { accountStore } from './account';
 import type { PersistedStore } from './createPersistedStore';
 import { profileStore } from './profile';
 import { settingsStore } from './settings';
 import { setupsStore } from './setups';
 import { soloStore } from './soloMatch';
+import { writeQueueStore } from './writeQueue';
 
 /** The stores that are hydrated before the first screen renders. */
 export const persistedStores: PersistedStore<object>[] = [
+  accountStore,
   profileStore,
   settingsStore,
   setupsStore,
   soloStore,
+  writeQueueStore,
 ];

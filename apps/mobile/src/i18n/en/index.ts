@@ -4,6 +4,7 @@ import { home } from './home';
 import { gamePage } from './gamePage';
 import { catalog } from './catalog';
 import { about } from './about';
+import { account } from './account';
 import { cards } from './cards';
 import { common } from './common';
 import { games } from './games';
@@ -28,6 +29,7 @@ export const en = {
   gamePage,
   catalog,
   about,
+  account,
   errors,
   fairness,
   join,

@@ -67,7 +67,10 @@ function shapeStack(area: StackArea, cards: readonly Card[], width: number): Are
   for (const { x, y, rotation, index } of layers.reverse()) {
     if (index < firstIndex) continue;
     const placement = { x: center.x + x * width, y: center.y + y * width, width, rotation };
-    slots.push({ ...createSlot(area, cards, index, placement), isDimmed: !isFaceDown });
+    slots.push({
+      ...createSlot(area, cards, index, placement),
+      isDimmed: !isFaceDown && cards[index] !== HIDDEN_CARD,
+    });
   }
   for (let offset = 0; offset < spreadCount; offset += 1) {
     const x = width / 2 + offset * OVERLAP_STEP_RATIO * width;

@@ -32,10 +32,6 @@ export const CARD_HEIGHT_RATIO = 7 / 5;
 /** The left part of a card that holds its whole index. */
 export const INDEX_WIDTH_RATIO = 0.36;
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 export function createRect(left: number, top: number, right: number, bottom: number): Rect {
   return { x: left, y: top, width: Math.max(0, right - left), height: Math.max(0, bottom - top) };
 }
@@ -50,6 +46,10 @@ export function getBottom(rect: Rect): number {
 
 export function getCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+export function isFlatRect(rect: Rect): boolean {
+  return rect.width > rect.height * 2;
 }
 
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {

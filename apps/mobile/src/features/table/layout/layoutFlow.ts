@@ -2,7 +2,7 @@
 import { getCards, sumBy, type Zones } from '@card-table/engine';
 
 import { shapeArea, type AreaShape, type ZoneArea } from './areaShapes';
-import { getCenter, type CardSlot, type Rect } from './geometry';
+import { getCenter, isFlatRect, type CardSlot, type Rect } from './geometry';
 
 export interface AreaLayout {
   area: ZoneArea;
@@ -42,11 +42,14 @@ function getFlowHeight(lines: readonly ShapedArea[][], gap: number): number {
   return sumBy(lines, getLineHeight) + gap * (lines.length - 1);
 }
 
-function breakLines(shapes: readonly ShapedArea[], maxWidth: number, gap: number): ShapedArea[][] {
+/** Unless `rect` is flat, the stacks get a line of their own, so that none looks like a meld. */
+function breakLines(shapes: readonly ShapedArea[], rect: Rect, gap: number): ShapedArea[][] {
   const lines: ShapedArea[][] = [];
   for (const shape of shapes) {
     const line = lines.at(-1);
-    if (line && getLineWidth([...line, shape], gap) <= maxWidth) line.push(shape);
+    const followsStack = line?.at(-1)?.area.kind === 'stack' && shape.area.kind === 'meld';
+    const startsLine = followsStack && !isFlatRect(rect);
+    if (line && !startsLine && getLineWidth([...line, shape], gap) <= rect.width) line.push(shape);
     else lines.push([shape]);
   }
   return lines;
@@ -95,7 +98,7 @@ export function layoutFlow(
       area,
       ...shapeArea(area, getCards({ zones }, area.zoneId), cardWidth, rect.width),
     }));
-    const lines = breakLines(shapes, rect.width, gap);
+    const lines = breakLines(shapes, rect, gap);
     const fitsWidth = shapes.every((shape) => shape.width <= rect.width);
     const fitsRect = fitsWidth && getFlowHeight(lines, gap) <= rect.height;
     if (fitsRect || cardWidth <= MIN_CARD_WIDTH)

@@ -38,6 +38,9 @@ const MULTI_ROW_LIFT_RATIO = 0.2;
 const MIN_CARD_WIDTH = 60;
 const MIN_EXPOSED_WIDTH = 22;
 const MAX_STEP_RATIO = 0.66;
+/** So few cards barely overlap. */
+const MAX_OPEN_CARD_COUNT = 4;
+const OPEN_STEP_RATIO = 0.92;
 /** Several rows take height from the table, so their cards stay this much smaller. */
 const MULTI_ROW_SCALE = 0.8;
 /** The gap between groups, in steps. */
@@ -103,7 +106,8 @@ function layoutRow(piles: HandCard[][], rect: Rect, cardWidth: number, y: number
   const maxSpan = rect.width - cardWidth;
   const minStep = Math.max(MIN_EXPOSED_WIDTH, INDEX_WIDTH_RATIO * cardWidth);
   const evenStep = maxSpan / Math.max(1, stepCount + gapCount * GROUP_GAP);
-  const step = Math.min(MAX_STEP_RATIO * cardWidth, Math.max(minStep, evenStep));
+  const maxStepRatio = piles.length <= MAX_OPEN_CARD_COUNT ? OPEN_STEP_RATIO : MAX_STEP_RATIO;
+  const step = Math.min(maxStepRatio * cardWidth, Math.max(minStep, evenStep));
   const gap = Math.min(step * GROUP_GAP, (maxSpan - step * stepCount) / Math.max(1, gapCount));
   const span = step * stepCount + gap * gapCount;
 

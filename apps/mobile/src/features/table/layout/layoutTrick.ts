@@ -14,6 +14,7 @@ import {
   getBottom,
   getCenter,
   getCenteredOffset,
+  isFlatRect,
   type CardSlot,
   type Placement,
   type Point,
@@ -73,8 +74,7 @@ function listArchOffsets(seatCount: number): Point[] {
 }
 
 function listRingPlacements({ seats, rect, maxCardWidth }: TrickInput): Placement[] {
-  const isFlat = rect.width > rect.height * 2;
-  const offsets = isFlat ? listArchOffsets(seats.length) : listRingOffsets(seats.length);
+  const offsets = isFlatRect(rect) ? listArchOffsets(seats.length) : listRingOffsets(seats.length);
   const halfWidth = Math.max(...offsets.map(({ x }) => x));
   const ys = offsets.map(({ y }) => y);
   const [top, bottom] = [Math.min(...ys), Math.max(...ys)];

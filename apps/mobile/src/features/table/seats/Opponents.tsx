@@ -31,7 +31,8 @@ const BUBBLE_GAP = 14;
 export function getDefaultNote(t: TFunction, view: MatchView, seatIndex: number): string {
   const { round, scores } = view;
   const sideIndex = getSeatSide(round, seatIndex);
-  const points = t('table.points', { points: formatNumber(getItem(scores, sideIndex)) });
+  const count = getItem(scores, sideIndex);
+  const points = t('table.points', { count, points: formatNumber(count) });
   const hasScores = round.rules.winCondition.roundCount !== 1;
   if (scores.length === round.seatCount) return hasScores ? points : '';
   const isPartner =

@@ -6,6 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog, ListRow, Panel } from '../../../ui';
+import { SignInRow } from '../../account/SignInRow';
 import { HouseRulesSummary } from '../../game/HouseRulesSummary';
 import { navigateHome } from '../../lobby/tableNavigation';
 import { FeedbackToggles } from '../../settings/FeedbackToggles';
@@ -55,6 +56,7 @@ export function TableMenu({ session, view, onShowRules, onClose }: TableMenuProp
         <ListRow icon={BookOpen} label={t('table.menu.rules')} onPress={onShowRules} />
         <FeedbackToggles />
       </Panel>
+      {session.online && <SignInRow onOpen={onClose} />}
       <Panel>
         {players.map(
           (player, seatIndex) =>

@@ -19,8 +19,9 @@ export function useMessageContext(): MessageContext {
   return context;
 }
 
-const ICON_SIZES = { heading: 18, bodyStrong: 16, body: 16 };
+const ICON_SIZES: Partial<Record<string, number>> = { heading: 18, bodyStrong: 16, body: 16 };
 const SMALL_ICON_SIZE = 14;
+const LONE_ICON_SIZE = 24;
 const SMALL_CARD_WIDTH = 28;
 
 interface SmallCardsProps {
@@ -58,7 +59,7 @@ function MessageTextView({ message, isOnLight, style, ...textProps }: MessageTex
     );
   }
 
-  const sizes: Partial<Record<string, number>> = ICON_SIZES;
+  const isIconOnly = (before + after).trim() === '' && textProps.variant !== 'caption';
   const renderPart = (part: string): ReactNode =>
     part.trim() !== '' && (
       <Text style={styles.text} {...textProps}>
@@ -70,7 +71,9 @@ function MessageTextView({ message, isOnLight, style, ...textProps }: MessageTex
       {renderPart(before)}
       <SuitSymbol
         suit={suit}
-        size={sizes[textProps.variant ?? 'body'] ?? SMALL_ICON_SIZE}
+        size={
+          isIconOnly ? LONE_ICON_SIZE : (ICON_SIZES[textProps.variant ?? 'body'] ?? SMALL_ICON_SIZE)
+        }
         deckStyle={context.game.catalog.deckStyle}
         isOnDark={!isOnLight}
       />
