@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onBack` for Android's back button instead of leaving the screen. */
 export function useBackHandler(onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
