@@ -1,10 +1,13 @@
-import type { CreateTableRequest } from '@card-table/protocol';
-import { screen, userEvent } from '@testing-library/react-native';
+import type { CreateTableRequest, Profile } from '@card-table/protocol';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createEmail, signInWithEmail } from '../../server/test/accounts';
 import { startServerProcess, type ServerProcess } from '../../server/test/serverProcess';
-import { TestClient } from '../../server/test/TestClient';
+import { createRandomValue, TestClient } from '../../server/test/TestClient';
 import { DEVICE_ID_KEY } from '../src/api/guestSession';
+import { accountState } from '../src/state';
 import { renderApp, type RenderedApp } from './renderApp';
+import { createMemoryStorage } from './testServices';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -33,6 +36,22 @@ export class OnlineFixture {
   /** Launches a fresh install of the app. */
   launchApp(initialUrl: string): Promise<RenderedApp> {
     return renderApp({ serverUrl: this.url, initialUrl });
+  }
+
+  /** Launches an install whose device is signed in to a new account. `client` shares its session. */
+  async launchSignedInApp(
+    initialUrl: string,
+    profile: Partial<Profile> = { displayName: 'Camille' },
+  ): Promise<{ app: RenderedApp; client: TestClient; email: string }> {
+    const [email, deviceId] = [createEmail(), createRandomValue()];
+    const client = await signInWithEmail(await TestClient.signIn(this, profile), email, deviceId);
+    const secureStorage = createMemoryStorage();
+    await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+    const app = await renderApp({ serverUrl: this.url, initialUrl, secureStorage });
+    await waitFor(() => {
+      expect(accountState.account?.email).toBe(email);
+    });
+    return { app, client, email };
   }
 
   /** Opens a table on Luca's device. */

@@ -14,6 +14,7 @@ const ILLUSTRATION_ICONS = {
   error: 'broken-heart',
   table: 'round-table',
   camera: 'photo-camera',
+  friends: 'three-friends',
 };
 
 /** Draws a card centred on the origin, rotated about a point below it. */

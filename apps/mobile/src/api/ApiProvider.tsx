@@ -1,43 +1,32 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { subscribe } from 'valtio';
 
 import { useServices } from '../services';
-import { profile } from '../state';
+import { startAccountSync } from './accountSync';
 import { createApiClient, type ApiClient } from './apiClient';
+import { createPersistOptions, createQueryClient } from './queryClient';
 import { subscribeToResume } from './resumeEvents';
-import { syncProfile } from './syncProfile';
 
 const ApiContext = createContext<ApiClient | null>(null);
-
-function createQueryClient(): QueryClient {
-  // Requests are never paused or queued while offline: they fail, and the screen offers Retry.
-  const options = { networkMode: 'always', retry: false, gcTime: 0 } as const;
-  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
-}
 
 export function ApiProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const [api] = useState(() => createApiClient(services));
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(services.storage));
 
   useEffect(
     () => subscribeToResume(() => void queryClient.refetchQueries({ stale: true })),
     [queryClient],
   );
 
-  useEffect(
-    () =>
-      subscribe(profile, () => {
-        // A failure loses nothing: the profile is sent again before the player takes a seat.
-        syncProfile(api).catch(() => undefined);
-      }),
-    [api],
-  );
+  useEffect(() => startAccountSync(api, queryClient), [api, queryClient]);
 
   return (
     <ApiContext value={api}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        {children}
+      </PersistQueryClientProvider>
     </ApiContext>
   );
 }

@@ -21,6 +21,7 @@ import type {
 } from '@card-table/protocol';
 
 import type { Services } from '../services';
+import { createAccountApi, type AccountApi } from './accountApi';
 import { getErrorCode } from './apiError';
 import { createGuestSession, type TokenSource } from './guestSession';
 import { openLiveSocket, type LiveSocket, type LiveSocketListener } from './liveSocket';
@@ -42,6 +43,8 @@ export interface TableApi {
 }
 
 export interface ApiClient {
+  request: Requester;
+  account: AccountApi;
   updateProfile: (body: UpdateProfileRequest) => Promise<UserResponse>;
   getActiveTable: () => Promise<ActiveTableResponse>;
   createTable: (body: CreateTableRequest) => Promise<CreateTableResponse>;
@@ -51,7 +54,7 @@ export interface ApiClient {
   openSocket: (listener: LiveSocketListener) => LiveSocket;
 }
 
-type Requester = <ResponseBody>(
+export type Requester = <ResponseBody>(
   method: ApiRequest['method'],
   path: string,
   body?: object,
@@ -94,6 +97,8 @@ export function createApiClient(services: Services): ApiClient {
   const session = createGuestSession(services);
   const request = createRequester(services.serverUrl, session);
   return {
+    request,
+    account: createAccountApi(services.serverUrl, session, request),
     updateProfile: (body) => request('PATCH', '/me', body),
     getActiveTable: () => request('GET', '/me/table'),
     createTable: (body) => request('POST', '/tables', body),

@@ -1,14 +1,23 @@
 import { i18n } from '../i18n';
 import { errors } from '../i18n/en/errors';
 import { showToast } from '../ui';
-import { getErrorCode } from './apiError';
+import { ApiError, getErrorCode } from './apiError';
+
+const MINUTE_SECONDS = 60;
 
 function hasOwnMessage(code: string): code is keyof typeof errors {
   return code in errors;
 }
 
+function getRetryAfterMessage(seconds: number): string {
+  if (seconds < MINUTE_SECONDS) return i18n.t('common.retryAfter.seconds', { count: seconds });
+  return i18n.t('common.retryAfter.minutes', { count: Math.ceil(seconds / MINUTE_SECONDS) });
+}
+
 /** Returns the text that explains a failed request to the player. */
 export function getErrorMessage(error: unknown): string {
+  const retryAfterSeconds = error instanceof ApiError && error.params.retryAfterSeconds;
+  if (typeof retryAfterSeconds === 'number') return getRetryAfterMessage(retryAfterSeconds);
   const code = getErrorCode(error);
   return i18n.t(`errors.${hasOwnMessage(code) ? code : 'internalError'}`);
 }

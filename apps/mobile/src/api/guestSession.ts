@@ -1,6 +1,7 @@
 import type { GuestSessionRequest, SessionResponse } from '@card-table/protocol';
 
 import type { Services } from '../services';
+import { getErrorCode } from './apiError';
 import { createRandomValue } from './randomValue';
 import { sendRequest } from './sendRequest';
 
@@ -12,6 +13,16 @@ export interface TokenSource {
   discardToken: (token: string) => void;
 }
 
+type SendWithNewDeviceId<Result> = (token: string, newDeviceId: string) => Promise<Result>;
+
+export interface DeviceSession extends TokenSource {
+  /**
+   * Runs a request that revokes the device id, and stores the new one when it succeeds. `getToken`
+   * waits meanwhile, since the revoked id would open a new guest.
+   */
+  replaceDeviceId: <Result>(send: SendWithNewDeviceId<Result>) => Promise<Result>;
+}
+
 async function getDeviceId(services: Services): Promise<string> {
   const storedDeviceId = await services.secureStorage.getItem(DEVICE_ID_KEY);
   if (storedDeviceId !== null) return storedDeviceId;
@@ -21,9 +32,10 @@ async function getDeviceId(services: Services): Promise<string> {
 }
 
 /** The device id is the credential, so the token is kept in memory only. */
-export function createGuestSession(services: Services): TokenSource {
+export function createGuestSession(services: Services): DeviceSession {
   let currentToken: string | null = null;
   let pendingToken: Promise<string> | null = null;
+  let pendingReplacement: Promise<unknown> = Promise.resolve();
 
   async function requestToken(): Promise<string> {
     try {
@@ -40,10 +52,29 @@ export function createGuestSession(services: Services): TokenSource {
     }
   }
 
+  async function getCurrentToken(): Promise<string> {
+    // Concurrent callers share one request, or a first launch would create several guests.
+    return currentToken ?? (pendingToken ??= requestToken());
+  }
+
+  async function runReplacement<Result>(send: SendWithNewDeviceId<Result>): Promise<Result> {
+    const deviceId = createRandomValue(services);
+    const result = await send(await getCurrentToken(), deviceId).catch(async (error: unknown) => {
+      if (getErrorCode(error) !== 'unauthorized') throw error;
+      currentToken = null;
+      return send(await getCurrentToken(), deviceId);
+    });
+    await services.secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+    currentToken = null;
+    return result;
+  }
+
   return {
-    async getToken() {
-      // Concurrent callers share one request, or a first launch would create several guests.
-      return currentToken ?? (pendingToken ??= requestToken());
+    getToken: () => pendingReplacement.then(getCurrentToken),
+    replaceDeviceId(send) {
+      const replacement = pendingReplacement.then(() => runReplacement(send));
+      pendingReplacement = replacement.catch(() => undefined);
+      return replacement;
     },
     discardToken(token) {
       if (token === currentToken) currentToken = null;

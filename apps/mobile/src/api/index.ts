@@ -1,8 +1,10 @@
+export { applyAccount, becomeNewGuest, clearUserData } from './accountSync';
 export type { ApiClient, TableApi } from './apiClient';
 export * from './apiError';
 export * from './ApiProvider';
 export { retryRequest } from './backoff';
 export * from './errorMessage';
 export type { LiveSocket, LiveSocketListener } from './liveSocket';
+export { CACHED_QUERY_OPTIONS } from './queryClient';
 export * from './randomValue';
 export * from './syncProfile';

@@ -1,4 +1,6 @@
+export * from './account';
 export * from './createPersistedStore';
 export * from './profile';
 export * from './settings';
 export * from './setups';
+export * from './writeQueue';

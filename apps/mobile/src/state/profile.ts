@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { i18n } from '../i18n';
 import { createPersistedStore } from './createPersistedStore';
+import { enqueueUserChange } from './writeQueue';
 
 const profileSchema = z.object({ displayName: z.string(), avatarId: z.enum(AVATAR_IDS) });
 
@@ -20,7 +21,7 @@ export function generateDisplayName(avatarId: AvatarId): string {
   });
 }
 
-function generateProfile(): Profile {
+export function generateProfile(): Profile {
   const avatarId = pickRandomItem(AVATAR_IDS);
   return { avatarId, displayName: generateDisplayName(avatarId) };
 }
@@ -35,6 +36,11 @@ export const profileStore = createPersistedStore<Profile>({
 
 export const profile = profileStore.state;
 
+/** Queues one write per changed field, so that a refused name does not hold back the avatar. */
 export function updateProfile(changes: Partial<Profile>): void {
+  for (const field of profileSchema.keyof().options) {
+    const value = changes[field];
+    if (value !== undefined && value !== profile[field]) enqueueUserChange({ [field]: value });
+  }
   Object.assign(profile, changes);
 }

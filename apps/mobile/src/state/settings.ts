@@ -1,8 +1,9 @@
+import { REDUCED_MOTION_MODES, type Settings } from '@card-table/protocol';
 import { z } from 'zod';
 
+import { accountState } from './account';
 import { createPersistedStore } from './createPersistedStore';
-
-export const REDUCED_MOTION_MODES = ['system', 'on', 'off'] as const;
+import { enqueueUserChange } from './writeQueue';
 
 // Each field has a default, so that adding a setting keeps the stored ones.
 const settingsSchema = z.object({
@@ -13,8 +14,6 @@ const settingsSchema = z.object({
   reducedMotion: z.enum(REDUCED_MOTION_MODES).default('system'),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
-
 export const settingsStore = createPersistedStore<Settings>({
   key: 'settings',
   version: 1,
@@ -24,6 +23,8 @@ export const settingsStore = createPersistedStore<Settings>({
 
 export const settings = settingsStore.state;
 
+/** A guest's settings stay on the device. */
 export function updateSettings(changes: Partial<Settings>): void {
   Object.assign(settings, changes);
+  if (accountState.account) enqueueUserChange({ settings: changes });
 }

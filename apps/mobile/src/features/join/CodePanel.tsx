@@ -1,12 +1,12 @@
 import { parseTableCode } from '@card-table/protocol';
 import { getStringAsync } from 'expo-clipboard';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, colors, radii, showToast, sizes, spacing, Text, useWindowLayout } from '../../ui';
+import { Button, showToast, spacing, Text, useWindowLayout } from '../../ui';
+import { MatError } from '../lobby/MatError';
 import { MatPanel } from '../lobby/MatPanel';
 import { CodeField } from './CodeField';
 
@@ -46,14 +46,7 @@ export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelP
         onChange={onChange}
         onSubmit={onSubmit}
       />
-      {errorMessage !== null && (
-        <View style={styles.error}>
-          <CircleAlert size={sizes.icon} color={colors.danger} />
-          <Text variant="bodyStrong" role="alert" style={styles.errorText}>
-            {errorMessage}
-          </Text>
-        </View>
-      )}
+      {errorMessage !== null && <MatError message={errorMessage} />}
       <Button
         label={t('join.paste')}
         variant="onMat"
@@ -69,14 +62,5 @@ export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelP
 const styles = StyleSheet.create({
   panel: { gap: spacing.lg },
   titles: { gap: spacing.xs },
-  error: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.button,
-    backgroundColor: colors.scrim,
-  },
-  errorText: { flex: 1 },
   paste: { alignSelf: 'center' },
 });

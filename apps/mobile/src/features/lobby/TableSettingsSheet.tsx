@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../ui';
+import { SignInRow } from '../account/SignInRow';
 import { TurnTimerChoice } from '../setup/TurnTimerChoice';
 import type { Lobby } from './lobby';
 import { GameRulesPanel, HouseRulesPanel } from './RulesPanels';
@@ -16,6 +17,7 @@ export function TableSettingsSheet({ lobby, ...sheetProps }: TableSettingsSheetP
   const { t } = useTranslation();
   return (
     <Sheet title={t('lobby.settings')} {...sheetProps}>
+      <SignInRow onOpen={sheetProps.onClose} />
       {lobby.isHost && (
         <TurnTimerChoice
           value={lobby.table.turnTimeoutSeconds}

@@ -1,12 +1,14 @@
+import { REDUCED_MOTION_MODES } from '@card-table/protocol';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 
-import { REDUCED_MOTION_MODES, settings, updateSettings } from '../../state';
+import { settings, updateSettings } from '../../state';
 import { ChoicePanel, Columns, ListRow, Panel, Screen, ScreenHeader } from '../../ui';
-import { ProfileButton } from '../profile/ProfileButton';
+import { AccountPanel } from '../account/AccountPanel';
+import { DeletionRow } from '../account/DeletionRow';
 import { CardSettings } from './CardSettings';
 import { FeedbackToggles } from './FeedbackToggles';
 
@@ -19,9 +21,7 @@ export function SettingsScreen(): ReactNode {
       <Columns
         left={
           <>
-            <Panel>
-              <ProfileButton />
-            </Panel>
+            <AccountPanel />
             <CardSettings />
           </>
         }
@@ -46,6 +46,7 @@ export function SettingsScreen(): ReactNode {
                 label={t('about.link')}
                 onPress={() => router.navigate('/about')}
               />
+              <DeletionRow />
             </Panel>
           </>
         }

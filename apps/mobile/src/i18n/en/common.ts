@@ -11,6 +11,12 @@ export const common = {
   off: 'Off',
   goHome: 'Go to Home',
   saveFailed: 'Your changes could not be saved on this device.',
+  retryAfter: {
+    seconds_one: 'Too many attempts. Try again in 1 second.',
+    seconds_other: 'Too many attempts. Try again in {{count}} seconds.',
+    minutes_one: 'Too many attempts. Try again in 1 minute.',
+    minutes_other: 'Too many attempts. Try again in {{count}} minutes.',
+  },
   notFound: {
     title: 'Nothing here',
     message: 'This link does not lead anywhere in Card Table.',

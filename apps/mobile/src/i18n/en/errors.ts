@@ -3,6 +3,8 @@ export const errors = {
   offline: 'No connection. Check your network and try again.',
   internalError: 'Something went wrong on our side. Please try again.',
   rateLimited: 'Too many attempts. Wait a moment, then try again.',
+  accountRequired: 'Sign in to do that.',
+  codeExpired: 'This code no longer works. Ask for a new one.',
   gameNotFound: 'This game is not available. Updating the app may help.',
   tableNotFound: 'Table not found. Check the code with your host.',
   tableFull: 'This table is full. Ask the host to free a seat.',

@@ -1,0 +1,77 @@
+import { subscribe } from 'valtio';
+
+import { i18n } from '../i18n';
+import { enqueueWrite, removeWrite, writeQueue, type QueuedWrite } from '../state';
+import { showToast } from '../ui';
+import type { ApiClient } from './apiClient';
+import { getErrorCode, isTransientError } from './apiError';
+import { getBackoffDelayMs } from './backoff';
+import { subscribeToResume } from './resumeEvents';
+import { revertDisplayName } from './syncProfile';
+
+function showRetryToast(onPress: () => void): void {
+  const action = { label: i18n.t('common.retry'), onPress };
+  showToast({ message: i18n.t('account.writeRefused'), tone: 'danger', action });
+}
+
+/**
+ * Sends the queued writes one at a time, in order, and calls `onDrained` after the last. Returns
+ * the function that stops it.
+ */
+export function startWriteSender(api: ApiClient, onDrained: () => void): () => void {
+  let isSending = false;
+  let isStopped = false;
+  let retryCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function finishWrite(write: QueuedWrite): void {
+    retryCount = 0;
+    removeWrite(write.id);
+    if (writeQueue.writes.length === 0) onDrained();
+  }
+
+  function handleFailure(write: QueuedWrite, error: unknown): void {
+    const code = getErrorCode(error);
+    if (isTransientError(error) || code === 'rateLimited') {
+      if (code !== 'offline' && retryCount === 0) showRetryToast(retryNow);
+      retryTimer = setTimeout(sendNextWrite, getBackoffDelayMs(retryCount));
+      retryCount += 1;
+      return;
+    }
+    // A refused write leaves the queue, so that it does not block the later ones.
+    finishWrite(write);
+    if (code === 'nameNotAllowed') void revertDisplayName(api, error);
+    else showRetryToast(() => enqueueWrite(write));
+  }
+
+  function sendNextWrite(): void {
+    const [write] = writeQueue.writes;
+    if (isSending || !write) return;
+    clearTimeout(retryTimer);
+    isSending = true;
+    api.request(write.method, write.path, write.body).then(
+      () => {
+        isSending = false;
+        if (!isStopped) finishWrite(write);
+      },
+      (error: unknown) => {
+        isSending = false;
+        if (!isStopped) handleFailure(write, error);
+      },
+    );
+  }
+
+  function retryNow(): void {
+    retryCount = 0;
+    sendNextWrite();
+  }
+
+  const unsubscribers = [subscribe(writeQueue, sendNextWrite), subscribeToResume(retryNow)];
+  sendNextWrite();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  };
+}

@@ -1,0 +1,136 @@
+import { EMAIL_CODE_LENGTH, parseEmailCode } from '@card-table/protocol';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getErrorCode } from '../../api';
+import { profile } from '../../state';
+import { Button, navigateBack, ScreenHeader, showToast, SplitScreen, Text } from '../../ui';
+import { CodeInput } from '../lobby/CodeInput';
+import { ResendPanel } from './ResendPanel';
+import { SignInError } from './SignInError';
+import { SignInPanel } from './SignInPanel';
+import { useCountdown } from './useCountdown';
+import { useRequestCode, useVerifyCode, type SentCode } from './useSignIn';
+
+const RESEND_DELAY_SECONDS = 30;
+
+function isCodeRefused(error: Error | null): boolean {
+  const errorCode = getErrorCode(error);
+  return errorCode === 'codeIncorrect' || errorCode === 'codeExpired';
+}
+
+/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
+function readCodeInput(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
+  return parseEmailCode(text.slice(previousCode.length)) ?? digits;
+}
+
+interface CodeStepProps {
+  sentCode: SentCode;
+  onCodeSent: (sentCode: SentCode) => void;
+  onChangeEmail: () => void;
+}
+
+/** Signs in as soon as the code is complete, whether it was typed, pasted or autofilled. */
+export function CodeStep({ sentCode, onCodeSent, onChangeEmail }: CodeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verification = useVerifyCode(sentCode.email);
+  const resending = useRequestCode();
+  const remainingSeconds = useCountdown(sentCode.sentAt, RESEND_DELAY_SECONDS);
+  const error = resending.error ?? verification.error;
+
+  function submitCode(completeCode: string): void {
+    resending.reset();
+    verification.mutate(completeCode, {
+      onSuccess() {
+        const message = t('account.signIn.success', { name: profile.displayName });
+        showToast({ message, tone: 'success' });
+        navigateBack();
+      },
+      onError(verificationError) {
+        if (isCodeRefused(verificationError)) setCode('');
+      },
+    });
+  }
+
+  function changeCode(newCode: string): void {
+    if (verification.isPending) return;
+    setCode(newCode);
+    if (newCode.length === EMAIL_CODE_LENGTH) submitCode(newCode);
+    else verification.reset();
+  }
+
+  async function pasteCode(): Promise<void> {
+    // Reading fails when the player refuses the system's paste prompt.
+    const pastedCode = parseEmailCode(await getStringAsync().catch(() => ''));
+    if (pastedCode === null) showToast({ message: t('account.code.noCodeInClipboard') });
+    else changeCode(pastedCode);
+  }
+
+  function resendCode(): void {
+    changeCode('');
+    resending.mutate(sentCode.email, {
+      onSuccess(newSentCode) {
+        onCodeSent(newSentCode);
+        showToast({ message: t('account.code.resent'), tone: 'success' });
+      },
+    });
+  }
+
+  const instructions = (
+    <>
+      {`${t('account.code.instructions')}\n`}
+      <Text variant="bodyStrong">{sentCode.email}</Text>
+    </>
+  );
+
+  return (
+    <SplitScreen
+      header={<ScreenHeader title={t('account.signIn.title')} />}
+      first={
+        <SignInPanel heading={t('account.code.heading')} instructions={instructions}>
+          <CodeInput
+            accessibilityLabel={t('account.code.label')}
+            value={code}
+            isInvalid={isCodeRefused(error)}
+            onChangeText={(text) => changeCode(readCodeInput(text, code))}
+            autoFocus
+            autoComplete="one-time-code"
+            inputMode="numeric"
+          />
+          {error && <SignInError error={error} />}
+          <Button
+            label={t('account.code.paste')}
+            variant="onMat"
+            size="small"
+            icon={ClipboardPaste}
+            style={styles.paste}
+            onPress={() => void pasteCode()}
+          />
+        </SignInPanel>
+      }
+      second={
+        <ResendPanel
+          remainingSeconds={remainingSeconds}
+          isSending={resending.isPending}
+          onResend={resendCode}
+          onChangeEmail={onChangeEmail}
+        />
+      }
+      footer={
+        <Button
+          label={t('account.signIn.title')}
+          isDisabled={code.length < EMAIL_CODE_LENGTH}
+          isLoading={verification.isPending}
+          onPress={() => submitCode(code)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ paste: { alignSelf: 'center' } });
