@@ -2,6 +2,8 @@ export * from './account';
 export * from './cosmetics';
 export * from './displayName';
 export * from './errors';
+export * from './friendCode';
+export * from './friends';
 export type * from './http';
 export * from './limits';
 export * from './live';

@@ -1,6 +1,7 @@
 import type { TableEvent, PrivateView } from '@card-table/engine';
 import type { EmojiId } from './cosmetics';
 import type { ErrorDetail } from './errors';
+import type { FriendsChangedEvent, FriendStatusEvent } from './friends';
 import type { PublicMatchState } from './match';
 import type { TableView } from './table';
 
@@ -80,7 +81,7 @@ export interface TablePosition {
 }
 
 export type TableRoomEvent = SeatUpdateEvent | MoveEvent | StateEvent | EmojiEvent;
-export type UserRoomEvent = HandEvent | UnseatedEvent;
+export type UserRoomEvent = HandEvent | UnseatedEvent | FriendsChangedEvent | FriendStatusEvent;
 
 export type ServerMessage =
   | TableRoomEvent

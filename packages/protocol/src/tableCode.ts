@@ -6,7 +6,7 @@ export const APP_SCHEME = 'cardtable';
 
 const TABLE_CODE = new RegExp(`^[${TABLE_CODE_ALPHABET}]{${TABLE_CODE_LENGTH}}$`);
 const JOIN_LINK = /\/join\/([a-z0-9]+)/i;
-const SEPARATORS = /[\s\u2010-\u2015-]/g;
+export const CODE_SEPARATORS = /[\s\u2010-\u2015-]/g;
 const NON_ALPHANUMERIC = /[^A-Za-z0-9]+/g;
 
 export function getJoinPath(code: string): string {
@@ -27,7 +27,7 @@ function findCodeInMessage(message: string): string | null {
 /** Extracts the code from typed text, a join link or a share message. Null when there is none. */
 export function parseTableCode(input: string): string | null {
   const linkCode = JOIN_LINK.exec(input)?.[1];
-  const code = (linkCode ?? input).replace(SEPARATORS, '').toUpperCase();
+  const code = (linkCode ?? input).replace(CODE_SEPARATORS, '').toUpperCase();
   return isTableCode(code) ? code : findCodeInMessage(input);
 }
 

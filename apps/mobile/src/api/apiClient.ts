@@ -26,6 +26,7 @@ import { getErrorCode } from './apiError';
 import { createGuestSession, type TokenSource } from './guestSession';
 import { openLiveSocket, type LiveSocket, type LiveSocketListener } from './liveSocket';
 import { sendRequest, type ApiRequest } from './sendRequest';
+import { createSharedSocket } from './sharedSocket';
 
 export interface TableApi {
   getState: () => Promise<TableStateResponse>;
@@ -105,6 +106,8 @@ export function createApiClient(services: Services): ApiClient {
     joinTable: (body) => request('POST', '/tables/join', body),
     getTableApi: (tableId) => createTableApi(request, tableId),
     getMatchRecord: (matchId) => request('GET', `/matches/${encodeURIComponent(matchId)}`),
-    openSocket: (listener) => openLiveSocket(services.serverUrl, session, listener),
+    openSocket: createSharedSocket((listener) =>
+      openLiveSocket(services.serverUrl, session, listener),
+    ),
   };
 }

@@ -8,3 +8,4 @@ export type { LiveSocket, LiveSocketListener } from './liveSocket';
 export { CACHED_QUERY_OPTIONS } from './queryClient';
 export * from './randomValue';
 export * from './syncProfile';
+export * from './useLiveEvents';

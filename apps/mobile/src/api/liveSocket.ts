@@ -19,6 +19,8 @@ export interface LiveSocketListener {
   onMessage: (message: ServerMessage) => void;
   /** After `replaced`, the socket waits for `reconnect`; otherwise it retries with backoff. */
   onDisconnect: (reason: 'lost' | 'replaced') => void;
+  /** A new attempt has replaced the previous connection. */
+  onConnecting?: () => void;
 }
 
 export interface LiveSocket {
@@ -26,6 +28,8 @@ export interface LiveSocket {
   send: (message: ClientMessage) => void;
   /** Replaces the connection now. */
   reconnect: () => void;
+  /** Connects now, unless a connection is open or an attempt is under way. */
+  skipBackoff: () => void;
   /** Treats the connection as lost, and replaces it after the backoff delay. */
   reportFailure: () => void;
   close: () => void;
@@ -45,6 +49,7 @@ export function openLiveSocket(
   // Identifies the current attempt, so that callbacks of an earlier one are ignored.
   let attemptId = 0;
   let retryCount = 0;
+  let isDisconnected = true;
   // One timer at a time: the reply deadline, the next ping, or the next attempt.
   let timer: Timeout | undefined;
 
@@ -59,6 +64,7 @@ export function openLiveSocket(
 
   function disconnect(): void {
     attemptId += 1;
+    isDisconnected = true;
     clearTimeout(timer);
     socket?.close();
     socket = null;
@@ -114,6 +120,8 @@ export function openLiveSocket(
 
   function reconnect(): void {
     disconnect();
+    isDisconnected = false;
+    listener.onConnecting?.();
     const ownAttemptId = attemptId;
     const isCurrent = (): boolean => ownAttemptId === attemptId;
     session.getToken().then(
@@ -132,6 +140,9 @@ export function openLiveSocket(
   return {
     send,
     reconnect,
+    skipBackoff() {
+      if (isDisconnected) reconnect();
+    },
     reportFailure,
     close() {
       unsubscribeFromResume();

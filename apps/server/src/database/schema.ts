@@ -12,7 +12,9 @@ import type {
 import type {
   AvatarId,
   CosmeticIds,
+  FriendshipStatus,
   Language,
+  PlayerReportReason,
   Role,
   Settings,
   TableStatus,
@@ -144,6 +146,34 @@ interface MatchResultRow {
   score: number | null;
 }
 
+/** `user_a` sent the request. `streak_a` is negative while `user_b` is on a winning streak. */
+interface FriendshipRow {
+  id: Generated<string>;
+  user_a: string;
+  user_b: string;
+  status: Generated<FriendshipStatus>;
+  wins_a: Generated<number>;
+  wins_b: Generated<number>;
+  streak_a: Generated<number>;
+  created_at: Date;
+}
+
+interface BlockRow {
+  blocker_id: string;
+  blocked_id: string;
+  created_at: Date;
+}
+
+interface PlayerReportRow {
+  reporter_id: string;
+  reported_id: string;
+  reported_name: string;
+  reason: PlayerReportReason;
+  note: string;
+  status: 'open' | 'resolved';
+  created_at: Date;
+}
+
 interface UptimeRow {
   is_singleton: Generated<boolean>;
   heartbeat_at: Date;
@@ -161,6 +191,9 @@ export interface Schema {
   moves: MoveRow;
   round_snapshots: RoundSnapshotRow;
   match_results: MatchResultRow;
+  friendships: FriendshipRow;
+  blocks: BlockRow;
+  player_reports: PlayerReportRow;
   uptime: UptimeRow;
 }
 

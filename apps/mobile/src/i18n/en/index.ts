@@ -12,6 +12,7 @@ import { messages } from './messages';
 import { table } from './table';
 import { errors } from './errors';
 import { fairness } from './fairness';
+import { friends } from './friends';
 import { join } from './join';
 import { lobby } from './lobby';
 import { profile } from './profile';
@@ -32,6 +33,7 @@ export const en = {
   account,
   errors,
   fairness,
+  friends,
   join,
   lobby,
   profile,

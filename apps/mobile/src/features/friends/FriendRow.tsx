@@ -1,0 +1,41 @@
+import type { Friend } from '@card-table/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '../../ui';
+import { PlayerRow, type PlayerRowProps } from './PlayerRow';
+
+interface FriendRowProps extends Pick<PlayerRowProps, 'action' | 'onPress'> {
+  friend: Friend;
+  /** Pass false when the list could not be refreshed, so that no stale status is shown. */
+  isStatusKnown?: boolean;
+}
+
+/** A friend's avatar, name, online status and head-to-head record. */
+export function FriendRow({
+  friend,
+  isStatusKnown = true,
+  ...rowProps
+}: FriendRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = isStatusKnown && friend.isOnline;
+  const status = isStatusKnown ? t(isOnline ? 'friends.online' : 'friends.offline') : undefined;
+  const { winCount, lossCount } = friend.headToHead;
+  const recordLabel = t('friends.record.label', { winCount, lossCount });
+
+  return (
+    <PlayerRow
+      player={friend}
+      isOnline={isOnline}
+      caption={status}
+      captionColor={isOnline ? 'success' : 'textMuted'}
+      accessibilityLabel={[friend.displayName, status, recordLabel].filter(Boolean).join(', ')}
+      detail={
+        <Text variant="heading" color={winCount > lossCount ? 'accent' : 'textSecondary'}>
+          {t('friends.record.score', { winCount, lossCount })}
+        </Text>
+      }
+      {...rowProps}
+    />
+  );
+}
