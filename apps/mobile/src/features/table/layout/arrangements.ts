@@ -13,6 +13,7 @@ import { createRect, getBottom, getRight, type Rect } from './geometry';
 import { layoutFlow, type AreaLayout } from './layoutFlow';
 import { layoutGrids } from './layoutGrids';
 import { layoutSeats, type SeatLayout } from './layoutSeats';
+import { MAX_RING_SEAT_COUNT } from './layoutTrick';
 import type { Regions } from './regions';
 
 export interface ArrangementInput {
@@ -108,35 +109,42 @@ function arrangeFlow(input: ArrangementInput): Arrangement {
   return { opponents, center: rest, areas: layouts, pegboard: { area, rect } };
 }
 
+function listSharedAreas({ areas }: ArrangementInput): ZoneArea[] {
+  return areas.filter((area) => area.kind !== 'grid');
+}
+
+/** The opponents' grids as tiles, beside the centre of a short screen. */
+function arrangeSideGrids(input: ArrangementInput, grids: SpreadArea[], center: Rect): Arrangement {
+  const { regions, zones } = input;
+  const { maxCardWidth } = regions;
+  const bounds = reserveCaption(regions, regions.table);
+  const spareHeight = getBottom(bounds) - layoutGrids(grids, zones, bounds, maxCardWidth).bottom;
+  const centered = { ...bounds, y: bounds.y + spareHeight / 2 };
+  const { opponents, areas } = layoutGrids(grids, zones, centered, maxCardWidth);
+  const sharedAreas = layoutFlow(listSharedAreas(input), zones, center, maxCardWidth);
+  return { opponents, center: bounds, areas: [...areas, ...sharedAreas] };
+}
+
 /** The opponents' grids as tiles. The shared stacks go beneath them while the cards stay legible. */
 function arrangeGrids(input: ArrangementInput, grids: SpreadArea[]): Arrangement {
   const { regions, zones } = input;
-  const { table, sideCenter, maxCardWidth } = regions;
-  const shared = input.areas.filter((area) => area.kind !== 'grid');
-  const bounds = sideCenter
-    ? table
-    : reserveCaption(regions, { ...table, height: input.controlsTop - table.y });
-  const stripHeight = sideCenter ? 0 : STACK_STRIP_RATIO * maxCardWidth;
-  const above = layoutGrids(
-    grids,
-    zones,
-    { ...bounds, height: bounds.height - stripHeight },
-    maxCardWidth,
-  );
+  const { table, maxCardWidth } = regions;
+  const bounds = reserveCaption(regions, { ...table, height: input.controlsTop - table.y });
+  const upperHeight = bounds.height - STACK_STRIP_RATIO * maxCardWidth;
+  const upper = layoutGrids(grids, zones, { ...bounds, height: upperHeight }, maxCardWidth);
 
-  if (sideCenter || above.cardWidth >= MIN_GRID_CARD_RATIO * maxCardWidth) {
-    const strip = createRect(
-      bounds.x,
-      above.bottom + spacing.sm,
-      getRight(bounds),
-      getBottom(bounds),
-    );
-    const center = sideCenter ?? strip;
-    const areas = [...above.areas, ...layoutFlow(shared, zones, center, maxCardWidth)];
-    return { opponents: above.opponents, center, areas };
+  if (upper.cardWidth < MIN_GRID_CARD_RATIO * maxCardWidth) {
+    const { opponents, areas } = layoutGrids(grids, zones, bounds, maxCardWidth);
+    return { opponents, areas, center: bounds, overflowAreas: listSharedAreas(input) };
   }
-  const { opponents, areas } = layoutGrids(grids, zones, bounds, maxCardWidth);
-  return { opponents, areas, center: bounds, overflowAreas: shared };
+  const center = createRect(
+    bounds.x,
+    upper.bottom + spacing.sm,
+    getRight(bounds),
+    getBottom(bounds),
+  );
+  const sharedAreas = layoutFlow(listSharedAreas(input), zones, center, maxCardWidth);
+  return { opponents: upper.opponents, center, areas: [...upper.areas, ...sharedAreas] };
 }
 
 export function arrangeTable(input: ArrangementInput): Arrangement {
@@ -145,9 +153,10 @@ export function arrangeTable(input: ArrangementInput): Arrangement {
       (area): area is SpreadArea => area.kind === 'grid' && getZoneOwner(area.zoneId) === seatIndex,
     ),
   );
+  const { sideCenter } = input.regions;
+  if (sideCenter) return arrangeSideGrids(input, grids, sideCenter);
   if (grids.length > 0) return arrangeGrids(input, grids);
   const kinds = input.description.areas.map((area) => area.kind);
-  return kinds.includes('trick') && !kinds.includes('pegboard')
-    ? arrangeTrick(input)
-    : arrangeFlow(input);
+  const hasRing = kinds.includes('trick') && input.description.seats.length <= MAX_RING_SEAT_COUNT;
+  return hasRing ? arrangeTrick(input) : arrangeFlow(input);
 }

@@ -1,5 +1,12 @@
 // Tiles the opponents, each as a name line above its grid.
-import { createRange, findMaxBy, getCards, type SpreadArea, type Zones } from '@card-table/engine';
+import {
+  createRange,
+  findMaxBy,
+  getCards,
+  sortBy,
+  type SpreadArea,
+  type Zones,
+} from '@card-table/engine';
 
 import { spacing } from '../../../ui/tokens';
 import { shapeArea } from './areaShapes';
@@ -38,7 +45,9 @@ export function layoutGrids(
       (rect.height / countRows(columnCount) - NAME_LINE_HEIGHT - spacing.xs) / unitHeight,
     );
   const columnCounts = createRange(grids.length).map((index) => grids.length - index);
-  const columnCount = findMaxBy(columnCounts, getCardWidth);
+  // Among equally large cards, the tiling with the fewest empty cells has the widest names.
+  const countEmptyCells = (count: number): number => count * countRows(count) - grids.length;
+  const columnCount = findMaxBy(sortBy(columnCounts, countEmptyCells), getCardWidth);
   const cardWidth = Math.floor(getCardWidth(columnCount));
   const tileWidth = rect.width / columnCount;
   const gridHeight = cardWidth * unitHeight + spacing.xs;

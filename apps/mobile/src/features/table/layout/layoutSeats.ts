@@ -37,6 +37,8 @@ const MAX_TOP_ROW_COUNT = 5;
 /** The room at each end of an inline top row for the header's buttons and status. */
 export const INLINE_HEADER_WIDTH = 184;
 const MIN_AVATAR_SIZE = 28;
+const MIN_SIDE_WIDTH = 74;
+const INLINE_SIDE_WIDTH = 88;
 export const NAME_HEIGHT = 22;
 const BUBBLE_HEIGHT = 30;
 /** A centre at least this tall leaves room above it for the top seats' bubbles. */
@@ -128,7 +130,10 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
     bottom: sideBottom,
     middleY: (topBottom + (isInline ? sideBottom : getBottom(table) - needs.cornerHeight / 2)) / 2,
   });
-  const width = Math.max(size.avatarSize, MIN_AVATAR_SIZE + spacing.md) * WIDTH_RATIO;
+  const width = Math.max(
+    size.avatarSize * WIDTH_RATIO,
+    isInline ? INLINE_SIDE_WIDTH : MIN_SIDE_WIDTH,
+  );
   const createSide = (edge: 'left' | 'right', x: number): SeatLayout[] =>
     sideYs.map((y) => ({ ...size, edge, width, x, y }));
   const hasBubbleRoom = !isInline && controlsTop - topBottom > MIN_ROOMY_CENTER_HEIGHT;

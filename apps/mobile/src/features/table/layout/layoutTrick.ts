@@ -36,10 +36,10 @@ export interface TrickInput {
   maxCardWidth: number;
 }
 
-const MAX_RING_SEAT_COUNT = 7;
+export const MAX_RING_SEAT_COUNT = 7;
 const RING_ROTATION = 7;
 const ROTATED_WIDTH_RATIO = 1.15;
-const ARCH_HEIGHT = 0.4;
+const ARCH_HEIGHT = 0.3;
 /** Far enough apart for the piles of a war. */
 const FLAT_PAIR_OFFSETS = [
   { x: 1.2, y: 0 },
@@ -65,12 +65,14 @@ function listRingOffsets(seatCount: number): Point[] {
 /** Like `listRingOffsets` for a flat centre: the opponents' cards arch over the viewer's. */
 function listArchOffsets(seatCount: number): Point[] {
   if (seatCount === 2) return FLAT_PAIR_OFFSETS;
-  const halfSpan = Math.max(1.2, 0.55 * (seatCount - 2));
+  const halfSpan = Math.max(1.3, 0.6 * (seatCount - 2));
   const opponentOffsets = createRange(seatCount - 1).map((index) => {
     const position = (2 * index) / (seatCount - 2) - 1;
     return { x: position * halfSpan, y: ARCH_HEIGHT * (position ** 2 - 1) };
   });
-  return [{ x: 0, y: ARCH_HEIGHT }, ...opponentOffsets];
+  // The viewer's card overlaps the one above it, so it lies to the right of that card's index.
+  const x = seatCount % 2 === 0 ? INDEX_WIDTH_RATIO : 0;
+  return [{ x, y: ARCH_HEIGHT }, ...opponentOffsets];
 }
 
 function listRingPlacements({ seats, rect, maxCardWidth }: TrickInput): Placement[] {

@@ -78,7 +78,7 @@ const MAX_HAND_WIDTH = 760;
 /** The height of the viewer's own zones, in card widths: a stack with a label, or a grid. */
 const OWN_HEIGHT_RATIOS = { stacks: 1.75, grid: 2.15 };
 /** The share of a short screen's width that the opponents' grids take. */
-const GRID_COLUMN_SHARE = 0.56;
+const GRID_COLUMN_SHARE = 0.58;
 
 export interface RegionNeeds {
   ownContent: 'hand' | 'stacks' | 'grid';

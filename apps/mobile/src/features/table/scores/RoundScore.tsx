@@ -30,19 +30,27 @@ function ItemLabel({ label }: Pick<ScoreItem, 'label'>): ReactNode {
 function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): ReactNode {
   const { sideIndex, name, avatarIds } = side;
   const items = result.items.filter((item) => item.values[sideIndex] !== null);
+  const { game } = useMessageContext();
+  // A lone line of the side's own cards needs no label beside its name.
+  const loneLabel = items.length === 1 ? items[0]?.label : undefined;
+  const ownCards = loneLabel?.seatIndex === sideIndex ? loneLabel.cards : undefined;
   return (
     <View accessible style={styles.sideLine}>
       <Avatar avatarId={avatarIds[0] ?? 'robot'} size={28} />
       <View style={styles.sideDetails}>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {name}
-        </Text>
-        {items.map(({ label, values }, index) => (
-          <View key={index} style={styles.item}>
-            <ItemLabel label={label} />
-            {items.length > 1 && <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>}
-          </View>
-        ))}
+        <View style={styles.item}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
+          {ownCards && <SmallCards cards={ownCards} deckStyle={game.catalog.deckStyle} />}
+        </View>
+        {!ownCards &&
+          items.map(({ label, values }, index) => (
+            <View key={index} style={styles.item}>
+              <ItemLabel label={label} />
+              {items.length > 1 && <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>}
+            </View>
+          ))}
       </View>
       <Text isTabular align="right" style={styles.number}>
         {formatSignedNumber(result.points[sideIndex] ?? 0)}
