@@ -33,9 +33,9 @@ function chooseMove(level, round, seatIndex = 0) {
 
 test('a bot keeps the signal that its partner chose', () => {
   const round = createTestRound(kems);
-  playTestMove(kems, round, createGestureMove('halo'), 2);
+  playTestMove(kems, round, createGestureMove('wave'), 2);
 
-  expect(chooseMove('easy', round)).toEqual(createGestureMove('halo'));
+  expect(chooseMove('easy', round)).toEqual(createGestureMove('wave'));
 });
 
 test('a bot takes a third card of a rank', () => {
@@ -56,7 +56,7 @@ test('a bot with four of a kind makes the signal', () => {
 
 test.each([
   ['the signal', 2, 'wink', KEMS_MOVE],
-  ['a decoy', 2, 'halo', PASS_MOVE],
+  ['a decoy', 2, 'wave', PASS_MOVE],
   ['the same gesture from an opponent', 3, 'wink', PASS_MOVE],
 ])('a bot that has passed answers %s', (_title, seatIndex, gesture, expectedMove) => {
   const round = createPlayingRound();

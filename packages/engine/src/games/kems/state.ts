@@ -5,7 +5,7 @@ import { listSeats } from '../../round/seats';
 import { getSeatHand, type ZoneId } from '../../round/zones';
 import { TEAM_SIZE, type KemsOptions } from './rules';
 
-export const GESTURES = ['wink', 'snooze', 'gasp', 'shades', 'kiss', 'halo'] as const;
+export const GESTURES = ['wink', 'snooze', 'stare', 'thumb', 'kiss', 'wave'] as const;
 export type Gesture = (typeof GESTURES)[number];
 
 export interface Call {
