@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { deleteBlockedFriendships } from '../friends/blockRepository';
 import { ApiError } from '../http/ApiError';
 import { leavePreviousTable, lockNextTable } from '../tables/MembershipService';
 import { findPlayerSeat, setSeatPlayer, type Table } from '../tables/table';
@@ -58,7 +59,20 @@ async function transferRows(
 const INHERITED_ROWS = [
   ['match_seats', 'user_id', 'match_id'],
   ['match_results', 'user_id', 'match_id'],
+  ['blocks', 'blocker_id', 'blocked_id'],
+  ['blocks', 'blocked_id', 'blocker_id'],
+  ['player_reports', 'reporter_id', 'reported_id'],
+  ['player_reports', 'reported_id', 'reporter_id'],
 ] as const;
+
+/** An inherited block ends a friendship, as any block does. */
+async function deleteBlockedFriendships(database: Database, accountId: string): Promise<void> {
+  await sql`
+    delete from friendships using blocks
+    where ${accountId} in (user_a, user_b)
+      and (blocker_id, blocked_id) in ((user_a, user_b), (user_b, user_a))
+  `.execute(database);
+}
 
 /** Gives the account the guest's seat and history, then deletes the guest, whose row is locked. */
 export async function mergeGuest(
@@ -70,5 +84,7 @@ export async function mergeGuest(
   for (const rows of INHERITED_ROWS) {
     await transferRows(transaction.database, rows, { guestId, accountId });
   }
+  await deleteBlockedFriendships(transaction.database, accountId);
+  await deleteBlockedFriendships(transaction.database, accountId);
   await deleteUserRow(transaction.database, guestId);
 }

@@ -5,7 +5,7 @@ import { html, raw } from 'hono/html';
 import type { AppLinkConfig } from '../config';
 import { BACKGROUND_COLOR, LANDING_STYLES } from './landingStyles';
 
-type Html = ReturnType<typeof html>;
+export type Html = ReturnType<typeof html>;
 
 const RED = '#C62F2A';
 const BLACK = '#1B2230';
@@ -58,7 +58,12 @@ function renderStoreLinks({ appStoreUrl, playStoreUrl }: AppLinkConfig): Html | 
   </nav>`;
 }
 
-function renderPage(title: string, description: string, panel: Html | null, actions: Html): Html {
+export function renderPage(
+  title: string,
+  description: string,
+  panel: Html | null,
+  actions: Html,
+): Html {
   return html`<!doctype html>
     <html lang="en">
       <head>

@@ -43,7 +43,7 @@ h1 { font-size: 30px; line-height: 33px; overflow-wrap: anywhere; text-wrap: bal
   display: grid; gap: 12px; padding: 28px 16px 24px; border: 1px solid #FFFFFF1F; border-radius: 24px;
   background: radial-gradient(circle at 50% 25%, #21795A, #14533F 55%, #0B3227);
 }
-.mat p { color: #DCE8E2; text-wrap: balance; }
+.mat p { color: #DCE8E2; overflow-wrap: anywhere; text-wrap: balance; }
 .fan { width: 220px; margin: 0 auto; overflow: visible; font: 800 26px Figtree, sans-serif; }
 .fan rect { fill: #FFFDF6; filter: drop-shadow(0 3px 5px #00000059); }
 .code {
@@ -56,11 +56,20 @@ h1 { font-size: 30px; line-height: 33px; overflow-wrap: anywhere; text-wrap: bal
 }
 .button {
   display: grid; place-items: center; flex: 1; min-height: 52px; padding: 0 16px; border-radius: 16px;
-  background: #21352E; color: inherit; font-weight: 800; text-decoration: none;
+  border: 0; background: #21352E; color: inherit; font: inherit; font-weight: 800; cursor: pointer; text-decoration: none;
 }
 .button.primary { background: linear-gradient(#F7D27C, #E8B146); color: #241A04; }
+.button.danger { background: #F0796B24; color: #F0796B; }
 .button:active { transform: scale(0.98); filter: brightness(0.92); }
 .button:focus-visible { outline: 3px solid #F6F1E4; outline-offset: 2px; }
+form { display: grid; gap: 8px; margin-top: 8px; text-align: left; }
+label { font-size: 15px; font-weight: 800; }
+input {
+  width: 100%; min-height: 52px; padding: 0 16px; border: 1px solid #FFFFFF29; border-radius: 16px;
+  background: #16251F; color: inherit; font: inherit;
+}
+input:focus { outline: 2px solid #F0C05A; }
+.mat .error { padding: 12px 16px; border-radius: 16px; background: #030907B8; color: #F0796B; font-size: 15px; }
 .stores { display: flex; gap: 12px; }
 .note { color: #B9CBC3; font-size: 15px; line-height: 21px; text-wrap: balance; }
 `;

@@ -12,7 +12,7 @@ import { FONTS } from './landingStyles';
 
 const FONT_HEADERS = { 'Content-Type': 'font/ttf', 'Cache-Control': 'public, max-age=2592000' };
 
-const pageHeaders = secureHeaders({
+export const pageHeaders = secureHeaders({
   contentSecurityPolicy: {
     defaultSrc: ["'none'"],
     styleSrc: ["'unsafe-inline'"],

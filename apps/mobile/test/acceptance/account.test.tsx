@@ -1,0 +1,322 @@
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+
+import {
+  createEmail,
+  createIncorrectCode,
+  listDeliveries,
+  readEmailedCode,
+  signInWithEmail,
+} from '../../../server/test/accounts';
+import { TestClient } from '../../../server/test/TestClient';
+import { CACHED_QUERY_OPTIONS, clearUserData } from '../../src/api';
+import { DEVICE_ID_KEY } from '../../src/api/guestSession';
+import { createPersistOptions, createQueryClient } from '../../src/api/queryClient';
+import { profile, settings, updateProfile, updateSettings, writeQueue } from '../../src/state';
+import { OnlineFixture, pressButton } from '../onlineFixture';
+import { renderApp } from '../renderApp';
+import { createMemoryStorage } from '../testServices';
+
+const server = new OnlineFixture({ CODES_PER_EMAIL_PER_HOUR: '2' });
+const realFetch = globalThis.fetch;
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+/** Answers the app's PATCH requests with `respond`, until the returned spy is restored. */
+function interceptWrites(respond) {
+  return jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, init) =>
+      init.method === 'PATCH' ? respond() : realFetch(url, init),
+    );
+}
+
+const failToConnect = () => Promise.reject(new TypeError('Network request failed'));
+
+async function submitEmail(email) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  await pressButton('Email me a code');
+}
+
+async function requestCodeInApp(email = createEmail()) {
+  await submitEmail(email);
+  await screen.findByLabelText('Sign-in code');
+  return readEmailedCode(server.url, email);
+}
+
+function enterCode(text) {
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), text);
+}
+
+async function signInInApp(email) {
+  enterCode(await requestCodeInApp(email));
+  await screen.findByText(/^Signed in as/);
+}
+
+async function createAccount() {
+  const email = createEmail();
+  const guest = await TestClient.signIn(server, { displayName: 'Camille', avatarId: 'owl' });
+  return { email, client: await signInWithEmail(guest, email) };
+}
+
+function waitForSavedUser(client, expectedResponse) {
+  return waitFor(async () => {
+    expect(await client.requestBody('GET', '/me')).toMatchObject(expectedResponse);
+  });
+}
+
+describe('signing in', () => {
+  test('with a typed code shows the account in Settings', async () => {
+    const email = createEmail();
+    await server.launchApp('/settings');
+    await pressButton('Sign in');
+
+    const code = await requestCodeInApp(email);
+    await userEvent.type(screen.getByLabelText('Sign-in code'), code, { skipBlur: true });
+
+    await screen.findByRole('button', { name: 'Sign out' });
+    expect(screen.getByText(email)).toBeOnTheScreen();
+  });
+
+  test('works with the subject of the email on the clipboard', async () => {
+    await server.launchApp('/sign-in');
+    const subject = `${await requestCodeInApp()} is your Card Table sign-in code`;
+    jest.spyOn(Clipboard, 'getStringAsync').mockResolvedValue(subject);
+
+    await pressButton('Paste code');
+
+    expect(await screen.findByText(/^Signed in as/)).toBeOnTheScreen();
+  });
+
+  test('works when the code is autofilled after typed digits', async () => {
+    await server.launchApp('/sign-in');
+    const code = await requestCodeInApp();
+    await act(async () => enterCode('12'));
+
+    enterCode(`12${code}`);
+
+    expect(await screen.findByText(/^Signed in as/)).toBeOnTheScreen();
+  });
+
+  test("gives a new account the guest's name and settings", async () => {
+    const email = createEmail();
+    await server.launchApp('/sign-in');
+    const { displayName } = profile;
+    updateSettings({ fourColorDeck: true });
+
+    await signInInApp(email);
+
+    const tablet = await signInWithEmail(await TestClient.signIn(server), email);
+    await waitForSavedUser(tablet, { user: { displayName }, settings: { fourColorDeck: true } });
+  });
+
+  test("brings an existing account's profile and settings to the device", async () => {
+    const { email, client } = await createAccount();
+    await client.request('PATCH', '/me', { settings: { sounds: false } });
+    await server.launchApp('/sign-in');
+
+    await signInInApp(email);
+
+    expect({ ...profile, ...settings }).toMatchObject({
+      displayName: 'Camille',
+      avatarId: 'owl',
+      sounds: false,
+    });
+  });
+
+  test('from the lobby keeps the seat', async () => {
+    const { email } = await createAccount();
+    const { host, code } = await server.hostTable({ gameId: 'war' });
+    await server.launchApp(`/join/${code}`);
+    await pressButton('Table settings');
+    await pressButton('Sign in');
+
+    await signInInApp(email);
+
+    await screen.findByText('Camille (you)');
+    await pressButton('I’m ready');
+    await waitFor(async () => expect((await host.getState()).table.seats[1].isReady).toBe(true));
+  });
+
+  test("sends the email in the device's language", async () => {
+    const email = createEmail();
+    const getPreferredLanguages = () => ['ja-JP', 'fr-CA'];
+    await renderApp({ serverUrl: server.url, initialUrl: '/sign-in', getPreferredLanguages });
+
+    await requestCodeInApp(email);
+
+    expect((await listDeliveries(server.url, email))[0].subject).toContain('code de connexion');
+  });
+
+  test('counts down the tries after an incorrect code', async () => {
+    await server.launchApp('/sign-in');
+
+    enterCode(createIncorrectCode(await requestCodeInApp()));
+
+    expect(await screen.findByText('That code is not right. 4 tries left.')).toBeOnTheScreen();
+  });
+
+  test('offers a new code only after the countdown', async () => {
+    const email = createEmail();
+    await server.launchApp('/sign-in');
+    await requestCodeInApp(email);
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+
+    const realNow = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 30_000);
+    await pressButton('Send a new code');
+
+    await screen.findByText('A new code is on its way.');
+    expect(await listDeliveries(server.url, email)).toHaveLength(2);
+  });
+
+  test('says when to try again after too many codes', async () => {
+    const { email, client } = await createAccount();
+    await client.request('POST', '/auth/code', { email });
+    await server.launchApp('/sign-in');
+
+    await submitEmail(email);
+
+    expect(await screen.findByText(/Try again in 60 minutes/)).toBeOnTheScreen();
+  });
+
+  test('without a server is unavailable, and the player goes on as a guest', async () => {
+    const app = await renderApp({ initialUrl: '/sign-in' });
+    await submitEmail(createEmail());
+    await screen.findByText('Sign-in unavailable');
+
+    await pressButton('Continue as a guest');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+  });
+});
+
+describe('a signed-in device', () => {
+  test("takes another device's changes at launch", async () => {
+    const { app, client } = await server.launchSignedInApp('/settings');
+    await client.request('PATCH', '/me', { displayName: 'Inès' });
+
+    await app.relaunch('/settings');
+
+    expect(await screen.findByText('Inès')).toBeOnTheScreen();
+  });
+
+  test('sends changes made offline after a relaunch', async () => {
+    const { app, client } = await server.launchSignedInApp('/settings');
+    const interception = interceptWrites(failToConnect);
+    await userEvent.press(await screen.findByRole('switch', { name: 'Four-colour deck' }));
+    updateProfile({ displayName: 'Inès' });
+    await screen.findByText('Changes waiting to sync');
+
+    await app.relaunch();
+    interception.mockRestore();
+
+    await waitForSavedUser(client, {
+      user: { displayName: 'Inès' },
+      settings: { fourColorDeck: true },
+    });
+  });
+
+  test('offers to retry a refused write', async () => {
+    const { client } = await server.launchSignedInApp('/settings');
+    const text = async () => JSON.stringify({ error: { code: 'invalidRequest' } });
+    const interception = interceptWrites(async () => ({ ok: false, text }));
+    updateSettings({ sounds: false });
+    await screen.findByText('Your last change did not reach your profile.');
+    interception.mockRestore();
+
+    await pressButton('Retry');
+
+    await waitForSavedUser(client, { settings: { sounds: false } });
+  });
+
+  test('signs out to a new device id, without its queued writes', async () => {
+    const { app } = await server.launchSignedInApp('/settings');
+    const deviceId = await app.services.secureStorage.getItem(DEVICE_ID_KEY);
+    interceptWrites(failToConnect);
+    updateSettings({ sounds: false });
+
+    await pressButton('Sign out');
+    await screen.findByText('Sign out?');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(await app.services.secureStorage.getItem(DEVICE_ID_KEY)).not.toBe(deviceId);
+    expect(writeQueue.writes).toEqual([]);
+  });
+
+  test('deletes its account after a confirmation', async () => {
+    const { client } = await server.launchSignedInApp('/settings');
+
+    await pressButton('Delete account');
+    await pressButton('Delete for good');
+
+    await screen.findByText('Your account has been deleted.');
+    expect((await client.request('GET', '/me')).status).toBe(401);
+  });
+
+  test('becomes a guest when the account was deleted elsewhere', async () => {
+    const { app, client } = await server.launchSignedInApp('/settings');
+    await client.request('DELETE', '/me');
+
+    await app.relaunch('/settings');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
+
+test('a guest deletes their profile', async () => {
+  const app = await server.launchApp('/settings');
+  await screen.findByRole('button', { name: 'Delete guest profile' });
+  const guest = await server.shareSeat(app, '');
+
+  await pressButton('Delete guest profile');
+  await pressButton('Delete for good');
+
+  await screen.findByText('Your guest profile has been deleted.');
+  expect((await guest.request('GET', '/me')).status).toBe(401);
+});
+
+describe('after a relaunch, the query cache', () => {
+  const query = { queryKey: ['names'], queryFn: async () => ['Luca'], ...CACHED_QUERY_OPTIONS };
+
+  async function readAfterRelaunch(previousClient) {
+    const options = createPersistOptions(createMemoryStorage());
+    await persistQueryClientSave({ ...options, queryClient: previousClient });
+    const queryClient = createQueryClient();
+    await persistQueryClientRestore({ ...options, queryClient });
+    return queryClient.getQueryData(query.queryKey);
+  }
+
+  test('has the last data of a query whose refetch failed', async () => {
+    const queryClient = createQueryClient();
+    await queryClient.prefetchQuery(query);
+
+    await queryClient.prefetchQuery({ ...query, queryFn: failToConnect });
+
+    expect(await readAfterRelaunch(queryClient)).toEqual(['Luca']);
+  });
+
+  test('lacks a query that did not opt in', async () => {
+    const queryClient = createQueryClient();
+
+    await queryClient.prefetchQuery({ ...query, meta: undefined });
+
+    expect(await readAfterRelaunch(queryClient)).toBeUndefined();
+  });
+
+  test("lacks the previous user's data", async () => {
+    const queryClient = createQueryClient();
+    await queryClient.prefetchQuery(query);
+
+    clearUserData(queryClient);
+
+    expect(await readAfterRelaunch(queryClient)).toBeUndefined();
+  });
+});
