@@ -72,6 +72,27 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'account-in-match',
+    storage,
+    run: async ({ page, serverUrl, openClient, capture }) => {
+      const email = 'ines@example.com';
+      const otherDevice = await openClient({ storage: createProfileStorage('Inès') });
+      await signIn(otherDevice.page, serverUrl, email);
+      await createTable(page, 'war', ['Off']);
+      await pressButton(page, 'Fill with bots');
+      await pressButton(page, 'Add bots');
+      await pressButton(page, 'Start game');
+      await pressButton(page, 'Menu');
+      await capture('menu');
+
+      await pressButton(page, 'Sign in');
+      await page.getByLabel('Sign-in code').fill(await submitEmail(page, serverUrl, email));
+      await page.getByText('Signed in as Inès').waitFor();
+      await page.getByText('No connection').waitFor({ state: 'hidden' });
+      await page.getByTestId('table').waitFor();
+    },
+  },
+  {
     name: 'account-settings',
     path: '/settings',
     storage,

@@ -26,5 +26,6 @@ export * from './tokens';
 export * from './Touchable';
 export * from './useAppFonts';
 export * from './useFeedback';
+export * from './useIsKeyboardVisible';
 export * from './useReducedMotion';
 export * from './useWindowLayout';

@@ -228,7 +228,7 @@ describe('a signed-in device', () => {
     const text = async () => JSON.stringify({ error: { code: 'invalidRequest' } });
     const interception = interceptWrites(async () => ({ ok: false, text }));
     updateSettings({ sounds: false });
-    await screen.findByText('Your last change did not reach your profile.');
+    await screen.findByText('Your last change could not be saved online.');
     interception.mockRestore();
 
     await pressButton('Retry');

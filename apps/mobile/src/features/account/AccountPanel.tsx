@@ -13,7 +13,7 @@ import { ProfileButton } from '../profile/ProfileButton';
 import { EndSessionRow } from './EndSessionRow';
 import { openSignIn } from './openSignIn';
 
-function SignedInRows({ email }: { email: string }): ReactNode {
+function SignedInPanel({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const hasQueuedWrites = useSnapshot(writeQueue).writes.length > 0;
@@ -21,7 +21,7 @@ function SignedInRows({ email }: { email: string }): ReactNode {
   const message = hasQueuedWrites ? text.unsyncedMessage : text.message;
 
   return (
-    <>
+    <Panel title={t('account.title')}>
       <ListRow
         icon={hasQueuedWrites ? CloudUpload : CloudCheck}
         label={email}
@@ -32,7 +32,7 @@ function SignedInRows({ email }: { email: string }): ReactNode {
         text={{ ...text, message, confirm: text.label }}
         sendRequest={api.account.signOut}
       />
-    </>
+    </Panel>
   );
 }
 
@@ -42,19 +42,20 @@ export function AccountPanel(): ReactNode {
   const account = useAccount();
 
   return (
-    <Panel>
-      <ProfileButton />
-      {account ? (
-        <SignedInRows email={account.email} />
-      ) : (
-        <>
-          <Text color="textSecondary" style={styles.offer}>
-            {t('account.signIn.offer')}
-          </Text>
-          <Button label={t('account.signIn.title')} onPress={openSignIn} />
-        </>
-      )}
-    </Panel>
+    <>
+      <Panel>
+        <ProfileButton />
+        {!account && (
+          <>
+            <Text color="textSecondary" style={styles.offer}>
+              {t('account.signIn.offer')}
+            </Text>
+            <Button label={t('account.signIn.title')} onPress={openSignIn} />
+          </>
+        )}
+      </Panel>
+      {account && <SignedInPanel email={account.email} />}
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 export const account = {
   title: 'Account',
-  writeRefused: 'Your last change did not reach your profile.',
+  writeRefused: 'Your last change could not be saved online.',
   sessionEnded: 'You have been signed out, and now play as a guest.',
   signIn: {
     title: 'Sign in',
