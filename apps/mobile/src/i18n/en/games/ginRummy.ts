@@ -74,7 +74,7 @@ export const ginRummy: GameText = {
     chooseDiscard: 'Choose a card to discard',
     knockOrDiscard: 'End the round, or play on',
     layOffCards: 'Add your cards to their melds',
-    nothingToLayOff: 'Nothing to lay off',
+    nothingToLayOff: 'Nothing worth laying off',
     knock: 'Knock',
     knockWith: 'Knock with {{value}}',
     showHand: 'Show your hand',
