@@ -37,7 +37,9 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const viewport = useMemo(() => ({ width, height, insets }), [width, height, insets]);
   const state = useSnapshot(controller.state).current;
   const { isOffline } = useSnapshot(session.state);
-  const [controlsHeight, setControlsHeight] = useState(0);
+  const [measurement, setMeasurement] = useState({ width, controlsHeight: 0 });
+  // A height measured before a rotation says nothing about the controls after it.
+  const controlsHeight = measurement.width === width ? measurement.controlsHeight : 0;
   const [sheetId, setSheetId] = useState<SheetId | null>(null);
   const [isEmojiBarOpen, setIsEmojiBarOpen] = useState(false);
   const toggleEmojiBar = useCallback(() => setIsEmojiBarOpen((isOpen) => !isOpen), []);
@@ -108,7 +110,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
         {...{ regions, state, view, description, activeSeatIndexes, controller }}
         screenHeight={height}
         onToggleEmojis={onToggleEmojis}
-        onHeightChange={setControlsHeight}
+        onHeightChange={(measured) => setMeasurement({ width, controlsHeight: measured })}
       />
       <CardLayer {...{ sprites, layout, controller }} notice={state.notice} />
       {isEmojiBarOpen && (

@@ -25,7 +25,6 @@ export function Board(props: BoardProps): ReactNode {
   const { layout, description, zones, controller } = props;
   const { regions, trick, pegboard, lastTrickRect } = layout;
   const { caption, lastTrick } = description;
-  const captionBounds = regions.sideCenter ? regions.table : regions.controls;
 
   return (
     <>
@@ -44,11 +43,11 @@ export function Board(props: BoardProps): ReactNode {
           onPress={props.onShowLastTrick}
         />
       )}
-      {caption && !regions.isInline && (
+      {caption && !regions.isInline && !regions.sideCenter && (
         <View
           style={[
             styles.caption,
-            { left: captionBounds.x, width: captionBounds.width, top: layout.captionTop },
+            { left: regions.controls.x, width: regions.controls.width, top: layout.captionTop },
           ]}
         >
           <Caption message={caption} />

@@ -13,7 +13,7 @@ import { MoveButtons } from './MoveButtons';
 import { Notice } from './Notice';
 import { OwnAvatar, OwnBubble, OwnNote, type OwnSeatProps } from './OwnSeat';
 import { PickerRow } from './PickerRow';
-import { Instruction, PromptTitle } from './PromptText';
+import { PromptDetail, PromptTitle } from './PromptText';
 
 /** Up to this avatar size the screen is small, and the controls save height. */
 const MAX_COMPACT_AVATAR_SIZE = 40;
@@ -43,6 +43,9 @@ function AutomaticToggle({ state, description, controller }: ControlsProps): Rea
 
 /** Upright: the viewer's avatar beside the prompt. */
 function SeatRow(props: ControlsProps): ReactNode {
+  const { instruction, caption } = props.description;
+  // Beside grids, the table has no room for the caption.
+  const detail = instruction ?? (props.regions.sideCenter ? caption : undefined);
   return (
     <View style={styles.seatRow}>
       <OwnAvatar {...props} />
@@ -51,7 +54,7 @@ function SeatRow(props: ControlsProps): ReactNode {
           <PromptTitle {...props} variant="heading" />
           {!props.description.question && <OwnNote {...props} />}
         </View>
-        <Instruction {...props} />
+        <PromptDetail message={detail} />
       </View>
       <OwnBubble {...props} />
       <AutomaticToggle {...props} />
@@ -69,7 +72,7 @@ function InlinePrompt(props: ControlsProps): ReactNode {
       {caption && <MessageText message={caption} variant="caption" align="center" />}
       <View style={styles.inlineLine}>
         <PromptTitle {...props} variant="captionStrong" />
-        <Instruction {...props} />
+        <PromptDetail message={props.description.instruction} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import type { Message } from '@card-table/engine';
 import type { ReactNode } from 'react';
 
 import { Text } from '../../../ui';
@@ -39,7 +40,6 @@ export function PromptTitle(
   );
 }
 
-export function Instruction({ description }: OwnSeatProps): ReactNode {
-  const { instruction } = description;
-  return instruction && <MessageText message={instruction} variant="caption" color="textOnMat" />;
+export function PromptDetail({ message }: { message: Message | undefined }): ReactNode {
+  return message && <MessageText message={message} variant="caption" color="textOnMat" />;
 }

@@ -116,8 +116,7 @@ function listSharedAreas({ areas }: ArrangementInput): ZoneArea[] {
 /** The opponents' grids as tiles, beside the centre of a short screen. */
 function arrangeSideGrids(input: ArrangementInput, grids: SpreadArea[], center: Rect): Arrangement {
   const { regions, zones } = input;
-  const { maxCardWidth } = regions;
-  const bounds = reserveCaption(regions, regions.table);
+  const { maxCardWidth, table: bounds } = regions;
   const spareHeight = getBottom(bounds) - layoutGrids(grids, zones, bounds, maxCardWidth).bottom;
   const centered = { ...bounds, y: bounds.y + spareHeight / 2 };
   const { opponents, areas } = layoutGrids(grids, zones, centered, maxCardWidth);

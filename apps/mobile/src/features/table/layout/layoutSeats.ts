@@ -124,7 +124,7 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
   const columnSeatCount = sideCount + (sharesColumn ? 1 : 0);
   const size = fitSeat(regions.avatarSize, (sideBottom - columnTop) / Math.max(1, columnSeatCount));
 
-  const topBottom = table.y + (topCount > 0 ? getSeatHeight(size) : 0);
+  const topBottom = topCount > 0 ? table.y + getSeatHeight(size) : columnTop;
   const sideYs = listSideYs(sideCount, size, {
     top: sharesColumn ? topBottom : columnTop,
     bottom: sideBottom,

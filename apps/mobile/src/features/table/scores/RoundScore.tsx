@@ -1,4 +1,4 @@
-import type { MatchView, RoundResult, ScoreItem } from '@card-table/engine';
+import type { MatchView, Message, RoundResult } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +17,15 @@ interface RoundScoreProps {
   result: RoundResult;
 }
 
-function ItemLabel({ label }: Pick<ScoreItem, 'label'>): ReactNode {
+function ItemLabel({ label, isStrong }: { label: Message; isStrong?: boolean }): ReactNode {
   const { game } = useMessageContext();
   return (
     <>
-      <MessageText message={label} variant="caption" color="textSecondary" />
+      <MessageText
+        message={label}
+        variant={isStrong ? 'bodyStrong' : 'caption'}
+        color={isStrong ? 'textPrimary' : 'textSecondary'}
+      />
       {label.cards && <SmallCards cards={label.cards} deckStyle={game.catalog.deckStyle} />}
     </>
   );
@@ -30,27 +34,23 @@ function ItemLabel({ label }: Pick<ScoreItem, 'label'>): ReactNode {
 function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): ReactNode {
   const { sideIndex, name, avatarIds } = side;
   const items = result.items.filter((item) => item.values[sideIndex] !== null);
-  const { game } = useMessageContext();
-  // A lone line of the side's own cards needs no label beside its name.
-  const loneLabel = items.length === 1 ? items[0]?.label : undefined;
-  const ownCards = loneLabel?.seatIndex === sideIndex ? loneLabel.cards : undefined;
+  // A lone line about the side's own cards names the side already.
+  const isNamedByItem = items.length === 1 && items[0]?.label.seatIndex === sideIndex;
   return (
     <View accessible style={styles.sideLine}>
       <Avatar avatarId={avatarIds[0] ?? 'robot'} size={28} />
       <View style={styles.sideDetails}>
-        <View style={styles.item}>
+        {!isNamedByItem && (
           <Text variant="bodyStrong" numberOfLines={1}>
             {name}
           </Text>
-          {ownCards && <SmallCards cards={ownCards} deckStyle={game.catalog.deckStyle} />}
-        </View>
-        {!ownCards &&
-          items.map(({ label, values }, index) => (
-            <View key={index} style={styles.item}>
-              <ItemLabel label={label} />
-              {items.length > 1 && <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>}
-            </View>
-          ))}
+        )}
+        {items.map(({ label, values }, index) => (
+          <View key={index} style={styles.item}>
+            <ItemLabel label={label} isStrong={isNamedByItem} />
+            {items.length > 1 && <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>}
+          </View>
+        ))}
       </View>
       <Text isTabular align="right" style={styles.number}>
         {formatSignedNumber(result.points[sideIndex] ?? 0)}
@@ -121,6 +121,12 @@ const styles = StyleSheet.create({
   },
   columnNames: { justifyContent: 'flex-end' },
   sideDetails: { flex: 1 },
-  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  item: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   number: { minWidth: 44 },
 });

@@ -22,6 +22,8 @@ export function useMessageContext(): MessageContext {
 const ICON_SIZES: Partial<Record<string, number>> = { heading: 18, bodyStrong: 16, body: 16 };
 const SMALL_ICON_SIZE = 14;
 const LONE_ICON_SIZE = 24;
+/** A Kems gesture. */
+const LONE_EMOJI = /^[\u{1F300}-\u{1FAFF}]$/u;
 const SMALL_CARD_WIDTH = 28;
 
 interface SmallCardsProps {
@@ -53,7 +55,7 @@ function MessageTextView({ message, isOnLight, style, ...textProps }: MessageTex
   const { suit } = message;
   if (after === undefined || suit === undefined || suit === 'none') {
     return (
-      <Text style={[styles.text, style]} {...textProps}>
+      <Text style={[styles.text, LONE_EMOJI.test(before) && styles.emoji, style]} {...textProps}>
         {before}
       </Text>
     );
@@ -88,4 +90,5 @@ export const MessageText = memo(MessageTextView, dequal);
 const styles = StyleSheet.create({
   line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
+  emoji: { fontSize: 26, lineHeight: 32 },
 });
