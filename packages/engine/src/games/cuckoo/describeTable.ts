@@ -13,7 +13,7 @@ import type { SeatDescription, TableDescription } from '../../table/tableDescrip
 import { KEEP_MOVE, SWAP_MOVE } from './legalMoves';
 import { findGivenCard, getCurrentSeat, type CuckooView } from './state';
 
-type Controls = Pick<TableDescription, 'question' | 'instruction' | 'buttons'>;
+type Controls = Pick<TableDescription, 'instruction' | 'buttons'>;
 
 function describeSeat(view: CuckooView, seatIndex: number): SeatDescription {
   const { outcomes, activeSeatIndexes } = view.state;
@@ -33,7 +33,6 @@ function describeControls(view: CuckooView): Controls {
   if (getCurrentSeat(view) !== view.seatIndex) return { instruction: describeElimination(view) };
   const isDealer = view.seatIndex === view.dealerIndex;
   return {
-    question: { code: 'keepThisCard' },
     instruction: describeInstruction(view),
     buttons: [
       { label: { code: isDealer ? 'cut' : 'swap' }, move: SWAP_MOVE },

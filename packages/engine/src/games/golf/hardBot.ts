@@ -21,11 +21,13 @@ interface Option {
 const SAVING_SHARE_PER_CARD = 0.35;
 const MAX_SAVING_SHARE = 0.85;
 /** The share while nobody has knocked in the four-card game. */
-const FOUR_CARD_SAVING_SHARE = 0.5;
+const FOUR_CARD_SAVING_SHARE = 0.8;
 /** Grows with each lap, so that a table of Hard bots ends the hole. */
 const ENDING_BONUS_PER_LAP = 0.1;
-/** The bot knocks once a further turn is expected to save less than this. */
-const MIN_TURN_SAVING = 1;
+/** The bot knocks with a low enough score, once a further turn is expected to save little. */
+const KNOCK_SCORE = 6;
+const KNOCK_SCORE_PER_LAP = 0.5;
+const MIN_TURN_SAVING = 2;
 /** What the stock saves on average, which a discard must exceed to help the next seat. */
 const STOCK_SAVING = 2.5;
 
@@ -87,10 +89,11 @@ function chooseDraw(view: GolfView, outlook: Outlook): Move {
     { move: DRAW_MOVE, cost: stockCost },
     { move: TAKE_MOVE, cost: findBestUse(view, outlook, discard, false).cost },
   ];
-  if (canKnock(view)) {
-    const cost = estimateCost(view, outlook, getGrid(view, view.seatIndex), discard);
-    const bonus = MIN_TURN_SAVING + countLaps(view) * ENDING_BONUS_PER_LAP;
-    options.push({ move: KNOCK_MOVE, cost: cost - bonus });
+  const grid = getGrid(view, view.seatIndex);
+  const maxKnockScore = KNOCK_SCORE + countLaps(view) * KNOCK_SCORE_PER_LAP;
+  if (canKnock(view) && outlook.estimateScore(grid) <= maxKnockScore) {
+    const cost = estimateCost(view, outlook, grid, discard) - MIN_TURN_SAVING;
+    options.push({ move: KNOCK_MOVE, cost });
   }
   return findMinBy(options, (option) => option.cost).move;
 }

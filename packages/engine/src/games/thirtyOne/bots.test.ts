@@ -37,3 +37,9 @@ test('Hard knocks with a modest hand that it knows the opponent cannot reach', (
 
   expect(chooseMove('hard', round)).toEqual(KNOCK_MOVE);
 });
+
+test('Hard changes suit for three of a kind', () => {
+  const round = createPosition('AS 10H 10D', '10C 7C 7H');
+
+  expect(chooseMove('hard', round)).toEqual(createSwapMove(['AS'], '10C'));
+});

@@ -9,7 +9,7 @@ export const THIRTY_ONE = 31;
 export const THREE_ACES_VALUE = 33;
 const THREE_OF_A_KIND_VALUE = 30.5;
 
-function sumSuit(rules: Rules, cards: readonly Card[], suit: CardSuit): number {
+export function sumSuit(rules: Rules, cards: readonly Card[], suit: CardSuit): number {
   let total = 0;
   for (const card of cards) total += getSuit(card) === suit ? getCardValue(rules, card) : 0;
   return total;

@@ -45,9 +45,8 @@ export const cuckoo: GameText = {
   messages: {
     deals: '{{player}} deals',
     deals_self: 'You deal',
-    keepThisCard: 'Keep this card?',
-    swapWithNeighbor: 'Or swap with {{player}}',
-    swapWithStock: 'Or cut one from the deck',
+    swapWithNeighbor: 'Keep it, or swap with {{player}}',
+    swapWithStock: 'Keep it, or cut a new card',
     gaveCard: 'You gave up the {{card}}',
     keep: 'Keep',
     swap: 'Swap',

@@ -61,7 +61,7 @@ export const thirtyOne: GameText = {
     threeAces: 'three aces',
     thirtyAndAHalf: '30½',
     ownHand: 'You hold {{term}}',
-    shownHand: '{{player}}: {{term}}',
+    shownHand: '{{player}} had {{term}}',
     handCall: '{{term}}!',
     announced: '{{player}} has {{term}}!',
     announced_self: 'You have {{term}}!',
