@@ -1,6 +1,9 @@
 import { AccountService } from './accounts/AccountService';
 import { EmailCodeService } from './accounts/EmailCodeService';
 import { SessionService } from './auth/SessionService';
+import { FriendService } from './friends/FriendService';
+import { OnlineStatus } from './friends/OnlineStatus';
+import { SafetyService } from './friends/SafetyService';
 import { createClientAddressReader, type GetClientAddress } from './http/clientAddress';
 import { createRateLimiters, type RateLimiters } from './http/RateLimiter';
 import { Uptime } from './maintenance/Uptime';
@@ -21,6 +24,9 @@ export interface Components extends Services {
   sessions: SessionService;
   emailCodes: EmailCodeService;
   accounts: AccountService;
+  onlineStatus: OnlineStatus;
+  friends: FriendService;
+  safety: SafetyService;
   tables: TableStore;
   tableCodes: TableCodeLookup;
   membership: MembershipService;
@@ -44,6 +50,7 @@ export function createComponents(services: Services): Components {
     config.sessionSecret,
   );
   const emailCodes = new EmailCodeService(services, rateLimiters);
+  const onlineStatus = new OnlineStatus(database, pubSub);
   return {
     ...services,
     getClientAddress: createClientAddressReader(config.trustedProxies),
@@ -52,6 +59,9 @@ export function createComponents(services: Services): Components {
     sessions,
     emailCodes,
     accounts: new AccountService(database, sessions, emailCodes, tables),
+    onlineStatus,
+    friends: new FriendService(services, onlineStatus, rateLimiters),
+    safety: new SafetyService(services, rateLimiters.report),
     tables,
     tableCodes: new TableCodeLookup(database, rateLimiters.failedLookup),
     membership: new MembershipService(tables),

@@ -9,6 +9,8 @@ export interface RateLimitConfig {
   codesPerEmailPerHour: number;
   codesPerClientPerHour: number;
   failedLookupsPerMinute: number;
+  friendRequestsPerHour: number;
+  reportsPerHour: number;
   emojisPerMinute: number;
   liveMessagesPerMinute: number;
 }
@@ -46,6 +48,8 @@ interface Environment {
   CODES_PER_EMAIL_PER_HOUR: number;
   CODES_PER_CLIENT_PER_HOUR: number;
   FAILED_LOOKUPS_PER_MINUTE: number;
+  FRIEND_REQUESTS_PER_HOUR: number;
+  REPORTS_PER_HOUR: number;
   EMOJIS_PER_MINUTE: number;
   LIVE_MESSAGES_PER_MINUTE: number;
   APPLE_TEAM_ID?: string;
@@ -89,6 +93,8 @@ const environmentSchema = Joi.object<Environment>({
   CODES_PER_EMAIL_PER_HOUR: limit.default(5),
   CODES_PER_CLIENT_PER_HOUR: limit.default(60),
   FAILED_LOOKUPS_PER_MINUTE: limit.default(30),
+  FRIEND_REQUESTS_PER_HOUR: limit.default(60),
+  REPORTS_PER_HOUR: limit.default(10),
   EMOJIS_PER_MINUTE: limit.default(20),
   LIVE_MESSAGES_PER_MINUTE: limit.default(120),
   APPLE_TEAM_ID: Joi.string().alphanum().length(10),
@@ -126,6 +132,8 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
       codesPerEmailPerHour: environment.CODES_PER_EMAIL_PER_HOUR,
       codesPerClientPerHour: environment.CODES_PER_CLIENT_PER_HOUR,
       failedLookupsPerMinute: environment.FAILED_LOOKUPS_PER_MINUTE,
+      friendRequestsPerHour: environment.FRIEND_REQUESTS_PER_HOUR,
+      reportsPerHour: environment.REPORTS_PER_HOUR,
       emojisPerMinute: environment.EMOJIS_PER_MINUTE,
       liveMessagesPerMinute: environment.LIVE_MESSAGES_PER_MINUTE,
     },

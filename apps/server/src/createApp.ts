@@ -1,8 +1,10 @@
 import { LIVE_PATH } from '@card-table/protocol';
 import { Hono } from 'hono';
+import { createDeletionRoutes } from './accounts/deletionRoutes';
 import { createAuthRoutes } from './auth/authRoutes';
 import { requireSession } from './auth/requireSession';
 import type { Components } from './components';
+import { createFriendRoutes, createSafetyRoutes } from './friends/friendRoutes';
 import { ApiError } from './http/ApiError';
 import type { HttpEnvironment } from './http/environment';
 import { createErrorHandler, respondWithError } from './http/errorHandler';
@@ -13,7 +15,14 @@ import { createMatchRoutes } from './matches/matchRoutes';
 import { createHostRoutes, createMemberRoutes } from './tables/tableRoutes';
 import { createUserRoutes } from './users/userRoutes';
 
-const AUTHENTICATED_PATHS = ['/me/*', '/tables/*', '/matches/*'];
+const AUTHENTICATED_PATHS = [
+  '/me/*',
+  '/tables/*',
+  '/matches/*',
+  '/friends/*',
+  '/blocks/*',
+  '/player-reports',
+];
 
 export function createApp(components: Components, live: LiveEndpoint): Hono<HttpEnvironment> {
   const app = new Hono<HttpEnvironment>();
@@ -28,10 +37,13 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
 
   app.get('/health', (context) => context.json({ status: 'ok' }));
   app.route('/', createLinkRoutes(components));
+  app.route('/', createDeletionRoutes(components));
   app.route('/auth', createAuthRoutes(components));
   app.route('/me', createUserRoutes(components));
   app.route('/tables', createMemberRoutes(components));
   app.route('/tables', createHostRoutes(components));
   app.route('/', createMatchRoutes(components));
+  app.route('/friends', createFriendRoutes(components));
+  app.route('/', createSafetyRoutes(components));
   return app;
 }

@@ -19,14 +19,17 @@ function matchPair(userId: string, otherUserId: string): RawBuilder<boolean> {
   return sql`(user_a, user_b) in ((${userId}, ${otherUserId}), (${otherUserId}, ${userId}))`;
 }
 
-/** Serializes the changes to two users' friendship and blocks until the transaction ends. */
-export async function lockPair(
-  transaction: Database,
-  userId: string,
-  otherUserId: string,
-): Promise<void> {
-  const key = [userId, otherUserId].sort().join(':');
-  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
+/** Runs `work` in a transaction that excludes other changes to the pair's friendship and blocks. */
+export function runWithPairLock<Result>(
+  database: Database,
+  userIds: [string, string],
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const key = [...userIds].sort().join(':');
+  return database.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
+    return work(transaction);
+  });
 }
 
 export function findFriendship(
@@ -102,13 +105,28 @@ export async function deleteFriendship(database: Database, friendshipId: string)
   await database.deleteFrom('friendships').where('id', '=', friendshipId).execute();
 }
 
-/** Returns whether the two users are friends, and so have a record that changed. */
+/** Locks the friendships between any two of `userIds`, in an order that cannot deadlock. */
+export function lockFriendshipsAmong(
+  transaction: Database,
+  userIds: string[],
+): Promise<{ id: string; userA: string; userB: string }[]> {
+  return transaction
+    .selectFrom('friendships')
+    .select(['id', 'user_a as userA', 'user_b as userB'])
+    .where('user_a', 'in', userIds)
+    .where('user_b', 'in', userIds)
+    .where('status', '=', 'accepted')
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
 export async function recordWin(
   database: Database,
+  friendshipId: string,
   winnerId: string,
-  loserId: string,
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
+): Promise<void> {
+  await database
     .updateTable('friendships')
     .set({
       wins_a: sql`wins_a + (user_a = ${winnerId})::integer`,
@@ -116,8 +134,6 @@ export async function recordWin(
       streak_a: sql`case when user_a = ${winnerId}
         then greatest(streak_a, 0) + 1 else least(streak_a, 0) - 1 end`,
     })
-    .where(matchPair(winnerId, loserId))
-    .where('status', '=', 'accepted')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .where('id', '=', friendshipId)
+    .execute();
 }

@@ -30,6 +30,8 @@ export interface RateLimiters {
   codePerEmail: RateLimiter;
   codePerClient: RateLimiter;
   failedLookup: RateLimiter;
+  friendRequest: RateLimiter;
+  report: RateLimiter;
   emoji: RateLimiter;
   liveMessage: RateLimiter;
 }
@@ -40,6 +42,8 @@ export function createRateLimiters(config: RateLimitConfig): RateLimiters {
     codePerEmail: new RateLimiter(config.codesPerEmailPerHour, HOUR_SECONDS),
     codePerClient: new RateLimiter(config.codesPerClientPerHour, HOUR_SECONDS),
     failedLookup: new RateLimiter(config.failedLookupsPerMinute, MINUTE_SECONDS),
+    friendRequest: new RateLimiter(config.friendRequestsPerHour, HOUR_SECONDS),
+    report: new RateLimiter(config.reportsPerHour, HOUR_SECONDS),
     emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
     liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),
   };

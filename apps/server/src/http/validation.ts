@@ -1,5 +1,5 @@
 import { MAX_SEAT_COUNT } from '@card-table/engine';
-import { RANDOM_VALUE_BYTES } from '@card-table/protocol';
+import { RANDOM_VALUE_BYTES, type ErrorCode } from '@card-table/protocol';
 import type { Context } from 'hono';
 import Joi from 'joi';
 import secureJson from 'secure-json-parse';
@@ -39,7 +39,7 @@ export async function readBody<Body>(context: Context, schema: Joi.Schema<Body>)
 }
 
 /** Returns the `:id` path parameter. A malformed id names nothing, hence `notFoundCode`. */
-export function readId(context: Context, notFoundCode: 'tableNotFound' | 'matchNotFound'): string {
+export function readId(context: Context, notFoundCode: ErrorCode): string {
   const id = context.req.param('id');
   if (id === undefined || uuidSchema.validate(id).error) throw new ApiError(notFoundCode);
   return id;

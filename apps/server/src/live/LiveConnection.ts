@@ -31,6 +31,8 @@ export class LiveConnection {
   private readonly mutex = new Mutex();
   private unsubscribers: Unsubscribe[] = [];
   private subscription: TableSubscription | null = null;
+  /** The account that this socket counts as online. */
+  private accountId: string | null = null;
   private cancelHeartbeatTimer: CancelTimer | null = null;
   private closing: Promise<void> | null = null;
 
@@ -72,7 +74,7 @@ export class LiveConnection {
       .runExclusive(async () => {
         for (const unsubscribe of this.unsubscribers) unsubscribe();
         if (keepsSeatConnected) this.subscription?.stopForwarding();
-        await this.subscription?.unsubscribe();
+        await Promise.all([this.subscription?.unsubscribe(), this.releaseOnlineStatus()]);
       })
       .catch((error: unknown) => this.logError(error));
     return this.closing;
@@ -98,8 +100,8 @@ export class LiveConnection {
   }
 
   private async authenticate(token: string): Promise<void> {
-    const { sessions, pubSub } = this.components;
-    const { id: sessionId, userId } = await sessions.authenticate(token);
+    const { sessions, pubSub, onlineStatus } = this.components;
+    const { id: sessionId, userId, isGuest } = await sessions.authenticate(token);
     const forwardEvent = (event: string): void => this.socket.send(event);
     const subscription = new TableSubscription(this.components, userId, forwardEvent);
     this.subscription = subscription;
@@ -117,6 +119,13 @@ export class LiveConnection {
     ];
     pubSub.publish(getDeviceChannel(sessionId), this.id);
     this.send({ type: 'authenticated', userId });
+    if (isGuest) return;
+    this.accountId = userId;
+    await onlineStatus.addSocket(userId);
+  }
+
+  private async releaseOnlineStatus(): Promise<void> {
+    if (this.accountId !== null) await this.components.onlineStatus.removeSocket(this.accountId);
   }
 
   private async subscribe(subscription: TableSubscription, tableId: string): Promise<void> {

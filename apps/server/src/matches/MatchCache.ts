@@ -5,6 +5,8 @@ import {
   type MatchStep,
 } from '@card-table/engine';
 import type { MoveSource } from '../database/schema';
+import { recordHeadToHead } from '../friends/headToHead';
+import { publishFriendsChanged } from '../friends/publishFriendsChanged';
 import type { Table } from '../tables/table';
 import { loadTable } from '../tables/tableRepository';
 import type { MatchDependencies } from './matchDependencies';
@@ -104,7 +106,9 @@ export class MatchCache {
       const [isStored] = await insertMoves(transaction.database, [row]);
       if (!isStored) return false;
       await concludeMatch(table, progress, transaction);
+      const userIds = await recordHeadToHead(transaction.database, progress, table.seats);
       transaction.onCommit(applyMove);
+      transaction.onCommit(() => publishFriendsChanged(this.dependencies.pubSub, userIds));
       return true;
     });
   }
