@@ -24,6 +24,8 @@ export interface SearchStrategy<State, Options extends GameOptions, PrivateState
   choosePlayoutMove(view: SeatView<State, Options, PrivateState>, context: BotContext): Move;
   canHold?: HoldConstraint;
   canContain?: ZoneConstraint;
+  /** Says whether a sampled world fits the bidding. One that does not is usually resampled. */
+  isPlausible?(world: Round<State, Options, PrivateState>): boolean;
   /** Stops a playout early, for games whose rounds are long. */
   maxPlayoutMoveCount?: number;
   /** Higher is better. `result` is null for a stopped playout. By default, the point margin. */
@@ -36,6 +38,7 @@ interface Candidate {
 }
 
 const DEFAULT_MAX_PLAYOUT_MOVE_COUNT = 500;
+const MAX_RESAMPLE_COUNT = 6;
 
 /** Returns how far the viewer's side gains on the average of the other sides. */
 export function getPointMargin(view: SeatView, points: readonly number[]): number {
@@ -63,6 +66,17 @@ function runPlayout<State, Options extends GameOptions, PrivateState>(
   }
 }
 
+function samplePlausibleRound<State, Options extends GameOptions, PrivateState>(
+  sampleRound: () => Round<State, Options, PrivateState>,
+  strategy: SearchStrategy<State, Options, PrivateState>,
+): Round<State, Options, PrivateState> {
+  for (let resampleCount = 0; resampleCount < MAX_RESAMPLE_COUNT; resampleCount += 1) {
+    const world = sampleRound();
+    if (strategy.isPlausible?.(world) ?? true) return world;
+  }
+  return sampleRound();
+}
+
 /**
  * Samples the unknown cards, plays each candidate out in the same sampled worlds, and returns the
  * best on average. The worse half is dropped after each stage (successive halving).
@@ -85,7 +99,7 @@ export function* searchMove<State, Options extends GameOptions, PrivateState>(
   while (candidates.length > 1) {
     const worldCount = Math.round(stageBudget / candidates.length);
     for (let worldIndex = 0; worldIndex < worldCount; worldIndex += 1) {
-      const world = sampleRound();
+      const world = samplePlausibleRound(sampleRound, strategy);
       for (const candidate of candidates) {
         const round = cloneRound(world);
         strategy.applyMove(round, view.seatIndex, candidate.move);

@@ -27,7 +27,7 @@ export const BELOTE_MESSAGES: GameText['messages'] = {
   mustUndertrump: 'You must trump, even lower',
   belote: 'Belote',
   rebelote: 'Rebelote',
-  takerNote: 'Taker {{value}} pts',
+  takerNote: 'Taker {{signedValue}}',
   loneTakerNote: '{{total}} · Taker',
   cardPointsItem: 'Cards won',
   lastTrickItem: 'Last trick',
