@@ -1,6 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
-import { CARD_INDEX_POSITION } from './tableSteps';
 
+/** Within the index of a card, which the next card of the hand never covers. */
+const CARD_INDEX_POSITION = { x: 16, y: 26 };
 const PASSED_CARD_COUNT = 3;
 const LOOK_INTERVAL_MS = 25;
 
