@@ -17,7 +17,10 @@ export async function revertDisplayName(api: ApiClient, error: unknown): Promise
  */
 export async function syncProfile(api: ApiClient): Promise<void> {
   if (accountState.account) return;
+  // After a reinstall, only the server knows that the device id belongs to an account.
+  const { user, account } = await api.account.getUser();
   const { displayName, avatarId } = profile;
+  if (account || (user.displayName === displayName && user.avatarId === avatarId)) return;
   try {
     await api.updateProfile({ displayName, avatarId });
   } catch (error) {

@@ -207,6 +207,17 @@ describe('a signed-in device', () => {
     expect(await screen.findByText('Inès')).toBeOnTheScreen();
   });
 
+  test("keeps the account's name when a link opens it after a reinstall", async () => {
+    const { app, client } = await server.launchSignedInApp('/settings');
+    const { code } = await server.hostTable({ gameId: 'war' });
+    await Promise.all(['account', 'profile'].map(app.services.storage.removeItem));
+
+    await app.relaunch(`/join/${code}`);
+
+    await screen.findByText('Luca');
+    expect((await client.requestBody('GET', '/me')).user.displayName).toBe('Camille');
+  });
+
   test('sends changes made offline after a relaunch', async () => {
     const { app, client } = await server.launchSignedInApp('/settings');
     const interception = interceptWrites(failToConnect);

@@ -27,7 +27,7 @@ async function handleForm(
   const fields = Object.fromEntries(new URLSearchParams(await context.req.text()));
   context.header('Cache-Control', 'no-store');
   try {
-    return await context.html(await submitForm(fields));
+    return context.html(await submitForm(fields));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return context.html(renderForm(fields.email ?? '', error), ERROR_STATUSES[error.detail.code]);

@@ -65,15 +65,6 @@ const INHERITED_ROWS = [
   ['player_reports', 'reported_id', 'reporter_id'],
 ] as const;
 
-/** An inherited block ends a friendship, as any block does. */
-async function deleteBlockedFriendships(database: Database, accountId: string): Promise<void> {
-  await sql`
-    delete from friendships using blocks
-    where ${accountId} in (user_a, user_b)
-      and (blocker_id, blocked_id) in ((user_a, user_b), (user_b, user_a))
-  `.execute(database);
-}
-
 /** Gives the account the guest's seat and history, then deletes the guest, whose row is locked. */
 export async function mergeGuest(
   guestId: string,
@@ -84,7 +75,6 @@ export async function mergeGuest(
   for (const rows of INHERITED_ROWS) {
     await transferRows(transaction.database, rows, { guestId, accountId });
   }
-  await deleteBlockedFriendships(transaction.database, accountId);
   await deleteBlockedFriendships(transaction.database, accountId);
   await deleteUserRow(transaction.database, guestId);
 }
