@@ -38,6 +38,7 @@ interface Candidate {
 }
 
 const DEFAULT_MAX_PLAYOUT_MOVE_COUNT = 500;
+const YIELD_INTERVAL_MOVE_COUNT = 8;
 const MAX_RESAMPLE_COUNT = 6;
 
 /** Returns how far the viewer's side gains on the average of the other sides. */
@@ -48,15 +49,18 @@ export function getPointMargin(view: SeatView, points: readonly number[]): numbe
   return view.rules.winCondition.winningScore === 'highest' ? margin : -margin;
 }
 
-function runPlayout<State, Options extends GameOptions, PrivateState>(
+/** Yields `bestMove` at intervals, because a whole playout can outlast a frame on a phone. */
+function* runPlayout<State, Options extends GameOptions, PrivateState>(
   round: Round<State, Options, PrivateState>,
   strategy: SearchStrategy<State, Options, PrivateState>,
   context: BotContext,
-): RoundResult | null {
+  bestMove: Move,
+): Generator<Move, RoundResult | null> {
   // These share the round's zones and state, so they stay current as moves mutate it.
   const views = listSeats(round).map((seatIndex) => ({ ...round, seatIndex }));
   const maxMoveCount = strategy.maxPlayoutMoveCount ?? DEFAULT_MAX_PLAYOUT_MOVE_COUNT;
   for (let moveCount = 0; ; moveCount += 1) {
+    if (moveCount % YIELD_INTERVAL_MOVE_COUNT === 0) yield bestMove;
     const prompt = strategy.getPrompt(round);
     if (prompt.kind === 'finished') return prompt.result;
     if (moveCount === maxMoveCount) return null;
@@ -103,13 +107,12 @@ export function* searchMove<State, Options extends GameOptions, PrivateState>(
       for (const candidate of candidates) {
         const round = cloneRound(world);
         strategy.applyMove(round, view.seatIndex, candidate.move);
-        const result = runPlayout(round, strategy, context);
+        const result = yield* runPlayout(round, strategy, context, bestMove);
         const margin = result ? getPointMargin(view, result.points) : 0;
         candidate.totalValue += strategy.evaluate?.(round, result) ?? margin;
         if (candidate.move === strategy.candidates[0]) {
           candidate.totalValue += strategy.minAdvantage ?? 0;
         }
-        yield bestMove;
       }
       bestMove = findMaxBy(candidates, (candidate) => candidate.totalValue).move;
     }
