@@ -8,7 +8,7 @@ import type {
   ShuffleWitness,
   TableEvent,
 } from '@card-table/engine';
-import type { AvatarId, CardBackId, EmojiId } from '@card-table/protocol';
+import type { AvatarId, CardBackId, EmojiId, Player } from '@card-table/protocol';
 
 export interface TablePlayer {
   /** Null for a seat that only a bot holds. */
@@ -19,6 +19,10 @@ export interface TablePlayer {
   isConnected: boolean;
   /** The viewer is the host, and may replace this player with a bot. */
   isReplaceable: boolean;
+}
+
+export interface SeatedPlayer extends Player {
+  seatIndex: number;
 }
 
 export interface TurnTimer {
@@ -45,6 +49,8 @@ export interface TableSessionState {
 export interface OnlineActions {
   sendEmoji: (emojiId: EmojiId) => void;
   subscribeToEmojis: (listener: (seatIndex: number, emojiId: EmojiId) => void) => () => void;
+  /** Includes those who have left the match since this device joined it. */
+  listOtherPlayers: () => SeatedPlayer[];
   /** Reports its own failure to the player. */
   replaceWithBot: (seatIndex: number) => void;
 }

@@ -38,22 +38,24 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
   const { sprite, baseWidth, deckStyle, motion, shakeId, onRelease } = props;
   const { card, hand, isHighlighted, isDimmed } = sprite;
   const { t } = useTranslation();
-  const size = getCardSize(baseWidth);
-  const pose = useCardMotion(sprite, motion);
+  const { width, height } = getCardSize(baseWidth);
+  // Centred on the table's origin, so that the pose is the position of the card's centre.
+  const frame = { width, height, left: -width / 2, top: -height / 2, zIndex: props.zIndex };
+  const pose = useCardMotion(sprite, baseWidth, motion);
   const isInHand = hand !== null;
   const drag = useCardDrag({ card: sprite.key, isEnabled: isInHand, motion, shakeId, onRelease });
   const { offsetX, offsetY } = drag;
 
   const poseStyle = useAnimatedStyle(() => {
-    const { x, y, width, rotation, opacity } = pose.get();
+    const { x, y, scale, rotation, opacity } = pose.get();
     return {
       // A card stays opaque for most of its way.
       opacity: Math.min(1, opacity * 4),
       transform: [
-        { translateX: x - size.width / 2 + offsetX.get() },
-        { translateY: y - size.height / 2 + offsetY.get() },
+        { translateX: x + offsetX.get() },
+        { translateY: y + offsetY.get() },
         { rotate: `${rotation}deg` },
-        { scale: width / size.width },
+        { scale },
       ],
     };
   });
@@ -65,13 +67,7 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
     <GestureDetector gesture={drag.gesture}>
       <Animated.View
         aria-hidden={!isSpoken}
-        style={[
-          styles.sprite,
-          size,
-          { zIndex: props.zIndex },
-          !isInHand && styles.inert,
-          poseStyle,
-        ]}
+        style={[styles.sprite, frame, !isInHand && styles.inert, poseStyle]}
       >
         <Pressable
           testID={isInHand ? `hand-card-${card}` : undefined}
@@ -99,7 +95,7 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
 export const CardSprite = memo(CardSpriteView, dequal);
 
 const styles = StyleSheet.create({
-  sprite: { position: 'absolute', left: 0, top: 0 },
+  sprite: { position: 'absolute' },
   inert: { pointerEvents: 'none' },
   dim: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(12, 24, 21, 0.3)' },
   mark: {

@@ -11,7 +11,7 @@ import {
 
 import type { Sprite } from '../layout/createSprites';
 
-export type Pose = { x: number; y: number; width: number; rotation: number; opacity: number };
+export type Pose = { x: number; y: number; scale: number; rotation: number; opacity: number };
 
 export interface Motion {
   paceScale: number;
@@ -33,23 +33,35 @@ export function createTiming(durationMs: number, motion: Motion): WithTimingConf
 }
 
 /** Returns the sprite's pose, which follows its placement on the UI thread. */
-export function useCardMotion(sprite: Sprite, motion: Motion): SharedValue<Pose> {
+export function useCardMotion(
+  sprite: Sprite,
+  baseWidth: number,
+  motion: Motion,
+): SharedValue<Pose> {
   const { origin, placement, delayMs, isLeaving } = sprite;
   const { x, y, width, rotation } = placement;
-  const pose = useSharedValue<Pose>({ ...(origin ?? placement), opacity: delayMs > 0 ? 0 : 1 });
+  const scale = width / baseWidth;
+  const start = origin ?? placement;
+  const pose = useSharedValue<Pose>({
+    x: start.x,
+    y: start.y,
+    rotation: start.rotation,
+    scale: start.width / baseWidth,
+    opacity: delayMs > 0 ? 0 : 1,
+  });
 
   useEffect(() => {
     const current = pose.get();
     const isFar = Math.hypot(current.x - x, current.y - y) > MAX_REDUCED_DISTANCE;
     const isFading = motion.isReduced && isFar;
-    const destination = { x, y, width, rotation, opacity: isLeaving ? 0 : 1 };
+    const destination = { x, y, scale, rotation, opacity: isLeaving ? 0 : 1 };
     const target = isFading && isLeaving ? { ...current, opacity: 0 } : destination;
     if (isFading && !isLeaving) pose.set({ ...destination, opacity: 0 });
     const animation = withTiming(target, createTiming(isLeaving ? LEAVE_MS : TRAVEL_MS, motion));
     // Only a card that is still invisible waits for its turn in the deal.
     const waitMs = current.opacity === 0 && !isFading ? delayMs * motion.paceScale : 0;
     pose.set(withDelay(waitMs, animation, ReduceMotion.Never));
-  }, [pose, x, y, width, rotation, isLeaving, delayMs, motion]);
+  }, [pose, x, y, scale, rotation, isLeaving, delayMs, motion]);
 
   return pose;
 }

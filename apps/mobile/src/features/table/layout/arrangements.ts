@@ -38,6 +38,7 @@ export interface Arrangement {
 }
 
 export const CAPTION_HEIGHT = 30;
+const MIN_LABELLED_OVERFLOW_WIDTH = 340;
 const PEG_LANE_HEIGHT = 20;
 const PEGBOARD_PADDING = 12;
 const INLINE_PEGBOARD_SHARE = 0.42;
@@ -134,7 +135,12 @@ function arrangeGrids(input: ArrangementInput, grids: SpreadArea[]): Arrangement
 
   if (upper.cardWidth < MIN_GRID_CARD_RATIO * maxCardWidth) {
     const { opponents, areas } = layoutGrids(grids, zones, bounds, maxCardWidth);
-    return { opponents, areas, center: bounds, overflowAreas: listSharedAreas(input) };
+    // On a narrow screen, labels would push the stacks and the viewer's grid onto two lines.
+    const hasLabelRoom = regions.own.width >= MIN_LABELLED_OVERFLOW_WIDTH;
+    const overflowAreas = listSharedAreas(input).map((area) =>
+      hasLabelRoom ? area : { ...area, label: undefined },
+    );
+    return { opponents, areas, center: bounds, overflowAreas };
   }
   const center = createRect(
     bounds.x,

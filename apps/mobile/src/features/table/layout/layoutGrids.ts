@@ -15,6 +15,7 @@ import { layoutFlow, type AreaLayout } from './layoutFlow';
 import type { SeatLayout } from './layoutSeats';
 
 export const TILE_AVATAR_SIZE = 22;
+const MIN_NOTE_TILE_WIDTH = 120;
 const NAME_LINE_HEIGHT = TILE_AVATAR_SIZE + spacing.sm;
 /** Opponents' cards stay smaller than the viewer's. */
 const MAX_WIDTH_SCALE = 0.62;
@@ -65,7 +66,8 @@ export function layoutGrids(
       y: top + NAME_LINE_HEIGHT / 2,
       avatarSize: TILE_AVATAR_SIZE,
       width: tileWidth - spacing.xs,
-      hasNote: true,
+      hasNote: tileWidth >= MIN_NOTE_TILE_WIDTH,
+      hasBubbleRoom: false,
     };
     const areas = layoutFlow([{ ...grid, label: undefined }], zones, gridRect, cardWidth);
     return { seat, areas, bottom: getBottom(gridRect) };

@@ -21,6 +21,8 @@ export interface SeatLayout extends Point {
   width: number;
   /** Whether the plate has room for a second line. */
   hasNote: boolean;
+  /** Whether a bubble fits under the plate without covering the centre. */
+  hasBubbleRoom: boolean;
 }
 
 export interface Seating {
@@ -72,13 +74,19 @@ function fitSeat(avatarSize: number, maxHeight: number): SeatSize {
   };
 }
 
-function layoutTopRow(count: number, regions: Regions, size: SeatSize): SeatLayout[] {
+function layoutTopRow(
+  count: number,
+  regions: Regions,
+  size: SeatSize,
+  hasBubbleRoom: boolean,
+): SeatLayout[] {
   const { table, isInline } = regions;
   const rowWidth = table.width - (isInline ? 2 * INLINE_HEADER_WIDTH : 0);
   const pitch = Math.min(rowWidth / count, size.avatarSize * MAX_TOP_PITCH_RATIO);
   return createRange(count).map((index) => ({
     ...size,
     edge: 'top',
+    hasBubbleRoom,
     width: pitch - spacing.xs,
     x: getCenter(table).x + getCenteredOffset(index, count) * pitch,
     y: table.y + size.avatarSize * ABOVE_CENTER_RATIO,
@@ -135,14 +143,14 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
     isInline ? INLINE_SIDE_WIDTH : MIN_SIDE_WIDTH,
   );
   const createSide = (edge: 'left' | 'right', x: number): SeatLayout[] =>
-    sideYs.map((y) => ({ ...size, edge, width, x, y }));
+    sideYs.map((y) => ({ ...size, edge, width, x, y, hasBubbleRoom: sideCount === 1 }));
   const hasBubbleRoom = !isInline && controlsTop - topBottom > MIN_ROOMY_CENTER_HEIGHT;
   const sideWidth = sideCount > 0 ? width : spacing.sm;
 
   return {
     opponents: [
       ...createSide('left', table.x + width / 2).reverse(),
-      ...layoutTopRow(topCount, regions, size),
+      ...layoutTopRow(topCount, regions, size, hasBubbleRoom),
       ...createSide('right', getRight(table) - width / 2),
     ],
     center: createRect(

@@ -12,7 +12,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../../ui';
 import { LAYERS } from '../layers';
-import { getRight } from '../layout/geometry';
+import { getRight, type Rect } from '../layout/geometry';
 import { NAME_HEIGHT, getPlateHeight, type SeatLayout } from '../layout/layoutSeats';
 import type { TableLayout } from '../layout/layoutTable';
 import type { Remark, TableState } from '../state/tableState';
@@ -50,31 +50,30 @@ export function getSeatRemark(
   return remarks[seatIndex] ?? (message && { message });
 }
 
-/**
- * A bubble lies under its seat, and stays on the screen. Where another seat is under it, it lies
- * beside the avatar; where the centre is, it covers the plate's second line.
- */
-function getBubbleStyle(seat: SeatLayout, layout: TableLayout): ViewStyle {
+/** Returns where a bubble that is centred on its seat begins. */
+function getBubbleTop(seat: SeatLayout): number {
+  const { y, avatarSize, edge } = seat;
+  const plateTop = y + avatarSize / 2;
+  if (edge === 'tile') return plateTop + spacing.xs;
+  if (seat.hasBubbleRoom) return plateTop + getPlateHeight(seat) + spacing.xs;
+  // Without room, it covers the plate's second line, or else the fan of cards.
+  return seat.hasNote ? plateTop + NAME_HEIGHT - spacing.xs : y - avatarSize;
+}
+
+/** A bubble stays on the screen, and off the other seats. */
+function getBubbleStyle(seat: SeatLayout, table: Rect): ViewStyle {
   const { x, y, edge, avatarSize } = seat;
-  const { table, isInline } = layout.regions;
-  const isInColumn = layout.opponents.some(
-    (other) => other !== seat && other.x === x && other.edge === edge,
-  );
-  const reach = avatarSize / 2 + BUBBLE_GAP;
-  const besideTop = y - BUBBLE_HALF_HEIGHT;
-  if (edge === 'left' && isInColumn)
-    return { left: x + reach, top: besideTop, alignItems: 'flex-start' };
-  if (edge === 'right' && isInColumn) {
-    return { left: x - reach - BUBBLE_WIDTH, top: besideTop, alignItems: 'flex-end' };
+  const isBeside = !seat.hasBubbleRoom && seat.hasNote;
+  const top = getBubbleTop(seat);
+  if (edge === 'top' || edge === 'tile') {
+    const halfWidth = Math.min(BUBBLE_WIDTH / 2, x - table.x, getRight(table) - x);
+    return { left: x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
   }
-  const plateHeight =
-    isInline && edge === 'top' ? NAME_HEIGHT - spacing.xs : getPlateHeight(seat) + spacing.xs;
-  const top = y + avatarSize / 2 + (edge === 'tile' ? spacing.xs : plateHeight);
-  if (edge === 'left') return { left: table.x + spacing.sm, top, alignItems: 'flex-start' };
-  if (edge === 'right')
-    return { left: getRight(table) - spacing.sm - BUBBLE_WIDTH, top, alignItems: 'flex-end' };
-  const halfWidth = Math.min(BUBBLE_WIDTH / 2, x - table.x, getRight(table) - x);
-  return { left: x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
+  const inset = isBeside ? seat.width / 2 + avatarSize / 2 + BUBBLE_GAP : spacing.sm;
+  const sideTop = isBeside ? y - BUBBLE_HALF_HEIGHT : top;
+  return edge === 'left'
+    ? { left: table.x + inset, top: sideTop, alignItems: 'flex-start' }
+    : { left: getRight(table) - inset - BUBBLE_WIDTH, top: sideTop, alignItems: 'flex-end' };
 }
 
 interface OpponentsProps {
@@ -110,7 +109,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
           timer={isActive ? props.timer : null}
         />
         {remark && (
-          <View style={[styles.bubble, getBubbleStyle(seatLayout, props.layout)]}>
+          <View style={[styles.bubble, getBubbleStyle(seatLayout, props.layout.regions.table)]}>
             <Bubble remark={remark} />
           </View>
         )}

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog, ListRow, Panel } from '../../../ui';
 import { SignInRow } from '../../account/SignInRow';
+import { TablePlayersPanel } from '../../friends/TablePlayersPanel';
 import { HouseRulesSummary } from '../../game/HouseRulesSummary';
 import { navigateHome } from '../../lobby/tableNavigation';
 import { FeedbackToggles } from '../../settings/FeedbackToggles';
@@ -56,6 +57,9 @@ export function TableMenu({ session, view, onShowRules, onClose }: TableMenuProp
         <ListRow icon={BookOpen} label={t('table.menu.rules')} onPress={onShowRules} />
         <FeedbackToggles />
       </Panel>
+      {session.online && (
+        <TablePlayersPanel players={session.online.listOtherPlayers()} onCloseMenu={onClose} />
+      )}
       {session.online && <SignInRow onOpen={onClose} />}
       <Panel>
         {players.map(
