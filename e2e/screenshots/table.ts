@@ -105,6 +105,7 @@ const onlineScene: Scene = {
     const luca = await joinByLink(openClient, 'Luca', code);
     const ines = await joinByLink(openClient, 'Inès', code);
     await pressButton(page, 'Fill with bots');
+    await pressButton(page, 'Add bots');
     await page.getByText('4 of 4 seats').waitFor();
     await pressButton(page, 'Start game');
     await page.getByTestId('move-button-0').waitFor();

@@ -1,4 +1,4 @@
-import type { MatchView, Message, RoundResult } from '@card-table/engine';
+import { countWhere, type MatchView, type Message, type RoundResult } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +9,13 @@ import { listSides, type Side } from '../text/playerNames';
 import { RowLabel, listLeaders } from './ScoreSheet';
 import { ScoreTable } from './ScoreTable';
 
-/** With more sides than this, each gets a line instead of a column. */
-const MAX_COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNT = 5;
+
+/** Sides get a line each where columns would not fit, or five would be mostly blank. */
+function isListedBySide({ items, points }: RoundResult): boolean {
+  if (points.length !== MAX_COLUMN_COUNT) return points.length > MAX_COLUMN_COUNT;
+  return items.every(({ values }) => countWhere(values, (value) => value !== null) <= 1);
+}
 
 interface RoundScoreProps {
   view: MatchView;
@@ -73,7 +78,7 @@ export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
   const { t, players, seatIndex } = useMessageContext();
   const sides = listSides(t, players, { seatIndex, sideCount: view.scores.length });
 
-  if (sides.length > MAX_COLUMN_COUNT) {
+  if (isListedBySide(result)) {
     return (
       <View>
         <View style={[styles.sideLine, styles.columnNames]}>

@@ -23,13 +23,13 @@ interface ScoreTableProps {
   maxRowsHeight?: number;
 }
 
-/** With more sides than this, the names and the numbers are set smaller. */
-const MAX_ROOMY_SIDE_COUNT = 5;
+/** With more columns than this, labels included, the names and the numbers are set smaller. */
+const MAX_ROOMY_COLUMN_COUNT = 6.5;
 const AVATAR_SIZE = 26;
 
 export function ScoreTable(props: ScoreTableProps): ReactNode {
   const { sides, rows, total, leadingSideIndexes, labelFlex } = props;
-  const isRoomy = sides.length <= MAX_ROOMY_SIDE_COUNT;
+  const isRoomy = sides.length + labelFlex <= MAX_ROOMY_COLUMN_COUNT;
   const variants = isRoomy
     ? ({ regular: 'body', strong: 'bodyStrong', total: 'heading' } as const)
     : ({ regular: 'caption', strong: 'captionStrong', total: 'captionStrong' } as const);
