@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
 
@@ -36,6 +37,7 @@ export default function RootLayout(): ReactNode {
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         />
         <LaunchRedirect />
+        <FriendsSync />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

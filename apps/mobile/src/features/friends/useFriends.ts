@@ -1,13 +1,14 @@
 import type { BlocksResponse, Friend, FriendsResponse, Player } from '@card-table/protocol';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { CACHED_QUERY_OPTIONS, useApi } from '../../api';
+import { CACHED_QUERY_OPTIONS } from '../../api';
 import { useAccount } from '../../state';
+import { useFriendsApi } from './friendsApi';
 
 /** The prefix of both queries below. */
-export const SOCIAL_QUERY_KEY = ['social'];
+const SOCIAL_QUERY_KEY = ['social'];
 export const FRIENDS_QUERY_KEY = [...SOCIAL_QUERY_KEY, 'friends'];
-export const BLOCKS_QUERY_KEY = [...SOCIAL_QUERY_KEY, 'blocks'];
+const BLOCKS_QUERY_KEY = [...SOCIAL_QUERY_KEY, 'blocks'];
 
 function compareFriends(first: Friend, second: Friend): number {
   const statusOrder = Number(second.isOnline) - Number(first.isOnline);
@@ -24,22 +25,28 @@ function selectPlayers(response: BlocksResponse): Player[] {
 
 /** Lists online friends first. `FriendsSync` keeps the data current. A guest has none. */
 export function useFriends(): UseQueryResult<FriendsResponse> {
-  const api = useApi();
+  const api = useFriendsApi();
   return useQuery({
     ...CACHED_QUERY_OPTIONS,
     queryKey: FRIENDS_QUERY_KEY,
-    queryFn: () => api.request<FriendsResponse>('GET', '/friends'),
+    queryFn: api.listFriends,
     enabled: useAccount() !== null,
     select: sortFriends,
   });
 }
 
 export function useBlockedPlayers(): UseQueryResult<Player[]> {
-  const api = useApi();
+  const api = useFriendsApi();
   return useQuery({
     ...CACHED_QUERY_OPTIONS,
     queryKey: BLOCKS_QUERY_KEY,
-    queryFn: () => api.request<BlocksResponse>('GET', '/blocks'),
+    queryFn: api.listBlocks,
     select: selectPlayers,
   });
+}
+
+/** Discards any fetch in flight first, since its response may predate the change. */
+export async function refreshSocialQueries(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: SOCIAL_QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: SOCIAL_QUERY_KEY });
 }

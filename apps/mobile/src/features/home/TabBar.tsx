@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, Text, Touchable, useWindowLayout } from '../../ui';
+import { colors, radii, sizes, spacing, Text, Touchable, useWindowLayout } from '../../ui';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { isShort, sideMargin } = useWindowLayout(sizes.columnWidth);
@@ -20,11 +20,14 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            accessibilityLabel={title}
+            accessibilityLabel={options?.tabBarAccessibilityLabel ?? title}
             onPress={() => navigation.navigate(route.name)}
             style={[styles.tab, isShort ? styles.inlineTab : styles.stackedTab]}
           >
-            {options?.tabBarIcon?.({ focused: isSelected, color: colors[colorName], size: 24 })}
+            <View>
+              {options?.tabBarIcon?.({ focused: isSelected, color: colors[colorName], size: 24 })}
+              {options?.tabBarBadge !== undefined && <View style={styles.badge} />}
+            </View>
             <Text variant="captionStrong" color={colorName} style={styles.label}>
               {title}
             </Text>
@@ -45,5 +48,16 @@ const styles = StyleSheet.create({
   tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   stackedTab: { paddingTop: spacing.sm, paddingBottom: 2, gap: 2 },
   inlineTab: { flexDirection: 'row', gap: spacing.sm },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    right: -5,
+    width: 12,
+    height: 12,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.tabBar,
+    backgroundColor: colors.danger,
+  },
   label: { fontSize: 11 },
 });

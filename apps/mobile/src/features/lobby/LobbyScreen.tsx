@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { getGameText } from '../../i18n';
 import { Columns, sizes, SplitScreen, useWindowLayout } from '../../ui';
+import { PlayerSheet } from '../friends/PlayerSheet';
 import { BotOfferSheet } from './BotOfferSheet';
 import { GuestActions } from './GuestActions';
 import { HostActions } from './HostActions';
@@ -74,7 +75,10 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
           </>
         }
       />
-      {managedSeat && (
+      {managedSeat?.player && !isHost && (
+        <PlayerSheet player={managedSeat.player} onClose={() => setSelectedSeat(null)} />
+      )}
+      {managedSeat && isHost && (
         <SeatSheet lobby={lobby} seat={managedSeat} onClose={() => setSelectedSeat(null)} />
       )}
       {botOffer && (

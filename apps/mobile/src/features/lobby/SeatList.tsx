@@ -61,7 +61,8 @@ function SeatRow({ lobby, seat, onPress }: SeatProps & { onPress: () => void }):
       <SeatStatus lobby={lobby} seat={seat} />
     </>
   );
-  if (!lobby.isHost) return <View style={seatRowStyle}>{content}</View>;
+  const isOtherPlayer = seat.player !== null && seat.index !== lobby.ownSeat.index;
+  if (!lobby.isHost && !isOtherPlayer) return <View style={seatRowStyle}>{content}</View>;
 
   const readiness = isSeatReady(seat, lobby.table.hostId) ? 'ready' : 'notReady';
   return (

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, colors, ConfirmDialog, Panel, Sheet, sizes, Touchable } from '../../ui';
+import { PlayerActions } from '../friends/PlayerActions';
 import { BotLevelChoice } from '../setup/BotLevelChoice';
 import { getSeatName, type Lobby } from './lobby';
 import { getSeatPosition, SeatIdentity, seatRowStyle } from './SeatIdentity';
@@ -15,7 +16,7 @@ interface SeatSheetProps {
   onClose: () => void;
 }
 
-/** The host's controls for one occupied seat: bot level, swap and removal. */
+/** The host's controls for one occupied seat: its player or bot level, swap and removal. */
 export function SeatSheet({ lobby, seat, onClose }: SeatSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -51,6 +52,9 @@ export function SeatSheet({ lobby, seat, onClose }: SeatSheetProps): ReactNode {
       footer={seat.index !== lobby.ownSeat.index && removeButton}
       onClose={onClose}
     >
+      {seat.player && seat.index !== lobby.ownSeat.index && (
+        <PlayerActions player={seat.player} onCloseSheets={onClose} />
+      )}
       {seat.botLevel && (
         <BotLevelChoice
           value={seat.botLevel}

@@ -4,6 +4,7 @@ import { useSnapshot } from 'valtio';
 
 import { useApi } from '../../api';
 import { useServices } from '../../services';
+import { useBlockedPlayers } from '../friends/useFriends';
 import { useLeaveTable } from '../lobby';
 import { LobbyScreen } from '../lobby/LobbyScreen';
 import { OnlineMatch } from './OnlineMatch';
@@ -22,6 +23,8 @@ export function OnlineTableScreen({ tableId }: { tableId: string }): ReactNode {
   const [table] = useState(() => createOnlineTable({ tableId, api, services, leave }));
   const { status, exitReason, content } = useSnapshot(table.state);
   useEffect(() => table.connect(), [table]);
+  const { data: blockedPlayers } = useBlockedPlayers();
+  useEffect(() => table.setMutedPlayers(blockedPlayers ?? []), [table, blockedPlayers]);
 
   const isOffline = status === 'offline';
   const isTableClosed = exitReason === 'tableNotFound';

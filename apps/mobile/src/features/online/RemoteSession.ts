@@ -8,6 +8,7 @@ import type { ShuffleEvidence } from '../fairness/VerifyShuffleScreen';
 import type { WitnessRecorder } from '../fairness/witnessRecorder';
 import type {
   OnlineActions,
+  SeatedPlayer,
   TableSession,
   TableSessionState,
   TableUpdate,
@@ -45,6 +46,7 @@ export class RemoteSession implements TableSession {
   private readonly tableApi: TableApi;
   private readonly updateListeners = new Set<UpdateListener>();
   private readonly emojiListeners = new Set<EmojiListener>();
+  private readonly otherPlayersBySeat = new Map<number, SeatedPlayer>();
   private isPromptStalled = false;
   private stallTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -63,6 +65,7 @@ export class RemoteSession implements TableSession {
   readonly online: OnlineActions = {
     sendEmoji: (emojiId) => void this.tableApi.sendEmoji({ emojiId }).catch(showErrorToast),
     subscribeToEmojis: (listener) => addListener(this.emojiListeners, listener),
+    listOtherPlayers: () => [...this.otherPlayersBySeat.values()],
     replaceWithBot: (seatIndex) => void this.tableApi.clearSeat(seatIndex).catch(showErrorToast),
   };
 
@@ -126,6 +129,10 @@ export class RemoteSession implements TableSession {
   }
 
   private refreshPlayers(): void {
+    for (const { index: seatIndex, player } of this.snapshot.table.seats) {
+      const isOtherPlayer = player !== null && seatIndex !== this.snapshot.seatIndex;
+      if (isOtherPlayer) this.otherPlayersBySeat.set(seatIndex, { ...player, seatIndex });
+    }
     const stalledSeats = this.isPromptStalled ? listPendingSeats(this.update.view.prompt) : [];
     const players = listTablePlayers(this.snapshot, stalledSeats);
     if (JSON.stringify(players) !== JSON.stringify(this.state.players))

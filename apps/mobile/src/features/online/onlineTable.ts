@@ -6,7 +6,13 @@ import {
   type Rules,
   type TableEvent,
 } from '@card-table/engine';
-import type { MatchCommitment, SeatMatchState, TableView } from '@card-table/protocol';
+import type {
+  EmojiEvent,
+  MatchCommitment,
+  Player,
+  SeatMatchState,
+  TableView,
+} from '@card-table/protocol';
 import { proxy, ref } from 'valtio';
 
 import { retryRequest, type ApiClient } from '../../api';
@@ -43,6 +49,8 @@ export interface OnlineTable {
   connect: () => () => void;
   reconnect: () => void;
   applyTable: (table: TableView) => void;
+  /** Hides the emojis of `players`. */
+  setMutedPlayers: (players: Player[]) => void;
 }
 
 interface OnlineTableOptions {
@@ -76,6 +84,7 @@ export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
   const { tableId, api, services, leave } = options;
   const state = proxy<OnlineTableState>({ status: 'connecting', exitReason: null, content: null });
   let connection: TableConnection | null = null;
+  let mutedPlayers: Player[] = [];
   let recording: { matchId: string; recorder: WitnessRecorder } | null = null;
 
   function getWitnessRecorder({ id: matchId }: MatchCommitment): WitnessRecorder {
@@ -126,6 +135,12 @@ export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
     state.content = ref({ ...content, session });
   }
 
+  function handleEmoji({ seatIndex, emojiId }: EmojiEvent): void {
+    const senderId = state.content?.snapshot.table.seats[seatIndex]?.player?.id;
+    if (mutedPlayers.some((player) => player.id === senderId)) return;
+    state.content?.session?.receiveEmoji(seatIndex, emojiId);
+  }
+
   function connect(): () => void {
     connection = connectToTable(api, tableId, {
       onUpdate: handleUpdate,
@@ -133,7 +148,7 @@ export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
         state.status = status;
         state.content?.session?.setOffline(status !== 'online');
       },
-      onEmoji: ({ seatIndex, emojiId }) => state.content?.session?.receiveEmoji(seatIndex, emojiId),
+      onEmoji: handleEmoji,
       onExit(reason) {
         state.exitReason = reason;
       },
@@ -150,5 +165,8 @@ export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
     connect,
     reconnect: () => connection?.reconnect(),
     applyTable: (table) => connection?.applyTable(table),
+    setMutedPlayers(players) {
+      mutedPlayers = players;
+    },
   };
 }

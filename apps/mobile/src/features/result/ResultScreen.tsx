@@ -1,3 +1,4 @@
+import type { Player } from '@card-table/protocol';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -17,6 +18,8 @@ import {
   useWindowLayout,
 } from '../../ui';
 import { VerifyShuffleScreen } from '../fairness/VerifyShuffleScreen';
+import { PlayerSheet } from '../friends/PlayerSheet';
+import { PlayerTiles } from '../friends/PlayerTiles';
 import { ScoreSheet, type TableSession } from '../table';
 import { useBackHandler } from '../table/useBackHandler';
 import { getOutcome, isVictory } from './matchOutcome';
@@ -44,6 +47,7 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
   const { playSound, triggerHaptic } = useFeedback();
   const { players } = useSnapshot(session.state);
   const [isVerifying, setIsVerifying] = useState(false);
+  const [selectedPlayer, setSelectedPlayer] = useState<Player | null>(null);
   const { view } = session.getUpdate();
   const outcome = getOutcome(view);
   const hasWon = isVictory(outcome);
@@ -63,55 +67,69 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
     );
   }
 
-  const tiles = outcome !== 'abandoned' && outcome !== 'draw' && <StandingTiles view={view} />;
+  const tiles = (
+    <>
+      <PlayerTiles
+        players={session.online?.listOtherPlayers() ?? []}
+        view={view}
+        onSelect={setSelectedPlayer}
+      />
+      {outcome !== 'abandoned' && outcome !== 'draw' && <StandingTiles view={view} />}
+    </>
+  );
   return (
-    <SplitScreen
-      background={
-        <View style={isLandscape ? styles.leftHalf : styles.topHalf}>
-          <RadialBackground colors={hasWon ? VICTORY_GLOW : NEUTRAL_GLOW} radius={56} />
-        </View>
-      }
-      first={
-        <>
-          <ResultHero game={session.game} view={view} players={players} durationMs={durationMs} />
-          {isLandscape && tiles}
-        </>
-      }
-      second={
-        <>
-          <Panel style={isLandscape && styles.fullHeightPanel}>
-            <ScoreSheet
-              view={view}
-              players={players}
-              maxRowsHeight={MAX_ROWS_HEIGHTS[getSizeClass(layout)]}
-            />
-          </Panel>
-          {!isLandscape && tiles}
-        </>
-      }
-      footer={
-        <>
-          {rematchAction}
-          <View style={styles.buttons}>
-            <Button
-              label={t('fairness.title')}
-              variant="secondary"
-              icon={ShieldCheck}
-              iconColor="success"
-              style={styles.button}
-              onPress={() => setIsVerifying(true)}
-            />
-            <Button
-              label={t('result.leave')}
-              variant="secondary"
-              icon={LogOut}
-              style={styles.button}
-              onPress={session.leave}
-            />
+    <>
+      <SplitScreen
+        background={
+          <View style={isLandscape ? styles.leftHalf : styles.topHalf}>
+            <RadialBackground colors={hasWon ? VICTORY_GLOW : NEUTRAL_GLOW} radius={56} />
           </View>
-        </>
-      }
-    />
+        }
+        first={
+          <>
+            <ResultHero game={session.game} view={view} players={players} durationMs={durationMs} />
+            {isLandscape && tiles}
+          </>
+        }
+        second={
+          <>
+            <Panel style={isLandscape && styles.fullHeightPanel}>
+              <ScoreSheet
+                view={view}
+                players={players}
+                maxRowsHeight={MAX_ROWS_HEIGHTS[getSizeClass(layout)]}
+              />
+            </Panel>
+            {!isLandscape && tiles}
+          </>
+        }
+        footer={
+          <>
+            {rematchAction}
+            <View style={styles.buttons}>
+              <Button
+                label={t('fairness.title')}
+                variant="secondary"
+                icon={ShieldCheck}
+                iconColor="success"
+                style={styles.button}
+                onPress={() => setIsVerifying(true)}
+              />
+              <Button
+                label={t('result.leave')}
+                variant="secondary"
+                icon={LogOut}
+                style={styles.button}
+                onPress={session.leave}
+              />
+            </View>
+          </>
+        }
+      />
+      {selectedPlayer && (
+        <PlayerSheet player={selectedPlayer} onClose={() => setSelectedPlayer(null)} />
+      )}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { REDUCED_MOTION_MODES } from '@card-table/protocol';
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,11 @@ export function SettingsScreen(): ReactNode {
               onChange={(reducedMotion) => updateSettings({ reducedMotion })}
             />
             <Panel>
+              <ListRow
+                icon={Ban}
+                label={t('friends.blocked.title')}
+                onPress={() => router.navigate('/blocked')}
+              />
               <ListRow
                 icon={Info}
                 label={t('about.link')}

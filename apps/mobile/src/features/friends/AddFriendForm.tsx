@@ -1,0 +1,98 @@
+import { formatFriendCode, FRIEND_CODE_LENGTH, parseFriendCode } from '@card-table/protocol';
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { getErrorCode, getErrorMessage } from '../../api';
+import { Button, IconButton, radii, showToast, TextField } from '../../ui';
+import type { FriendsApi } from './friendsApi';
+import { useFriendsMutation } from './useFriendsMutation';
+
+export function AddFriendForm(): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useFriendsMutation();
+  const [text, setText] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function changeText(input: string): void {
+    const code = parseFriendCode(input);
+    setText(code === null ? input : formatFriendCode(code));
+    setErrorMessage(undefined);
+  }
+
+  async function pasteCode(): Promise<void> {
+    // Reading fails when the player refuses the system's paste prompt.
+    const code = parseFriendCode(await getStringAsync().catch(() => ''));
+    if (code === null) setErrorMessage(t('friends.add.noCodeInClipboard'));
+    else changeText(code);
+  }
+
+  async function sendRequest(api: FriendsApi, code: string): Promise<void> {
+    const { player, status } = await api.sendRequest({ code });
+    setText('');
+    Keyboard.dismiss();
+    showToast({
+      message: t(`friends.add.${status}`, { name: player.displayName }),
+      tone: 'success',
+    });
+  }
+
+  function handleError(error: unknown): void {
+    const isUnknownCode = getErrorCode(error) === 'playerNotFound';
+    setErrorMessage(isUnknownCode ? t('friends.add.unknownCode') : getErrorMessage(error));
+  }
+
+  function submit(): void {
+    const code = parseFriendCode(text);
+    if (code === null) {
+      setErrorMessage(t('friends.add.invalidCode', { length: FRIEND_CODE_LENGTH }));
+    } else if (!isPending) {
+      setErrorMessage(undefined);
+      mutate((api) => sendRequest(api, code), { onError: handleError });
+    }
+  }
+
+  return (
+    <TextField
+      label={t('friends.add.label')}
+      placeholder={t('friends.add.placeholder')}
+      icon={UserPlus}
+      value={text}
+      errorMessage={errorMessage}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="send"
+      submitBehavior="submit"
+      onChangeText={changeText}
+      onSubmitEditing={submit}
+      accessory={
+        text === '' ? (
+          <IconButton
+            icon={ClipboardPaste}
+            variant="plain"
+            color="accent"
+            accessibilityLabel={t('friends.add.paste')}
+            onPress={() => void pasteCode()}
+          />
+        ) : (
+          <Button
+            label={t('friends.add.submit')}
+            size="small"
+            isLoading={isPending}
+            style={styles.submit}
+            onPress={submit}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Fills the end of the field, inside its 1-point border.
+  submit: { minWidth: 72, borderRadius: radii.button - 1 },
+});

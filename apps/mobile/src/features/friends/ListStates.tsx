@@ -1,0 +1,70 @@
+import { createRange } from '@card-table/engine';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorCode, getErrorMessage } from '../../api';
+import { Button, colors, EmptyState, Panel, radii, sizes, Skeleton, spacing, Text } from '../../ui';
+
+const SKELETON_ROW_COUNT = 4;
+
+export function PlayerListSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" accessibilityLabel={t('common.loading')}>
+      <Panel>
+        {createRange(SKELETON_ROW_COUNT).map((index) => (
+          <View key={index} style={styles.row}>
+            <Skeleton
+              width={sizes.touchTarget}
+              height={sizes.touchTarget}
+              borderRadius={radii.pill}
+            />
+            <View style={styles.lines}>
+              <Skeleton width="55%" height={14} />
+              <Skeleton width="30%" height={10} />
+            </View>
+          </View>
+        ))}
+      </Panel>
+    </View>
+  );
+}
+
+/** Replaces a list that has never loaded. */
+export function LoadError({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={getErrorCode(error) === 'offline' ? 'offline' : 'error'}
+      title={t('friends.loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), variant: 'secondary', onPress: onRetry }}
+    />
+  );
+}
+
+/** Precedes a cached list that could not be refreshed. */
+export function StaleBanner({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.row, styles.banner]}>
+      <CloudOff size={sizes.icon} color={colors.danger} />
+      <Text variant="captionStrong" role="alert" style={styles.lines}>
+        {t('friends.stale')}
+      </Text>
+      <Button label={t('common.retry')} variant="ghost" size="small" onPress={onRetry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  lines: { flex: 1, gap: spacing.sm },
+  banner: {
+    paddingLeft: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.dangerTint,
+  },
+});

@@ -1,0 +1,70 @@
+import { formatFriendCode } from '@card-table/protocol';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import ShareIcon from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, colors, fonts, radii, showToast, spacing, Text } from '../../ui';
+import { MatPanel } from '../lobby/MatPanel';
+import { shareText } from '../lobby/shareText';
+
+export function OwnCodePanel({ friendCode }: { friendCode: string }): ReactNode {
+  const { t } = useTranslation();
+  const code = formatFriendCode(friendCode);
+
+  async function copyCode(): Promise<void> {
+    if (await setStringAsync(code)) showToast({ message: t('lobby.codeCopied'), tone: 'success' });
+  }
+
+  return (
+    <MatPanel style={styles.panel}>
+      <View
+        accessible
+        role="img"
+        // The spaces make a screen reader spell the code.
+        accessibilityLabel={t('friends.ownCode.label', { code: friendCode.split('').join(' ') })}
+        style={styles.codeBlock}
+      >
+        <Text variant="overline" color="textOnMat" align="center">
+          {t('friends.ownCode.title')}
+        </Text>
+        <View style={styles.codeBox}>
+          <Text maxFontSizeMultiplier={1} numberOfLines={1} align="center" style={styles.code}>
+            {code}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('friends.ownCode.share')}
+          variant="onMat"
+          icon={ShareIcon}
+          style={styles.action}
+          onPress={() => void shareText(t('friends.ownCode.shareMessage', { code }))}
+        />
+        <Button
+          label={t('friends.ownCode.copy')}
+          variant="onMat"
+          icon={Copy}
+          style={styles.action}
+          onPress={() => void copyCode()}
+        />
+      </View>
+    </MatPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0, gap: spacing.sm },
+  codeBlock: { gap: spacing.sm },
+  codeBox: {
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.tintDark,
+  },
+  code: { fontFamily: fonts.extraBold, fontSize: 26, lineHeight: 36, letterSpacing: 3 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1, minHeight: 46 },
+});

@@ -1,0 +1,52 @@
+import { PLAYER_REPORT_REASONS, type PlayerReportReason } from '@card-table/protocol';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+
+interface ReportReasonsProps {
+  value: PlayerReportReason | null;
+  onChange: (reason: PlayerReportReason) => void;
+}
+
+export function ReportReasons({ value, onChange }: ReportReasonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" accessibilityLabel={t('friends.report.reason')} style={styles.group}>
+      {PLAYER_REPORT_REASONS.map((reason) => {
+        const label = t(`friends.report.reasons.${reason}`);
+        const isSelected = reason === value;
+        const Icon = isSelected ? CircleCheck : Circle;
+        return (
+          <Touchable
+            key={reason}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={label}
+            style={styles.row}
+            onPress={() => onChange(reason)}
+          >
+            <Icon size={sizes.icon} color={isSelected ? colors.accent : colors.textMuted} />
+            <Text variant="bodyStrong" style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { ...surfaceStyle, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  label: { flex: 1 },
+});
