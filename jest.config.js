@@ -5,7 +5,7 @@ const createNodeProject = (displayName, rootDir) => ({
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: { '\\.[jt]s$': '@swc/jest' },
   // These dependencies publish ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(@noble/hashes|jose)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble/hashes|expo-server-sdk|jose)/)'],
 });
 
 // These dependencies publish untranspiled React Native source or ES modules.

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createBotPool } from '../src/bots/botPool';
 import type { Config } from '../src/config';
 import { createServices, type Services } from '../src/services';
+import { consoleNotifier } from './consoleNotifier';
 import { getLanOrigin } from './lanAddress';
 
 const BOT_WORKER_PATH = path.join(__dirname, 'botWorker.cjs');
@@ -16,6 +17,7 @@ export function createDevServices(
 ): Services {
   return createServices(config, {
     botPool: overrides.botPool ?? createBotPool(BOT_WORKER_PATH, playoutBudgetScale),
+    notifier: consoleNotifier,
     middleware: [cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS })],
     getPublicUrl: getLanOrigin,
     ...overrides,

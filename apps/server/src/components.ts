@@ -6,9 +6,11 @@ import { OnlineStatus } from './friends/OnlineStatus';
 import { SafetyService } from './friends/SafetyService';
 import { createClientAddressReader, type GetClientAddress } from './http/clientAddress';
 import { createRateLimiters, type RateLimiters } from './http/RateLimiter';
+import { InviteService } from './invites/InviteService';
 import { Uptime } from './maintenance/Uptime';
 import { MatchService } from './matches/MatchService';
 import { createMoveAppender } from './matches/moveRepository';
+import { QuickMatchService } from './quickMatch/QuickMatchService';
 import type { Services } from './services';
 import { HostService } from './tables/HostService';
 import { MembershipService } from './tables/MembershipService';
@@ -33,6 +35,8 @@ export interface Components extends Services {
   presence: PresenceService;
   matches: MatchService;
   host: HostService;
+  invites: InviteService;
+  quickMatch: QuickMatchService;
 }
 
 export function createComponents(services: Services): Components {
@@ -51,6 +55,7 @@ export function createComponents(services: Services): Components {
   );
   const emailCodes = new EmailCodeService(services, rateLimiters);
   const onlineStatus = new OnlineStatus(database, pubSub);
+  const membership = new MembershipService(tables);
   return {
     ...services,
     getClientAddress: createClientAddressReader(config.trustedProxies),
@@ -58,15 +63,17 @@ export function createComponents(services: Services): Components {
     uptime,
     sessions,
     emailCodes,
-    accounts: new AccountService(database, sessions, emailCodes, tables),
+    accounts: new AccountService(database, sessions, emailCodes, tables, pubSub),
     onlineStatus,
     friends: new FriendService(services, onlineStatus, rateLimiters),
     safety: new SafetyService(services, rateLimiters.report),
     tables,
     tableCodes: new TableCodeLookup(database, rateLimiters.failedLookup),
-    membership: new MembershipService(tables),
+    membership,
     presence: new PresenceService(database, clock, tables),
     matches,
     host: new HostService(tables, matches),
+    invites: new InviteService(services, membership),
+    quickMatch: new QuickMatchService(services, tables),
   };
 }

@@ -11,6 +11,8 @@ export interface RateLimitConfig {
   failedLookupsPerMinute: number;
   friendRequestsPerHour: number;
   reportsPerHour: number;
+  invitesPerHour: number;
+  quickMatchPollsPerMinute: number;
   emojisPerMinute: number;
   liveMessagesPerMinute: number;
 }
@@ -29,6 +31,7 @@ export interface Config {
   publicUrl: string;
   smtpUrl: string;
   mailFrom: string;
+  expoAccessToken?: string;
   logLevel: string;
   trustedProxies: string[];
   rateLimits: RateLimitConfig;
@@ -42,6 +45,7 @@ interface Environment {
   PUBLIC_URL: string;
   SMTP_URL: string;
   MAIL_FROM?: string;
+  EXPO_ACCESS_TOKEN?: string;
   LOG_LEVEL: string;
   TRUSTED_PROXIES: string[];
   GUESTS_PER_HOUR: number;
@@ -50,6 +54,8 @@ interface Environment {
   FAILED_LOOKUPS_PER_MINUTE: number;
   FRIEND_REQUESTS_PER_HOUR: number;
   REPORTS_PER_HOUR: number;
+  INVITES_PER_HOUR: number;
+  QUICK_MATCH_POLLS_PER_MINUTE: number;
   EMOJIS_PER_MINUTE: number;
   LIVE_MESSAGES_PER_MINUTE: number;
   APPLE_TEAM_ID?: string;
@@ -87,6 +93,7 @@ const environmentSchema = Joi.object<Environment>({
     .uri({ scheme: ['smtp', 'smtps'] })
     .required(),
   MAIL_FROM: Joi.string(),
+  EXPO_ACCESS_TOKEN: Joi.string(),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   TRUSTED_PROXIES: createListSchema(Joi.string().ip()),
   GUESTS_PER_HOUR: limit.default(120),
@@ -95,6 +102,8 @@ const environmentSchema = Joi.object<Environment>({
   FAILED_LOOKUPS_PER_MINUTE: limit.default(30),
   FRIEND_REQUESTS_PER_HOUR: limit.default(60),
   REPORTS_PER_HOUR: limit.default(10),
+  INVITES_PER_HOUR: limit.default(60),
+  QUICK_MATCH_POLLS_PER_MINUTE: limit.default(180),
   EMOJIS_PER_MINUTE: limit.default(20),
   LIVE_MESSAGES_PER_MINUTE: limit.default(120),
   APPLE_TEAM_ID: Joi.string().alphanum().length(10),
@@ -125,6 +134,7 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
     smtpUrl: environment.SMTP_URL,
     mailFrom:
       environment.MAIL_FROM ?? `Card Table <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,
+    expoAccessToken: environment.EXPO_ACCESS_TOKEN,
     logLevel: environment.LOG_LEVEL,
     trustedProxies: environment.TRUSTED_PROXIES,
     rateLimits: {
@@ -134,6 +144,8 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
       failedLookupsPerMinute: environment.FAILED_LOOKUPS_PER_MINUTE,
       friendRequestsPerHour: environment.FRIEND_REQUESTS_PER_HOUR,
       reportsPerHour: environment.REPORTS_PER_HOUR,
+      invitesPerHour: environment.INVITES_PER_HOUR,
+      quickMatchPollsPerMinute: environment.QUICK_MATCH_POLLS_PER_MINUTE,
       emojisPerMinute: environment.EMOJIS_PER_MINUTE,
       liveMessagesPerMinute: environment.LIVE_MESSAGES_PER_MINUTE,
     },

@@ -9,9 +9,12 @@ import { ApiError } from './http/ApiError';
 import type { HttpEnvironment } from './http/environment';
 import { createErrorHandler, respondWithError } from './http/errorHandler';
 import { limitBodySize } from './http/limitBodySize';
+import { createInviteRoutes } from './invites/inviteRoutes';
 import { createLinkRoutes } from './links/linkRoutes';
 import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
+import { createPushRoutes } from './push/pushRoutes';
+import { createQuickMatchRoutes } from './quickMatch/quickMatchRoutes';
 import { createHostRoutes, createMemberRoutes } from './tables/tableRoutes';
 import { createUserRoutes } from './users/userRoutes';
 
@@ -19,6 +22,8 @@ const AUTHENTICATED_PATHS = [
   '/me/*',
   '/tables/*',
   '/matches/*',
+  '/inbox/*',
+  '/quick-match',
   '/friends/*',
   '/blocks/*',
   '/player-reports',
@@ -45,5 +50,8 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/', createMatchRoutes(components));
   app.route('/friends', createFriendRoutes(components));
   app.route('/', createSafetyRoutes(components));
+  app.route('/', createInviteRoutes(components));
+  app.route('/me', createPushRoutes(components));
+  app.route('/quick-match', createQuickMatchRoutes(components));
   return app;
 }

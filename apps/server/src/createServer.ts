@@ -7,6 +7,7 @@ import { createConnectionError } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { LiveEndpoint } from './live/LiveEndpoint';
 import { startMaintenance } from './maintenance/startMaintenance';
+import { deletePushToken } from './push/pushTokenRepository';
 import type { Services } from './services';
 import { StartupError } from './StartupError';
 
@@ -31,11 +32,12 @@ async function listen(httpServer: ServerType, port: number): Promise<number> {
 
 /** Migrates the database, resumes every open table and listens on `services.config.port`. */
 export async function createServer(services: Services): Promise<RunningServer> {
-  const { config, database, botPool } = services;
+  const { config, database, botPool, notifier } = services;
   await sql`select 1`.execute(database).catch((cause: unknown) => {
     throw createConnectionError(config.databaseUrl, cause);
   });
   await migrateDatabase(database);
+  await notifier.start((token) => deletePushToken(database, token));
 
   const components = createComponents(services);
   await components.uptime.recordHeartbeat();
@@ -50,7 +52,7 @@ export async function createServer(services: Services): Promise<RunningServer> {
   async function stop(): Promise<void> {
     const httpClosed = once(httpServer.close(), 'close');
     await Promise.all([stopMaintenance(), live.stop(), httpClosed]);
-    await components.matches.stop();
+    await Promise.all([components.matches.stop(), notifier.stop()]);
     await Promise.all([botPool.close(), database.destroy()]);
   }
   return { port, stop };

@@ -1,11 +1,19 @@
 import { parseConfig } from './config';
 import { createServer } from './createServer';
+import { EXPO_ORIGIN, ExpoNotifier } from './push/ExpoNotifier';
 import { runProcess } from './runProcess';
-import { createServices } from './services';
+import { createLogger, createServices } from './services';
 
 runProcess(async () => {
-  const services = createServices(parseConfig(process.env));
-  const server = await createServer(services);
-  services.logger.info({ port: server.port }, 'Server listening');
+  const config = parseConfig(process.env);
+  const logger = createLogger(config);
+  const notifier = new ExpoNotifier({
+    origin: EXPO_ORIGIN,
+    accessToken: config.expoAccessToken,
+    databaseUrl: config.databaseUrl,
+    logger,
+  });
+  const server = await createServer(createServices(config, { logger, notifier }));
+  logger.info({ port: server.port }, 'Server listening');
   return server;
 });

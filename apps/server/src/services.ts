@@ -8,6 +8,7 @@ import { createDatabase } from './database/connection';
 import type { Database } from './database/schema';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createInProcessPubSub, type PubSub } from './pubSub';
+import type { Notifier } from './push/notifier';
 
 /** Everything that the server takes from outside. It closes `database` and `botPool` on stop. */
 export interface Services {
@@ -17,6 +18,7 @@ export interface Services {
   clock: Clock;
   pubSub: PubSub;
   mailer: Mailer;
+  notifier: Notifier;
   botPool: BotPool;
   /** Multiplies bot delays and the time allowed for animations; 1 in play. */
   paceScale: number;
@@ -26,11 +28,20 @@ export interface Services {
   getPublicUrl: (requestUrl: string) => string;
 }
 
-/** Returns the production services. The build puts botWorker.js beside the server bundle. */
-export function createServices(config: Config, overrides: Partial<Services> = {}): Services {
+export function createLogger(config: Config): Logger {
   // PostgreSQL's `detail` and `where` quote row values, which can be seeds or hands.
-  const logger =
-    overrides.logger ?? pino({ level: config.logLevel, redact: ['err.detail', 'err.where'] });
+  return pino({ level: config.logLevel, redact: ['err.detail', 'err.where'] });
+}
+
+/**
+ * Returns the production services. The build puts botWorker.js beside the server bundle. Only the
+ * production entry loads the real `notifier`, whose job runner is slow to start.
+ */
+export function createServices(
+  config: Config,
+  overrides: Partial<Services> & Pick<Services, 'notifier'>,
+): Services {
+  const logger = overrides.logger ?? createLogger(config);
   return {
     config,
     logger,

@@ -5,6 +5,7 @@ import { createDevServices } from '../dev/devServices';
 import { parseConfig } from '../src/config';
 import { createServer } from '../src/createServer';
 import type { Services } from '../src/services';
+import { FakeNotifier } from './fakeNotifier';
 import { startTestMailbox } from './testMailbox';
 
 const DATABASE_SUFFIX_BYTES = 6;
@@ -55,12 +56,15 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     FAILED_LOOKUPS_PER_MINUTE: UNREACHABLE_LIMIT,
     FRIEND_REQUESTS_PER_HOUR: UNREACHABLE_LIMIT,
     REPORTS_PER_HOUR: UNREACHABLE_LIMIT,
+    INVITES_PER_HOUR: UNREACHABLE_LIMIT,
+    QUICK_MATCH_POLLS_PER_MINUTE: UNREACHABLE_LIMIT,
     EMOJIS_PER_MINUTE: UNREACHABLE_LIMIT,
     LIVE_MESSAGES_PER_MINUTE: UNREACHABLE_LIMIT,
     ...options.variables,
   });
   const services = createDevServices(config, playoutBudgetScale, {
     paceScale,
+    notifier: new FakeNotifier(),
     getPublicUrl: () => config.publicUrl,
     ...options.services,
   });

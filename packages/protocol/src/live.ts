@@ -2,7 +2,9 @@ import type { TableEvent, PrivateView } from '@card-table/engine';
 import type { EmojiId } from './cosmetics';
 import type { ErrorDetail } from './errors';
 import type { FriendsChangedEvent, FriendStatusEvent } from './friends';
+import type { InviteEvent } from './invites';
 import type { PublicMatchState } from './match';
+import type { QuickMatchEvent } from './quickMatch';
 import type { TableView } from './table';
 
 export const LIVE_PATH = '/live';
@@ -81,7 +83,13 @@ export interface TablePosition {
 }
 
 export type TableRoomEvent = SeatUpdateEvent | MoveEvent | StateEvent | EmojiEvent;
-export type UserRoomEvent = HandEvent | UnseatedEvent | FriendsChangedEvent | FriendStatusEvent;
+export type UserRoomEvent =
+  | HandEvent
+  | UnseatedEvent
+  | FriendsChangedEvent
+  | FriendStatusEvent
+  | InviteEvent
+  | QuickMatchEvent;
 
 export type ServerMessage =
   | TableRoomEvent

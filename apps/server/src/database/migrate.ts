@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 import * as createTables from './migrations/001_createTables';
 import * as addAccounts from './migrations/002_addAccounts';
 import * as addFriends from './migrations/003_addFriends';
+import * as addInvites from './migrations/004_addInvites';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -9,6 +10,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001_createTables': createTables,
   '002_addAccounts': addAccounts,
   '003_addFriends': addFriends,
+  '004_addInvites': addInvites,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */

@@ -174,6 +174,28 @@ interface PlayerReportRow {
   created_at: Date;
 }
 
+interface InviteRow {
+  id: Generated<string>;
+  recipient_id: string;
+  sender_id: string;
+  table_id: string;
+  is_read: boolean;
+  sent_at: Date;
+}
+
+interface PushTokenRow {
+  token: string;
+  session_id: string;
+}
+
+/** A null `game_id` accepts any free game. */
+interface QuickMatchEntryRow {
+  user_id: string;
+  game_id: string | null;
+  queued_at: Date;
+  expires_at: Date;
+}
+
 interface UptimeRow {
   is_singleton: Generated<boolean>;
   heartbeat_at: Date;
@@ -194,6 +216,9 @@ export interface Schema {
   friendships: FriendshipRow;
   blocks: BlockRow;
   player_reports: PlayerReportRow;
+  invites: InviteRow;
+  push_tokens: PushTokenRow;
+  quick_match_entries: QuickMatchEntryRow;
   uptime: UptimeRow;
 }
 

@@ -32,6 +32,8 @@ export interface RateLimiters {
   failedLookup: RateLimiter;
   friendRequest: RateLimiter;
   report: RateLimiter;
+  invite: RateLimiter;
+  quickMatch: RateLimiter;
   emoji: RateLimiter;
   liveMessage: RateLimiter;
 }
@@ -44,6 +46,8 @@ export function createRateLimiters(config: RateLimitConfig): RateLimiters {
     failedLookup: new RateLimiter(config.failedLookupsPerMinute, MINUTE_SECONDS),
     friendRequest: new RateLimiter(config.friendRequestsPerHour, HOUR_SECONDS),
     report: new RateLimiter(config.reportsPerHour, HOUR_SECONDS),
+    invite: new RateLimiter(config.invitesPerHour, HOUR_SECONDS),
+    quickMatch: new RateLimiter(config.quickMatchPollsPerMinute, MINUTE_SECONDS),
     emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
     liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),
   };
