@@ -17,7 +17,7 @@ import { layoutTable } from './layout/layoutTable';
 import { RoundSummary } from './scores/RoundSummary';
 import { Opponents } from './seats/Opponents';
 import { TableSheet, type SheetId } from './sheets/TableSheet';
-import { describeScene } from './state/describeScene';
+import { describeScene, isPromptShown } from './state/describeScene';
 import type { TableController } from './state/tableController';
 import { TableHeader } from './TableHeader';
 import type { TableSession } from './tableSession';
@@ -71,7 +71,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   });
   const { regions } = layout;
 
-  const activeSeatIndexes = scene.previousView ? [] : listPendingSeats(view.prompt);
+  const activeSeatIndexes = isPromptShown(state) ? listPendingSeats(view.prompt) : [];
   const awaitsContinue = view.phase === 'finished' || activeSeatIndexes.includes(seatIndex);
   const isRoundShown = state.isSettled && awaitsContinue && !pendingMove;
   const onToggleEmojis = online && toggleEmojiBar;

@@ -11,7 +11,7 @@ import { MessageText, useMessageContext } from '../text/MessageText';
 import { EmojiButton } from './EmojiBar';
 import { MoveButtons } from './MoveButtons';
 import { Notice } from './Notice';
-import { OwnAvatar, OwnBubble, OwnNote, type OwnSeatProps } from './OwnSeat';
+import { OwnAvatar, OwnBubble, OwnNote, isViewerActive, type OwnSeatProps } from './OwnSeat';
 import { PickerRow } from './PickerRow';
 import { PromptDetail, PromptTitle } from './PromptText';
 
@@ -52,7 +52,7 @@ function SeatRow(props: ControlsProps): ReactNode {
       <View aria-live="polite" style={styles.texts}>
         <View style={styles.titleLine}>
           <PromptTitle {...props} variant="heading" />
-          {!props.description.question && <OwnNote {...props} />}
+          {!props.description.question && <OwnNote {...props} isNamed={!isViewerActive(props)} />}
         </View>
         <PromptDetail message={detail} />
       </View>

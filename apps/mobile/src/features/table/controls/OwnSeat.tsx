@@ -2,7 +2,7 @@ import { canSeatAct, getItem, type MatchView, type TableDescription } from '@car
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../../ui';
+import { Text, colors, radii, spacing } from '../../../ui';
 import { Bubble } from '../seats/Bubble';
 import { getDefaultNote, getSeatRemark } from '../seats/Opponents';
 import { SeatNote } from '../seats/SeatNote';
@@ -41,14 +41,23 @@ export function OwnAvatar(props: OwnSeatProps): ReactNode {
   );
 }
 
-/** The viewer's score, role or lives. */
-export function OwnNote({ view, description }: OwnSeatProps): ReactNode {
+/** The viewer's score, role or lives. Beside another player's name, it needs `isNamed`. */
+export function OwnNote({
+  view,
+  description,
+  isNamed,
+}: OwnSeatProps & { isNamed?: boolean }): ReactNode {
   const { t, seatIndex } = useMessageContext();
   const seat = getItem(description.seats, seatIndex);
   const defaultText = getDefaultNote(t, view, seatIndex);
   if (!seat.note && !seat.lifeCount && defaultText === '') return null;
   return (
     <View style={styles.note}>
+      {isNamed && (
+        <Text variant="captionStrong" maxFontSizeMultiplier={1.1}>
+          {t('table.you')}
+        </Text>
+      )}
       <SeatNote seat={seat} defaultText={defaultText} />
     </View>
   );
@@ -63,6 +72,8 @@ export function OwnBubble({ state, description }: OwnSeatProps): ReactNode {
 const styles = StyleSheet.create({
   note: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radii.pill,

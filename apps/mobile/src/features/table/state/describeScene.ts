@@ -73,13 +73,12 @@ function describeTransition(
     (area) => area.kind !== 'stack' && !previousIds.includes(getAreaId(area)),
   );
   const hasNewCards = cards.some((card) => !previous.hand.cards.some((item) => item.card === card));
-  const description = {
+  return {
     ...previous,
     areas: [...previous.areas, ...newSpreads],
     hand: hasNewCards ? next.hand : previous.hand,
     caption: scene.frame.hold?.caption ?? undefined,
   };
-  return disableControls(description, cards);
 }
 
 /** New cards go to the right of those that the player has ordered. */
@@ -121,22 +120,27 @@ function applyPendingMove(state: TableState, description: TableDescription): Sce
   };
 }
 
+/** Nobody is asked to move while a frame is on its way to a view, or the cards are being dealt. */
+export function isPromptShown({ scene, isSettled }: TableState): boolean {
+  return scene.previousView === null && (isSettled || !scene.frame.isDeal);
+}
+
 export function describeScene(game: Game, state: TableState): SceneDescription {
   const { scene, selection, handOrder } = state;
   const { previousView, view, frame } = scene;
   const described = previousView
     ? describeTransition(game, scene, game.describeTable(previousView.round, EMPTY_SELECTION))
     : game.describeTable(view.round, selection);
-  const isRoundOver = !previousView && view.phase !== 'playing';
-  const current = isRoundOver
-    ? disableControls(described, getSeatHand(frame, view.round.seatIndex))
-    : described;
+  const isInteractive = isPromptShown(state) && view.phase === 'playing';
+  const current = isInteractive
+    ? described
+    : disableControls(described, getSeatHand(frame, view.round.seatIndex));
   const description = { ...current, hand: applyHandOrder(current.hand, handOrder) };
   if (state.pendingMove) return applyPendingMove(state, description);
   return {
     description,
     zones: frame.zones,
     pendingCards: [],
-    isInteractive: !previousView && !isRoundOver,
+    isInteractive,
   };
 }
