@@ -194,10 +194,10 @@ test('an account goes offline when its app moves to the background', async () =>
 
 describe('at a table', () => {
   async function joinLobbyAsGuest() {
-    const { host, code } = await server.hostTable(SHORT_WAR);
+    const { host, code } = await server.hostTable({ gameId: 'hearts' });
     const app = await server.launchApp(`/join/${code}`);
     await pressButton(/Luca/);
-    return { host, appSeat: await server.shareSeat(app, host.tableId) };
+    return { host, code, appSeat: await server.shareSeat(app, host.tableId) };
   }
 
   test('a guest blocks a player from the lobby', async () => {
@@ -208,6 +208,23 @@ describe('at a table', () => {
 
     await screen.findByRole('button', { name: 'Unblock' });
     expect(await appSeat.requestBody('GET', '/blocks')).toEqual({ players: [host.user] });
+  });
+
+  test("a blocked player's emojis are hidden", async () => {
+    const { host, code } = await joinLobbyAsGuest();
+    await pressButton('Block');
+    await pressButton('Block player');
+    await screen.findByRole('button', { name: 'Unblock' });
+    const ines = await server.joinTable(code);
+    await host.post('start', {});
+    await Promise.all([host.sendNonce(), ines.sendNonce()]);
+    await screen.findByTestId('table');
+
+    await host.post('emojis', { emojiId: 'clapping-hands' });
+    await ines.post('emojis', { emojiId: 'fire' });
+
+    await screen.findByLabelText('On fire');
+    expect(screen.queryByLabelText('Applause')).toBeNull();
   });
 
   test('a guest reports a player from the lobby', async () => {

@@ -14,7 +14,10 @@ import {
 } from '../auth/sessionRepository';
 import type { SessionService } from '../auth/SessionService';
 import type { Database } from '../database/schema';
+import { listFriendships } from '../friends/friendshipRepository';
+import { publishFriendsChanged } from '../friends/publishFriendsChanged';
 import { ApiError } from '../http/ApiError';
+import type { PubSub } from '../pubSub';
 import { vacateSeat } from '../tables/seating';
 import { findPlayerSeat } from '../tables/table';
 import { findActiveTable } from '../tables/tableQueries';
@@ -38,6 +41,7 @@ export class AccountService {
     private readonly sessions: SessionService,
     private readonly emailCodes: EmailCodeService,
     private readonly tables: TableStore,
+    private readonly pubSub: PubSub,
   ) {}
 
   /** Opens the account of `request.email`, and ends the session of `callerToken`. */
@@ -129,6 +133,8 @@ export class AccountService {
     const seat = table && findPlayerSeat(table, userId);
     if (seat) await vacateSeat(table, seat, transaction);
     await this.endSessions('user_id', userId, transaction);
+    const friendIds = (await listFriendships(database, userId)).map(({ player }) => player.id);
+    transaction.onCommit(() => publishFriendsChanged(this.pubSub, friendIds));
     await deleteUserRow(database, userId);
   }
 

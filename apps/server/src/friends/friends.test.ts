@@ -210,6 +210,16 @@ test("deleting an account removes it from its friends' lists", async () => {
   expect(await listFriends(first)).toEqual(NO_FRIENDS);
 });
 
+test("deleting an account is announced on its friends' sockets", async () => {
+  const [first, second] = await createFriends();
+  await first.openSocket();
+
+  await second.requestBody('DELETE', '/me');
+  await server.receiveEvents();
+
+  expect(first.socket.listMessages('friends-changed')).toHaveLength(1);
+});
+
 describe('rate limits', () => {
   test('failed look-ups block even a valid code', async () => {
     await server.restart({ variables: { FAILED_LOOKUPS_PER_MINUTE: '2' } });

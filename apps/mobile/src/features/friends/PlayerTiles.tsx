@@ -4,20 +4,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { Avatar, spacing, surfaceStyle, Text, Touchable } from '../../ui';
 import type { SeatedPlayer } from '../table/tableSession';
 import { describeStreak } from './describeStreak';
 import { useRelationship, type Relationship } from './relationship';
 
-const MIN_TILE_WIDTH = 164;
+const MIN_TILE_WIDTH = 136;
+const RECORD_AVATAR_SIZE = 30;
+const NAME_AVATAR_SIZE = 36;
 
-function RecordLabels({ friend }: { friend: Friend }): ReactNode {
+function RecordContent({ friend }: { friend: Friend }): ReactNode {
   const { t } = useTranslation();
   const { winCount, lossCount, streak } = friend.headToHead;
   const streakText = describeStreak(t, streak);
   return (
     <>
-      <Text variant="title">{t('friends.record.score', { winCount, lossCount })}</Text>
+      <View style={styles.row}>
+        <Text variant="title" style={styles.labels}>
+          {t('friends.record.score', { winCount, lossCount })}
+        </Text>
+        <Avatar avatarId={friend.avatarId} size={RECORD_AVATAR_SIZE} />
+      </View>
       <Text variant="caption" color="textMuted" numberOfLines={2}>
         {t('friends.record.against', { name: friend.displayName })}
       </Text>
@@ -30,18 +37,21 @@ function RecordLabels({ friend }: { friend: Friend }): ReactNode {
   );
 }
 
-function NameLabels({ player, type }: { player: Player; type: Relationship['type'] }): ReactNode {
+function NameContent({ player, type }: { player: Player; type: Relationship['type'] }): ReactNode {
   const { t } = useTranslation();
   const canBefriend = type === 'none' || type === 'signedOut';
   return (
-    <>
-      <Text variant="bodyStrong" numberOfLines={1}>
-        {player.displayName}
-      </Text>
-      <Text variant="caption" color={canBefriend || type === 'incoming' ? 'accent' : 'textMuted'}>
-        {t(canBefriend ? 'friends.actions.add' : `friends.relationship.${type}`)}
-      </Text>
-    </>
+    <View style={styles.row}>
+      <Avatar avatarId={player.avatarId} size={NAME_AVATAR_SIZE} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {player.displayName}
+        </Text>
+        <Text variant="caption" color={canBefriend || type === 'incoming' ? 'accent' : 'textMuted'}>
+          {t(canBefriend ? 'friends.actions.add' : `friends.relationship.${type}`)}
+        </Text>
+      </View>
+    </View>
   );
 }
 
@@ -65,14 +75,11 @@ function PlayerTile({ player, isOpponent, onPress }: PlayerTileProps): ReactNode
       style={styles.tile}
       onPress={onPress}
     >
-      <Avatar avatarId={player.avatarId} size={sizes.touchTarget} />
-      <View style={styles.labels}>
-        {opposingFriend ? (
-          <RecordLabels friend={opposingFriend} />
-        ) : (
-          <NameLabels player={player} type={relationship.type} />
-        )}
-      </View>
+      {opposingFriend ? (
+        <RecordContent friend={opposingFriend} />
+      ) : (
+        <NameContent player={player} type={relationship.type} />
+      )}
     </Touchable>
   );
 }
@@ -107,10 +114,9 @@ const styles = StyleSheet.create({
     ...surfaceStyle,
     flexGrow: 1,
     flexBasis: MIN_TILE_WIDTH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     padding: spacing.md,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labels: { flex: 1 },
 });

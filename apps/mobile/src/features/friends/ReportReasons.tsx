@@ -7,6 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
 
+/** Gives one column on a phone in portrait, and two in landscape. */
+const MIN_COLUMN_WIDTH = 220;
+
 interface ReportReasonsProps {
   value: PlayerReportReason | null;
   onChange: (reason: PlayerReportReason) => void;
@@ -41,8 +44,16 @@ export function ReportReasons({ value, onChange }: ReportReasonsProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  group: { ...surfaceStyle, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  group: {
+    ...surfaceStyle,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   row: {
+    flexGrow: 1,
+    flexBasis: MIN_COLUMN_WIDTH,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

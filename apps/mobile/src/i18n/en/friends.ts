@@ -3,7 +3,7 @@ export const friends = {
   online: 'Online',
   offline: 'Offline',
   loadFailed: 'Could not load this list',
-  stale: 'Not connected. This list may be out of date.',
+  stale: 'This list may be out of date.',
   tabWithRequests_one: 'Friends, 1 request',
   tabWithRequests_other: 'Friends, {{count}} requests',
   signIn: {
@@ -71,7 +71,7 @@ export const friends = {
     report: 'Report',
     block: 'Block',
     unblock: 'Unblock',
-    unavailable: 'That did not work for {{name}}. They may be playing as a guest, or have left.',
+    unavailable: '{{name}} cannot be added right now. They may be playing as a guest.',
   },
   confirm: {
     remove: {
@@ -82,7 +82,7 @@ export const friends = {
     block: {
       title: 'Block {{name}}?',
       message:
-        'They cannot add you, invite you or be matched with you, and their emojis are hidden. Any friendship ends. They are not told.',
+        'This ends any friendship and hides their emojis. They cannot add you, invite you or be matched with you, and are not told.',
       action: 'Block player',
     },
   },
