@@ -27,6 +27,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Firebase's configuration, which push needs on Android.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // The project template declares these, but the app uses no shared storage.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -47,6 +49,7 @@ module.exports = {
   },
   plugins: [
     'expo-router',
+    ['expo-notifications', { icon: './generated/appIcons/foreground.png', color: '#21795A' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-audio', { ...withoutMicrophone, enableBackgroundPlayback: false }],
     [
@@ -65,5 +68,5 @@ module.exports = {
       },
     ],
   ],
-  extra: { serverUrl },
+  extra: { serverUrl, eas: { projectId: process.env.EAS_PROJECT_ID } },
 };

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { registerApp } from './src/registerApp';
 import { REAL_TIMING } from './src/services';
+import { devicePushService } from './src/services/devicePushService';
 import { deviceSecureStorage } from './src/services/deviceSecureStorage';
 
 const { serverUrl } = z.object({ serverUrl: z.url() }).parse(Constants.expoConfig?.extra);
@@ -16,5 +17,6 @@ registerApp({
   secureStorage: deviceSecureStorage,
   getRandomBytes,
   getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  push: devicePushService,
   timing: REAL_TIMING,
 });

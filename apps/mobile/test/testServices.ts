@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { FakePushService } from '../dev/FakePushService';
 import type { KeyValueStorage, Services } from '../src/services';
 
 // fetch refuses port 1 without opening a connection.
@@ -28,6 +29,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     secureStorage: createMemoryStorage(),
     getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
     getPreferredLanguages: () => ['en'],
+    push: new FakePushService('ExponentPushToken[test]'),
     timing: { paceScale: 0, playoutBudgetScale: 0.01 },
     ...overrides,
   };

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
+import { InviteSync } from '../features/invites/InviteSync';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
 
 export { CrashScreen as ErrorBoundary } from '../features/fallback/CrashScreen';
@@ -38,6 +39,7 @@ export default function RootLayout(): ReactNode {
         />
         <LaunchRedirect />
         <FriendsSync />
+        <InviteSync />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -1,2 +1,3 @@
+export type * from './pushService';
 export * from './services';
 export * from './storageItem';

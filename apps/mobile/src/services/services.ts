@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
 
+import type { PushService } from './pushService';
+
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
@@ -24,6 +26,7 @@ export interface Services {
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns the device's language tags, most preferred first. */
   getPreferredLanguages: () => string[];
+  push: PushService;
   timing: Timing;
 }
 

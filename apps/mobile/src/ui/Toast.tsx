@@ -22,6 +22,7 @@ const TONES = {
 interface Toast {
   message: string;
   tone?: keyof typeof TONES;
+  durationMs?: number;
   action?: { label: string; onPress: () => void };
 }
 
@@ -45,7 +46,7 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timeout = setTimeout(hideToast, toast.durationMs ?? TOAST_DURATION_MS);
     return () => {
       clearTimeout(timeout);
     };

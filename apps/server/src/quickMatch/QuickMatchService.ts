@@ -78,13 +78,18 @@ export class QuickMatchService {
     return waitingGroups;
   }
 
+  /** A failure in one group does not hold up the others. The next pass tries it again. */
   private async startGroup(group: Group): Promise<void> {
-    const tableId = await this.tables.runTransaction(null, (transaction) =>
-      seatGroup(group, transaction),
-    );
+    const { logger, pubSub } = this.services;
+    const tableId = await this.tables
+      .runTransaction(null, (transaction) => seatGroup(group, transaction))
+      .catch((error: unknown) => {
+        logger.error({ err: error, gameId: group.game.id }, 'Quick match failed to start');
+        return null;
+      });
     if (tableId === null) return;
     for (const { userId } of group.entries) {
-      publishToUser(this.services.pubSub, userId, { type: 'quick-match', tableId });
+      publishToUser(pubSub, userId, { type: 'quick-match', tableId });
     }
   }
 }

@@ -34,7 +34,8 @@ export const GameTile = memo(function GameTile({
   game,
   name,
   width,
-}: NamedGame & { width: number }): ReactNode {
+  path = `/games/${game.id}`,
+}: NamedGame & { width: number; path?: string }): ReactNode {
   const { t } = useTranslation();
   const range = formatSeatCounts(game.defaultRules.seatCounts);
   const tier = t(`catalog.tiers.${game.catalog.tier}`);
@@ -42,7 +43,7 @@ export const GameTile = memo(function GameTile({
   return (
     <Touchable
       accessibilityLabel={t('catalog.tileLabel', { name, range, tier })}
-      onPress={() => router.navigate(`/games/${game.id}`)}
+      onPress={() => router.navigate(path)}
       style={[styles.tile, { width }]}
     >
       <GameCover game={game} height={Math.round(width / COVER_ASPECT_RATIO)} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Panel, Text } from '../../ui';
+import { InviteFriendButton } from '../invites/InviteFriendButton';
 import { FriendRow } from './FriendRow';
 
 interface FriendListProps {
@@ -34,6 +35,7 @@ export function FriendList({ friends, isStatusKnown, onSelect }: FriendListProps
           key={friend.id}
           friend={friend}
           isStatusKnown={isStatusKnown}
+          action={<InviteFriendButton friend={friend} />}
           onPress={() => onSelect(friend)}
         />
       ))}

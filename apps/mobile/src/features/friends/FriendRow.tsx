@@ -9,12 +9,15 @@ interface FriendRowProps extends Pick<PlayerRowProps, 'action' | 'onPress'> {
   friend: Friend;
   /** Pass false when the list could not be refreshed, so that no stale status is shown. */
   isStatusKnown?: boolean;
+  /** Pass false to omit the head-to-head record. */
+  hasRecord?: boolean;
 }
 
 /** A friend's avatar, name, online status and head-to-head record. */
 export function FriendRow({
   friend,
   isStatusKnown = true,
+  hasRecord = true,
   ...rowProps
 }: FriendRowProps): ReactNode {
   const { t } = useTranslation();
@@ -31,9 +34,11 @@ export function FriendRow({
       captionColor={isOnline ? 'success' : 'textMuted'}
       accessibilityLabel={[friend.displayName, status, recordLabel].filter(Boolean).join(', ')}
       detail={
-        <Text variant="heading" color={winCount > lossCount ? 'accent' : 'textSecondary'}>
-          {t('friends.record.score', { winCount, lossCount })}
-        </Text>
+        hasRecord && (
+          <Text variant="heading" color={winCount > lossCount ? 'accent' : 'textSecondary'}>
+            {t('friends.record.score', { winCount, lossCount })}
+          </Text>
+        )
       }
       {...rowProps}
     />

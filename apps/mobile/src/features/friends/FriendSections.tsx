@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../ui';
+import { NotificationPrompt } from '../invites/NotificationPrompt';
 import { FriendList } from './FriendList';
 import { LoadError, PlayerListSkeleton, StaleBanner } from './ListStates';
 import { PlayerSheet } from './PlayerSheet';
@@ -39,6 +40,7 @@ export function FriendSections(): ReactNode {
       )}
       <RequestPanel direction="incoming" players={data.incomingRequests} onSelect={selectPlayer} />
       <FriendList friends={data.friends} isStatusKnown={!error} onSelect={selectPlayer} />
+      {data.friends.length > 0 && <NotificationPrompt />}
       <RequestPanel direction="outgoing" players={data.outgoingRequests} onSelect={selectPlayer} />
       {selectedPlayer && (
         <PlayerSheet player={selectedPlayer} onClose={() => setSelectedId(null)} />

@@ -21,7 +21,7 @@ export function ActionTile({ icon: Icon, title, subtitle, onPress }: ActionTileP
     >
       <Icon size={24} color={colors.accent} />
       <View>
-        <Text variant="heading">{title}</Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
           {subtitle}
         </Text>
@@ -34,9 +34,9 @@ const styles = StyleSheet.create({
   tile: {
     ...surfaceStyle,
     flex: 1,
-    justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.md,
   },
 });

@@ -2,18 +2,20 @@ import { router } from 'expo-router';
 import Bot from 'lucide-react-native/icons/bot';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Columns, IconButton, Screen, spacing, useWindowLayout } from '../../ui';
+import { GamePickerSheet } from '../catalog/GamePickerSheet';
+import { InboxButton } from '../invites/InboxButton';
 import { ProfileButton } from '../profile/ProfileButton';
 import { ActionTile } from './ActionTile';
 import { ContinueCard } from './ContinueCard';
 import { FairPlayCard } from './FairPlayCard';
 import { GameShelf } from './GameShelf';
 import { Hero } from './Hero';
-import { SoloGamePicker } from './SoloGamePicker';
 import { useResumeTargets } from './useResumeTargets';
 
 export function HomeScreen(): ReactNode {
@@ -25,11 +27,14 @@ export function HomeScreen(): ReactNode {
   const header = (
     <View style={styles.header}>
       <ProfileButton />
-      <IconButton
-        icon={Settings}
-        accessibilityLabel={t('settings.title')}
-        onPress={() => router.navigate('/settings')}
-      />
+      <View style={styles.headerActions}>
+        <InboxButton />
+        <IconButton
+          icon={Settings}
+          accessibilityLabel={t('settings.title')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
     </View>
   );
 
@@ -40,6 +45,12 @@ export function HomeScreen(): ReactNode {
         title={t('home.join.title')}
         subtitle={t('home.join.subtitle')}
         onPress={() => router.navigate('/join')}
+      />
+      <ActionTile
+        icon={Zap}
+        title={t('quickMatch.title')}
+        subtitle={t('quickMatch.tileSubtitle')}
+        onPress={() => router.navigate('/quick-match')}
       />
       <ActionTile
         icon={Bot}
@@ -74,7 +85,12 @@ export function HomeScreen(): ReactNode {
       )}
       <GameShelf />
       {!isWide && <FairPlayCard />}
-      <SoloGamePicker isVisible={isPickingSoloGame} onClose={() => setIsPickingSoloGame(false)} />
+      <GamePickerSheet
+        isVisible={isPickingSoloGame}
+        title={t('home.solo.pickGame')}
+        onSelect={(gameId) => router.navigate(`/games/${gameId}/solo`)}
+        onClose={() => setIsPickingSoloGame(false)}
+      />
     </Screen>
   );
 }
@@ -86,5 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  tiles: { flexDirection: 'row', gap: spacing.md },
+  headerActions: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
 });

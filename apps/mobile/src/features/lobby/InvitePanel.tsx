@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShareIcon from 'lucide-react-native/icons/share';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import {
   cardColors,
   colors,
   getSizeClass,
+  IconButton,
   radii,
   showToast,
   spacing,
@@ -27,10 +29,16 @@ interface InvitePanelProps {
   code: string;
   joinUrl: string;
   gameName: string;
+  onInviteFriends: () => void;
 }
 
-/** The three ways to bring a friend to the table: QR code, table code and link. */
-export function InvitePanel({ code, joinUrl, gameName }: InvitePanelProps): ReactNode {
+/** The ways to bring a friend to the table: QR code, table code, link and invite. */
+export function InvitePanel({
+  code,
+  joinUrl,
+  gameName,
+  onInviteFriends,
+}: InvitePanelProps): ReactNode {
   const { t } = useTranslation();
   const layout = useWindowLayout();
   const hasIcons = layout.width >= MIN_WIDTH_FOR_ICONS;
@@ -69,13 +77,20 @@ export function InvitePanel({ code, joinUrl, gameName }: InvitePanelProps): Reac
           }
         />
         <Button
-          label={t('lobby.copyCode')}
+          label={t('invites.inviteFriends')}
           variant="onMat"
-          icon={hasIcons ? Copy : undefined}
+          icon={hasIcons ? UserPlus : undefined}
           style={styles.action}
-          onPress={() => void copyCode()}
+          onPress={onInviteFriends}
         />
       </View>
+      <IconButton
+        icon={Copy}
+        variant="onMat"
+        accessibilityLabel={t('lobby.copyCode')}
+        style={styles.copyButton}
+        onPress={() => void copyCode()}
+      />
     </MatPanel>
   );
 }
@@ -87,6 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: cardColors.paper,
   },
+  copyButton: { position: 'absolute', top: spacing.md, right: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1, minHeight: 46 },
+  action: { flexGrow: 1, flexShrink: 1, minHeight: 46 },
 });

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { getGameText } from '../../i18n';
 import { Columns, sizes, SplitScreen, useWindowLayout } from '../../ui';
 import { PlayerSheet } from '../friends/PlayerSheet';
+import { InviteFriendsSheet } from '../invites/InviteFriendsSheet';
 import { BotOfferSheet } from './BotOfferSheet';
 import { GuestActions } from './GuestActions';
 import { HostActions } from './HostActions';
@@ -32,6 +33,7 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
   const { isTablet, width, height } = useWindowLayout();
   const { send, isPending } = useTableRequest(table.id, onTableChange);
   const [selectedSeat, setSelectedSeat] = useState<Seat | null>(null);
+  const [isInviting, setIsInviting] = useState(false);
   const [botOffer, setBotOffer] = useState<BotOffer | null>(null);
 
   const ownSeat = getItem(table.seats, seatIndex);
@@ -52,7 +54,12 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
         maxPortraitWidth={sizes.contentWidth}
         header={<LobbyHeader lobby={lobby} onLeave={onLeave} />}
         first={
-          <InvitePanel code={table.code} joinUrl={joinUrl} gameName={getGameText(game.id).name} />
+          <InvitePanel
+            code={table.code}
+            joinUrl={joinUrl}
+            gameName={getGameText(game.id).name}
+            onInviteFriends={() => setIsInviting(true)}
+          />
         }
         second={
           <>
@@ -81,6 +88,7 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
       {managedSeat && isHost && (
         <SeatSheet lobby={lobby} seat={managedSeat} onClose={() => setSelectedSeat(null)} />
       )}
+      {isInviting && <InviteFriendsSheet table={table} onClose={() => setIsInviting(false)} />}
       {botOffer && (
         <BotOfferSheet lobby={lobby} offer={botOffer} onClose={() => setBotOffer(null)} />
       )}

@@ -13,7 +13,7 @@ const MAX_UNCROWDED_SEAT_COUNT = 8;
 const TABLET_SIZES = { height: 400, seatSize: 72, cardWidth: 92, tableWidth: '66%' } as const;
 
 /** Places seat 0 at the bottom of the table's ellipse, and the others clockwise from it. */
-function getSeatPosition(seatIndex: number, seatCount: number): ViewStyle {
+export function getSeatPosition(seatIndex: number, seatCount: number): ViewStyle {
   const angle = (2 * Math.PI * seatIndex) / seatCount;
   return { left: `${50 - 50 * Math.sin(angle)}%`, top: `${50 + 50 * Math.cos(angle)}%` };
 }

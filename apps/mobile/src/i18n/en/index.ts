@@ -13,9 +13,11 @@ import { table } from './table';
 import { errors } from './errors';
 import { fairness } from './fairness';
 import { friends } from './friends';
+import { invites } from './invites';
 import { join } from './join';
 import { lobby } from './lobby';
 import { profile } from './profile';
+import { quickMatch } from './quickMatch';
 import { result } from './result';
 
 export const en = {
@@ -34,8 +36,10 @@ export const en = {
   errors,
   fairness,
   friends,
+  invites,
   join,
   lobby,
   profile,
+  quickMatch,
   result,
 } as const;

@@ -1,35 +1,36 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, Sheet, sizes, spacing, Text, Touchable } from '../../ui';
-import { GameThumbnail } from '../catalog/GameCover';
-import { GameFacts } from '../catalog/GameFacts';
-import { useCatalogGames } from '../catalog/useCatalogGames';
+import { GameThumbnail } from './GameCover';
+import { GameFacts } from './GameFacts';
+import { useCatalogGames } from './useCatalogGames';
 
-interface SoloGamePickerProps {
+interface GamePickerSheetProps {
   isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Runs after `onClose`. */
+  onSelect: (gameId: string) => void;
   onClose: () => void;
 }
 
-export function SoloGamePicker({ isVisible, onClose }: SoloGamePickerProps): ReactNode {
-  const { t } = useTranslation();
+export function GamePickerSheet({ onSelect, ...sheetProps }: GamePickerSheetProps): ReactNode {
   const games = useCatalogGames();
 
-  function openSoloSetup(gameId: string): void {
-    onClose();
-    router.navigate(`/games/${gameId}/solo`);
+  function selectGame(gameId: string): void {
+    sheetProps.onClose();
+    onSelect(gameId);
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('home.solo.pickGame')} onClose={onClose}>
+    <Sheet {...sheetProps}>
       {games.map(({ game, name }) => (
         <Touchable
           key={game.id}
           accessibilityLabel={name}
-          onPress={() => openSoloSetup(game.id)}
+          onPress={() => selectGame(game.id)}
           style={styles.row}
         >
           <GameThumbnail game={game} />

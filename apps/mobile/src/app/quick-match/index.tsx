@@ -1,0 +1,1 @@
+export { QuickMatchScreen as default } from '../../features/quickMatch/QuickMatchScreen';

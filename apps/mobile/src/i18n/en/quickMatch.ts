@@ -1,0 +1,25 @@
+export const quickMatch = {
+  title: 'Quick match',
+  tileSubtitle: 'Find players',
+  pickGame: 'Or pick a game',
+  anyGame: {
+    title: 'Any free game',
+    message: 'The fastest way to a table',
+    action: 'Find a table',
+    likelyGame: 'Any free game · likely {{game}}',
+  },
+  inMatch: {
+    title: 'You are still in a game',
+    message: 'Finish or leave it before you look for another.',
+  },
+  searching: 'Looking for players',
+  botCountdown: 'Bots fill the empty seats in {{count}} s',
+  starting: 'Taking your seat…',
+  joining: 'Joining the queue…',
+  paused: 'Search paused',
+  resumes: 'It resumes when you are online.',
+  failed: 'Could not find a table',
+  tip: 'While you wait',
+  cancel: 'Cancel search',
+  cancelledTooLate: 'Your game started just before you cancelled.',
+} as const;
