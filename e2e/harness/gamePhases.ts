@@ -20,7 +20,7 @@ export interface Phase {
   saved: SavedMatch;
   /** The taps that select the player's next move, short of playing it. */
   testIds: string[];
-  crowdingScore: number;
+  densityScore: number;
 }
 
 const SEED_COUNT = 8;
@@ -35,7 +35,7 @@ function getZoneWeight(zoneId: string): number {
   return UNSHOWN_ZONE.test(zoneId) ? 0 : 2;
 }
 
-function measureCrowding({ phase, round, results }: Match): number {
+function measureDensity({ phase, round, results }: Match): number {
   if (phase === 'roundSummary') return getLastItem(results).items.length;
   return sumBy(
     Object.entries(round.zones),
@@ -45,8 +45,8 @@ function measureCrowding({ phase, round, results }: Match): number {
 
 function describePhase(game: Game, saved: SavedMatch, move: Move): Phase {
   const { match } = saved;
-  const crowdingScore = measureCrowding(match);
-  if (match.phase === 'roundSummary') return { name: 'summary', saved, testIds: [], crowdingScore };
+  const densityScore = measureDensity(match);
+  if (match.phase === 'roundSummary') return { name: 'summary', saved, testIds: [], densityScore };
 
   const view = createSeatView(match.round, 0);
   const interaction = findInteraction(game, view, move);
@@ -61,7 +61,7 @@ function describePhase(game: Game, saved: SavedMatch, move: Move): Phase {
     name,
     saved,
     testIds: interaction ? listTestIds(interaction).slice(0, -1) : [],
-    crowdingScore,
+    densityScore,
   };
 }
 
@@ -82,8 +82,8 @@ export function findPhases(game: Game, setup: ConfigSetup): Phase[] {
   const phasesByName = new Map<string, Phase>();
   for (let seedNumber = 1; seedNumber <= SEED_COUNT; seedNumber += 1) {
     for (const phase of listPlayerDecisions(game, { ...setup, options, seedNumber })) {
-      const bestScore = phasesByName.get(phase.name)?.crowdingScore ?? -1;
-      if (phase.crowdingScore > bestScore) phasesByName.set(phase.name, phase);
+      const bestScore = phasesByName.get(phase.name)?.densityScore ?? -1;
+      if (phase.densityScore > bestScore) phasesByName.set(phase.name, phase);
     }
   }
   return [...phasesByName.values()];

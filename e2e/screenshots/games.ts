@@ -37,7 +37,7 @@ function listPresetScenes(game: Game): Scene[] {
       const options: OptionSelection = { ...game.defaultRules.options };
       Object.assign(options, preset.options);
       const seatCount = Math.max(...createTestConfig(game, { options }).rules.seatCounts);
-      return [findMaxBy(findPhases(game, { seatCount, options }), (phase) => phase.crowdingScore)];
+      return [findMaxBy(findPhases(game, { seatCount, options }), (phase) => phase.densityScore)];
     }),
   );
 }

@@ -6,7 +6,9 @@ import { shuffleWitnessSchema } from '../features/fairness/witnessStorage';
 import { createPersistedStore } from './createPersistedStore';
 
 const matchHeaderSchema = z.object({
-  config: z.object({ gameId: z.string().refine((gameId) => findGame(gameId) !== null) }),
+  config: z
+    .object({ gameId: z.string(), rulesVersion: z.number() })
+    .refine(({ gameId, rulesVersion }) => findGame(gameId)?.rulesVersion === rulesVersion),
   round: z.object({ zones: z.object({}) }),
 });
 

@@ -28,4 +28,5 @@ export * from './useAppFonts';
 export * from './useFeedback';
 export * from './useIsKeyboardVisible';
 export * from './useReducedMotion';
+export * from './useScreenAwake';
 export * from './useWindowLayout';

@@ -1,5 +1,4 @@
 import { findGame } from '@card-table/engine';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import {
   SplitScreen,
   Text,
   useWindowLayout,
+  useScreenAwake,
 } from '../../ui';
 import { OfflineBanner } from '../lobby/OfflineBanner';
 import { TableNotice } from '../online/TableNotice';
@@ -24,7 +24,7 @@ import { useSearch } from './useSearch';
 /** Leaving this screen in any way cancels the search. A null `gameId` accepts any free game. */
 export function SearchScreen({ gameId }: { gameId: string | null }): ReactNode {
   // A phone that locks stops polling, and so leaves the queue.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   const { t } = useTranslation();
   const isCompact = getSizeClass(useWindowLayout()) === 'compact';
   const { group, error } = useSearch(gameId);

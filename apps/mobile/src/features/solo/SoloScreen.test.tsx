@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { findSoloMatch } from '../../../test/soloMatch';
 import { flushUpdates, getSoloMatch, openSoloMatch, pressControl } from '../../../test/tableDriver';
+import { soloStore } from '../../state/soloMatch';
 
 const hearts = getGame('hearts');
 const isPlayerTurn = (match) => listPendingSeats(match.prompt).join() === '0';
@@ -73,6 +74,17 @@ test('ending a match asks first', async () => {
   pressButton('End match');
 
   expect(await screen.findByText('End this match?')).toBeOnTheScreen();
+});
+
+test('confirming the end of a match discards it and goes Home', async () => {
+  const app = await openSecondTrick();
+  pressButton('Menu');
+  pressButton('End match');
+
+  pressButton('End match');
+
+  await flushUpdates();
+  expect([app.getPathname(), soloStore.state.saved]).toEqual(['/', null]);
 });
 
 test('the round summary itemizes the score', async () => {

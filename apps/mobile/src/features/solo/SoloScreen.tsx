@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { Redirect, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices, type Services } from '../../services';
@@ -33,17 +33,19 @@ function SoloMatch({
 }): ReactNode {
   const [isFinished, setIsFinished] = useState(session.getUpdate().view.phase === 'finished');
 
-  useEffect(() => {
-    session.resume();
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') session.resume();
-      else session.pause();
-    });
-    return () => {
-      subscription.remove();
-      session.pause();
-    };
-  }, [session]);
+  useFocusEffect(
+    useCallback(() => {
+      session.resume();
+      const subscription = AppState.addEventListener('change', (status) => {
+        if (status === 'active') session.resume();
+        else session.pause();
+      });
+      return () => {
+        subscription.remove();
+        session.pause();
+      };
+    }, [session]),
+  );
 
   if (!isFinished) return <TableScreen session={session} onFinish={() => setIsFinished(true)} />;
   return (

@@ -1,5 +1,5 @@
 import { PASS_MOVE, listPendingSeats } from '@card-table/engine';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -44,7 +44,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const [isEmojiBarOpen, setIsEmojiBarOpen] = useState(false);
   const toggleEmojiBar = useCallback(() => setIsEmojiBarOpen((isOpen) => !isOpen), []);
   const showLastTrick = useCallback(() => setSheetId('lastTrick'), []);
-  useBackHandler(() => setSheetId('menu'));
+  useBackHandler(useCallback(() => setSheetId('menu'), []));
 
   const { scene, handPositionCount, pendingMove } = state;
   const view = scene.previousView ?? scene.view;
@@ -74,6 +74,11 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const activeSeatIndexes = isPromptShown(state) ? listPendingSeats(view.prompt) : [];
   const awaitsContinue = view.phase === 'finished' || activeSeatIndexes.includes(seatIndex);
   const isRoundShown = state.isSettled && awaitsContinue && !pendingMove;
+  // A match that reaches the move cap ends in the middle of a round, which has no summary.
+  const isCutShort = state.isSettled && view.phase === 'finished' && !view.lastResult;
+  useEffect(() => {
+    if (isCutShort) onFinish();
+  }, [isCutShort, onFinish]);
   const onToggleEmojis = online && toggleEmojiBar;
   const topSeatCount = layout.opponents.filter((seat) => seat.edge === 'top').length;
   const emojiBarPosition = regions.isInline
@@ -112,7 +117,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
         onToggleEmojis={onToggleEmojis}
         onHeightChange={(measured) => setMeasurement({ width, controlsHeight: measured })}
       />
-      <CardLayer {...{ sprites, layout, controller }} notice={state.notice} />
+      <CardLayer key={view.dealIndex} {...{ sprites, layout, controller }} notice={state.notice} />
       {isEmojiBarOpen && (
         <View style={[styles.floating, emojiBarPosition]}>
           <EmojiBar
@@ -127,6 +132,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
         <RoundSummary
           {...{ view, regions, viewport }}
           result={view.lastResult}
+          rejection={state.notice?.rejection}
           onContinue={view.phase === 'finished' ? onFinish : () => controller.submitMove(PASS_MOVE)}
         />
       )}
@@ -142,6 +148,6 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
 
 const styles = StyleSheet.create({
   table: { flex: 1 },
-  floating: { position: 'absolute', zIndex: LAYERS.header },
+  floating: { position: 'absolute', zIndex: LAYERS.floating },
   banner: { borderRadius: radii.button, backgroundColor: colors.background },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 
 import { useServices } from '../../services';
-import { useFeedback } from '../../ui';
+import { useFeedback, useScreenAwake } from '../../ui';
 import { createTableController } from './state/tableController';
 import { Table } from './Table';
 import type { TableSession } from './tableSession';
@@ -23,6 +23,7 @@ interface TableScreenProps {
 /** Plays any game, solo or online. */
 export function TableScreen({ session, onFinish }: TableScreenProps): ReactNode {
   const { t } = useTranslation();
+  useScreenAwake();
   const feedback = useFeedback();
   const { paceScale } = useServices().timing;
   const [controller] = useState(() => createTableController(session, { feedback, paceScale }));

@@ -8,4 +8,6 @@ export const LAYERS = {
   handCards: 400,
   overlay: 600,
   header: 610,
+  overlayAboveHeader: 620,
+  floating: 630,
 } as const;

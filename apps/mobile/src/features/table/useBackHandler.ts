@@ -1,15 +1,17 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Calls `onBack` for Android's back button instead of leaving the screen. */
+/** While the screen has the focus, Android's back button calls `onBack` instead of leaving it. */
 export function useBackHandler(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }

@@ -17,7 +17,13 @@ const PEG_SIZE = 12;
 const POINTS_PER_HOLE = 5;
 
 /** One hole stands for five points, which keeps a lane legible at a phone's width. */
-const Holes = memo(function Holes({ width, targetScore }: { width: number; targetScore: number }) {
+const Holes = memo(function Holes({
+  width,
+  targetScore,
+}: {
+  width: number;
+  targetScore: number;
+}): ReactNode {
   const pitch = (width * POINTS_PER_HOLE) / targetScore;
   const y = PEG_SIZE / 2;
   return (

@@ -21,6 +21,9 @@ import type { Sprite } from '../layout/createSprites';
 import { useCardDrag, type Release } from './useCardDrag';
 import { useCardMotion, type Motion } from './useCardMotion';
 
+/** A card fades during this share of its way, and is opaque for the rest. */
+const FADE_SHARE = 0.25;
+
 interface CardSpriteProps {
   sprite: Sprite;
   zIndex: number;
@@ -49,8 +52,7 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
   const poseStyle = useAnimatedStyle(() => {
     const { x, y, scale, rotation, opacity } = pose.get();
     return {
-      // A card stays opaque for most of its way.
-      opacity: Math.min(1, opacity * 4),
+      opacity: Math.min(1, opacity / FADE_SHARE),
       transform: [
         { translateX: x + offsetX.get() },
         { translateY: y + offsetY.get() },

@@ -9,7 +9,7 @@ import { formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
 
 /** From this many buttons in a row, the labels are set smaller. */
-const CROWDED_BUTTON_COUNT = 3;
+const SMALL_LABEL_BUTTON_COUNT = 3;
 
 interface MoveButtonsProps {
   buttons: ButtonDescription[];
@@ -23,7 +23,7 @@ interface MoveButtonsProps {
 export function MoveButtons(props: MoveButtonsProps): ReactNode {
   const { buttons, controller, isInline, isCompact, isOnPanel } = props;
   const context = useMessageContext();
-  const isCrowded = isCompact || buttons.length >= CROWDED_BUTTON_COUNT;
+  const hasSmallLabels = isCompact || buttons.length >= SMALL_LABEL_BUTTON_COUNT;
 
   return (
     <View style={[styles.row, !isInline && styles.wrapping]}>
@@ -54,7 +54,7 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
             <View style={styles.content}>
               <MessageText
                 message={label}
-                variant={isCrowded ? 'bodyStrong' : 'heading'}
+                variant={hasSmallLabels ? 'bodyStrong' : 'heading'}
                 color={isGold ? 'onAccent' : idleColor}
                 align="center"
                 isOnLight={isGold}

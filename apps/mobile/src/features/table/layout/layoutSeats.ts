@@ -44,7 +44,7 @@ const INLINE_SIDE_WIDTH = 88;
 export const NAME_HEIGHT = 22;
 const BUBBLE_HEIGHT = 30;
 /** A centre at least this tall leaves room above it for the top seats' bubbles. */
-const MIN_ROOMY_CENTER_HEIGHT = 220;
+const MIN_TALL_CENTER_HEIGHT = 220;
 const NOTE_HEIGHT = 15;
 // Fractions of the avatar's size.
 const ABOVE_CENTER_RATIO = 0.86;
@@ -144,7 +144,7 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
   );
   const createSide = (edge: 'left' | 'right', x: number): SeatLayout[] =>
     sideYs.map((y) => ({ ...size, edge, width, x, y, hasBubbleRoom: sideCount === 1 }));
-  const hasBubbleRoom = !isInline && controlsTop - topBottom > MIN_ROOMY_CENTER_HEIGHT;
+  const hasBubbleRoom = !isInline && controlsTop - topBottom > MIN_TALL_CENTER_HEIGHT;
   const sideWidth = sideCount > 0 ? width : spacing.sm;
 
   return {

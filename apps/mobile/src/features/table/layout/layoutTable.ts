@@ -55,7 +55,7 @@ function getOwnContent(ownAreas: readonly ZoneArea[]): RegionNeeds['ownContent']
   return ownAreas.some((area) => area.kind === 'grid') ? 'grid' : 'stacks';
 }
 
-function isCrowded({ description, zones }: TableLayoutInput): boolean {
+function hasPickerAndCenterCards({ description, zones }: TableLayoutInput): boolean {
   const hasCenterCards = description.areas.some((area) =>
     'zoneId' in area
       ? getCards({ zones }, area.zoneId).length > 0
@@ -90,7 +90,7 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
   const regions = computeRegions(input.viewport, {
     ownContent,
     handPositionCount,
-    isCrowded: isCrowded(input),
+    hasPickerAndCenterCards: hasPickerAndCenterCards(input),
   });
   const controlsHeight = regions.isDocked
     ? 0

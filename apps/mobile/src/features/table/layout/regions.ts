@@ -83,8 +83,7 @@ const GRID_COLUMN_SHARE = 0.58;
 export interface RegionNeeds {
   ownContent: 'hand' | 'stacks' | 'grid';
   handPositionCount: number;
-  /** The controls have pickers, and the centre has cards to show at the same time. */
-  isCrowded: boolean;
+  hasPickerAndCenterCards: boolean;
 }
 
 function getSizing({ width, height }: Viewport): DeviceSizing {
@@ -147,7 +146,7 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
     : spacing.md;
   const controlsTop = own.y - liftHeight - sizing.controlsHeight;
   const controlsRow = { ...safe, y: controlsTop, height: sizing.controlsHeight };
-  const isDocked = isInline && needs.isCrowded;
+  const isDocked = isInline && needs.hasPickerAndCenterCards;
   const controlsColumn = isInline
     ? centerColumn(controlsRow, INLINE_CONTROLS_MARGIN, Infinity)
     : centerColumn(controlsRow, spacing.lg, sizes.columnWidth);

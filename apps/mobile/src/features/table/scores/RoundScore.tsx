@@ -10,6 +10,7 @@ import { RowLabel, listLeaders } from './ScoreSheet';
 import { ScoreTable } from './ScoreTable';
 
 const MAX_COLUMN_COUNT = 5;
+const LABEL_FLEX = 2.1;
 
 /** Sides get a line each where columns would not fit, or five would be mostly blank. */
 function isListedBySide({ items, points }: RoundResult): boolean {
@@ -112,7 +113,7 @@ export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
         cells: view.scores.map(formatNumber),
       }}
       leadingSideIndexes={listLeaders(view)}
-      labelFlex={2.1}
+      labelFlex={LABEL_FLEX}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { MatchView, RoundResult } from '@card-table/engine';
+import type { MatchView, MoveRejection, RoundResult } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -13,12 +13,14 @@ import { RoundScore } from './RoundScore';
 interface RoundSummaryProps {
   view: MatchView;
   result: RoundResult;
+  /** Why Continue failed. */
+  rejection: MoveRejection | undefined;
   regions: Regions;
   viewport: Viewport;
   onContinue: () => void;
 }
 
-/** The score of the round just played. It is not a modal, so the menu stays within reach. */
+/** The score of the round just played. It is not a modal, so a sheet can open over it. */
 export function RoundSummary(props: RoundSummaryProps): ReactNode {
   const { view, result, regions, viewport } = props;
   const { t } = useMessageContext();
@@ -53,6 +55,9 @@ export function RoundSummary(props: RoundSummaryProps): ReactNode {
         <ScrollView style={styles.scrollView}>
           <RoundScore view={view} result={result} />
         </ScrollView>
+        {props.rejection && (
+          <MessageText message={props.rejection} variant="bodyStrong" color="danger" />
+        )}
         {!isShort && button}
       </View>
     </Animated.View>
@@ -68,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     backgroundColor: 'rgba(3, 9, 7, 0.45)',
   },
-  aboveHeader: { zIndex: LAYERS.header + 1 },
+  aboveHeader: { zIndex: LAYERS.overlayAboveHeader },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -8,6 +8,9 @@ import { formatNumber } from '../text/formatMessage';
 import { listSides } from '../text/playerNames';
 import { ScoreTable } from './ScoreTable';
 
+/** The width of the round numbers, as a share of the width of all the sides. */
+const LABEL_SHARE = 0.13;
+
 /** Lists the sides in the lead; none while all are level. */
 export function listLeaders({ round, scores }: MatchView): number[] {
   const sideIndexes = listLeadingSides(round.rules.winCondition, scores);
@@ -45,7 +48,7 @@ export function ScoreSheet({ view, players, maxRowsHeight }: ScoreSheetProps): R
       }}
       leadingSideIndexes={listLeaders(view)}
       maxRowsHeight={maxRowsHeight}
-      labelFlex={0.13 * scores.length}
+      labelFlex={LABEL_SHARE * scores.length}
     />
   );
 }

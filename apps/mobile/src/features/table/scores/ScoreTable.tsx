@@ -24,13 +24,13 @@ interface ScoreTableProps {
 }
 
 /** With more columns than this, labels included, the names and the numbers are set smaller. */
-const MAX_ROOMY_COLUMN_COUNT = 6.5;
+const MAX_REGULAR_COLUMN_COUNT = 6.5;
 const AVATAR_SIZE = 26;
 
 export function ScoreTable(props: ScoreTableProps): ReactNode {
   const { sides, rows, total, leadingSideIndexes, labelFlex } = props;
-  const isRoomy = sides.length + labelFlex <= MAX_ROOMY_COLUMN_COUNT;
-  const variants = isRoomy
+  const isRegularSize = sides.length + labelFlex <= MAX_REGULAR_COLUMN_COUNT;
+  const variants = isRegularSize
     ? ({ regular: 'body', strong: 'bodyStrong', total: 'heading' } as const)
     : ({ regular: 'caption', strong: 'captionStrong', total: 'captionStrong' } as const);
   const labelStyle = [styles.label, { flex: labelFlex }];
@@ -68,7 +68,10 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
             <View style={styles.avatars}>
               {avatarIds.map((avatarId, index) => (
                 <View key={index} style={index > 0 && styles.overlapping}>
-                  <Avatar avatarId={avatarId} size={isRoomy ? AVATAR_SIZE : AVATAR_SIZE - 4} />
+                  <Avatar
+                    avatarId={avatarId}
+                    size={isRegularSize ? AVATAR_SIZE : AVATAR_SIZE - 4}
+                  />
                 </View>
               ))}
             </View>
@@ -76,9 +79,9 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
               variant="caption"
               color="textSecondary"
               numberOfLines={1}
-              style={!isRoomy && styles.tinyName}
+              style={!isRegularSize && styles.tinyName}
             >
-              {isRoomy ? name : shortName}
+              {isRegularSize ? name : shortName}
             </Text>
           </View>
         ))}

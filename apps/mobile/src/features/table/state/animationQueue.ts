@@ -26,7 +26,7 @@ interface QueueOptions {
 }
 
 /** With this many updates waiting, cards no longer wait for each other to land. */
-const HURRY_UPDATE_COUNT = 2;
+const FAST_FORWARD_UPDATE_COUNT = 2;
 /** With this many, the queue drops all but the newest. */
 const SKIP_UPDATE_COUNT = 12;
 
@@ -68,8 +68,9 @@ export function createAnimationQueue({
     for (let scene = takeScene(); scene; scene = takeScene()) {
       showScene(scene);
       const { frame } = scene;
-      const isHurried = updates.length >= HURRY_UPDATE_COUNT && !frame.hold && !frame.isDeal;
-      const durationMs = isHurried ? 0 : getFrameDurationMs(frame) * paceScale;
+      const isFastForwarding =
+        updates.length >= FAST_FORWARD_UPDATE_COUNT && !frame.hold && !frame.isDeal;
+      const durationMs = isFastForwarding ? 0 : getFrameDurationMs(frame) * paceScale;
       if (durationMs > 0) {
         timeout = setTimeout(showNextScene, durationMs);
         return;

@@ -4,12 +4,13 @@ import type { Feedback, SoundId } from '../../../ui';
 import type { Scene } from './animationQueue';
 
 const TIMER_WARNING_MS = 5000;
+const MIN_SWEEP_CARD_COUNT = 3;
 
 function getFrameSound(frame: Frame): SoundId | null {
   if (frame.isDeal) return 'deal';
   if (frame.transfers.length === 0) return null;
   const movedCount = frame.transfers.flatMap((transfer) => transfer.cards).length;
-  return movedCount > 2 ? 'trickSweep' : 'cardPlay';
+  return movedCount >= MIN_SWEEP_CARD_COUNT ? 'trickSweep' : 'cardPlay';
 }
 
 /** A race asks everyone at once and often, so it does not count as the viewer's turn. */

@@ -84,7 +84,7 @@ export function createTableController(
     const { phase, prompt, round } = scene.view;
     if (!isAutomatic || phase !== 'playing' || !canSeatAct(prompt, round.seatIndex)) return;
     const { automaticMove } = game.describeTable(round, EMPTY_SELECTION);
-    if (automaticMove && !pendingMove) input.submitMove(automaticMove);
+    if (automaticMove && !pendingMove && !session.state.isOffline) input.submitMove(automaticMove);
     scheduleAutomaticMove();
   }
 
