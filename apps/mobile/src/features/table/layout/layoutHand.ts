@@ -67,9 +67,9 @@ function countGaps(piles: readonly HandCard[][]): number {
   return countWhere(createRange(piles.length), (index) => startsGroup(piles, index));
 }
 
-/** Returns the number of positions that the hand takes while nothing is selected. */
+/** Returns the most positions that the hand can take, whatever is selected. */
 export function countHandPositions(hand: HandDescription): number {
-  return createPiles(hand, []).length;
+  return Math.min(hand.cards.length, createPiles(hand, []).length + hand.maxSelectionCount);
 }
 
 /** Shrinks the cards toward the minimum width, then adds rows, so that every index shows. */

@@ -36,6 +36,8 @@ export interface Seating {
 const TALL_SIDE_COUNTS = [0, 0, 1, 1, 1, 2, 2, 2, 3, 3];
 const WIDE_SIDE_COUNTS = [0, 0, 1, 1, 1, 1, 1, 2, 2, 2];
 const MAX_TOP_ROW_COUNT = 5;
+/** This many side seats reach up to the top row. */
+const FULL_COLUMN_SEAT_COUNT = 3;
 /** The room at each end of an inline top row for the header's buttons and status. */
 export const INLINE_HEADER_WIDTH = 184;
 const MIN_AVATAR_SIZE = 28;
@@ -142,9 +144,16 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
     size.avatarSize * WIDTH_RATIO,
     isInline ? INLINE_SIDE_WIDTH : MIN_SIDE_WIDTH,
   );
+  const hasSideBubbleRoom = (y: number): boolean => {
+    const bubbleBottom = y + size.avatarSize / 2 + getPlateHeight(size) + BUBBLE_HEIGHT;
+    return sideCount === 1 && bubbleBottom <= (isInline ? sideBottom : controlsTop);
+  };
   const createSide = (edge: 'left' | 'right', x: number): SeatLayout[] =>
-    sideYs.map((y) => ({ ...size, edge, width, x, y, hasBubbleRoom: sideCount === 1 }));
-  const hasBubbleRoom = !isInline && controlsTop - topBottom > MIN_TALL_CENTER_HEIGHT;
+    sideYs.map((y) => ({ ...size, edge, width, x, y, hasBubbleRoom: hasSideBubbleRoom(y) }));
+  const hasBubbleRoom =
+    !isInline &&
+    sideCount < FULL_COLUMN_SEAT_COUNT &&
+    controlsTop - topBottom > MIN_TALL_CENTER_HEIGHT;
   const sideWidth = sideCount > 0 ? width : spacing.sm;
 
   return {

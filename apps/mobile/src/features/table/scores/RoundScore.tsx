@@ -1,4 +1,10 @@
-import { countWhere, type MatchView, type Message, type RoundResult } from '@card-table/engine';
+import {
+  countWhere,
+  type MatchView,
+  type Message,
+  type RoundResult,
+  type ScoreItem,
+} from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +18,12 @@ import { ScoreTable } from './ScoreTable';
 const MAX_COLUMN_COUNT = 5;
 const LABEL_FLEX = 2.1;
 
-/** Sides get a line each where columns would not fit, or five would be mostly blank. */
+/** Sides get a line each where columns would not fit, or would be mostly blank. */
 function isListedBySide({ items, points }: RoundResult): boolean {
-  if (points.length !== MAX_COLUMN_COUNT) return points.length > MAX_COLUMN_COUNT;
-  return items.every(({ values }) => countWhere(values, (value) => value !== null) <= 1);
+  const isOneSided = ({ values }: ScoreItem): boolean =>
+    countWhere(values, (value) => value !== null) === 1;
+  if (points.length === 2) return false;
+  return points.length > MAX_COLUMN_COUNT || items.every(isOneSided);
 }
 
 interface RoundScoreProps {

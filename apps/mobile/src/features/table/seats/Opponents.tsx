@@ -61,10 +61,13 @@ function getBubbleTop(seat: SeatLayout): number {
 }
 
 /** A bubble stays on the screen, and off the other seats. */
-function getBubbleStyle(seat: SeatLayout, table: Rect): ViewStyle {
+function getBubbleStyle(seat: SeatLayout, table: Rect, remark: Remark): ViewStyle {
   const { x, y, edge, avatarSize } = seat;
-  const isBeside = !seat.hasBubbleRoom && seat.hasNote;
-  const top = getBubbleTop(seat);
+  // A bubble with cards is large enough to hide a trick, so it covers its own seat instead.
+  const coversSeat =
+    !seat.hasBubbleRoom && 'message' in remark && remark.message.cards !== undefined;
+  const isBeside = !seat.hasBubbleRoom && seat.hasNote && !coversSeat;
+  const top = coversSeat ? y - avatarSize : getBubbleTop(seat);
   if (edge === 'top' || edge === 'tile') {
     const halfWidth = Math.min(BUBBLE_WIDTH / 2, x - table.x, getRight(table) - x);
     return { left: x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
@@ -109,7 +112,9 @@ export function Opponents(props: OpponentsProps): ReactNode {
           timer={isActive ? props.timer : null}
         />
         {remark && (
-          <View style={[styles.bubble, getBubbleStyle(seatLayout, props.layout.regions.table)]}>
+          <View
+            style={[styles.bubble, getBubbleStyle(seatLayout, props.layout.regions.table, remark)]}
+          >
             <Bubble remark={remark} />
           </View>
         )}
