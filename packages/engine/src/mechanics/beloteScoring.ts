@@ -9,7 +9,7 @@ import { createScoreItem, createSideItem } from './scoreItems';
 export const LAST_TRICK_POINTS = 10;
 /** Replaces `LAST_TRICK_POINTS` for a side that wins every trick. */
 export const CAPOT_POINTS = 100;
-export const BELOTE_POINTS = 20;
+const BELOTE_POINTS = 20;
 
 export function getTakerSide(round: BelotePlayData): number {
   return getSeatSide(round, getContract(round).takerIndex);

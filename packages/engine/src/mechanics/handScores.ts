@@ -28,7 +28,3 @@ export function createHandItem(round: Round, seatIndex: number, scorerIndex: num
   const label = { code: 'handItem', seatIndex, cards };
   return createSideItem(label, round.seatCount, scorerIndex, getHandValue(round, seatIndex));
 }
-
-export function listSeatsWithCards(round: Round): number[] {
-  return listSeats(round).filter((seatIndex) => getSeatHand(round, seatIndex).length > 0);
-}

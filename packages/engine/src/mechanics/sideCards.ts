@@ -4,7 +4,7 @@ import type { RoundData, SeatView } from '../round/round';
 import { getSeatSide, listSideSeats } from '../round/seats';
 import { getCards, getWonZone } from '../round/zones';
 
-const TEAM_COUNT = 2;
+export const TEAM_COUNT = 2;
 const MIN_TEAM_GAME_SEAT_COUNT = 4;
 
 /** A `Game.getSideCount` for games in which four or more seats form two teams. */
@@ -18,6 +18,11 @@ export function isTeamRound(round: RoundData): boolean {
 
 export function isSameSide(round: RoundData, seatIndex: number, otherSeatIndex: number): boolean {
   return getSeatSide(round, seatIndex) === getSeatSide(round, otherSeatIndex);
+}
+
+/** Returns the other seat of the side of `seatIndex`, where each side has two seats. */
+export function getPartner(round: RoundData, seatIndex: number): number {
+  return (seatIndex + round.scores.length) % round.seatCount;
 }
 
 export function isPartner(view: SeatView, seatIndex: number): boolean {

@@ -7,7 +7,7 @@ import type { CardRanking } from './cardRanking';
 import { getLedSuit, type TrickState } from './tricks';
 
 /** Lists, for each seat, the suits that it has failed to follow. */
-export function listVoidSuits(view: RoundData<TrickState>, ranking: CardRanking): Set<CardSuit>[] {
+function listVoidSuits(view: RoundData<TrickState>, ranking: CardRanking): Set<CardSuit>[] {
   const voidSuits = listSeats(view).map(() => new Set<CardSuit>());
   for (const trick of [...view.state.completedTricks, view.state.trick]) {
     const ledSuit = getLedSuit(trick, ranking);

@@ -68,6 +68,12 @@ export function createFollowSuitRestriction(suit: CardSuit, ranking: CardRanking
   };
 }
 
+/** Lists the obligations of a game whose only one is to follow suit. */
+export function listFollowSuitRestrictions(trick: Trick, ranking: CardRanking): Restriction[] {
+  const ledSuit = getLedSuit(trick, ranking);
+  return ledSuit === null ? [] : [createFollowSuitRestriction(ledSuit, ranking)];
+}
+
 /** Plays `card` face up to the trick, and gives the turn to the next seat. */
 export function playToTrick(round: Round<TrickState>, seatIndex: number, card: Card): void {
   const { state } = round;

@@ -2,7 +2,8 @@ import type { Card } from '../cards/card';
 import { DRAW_STOCK_MOVE, TAKE_DISCARD_MOVE, type MeldTurnState } from '../mechanics/meldTurn';
 import { createPlayMove, type Move } from '../round/move';
 import type { SeatView } from '../round/round';
-import { DISCARD_ZONE, STOCK_ZONE, getCards, getHand } from '../round/zones';
+import { DISCARD_ZONE, getCards, getHand } from '../round/zones';
+import { STOCK_AREA } from './describeStock';
 import type { ButtonDescription, Selection, StackArea } from './tableDescription';
 
 function getDiscardPileMove(view: SeatView<MeldTurnState>, selection: Selection): Move | undefined {
@@ -12,10 +13,7 @@ function getDiscardPileMove(view: SeatView<MeldTurnState>, selection: Selection)
 }
 
 export function describeIdlePiles(): [StackArea, StackArea] {
-  return [
-    { kind: 'stack', zoneId: STOCK_ZONE, showsCount: true },
-    { kind: 'stack', zoneId: DISCARD_ZONE },
-  ];
+  return [STOCK_AREA, { kind: 'stack', zoneId: DISCARD_ZONE }];
 }
 
 /** Describes the stock and the discards as the targets of the viewer's draw or discard. */

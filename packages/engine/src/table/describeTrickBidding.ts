@@ -3,7 +3,7 @@ import { createTrickBidMove } from '../mechanics/trickBidding';
 import type { Message } from '../round/message';
 import type { Selection, TableDescription } from './tableDescription';
 
-export interface TrickBidChoices {
+interface TrickBidChoices {
   maxBid: number;
   /** Selected until the player picks another. */
   suggestedBid: number;

@@ -1,10 +1,11 @@
 // Belote, following the Fédération Française de Belote:
 // https://www.ffbelote.org/reglements-de-la-belote-avec-ou-sans-annonce/.
 // The federation describes four players only. With fewer, each plays alone: two are dealt six cards
-// and then three, and three remove the sevens and eights. A failed taker's points go to the best
-// defender.
+// and then three (https://exoty.com/?page_id=4037), and three remove the sevens and eights
+// (https://exoty.com/les-regles-de-la-belote-a-3).
 // Deviations: belote and rebelote are called automatically, and a belote can end the match for a
-// side that won no trick. Points in dispute accumulate over consecutive litiges.
+// side that won no trick. Points in dispute accumulate over consecutive litiges. With two players
+// the bottom card is not shown, and with three a failed taker's points go to the best defender.
 import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';

@@ -1,7 +1,7 @@
 import type { Suit } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { playBeloteCard } from '../../mechanics/belotePlay';
-import { createPassedOutResult } from '../../mechanics/redeal';
+import { createRedealResult } from '../../mechanics/redeal';
 import { createTrickState } from '../../mechanics/tricks';
 import {
   countRemainingPasses,
@@ -39,7 +39,7 @@ export function dealRound(context: RoundContext<BeloteOptions, BeloteCarryOver>)
 export function getPrompt(round: BeloteRound): Prompt<BeloteCarryOver> {
   const { contract, currentSeatIndex, disputedPoints } = round.state;
   if (countRemainingPasses(round) === 0) {
-    return { kind: 'finished', result: createPassedOutResult(round, disputedPoints) };
+    return { kind: 'finished', result: createRedealResult(round, disputedPoints) };
   }
   if (contract && getSeatHand(round, currentSeatIndex).length === 0) {
     return { kind: 'finished', result: scoreRound(round) };

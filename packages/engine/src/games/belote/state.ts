@@ -5,7 +5,7 @@ import type { Round, SeatView } from '../../round/round';
 import type { BeloteOptions } from './rules';
 
 /** Three, four or five cards in sequence, or four of a kind. */
-export type DeclarationKind = 'tierce' | 'fifty' | 'hundred' | 'fourOfAKind';
+type DeclarationKind = 'tierce' | 'fifty' | 'hundred' | 'fourOfAKind';
 
 export interface Declaration {
   kind: DeclarationKind;

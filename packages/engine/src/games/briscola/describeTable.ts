@@ -2,24 +2,17 @@ import { HIDDEN_CARD } from '../../cards/card';
 import { excludeItems, getItem } from '../../collections/arrays';
 import { isPartner, isTeamRound } from '../../mechanics/sideCards';
 import { getSeatSide, listSeats } from '../../round/seats';
-import { STOCK_ZONE, getSeatHand } from '../../round/zones';
+import { getSeatHand } from '../../round/zones';
+import { TRUMP_STOCK_AREA } from '../../table/describeStock';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
 import type {
   ButtonDescription,
   SeatDescription,
-  TableArea,
   TableDescription,
 } from '../../table/tableDescription';
 import { findSwapMove, validateMove } from './legalMoves';
 import { isSingleRound } from './rules';
 import { getRanking, getUpcard, sumSidePoints, type BriscolaView } from './state';
-
-const STOCK_AREA: TableArea = {
-  kind: 'stack',
-  zoneId: STOCK_ZONE,
-  showsCount: true,
-  showsBottomCard: true,
-};
 
 /** A partner shows their hand once the stock is empty. */
 function describePartner(view: BriscolaView, seatIndex: number): SeatDescription {
@@ -55,7 +48,7 @@ export function describeTable(view: BriscolaView): TableDescription {
     ...trickPlay,
     status: [describeTrump(ranking)],
     seats: describeSeats(view),
-    areas: getUpcard(view) === null ? trickPlay.areas : [...trickPlay.areas, STOCK_AREA],
+    areas: getUpcard(view) === null ? trickPlay.areas : [...trickPlay.areas, TRUMP_STOCK_AREA],
   };
   const isOwnTurn = trickPlay.instruction !== undefined;
   if (!isOwnTurn) return description;

@@ -22,7 +22,7 @@ export interface CheatState {
   pickUp: { seatIndex: number; cardCount: number } | null;
 }
 
-export type CheatData = RoundData<CheatState, CheatOptions>;
+type CheatData = RoundData<CheatState, CheatOptions>;
 export type CheatRound = Round<CheatState, CheatOptions, null>;
 export type CheatView = SeatView<CheatState, CheatOptions, null>;
 

@@ -9,7 +9,7 @@ import type { Bid, CoincheData, Double } from './state';
 
 export const BID_STEP = 10;
 
-export function roundDownToBid(points: number): number {
+function roundDownToBid(points: number): number {
   return Math.floor(points / BID_STEP) * BID_STEP;
 }
 

@@ -3,19 +3,14 @@
 // Deviations: there are no declarations but the belote, which is called automatically. Scores are
 // not rounded, so a failed contract yields 162. A capot is a bid of 250. A double multiplies the
 // bid and not the tricks, except where only the tricks score.
+import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import {
-  DEFAULT_OPTIONS,
-  SCORING_METHODS,
-  TEAM_COUNT,
-  createRules,
-  type CoincheOptions,
-} from './rules';
+import { DEFAULT_OPTIONS, SCORING_METHODS, createRules, type CoincheOptions } from './rules';
 import type { CoincheState } from './state';
 
 export const coinche: Game<CoincheState, CoincheOptions, null, null> = {
@@ -40,7 +35,7 @@ export const coinche: Game<CoincheState, CoincheOptions, null, null> = {
   presets: [],
   createRules,
   validateRules: (rules) => validateDeckSize(rules),
-  getSideCount: () => TEAM_COUNT,
+  getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,
   validateMove,

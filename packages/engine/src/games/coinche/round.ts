@@ -1,6 +1,6 @@
 import { getItem, repeatItem } from '../../collections/arrays';
 import { playBeloteCard } from '../../mechanics/belotePlay';
-import { createPassedOutResult } from '../../mechanics/redeal';
+import { createRedealResult } from '../../mechanics/redeal';
 import { createTrickState } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import type { Move } from '../../round/move';
@@ -30,7 +30,7 @@ export function dealRound(context: RoundContext<CoincheOptions>): CoincheRound {
 export function getPrompt(round: CoincheRound): Prompt<null> {
   const { contract, currentSeatIndex, pendingSeatIndexes } = round.state;
   if (!contract && pendingSeatIndexes.length === 0) {
-    return { kind: 'finished', result: createPassedOutResult(round, null) };
+    return { kind: 'finished', result: createRedealResult(round, null) };
   }
   if (contract && getSeatHand(round, currentSeatIndex).length === 0) {
     return { kind: 'finished', result: scoreRound(round) };

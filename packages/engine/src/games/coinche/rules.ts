@@ -19,8 +19,6 @@ export const DEFAULT_OPTIONS: CoincheOptions = {
   mustUndertrump: false,
 };
 
-export const TEAM_COUNT = 2;
-
 export function createRules(options: CoincheOptions): Rules<CoincheOptions> {
   return {
     seatCounts: [4],

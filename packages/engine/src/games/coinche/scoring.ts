@@ -12,12 +12,12 @@ import {
   omitBlankItems,
   sumScoreItems,
 } from '../../mechanics/scoreItems';
+import { TEAM_COUNT } from '../../mechanics/sideCards';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
 import type { RoundResult, ScoreItem } from '../../round/round';
 import { getMultiplier } from './auction';
 import { describeBid, getCapotValue } from './bids';
-import { TEAM_COUNT } from './rules';
 import type { CoincheRound } from './state';
 
 interface Outcome {

@@ -3,8 +3,9 @@ import { createRanking } from '../../mechanics/cardRanking';
 import type { Message } from '../../round/message';
 import { createPlayMove } from '../../round/move';
 import { listSeats } from '../../round/seats';
-import { DISCARD_ZONE, STOCK_ZONE, getHand } from '../../round/zones';
+import { DISCARD_ZONE, getHand } from '../../round/zones';
 import { describeIdleHand, sortBySuit } from '../../table/describeHand';
+import { STOCK_AREA } from '../../table/describeStock';
 import type {
   ButtonDescription,
   HandDescription,
@@ -24,8 +25,6 @@ import {
 } from './legalMoves';
 import { getCardSet, isWild } from './rules';
 import { getActiveSuit, isRoundOver, type CrazyEightsView } from './state';
-
-const STOCK_AREA: StackArea = { kind: 'stack', zoneId: STOCK_ZONE, showsCount: true };
 
 /** Sorts by suit, with the wild cards on the right. */
 function sortHand(view: CrazyEightsView): Card[] {

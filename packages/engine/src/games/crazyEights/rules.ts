@@ -14,7 +14,7 @@ export type CrazyEightsOptions = {
   playAgain: boolean;
 };
 
-export type CrazyEightsRules = Rules<CrazyEightsOptions>;
+type CrazyEightsRules = Rules<CrazyEightsOptions>;
 
 export const DEFAULT_OPTIONS: CrazyEightsOptions = {
   matchLength: 100,

@@ -1,4 +1,5 @@
-import { createHandItem, listSeatsWithCards } from '../../mechanics/handScores';
+import { listSeatsWithCards } from '../../mechanics/hands';
+import { createHandItem } from '../../mechanics/handScores';
 import { sumScoreItems } from '../../mechanics/scoreItems';
 import type { Message } from '../../round/message';
 import type { RoundResult } from '../../round/round';

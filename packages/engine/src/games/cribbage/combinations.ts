@@ -5,7 +5,7 @@ import { isSingleRank, listRankSets } from '../../mechanics/rankSets';
 import { getCardValue, getRankStrength, sumCardValues, type Rules } from '../../rules/rules';
 import { HAND_SIZE, MAX_COUNT } from './rules';
 
-export type CombinationKind =
+type CombinationKind =
   'fifteen' | 'pair' | 'run' | 'flush' | 'nobs' | 'heels' | 'thirtyOne' | 'go' | 'lastCard';
 
 export interface Combination {

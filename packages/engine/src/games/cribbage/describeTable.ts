@@ -44,7 +44,7 @@ function describeSeat(view: CribbageView, seatIndex: number): SeatDescription {
   const value = getItem(frontPegs, sideIndex);
   const bubble = describeBubble(view, seatIndex);
   if (getItem(gamePoints, sideIndex) > 0) return { bubble, note: { code: 'scoreAndGame', value } };
-  return isTeamRound(view) ? { bubble } : { bubble, note: { code: 'score', value } };
+  return isTeamRound(view) ? { bubble } : { bubble, note: { code: 'score', count: value } };
 }
 
 function describeAreas(view: CribbageView, selection: Selection): TableArea[] {

@@ -1,10 +1,11 @@
 // The play: the seats lay cards in turn toward 31.
 import type { Card } from '../../cards/card';
 import { getItem, getLastItem } from '../../collections/arrays';
+import { findNextSeatWithCards, hasCards, listSeatsWithCards } from '../../mechanics/hands';
 import { emitCall, emitHold } from '../../round/events';
-import { findNextSeat, getNextSeat, getSeatSide, listSeats } from '../../round/seats';
+import { findNextSeat, getNextSeat, getSeatSide } from '../../round/seats';
 import { FACE_UP, transferCards } from '../../round/transferCards';
-import { getCards, getHandZone, getPlayedZone, getSeatHand } from '../../round/zones';
+import { getCards, getHandZone, getPlayedZone } from '../../round/zones';
 import { listPlayCombinations, sumPoints, type Combination } from './combinations';
 import { describeCombination } from './describeCombination';
 import { MAX_COUNT } from './rules';
@@ -37,10 +38,6 @@ function pegPlay(round: CribbageRound, seatIndex: number, combinations: Combinat
   pegCombinations(round, seatIndex, combinations);
 }
 
-function hasCards(round: CribbageRound, seatIndex: number): boolean {
-  return getSeatHand(round, seatIndex).length > 0;
-}
-
 /** Returns the cards to their players for the show, and passes the lead on. */
 function resetCount(round: CribbageRound, lastSeatIndex: number): void {
   const { state } = round;
@@ -49,7 +46,7 @@ function resetCount(round: CribbageRound, lastSeatIndex: number): void {
   });
   state.runSeatIndexes = [];
   state.goSeatIndexes = [];
-  const leaderIndex = findNextSeat(round, lastSeatIndex, (seatIndex) => hasCards(round, seatIndex));
+  const leaderIndex = findNextSeatWithCards(round, lastSeatIndex);
   if (leaderIndex !== null) {
     state.currentSeatIndex = leaderIndex;
     return;
@@ -62,7 +59,7 @@ function resetCount(round: CribbageRound, lastSeatIndex: number): void {
 function endRun(round: CribbageRound): void {
   const lastSeatIndex = getLastItem(round.state.runSeatIndexes);
   if (getCount(round) < MAX_COUNT) {
-    const isLastCard = listSeats(round).every((seatIndex) => !hasCards(round, seatIndex));
+    const isLastCard = listSeatsWithCards(round).length === 0;
     const cards = getCards(round, RUN_ZONE).slice(-1);
     pegPlay(round, lastSeatIndex, [
       { kind: isLastCard ? 'lastCard' : 'go', cards, points: GO_POINTS },

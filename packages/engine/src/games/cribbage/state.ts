@@ -38,7 +38,7 @@ export interface CribbageState extends CribbageCarryOver {
   caption: Message | null;
 }
 
-export type CribbageData = RoundData<CribbageState, CribbageOptions>;
+type CribbageData = RoundData<CribbageState, CribbageOptions>;
 export type CribbageRound = Round<CribbageState, CribbageOptions, null>;
 export type CribbageView = SeatView<CribbageState, CribbageOptions, null>;
 

@@ -8,7 +8,7 @@ import type { Rules } from '../../rules/rules';
 import type { CuckooOptions } from './rules';
 
 /** How a seat's turn went. `refused` met a king; `blocked` showed one. */
-export type TurnOutcome = 'kept' | 'swapped' | 'refused' | 'blocked';
+type TurnOutcome = 'kept' | 'swapped' | 'refused' | 'blocked';
 
 export interface CuckooState extends LivesState {
   /** One for each seat of `activeSeatIndexes` that has had its turn. */
@@ -16,7 +16,7 @@ export interface CuckooState extends LivesState {
   caption: Message | null;
 }
 
-export type CuckooData = RoundData<CuckooState, CuckooOptions>;
+type CuckooData = RoundData<CuckooState, CuckooOptions>;
 export type CuckooRound = Round<CuckooState, CuckooOptions, null>;
 export type CuckooView = SeatView<CuckooState, CuckooOptions, null>;
 

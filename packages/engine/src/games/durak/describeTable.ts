@@ -1,6 +1,7 @@
 import type { Message } from '../../round/message';
 import { listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards } from '../../round/zones';
+import { TRUMP_STOCK_AREA } from '../../table/describeStock';
 import { describeTrump } from '../../table/describeTrick';
 import type {
   SeatDescription,
@@ -47,8 +48,7 @@ function describePairs(view: DurakView, selection: Selection): TableArea[] {
 }
 
 function describeStock(view: DurakView): TableArea[] {
-  if (getCards(view, STOCK_ZONE).length === 0) return [];
-  return [{ kind: 'stack', zoneId: STOCK_ZONE, showsCount: true, showsBottomCard: true }];
+  return getCards(view, STOCK_ZONE).length > 0 ? [TRUMP_STOCK_AREA] : [];
 }
 
 export function describeTable(view: DurakView, selection: Selection): TableDescription {

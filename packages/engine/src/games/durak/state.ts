@@ -33,9 +33,9 @@ export type DurakData = RoundData<DurakState, DurakOptions>;
 export type DurakRound = Round<DurakState, DurakOptions, null>;
 export type DurakView = SeatView<DurakState, DurakOptions, null>;
 
-export type Phase = 'lead' | 'defend' | 'throwIn';
+type Phase = 'lead' | 'defend' | 'throwIn';
 
-export const MAX_ATTACK_SIZE = 6;
+const MAX_ATTACK_SIZE = 6;
 
 /** Each holds an attacking card and, on top, the card that beat it. */
 export const PAIR_ZONES: readonly ZoneId[] = createRange(MAX_ATTACK_SIZE).map(

@@ -1,13 +1,14 @@
 // Euchre, following the North American game of https://www.pagat.com/euchre/euchre.html.
 // Deviations: stick the dealer is on by default. The dealer never discards the upcard, a defender
 // cannot go alone, and the seat after the dealer leads even against a lone maker.
+import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, TEAM_COUNT, createRules, type EuchreOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type EuchreOptions } from './rules';
 import type { EuchreState } from './state';
 
 const UPCARD_COUNT = 1;
@@ -29,7 +30,7 @@ export const euchre: Game<EuchreState, EuchreOptions, null, null> = {
   presets: [],
   createRules,
   validateRules: (rules) => validateDeckSize(rules, () => UPCARD_COUNT),
-  getSideCount: () => TEAM_COUNT,
+  getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,
   validateMove,

@@ -1,7 +1,7 @@
 import { getSuit, type Card, type Suit } from '../../cards/card';
 import { getContract } from '../../mechanics/contract';
 import { listAllowedCards, validateCardPlay, type Restriction } from '../../mechanics/restrictions';
-import { createFollowSuitRestriction, getLedSuit } from '../../mechanics/tricks';
+import { listFollowSuitRestrictions } from '../../mechanics/tricks';
 import {
   countRemainingPasses,
   createSuitBid,
@@ -27,9 +27,7 @@ export function isDealerStuck(round: EuchreData): boolean {
 
 /** The trick is empty during the dealer's discard, so any card may go. */
 function listRestrictions(view: EuchreView): Restriction[] {
-  const ranking = getRanking(view);
-  const ledSuit = getLedSuit(view.state.trick, ranking);
-  return ledSuit === null ? [] : [createFollowSuitRestriction(ledSuit, ranking)];
+  return listFollowSuitRestrictions(view.state.trick, getRanking(view));
 }
 
 export function listPlayableCards(view: EuchreView): readonly Card[] {

@@ -1,6 +1,6 @@
 import type { Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
-import { createPassedOutResult } from '../../mechanics/redeal';
+import { createRedealResult } from '../../mechanics/redeal';
 import { collectTrick, createTrickState, playToTrick } from '../../mechanics/tricks';
 import {
   countRemainingPasses,
@@ -37,7 +37,7 @@ export function dealRound(context: RoundContext<EuchreOptions>): EuchreRound {
 export function getPrompt(round: EuchreRound): Prompt<null> {
   const { contract, currentSeatIndex } = round.state;
   if (countRemainingPasses(round) === 0) {
-    return { kind: 'finished', result: createPassedOutResult(round, null) };
+    return { kind: 'finished', result: createRedealResult(round, null) };
   }
   if (contract && getSeatHand(round, currentSeatIndex).length === 0) {
     return { kind: 'finished', result: scoreRound(round) };

@@ -10,8 +10,6 @@ export type EuchreOptions = {
 
 export const DEFAULT_OPTIONS: EuchreOptions = { matchLength: 10, stickTheDealer: true };
 
-export const TEAM_COUNT = 2;
-
 const RANKS_24: Rank[] = ['9', '10', 'J', 'Q', 'K', 'A'];
 
 export function createRules(options: EuchreOptions): Rules<EuchreOptions> {

@@ -1,10 +1,10 @@
 import { getContract } from '../../mechanics/contract';
 import { createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
+import { TEAM_COUNT } from '../../mechanics/sideCards';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
 import type { RoundResult } from '../../round/round';
 import { getNextSeat, getSeatSide } from '../../round/seats';
-import { TEAM_COUNT } from './rules';
 import { countSideTricks, type EuchreRound } from './state';
 
 interface Outcome {

@@ -1,12 +1,13 @@
 import type { Suit } from '../../cards/card';
 import { countWhere } from '../../collections/arrays';
 import { getContract } from '../../mechanics/contract';
-import { isSameSide } from '../../mechanics/sideCards';
+import { getPartner, isSameSide } from '../../mechanics/sideCards';
 import type { TrickState } from '../../mechanics/tricks';
 import type { UpcardBiddingState } from '../../mechanics/upcardBidding';
 import type { Round, RoundData, SeatView } from '../../round/round';
-import { getNextSeat } from '../../round/seats';
-import { TEAM_COUNT, type EuchreOptions } from './rules';
+import type { EuchreOptions } from './rules';
+
+export { getPartner };
 
 export interface EuchreContract {
   makerIndex: number;
@@ -24,10 +25,6 @@ export interface EuchreState extends TrickState, UpcardBiddingState {
 export type EuchreData = RoundData<EuchreState, EuchreOptions>;
 export type EuchreRound = Round<EuchreState, EuchreOptions, null>;
 export type EuchreView = SeatView<EuchreState, EuchreOptions, null>;
-
-export function getPartner(round: EuchreData, seatIndex: number): number {
-  return getNextSeat(round, seatIndex, TEAM_COUNT);
-}
 
 export function isSittingOut(round: EuchreData, seatIndex: number): boolean {
   const { isAlone, makerIndex } = getContract(round);

@@ -6,6 +6,7 @@ import {
   createMeldTurnState,
   turnUpcard,
 } from '../../mechanics/meldTurn';
+import { getRepeatingDealer } from '../../mechanics/redeal';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
 import type { Move } from '../../round/move';
@@ -18,10 +19,7 @@ import { applyDefence, applyKnock } from './showdown';
 import type { GinRound } from './state';
 
 export function dealRound(context: RoundContext<GinOptions>): GinRound {
-  // After a void deal the same seat deals again.
-  const dealerIndex = context.previousResult?.isRedeal
-    ? getNextSeat(context, context.dealerIndex, -1)
-    : context.dealerIndex;
+  const dealerIndex = getRepeatingDealer(context);
   const round: GinRound = createRound(
     { ...context, dealerIndex },
     {

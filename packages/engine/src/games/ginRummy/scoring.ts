@@ -1,4 +1,4 @@
-import { repeatItem } from '../../collections/arrays';
+import { createRedealResult } from '../../mechanics/redeal';
 import { createScoreItem, createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
 import type { Message } from '../../round/message';
 import type { RoundResult, ScoreItem } from '../../round/round';
@@ -51,10 +51,7 @@ function listScoreItems(round: GinRound, knock: Knock): ScoreItem[] {
 
 export function scoreRound(round: GinRound): RoundResult<null> {
   const { knock } = round.state;
-  if (knock === null) {
-    const points = repeatItem(0, round.seatCount);
-    return { points, items: [], headline: { code: 'voidDeal' }, carryOver: null, isRedeal: true };
-  }
+  if (knock === null) return createRedealResult(round, null, { code: 'voidDeal' });
   const items = listScoreItems(round, knock);
   if (isDoubled(round)) {
     items.push(createScoreItem({ code: 'doubledItem' }, sumScoreItems(items, round.seatCount)));

@@ -1,14 +1,10 @@
 import type { Message } from '../../round/message';
 import type { Move } from '../../round/move';
 import { listSeats } from '../../round/seats';
-import { DISCARD_ZONE, STOCK_ZONE, getTopCard } from '../../round/zones';
+import { DISCARD_ZONE, STOCK_ZONE } from '../../round/zones';
 import { describeIdleHand } from '../../table/describeHand';
-import type {
-  ButtonDescription,
-  SeatDescription,
-  TableArea,
-  TableDescription,
-} from '../../table/tableDescription';
+import { listDrawButtons } from '../../table/describeMeldTurn';
+import type { SeatDescription, TableArea, TableDescription } from '../../table/tableDescription';
 import { countColumns, scoreGrid } from './grid';
 import { DISCARD_MOVE, DRAW_MOVE, KNOCK_MOVE, TAKE_MOVE, createSlotMove } from './legalMoves';
 import {
@@ -57,11 +53,7 @@ function describeAreas(view: GolfView): TableArea[] {
 }
 
 function describeDraw(view: GolfView): Controls {
-  const card = getTopCard(view, DISCARD_ZONE);
-  const buttons: ButtonDescription[] = [
-    { label: { code: 'draw' }, move: DRAW_MOVE, isPrimary: true },
-    { label: { code: 'takeDiscard', cards: card ? [card] : [] }, move: TAKE_MOVE },
-  ];
+  const buttons = listDrawButtons(view);
   if (canKnock(view)) buttons.push({ label: { code: 'knock' }, move: KNOCK_MOVE });
   return { instruction: { code: 'drawOrTake' }, buttons };
 }

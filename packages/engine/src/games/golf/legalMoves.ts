@@ -1,11 +1,12 @@
-import { createRange, getItem } from '../../collections/arrays';
+import { createRange } from '../../collections/arrays';
+import { DRAW_STOCK_MOVE, TAKE_DISCARD_MOVE, validateDraw } from '../../mechanics/meldTurn';
 import { UNAVAILABLE_MOVE } from '../../mechanics/restrictions';
 import type { MoveRejection } from '../../round/message';
 import { PASS_MOVE, type Move } from '../../round/move';
-import { canKnock, getGrid, type GolfView } from './state';
+import { canKnock, getGrid, getUnseenSlots, type GolfView } from './state';
 
-export const DRAW_MOVE: Move = { action: 'draw', cards: [], choice: 'stock' };
-export const TAKE_MOVE: Move = { action: 'draw', cards: [], choice: 'discard' };
+export const DRAW_MOVE = DRAW_STOCK_MOVE;
+export const TAKE_MOVE = TAKE_DISCARD_MOVE;
 export const KNOCK_MOVE: Move = { action: 'declare', cards: [] };
 /** Discards the card just drawn. */
 export const DISCARD_MOVE = PASS_MOVE;
@@ -19,24 +20,18 @@ function listSlots(view: GolfView): number[] {
   return createRange(getGrid(view, view.seatIndex).length);
 }
 
-function listUnseenSlots(view: GolfView): number[] {
-  return getItem(view.state.unseenSlotIndexes, view.seatIndex);
-}
-
 function isSlotMove(move: Move, slotIndexes: readonly number[]): boolean {
   return move.action === 'play' && slotIndexes.some((slotIndex) => slotIndex === move.slotIndex);
 }
 
 function validateOpening(view: GolfView, move: Move): MoveRejection | null {
   if (!isSlotMove(move, listSlots(view))) return UNAVAILABLE_MOVE;
-  return isSlotMove(move, listUnseenSlots(view)) ? null : { code: 'alreadyFaceUp' };
+  return isSlotMove(move, getUnseenSlots(view, view.seatIndex)) ? null : { code: 'alreadyFaceUp' };
 }
 
-function validateDraw(view: GolfView, move: Move): MoveRejection | null {
-  if (move.action === 'play') return { code: 'mustDrawFirst' };
-  if (move.action === 'declare') return canKnock(view) ? null : UNAVAILABLE_MOVE;
-  const isPile = move.choice === 'stock' || move.choice === 'discard';
-  return move.action === 'draw' && isPile ? null : UNAVAILABLE_MOVE;
+function validateDrawOrKnock(view: GolfView, move: Move): MoveRejection | null {
+  if (move.action !== KNOCK_MOVE.action) return validateDraw(move);
+  return canKnock(view) ? null : UNAVAILABLE_MOVE;
 }
 
 function validateReplace(view: GolfView, move: Move): MoveRejection | null {
@@ -53,7 +48,7 @@ export function validateMove(view: GolfView, move: Move): MoveRejection | null {
     case 'opening':
       return validateOpening(view, move);
     case 'draw':
-      return validateDraw(view, move);
+      return validateDrawOrKnock(view, move);
     case 'replace':
       return validateReplace(view, move);
     case 'finished':

@@ -1,4 +1,5 @@
 import { createRange, excludeItems, getItem, getLastItem } from '../../collections/arrays';
+import { turnUpcard } from '../../mechanics/meldTurn';
 import { refillStock } from '../../mechanics/stock';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { LONG_HOLD_DURATION_MS, emitCall, emitHold } from '../../round/events';
@@ -22,13 +23,10 @@ import {
   countOpeningCardsLeft,
   getGrid,
   getGridZone,
+  getUnseenSlots,
   type GolfRound,
   type Pile,
 } from './state';
-
-function getUnseenSlots(round: GolfRound, seatIndex: number): number[] {
-  return getItem(round.state.unseenSlotIndexes, seatIndex);
-}
 
 function markSlotSeen(round: GolfRound, seatIndex: number, slotIndex: number): void {
   const slotIndexes = excludeItems(getUnseenSlots(round, seatIndex), [slotIndex]);
@@ -58,7 +56,7 @@ export function dealRound(context: RoundContext<GolfOptions>): GolfRound {
     caption: null,
   });
   dealCards(round, { getZone: getGridZone });
-  drawCards(round, STOCK_ZONE, DISCARD_ZONE, 1, FACE_UP);
+  turnUpcard(round);
   for (const seatIndex of listSeats(round)) {
     const slotIndexes = createRange(getGrid(round, seatIndex).length);
     round.state.unseenSlotIndexes.push(slotIndexes);
@@ -148,7 +146,7 @@ function playDrawnCard(round: GolfRound, seatIndex: number, slotIndex: number | 
   endTurn(round, seatIndex);
 }
 
-function knock(round: GolfRound, seatIndex: number): void {
+function applyKnock(round: GolfRound, seatIndex: number): void {
   round.state.closerIndex = seatIndex;
   round.state.caption = { code: 'knocked', seatIndex };
   emitCall(round, seatIndex, { code: 'knock' });
@@ -164,7 +162,7 @@ export function applyMove(round: GolfRound, seatIndex: number, move: Move): void
   } else if (state.phase === 'replace') {
     playDrawnCard(round, seatIndex, action === 'pass' ? null : slotIndex);
   } else if (action === 'declare') {
-    knock(round, seatIndex);
+    applyKnock(round, seatIndex);
   } else {
     drawFromPile(round, seatIndex, choice === 'discard' ? 'discard' : 'stock');
   }

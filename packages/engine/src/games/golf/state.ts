@@ -1,5 +1,5 @@
 import { HIDDEN_CARD, type Card } from '../../cards/card';
-import { countWhere } from '../../collections/arrays';
+import { countWhere, getItem } from '../../collections/arrays';
 import type { Message } from '../../round/message';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import { defineSeatZone, getCards, type ZoneId } from '../../round/zones';
@@ -20,7 +20,7 @@ export interface GolfState {
   caption: Message | null;
 }
 
-export type GolfData = RoundData<GolfState, GolfOptions>;
+type GolfData = RoundData<GolfState, GolfOptions>;
 export type GolfRound = Round<GolfState, GolfOptions, null>;
 export type GolfView = SeatView<GolfState, GolfOptions, null>;
 
@@ -33,6 +33,10 @@ export const DRAWN_ZONE: ZoneId = 'drawn';
 
 export function getGrid(round: RoundData, seatIndex: number): readonly Card[] {
   return getCards(round, getGridZone(seatIndex));
+}
+
+export function getUnseenSlots(round: GolfData, seatIndex: number): number[] {
+  return getItem(round.state.unseenSlotIndexes, seatIndex);
 }
 
 export function countHiddenCards(grid: readonly Card[]): number {

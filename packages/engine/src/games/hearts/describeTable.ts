@@ -44,7 +44,7 @@ function describePass(view: HeartsView, selection: Selection): TableDescription 
 function describeSeat(view: HeartsView, seatIndex: number): SeatDescription {
   const value = sumCardValues(view.rules, getCards(view, getWonZone(seatIndex)));
   if (value === 0) return {};
-  return { note: { code: 'scoreWithRoundPoints', total: getItem(view.scores, seatIndex), value } };
+  return { note: { code: 'scoreWithRoundPoints', count: getItem(view.scores, seatIndex), value } };
 }
 
 function describePlay(view: HeartsView): TableDescription {

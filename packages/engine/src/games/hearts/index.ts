@@ -1,6 +1,7 @@
 // Hearts, following https://www.pagat.com/reverse/hearts.html.
 // Deviations: three players remove 2D, five remove 2D and 2C, and both pass left, right, then not
-// at all. Point cards are barred from the first trick unless a house rule allows them.
+// at all. Point cards are barred from the first trick unless a house rule allows them. A house rule,
+// not the shooter, decides whether a moon adds to the other scores or subtracts from their own.
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';

@@ -1,6 +1,6 @@
 import type { Card } from '../../cards/card';
 import { excludeItems, getItem, repeatItem } from '../../collections/arrays';
-import { createPassedOutResult } from '../../mechanics/redeal';
+import { createRedealResult } from '../../mechanics/redeal';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
 import type { Move } from '../../round/move';
@@ -60,7 +60,7 @@ export function getPrompt(round: KemsRound): Prompt<null> {
   }
   if (state.call) return { kind: 'finished', result: scoreCall(round, state.call) };
   if (getCards(round, CENTER_ZONE).length === 0) {
-    const result = { ...createPassedOutResult(round, null), headline: { code: 'stockExhausted' } };
+    const result = createRedealResult(round, null, { code: 'stockExhausted' });
     return { kind: 'finished', result };
   }
   return {

@@ -3,7 +3,9 @@ import { isSameSide } from '../../mechanics/sideCards';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import { listSeats } from '../../round/seats';
 import { getSeatHand, type ZoneId } from '../../round/zones';
-import { TEAM_SIZE, type KemsOptions } from './rules';
+import type { KemsOptions } from './rules';
+
+export { getPartner } from '../../mechanics/sideCards';
 
 export const GESTURES = ['wink', 'snooze', 'stare', 'thumb', 'kiss', 'wave'] as const;
 export type Gesture = (typeof GESTURES)[number];
@@ -56,10 +58,6 @@ export function getSignal(view: KemsView): Gesture | null {
 
 export function isChoosingSignals(round: KemsData): boolean {
   return round.state.choosingSeatIndexes.length > 0;
-}
-
-export function getPartner(round: KemsData, seatIndex: number): number {
-  return (seatIndex + round.seatCount / TEAM_SIZE) % round.seatCount;
 }
 
 export function listOpponents(round: KemsData, seatIndex: number): number[] {

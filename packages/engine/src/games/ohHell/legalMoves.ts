@@ -6,7 +6,7 @@ import {
   sumBids,
   validateTrickBid,
 } from '../../mechanics/trickBidding';
-import { createFollowSuitRestriction, getLedSuit } from '../../mechanics/tricks';
+import { listFollowSuitRestrictions } from '../../mechanics/tricks';
 import type { MoveRejection } from '../../round/message';
 import { createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
@@ -21,9 +21,7 @@ export function findForbiddenBid(view: OhHellView): number | null {
 }
 
 function listRestrictions(view: OhHellView): Restriction[] {
-  const ranking = getRanking(view);
-  const ledSuit = getLedSuit(view.state.trick, ranking);
-  return ledSuit === null ? [] : [createFollowSuitRestriction(ledSuit, ranking)];
+  return listFollowSuitRestrictions(view.state.trick, getRanking(view));
 }
 
 export function listPlayableCards(view: OhHellView): readonly Card[] {

@@ -2,9 +2,9 @@ import { RANKS_52, createDeck, createDeckRules } from '../../cards/deck';
 import { createRange } from '../../collections/arrays';
 import { getDealSize, getDeck, type Rules } from '../../rules/rules';
 
-export type HandSequence = 'down' | 'downUp' | 'up' | 'upDown';
+type HandSequence = 'down' | 'downUp' | 'up' | 'upDown';
 /** What a seat scores when it misses its bid: its tricks, nothing, or a loss for each trick off. */
-export type MissedBidScoring = 'tricks' | 'nothing' | 'penalty';
+type MissedBidScoring = 'tricks' | 'nothing' | 'penalty';
 
 export type OhHellOptions = {
   /** The size of the largest hand, where the deck allows it. */

@@ -1,5 +1,6 @@
 import { filterByRank, getRank, type Card } from '../../cards/card';
 import { excludeItems, getItem } from '../../collections/arrays';
+import { hasCards } from '../../mechanics/hands';
 import { isSingleRank } from '../../mechanics/rankSets';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
@@ -30,7 +31,7 @@ import {
 } from './legalMoves';
 import { isRoundOver } from './round';
 import { listFinishingOrder } from './scoring';
-import { PILE_ZONE, hasCards, type PresidentView } from './state';
+import { PILE_ZONE, type PresidentView } from './state';
 import { getTitle } from './titles';
 
 type Controls = Pick<TableDescription, 'question' | 'instruction' | 'hand' | 'buttons'>;

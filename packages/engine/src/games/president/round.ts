@@ -1,5 +1,6 @@
 import { getRank, type Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
+import { findNextSeatWithCards, hasCards } from '../../mechanics/hands';
 import { isSingleRank } from '../../mechanics/rankSets';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall, emitHold } from '../../round/events';
@@ -14,7 +15,6 @@ import { scoreRound } from './scoring';
 import {
   FOUR_OF_A_KIND_SIZE,
   PILE_ZONE,
-  hasCards,
   isTopRank,
   type PresidentData,
   type PresidentRound,
@@ -76,7 +76,7 @@ function clearPile(round: PresidentRound, play: Play): void {
   state.passedSeatIndexes = [];
   state.currentSeatIndex = hasCards(round, seatIndex)
     ? seatIndex
-    : (findNextSeat(round, seatIndex, (index) => hasCards(round, index)) ?? seatIndex);
+    : (findNextSeatWithCards(round, seatIndex) ?? seatIndex);
 }
 
 function advanceTurn(round: PresidentRound, play: Play): void {

@@ -1,6 +1,6 @@
 import type { Card } from '../../cards/card';
 import type { Round, RoundData, SeatView } from '../../round/round';
-import { getSeatHand, type ZoneId } from '../../round/zones';
+import type { ZoneId } from '../../round/zones';
 import { getRankStrength } from '../../rules/rules';
 import type { PresidentOptions } from './rules';
 
@@ -43,8 +43,4 @@ export function getStrength(round: PresidentData, card: Card): number {
 /** Says whether no rank beats `card`: a two, or a three during a revolution. */
 export function isTopRank(round: PresidentData, card: Card): boolean {
   return getStrength(round, card) === round.rules.rankOrder.length - 1;
-}
-
-export function hasCards(round: PresidentData, seatIndex: number): boolean {
-  return getSeatHand(round, seatIndex).length > 0;
 }

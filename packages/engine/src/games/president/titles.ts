@@ -1,4 +1,4 @@
-export type Title = 'president' | 'vicePresident' | 'citizen' | 'viceScum' | 'scum';
+type Title = 'president' | 'vicePresident' | 'citizen' | 'viceScum' | 'scum';
 
 const MIN_SEAT_COUNT_FOR_VICE_TITLES = 4;
 

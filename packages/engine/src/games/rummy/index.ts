@@ -1,8 +1,9 @@
 // Rummy, following https://www.pagat.com/rummy/rummy.html, with the opening rules of Rami 51 and of
 // https://www.pagat.com/rummy/scala40.html as house rules.
 // Deviations: a turn may lay any number of melds. The discards are shuffled into a new stock, at
-// most three times, and the round is then blocked. The card just taken may be discarded if it is the last
-// in hand. In Scala 40 any card may be discarded, and the match ends when the first seat is out.
+// most three times, and the round is then blocked. The card just taken may be discarded if it is the
+// last in hand. In Scala 40 any card may be discarded, and the match ends when the first seat
+// reaches the target.
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { describeTable } from './describeTable';

@@ -62,7 +62,7 @@ function listLayOffSelections(view: RummyView): Card[][] {
   return [[requiredCard], ...pairs];
 }
 
-export function listLayOffMoves(view: RummyView): Move[] {
+function listLayOffMoves(view: RummyView): Move[] {
   if (mustOpen(view, view.seatIndex)) return [];
   const tableMelds = getTableMelds(view);
   return listLayOffSelections(view)

@@ -1,5 +1,6 @@
 import { sumBy } from '../../collections/arrays';
-import { createHandItem, getHandValue, listSeatsWithCards } from '../../mechanics/handScores';
+import { listSeatsWithCards } from '../../mechanics/hands';
+import { createHandItem, getHandValue } from '../../mechanics/handScores';
 import { createScoreItem, createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
 import type { Message } from '../../round/message';
 import type { RoundResult, ScoreItem } from '../../round/round';

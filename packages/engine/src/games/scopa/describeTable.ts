@@ -38,9 +38,8 @@ function describeSeat(view: ScopaView, seatIndex: number): SeatDescription {
   if (isTeamRound(view)) {
     return { note: { code: view.rules.options.fifteen ? 'escobaCount' : 'scopaCount', count } };
   }
-  return {
-    note: { code: 'scoreWithSweeps', total: getItem(view.scores, sideIndex), value: count },
-  };
+  const score = getItem(view.scores, sideIndex);
+  return { note: { code: 'scoreWithRoundPoints', count: score, value: count } };
 }
 
 /** A card with one move is played directly, and a card that captures is marked. */

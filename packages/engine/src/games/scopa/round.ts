@@ -1,12 +1,13 @@
 import { filterByRank, type Card } from '../../cards/card';
 import { getItem, repeatItem } from '../../collections/arrays';
-import { createPassedOutResult } from '../../mechanics/redeal';
+import { findNextSeatWithCards } from '../../mechanics/hands';
+import { createRedealResult, getRepeatingDealer } from '../../mechanics/redeal';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { LONG_HOLD_DURATION_MS, emitCall, emitHold } from '../../round/events';
 import type { Message } from '../../round/message';
 import type { Move } from '../../round/move';
 import type { Prompt } from '../../round/round';
-import { findNextSeat, getNextSeat, getSeatSide } from '../../round/seats';
+import { getNextSeat, getSeatSide } from '../../round/seats';
 import { FACE_UP, drawCards, transferCards } from '../../round/transferCards';
 import { STOCK_ZONE, getCards, getHandZone, getSeatHand, getWonZone } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
@@ -55,9 +56,7 @@ export function sweepOpeningLayout(round: ScopaRound): void {
 
 export function dealRound(context: RoundContext<ScopaOptions>): ScopaRound {
   const { options } = context.rules;
-  const dealerIndex = context.previousResult?.isRedeal
-    ? getNextSeat(context, context.dealerIndex, -1)
-    : context.dealerIndex;
+  const dealerIndex = getRepeatingDealer(context);
   const round: ScopaRound = createRound(
     { ...context, dealerIndex },
     {
@@ -80,7 +79,7 @@ function needsRedeal(round: ScopaRound): boolean {
 
 export function getPrompt(round: ScopaRound): Prompt<null> {
   if (needsRedeal(round)) {
-    const result = { ...createPassedOutResult(round, null), headline: { code: 'kingsRedeal' } };
+    const result = createRedealResult(round, null, { code: 'kingsRedeal' });
     return { kind: 'finished', result };
   }
   const seatIndex = round.state.currentSeatIndex;
@@ -88,10 +87,6 @@ export function getPrompt(round: ScopaRound): Prompt<null> {
   return hasCardsLeft
     ? { kind: 'turn', seatIndex }
     : { kind: 'finished', result: scoreRound(round) };
-}
-
-function findNextPlayer(round: ScopaRound, seatIndex: number): number | null {
-  return findNextSeat(round, seatIndex, (index) => getSeatHand(round, index).length > 0);
 }
 
 function describeCapture(seatIndex: number, capturedCards: readonly Card[]): Message {
@@ -111,7 +106,7 @@ function playCard(round: ScopaRound, seatIndex: number, move: Move): void {
   }
 
   const isLastCard =
-    getCards(round, STOCK_ZONE).length === 0 && findNextPlayer(round, seatIndex) === null;
+    getCards(round, STOCK_ZONE).length === 0 && findNextSeatWithCards(round, seatIndex) === null;
   const isScopa = isSweep && !isLastCard;
   if (isScopa) recordSweeps(round, seatIndex, 1);
   collectCards(round, seatIndex, [...capturedCards, card], {
@@ -131,12 +126,12 @@ function collectRemainingCards(round: ScopaRound): void {
 
 export function applyMove(round: ScopaRound, seatIndex: number, move: Move): void {
   playCard(round, seatIndex, move);
-  const needsCards = findNextPlayer(round, seatIndex) === null;
+  const needsCards = findNextSeatWithCards(round, seatIndex) === null;
   if (needsCards && getCards(round, STOCK_ZONE).length > 0) {
     emitHold(round, { caption: { code: 'newHands' } });
     dealCards(round);
   }
-  const nextSeatIndex = findNextPlayer(round, seatIndex);
+  const nextSeatIndex = findNextSeatWithCards(round, seatIndex);
   if (nextSeatIndex === null) collectRemainingCards(round);
   else round.state.currentSeatIndex = nextSeatIndex;
 }

@@ -1,12 +1,13 @@
 // Partnership Spades, following https://www.pagat.com/auctionwhist/spades.html.
 // Deviations: blind nil is a house rule, and only one player of a team may bid it in a round.
+import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, TEAM_COUNT, createRules, type SpadesOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type SpadesOptions } from './rules';
 import type { Bags, SpadesPrivateState, SpadesState } from './state';
 
 export const spades: Game<SpadesState, SpadesOptions, Bags, SpadesPrivateState> = {
@@ -31,7 +32,7 @@ export const spades: Game<SpadesState, SpadesOptions, Bags, SpadesPrivateState> 
   presets: [],
   createRules,
   validateRules: (rules) => validateDeckSize(rules),
-  getSideCount: () => TEAM_COUNT,
+  getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,
   validateMove,

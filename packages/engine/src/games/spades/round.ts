@@ -1,5 +1,6 @@
 import { getSuit, type Card } from '../../cards/card';
 import { getItem, repeatItem } from '../../collections/arrays';
+import { TEAM_COUNT } from '../../mechanics/sideCards';
 import { applyTrickBid, createTrickBidState, isBidding } from '../../mechanics/trickBidding';
 import { collectTrick, countTricks, playToTrick } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -8,7 +9,7 @@ import type { Move } from '../../round/move';
 import type { Prompt } from '../../round/round';
 import { transferCards, transferZone } from '../../round/transferCards';
 import { getHandZone, getSeatHand, type ZoneId } from '../../round/zones';
-import { BLIND_NIL_DEFICIT, NIL_BID, TEAM_COUNT, type SpadesOptions } from './rules';
+import { BLIND_NIL_DEFICIT, NIL_BID, type SpadesOptions } from './rules';
 import { scoreRound } from './scoring';
 import {
   describeBid,

@@ -16,7 +16,6 @@ export const DEFAULT_OPTIONS: SpadesOptions = {
   teamBidCapped: false,
 };
 
-export const TEAM_COUNT = 2;
 export const NIL_BID = 0;
 /** How far a team must trail to bid blind nil. */
 export const BLIND_NIL_DEFICIT = 100;

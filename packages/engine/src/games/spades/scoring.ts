@@ -5,11 +5,12 @@ import {
   omitBlankItems,
   sumScoreItems,
 } from '../../mechanics/scoreItems';
+import { TEAM_COUNT } from '../../mechanics/sideCards';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
 import type { RoundResult, ScoreItem } from '../../round/round';
 import { getSeatSide, listSeats } from '../../round/seats';
-import { NIL_BID, TEAM_COUNT } from './rules';
+import { NIL_BID } from './rules';
 import {
   describeBid,
   getContractProgress,

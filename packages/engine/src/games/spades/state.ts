@@ -1,13 +1,16 @@
 import type { Card } from '../../cards/card';
 import { getItem, sumBy } from '../../collections/arrays';
 import { createRanking, type CardRanking } from '../../mechanics/cardRanking';
+import { TEAM_COUNT } from '../../mechanics/sideCards';
 import { getBid, type TrickBidState } from '../../mechanics/trickBidding';
 import type { Message } from '../../round/message';
 import type { Round, RoundData, SeatView } from '../../round/round';
-import { getNextSeat, getSeatSide, listSideSeats } from '../../round/seats';
+import { getSeatSide, listSideSeats } from '../../round/seats';
 import { defineSeatZone, getCards } from '../../round/zones';
 import { getFixedTrump } from '../../rules/rules';
-import { NIL_BID, TEAM_COUNT, type SpadesOptions } from './rules';
+import { NIL_BID, type SpadesOptions } from './rules';
+
+export { getPartner } from '../../mechanics/sideCards';
 
 /** The bags that each team carries from one round to the next. */
 export type Bags = number[];
@@ -33,10 +36,6 @@ export const getUnseenZone = defineSeatZone('unseen');
 
 export function getRanking(round: RoundData): CardRanking {
   return createRanking(round.rules, getFixedTrump(round.rules));
-}
-
-export function getPartner(round: RoundData, seatIndex: number): number {
-  return getNextSeat(round, seatIndex, TEAM_COUNT);
 }
 
 export function hasUnseenCards(round: RoundData, seatIndex: number): boolean {

@@ -21,6 +21,7 @@ import { transferZone } from '../../round/transferCards';
 import { getHand, getPlayedZone, getSeatHand, getWonZone } from '../../round/zones';
 import { revealAsideCards } from './chien';
 import {
+  findExcusePlayer,
   getCalledCard,
   getRanking,
   getWinningBid,
@@ -90,8 +91,7 @@ function getLastTrickRanking(round: TarotRound): CardRanking {
 }
 
 function returnExcuse(round: TarotRound): void {
-  const { cards, seatIndexes } = round.state.trick;
-  const seatIndex = seatIndexes[cards.indexOf(EXCUSE)];
+  const seatIndex = findExcusePlayer(round.state.trick);
   if (seatIndex === undefined) return;
   emitHold(round, { highlightedCards: [EXCUSE], caption: { code: 'keepsExcuse', seatIndex } });
   transferZone(round, getPlayedZone(seatIndex), getWonZone(seatIndex));

@@ -21,7 +21,7 @@ import {
 } from './state';
 
 /** For a row of cards that the other players see once and need to remember. */
-export const ROW_HOLD_DURATION_MS = 3500;
+const ROW_HOLD_DURATION_MS = 3500;
 
 export function isChienTaken(round: TarotData): boolean {
   const { contract } = getWinningBid(round);
@@ -29,7 +29,7 @@ export function isChienTaken(round: TarotData): boolean {
 }
 
 /** Returns the zone of the cards set aside: beside the taker, or a defender in a garde contre. */
-export function findAsideZone(round: TarotData): ZoneId {
+function findAsideZone(round: TarotData): ZoneId {
   const { takerIndex, contract } = getWinningBid(round);
   return getAsideZone(contract === 'gardeContre' ? getNextSeat(round, takerIndex) : takerIndex);
 }

@@ -9,13 +9,14 @@ import {
   CHIEN_ZONE,
   OUDLERS,
   PETIT,
+  findExcusePlayer,
   getWinningBid,
   hasWonEveryTrick,
   isAttacker,
   type TarotData,
 } from './state';
 
-export type Side = 'attack' | 'defence';
+type Side = 'attack' | 'defence';
 
 /** Everything that the score of a contract depends on. */
 export interface DealOutcome {
@@ -47,10 +48,6 @@ function getSide(round: TarotData, seatIndex: number): Side {
 function findSlamSide(round: TarotData): Side | null {
   const { winnerIndex } = getLastItem(round.state.completedTricks);
   return hasWonEveryTrick(round, winnerIndex) ? getSide(round, winnerIndex) : null;
-}
-
-function findExcusePlayer(trick: CompletedTrick): number | undefined {
-  return trick.seatIndexes[trick.cards.indexOf(EXCUSE)];
 }
 
 /** The Excuse stays with its side, but changes sides on the last trick of a deal with no slam. */

@@ -1,6 +1,6 @@
 import { EXCUSE, filterBySuit, type Card } from '../../cards/card';
 import { getItem, repeatItem } from '../../collections/arrays';
-import { createPassedOutResult } from '../../mechanics/redeal';
+import { createRedealResult } from '../../mechanics/redeal';
 import { createTrickState } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
@@ -60,10 +60,10 @@ export function getPrompt(round: TarotRound): Prompt<null> {
   const { phase, petitSecSeatIndex, currentSeatIndex: seatIndex, completedTricks } = round.state;
   if (petitSecSeatIndex !== null) {
     const headline = { code: 'petitSec', seatIndex: petitSecSeatIndex };
-    return { kind: 'finished', result: { ...createPassedOutResult(round, null), headline } };
+    return { kind: 'finished', result: createRedealResult(round, null, headline) };
   }
   if (phase === 'bidding' && isAuctionOver(round)) {
-    return { kind: 'finished', result: createPassedOutResult(round, null) };
+    return { kind: 'finished', result: createRedealResult(round, null) };
   }
   if (phase === 'playing' && getSeatHand(round, seatIndex).length === 0) {
     return { kind: 'finished', result: scoreRound(round) };

@@ -34,7 +34,7 @@ interface Payment {
   amount: number;
 }
 
-export interface Attack {
+interface Attack {
   seatCount: number;
   takerIndex: number;
   /** Null, or the taker, where the taker plays alone. */

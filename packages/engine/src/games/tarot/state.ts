@@ -1,14 +1,14 @@
 import { EXCUSE, type Card, type Rank, type Suit } from '../../cards/card';
 import { createRanking, type CardRanking } from '../../mechanics/cardRanking';
-import type { TrickState } from '../../mechanics/tricks';
+import type { Trick, TrickState } from '../../mechanics/tricks';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import { getNextSeat } from '../../round/seats';
 import { defineSeatZone, getHand, type ZoneId } from '../../round/zones';
 import type { Contract, Misere, Poignee, TarotOptions } from './rules';
 
-export type TarotPhase = 'bidding' | 'calling' | 'discarding' | 'announcing' | 'playing';
+type TarotPhase = 'bidding' | 'calling' | 'discarding' | 'announcing' | 'playing';
 
-export interface WinningBid {
+interface WinningBid {
   takerIndex: number;
   contract: Contract;
 }
@@ -55,6 +55,10 @@ export function getRanking(round: RoundData): CardRanking {
 
 export function isOudler(card: Card): boolean {
   return OUDLERS.includes(card);
+}
+
+export function findExcusePlayer(trick: Trick): number | undefined {
+  return trick.seatIndexes[trick.cards.indexOf(EXCUSE)];
 }
 
 /** Returns the seat that speaks first and, unless a slam is announced, leads. */

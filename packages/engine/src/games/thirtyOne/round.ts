@@ -95,7 +95,7 @@ function swapCard(round: ThirtyOneRound, seatIndex: number, card: Card, tableCar
   round.state.caption = { code: 'tookDiscard', seatIndex, card: tableCard };
 }
 
-function knock(round: ThirtyOneRound, seatIndex: number): void {
+function applyKnock(round: ThirtyOneRound, seatIndex: number): void {
   const { state } = round;
   state.knockerIndex = seatIndex;
   state.passedSeatIndexes = [];
@@ -137,7 +137,7 @@ function playTurn(round: ThirtyOneRound, seatIndex: number, move: Move): void {
   const { action, cards, targetCards = [] } = move;
   if (action === 'play') swapCard(round, seatIndex, getItem(cards, 0), getItem(targetCards, 0));
   else if (action === 'draw') swapAll(round, seatIndex);
-  else if (action === 'declare') knock(round, seatIndex);
+  else if (action === 'declare') applyKnock(round, seatIndex);
   else passTurn(round, seatIndex);
   if (isShowdownOver(round)) return;
 

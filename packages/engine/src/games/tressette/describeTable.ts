@@ -5,20 +5,15 @@ import { getSeatSide, listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
 import { describePlayableHand } from '../../table/describeHand';
+import { STOCK_AREA } from '../../table/describeStock';
 import { describeTrickPlay } from '../../table/describeTrick';
-import type {
-  SeatDescription,
-  Selection,
-  TableArea,
-  TableDescription,
-} from '../../table/tableDescription';
+import type { SeatDescription, Selection, TableDescription } from '../../table/tableDescription';
 import { canSignal, createSignalMove, validateMove } from './legalMoves';
 import { THIRDS_PER_POINT } from './rules';
 import { SIGNALS, findCurrentSignal, getRanking, type TressetteView } from './state';
 
 const SIGNAL_PICKER_ID = 'signal';
 const NO_SIGNAL = 'noSignal';
-const STOCK_AREA: TableArea = { kind: 'stack', zoneId: STOCK_ZONE, showsCount: true };
 /** Message codes, indexed by the number of thirds. */
 const FRACTION_CODES = ['noThirds', 'oneThird', 'twoThirds'];
 

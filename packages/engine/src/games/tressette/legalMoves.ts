@@ -7,16 +7,14 @@ import {
   type Restriction,
 } from '../../mechanics/restrictions';
 import { isTeamRound } from '../../mechanics/sideCards';
-import { createFollowSuitRestriction, getLedSuit } from '../../mechanics/tricks';
+import { listFollowSuitRestrictions } from '../../mechanics/tricks';
 import type { MoveRejection } from '../../round/message';
 import { createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
 import { SIGNALS, getRanking, type Signal, type TressetteView } from './state';
 
 function listRestrictions(view: TressetteView): Restriction[] {
-  const ranking = getRanking(view);
-  const ledSuit = getLedSuit(view.state.trick, ranking);
-  return ledSuit === null ? [] : [createFollowSuitRestriction(ledSuit, ranking)];
+  return listFollowSuitRestrictions(view.state.trick, getRanking(view));
 }
 
 export function listPlayableCards(view: TressetteView): readonly Card[] {

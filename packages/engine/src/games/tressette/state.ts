@@ -12,7 +12,7 @@ import type { TressetteOptions } from './rules';
 export const SIGNALS = ['busso', 'striscio', 'volo'] as const;
 export type Signal = (typeof SIGNALS)[number];
 
-export interface GivenSignal {
+interface GivenSignal {
   signal: Signal;
   seatIndex: number;
   suit: CardSuit;

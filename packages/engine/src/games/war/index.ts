@@ -1,6 +1,7 @@
 // War, following https://www.pagat.com/war/war.html.
 // Deviations: won cards are shuffled when the pile runs out, because most games never end with a
-// fixed pick-up order, and the match stops at a battle limit, where most cards wins.
+// fixed pick-up order, and the match stops at a battle limit, where most cards wins. If both seats
+// run out on a tie, they take their cards back and play on, instead of drawing the match.
 import { yieldMove } from '../../bots/bot';
 import { UNAVAILABLE_MOVE } from '../../mechanics/restrictions';
 import { validateDeckSize } from '../../rules/validateDeckSize';

@@ -1,4 +1,5 @@
 import { excludeItems, getItem, getLastItem } from '../../collections/arrays';
+import { findSoleLeader } from '../../mechanics/sideCards';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitHold } from '../../round/events';
 import type { Prompt } from '../../round/round';
@@ -17,6 +18,9 @@ import type { WarOptions } from './rules';
 import { countReserveCards, getPileZone, type WarRound } from './state';
 
 const WAR_RESULT_HOLD_MS = 1500;
+/** The cards that each seat plays face down in a war, without and with `threeFaceDown`. */
+const DEFAULT_STAKE_SIZE = 1;
+const LARGE_STAKE_SIZE = 3;
 
 export function dealRound(context: RoundContext<WarOptions>): WarRound {
   const round: WarRound = createRound(context, {
@@ -47,15 +51,15 @@ function playTopCard(round: WarRound, seatIndex: number, options?: TransferOptio
 }
 
 function flipCard(round: WarRound, seatIndex: number): void {
-  const warStake = round.rules.options.threeFaceDown ? 3 : 1;
+  const stakeSize = round.rules.options.threeFaceDown ? LARGE_STAKE_SIZE : DEFAULT_STAKE_SIZE;
   // A seat that is short of cards stakes fewer, so that its last card is the one turned up.
   const spareCardCount = countReserveCards(round, seatIndex) - 1;
-  const faceDownCount = round.state.isAtWar ? Math.min(warStake, spareCardCount) : 0;
+  const faceDownCount = round.state.isAtWar ? Math.min(stakeSize, spareCardCount) : 0;
   for (let index = 0; index < faceDownCount; index += 1) playTopCard(round, seatIndex);
   playTopCard(round, seatIndex, FACE_UP);
 }
 
-function listSeatsWithCards(round: WarRound): number[] {
+function listSeatsWithReserve(round: WarRound): number[] {
   return listSeats(round).filter((seatIndex) => countReserveCards(round, seatIndex) > 0);
 }
 
@@ -67,7 +71,7 @@ function endBattle(round: WarRound, winnerIndex: number | null): void {
   }
   state.battleCount += 1;
   state.isAtWar = false;
-  const seatIndexes = listSeatsWithCards(round);
+  const seatIndexes = listSeatsWithReserve(round);
   const isOver = state.battleCount >= rules.options.matchLength || seatIndexes.length === 1;
   state.flippingSeatIndexes = isOver ? [] : seatIndexes;
 }
@@ -76,7 +80,7 @@ function startWar(round: WarRound): void {
   emitHold(round, { caption: { code: 'war' } });
   round.state.isAtWar = true;
   // A seat without cards fights on with the card that it turned last.
-  round.state.flippingSeatIndexes = listSeatsWithCards(round);
+  round.state.flippingSeatIndexes = listSeatsWithReserve(round);
   if (round.state.flippingSeatIndexes.length === 0) endBattle(round, null);
 }
 
@@ -84,9 +88,8 @@ function resolveBattle(round: WarRound): void {
   const playedCards = listSeats(round).map((index) => getCards(round, getPlayedZone(index)));
   const topCards = playedCards.map(getLastItem);
   const strengths = topCards.map((card) => getRankStrength(round.rules, card));
-  const bestStrength = Math.max(...strengths);
-  const winnerIndex = strengths.indexOf(bestStrength);
-  if (winnerIndex !== strengths.lastIndexOf(bestStrength)) {
+  const winnerIndex = findSoleLeader(strengths);
+  if (winnerIndex === null) {
     startWar(round);
     return;
   }

@@ -15,6 +15,10 @@ export const belote: GameText = {
     },
     ...BELOTE_CARD_RULES,
     {
+      title: 'Undertrumping',
+      body: 'If you can’t follow suit and can’t beat an opponent’s trump, you must still play a lower trump if you have one. A house rule lets you discard instead.',
+    },
+    {
       title: 'Scoring',
       body: 'If the takers score more than the defenders, each side keeps its points. If they score less, the defenders get everything but the takers’ belote. A tie is a litige: the defenders score, and the takers’ points go to whoever wins the next round.',
     },
@@ -24,7 +28,7 @@ export const belote: GameText = {
     },
     {
       title: 'Two or three players',
-      body: 'Everyone plays alone. Two players get six cards and then three more, and the rest stay hidden. Three players leave out the sevens and eights, and the taker must beat each opponent; otherwise the best opponent gets the taker’s points.',
+      body: 'Everyone plays alone. Two players get six cards and then three more, and the rest stay hidden, so a round holds fewer than 162 points. Three players leave out the sevens and eights, and the taker must beat each opponent; otherwise the best opponent gets the taker’s points.',
     },
   ],
   appHandles: [

@@ -22,8 +22,6 @@ export const UNDERTRUMP_OPTION: OptionText = {
 };
 
 export const BELOTE_MESSAGES: GameText['messages'] = {
-  mustTrump: 'You must play a trump',
-  mustOvertrump: 'You must play a higher trump',
   mustUndertrump: 'You must trump, even lower',
   belote: 'Belote',
   rebelote: 'Rebelote',

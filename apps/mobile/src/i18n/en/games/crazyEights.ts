@@ -106,7 +106,6 @@ export const crazyEights: GameText = {
     nothingToDraw: 'There is nothing left to draw',
     mustPlayOrDraw: 'Play a card or draw',
     mustPlayAfterDraw: 'You have a card that fits, so play it',
-    playedCard: '{{player}} played the {{card}}',
     namedSuit: '{{player}} named {{suitIcon}} {{suit}}',
     drewCards_one: '{{player}} drew a card',
     drewCards_other: '{{player}} drew {{count}} cards',

@@ -6,7 +6,7 @@ export const cribbage: GameText = {
   rules: [
     {
       title: 'Goal',
-      body: 'Be first to peg 121 points. The game stops the moment someone gets there, even in the middle of a hand. Two or three play alone; four play as two teams.',
+      body: 'Be first to peg 121 points, or 61 in a short game. The game stops the moment someone gets there, even in the middle of a hand. Two or three play alone; four play as two teams.',
     },
     {
       title: 'The crib',
@@ -57,8 +57,8 @@ export const cribbage: GameText = {
   messages: {
     crib: 'Crib',
     starter: 'Starter',
-    ready: 'Ready',
-    score: '{{value}} pts',
+    score_one: '{{count}} pt',
+    score_other: '{{count}} pts',
     scoreAndGame: '{{value}} · 1 game',
     count: 'Count {{value}}',
     cribOf: '{{player}}’s crib',
@@ -73,7 +73,6 @@ export const cribbage: GameText = {
     toOtherCrib: 'Give to their crib',
     starterCut: 'The starter is the {{card}}',
     playOnto: 'The count is {{value}}',
-    playedCard: '{{player}} played the {{card}}',
     noCardFits: 'Every card would pass {{total}}',
     sayGo: 'Say “Go”',
     saidGo: '{{player}} said “Go”',

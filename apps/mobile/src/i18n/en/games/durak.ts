@@ -10,7 +10,7 @@ export const durak: GameText = {
     },
     {
       title: 'The deal',
-      body: 'The deck has 36 cards, from six up to ace. Everyone gets six, and the card under the stock shows the trump suit. The lowest trump attacks first. In later rounds the durak deals and the next player attacks.',
+      body: 'The deck has 36 cards, from six up to ace. Everyone gets six, and the card under the stock shows the trump suit. The lowest trump attacks first. In later rounds the durak deals, and the player on their left attacks first.',
     },
     {
       title: 'Attack and defence',

@@ -75,7 +75,6 @@ export const ginRummy: GameText = {
     knockOrDiscard: 'End the round, or play on',
     layOffCards: 'Add your cards to their melds',
     nothingToLayOff: 'Nothing worth laying off',
-    knock: 'Knock',
     knockWith: 'Knock with {{value}}',
     showHand: 'Show your hand',
     layOffAndShow_one: 'Lay off 1 card and show',

@@ -55,7 +55,6 @@ export const golf: GameText = {
   presets: {},
   messages: {
     drawn: 'Drawn',
-    draw: 'Draw',
     knockedNote: 'Knocked',
     lastTurns: 'Last turns',
     showing: 'You show {{value}}',

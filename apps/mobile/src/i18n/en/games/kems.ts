@@ -63,7 +63,6 @@ export const kems: GameText = {
     wave: '👋',
     ownSignal: 'Signal {{term}}',
     choosingSignals: 'Teams are picking signals',
-    ready: 'Ready',
     chooseSignal: 'Pick your secret signal',
     onlyPartnerKnows: 'Only {{player}} will know it',
     partnerChose: '{{player}} suggests {{term}}',

@@ -18,7 +18,7 @@ export const rummy: GameText = {
     },
     {
       title: 'Your turn',
-      body: 'Draw from the stock or take the top discard. Lay down any melds you like, and lay off cards by adding them to anyone’s melds. Then discard one card, but not the one you just took from the discards.',
+      body: 'Draw from the stock or take the top discard. Lay down any melds you like, and lay off cards by adding them to anyone’s melds. Then discard one card, but not the one you just took from the discards, unless it is your last.',
     },
     {
       title: 'Going out',
@@ -26,7 +26,7 @@ export const rummy: GameText = {
     },
     {
       title: 'When the stock runs out',
-      body: 'The discards are shuffled into a new stock. After three reshuffles the round is blocked instead, and the lowest hand scores the difference from each of the others.',
+      body: 'The discards are shuffled into a new stock. If it runs out again after three reshuffles, the round is blocked, and the lowest hand scores the difference from each of the others.',
     },
     {
       title: 'Jokers',

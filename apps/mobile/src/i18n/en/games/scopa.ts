@@ -72,7 +72,6 @@ export const scopa: GameText = {
     cardsToDeal_other: '{{count}} cards to deal',
     lastHand: 'Last hand',
     scopone: 'Scopone',
-    scoreWithSweeps: '{{total}} pts · {{signedValue}}',
     scopaCount_one: '{{count}} scopa',
     scopaCount_other: '{{count}} scope',
     escobaCount_one: '{{count}} escoba',

@@ -138,8 +138,6 @@ export const tarot: GameText = {
     courtMisere: 'no courts',
     doubleMisere: 'Two misères',
 
-    mustTrump: 'You must play a trump',
-    mustOvertrump: 'You must play a higher trump',
     cannotLeadCalledSuit: 'Only the called {{rank}} may open in {{suit}}',
     lastChanceForExcuse: 'Last chance to save the Excuse',
     keepsExcuse: '{{player}} keeps the Excuse',

@@ -18,7 +18,7 @@ export const war: GameText = {
     },
     {
       title: 'Running out',
-      body: 'When your pile is empty, the cards you have won are shuffled into a new one. If you run short during a war, your last card is turned up and fights to the end of it.',
+      body: 'When your pile is empty, the cards you have won are shuffled into a new one. If you run short during a war, your last card is turned up and fights to the end of it. If you both run out on a tie, you each take your cards back.',
     },
   ],
   appHandles: [
