@@ -1,11 +1,12 @@
 import { createTestRound, getTestResult } from '../../../test/createTestRound';
+import { createWonZones } from '../../../test/createWonZones';
 import { briscola } from '.';
 
 const ROUND_SUITS = 'AD 3D KD ND JD AH 3H KH NH JH';
 const LONG_SUITS = 'AS 3S KS NS JS AC 3C KC NC JC';
 
 function scoreWonCards(wonCards, matchLength) {
-  const zones = Object.fromEntries(wonCards.map((cards, index) => [`won:${index}`, cards]));
+  const zones = createWonZones(wonCards);
   const setup = { seatCount: wonCards.length, zones, options: { matchLength } };
   return getTestResult(briscola, createTestRound(briscola, setup));
 }

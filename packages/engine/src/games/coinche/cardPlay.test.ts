@@ -14,6 +14,12 @@ function createViewAfter(trump, [first, second = '', third = '', fourth = ''], c
   return createSeatView(round, round.state.currentSeatIndex);
 }
 
+test('a discarded king does not beat a led jack of another plain suit', () => {
+  const view = createViewAfter('H', ['JS', 'KD', '7S', '8S'], 'JS KD 7S 8S');
+
+  expect(view.state.completedTricks[0].winnerIndex).toBe(0);
+});
+
 test('a seat that cannot overtrump may discard', () => {
   const view = createViewAfter('H', ['AS', 'AH', '7H AC'], 'AS AH');
 

@@ -7,17 +7,17 @@ function createPosition({ hand, discard = '5H', stock = '3C 4C', ...setup }) {
   return createTestRound(crazyEights, { hands: [hand, 'KC'], zones: { discard, stock }, ...setup });
 }
 
-const validate = (round, move) => validateTestMove(crazyEights, round, move);
+const validateMove = (round, move) => validateTestMove(crazyEights, round, move);
 
 test.each([
   ['the same suit', '9H'],
   ['the same rank', '5S'],
 ])('accepts a card of %s', (_title, card) => {
-  expect(validate(createPosition({ hand: '9H 5S' }), createPlayMove(card))).toBeNull();
+  expect(validateMove(createPosition({ hand: '9H 5S' }), createPlayMove(card))).toBeNull();
 });
 
 test('rejects a card that matches neither the suit nor the rank', () => {
-  expect(validate(createPosition({ hand: '9H 6S' }), createPlayMove('6S'))).toEqual({
+  expect(validateMove(createPosition({ hand: '9H 6S' }), createPlayMove('6S'))).toEqual({
     code: 'matchSuitOrRank',
     suit: 'H',
     rank: '5',
@@ -27,37 +27,42 @@ test('rejects a card that matches neither the suit nor the rank', () => {
 test('accepts an eight on any card', () => {
   const move = { ...createPlayMove('8S'), suit: 'D' };
 
-  expect(validate(createPosition({ hand: '8S 6S' }), move)).toBeNull();
+  expect(validateMove(createPosition({ hand: '8S 6S' }), move)).toBeNull();
 });
 
 test('rejects an eight that names no suit', () => {
   const round = createPosition({ hand: '8S 6S' });
 
-  expect(validate(round, createPlayMove('8S'))).toEqual({ code: 'mustNameSuit' });
+  expect(validateMove(round, createPlayMove('8S'))).toEqual({ code: 'mustNameSuit' });
 });
 
 test('needs no suit for an eight that is the last card', () => {
-  expect(validate(createPosition({ hand: '8S' }), createPlayMove('8S'))).toBeNull();
+  expect(validateMove(createPosition({ hand: '8S' }), createPlayMove('8S'))).toBeNull();
 });
 
 test('rejects the printed suit of an eight that named another', () => {
   const round = createPosition({ hand: '9H 6S', discard: '8H', state: { namedSuit: 'S' } });
 
-  expect(validate(round, createPlayMove('9H'))).toEqual({ code: 'matchNamedSuit', suit: 'S' });
+  expect(validateMove(round, createPlayMove('9H'))).toEqual({
+    code: 'matchNamedSuit',
+    suit: 'S',
+  });
 });
 
 test('accepts a draw from a hand that could play', () => {
-  expect(validate(createPosition({ hand: '9H' }), DRAW_MOVE)).toBeNull();
+  expect(validateMove(createPosition({ hand: '9H' }), DRAW_MOVE)).toBeNull();
 });
 
 test('rejects a pass while a card can be drawn', () => {
-  expect(validate(createPosition({ hand: '6S' }), PASS_MOVE)).toEqual({ code: 'mustPlayOrDraw' });
+  expect(validateMove(createPosition({ hand: '6S' }), PASS_MOVE)).toEqual({
+    code: 'mustPlayOrDraw',
+  });
 });
 
 test('rejects a draw when the stock is empty and only the top discard remains', () => {
   const round = createPosition({ hand: '6S', stock: '' });
 
-  expect(validate(round, DRAW_MOVE)).toEqual({ code: 'nothingToDraw' });
+  expect(validateMove(round, DRAW_MOVE)).toEqual({ code: 'nothingToDraw' });
 });
 
 test('rejects an eight in answer to a draw two', () => {
@@ -68,7 +73,7 @@ test('rejects an eight in answer to a draw two', () => {
     state: { pendingDrawCount: 2 },
   });
 
-  expect(validate(round, { ...createPlayMove('8S'), suit: 'S' })).toEqual({
+  expect(validateMove(round, { ...createPlayMove('8S'), suit: 'S' })).toEqual({
     code: 'stackOrDraw',
     rank: '2',
     value: 2,
@@ -84,19 +89,19 @@ describe('when the drawn card may be played', () => {
   }
 
   test('accepts the drawn card', () => {
-    expect(validate(drawCard(), createPlayMove('4H'))).toBeNull();
+    expect(validateMove(drawCard(), createPlayMove('4H'))).toBeNull();
   });
 
   test('rejects another matching card', () => {
-    expect(validate(drawCard(), createPlayMove('9H'))).toEqual({ code: 'onlyDrawnCard' });
+    expect(validateMove(drawCard(), createPlayMove('9H'))).toEqual({ code: 'onlyDrawnCard' });
   });
 
   test('accepts keeping the card', () => {
-    expect(validate(drawCard(), PASS_MOVE)).toBeNull();
+    expect(validateMove(drawCard(), PASS_MOVE)).toBeNull();
   });
 
   test('rejects a second draw', () => {
-    expect(validate(drawCard(), DRAW_MOVE)).toEqual({ code: 'alreadyDrawn' });
+    expect(validateMove(drawCard(), DRAW_MOVE)).toEqual({ code: 'alreadyDrawn' });
   });
 });
 
@@ -105,17 +110,17 @@ test('rejects a pass after drawing until a card fits', () => {
   const round = createPosition({ hand: '6S', stock: '3C 4H', options });
   playTestMove(crazyEights, round, DRAW_MOVE);
 
-  expect(validate(round, PASS_MOVE)).toEqual({ code: 'mustPlayAfterDraw' });
+  expect(validateMove(round, PASS_MOVE)).toEqual({ code: 'mustPlayAfterDraw' });
 });
 
 test('treats the jack as wild with German cards', () => {
   const round = createPosition({ hand: 'JS 9S', discard: '10H', options: { cardSet: 'german' } });
 
-  expect(validate(round, { ...createPlayMove('JS'), suit: 'S' })).toBeNull();
+  expect(validateMove(round, { ...createPlayMove('JS'), suit: 'S' })).toBeNull();
 });
 
 test('does not treat the eight as wild with German cards', () => {
   const round = createPosition({ hand: '8S 9S', discard: '10H', options: { cardSet: 'german' } });
 
-  expect(validate(round, createPlayMove('8S')).code).toBe('matchSuitOrRank');
+  expect(validateMove(round, createPlayMove('8S')).code).toBe('matchSuitOrRank');
 });

@@ -12,7 +12,7 @@ import { BIG_GIN_MOVE, createKnockMove } from './legalMoves';
 
 const THREE_MELDS = '4H 5H 6H 9S 9D 9C JS QS KS';
 
-const validate = (round, move) => validateTestMove(ginRummy, round, move);
+const validateMove = (round, move) => validateTestMove(ginRummy, round, move);
 
 function createDiscardPosition({ hand, stock = '2D 3D 4D', options = {}, state = {} }) {
   return createTestRound(ginRummy, {
@@ -32,7 +32,9 @@ describe('the first upcard', () => {
   }
 
   test('must be taken or passed before anyone draws from the stock', () => {
-    expect(validate(createOffer(0), DRAW_STOCK_MOVE)).toEqual({ code: 'takeUpcardOrPass' });
+    expect(validateMove(createOffer(0), DRAW_STOCK_MOVE)).toEqual({
+      code: 'takeUpcardOrPass',
+    });
   });
 
   test('goes to the dealer once the other seat passes', () => {
@@ -40,7 +42,9 @@ describe('the first upcard', () => {
   });
 
   test('cannot be taken after both seats pass', () => {
-    expect(validate(createOffer(2), TAKE_DISCARD_MOVE)).toEqual({ code: 'upcardRefused' });
+    expect(validateMove(createOffer(2), TAKE_DISCARD_MOVE)).toEqual({
+      code: 'upcardRefused',
+    });
   });
 
   test('leaves the first stock card to the non-dealer after both seats pass', () => {
@@ -51,7 +55,7 @@ describe('the first upcard', () => {
     const round = createOffer(0);
     playTestMove(ginRummy, round, TAKE_DISCARD_MOVE);
 
-    expect(validate(round, createPlayMove('QH'))).toEqual({ code: 'cardJustTaken' });
+    expect(validateMove(round, createPlayMove('QH'))).toEqual({ code: 'cardJustTaken' });
   });
 });
 
@@ -59,13 +63,13 @@ describe('a knock', () => {
   test('is accepted with 10 deadwood', () => {
     const round = createDiscardPosition({ hand: `${THREE_MELDS} 10C KD` });
 
-    expect(validate(round, createKnockMove('KD'))).toBeNull();
+    expect(validateMove(round, createKnockMove('KD'))).toBeNull();
   });
 
   test('is rejected with 11 deadwood', () => {
     const round = createDiscardPosition({ hand: '4H 5H 6H 7H 8H JS QS KS AC 10C KD' });
 
-    expect(validate(round, createKnockMove('KD'))).toEqual({
+    expect(validateMove(round, createKnockMove('KD'))).toEqual({
       code: 'tooMuchDeadwood',
       value: 11,
       total: 10,
@@ -76,7 +80,7 @@ describe('a knock', () => {
     const state = { takenCard: 'KD' };
     const round = createDiscardPosition({ hand: `${THREE_MELDS} 2C KD`, state });
 
-    expect(validate(round, createKnockMove('KD'))).toEqual({ code: 'cardJustTaken' });
+    expect(validateMove(round, createKnockMove('KD'))).toEqual({ code: 'cardJustTaken' });
   });
 
   test.each([
@@ -90,7 +94,7 @@ describe('a knock', () => {
       state: { firstUpcard },
     });
 
-    expect(validate(round, createKnockMove('KD'))).toEqual(expectedRejection);
+    expect(validateMove(round, createKnockMove('KD'))).toEqual(expectedRejection);
   });
 });
 
@@ -98,7 +102,7 @@ describe('big gin', () => {
   test('is rejected without the house rule', () => {
     const round = createDiscardPosition({ hand: `${THREE_MELDS} 7H 8H` });
 
-    expect(validate(round, BIG_GIN_MOVE)).toEqual({ code: 'selectOneDiscard' });
+    expect(validateMove(round, BIG_GIN_MOVE)).toEqual({ code: 'selectOneDiscard' });
   });
 
   test('is rejected with any deadwood', () => {
@@ -107,7 +111,7 @@ describe('big gin', () => {
       options: { bigGin: true },
     });
 
-    expect(validate(round, BIG_GIN_MOVE)).toEqual({ code: 'notBigGin' });
+    expect(validateMove(round, BIG_GIN_MOVE)).toEqual({ code: 'notBigGin' });
   });
 });
 

@@ -13,7 +13,13 @@ const THREE_MELDS = '4H 5H 6H 9S 9D 9C JS QS KS';
 const HEART_RUN_INDEX = 0;
 
 /** Seat 0 holds three melds and `extraCards`, and by default knocks by discarding KD. */
-function knock({ extraCards, defender, move = createKnockMove('KD'), options = {}, state = {} }) {
+function playKnock({
+  extraCards,
+  defender,
+  move = createKnockMove('KD'),
+  options = {},
+  state = {},
+}) {
   const round = createTestRound(ginRummy, {
     hands: [`${THREE_MELDS} ${extraCards}`, defender],
     zones: { stock: '2D 3D 4D', discard: 'QH' },
@@ -25,13 +31,13 @@ function knock({ extraCards, defender, move = createKnockMove('KD'), options = {
 }
 
 function scoreKnock(setup) {
-  const round = knock(setup);
+  const round = playKnock(setup);
   if (round.state.phase === 'layOff') playTestMove(ginRummy, round, SHOW_HAND_MOVE);
   return getTestResult(ginRummy, round);
 }
 
 test('the knocker discards face down', () => {
-  const round = knock({ extraCards: '5C KD', defender: 'KC' });
+  const round = playKnock({ extraCards: '5C KD', defender: 'KC' });
 
   expect(createSeatView(round, 1).zones.discard).toEqual(['QH', '?']);
 });
@@ -40,13 +46,13 @@ describe('a lay-off', () => {
   const layOffHeart = (card) => createLayOffMove([card], HEART_RUN_INDEX);
 
   test('is rejected while a gap separates it from the run', () => {
-    const round = knock({ extraCards: '5C KD', defender: '7H 8H KC' });
+    const round = playKnock({ extraCards: '5C KD', defender: '7H 8H KC' });
 
     expect(validateTestMove(ginRummy, round, layOffHeart('8H')).code).toBe('doesNotFitMeld');
   });
 
   test('is accepted once an earlier one has extended the run', () => {
-    const round = knock({ extraCards: '5C KD', defender: '7H 8H KC' });
+    const round = playKnock({ extraCards: '5C KD', defender: '7H 8H KC' });
 
     playTestMove(ginRummy, round, layOffHeart('7H'));
 

@@ -1,4 +1,5 @@
 import { createTestRound, getTestResult } from '../../../test/createTestRound';
+import { createWonZones } from '../../../test/createWonZones';
 import { hearts } from '.';
 
 const LOW_HEARTS = '2H 3H 4H 5H 6H 7H 8H 9H 10H';
@@ -6,7 +7,7 @@ const HIGH_HEARTS = 'JH QH KH AH';
 const ALL_HEARTS = `${LOW_HEARTS} ${HIGH_HEARTS}`;
 
 function scoreWonCards(wonCards, options) {
-  const zones = Object.fromEntries(wonCards.map((cards, index) => [`won:${index}`, cards]));
+  const zones = createWonZones(wonCards);
   const round = createTestRound(hearts, { zones, options, state: { passingSeatIndexes: [] } });
   return getTestResult(hearts, round);
 }

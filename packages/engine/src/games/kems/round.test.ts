@@ -103,6 +103,15 @@ describe('a swap', () => {
     expect(getSeatHand(round, 0)).toEqual(['3S', '4S', '5S', '9H']);
   });
 
+  test('for another card succeeds after the first', () => {
+    const round = createPlayingRound();
+    playTestMove(kems, round, createSwapMove('2S', '9H'), 0);
+
+    playTestMove(kems, round, createSwapMove('2H', '10S'), 1);
+
+    expect(getCards(round, 'center')).toEqual(['9S', '2S', '2H', '10H']);
+  });
+
   test('for a card that has just been taken is rejected', () => {
     const round = createPlayingRound();
     playTestMove(kems, round, createSwapMove('2S', '9H'), 0);

@@ -18,8 +18,8 @@ function createPosition({ hand, discard = '2D', meld0 = '', options = {}, state 
   return createTestRound(rummy, { hands: [hand, '6D'], zones, options, state });
 }
 
-const validate = (round, move) => validateTestMove(rummy, round, move);
-const validateMeld = (round, cards) => validate(round, createMeldMove(parseCards(cards)));
+const validateMove = (round, move) => validateTestMove(rummy, round, move);
+const validateMeld = (round, cards) => validateMove(round, createMeldMove(parseCards(cards)));
 
 describe('a turn', () => {
   test('starts with a draw', () => {
@@ -31,27 +31,27 @@ describe('a turn', () => {
   test('has only one draw', () => {
     const round = createPosition({ hand: '7H 9C' });
 
-    expect(validate(round, DRAW_STOCK_MOVE)).toEqual({ code: 'alreadyDrawn' });
+    expect(validateMove(round, DRAW_STOCK_MOVE)).toEqual({ code: 'alreadyDrawn' });
   });
 
   test('cannot discard the card just taken from the discards', () => {
     const round = createPosition({ hand: '7H 9C', state: {} });
     playTestMove(rummy, round, TAKE_DISCARD_MOVE);
 
-    expect(validate(round, createPlayMove('2D'))).toEqual({ code: 'cardJustTaken' });
+    expect(validateMove(round, createPlayMove('2D'))).toEqual({ code: 'cardJustTaken' });
   });
 
   test('can discard the card just taken if it is the last in hand', () => {
     const round = createPosition({ hand: '9C', state: { hasDrawn: true, takenCard: '9C' } });
 
-    expect(validate(round, createPlayMove('9C'))).toBeNull();
+    expect(validateMove(round, createPlayMove('9C'))).toBeNull();
   });
 
   test('can discard the card just drawn from the stock', () => {
     const round = createPosition({ hand: '7H 9C', state: {} });
     playTestMove(rummy, round, DRAW_STOCK_MOVE);
 
-    expect(validate(round, createPlayMove('4D'))).toBeNull();
+    expect(validateMove(round, createPlayMove('4D'))).toBeNull();
   });
 });
 
@@ -80,7 +80,7 @@ describe('melding', () => {
   test('rejects a lay-off that does not fit', () => {
     const round = createPosition({ hand: '9H 9C', meld0: '4H 5H 6H' });
 
-    expect(validate(round, createLayOffMove(['9H'], 0)).code).toBe('doesNotFitMeld');
+    expect(validateMove(round, createLayOffMove(['9H'], 0)).code).toBe('doesNotFitMeld');
   });
 
   test('rejects melding the last card when going out takes a discard', () => {
@@ -93,7 +93,7 @@ describe('melding', () => {
     const options = { finalDiscard: true, jokers: true };
     const round = createPosition({ hand: '5H', meld0: '4H JK1 6H', options });
 
-    expect(validate(round, createLayOffMove(['5H'], 0))).toBeNull();
+    expect(validateMove(round, createLayOffMove(['5H'], 0))).toBeNull();
   });
 });
 
@@ -125,7 +125,9 @@ describe('an opening', () => {
   test('comes before any lay-off', () => {
     const round = createPosition({ hand: '7H 9C', meld0: '4H 5H 6H', options });
 
-    expect(validate(round, createLayOffMove(['7H'], 0))).toEqual({ code: 'mustOpenFirst' });
+    expect(validateMove(round, createLayOffMove(['7H'], 0))).toEqual({
+      code: 'mustOpenFirst',
+    });
   });
 
   test('lifts the minimum from later melds', () => {
@@ -162,27 +164,27 @@ describe('when the discard must be used at once', () => {
   test('rejects taking a card that fits nowhere', () => {
     const round = createPosition({ hand: '7H 7S 7C 9C', options, state: {} });
 
-    expect(validate(round, TAKE_DISCARD_MOVE)).toEqual({ code: 'takeOnlyToMeld' });
+    expect(validateMove(round, TAKE_DISCARD_MOVE)).toEqual({ code: 'takeOnlyToMeld' });
   });
 
   test('rejects taking a card whose meld falls short of the opening', () => {
     const openingOptions = { ...options, openingMinimum: 40 };
     const round = createPosition({ hand: '2H 2S 9C', options: openingOptions, state: {} });
 
-    expect(validate(round, TAKE_DISCARD_MOVE)).toEqual({ code: 'takeOnlyToOpen' });
+    expect(validateMove(round, TAKE_DISCARD_MOVE)).toEqual({ code: 'takeOnlyToOpen' });
   });
 
   test('rejects taking a card whose meld would leave no final discard', () => {
     const finalOptions = { ...options, finalDiscard: true };
     const round = createPosition({ hand: '2H 2S', options: finalOptions, state: {} });
 
-    expect(validate(round, TAKE_DISCARD_MOVE)).toEqual({ code: 'takeOnlyToMeld' });
+    expect(validateMove(round, TAKE_DISCARD_MOVE)).toEqual({ code: 'takeOnlyToMeld' });
   });
 
   test('rejects a discard before the taken card is used', () => {
     const round = takeDiscard({ hand: '2H 2S 9C' });
 
-    expect(validate(round, createPlayMove('9C'))).toEqual({
+    expect(validateMove(round, createPlayMove('9C'))).toEqual({
       code: 'mustMeldTakenCard',
       card: '2D',
     });
@@ -205,7 +207,7 @@ describe('when the discard must be used at once', () => {
   test('allows taking a joker for a meld while another joker is in hand', () => {
     const round = createPosition({ hand: '2H 2S JK1 9C', discard: 'JK2', options, state: {} });
 
-    expect(validate(round, TAKE_DISCARD_MOVE)).toBeNull();
+    expect(validateMove(round, TAKE_DISCARD_MOVE)).toBeNull();
   });
 
   test('allows discarding a taken joker that was used and then won back', () => {
@@ -213,6 +215,6 @@ describe('when the discard must be used at once', () => {
     playTestMove(rummy, round, createLayOffMove(['JK1'], 0));
     playTestMove(rummy, round, createLayOffMove(['7H'], 0));
 
-    expect(validate(round, createPlayMove('JK1'))).toBeNull();
+    expect(validateMove(round, createPlayMove('JK1'))).toBeNull();
   });
 });

@@ -1,9 +1,10 @@
 import { createTestRound, getTestResult } from '../../../test/createTestRound';
+import { createWonZones } from '../../../test/createWonZones';
 import { isMatchOver } from '../../match/winCondition';
 import { scopa } from '.';
 
 function scoreWonCards(wonCards, setup = {}) {
-  const zones = Object.fromEntries(wonCards.map((cards, index) => [`won:${index}`, cards]));
+  const zones = createWonZones(wonCards);
   return getTestResult(
     scopa,
     createTestRound(scopa, { seatCount: wonCards.length, zones, ...setup }),

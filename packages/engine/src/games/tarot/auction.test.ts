@@ -167,6 +167,15 @@ describe('with five players', () => {
     expect(listSeatNotes(round, 0)).toEqual(['taker', null, null, null, null]);
   });
 
+  test('the taker has the same view whichever seat holds the called king', () => {
+    const otherHands = ['2H 2S', 'KH 3S', '3H 4S', '5H 5S', '6H 6S'];
+    const [firstView, secondView] = [HANDS, otherHands].map((hands) =>
+      createSeatView(createTarotRound({ hands, state: { calledCard } }), 0),
+    );
+
+    expect(secondView).toEqual(firstView);
+  });
+
   test('the holder of the called king is told', () => {
     const round = createTarotRound({ hands: HANDS, state: { calledCard } });
 

@@ -1,11 +1,12 @@
 import { createTestRound, getTestResult } from '../../../test/createTestRound';
+import { createWonZones } from '../../../test/createWonZones';
 import { tressette } from '.';
 
 const ROUND_SUITS = 'AD 2D 3D KD ND JD AH 2H 3H KH NH JH';
 const LONG_SUITS = 'AS 2S 3S KS NS JS AC 2C 3C KC NC JC';
 
 function scoreWonCards(wonCards, state = {}) {
-  const zones = Object.fromEntries(wonCards.map((cards, index) => [`won:${index}`, cards]));
+  const zones = createWonZones(wonCards);
   const completedTricks = [{ seatIndexes: [], cards: [], winnerIndex: 1 }];
   const setup = { seatCount: wonCards.length, zones, state: { completedTricks, ...state } };
   return getTestResult(tressette, createTestRound(tressette, setup));
