@@ -199,5 +199,6 @@ test('the score sheet keeps the name of a player who leaves after the match', as
   await host.post('leave');
 
   await waitFor(() => expect(screen.queryByText('Waiting for Luca to start')).toBeNull());
-  expect(screen.getByText('Luca')).toBeOnTheScreen();
+  // Once in the score sheet, and once on the player's tile.
+  expect(screen.getAllByText('Luca')).toHaveLength(2);
 });
