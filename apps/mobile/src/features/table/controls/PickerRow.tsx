@@ -9,6 +9,8 @@ import { MessageText, SmallCards, useMessageContext } from '../text/MessageText'
 
 /** Up to this many choices share the whole width of their line. */
 const MAX_STRETCHED_CHOICE_COUNT = 6;
+const MAX_LINE_LENGTH = 7;
+const GAP_PERCENT = 1.2;
 
 interface PickerRowProps {
   picker: Picker;
@@ -20,6 +22,13 @@ interface PickerRowProps {
 export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps): ReactNode {
   const context = useMessageContext();
   const isShort = picker.choices.length <= MAX_STRETCHED_CHOICE_COUNT;
+  // Wrapped lines are equally long, so that no choice is left alone on the last one.
+  const lineLength = Math.ceil(
+    picker.choices.length / Math.ceil(picker.choices.length / MAX_LINE_LENGTH),
+  );
+  const wrappedWidth = isSingleLine
+    ? null
+    : ({ flexBasis: `${100 / lineLength - GAP_PERCENT}%` } as const);
   const choices = picker.choices.map(({ value, label }) => {
     const isSelected = value === picker.selectedValue;
     return (
@@ -30,7 +39,11 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
         aria-checked={isSelected}
         accessibilityLabel={formatSpokenMessage(context, label)}
         onPress={() => controller.selectChoice(picker.id, value)}
-        style={[styles.choice, isShort && styles.stretched, isSelected && styles.selected]}
+        style={[
+          styles.choice,
+          isShort ? styles.stretched : wrappedWidth,
+          isSelected && styles.selected,
+        ]}
       >
         <MessageText
           message={label}
@@ -61,6 +74,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     flexDirection: 'row',
+    gap: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

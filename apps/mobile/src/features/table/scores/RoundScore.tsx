@@ -22,8 +22,11 @@ const LABEL_FLEX = 2.1;
 function isListedBySide({ items, points }: RoundResult): boolean {
   const isOneSided = ({ values }: ScoreItem): boolean =>
     countWhere(values, (value) => value !== null) === 1;
-  if (points.length === 2) return false;
-  return points.length > MAX_COLUMN_COUNT || items.every(isOneSided);
+  if (points.length > MAX_COLUMN_COUNT) return true;
+  const isEverySideListed = points.every((_points, side) =>
+    items.some(({ values }) => values[side] !== null),
+  );
+  return points.length > 2 && isEverySideListed && items.every(isOneSided);
 }
 
 interface RoundScoreProps {
@@ -39,6 +42,7 @@ function ItemLabel({ label, isStrong }: { label: Message; isStrong?: boolean }):
         message={label}
         variant={isStrong ? 'bodyStrong' : 'caption'}
         color={isStrong ? 'textPrimary' : 'textSecondary'}
+        style={styles.itemText}
       />
       {label.cards && <SmallCards cards={label.cards} deckStyle={game.catalog.deckStyle} />}
     </>
@@ -62,7 +66,11 @@ function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): Rea
         {items.map(({ label, values }, index) => (
           <View key={index} style={styles.item}>
             <ItemLabel label={label} isStrong={isNamedByItem} />
-            {items.length > 1 && <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>}
+            {items.length > 1 && (
+              <View style={styles.itemValue}>
+                <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>
+              </View>
+            )}
           </View>
         ))}
       </View>
@@ -139,8 +147,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  itemText: { flexGrow: 1 },
+  itemValue: { minWidth: 24, alignItems: 'flex-end' },
   number: { minWidth: 44 },
 });

@@ -24,8 +24,6 @@ import { Bubble } from './Bubble';
 import { OpponentSeat } from './OpponentSeat';
 
 const BUBBLE_WIDTH = 190;
-const BUBBLE_HALF_HEIGHT = 13;
-const BUBBLE_GAP = 14;
 
 /** A team's score is in the header, so its seats say which team they are on. */
 export function getDefaultNote(t: TFunction, view: MatchView, seatIndex: number): string {
@@ -50,33 +48,24 @@ export function getSeatRemark(
   return remarks[seatIndex] ?? (message && { message });
 }
 
-/** Returns where a bubble that is centred on its seat begins. */
-function getBubbleTop(seat: SeatLayout): number {
+/** Without room under the plate, a bubble covers part of its own seat, and never a card. */
+function getBubbleTop(seat: SeatLayout, remark: Remark): number {
   const { y, avatarSize, edge } = seat;
   const plateTop = y + avatarSize / 2;
   if (edge === 'tile') return plateTop + spacing.xs;
   if (seat.hasBubbleRoom) return plateTop + getPlateHeight(seat) + spacing.xs;
-  // Without room, it covers the plate's second line, or else the fan of cards.
-  return seat.hasNote ? plateTop + NAME_HEIGHT - spacing.xs : y - avatarSize;
+  const isOneLine = 'message' in remark && remark.message.cards === undefined;
+  return seat.hasNote && isOneLine ? plateTop + NAME_HEIGHT : y - avatarSize;
 }
 
-/** A bubble stays on the screen, and off the other seats. */
+/** A bubble is centred on its seat as far as the edge of the table allows. */
 function getBubbleStyle(seat: SeatLayout, table: Rect, remark: Remark): ViewStyle {
-  const { x, y, edge, avatarSize } = seat;
-  // A bubble with cards is large enough to hide a trick, so it covers its own seat instead.
-  const coversSeat =
-    !seat.hasBubbleRoom && 'message' in remark && remark.message.cards !== undefined;
-  const isBeside = !seat.hasBubbleRoom && seat.hasNote && !coversSeat;
-  const top = coversSeat ? y - avatarSize : getBubbleTop(seat);
-  if (edge === 'top' || edge === 'tile') {
-    const halfWidth = Math.min(BUBBLE_WIDTH / 2, x - table.x, getRight(table) - x);
-    return { left: x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
-  }
-  const inset = isBeside ? seat.width / 2 + avatarSize / 2 + BUBBLE_GAP : spacing.sm;
-  const sideTop = isBeside ? y - BUBBLE_HALF_HEIGHT : top;
-  return edge === 'left'
-    ? { left: table.x + inset, top: sideTop, alignItems: 'flex-start' }
-    : { left: getRight(table) - inset - BUBBLE_WIDTH, top: sideTop, alignItems: 'flex-end' };
+  const top = getBubbleTop(seat, remark);
+  if (seat.edge === 'left') return { left: table.x, top, alignItems: 'flex-start' };
+  if (seat.edge === 'right')
+    return { left: getRight(table) - BUBBLE_WIDTH, top, alignItems: 'flex-end' };
+  const halfWidth = Math.min(BUBBLE_WIDTH / 2, seat.x - table.x, getRight(table) - seat.x);
+  return { left: seat.x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
 }
 
 interface OpponentsProps {
@@ -115,7 +104,9 @@ export function Opponents(props: OpponentsProps): ReactNode {
           <View
             style={[styles.bubble, getBubbleStyle(seatLayout, props.layout.regions.table, remark)]}
           >
-            <Bubble remark={remark} />
+            <View style={[styles.bubbleSlot, { minWidth: seatLayout.width }]}>
+              <Bubble remark={remark} />
+            </View>
           </View>
         )}
       </Fragment>
@@ -124,6 +115,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  bubbleSlot: { alignItems: 'center' },
   bubble: {
     position: 'absolute',
     zIndex: LAYERS.bubbles,
