@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.raised,
   },
-  stretched: { flexGrow: 1 },
+  stretched: { flexGrow: 1, maxWidth: 160 },
   selected: { backgroundColor: colors.textPrimary },
 });

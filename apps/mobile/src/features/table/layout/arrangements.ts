@@ -75,9 +75,11 @@ function arrangeTrick(input: ArrangementInput): Arrangement {
   const stacks = areas.filter((area) => area.kind === 'stack');
   const spreads = areas.filter((area) => area.kind !== 'stack');
   const stackRect = { x: bounds.x + spacing.xs, y, width, height };
+  // Inline, the corners lie at both ends of the centre.
+  const inset = isInline && !regions.isDocked ? width : 0;
   return {
     opponents,
-    center,
+    center: { ...center, x: center.x + inset, width: center.width - 2 * inset },
     areas: [
       ...layoutFlow(stacks, zones, stackRect, CORNER_CARD_RATIO * maxCardWidth),
       ...layoutFlow(spreads, zones, center, maxCardWidth),
