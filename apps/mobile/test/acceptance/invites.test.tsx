@@ -100,6 +100,15 @@ describe('sending an invite', () => {
     expect(await listInbox(luca)).toMatchObject([{ gameId: 'war', status: 'open' }]);
   });
 
+  test('a friend’s row invites to the player’s lobby', async () => {
+    const { camille, luca } = await launchWithFriend('/friends');
+    const tableCode = await camille.createTable({ gameId: 'war' });
+    await pressButton('Invite Luca');
+    await screen.findByText('Invite sent to Luca');
+
+    expect(await listInbox(luca)).toMatchObject([{ tableCode }]);
+  });
+
   test('a friend’s row opens a table first when the player has none', async () => {
     const { luca } = await launchWithFriend('/friends');
     await pressButton('Invite Luca');
@@ -112,6 +121,13 @@ describe('sending an invite', () => {
 });
 
 describe('receiving an invite', () => {
+  test('an empty inbox leads to Friends', async () => {
+    const { app } = await server.launchSignedInApp('/inbox');
+    await pressButton('Go to Friends');
+
+    expect(app.getPathname()).toBe('/friends');
+  });
+
   test('the toast joins the table', async () => {
     const { app, luca } = await launchWithInvite('/settings');
     await screen.findByText('Luca invites you to play Hearts');

@@ -5,10 +5,10 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
-import { dropDatabase } from '../../dev/databaseAdmin';
-import { createTestDatabase } from '../../test/testServer';
-import { ExpoNotifier } from './ExpoNotifier';
-import { MAX_ATTEMPTS, RECEIPT_DELAY_MS } from './expoTasks';
+import { dropDatabase } from '../dev/databaseAdmin';
+import { ExpoNotifier } from '../src/push/ExpoNotifier';
+import { MAX_ATTEMPTS, RECEIPT_DELAY_MS } from '../src/push/expoTasks';
+import { createTestDatabase } from './testServer';
 
 const TOKEN = 'ExponentPushToken[phone]';
 const MESSAGE = { to: TOKEN, title: 'Table invite', body: 'Luca', data: { tableCode: 'K7QM2X' } };
