@@ -14,10 +14,10 @@ import type { SeatDescription, TableDescription } from './tableDescription';
 /** Marks the taker. Teams have their scores in the header, which leaves room for its card points. */
 function describeSeat(view: BelotePlayView, seatIndex: number): SeatDescription {
   if (seatIndex !== getContract(view).takerIndex) return {};
-  if (!isTeamRound(view))
-    return { note: { code: 'loneTakerNote', total: getItem(view.scores, seatIndex) } };
-  const value = getItem(sumCardPoints(view), getSeatSide(view, seatIndex));
-  return { note: { code: 'takerNote', value } };
+  const sideIndex = getSeatSide(view, seatIndex);
+  const value = getItem(isTeamRound(view) ? sumCardPoints(view) : view.scores, sideIndex);
+  if (value === 0) return { note: { code: 'taker' } };
+  return { note: { code: isTeamRound(view) ? 'takerNote' : 'loneTakerNote', value } };
 }
 
 /** Describes the card play of Belote and Coinche. Each game adds its contract as the status. */

@@ -6,10 +6,10 @@ import {
 } from '../../mechanics/lives';
 import type { Message } from '../../round/message';
 import { listSeats } from '../../round/seats';
-import { STOCK_ZONE, getHand } from '../../round/zones';
+import { STOCK_ZONE, getCards, getHand, getPlayedZone } from '../../round/zones';
 import { describeIdleHand } from '../../table/describeHand';
 import { describeElimination, describeLivesSeat } from '../../table/describeLives';
-import type { SeatDescription, TableDescription } from '../../table/tableDescription';
+import type { SeatDescription, TableArea, TableDescription } from '../../table/tableDescription';
 import { KEEP_MOVE, SWAP_MOVE } from './legalMoves';
 import { findGivenCard, getCurrentSeat, type CuckooView } from './state';
 
@@ -41,15 +41,23 @@ function describeControls(view: CuckooView): Controls {
   };
 }
 
+/** The stock has the centre until a card is shown. */
+function listAreas(view: CuckooView): TableArea[] {
+  const stock: TableArea = { kind: 'stack', zoneId: STOCK_ZONE };
+  const hasShownCard = listSeats(view).some(
+    (index) => getCards(view, getPlayedZone(index)).length > 0,
+  );
+  return hasShownCard
+    ? [{ kind: 'trick', highlightedCards: listLosingCards(view) }, stock]
+    : [stock];
+}
+
 export function describeTable(view: CuckooView): TableDescription {
   return {
     status: [{ code: 'deals', seatIndex: view.dealerIndex }],
     caption: isShowdownOver(view) ? describeLoss(view) : (view.state.caption ?? undefined),
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
-    areas: [
-      { kind: 'trick', highlightedCards: listLosingCards(view) },
-      { kind: 'stack', zoneId: STOCK_ZONE },
-    ],
+    areas: listAreas(view),
     hand: describeIdleHand(getHand(view)),
     ...describeControls(view),
   };

@@ -5,7 +5,7 @@ import { getRank, type Card, type Suit } from '../../cards/card';
 import { excludeItems, findMaxBy, findMinBy, getItem, sumBy } from '../../collections/arrays';
 import type { CardRanking } from '../../mechanics/cardRanking';
 import { getContract } from '../../mechanics/contract';
-import { isSameSide } from '../../mechanics/sideCards';
+import { getPartner, isSameSide } from '../../mechanics/sideCards';
 import { createVoidConstraint } from '../../mechanics/trickInference';
 import {
   createSuitBid,
@@ -19,7 +19,7 @@ import { getHand } from '../../round/zones';
 import { createAloneBid, isDealerStuck, listLegalMoves, listPlayableCards } from './legalMoves';
 import { createEuchreRanking, getRanking, isLeftBower, isRightBower } from './ranking';
 import { applyMove, getPrompt } from './round';
-import { getPartner, getTrickSize, type EuchreView } from './state';
+import { getTrickSize, type EuchreView } from './state';
 
 // The tricks that a card can be expected to win.
 const RIGHT_BOWER_TRICKS = 1;

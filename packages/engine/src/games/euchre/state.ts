@@ -7,8 +7,6 @@ import type { UpcardBiddingState } from '../../mechanics/upcardBidding';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import type { EuchreOptions } from './rules';
 
-export { getPartner };
-
 export interface EuchreContract {
   makerIndex: number;
   trump: Suit;

@@ -1,6 +1,7 @@
 import { yieldMove, type BotContext } from '../../bots/bot';
 import { filterByRank, getRank, type Card, type Rank } from '../../cards/card';
 import { findMaxBy, findMinBy, getItem, sumBy } from '../../collections/arrays';
+import { getPartner } from '../../mechanics/sideCards';
 import { pickRandomItem, sampleBoolean, type Random } from '../../random/random';
 import { PASS_MOVE, type Move } from '../../round/move';
 import { getCards, getHand } from '../../round/zones';
@@ -9,7 +10,6 @@ import { COUNTER_MOVE, KEMS_MOVE, canSwap, createGestureMove, createSwapMove } f
 import {
   CENTER_ZONE,
   GESTURES,
-  getPartner,
   getSignal,
   hasFourOfAKind,
   isChoosingSignals,

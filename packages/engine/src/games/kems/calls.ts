@@ -1,5 +1,6 @@
 import { createRange, getItem } from '../../collections/arrays';
 import { createScoreItem, createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
+import { getPartner } from '../../mechanics/sideCards';
 import { LONG_HOLD_DURATION_MS, emitCall, emitHold } from '../../round/events';
 import type { Message } from '../../round/message';
 import type { RoundResult, ScoreItem } from '../../round/round';
@@ -10,7 +11,6 @@ import { TEAM_SIZE } from './rules';
 import {
   CENTER_ZONE,
   SHOWN_ZONE,
-  getPartner,
   hasFourOfAKind,
   listOpponents,
   type Call,

@@ -1,4 +1,5 @@
 import type { Card } from '../../cards/card';
+import { getPartner } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
 import { listSeats } from '../../round/seats';
@@ -18,7 +19,6 @@ import {
   GESTURES,
   SHOWN_ZONE,
   findGesture,
-  getPartner,
   getSignal,
   hasFourOfAKind,
   isChoosingSignals,

@@ -5,13 +5,13 @@ import {
   validateTestMove,
 } from '../../../test/createTestRound';
 import { createRange } from '../../collections/arrays';
+import { getPartner } from '../../mechanics/sideCards';
 import { PASS_MOVE } from '../../round/move';
 import { listSeats } from '../../round/seats';
 import { createSeatView } from '../../round/seatView';
 import { getCards, getSeatHand } from '../../round/zones';
 import { kems } from '.';
 import { COUNTER_MOVE, KEMS_MOVE, createGestureMove, createSwapMove } from './legalMoves';
-import { getPartner } from './state';
 
 const HANDS = ['2S 3S 4S 5S', '2H 3H 4H 5H', '2D 3D 4D 5D', '2C 3C 4C 5C'];
 const FOUR_KINGS = 'KS KH KD KC';

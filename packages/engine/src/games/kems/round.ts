@@ -1,6 +1,7 @@
 import type { Card } from '../../cards/card';
 import { excludeItems, getItem, repeatItem } from '../../collections/arrays';
 import { createRedealResult } from '../../mechanics/redeal';
+import { getPartner } from '../../mechanics/sideCards';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
 import type { Move } from '../../round/move';
@@ -13,7 +14,6 @@ import { CENTER_CARD_COUNT, type KemsOptions } from './rules';
 import {
   CENTER_ZONE,
   findGesture,
-  getPartner,
   isChoosingSignals,
   type Gesture,
   type KemsRound,

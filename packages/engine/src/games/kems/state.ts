@@ -5,8 +5,6 @@ import { listSeats } from '../../round/seats';
 import { getSeatHand, type ZoneId } from '../../round/zones';
 import type { KemsOptions } from './rules';
 
-export { getPartner } from '../../mechanics/sideCards';
-
 export const GESTURES = ['wink', 'snooze', 'stare', 'thumb', 'kiss', 'wave'] as const;
 export type Gesture = (typeof GESTURES)[number];
 

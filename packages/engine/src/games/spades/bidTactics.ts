@@ -3,11 +3,12 @@ import { estimateTricks, getCardPower } from '../../bots/trickBidTactics';
 import { SUITS, filterBySuit, type Card } from '../../cards/card';
 import { sortBy } from '../../collections/arrays';
 import { createTrickBidMove, getBid } from '../../mechanics/trickBidding';
+import { getPartner } from '../../mechanics/sideCards';
 import type { Move } from '../../round/move';
 import { getHand } from '../../round/zones';
 import { LOOK_MOVE, NIL_MOVE, createExchangeMove, getMaxBid } from './legalMoves';
 import { EXCHANGE_CARD_COUNT } from './rules';
-import { getDeficit, getPartner, getRanking, isNil, type SpadesView } from './state';
+import { getDeficit, getRanking, isNil, type SpadesView } from './state';
 
 /** The strongest that the lowest, second and third card of a suit may be in a nil: 6, 9, queen. */
 const NIL_STRENGTH_LIMITS = [4, 7, 10];

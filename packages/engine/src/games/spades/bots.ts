@@ -8,6 +8,7 @@ import { getItem } from '../../collections/arrays';
 import { isBidding, sumBids } from '../../mechanics/trickBidding';
 import { createVoidConstraint } from '../../mechanics/trickInference';
 import { countTricks, findWinningPlay } from '../../mechanics/tricks';
+import { getPartner } from '../../mechanics/sideCards';
 import { createPlayMove, type Move } from '../../round/move';
 import { getNextSeat, getSeatSide } from '../../round/seats';
 import { getHand } from '../../round/zones';
@@ -18,7 +19,6 @@ import { NIL_BID } from './rules';
 import { BAG_LIMIT, BAG_PENALTY, scoreRound } from './scoring';
 import {
   getContractProgress,
-  getPartner,
   getRanking,
   hasUnseenCards,
   isExchanging,

@@ -1,6 +1,7 @@
 import { getItem } from '../../collections/arrays';
 import { getBid, isBidding, sumBids } from '../../mechanics/trickBidding';
 import { countTricks } from '../../mechanics/tricks';
+import { getPartner } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
 import { getSeatSide, listSeats } from '../../round/seats';
 import { getCards, getHand } from '../../round/zones';
@@ -19,7 +20,6 @@ import { EXCHANGE_CARD_COUNT } from './rules';
 import {
   describeBid,
   getContractProgress,
-  getPartner,
   getRanking,
   getUnseenZone,
   hasUnseenCards,

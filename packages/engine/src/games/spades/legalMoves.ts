@@ -14,11 +14,12 @@ import {
   validateTrickBid,
 } from '../../mechanics/trickBidding';
 import { createFollowSuitRestriction, getLedSuit } from '../../mechanics/tricks';
+import { getPartner } from '../../mechanics/sideCards';
 import type { MoveRejection } from '../../round/message';
 import { createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
 import { EXCHANGE_CARD_COUNT, NIL_BID } from './rules';
-import { getPartner, getRanking, hasUnseenCards, isExchanging, type SpadesView } from './state';
+import { getRanking, hasUnseenCards, isExchanging, type SpadesView } from './state';
 
 export const LOOK_MOVE: Move = { action: 'draw', cards: [] };
 /** Bidding nil before picking the cards up is what makes it blind. */

@@ -1,6 +1,6 @@
 import { getSuit, type Card } from '../../cards/card';
 import { getItem, repeatItem } from '../../collections/arrays';
-import { TEAM_COUNT } from '../../mechanics/sideCards';
+import { getPartner, TEAM_COUNT } from '../../mechanics/sideCards';
 import { applyTrickBid, createTrickBidState, isBidding } from '../../mechanics/trickBidding';
 import { collectTrick, countTricks, playToTrick } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -14,7 +14,6 @@ import { scoreRound } from './scoring';
 import {
   describeBid,
   getDeficit,
-  getPartner,
   getRanking,
   getUnseenZone,
   hasUnseenCards,

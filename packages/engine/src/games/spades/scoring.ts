@@ -5,7 +5,7 @@ import {
   omitBlankItems,
   sumScoreItems,
 } from '../../mechanics/scoreItems';
-import { TEAM_COUNT } from '../../mechanics/sideCards';
+import { getPartner, TEAM_COUNT } from '../../mechanics/sideCards';
 import { countTricks } from '../../mechanics/tricks';
 import type { Message } from '../../round/message';
 import type { RoundResult, ScoreItem } from '../../round/round';
@@ -14,7 +14,6 @@ import { NIL_BID } from './rules';
 import {
   describeBid,
   getContractProgress,
-  getPartner,
   isNil,
   type Bags,
   type ContractProgress,

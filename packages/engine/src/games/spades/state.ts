@@ -10,8 +10,6 @@ import { defineSeatZone, getCards } from '../../round/zones';
 import { getFixedTrump } from '../../rules/rules';
 import { NIL_BID, type SpadesOptions } from './rules';
 
-export { getPartner } from '../../mechanics/sideCards';
-
 /** The bags that each team carries from one round to the next. */
 export type Bags = number[];
 

@@ -38,7 +38,7 @@ const MIN_STRENGTHS: Partial<Record<number, number[]>> = {
 /** How many cards of suit length one point banked in the écart outweighs. */
 const BANKED_POINT_WEIGHT = 2;
 
-export function getHandStrength(view: TarotView): number {
+function getHandStrength(view: TarotView): number {
   const { rules } = view;
   const hand = getHand(view);
   const trumps = filterBySuit(hand, 'T');
