@@ -11,6 +11,7 @@ export const DEFAULT_TURN_TIMEOUT_SECONDS: TurnTimeoutSeconds = 30;
 
 export const NONCE_TIMEOUT_MS = 3_000;
 export const BOT_TAKEOVER_MS = 120_000;
+export const HOST_TRANSFER_MS = 120_000;
 export const TABLE_IDLE_TIMEOUT_MS = 30 * 60_000;
 
 /** With the timer off, a player counts as idle once a prompt has waited this long for them. */

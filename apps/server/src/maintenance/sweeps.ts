@@ -1,9 +1,14 @@
 // Each sweep finds candidates without locks, then confirms each one while its table is locked.
-import { BOT_TAKEOVER_MS, HEARTBEAT_TIMEOUT_MS, TABLE_IDLE_TIMEOUT_MS } from '@card-table/protocol';
+import {
+  BOT_TAKEOVER_MS,
+  HEARTBEAT_TIMEOUT_MS,
+  HOST_TRANSFER_MS,
+  TABLE_IDLE_TIMEOUT_MS,
+} from '@card-table/protocol';
 import type { Components } from '../components';
 import { listDueTableIds } from '../matches/moveRepository';
-import { closeTable, SUBSTITUTE_BOT_LEVEL } from '../tables/seating';
-import { requirePlayerSeat, type TableSeat } from '../tables/table';
+import { closeTable, SUBSTITUTE_BOT_LEVEL, transferHost } from '../tables/seating';
+import { requirePlayerSeat, type Table, type TableSeat } from '../tables/table';
 import { listAbsentPlayers, listIdleTableIds, type AbsenceScope } from '../tables/tableQueries';
 
 /** Returns the time `timeoutMs` ago, or null if the service has not been up for that long. */
@@ -30,7 +35,7 @@ async function updateAbsentSeats(
   components: Components,
   scope: AbsenceScope,
   timeoutMs: number,
-  changes: Partial<TableSeat>,
+  updateSeat: (seat: TableSeat, table: Table) => void,
 ): Promise<void> {
   const cutoff = getCutoff(components, timeoutMs);
   if (!cutoff) return;
@@ -39,7 +44,7 @@ async function updateAbsentSeats(
   await visitTables(components, tableIds, (tableId) =>
     components.tables.update(tableId, async (table, { database }) => {
       for (const { userId } of await listAbsentPlayers(database, scope, cutoff, tableId)) {
-        Object.assign(requirePlayerSeat(table, userId), changes);
+        updateSeat(requirePlayerSeat(table, userId), table);
       }
     }),
   );
@@ -66,9 +71,15 @@ export async function runSweeps(components: Components): Promise<void> {
   await components.uptime.recordHeartbeat();
   await components.presence.flush();
   // Covers the sockets of a process that ended without reporting their close.
-  await updateAbsentSeats(components, 'connected', HEARTBEAT_TIMEOUT_MS, { isConnected: false });
-  await updateAbsentSeats(components, 'inPlay', BOT_TAKEOVER_MS, {
-    botLevel: SUBSTITUTE_BOT_LEVEL,
+  await updateAbsentSeats(components, 'connected', HEARTBEAT_TIMEOUT_MS, (seat) => {
+    seat.isConnected = false;
+  });
+  await updateAbsentSeats(components, 'inPlay', BOT_TAKEOVER_MS, (seat) => {
+    seat.botLevel = SUBSTITUTE_BOT_LEVEL;
+  });
+  await updateAbsentSeats(components, 'hosting', HOST_TRANSFER_MS, (_seat, table) => {
+    const connectedSeats = table.seats.filter((seat) => seat.isConnected);
+    transferHost(table, connectedSeats);
   });
   await closeIdleTables(components);
   await resumeDueMatches(components);

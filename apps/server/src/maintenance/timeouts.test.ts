@@ -140,6 +140,64 @@ describe('a disconnected player', () => {
   });
 });
 
+describe('a disconnected host', () => {
+  async function getHostId(client) {
+    return (await client.getState()).table.hostId;
+  }
+
+  test('stays host for under 120 s', async () => {
+    const { host, guest } = await server.createLobby();
+    await server.disconnect(host, guest);
+
+    await server.advanceTime(119_999);
+
+    expect(await getHostId(guest)).toBe(host.user.id);
+  });
+
+  test('of a lobby is replaced after 120 s by a player who can start', async () => {
+    const { host, guest } = await server.createLobby();
+    await server.disconnect(host, guest);
+
+    await server.advanceTime(120_000);
+
+    expect((await guest.post('start')).status).toBe(200);
+  });
+
+  test('of a match is replaced after 120 s', async () => {
+    const { host, guest } = await server.startMatch({ turnTimeoutSeconds: null });
+    await server.disconnect(host, guest);
+
+    await server.advanceTime(120_000);
+
+    expect(await getHostId(guest)).toBe(guest.user.id);
+  });
+
+  test('is replaced by the longest-seated player who is connected', async () => {
+    const { code, host, guest } = await server.createLobby({ gameId: 'hearts' });
+    const [third, fourth] = [await server.signIn(), await server.signIn()];
+    for (const client of [third, fourth]) {
+      await client.join(code);
+      await client.connect();
+    }
+    await server.disconnect(guest, third);
+    await server.disconnect(host, third);
+
+    await server.advanceTime(120_000);
+
+    expect(await getHostId(third)).toBe(third.user.id);
+  });
+
+  test('stays host while no other player is connected', async () => {
+    const { host, guest } = await server.createLobby();
+    await server.disconnect(guest, host);
+    await host.socket.close();
+
+    await server.advanceTime(3 * MINUTE_MS);
+
+    expect(await getHostId(guest)).toBe(host.user.id);
+  });
+});
+
 describe('during a match the host', () => {
   test('cannot replace an active player', async () => {
     const table = await server.startMatch();

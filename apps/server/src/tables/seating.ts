@@ -6,6 +6,7 @@ import { abandonMatch, recordForfeit } from '../matches/resultRepository';
 import {
   createSeat,
   getTableRules,
+  listPlayerIds,
   requireSeat,
   setSeatPlayer,
   type Table,
@@ -64,6 +65,14 @@ export async function closeTable(table: Table, transaction: TableTransaction): P
   table.status = 'closed';
 }
 
+/** Makes the longest-seated player of `seats` the host. Does nothing when they hold no player. */
+export function transferHost(table: Table, seats: TableSeat[]): void {
+  const players = seats.flatMap(({ player, seatedAtVersion }) =>
+    player ? [{ id: player.id, seatedAtVersion }] : [],
+  );
+  if (players.length > 0) table.hostId = findMinBy(players, (player) => player.seatedAtVersion).id;
+}
+
 /** Empties a lobby seat. Once a match has started a bot takes it, so the seat count stays valid. */
 export async function vacateSeat(
   table: Table,
@@ -76,12 +85,6 @@ export async function vacateSeat(
   const botLevel = table.status === 'lobby' ? null : SUBSTITUTE_BOT_LEVEL;
   table.seats[seat.index] = createSeat(seat.index, botLevel);
 
-  const players = table.seats.flatMap(({ player, seatedAtVersion }) =>
-    player ? [{ id: player.id, seatedAtVersion }] : [],
-  );
-  if (players.length === 0) {
-    await closeTable(table, transaction);
-  } else if (seat.player?.id === table.hostId) {
-    table.hostId = findMinBy(players, (player) => player.seatedAtVersion).id;
-  }
+  if (listPlayerIds(table).length === 0) await closeTable(table, transaction);
+  else if (seat.player?.id === table.hostId) transferHost(table, table.seats);
 }

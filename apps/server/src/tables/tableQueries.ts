@@ -50,8 +50,15 @@ export function findSeatPosition(
     .executeTakeFirst();
 }
 
-/** Seats marked connected, or disconnected seats in a match that no bot plays for yet. */
-export type AbsenceScope = 'connected' | 'inPlay';
+/**
+ * `connected`: seats marked connected. `inPlay`: disconnected seats in a match that no bot plays
+ * for yet. `hosting`: disconnected hosts of tables that have a connected player.
+ */
+export type AbsenceScope = 'connected' | 'inPlay' | 'hosting';
+
+const HAS_CONNECTED_PLAYER = sql<boolean>`exists (
+  select from seats as other where other.table_id = tables.id and other.is_connected
+)`;
 
 /** Lists the players last seen at or before `cutoff`, optionally only those at `tableId`. */
 export function listAbsentPlayers(
@@ -69,6 +76,8 @@ export function listAbsentPlayers(
     .where('is_connected', '=', scope === 'connected');
   if (scope === 'inPlay')
     query = query.where('status', '=', 'playing').where('bot_level', 'is', null);
+  if (scope === 'hosting')
+    query = query.whereRef('host_id', '=', 'users.id').where(HAS_CONNECTED_PLAYER);
   if (tableId !== undefined) query = query.where('tables.id', '=', tableId);
   return query.execute();
 }
