@@ -40,7 +40,9 @@ export class EmailCodeService {
     try {
       await mailer.sendMail(key.email, await renderCodeEmail(code, key.purpose, language));
     } catch (error) {
-      logger.error({ err: error }, 'Sending an email code failed');
+      // An SMTP refusal quotes the recipient, in its message and in its fields.
+      const reason = String(error).replaceAll(key.email, '[recipient]');
+      logger.error({ reason }, 'Sending an email code failed');
       await this.rateLimiters.codePerEmail.refund(key.email);
       throw new ApiError('mailUnavailable');
     }

@@ -1,4 +1,5 @@
 import { createRange } from '@card-table/engine';
+import { pino } from 'pino';
 import {
   createEmail,
   createIncorrectCode,
@@ -205,5 +206,20 @@ describe('a request for a code', () => {
     const { body } = await post('/auth/code', { email: 'ana@example.com' });
 
     expect(body.error.code).toBe('mailUnavailable');
+  });
+
+  test('that the SMTP server refuses is logged without the address', async () => {
+    const entries = [];
+    const logger = pino({ level: 'error' }, { write: (entry) => entries.push(entry) });
+    const refusal = Object.assign(new Error('550 <ana@example.com> is unknown'), {
+      rejected: ['ana@example.com'],
+    });
+    await server.restart({
+      services: { logger, mailer: { sendMail: () => Promise.reject(refusal) } },
+    });
+
+    await post('/auth/code', { email: 'ana@example.com' });
+
+    expect(entries).toEqual([expect.not.stringContaining('ana@example.com')]);
   });
 });
