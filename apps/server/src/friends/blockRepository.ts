@@ -1,6 +1,7 @@
 import type { Player } from '@card-table/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { PLAYER_COLUMNS } from '../users/userRepository';
 
 /** Lists the users whom `userId` has blocked, and those who have blocked `userId`. */
 export async function listBlockedUserIds(database: Database, userId: string): Promise<string[]> {
@@ -20,7 +21,7 @@ export function listBlockedPlayers(database: Database, blockerId: string): Promi
   return database
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocked_id')
-    .select(['id', 'display_name as displayName', 'avatar_id as avatarId'])
+    .select(PLAYER_COLUMNS)
     .where('blocker_id', '=', blockerId)
     .orderBy('blocks.created_at', 'desc')
     .execute();

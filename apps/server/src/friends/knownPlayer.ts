@@ -1,6 +1,7 @@
 import type { Player } from '@card-table/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { PLAYER_COLUMNS } from '../users/userRepository';
 
 export interface KnownPlayer extends Player {
   isGuest: boolean;
@@ -28,7 +29,7 @@ export function findKnownPlayer(
   )`;
   return database
     .selectFrom('users')
-    .select(['id', 'display_name as displayName', 'avatar_id as avatarId', 'is_guest as isGuest'])
+    .select([...PLAYER_COLUMNS, 'is_guest as isGuest'])
     .where('id', '=', otherUserId)
     .where('id', '<>', userId)
     .where(isKnown)

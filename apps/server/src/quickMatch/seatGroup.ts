@@ -44,16 +44,14 @@ export async function seatGroup(
     for (const userId of userIds) await leavePreviousTable(previousTable, userId, transaction);
   }
 
-  const tableId = await insertTable(database, {
-    host_id: getItem(userIds, 0),
-    game_id: game.id,
-    game_version: game.rulesVersion,
-    seat_count: seatCount,
-    house_rules: JSON.stringify({}),
-    turn_timeout_seconds: DEFAULT_TURN_TIMEOUT_SECONDS,
-    created_at: now,
-    last_activity_at: now,
-  });
+  const newTable = {
+    hostId: getItem(userIds, 0),
+    game,
+    seatCount,
+    houseRules: {},
+    turnTimeoutSeconds: DEFAULT_TURN_TIMEOUT_SECONDS,
+  };
+  const tableId = await insertTable(database, newTable, now);
   const table = await transaction.lockTable(tableId);
   table.seats = createRange(seatCount).map((index) => createSeat(index));
   for (const userId of userIds) seatPlayer(table, await markPlayerSeen(database, userId, now));

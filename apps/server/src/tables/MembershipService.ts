@@ -64,16 +64,8 @@ export class MembershipService {
     return this.tables.runTransaction(userId, async (transaction) => {
       const { database, now } = transaction;
       const host = await markPlayerSeen(database, userId, now);
-      const tableId = await insertTable(database, {
-        host_id: userId,
-        game_id: game.id,
-        game_version: game.rulesVersion,
-        seat_count: seatCount,
-        house_rules: JSON.stringify(houseRules),
-        turn_timeout_seconds: turnTimeoutSeconds,
-        created_at: now,
-        last_activity_at: now,
-      });
+      const newTable = { hostId: userId, game, seatCount, houseRules, turnTimeoutSeconds };
+      const tableId = await insertTable(database, newTable, now);
       const table = await lockNextTable(tableId, userId, transaction);
       table.seats = createRange(seatCount).map((index) => createSeat(index));
       seatPlayer(table, host);

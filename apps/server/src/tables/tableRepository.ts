@@ -1,23 +1,36 @@
+import type { Game } from '@card-table/engine';
 import { TABLE_CODE_LENGTH, type MatchCommitment, type Player } from '@card-table/protocol';
-import type { Insertable } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { Database, Schema } from '../database/schema';
+import type { Database } from '../database/schema';
 import { generateCode } from '../generateCode';
 import { ApiError } from '../http/ApiError';
+import { PLAYER_COLUMNS } from '../users/userRepository';
 import type { Table } from './table';
 
+interface NewTable extends Pick<Table, 'hostId' | 'houseRules' | 'turnTimeoutSeconds'> {
+  game: Game;
+  seatCount: number;
+}
+
 /** Inserts the table, without seats, under a code that no open table has. Returns its id. */
-export async function insertTable(
-  database: Database,
-  row: Omit<Insertable<Schema['tables']>, 'code'>,
-): Promise<string> {
+export async function insertTable(database: Database, table: NewTable, now: Date): Promise<string> {
   const insertedRow = await database
     .insertInto('tables')
-    .values({ ...row, code: generateCode(TABLE_CODE_LENGTH) })
+    .values({
+      code: generateCode(TABLE_CODE_LENGTH),
+      host_id: table.hostId,
+      game_id: table.game.id,
+      game_version: table.game.rulesVersion,
+      seat_count: table.seatCount,
+      house_rules: JSON.stringify(table.houseRules),
+      turn_timeout_seconds: table.turnTimeoutSeconds,
+      created_at: now,
+      last_activity_at: now,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  return insertedRow?.id ?? insertTable(database, row);
+  return insertedRow?.id ?? insertTable(database, table, now);
 }
 
 export async function lockTableRow(transaction: Database, tableId: string): Promise<void> {
@@ -63,7 +76,7 @@ export async function loadTable(database: Database, tableId: string): Promise<Ta
             jsonObjectFrom<Player>(
               seats
                 .selectFrom('users')
-                .select(['users.id', 'display_name as displayName', 'avatar_id as avatarId'])
+                .select(PLAYER_COLUMNS)
                 .whereRef('users.id', '=', 'seats.user_id'),
             ).as('player'),
           ])

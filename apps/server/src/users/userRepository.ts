@@ -3,7 +3,11 @@ import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/ApiError';
 
-const PLAYER_COLUMNS = ['id', 'display_name as displayName', 'avatar_id as avatarId'] as const;
+export const PLAYER_COLUMNS = [
+  'users.id',
+  'display_name as displayName',
+  'avatar_id as avatarId',
+] as const;
 
 export function insertGuest(database: Database, profile: Profile, now: Date): Promise<Player> {
   return database
