@@ -37,6 +37,8 @@ const createAppProject = (platform, testPathIgnorePatterns) => ({
 });
 
 module.exports = {
+  // The default leaves a core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     createAppProject('ios', []),
     createAppProject('android', ['\\.ios\\.test\\.']),
