@@ -6,10 +6,9 @@ import secureJson from 'secure-json-parse';
 import { ApiError } from './ApiError';
 
 // Joi's own `uuid` also accepts bracketed forms that PostgreSQL rejects.
-export const uuidSchema = Joi.string().pattern(
-  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
-  'UUID',
-);
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export const uuidSchema = Joi.string().pattern(UUID, 'UUID');
 export const randomValueSchema = Joi.string()
   .hex()
   .length(RANDOM_VALUE_BYTES * 2)
@@ -41,6 +40,6 @@ export async function readBody<Body>(context: Context, schema: Joi.Schema<Body>)
 /** Returns the `:id` path parameter. A malformed id names nothing, hence `notFoundCode`. */
 export function readId(context: Context, notFoundCode: ErrorCode): string {
   const id = context.req.param('id');
-  if (id === undefined || uuidSchema.validate(id).error) throw new ApiError(notFoundCode);
+  if (id === undefined || !UUID.test(id)) throw new ApiError(notFoundCode);
   return id;
 }

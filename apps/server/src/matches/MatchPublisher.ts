@@ -1,4 +1,10 @@
-import { createPrivateView, createPublicView, redactEvents, type Match } from '@card-table/engine';
+import {
+  createPrivateView,
+  createPublicView,
+  hasPrivateEvents,
+  redactEvents,
+  type Match,
+} from '@card-table/engine';
 import type { PublicMatchState, SeatMatchState } from '@card-table/protocol';
 import type { Clock } from '../clock';
 import { publishToTable, publishToUser } from '../live/rooms';
@@ -31,18 +37,17 @@ export class MatchPublisher {
 
     const state = this.createPublicState(table, step.progress);
     const position = { tableId: table.id, matchId: state.matchId, seq: state.seq };
-    const publicEvents = redactEvents(step.events, null);
-    const publicEventsJson = JSON.stringify(publicEvents);
     for (const { index, player } of table.seats) {
       if (!player) continue;
       const hand = createPrivateView(step.progress.match, index, state.view);
       const handJson = JSON.stringify(hand);
-      const events = redactEvents(step.events, index);
       const isHandUnchanged = this.lastHands.get(index) === handJson;
-      if (isHandUnchanged && JSON.stringify(events) === publicEventsJson) continue;
+      if (isHandUnchanged && !hasPrivateEvents(step.events, index)) continue;
       this.lastHands.set(index, handJson);
+      const events = redactEvents(step.events, index);
       publishToUser(this.pubSub, player.id, { type: 'hand', ...position, hand, events });
     }
+    const publicEvents = redactEvents(step.events, null);
     publishToTable(this.pubSub, table.id, { type: 'move', ...position, events: publicEvents });
     publishToTable(this.pubSub, table.id, { type: 'state', tableId: table.id, ...state });
   }

@@ -25,8 +25,9 @@ export function createMatchRoutes(components: Components): Hono<HttpEnvironment>
 
   routes.post('/tables/:id/moves', async (context) => {
     const request = await readBody(context, moveRequestSchema);
-    const seq = await matches.playMove(readCaller(context), request);
-    presence.markSeen(context.var.userId);
+    const caller = readCaller(context);
+    const seq = await matches.playMove(caller, request);
+    presence.markSeen(caller.userId);
     return context.json({ seq } satisfies MoveResponse);
   });
 

@@ -1,7 +1,7 @@
 // A seat's view travels in two parts: one that the whole table gets, and a private overlay.
 import { createRange } from '../collections/arrays';
 import type { RoundData, RoundResult, SeatView } from '../round/round';
-import { redactZones } from '../round/seatView';
+import { getPrivateZones, redactZones } from '../round/seatView';
 import type { Zones } from '../round/zones';
 import type { Rules } from '../rules/rules';
 import type { Match } from './match';
@@ -64,11 +64,7 @@ export function createPrivateView(
   seatIndex: number,
   publicView: PublicMatchView,
 ): PrivateView {
-  const zones: Zones = {};
-  for (const [zoneId, cards] of Object.entries(redactZones(match.round, seatIndex))) {
-    const publicCards = publicView.round.zones[zoneId];
-    if (cards?.some((card, index) => card !== publicCards?.[index])) zones[zoneId] = cards;
-  }
+  const zones = getPrivateZones(match.round, seatIndex, publicView.round.zones);
   return { zones, privateState: match.round.privateStates[seatIndex] ?? null };
 }
 

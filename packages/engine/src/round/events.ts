@@ -1,5 +1,5 @@
 import type { Card } from '../cards/card';
-import { redactCard, type Viewer } from './knowledge';
+import { isKnownPrivately, redactCard, type Viewer } from './knowledge';
 import type { Message } from './message';
 import type { ZoneId } from './zones';
 
@@ -80,4 +80,13 @@ export function redactEvents(events: readonly RoundEvent[], viewer: Viewer): Tab
     const cards = transfer.cards.map((card, index) => redactCard(card, knownBy[index], viewer));
     return { ...transfer, cards };
   });
+}
+
+/** Whether `events` show `seatIndex` a card that the public events hide. */
+export function hasPrivateEvents(events: readonly RoundEvent[], seatIndex: number): boolean {
+  return events.some(
+    (event) =>
+      event.kind === 'secretTransfer' &&
+      event.knownBy.some((knownBy) => isKnownPrivately(knownBy, seatIndex)),
+  );
 }

@@ -15,3 +15,9 @@ export function redactCard(card: Card, knownBy: number | undefined, viewer: View
   const viewerMask = viewer === null ? KNOWN_BY_EVERYONE : getSeatMask(viewer);
   return ((knownBy ?? KNOWN_BY_NOBODY) & viewerMask) === viewerMask ? card : HIDDEN_CARD;
 }
+
+/** Whether `seatIndex` knows the card although it is not public. */
+export function isKnownPrivately(knownBy: number | undefined, seatIndex: number): boolean {
+  const mask = knownBy ?? KNOWN_BY_NOBODY;
+  return mask !== KNOWN_BY_EVERYONE && (mask & getSeatMask(seatIndex)) !== 0;
+}

@@ -1,7 +1,7 @@
 import { HIDDEN_CARD, type Card } from '../cards/card';
 import { repeatItem } from '../collections/arrays';
 import type { GameOptions } from '../rules/rules';
-import { redactCard, type Viewer } from './knowledge';
+import { isKnownPrivately, redactCard, type Viewer } from './knowledge';
 import type { Round, SeatView } from './round';
 import { getCards, getHandHolder, type ZoneId, type Zones } from './zones';
 
@@ -20,6 +20,21 @@ export function redactZones(round: Round, viewer: Viewer): Zones {
   const zones: Zones = {};
   for (const zoneId in round.zones) {
     if (getCards(round, zoneId).length > 0) zones[zoneId] = redactZone(round, zoneId, viewer);
+  }
+  return zones;
+}
+
+/** Returns the zones that `seatIndex` sees differently from `publicZones`, each in full. */
+export function getPrivateZones(round: Round, seatIndex: number, publicZones: Zones): Zones {
+  const zones: Zones = {};
+  for (const [zoneId, publicCards = []] of Object.entries(publicZones)) {
+    const hasPrivateCards =
+      publicCards.includes(HIDDEN_CARD) &&
+      getCards(round, zoneId).some((card) => isKnownPrivately(round.knownBy[card], seatIndex));
+    // The holder also sees the order of a hand whose cards are all public.
+    if (!hasPrivateCards && getHandHolder(zoneId) !== seatIndex) continue;
+    const cards = redactZone(round, zoneId, seatIndex);
+    if (cards.some((card, index) => card !== publicCards[index])) zones[zoneId] = cards;
   }
   return zones;
 }
