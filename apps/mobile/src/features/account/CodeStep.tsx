@@ -1,5 +1,4 @@
 import { EMAIL_CODE_LENGTH, parseEmailCode } from '@card-table/protocol';
-import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorCode } from '../../api';
 import { profile } from '../../state';
 import { Button, navigateBack, ScreenHeader, showToast, SplitScreen, Text } from '../../ui';
+import { readClipboard } from '../lobby/clipboard';
 import { CodeInput } from '../lobby/CodeInput';
 import { ResendPanel } from './ResendPanel';
 import { SignInError } from './SignInError';
@@ -65,8 +65,7 @@ export function CodeStep({ sentCode, onCodeSent, onChangeEmail }: CodeStepProps)
   }
 
   async function pasteCode(): Promise<void> {
-    // Reading fails when the player refuses the system's paste prompt.
-    const pastedCode = parseEmailCode(await getStringAsync().catch(() => ''));
+    const pastedCode = parseEmailCode(await readClipboard());
     if (pastedCode === null) showToast({ message: t('account.code.noCodeInClipboard') });
     else changeCode(pastedCode);
   }

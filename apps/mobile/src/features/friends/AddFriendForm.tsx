@@ -1,5 +1,4 @@
 import { formatFriendCode, FRIEND_CODE_LENGTH, parseFriendCode } from '@card-table/protocol';
-import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
 import { Button, IconButton, radii, showToast, TextField } from '../../ui';
+import { readClipboard } from '../lobby/clipboard';
 import type { FriendsApi } from './friendsApi';
 import { useFriendsMutation } from './useFriendsMutation';
 
@@ -24,8 +24,7 @@ export function AddFriendForm(): ReactNode {
   }
 
   async function pasteCode(): Promise<void> {
-    // Reading fails when the player refuses the system's paste prompt.
-    const code = parseFriendCode(await getStringAsync().catch(() => ''));
+    const code = parseFriendCode(await readClipboard());
     if (code === null) setErrorMessage(t('friends.add.noCodeInClipboard'));
     else changeText(code);
   }

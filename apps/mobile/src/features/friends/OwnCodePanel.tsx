@@ -1,22 +1,18 @@
 import { formatFriendCode } from '@card-table/protocol';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, colors, fonts, radii, showToast, spacing, Text } from '../../ui';
+import { Button, colors, fonts, radii, spacing, Text } from '../../ui';
+import { copyCode } from '../lobby/clipboard';
 import { MatPanel } from '../lobby/MatPanel';
 import { shareText } from '../lobby/shareText';
 
 export function OwnCodePanel({ friendCode }: { friendCode: string }): ReactNode {
   const { t } = useTranslation();
   const code = formatFriendCode(friendCode);
-
-  async function copyCode(): Promise<void> {
-    if (await setStringAsync(code)) showToast({ message: t('lobby.codeCopied'), tone: 'success' });
-  }
 
   return (
     <MatPanel style={styles.panel}>
@@ -49,7 +45,7 @@ export function OwnCodePanel({ friendCode }: { friendCode: string }): ReactNode 
           variant="onMat"
           icon={Copy}
           style={styles.action}
-          onPress={() => void copyCode()}
+          onPress={() => void copyCode(code)}
         />
       </View>
     </MatPanel>

@@ -1,11 +1,11 @@
 import { parseTableCode } from '@card-table/protocol';
-import { getStringAsync } from 'expo-clipboard';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, showToast, spacing, Text, useWindowLayout } from '../../ui';
+import { readClipboard } from '../lobby/clipboard';
 import { MatError } from '../lobby/MatError';
 import { MatPanel } from '../lobby/MatPanel';
 import { CodeField } from './CodeField';
@@ -22,8 +22,7 @@ export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelP
   const { isShort } = useWindowLayout();
 
   async function pasteCode(): Promise<void> {
-    // Reading fails when the player refuses the system's paste prompt.
-    const pastedCode = parseTableCode(await getStringAsync().catch(() => ''));
+    const pastedCode = parseTableCode(await readClipboard());
     if (pastedCode === null) showToast({ message: t('join.noCodeInClipboard') });
     else onChange(pastedCode);
   }

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShareIcon from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -14,10 +13,10 @@ import {
   getSizeClass,
   IconButton,
   radii,
-  showToast,
   spacing,
   useWindowLayout,
 } from '../../ui';
+import { copyCode } from './clipboard';
 import { CodeBoxes } from './CodeBoxes';
 import { MatPanel } from './MatPanel';
 import { shareText } from './shareText';
@@ -42,10 +41,6 @@ export function InvitePanel({
   const { t } = useTranslation();
   const layout = useWindowLayout();
   const hasIcons = layout.width >= MIN_WIDTH_FOR_ICONS;
-
-  async function copyCode(): Promise<void> {
-    if (await setStringAsync(code)) showToast({ message: t('lobby.codeCopied'), tone: 'success' });
-  }
 
   return (
     <MatPanel>
@@ -89,7 +84,7 @@ export function InvitePanel({
         variant="onMat"
         accessibilityLabel={t('lobby.copyCode')}
         style={styles.copyButton}
-        onPress={() => void copyCode()}
+        onPress={() => void copyCode(code)}
       />
     </MatPanel>
   );

@@ -1,4 +1,3 @@
-import { GAMES } from '@card-table/engine';
 import Palette from 'lucide-react-native/icons/palette';
 import Swords from 'lucide-react-native/icons/swords';
 import type { ReactNode } from 'react';
@@ -11,20 +10,17 @@ import { CardFan, Mat, Panel, radii, spacing, ToggleRow } from '../../ui';
 
 const FRENCH_PREVIEW = ['AS', '10H', 'QC', '7D'];
 const LATIN_PREVIEW = ['AD', '3H', 'NS', '7C'];
-const HAS_LATIN_GAME = GAMES.some((game) => game.catalog.deckStyle === 'latin');
+const FAN_PROPS = { cardWidth: 48, stepRatio: 0.42, stepDegrees: 5 };
 
 export function CardSettings(): ReactNode {
   const { t } = useTranslation();
   const current = useSnapshot(settings);
-  const fanProps = HAS_LATIN_GAME
-    ? { cardWidth: 48, stepRatio: 0.42, stepDegrees: 5 }
-    : { cardWidth: 60, stepRatio: 0.8, stepDegrees: 5 };
 
   return (
     <Panel title={t('settings.cards')}>
       <Mat style={styles.preview}>
-        <CardFan cards={FRENCH_PREVIEW} {...fanProps} />
-        {HAS_LATIN_GAME && <CardFan cards={LATIN_PREVIEW} deckStyle="latin" {...fanProps} />}
+        <CardFan cards={FRENCH_PREVIEW} {...FAN_PROPS} />
+        <CardFan cards={LATIN_PREVIEW} deckStyle="latin" {...FAN_PROPS} />
       </Mat>
       <ToggleRow
         icon={Palette}
@@ -33,15 +29,13 @@ export function CardSettings(): ReactNode {
         value={current.fourColorDeck}
         onChange={(fourColorDeck) => updateSettings({ fourColorDeck })}
       />
-      {HAS_LATIN_GAME && (
-        <ToggleRow
-          icon={Swords}
-          label={t('settings.latinSuits.label')}
-          description={t('settings.latinSuits.description')}
-          value={current.latinSuits}
-          onChange={(latinSuits) => updateSettings({ latinSuits })}
-        />
-      )}
+      <ToggleRow
+        icon={Swords}
+        label={t('settings.latinSuits.label')}
+        description={t('settings.latinSuits.description')}
+        value={current.latinSuits}
+        onChange={(latinSuits) => updateSettings({ latinSuits })}
+      />
     </Panel>
   );
 }
