@@ -1,7 +1,14 @@
+import { setItemAsync } from 'expo-secure-store';
 import { z } from 'zod';
 
 import { createMemoryStorage } from '../../test/testServices';
+import { deviceSecureStorage } from './deviceSecureStorage';
 import { createStorageItem } from './storageItem';
+
+jest.mock('expo-secure-store', () => ({
+  setItemAsync: jest.fn(),
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+}));
 
 const item = createStorageItem({ key: 'score', version: 2, schema: z.number() });
 
@@ -30,4 +37,12 @@ test.each([
   await storage.setItem('score', storedText);
 
   expect(await item.read(storage)).toBeNull();
+});
+
+test('a secure item is stored so that a backup cannot move it to another device', async () => {
+  await deviceSecureStorage.setItem('deviceId', 'id');
+
+  expect(setItemAsync).toHaveBeenCalledWith('deviceId', 'id', {
+    keychainAccessible: 'thisDeviceOnly',
+  });
 });
