@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -44,6 +45,8 @@ function Layer({
 }
 
 function ModalOverlay({ isVisible, ...baseLayer }: LayerProps & { isVisible: boolean }): ReactNode {
+  // A native modal would cover the screen that a link or a notification opens above its own.
+  const isScreenFocused = useIsFocused();
   const [nestedLayers, setNestedLayers] = useState(new Map<string, LayerProps>());
   const setLayer = useCallback<SetLayer>((id, layer) => {
     setNestedLayers((previous) => {
@@ -57,7 +60,7 @@ function ModalOverlay({ isVisible, ...baseLayer }: LayerProps & { isVisible: boo
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       animationType="fade"
       statusBarTranslucent

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import * as Clipboard from 'expo-clipboard';
-import { Share } from 'react-native';
+import * as KeepAwake from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { Modal, Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -160,6 +162,37 @@ describe('Lobby', () => {
     await server.joinTable(code);
 
     expect(await screen.findByText('Ines')).toBeOnTheScreen();
+  });
+
+  test('keeps the screen awake', async () => {
+    const useKeepAwake = jest.spyOn(KeepAwake, 'useKeepAwake');
+
+    await joinLucasTable('war');
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('does not reopen the sheet of a player who leaves and joins again', async () => {
+    const { code } = await createTableInApp('war');
+    const guest = await server.joinTable(code);
+    await pressButton('Options for Ines');
+    await guest.post('leave');
+    await screen.findByText('1 of 2 seats');
+
+    await guest.join(code);
+
+    await screen.findByText('2 of 2 seats');
+    expect(screen.queryByRole('heading', { name: 'Ines' })).toBeNull();
+  });
+
+  test('hides its sheet while a link opens another screen', async () => {
+    await createTableInApp('war');
+    await pressButton('Table settings');
+
+    act(() => router.navigate('/inbox'));
+
+    const modals = screen.UNSAFE_getAllByType(Modal);
+    expect(modals.filter((modal) => modal.props.visible)).toHaveLength(0);
   });
 
   test('keeps Start disabled below the minimum of the game', async () => {

@@ -3,7 +3,7 @@ import type { Seat, TableStateResponse, TableView } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 
 import { getGameText } from '../../i18n';
-import { Columns, sizes, SplitScreen, useWindowLayout } from '../../ui';
+import { Columns, sizes, SplitScreen, useScreenAwake, useWindowLayout } from '../../ui';
 import { PlayerSheet } from '../friends/PlayerSheet';
 import { InviteFriendsSheet } from '../invites/InviteFriendsSheet';
 import { BotOfferSheet } from './BotOfferSheet';
@@ -27,12 +27,20 @@ interface LobbyScreenProps {
   onLeave: () => void;
 }
 
+interface SeatSelection {
+  seat: Seat;
+  /** Fixed at selection, since iOS cannot present one modal while it dismisses another. */
+  hasHostControls: boolean;
+}
+
 export function LobbyScreen(props: LobbyScreenProps): ReactNode {
+  // A phone that locks loses its socket, and its player would miss the start.
+  useScreenAwake();
   const { game, rules, isOffline, onTableChange, onLeave } = props;
   const { table, joinUrl, seatIndex } = props.snapshot;
   const { isTablet, width, height } = useWindowLayout();
   const { send, isPending } = useTableRequest(table.id, onTableChange);
-  const [selectedSeat, setSelectedSeat] = useState<Seat | null>(null);
+  const [selection, setSelection] = useState<SeatSelection | null>(null);
   const [isInviting, setIsInviting] = useState(false);
   const [botOffer, setBotOffer] = useState<BotOffer | null>(null);
 
@@ -42,10 +50,12 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
   const lobby: Lobby = { game, rules, table, ownSeat, isHost, isBusy, send };
   // The sheet closes when the seat changes hands, so that it never acts on another player.
   const managedSeat = table.seats.find(
-    (seat) => seat.index === selectedSeat?.index && seat.player?.id === selectedSeat.player?.id,
+    (seat) => seat.index === selection?.seat.index && seat.player?.id === selection.seat.player?.id,
   );
+  if (selection && !managedSeat) setSelection(null);
+  const selectSeat = (seat: Seat): void => setSelection({ seat, hasHostControls: isHost });
 
-  const seatList = <SeatList lobby={lobby} onSelectSeat={setSelectedSeat} />;
+  const seatList = <SeatList lobby={lobby} onSelectSeat={selectSeat} />;
   const houseRules = <HouseRulesPanel lobby={lobby} />;
 
   return (
@@ -82,11 +92,11 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
           </>
         }
       />
-      {managedSeat?.player && !isHost && (
-        <PlayerSheet player={managedSeat.player} onClose={() => setSelectedSeat(null)} />
+      {managedSeat?.player && !selection?.hasHostControls && (
+        <PlayerSheet player={managedSeat.player} onClose={() => setSelection(null)} />
       )}
-      {managedSeat && isHost && (
-        <SeatSheet lobby={lobby} seat={managedSeat} onClose={() => setSelectedSeat(null)} />
+      {managedSeat && selection?.hasHostControls && (
+        <SeatSheet lobby={lobby} seat={managedSeat} onClose={() => setSelection(null)} />
       )}
       {isInviting && <InviteFriendsSheet table={table} onClose={() => setIsInviting(false)} />}
       {botOffer && (
