@@ -4,7 +4,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../services';
 import { startAccountSync } from './accountSync';
 import { createApiClient, type ApiClient } from './apiClient';
-import { createPersistOptions, createQueryClient } from './queryClient';
+import { createPersistOptions, createQueryClient, refetchActiveQueries } from './queryClient';
 import { subscribeToResume } from './resumeEvents';
 
 const ApiContext = createContext<ApiClient | null>(null);
@@ -15,10 +15,7 @@ export function ApiProvider({ children }: { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(services.storage));
 
-  useEffect(
-    () => subscribeToResume(() => void queryClient.refetchQueries({ stale: true })),
-    [queryClient],
-  );
+  useEffect(() => subscribeToResume(() => void refetchActiveQueries(queryClient)), [queryClient]);
 
   useEffect(() => startAccountSync(api, queryClient), [api, queryClient]);
 

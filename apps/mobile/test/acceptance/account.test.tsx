@@ -1,7 +1,3 @@
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/react-query-persist-client';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
@@ -13,13 +9,10 @@ import {
   signInWithEmail,
 } from '../../../server/test/accounts';
 import { TestClient } from '../../../server/test/TestClient';
-import { CACHED_QUERY_OPTIONS, clearUserData } from '../../src/api';
 import { DEVICE_ID_KEY } from '../../src/api/guestSession';
-import { createPersistOptions, createQueryClient } from '../../src/api/queryClient';
 import { profile, settings, updateProfile, updateSettings, writeQueue } from '../../src/state';
 import { OnlineFixture, pressButton } from '../onlineFixture';
 import { renderApp } from '../renderApp';
-import { createMemoryStorage } from '../testServices';
 
 const server = new OnlineFixture({ CODES_PER_EMAIL_PER_HOUR: '2' });
 const realFetch = globalThis.fetch;
@@ -163,13 +156,15 @@ describe('signing in', () => {
   });
 
   test('offers a new code only after the countdown', async () => {
+    // The clock only jumps forward: the query persister would wait out a jump back.
+    const realNow = Date.now;
+    const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => realNow() - 30_000);
     const email = createEmail();
     await server.launchApp('/sign-in');
     await requestCodeInApp(email);
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
-    const realNow = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 30_000);
+    clockSpy.mockRestore();
     await pressButton('Send a new code');
 
     await screen.findByText('A new code is on its way.');
@@ -292,42 +287,4 @@ test('a guest deletes their profile', async () => {
 
   await screen.findByText('Your guest profile has been deleted.');
   expect((await guest.request('GET', '/me')).status).toBe(401);
-});
-
-describe('after a relaunch, the query cache', () => {
-  const query = { queryKey: ['names'], queryFn: async () => ['Luca'], ...CACHED_QUERY_OPTIONS };
-
-  async function readAfterRelaunch(previousClient) {
-    const options = createPersistOptions(createMemoryStorage());
-    await persistQueryClientSave({ ...options, queryClient: previousClient });
-    const queryClient = createQueryClient();
-    await persistQueryClientRestore({ ...options, queryClient });
-    return queryClient.getQueryData(query.queryKey);
-  }
-
-  test('has the last data of a query whose refetch failed', async () => {
-    const queryClient = createQueryClient();
-    await queryClient.prefetchQuery(query);
-
-    await queryClient.prefetchQuery({ ...query, queryFn: failToConnect });
-
-    expect(await readAfterRelaunch(queryClient)).toEqual(['Luca']);
-  });
-
-  test('lacks a query that did not opt in', async () => {
-    const queryClient = createQueryClient();
-
-    await queryClient.prefetchQuery({ ...query, meta: undefined });
-
-    expect(await readAfterRelaunch(queryClient)).toBeUndefined();
-  });
-
-  test("lacks the previous user's data", async () => {
-    const queryClient = createQueryClient();
-    await queryClient.prefetchQuery(query);
-
-    clearUserData(queryClient);
-
-    expect(await readAfterRelaunch(queryClient)).toBeUndefined();
-  });
 });

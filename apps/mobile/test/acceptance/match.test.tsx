@@ -202,3 +202,46 @@ test('the score sheet keeps the name of a player who leaves after the match', as
   // Once in the score sheet, and once on the player's tile.
   expect(screen.getAllByText('Luca')).toHaveLength(2);
 });
+
+test('a launch returns to the lobby where the player has a seat', async () => {
+  const { host, code } = await server.hostTable({ gameId: 'war' });
+  const app = await server.launchApp(`/join/${code}`);
+  await screen.findByText('Luca');
+
+  const reopenedApp = await app.relaunch();
+
+  await screen.findByText('2 of 2 seats');
+  expect(reopenedApp.getPathname()).toBe(`/tables/${host.tableId}`);
+});
+
+test('a launch whose first look-up fails still returns to the match', async () => {
+  const { app } = await startHearts();
+  globalThis.fetch = (url, init) => {
+    if (!url.endsWith('/me/table')) return realFetch(url, init);
+    globalThis.fetch = realFetch;
+    return Promise.reject(new Error('Connection reset'));
+  };
+
+  await app.relaunch();
+
+  expect(await screen.findByTestId('table')).toBeOnTheScreen();
+});
+
+describe('a table that the same device opens again', () => {
+  test('says that it is open somewhere else', async () => {
+    const { appSeat } = await startHearts();
+
+    await appSeat.connect();
+
+    expect(await screen.findByText('Open somewhere else')).toBeOnTheScreen();
+  });
+
+  test('comes back with Play here', async () => {
+    const { appSeat } = await startHearts();
+    await appSeat.connect();
+
+    await pressButton('Play here');
+
+    expect(await screen.findByTestId('table')).toBeOnTheScreen();
+  });
+});

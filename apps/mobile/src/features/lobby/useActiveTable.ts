@@ -7,6 +7,7 @@ import { isTransientError, showErrorToast, useApi } from '../../api';
 import { navigateHome } from './tableNavigation';
 
 const RETRY_COUNT = 3;
+const RETRY_DELAY_MS = 2_000;
 const ACTIVE_TABLE_QUERY_KEY = ['activeTable'];
 const LEAVE_TABLE_MUTATION_KEY = ['leaveTable'];
 
@@ -17,7 +18,9 @@ export function useActiveTable(): ActiveTable | null {
     queryKey: ACTIVE_TABLE_QUERY_KEY,
     queryFn: api.getActiveTable,
     // One failed request at launch must not keep a player from their match.
-    retry: RETRY_COUNT,
+    // Unlike the timer of `retry`, this one is cleared on unmount.
+    refetchInterval: ({ state }) =>
+      state.status === 'error' && state.errorUpdateCount <= RETRY_COUNT ? RETRY_DELAY_MS : false,
   });
   useFocusEffect(
     useCallback(() => {
