@@ -27,7 +27,8 @@ export function redactZones(round: Round, viewer: Viewer): Zones {
 /** Returns the zones that `seatIndex` sees differently from `publicZones`, each in full. */
 export function getPrivateZones(round: Round, seatIndex: number, publicZones: Zones): Zones {
   const zones: Zones = {};
-  for (const [zoneId, publicCards = []] of Object.entries(publicZones)) {
+  for (const zoneId in publicZones) {
+    const publicCards = publicZones[zoneId] ?? [];
     const hasPrivateCards =
       publicCards.includes(HIDDEN_CARD) &&
       getCards(round, zoneId).some((card) => isKnownPrivately(round.knownBy[card], seatIndex));
