@@ -163,6 +163,20 @@ describe('a disconnected host', () => {
     expect((await guest.post('start')).status).toBe(200);
   });
 
+  test('of a lobby stays host when a player joins after 120 s', async () => {
+    const { code, host, guest } = await server.createLobby({ gameId: 'hearts' });
+    await server.disconnect(guest, host);
+    await host.socket.close();
+    await server.advanceTime(3 * MINUTE_MS);
+    const newcomer = await server.signIn();
+    await newcomer.join(code);
+    await newcomer.connect();
+
+    await server.advanceTime(MINUTE_MS);
+
+    expect(await getHostId(newcomer)).toBe(host.user.id);
+  });
+
   test('of a match is replaced after 120 s', async () => {
     const { host, guest } = await server.startMatch({ turnTimeoutSeconds: null });
     await server.disconnect(host, guest);

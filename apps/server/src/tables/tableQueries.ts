@@ -76,8 +76,13 @@ export function listAbsentPlayers(
     .where('is_connected', '=', scope === 'connected');
   if (scope === 'inPlay')
     query = query.where('status', '=', 'playing').where('bot_level', 'is', null);
-  if (scope === 'hosting')
-    query = query.whereRef('host_id', '=', 'users.id').where(HAS_CONNECTED_PLAYER);
+  if (scope === 'hosting') {
+    query = query
+      .whereRef('host_id', '=', 'users.id')
+      .where(HAS_CONNECTED_PLAYER)
+      // A lobby's host is often sharing the link in another app, so activity restarts the timeout.
+      .where((row) => row('status', '<>', 'lobby').or('last_activity_at', '<=', cutoff));
+  }
   if (tableId !== undefined) query = query.where('tables.id', '=', tableId);
   return query.execute();
 }
