@@ -135,9 +135,11 @@ export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
   const size = fitSeat(regions.avatarSize, (sideBottom - columnTop) / Math.max(1, columnSeatCount));
 
   const topBottom = topCount > 0 ? table.y + getSeatHeight(size) : columnTop;
+  // The side seats move up for tall controls, so that those do not cover a bubble.
+  const bubbleRoom = BUBBLE_HEIGHT + (sideCount === 1 ? spacing.xs : -NOTE_HEIGHT);
   const sideYs = listSideYs(sideCount, size, {
     top: sharesColumn ? topBottom : columnTop,
-    bottom: sideBottom,
+    bottom: isInline ? sideBottom : Math.min(sideBottom, controlsTop - bubbleRoom),
     middleY: (topBottom + (isInline ? sideBottom : getBottom(table) - needs.cornerHeight / 2)) / 2,
   });
   const width = Math.max(

@@ -117,6 +117,13 @@ test('seats follow clockwise from the viewer', () => {
   ]);
 });
 
+test('the side seats keep room for their bids above tall controls', () => {
+  const { opponents } = createLayout({ controlsHeight: 240 });
+
+  const sideSeats = opponents.filter((seat) => seat.edge !== 'top');
+  expect(sideSeats.map((seat) => seat.hasBubbleRoom)).toEqual([true, true]);
+});
+
 test('thirteen cards fit one row on a phone', () => {
   const xs = createLayout({ cardCount: 13 }).hand.map((slot) => slot.placement.x);
 

@@ -65,7 +65,9 @@ function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): Rea
         )}
         {items.map(({ label, values }, index) => (
           <View key={index} style={styles.item}>
-            <ItemLabel label={label} isStrong={isNamedByItem} />
+            <View style={styles.itemLabel}>
+              <ItemLabel label={label} isStrong={isNamedByItem} />
+            </View>
             {items.length > 1 && (
               <View style={styles.itemValue}>
                 <RowLabel>{formatNumber(values[sideIndex] ?? 0)}</RowLabel>
@@ -142,8 +144,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   columnNames: { justifyContent: 'flex-end' },
-  sideDetails: { flex: 1 },
-  item: {
+  sideDetails: { flex: 1, gap: 2 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  itemLabel: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
