@@ -8,9 +8,11 @@ import { findWinningPlay } from '../../mechanics/tricks';
 import { createPlayMove, type Move } from '../../round/move';
 import { STOCK_ZONE, getCards, getHand, getSeatHand } from '../../round/zones';
 import { getCardValue, sumCardValues } from '../../rules/rules';
+import { addWinBonus } from './endgame';
 import { findSwapMove, listLegalMoves } from './legalMoves';
 import { applyMove, getPrompt } from './round';
 import { getRanking, sumSidePoints, type BriscolaRound, type BriscolaView } from './state';
+import { chooseTwoSeatMove } from './twoSeatBot';
 
 /** The probability that a winning card keeps the trick while an opponent has yet to play. */
 const TRUMP_HOLD_PROBABILITY = 0.85;
@@ -21,8 +23,6 @@ const PARTNER_WIN_PROBABILITY = 0.3;
 const TRUMP_KEEP_VALUE = 5;
 const TRUMP_STRENGTH_WEIGHT = 0.5;
 const PLAIN_STRENGTH_WEIGHT = 0.05;
-/** In card points: what Hard gives for winning the round, besides the margin. */
-const WIN_BONUS = 15;
 const LOOKAHEAD_TRICK_COUNT = 2;
 /** With at most this many draws left for each seat, Hard plays the round out. */
 const ENDGAME_DRAW_COUNT = 3;
@@ -65,8 +65,7 @@ export function chooseEasyMove(view: BriscolaView): Move {
 }
 
 function evaluateFinishedRound(view: BriscolaView, round: BriscolaRound): number {
-  const margin = getPointMargin(view, sumSidePoints(round));
-  return margin + WIN_BONUS * Math.sign(margin);
+  return addWinBonus(getPointMargin(view, sumSidePoints(round)));
 }
 
 /** Credits each side with its points and with the value of the cards that it still holds. */
@@ -89,6 +88,7 @@ function getPlayoutMoveLimit(view: BriscolaView): number | undefined {
 export function chooseHardMove(view: BriscolaView, context: BotContext): Generator<Move, Move> {
   const easyMove = chooseEasyMove(view);
   if (easyMove.action === 'declare') return yieldMove(easyMove);
+  if (view.seatCount === 2) return chooseTwoSeatMove(view, context);
   return searchMove(view, context, {
     candidates: listCandidates(easyMove, listLegalMoves(view)),
     getPrompt,

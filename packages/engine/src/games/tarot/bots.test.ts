@@ -1,5 +1,6 @@
 import { createTarotRound } from '../../../test/createTarotRound';
 import { createTestRound, playTestCards } from '../../../test/createTestRound';
+import { chooseBotMove, finishSearch } from '../../bots/bot';
 import { createSeatView } from '../../round/seatView';
 import { tarot } from '.';
 import { chooseEasyMove } from './bots';
@@ -55,6 +56,51 @@ describe('Easy', () => {
     const move = chooseAfterCards(['KH', '', '', '', 'KS QH 2H'], 'KH', state);
 
     expect(move.cards).toEqual(['QH']);
+  });
+});
+
+describe('Hard', () => {
+  function chooseMove(view) {
+    const request = { level: 'hard', botSeed: 1, playoutBudgetScale: 1 } as const;
+    return finishSearch(chooseBotMove(tarot, view, request));
+  }
+
+  function chooseContract(hand) {
+    const round = createTestRound(tarot, { hands: [hand, '', '', ''] });
+    return chooseMove(createSeatView(round, 0)).choice;
+  }
+
+  test('passes a hand of court cards and high trumps that has no oudler', () => {
+    const hand = 'T20 T19 T18 T17 T16 KS QS NS JS KH QH NH QD ND JD QC NC JC';
+
+    expect(chooseContract(hand)).toBeUndefined();
+  });
+
+  test('takes a garde with two oudlers, five trumps and a king', () => {
+    const hand = 'T21 EX T9 T6 T4 T3 KS 2S 3S 2H 3H 4H 2D 3D 4D 2C 3C 4C';
+
+    expect(chooseContract(hand)).toBe('garde');
+  });
+
+  test('makes a void in the écart before it banks a queen', () => {
+    const state = { phase: 'discarding', chienCards: ['2S', '3S'] };
+    const hand = 'QS NS 2S 3S 2H 3H KD 2D 3D KC 2C 3C T5';
+
+    const move = chooseMove(createViewAfterCards([hand, '', '', ''], '', state));
+
+    expect([...move.cards].sort()).toEqual(['2H', '3H']);
+  });
+
+  test('does not lead the Petit while higher trumps are out', () => {
+    const hands = ['T1 T8 T9 KS 2S 3S 2H 3H 4D 5C', '', '', ''];
+
+    expect(chooseMove(createViewAfterCards(hands, '', {})).cards).not.toEqual(['T1']);
+  });
+
+  test('loads a trick that the taker has lost', () => {
+    const hands = ['2H', '3H QH T5 T6 2S 3S 4S 2D 3D 2C', '4H', '5H'];
+
+    expect(chooseMove(createViewAfterCards(hands, '2H 5H 4H', {})).cards).toEqual(['QH']);
   });
 });
 

@@ -1,31 +1,25 @@
 import { yieldMove, type BotContext } from '../../bots/bot';
-import { listCandidates, searchMove } from '../../bots/searchMove';
-import { SUITS, getSuit, type Card } from '../../cards/card';
-import { findMaxBy, findMinBy, groupBy } from '../../collections/arrays';
+import { searchMove } from '../../bots/searchMove';
+import { getItem } from '../../collections/arrays';
 import { PASS_MOVE, createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
-import { getCardValue } from '../../rules/rules';
-import { createBidMove, listOpenContracts } from './auction';
-import { listPlayableCards } from './cardPlay';
+import { listRatedCards } from './cardRating';
 import { chooseCard } from './cardTactics';
 import { MISERE_MOVE, listDeclarationMoves } from './declarations';
+import { chooseRatedDiscard } from './discardRating';
 import { chooseBid, chooseCall, chooseDiscard, listJustifiedContracts } from './handEvaluation';
+import { chooseHardBid } from './hardBid';
 import { createHoldConstraint, createZoneConstraint } from './inference';
 import { SLAM_MOVE } from './legalMoves';
 import { countOutcome } from './outcome';
 import { applyMove, getPrompt } from './round';
 import { sumBonusPoints } from './scoring';
-import {
-  getRanking,
-  getWinningBid,
-  isAttacker,
-  isOudler,
-  type TarotRound,
-  type TarotView,
-} from './state';
+import { getWinningBid, isAttacker, type TarotRound, type TarotView } from './state';
 
-/** Hard requires this much more strength than Easy for a petite, which often fails. */
-const PETITE_CAUTION = 4;
+/** With more cards than this in hand, playouts are too noisy to improve on the rating. */
+const MAX_SEARCH_HAND_SIZE = 7;
+/** The number of best rated cards that the search compares. */
+const MAX_CANDIDATE_COUNT = 4;
 /** What making the contract adds to a playout's value, in card points. */
 const CONTRACT_WEIGHT = 8;
 /** The noise of a playout grows with the cards left, and so does the lead that a move needs. */
@@ -56,43 +50,6 @@ export function chooseEasyMove(view: TarotView): Move {
   }
 }
 
-/** Keeps the oudlers, and the lowest and highest of the other cards of each suit. */
-function listDistinctCards(view: TarotView): Card[] {
-  const { getStrength } = getRanking(view);
-  const cards = listPlayableCards(view);
-  const ordinaryCards = cards.filter((card) => !isOudler(card));
-  const extremes = [...groupBy(ordinaryCards, getSuit)].flatMap(([suit, suitCards]) => {
-    const lowest = findMinBy(suitCards, getStrength);
-    const highest = findMaxBy(suitCards, getStrength);
-    const differs = getCardValue(view.rules, highest) > getCardValue(view.rules, lowest);
-    return differs || suit === 'T' ? [lowest, highest] : [lowest];
-  });
-  return [...new Set([...cards.filter(isOudler), ...extremes])];
-}
-
-/** Takes a garde where it expects to win, since that doubles the gain, and otherwise passes. */
-function chooseHardBid(view: TarotView): Move {
-  const contract = listJustifiedContracts(view).at(-1);
-  const isMarginal = listJustifiedContracts(view, -PETITE_CAUTION).length === 0;
-  if (contract === undefined || isMarginal) return PASS_MOVE;
-  const bid = contract === 'petite' ? 'garde' : contract;
-  return listOpenContracts(view).includes(bid) ? createBidMove(bid) : PASS_MOVE;
-}
-
-function listSearchMoves(view: TarotView): Move[] {
-  switch (view.state.phase) {
-    case 'bidding':
-    case 'calling':
-      return [];
-    case 'discarding':
-      return SUITS.map((suit) => chooseDiscard(view, suit));
-    case 'announcing':
-      return listJustifiedContracts(view).includes('gardeContre') ? [SLAM_MOVE] : [];
-    case 'playing':
-      return chooseDeclaration(view) ? [] : listDistinctCards(view).map(createPlayMove);
-  }
-}
-
 /** Values a playout for the side of `seatIndex`, with less noise than the score itself has. */
 function evaluateRound(round: TarotRound, seatIndex: number): number {
   const outcome = countOutcome(round);
@@ -102,13 +59,16 @@ function evaluateRound(round: TarotRound, seatIndex: number): number {
   return isAttacker(round, seatIndex) ? value : -value;
 }
 
-export function chooseHardMove(view: TarotView, context: BotContext): Generator<Move, Move> {
-  if (view.state.phase === 'bidding') return yieldMove(chooseHardBid(view));
+function searchCandidates(
+  view: TarotView,
+  context: BotContext,
+  candidates: readonly Move[],
+): Generator<Move, Move> {
   const handSize = getHand(view).length;
   const budgetScale = Math.min(MAX_BUDGET_SCALE, BUDGET_HAND_SIZE / handSize);
   const scaledContext = { ...context, playoutBudget: context.playoutBudget * budgetScale };
   return searchMove(view, scaledContext, {
-    candidates: listCandidates(chooseEasyMove(view), listSearchMoves(view)),
+    candidates,
     minAdvantage: MIN_ADVANTAGE_PER_CARD * handSize,
     getPrompt,
     applyMove,
@@ -117,4 +77,29 @@ export function chooseHardMove(view: TarotView, context: BotContext): Generator<
     canContain: createZoneConstraint(view),
     evaluate: (round) => evaluateRound(round, view.seatIndex),
   });
+}
+
+function chooseHardPlay(view: TarotView, context: BotContext): Generator<Move, Move> {
+  const declaration = chooseDeclaration(view);
+  if (declaration) return yieldMove(declaration);
+  const moves = listRatedCards(view).slice(0, MAX_CANDIDATE_COUNT).map(createPlayMove);
+  if (getHand(view).length > MAX_SEARCH_HAND_SIZE) return yieldMove(getItem(moves, 0));
+  return searchCandidates(view, context, moves);
+}
+
+export function chooseHardMove(view: TarotView, context: BotContext): Generator<Move, Move> {
+  switch (view.state.phase) {
+    case 'bidding':
+      return yieldMove(chooseHardBid(view));
+    case 'calling':
+      return yieldMove(chooseCall(view));
+    case 'discarding':
+      return yieldMove(chooseRatedDiscard(view));
+    case 'announcing':
+      return listJustifiedContracts(view).includes('gardeContre')
+        ? searchCandidates(view, context, [PASS_MOVE, SLAM_MOVE])
+        : yieldMove(PASS_MOVE);
+    case 'playing':
+      return chooseHardPlay(view, context);
+  }
 }

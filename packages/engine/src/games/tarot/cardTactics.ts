@@ -25,12 +25,12 @@ const SAFE_LEAD_COUNT = 2;
 /** The least value of a card that the Excuse is spent to save. */
 const MIN_SAVED_VALUE = 3.5;
 
-function isViewerAttacking(view: TarotView): boolean {
+export function isViewerAttacking(view: TarotView): boolean {
   return isAttacker(view, view.seatIndex) || holdsCalledCard(view);
 }
 
 /** Until the called card appears, a seat that might be the partner counts as a defender. */
-function isAlly(view: TarotView, seatIndex: number): boolean {
+export function isAlly(view: TarotView, seatIndex: number): boolean {
   return isAttacker(view, seatIndex) === isViewerAttacking(view);
 }
 
@@ -144,7 +144,7 @@ function chooseFollow(
 }
 
 /** The Excuse would be lost on the last trick, unless it can complete a slam there. */
-function mustPlayExcuse(view: TarotView): boolean {
+export function mustPlayExcuse(view: TarotView): boolean {
   return getHand(view).length <= 2 && !hasWonEveryTrick(view, view.seatIndex);
 }
 

@@ -57,9 +57,9 @@ function getHandStrength(view: TarotView): number {
   );
 }
 
-/** Lists the contracts that the viewer's hand would justify with `allowance` more strength. */
-export function listJustifiedContracts(view: TarotView, allowance = 0): Contract[] {
-  const strength = getHandStrength(view) + allowance;
+/** Lists the contracts that the viewer's hand justifies. */
+export function listJustifiedContracts(view: TarotView): Contract[] {
+  const strength = getHandStrength(view);
   const minStrengths = MIN_STRENGTHS[view.seatCount] ?? [];
   return CONTRACTS.filter((_contract, index) => strength >= (minStrengths[index] ?? Infinity));
 }
