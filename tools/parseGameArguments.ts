@@ -11,7 +11,7 @@ export interface GameArguments {
   seatCounts: number[];
 }
 
-function exitWithError(message: string): never {
+export function exitWithError(message: string): never {
   console.error(message);
   process.exit(2);
 }

@@ -1,10 +1,21 @@
-/** Describes a move by named numbers. A feature that is absent counts as 0. */
+// Rates cards by a weighted sum of their features. `npm run fit:weights` fits the weights.
+import type { Card } from '../cards/card';
+import { sortBy } from '../collections/arrays';
+
+/** Describes a card by named numbers. A feature that is absent counts as 0. */
 export type Features = Record<string, number>;
 
 /** For each feature, one weight for each role that a seat can have. */
 export type FeatureWeights = Partial<Record<string, readonly number[]>>;
 
-export function sumWeightedFeatures(
+/** The cards that a seat considers on one turn. */
+export interface CardChoice {
+  /** The index of the seat's role in each row of `FeatureWeights`. */
+  roleIndex: number;
+  candidates: { card: Card; features: Features }[];
+}
+
+function sumWeightedFeatures(
   features: Features,
   weights: FeatureWeights,
   roleIndex: number,
@@ -12,4 +23,13 @@ export function sumWeightedFeatures(
   let sum = 0;
   for (const name in features) sum += (features[name] ?? 0) * (weights[name]?.[roleIndex] ?? 0);
   return sum;
+}
+
+/** Lists the cards of `choice`, from the best rated. */
+export function rankCards(choice: CardChoice, weights: FeatureWeights): Card[] {
+  const ratedCards = choice.candidates.map(({ card, features }) => ({
+    card,
+    rating: sumWeightedFeatures(features, weights, choice.roleIndex),
+  }));
+  return sortBy(ratedCards, ({ rating }) => -rating).map(({ card }) => card);
 }

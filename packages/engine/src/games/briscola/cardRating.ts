@@ -1,7 +1,7 @@
 // Hard's judgement of a card with two seats, before any search: a weighted sum of its features.
-import { sumWeightedFeatures, type Features } from '../../bots/featureWeights';
+import { rankCards, type CardChoice, type Features } from '../../bots/featureWeights';
 import { filterBySuit, getRank, getSuit, type Card } from '../../cards/card';
-import { countWhere, excludeItems, findMaxBy } from '../../collections/arrays';
+import { countWhere, excludeItems, getItem } from '../../collections/arrays';
 import { beatsCard } from '../../mechanics/cardRanking';
 import { STOCK_ZONE, getCards, getHand } from '../../round/zones';
 import { getCardValue, getDeck, getRankStrength, sumCardValues } from '../../rules/rules';
@@ -100,11 +100,18 @@ function describeCard(view: BriscolaView, unseenCards: readonly Card[], card: Ca
   });
 }
 
-/** Requires a stock that is not empty. */
-export function chooseRatedCard(view: BriscolaView): Card {
+/** Requires a stock that is not empty. The roles are leading and following. */
+export function describeCardChoice(view: BriscolaView): CardChoice {
   const unseenCards = listUnseenCards(view);
-  const roleIndex = view.state.trick.cards.length;
-  return findMaxBy(getHand(view), (card) =>
-    sumWeightedFeatures(describeCard(view, unseenCards, card), CARD_WEIGHTS, roleIndex),
-  );
+  return {
+    roleIndex: view.state.trick.cards.length,
+    candidates: getHand(view).map((card) => ({
+      card,
+      features: describeCard(view, unseenCards, card),
+    })),
+  };
+}
+
+export function chooseRatedCard(view: BriscolaView): Card {
+  return getItem(rankCards(describeCardChoice(view), CARD_WEIGHTS), 0);
 }

@@ -1,10 +1,9 @@
 import type { FeatureWeights } from '../../bots/featureWeights';
 
 /**
- * The point margin that one unit of each feature of `describeCard` gains over the round. The
- * columns are: leading, following. They were fitted together, by ridge regression on playouts of
- * every card in simulated rounds against Easy, so a weight has no meaning alone and a changed
- * feature needs a new fit.
+ * The point margin that one unit of each feature gains over the round, for each role of
+ * `describeCardChoice`. The weights are fitted together, so one has no meaning alone. After changing
+ * a feature, replace them with the output of `npm run fit:weights -- --game briscola --matches 5000`.
  */
 export const CARD_WEIGHTS: FeatureWeights = {
   keepsCheapLead: [1.11, 1.09],

@@ -51,7 +51,7 @@ export function chooseEasyMove(view: TarotView): Move {
 }
 
 /** Values a playout for the side of `seatIndex`, with less noise than the score itself has. */
-function evaluateRound(round: TarotRound, seatIndex: number): number {
+export function evaluateRound(round: TarotRound, seatIndex: number): number {
   const outcome = countOutcome(round);
   const margin = outcome.cardPoints - outcome.targetPoints;
   const contractValue = margin >= 0 ? CONTRACT_WEIGHT : -CONTRACT_WEIGHT;

@@ -1,7 +1,7 @@
 // Hard's judgement of a card before any search: a weighted sum of the card's features.
-import { sumWeightedFeatures } from '../../bots/featureWeights';
+import { rankCards, type CardChoice } from '../../bots/featureWeights';
 import { EXCUSE, getSuit, type Card } from '../../cards/card';
-import { findMaxBy, findMinBy, groupBy, sortBy } from '../../collections/arrays';
+import { findMaxBy, findMinBy, groupBy } from '../../collections/arrays';
 import { getCardValue } from '../../rules/rules';
 import { describeCard } from './cardFeatures';
 import { createCardOdds } from './cardOdds';
@@ -25,25 +25,20 @@ function listDistinctCards(view: TarotView): Card[] {
   return [...new Set([chooseCard(view), ...extremes, ...cards.filter(hasPoints)])];
 }
 
-/** Returns the index of the viewer's role in each row of `CARD_WEIGHTS`. */
-function getRoleIndex(view: TarotView): number {
+/** The roles are attack leading, attack following, defence leading and defence following. */
+export function describeCardChoice(view: TarotView): CardChoice {
+  const odds = createCardOdds(view);
   const isFollowing = view.state.trick.cards.length > 0;
-  return (isViewerAttacking(view) ? 0 : 2) + Number(isFollowing);
+  return {
+    roleIndex: (isViewerAttacking(view) ? 0 : 2) + Number(isFollowing),
+    candidates: listDistinctCards(view).map((card, index) => ({
+      card,
+      features: describeCard(view, odds, card, index === 0),
+    })),
+  };
 }
 
 /** Lists the cards worth considering, from the best rated. */
 export function listRatedCards(view: TarotView): Card[] {
-  const cards = listDistinctCards(view);
-  if (cards.length === 1) return cards;
-  const odds = createCardOdds(view);
-  const roleIndex = getRoleIndex(view);
-  const ratedCards = cards.map((card, index) => ({
-    card,
-    rating: sumWeightedFeatures(
-      describeCard(view, odds, card, index === 0),
-      CARD_WEIGHTS,
-      roleIndex,
-    ),
-  }));
-  return sortBy(ratedCards, ({ rating }) => -rating).map(({ card }) => card);
+  return rankCards(describeCardChoice(view), CARD_WEIGHTS);
 }

@@ -1,10 +1,9 @@
 import type { FeatureWeights } from '../../bots/featureWeights';
 
 /**
- * About how many card points one unit of each feature of `describeCard` gains over the deal. The
- * columns are: attack leading, attack following, defence leading, defence following. They were
- * fitted together, by ridge regression on playouts of every candidate card in simulated deals
- * against Easy, so a weight has no meaning alone and a changed feature needs a new fit.
+ * About how many card points one unit of each feature gains over the deal, for each role of
+ * `describeCardChoice`. The weights are fitted together, so one has no meaning alone. After changing
+ * a feature, replace them with the output of `npm run fit:weights -- --game tarot --matches 9000`.
  */
 export const CARD_WEIGHTS: FeatureWeights = {
   allyRuff: [0.95, -0.65, -0.35, 0.4],

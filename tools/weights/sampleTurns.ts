@@ -1,0 +1,84 @@
+// Plays one seat by its current weights against Easy bots, and plays out each card it considers.
+import { randomBytes, randomInt } from 'node:crypto';
+import { getItem, getSideCount, listPendingSeats, type Game } from '@card-table/engine';
+
+import {
+  rankCards,
+  type CardChoice,
+  type FeatureWeights,
+} from '../../packages/engine/src/bots/featureWeights';
+import { createPlayMove, type Move } from '../../packages/engine/src/round/move';
+import { cloneRound, type Round, type SeatView } from '../../packages/engine/src/round/round';
+import type { Outcome } from './fitRidgeWeights';
+
+export interface RatedGame {
+  game: Game;
+  seatCounts: readonly number[];
+  weights: FeatureWeights;
+  chooseEasyMove(view: SeatView): Move;
+  /** Returns null on a turn that the weights do not decide. */
+  describeChoice(view: SeatView): CardChoice | null;
+  /** Values a finished round for `seatIndex`. */
+  evaluateRound(round: Round, seatIndex: number): number;
+}
+
+export interface SampledTurn {
+  roleIndex: number;
+  outcomes: Outcome[];
+}
+
+const SHUFFLE_KEY_BYTES = 32;
+
+function playRound(
+  ratedGame: RatedGame,
+  round: Round,
+  ratedSeatIndex: number,
+  onChoice?: (choice: CardChoice) => void,
+): void {
+  const { game, weights } = ratedGame;
+  for (;;) {
+    const [seatIndex] = listPendingSeats(game.getPrompt(round));
+    if (seatIndex === undefined) return;
+    const view = { ...round, seatIndex };
+    const choice = seatIndex === ratedSeatIndex ? ratedGame.describeChoice(view) : null;
+    if (choice) onChoice?.(choice);
+    const move = choice
+      ? createPlayMove(getItem(rankCards(choice, weights), 0))
+      : ratedGame.chooseEasyMove(view);
+    game.applyMove(round, seatIndex, move);
+  }
+}
+
+function dealRandomRound({ game, seatCounts }: RatedGame): Round {
+  const rules = game.defaultRules;
+  const seatCount = getItem(seatCounts, randomInt(seatCounts.length));
+  const round = game.dealRound({
+    rules,
+    seatCount,
+    dealerIndex: randomInt(seatCount),
+    roundIndex: 0,
+    scores: Array<number>(getSideCount(game, rules, seatCount)).fill(0),
+    previousResult: null,
+    shuffleKey: randomBytes(SHUFFLE_KEY_BYTES).toString('hex'),
+    dealIndex: 0,
+  });
+  return { ...round, isPlayout: true };
+}
+
+/** Returns the turns of one random deal on which a random seat had a choice. */
+export function sampleTurns(ratedGame: RatedGame): SampledTurn[] {
+  const round = dealRandomRound(ratedGame);
+  const seatIndex = randomInt(round.seatCount);
+  const turns: SampledTurn[] = [];
+  playRound(ratedGame, round, seatIndex, ({ roleIndex, candidates }) => {
+    if (candidates.length === 1) return;
+    const outcomes = candidates.map(({ card, features }) => {
+      const playout = cloneRound(round);
+      ratedGame.game.applyMove(playout, seatIndex, createPlayMove(card));
+      playRound(ratedGame, playout, seatIndex);
+      return { features, value: ratedGame.evaluateRound(playout, seatIndex) };
+    });
+    turns.push({ roleIndex, outcomes });
+  });
+  return turns;
+}
