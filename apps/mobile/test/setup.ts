@@ -20,7 +20,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => ({ play: jest.fn(), seekTo: jest.fn() }),
+  createAudioPlayer: () => ({ play: jest.fn(), seekTo: jest.fn(), duration: 0.2 }),
   setAudioModeAsync: jest.fn(),
 }));
 

@@ -4,15 +4,18 @@ import { selectionAsync } from 'expo-haptics';
 import { updateSettings } from '../state';
 import { useFeedback } from './useFeedback';
 
-const mockPlay = jest.fn();
+const mockPlayer = { play: jest.fn(), seekTo: jest.fn(), duration: 0 };
 
 jest.mock('expo-haptics');
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => ({ play: mockPlay, seekTo: jest.fn() }),
+  createAudioPlayer: () => mockPlayer,
   setAudioModeAsync: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockPlayer.duration = 0.2;
+});
 
 test.each([
   [true, 1],
@@ -24,7 +27,18 @@ test.each([
   result.current.playSound('cardPlay');
   await new Promise(setImmediate);
 
-  expect(mockPlay).toHaveBeenCalledTimes(expectedCallCount);
+  expect(mockPlayer.play).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('a sound whose file has not loaded is skipped', async () => {
+  updateSettings({ sounds: true });
+  mockPlayer.duration = 0;
+  const { result } = renderHook(useFeedback);
+
+  result.current.playSound('cardPlay');
+  await new Promise(setImmediate);
+
+  expect(mockPlayer.play).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -41,8 +41,10 @@ async function loadSounds(): Promise<void> {
 
 async function restartSound(soundId: SoundId): Promise<void> {
   const player = players.get(soundId);
-  await player?.seekTo(0);
-  player?.play();
+  // `duration` is 0 until the file has loaded. `isLoaded` is also false on Android after playback.
+  if (!player || player.duration === 0) return;
+  await player.seekTo(0);
+  player.play();
 }
 
 const feedback: Feedback = {
