@@ -19,6 +19,7 @@ export * from './Sheet';
 export * from './sizeClass';
 export * from './Skeleton';
 export * from './SplitScreen';
+export * from './TabHeader';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';

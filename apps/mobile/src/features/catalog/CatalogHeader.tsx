@@ -2,9 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text, TextField } from '../../ui';
+import { IconButton, TabHeader, TextField } from '../../ui';
 
 interface CatalogHeaderProps {
   /** Null while the search field is closed. */
@@ -17,16 +16,13 @@ export function CatalogHeader({ query, onChangeQuery }: CatalogHeaderProps): Rea
 
   if (query === null) {
     return (
-      <View style={styles.header}>
-        <Text variant="display" role="heading">
-          {t('catalog.title')}
-        </Text>
+      <TabHeader title={t('catalog.title')}>
         <IconButton
           icon={Search}
           accessibilityLabel={t('catalog.search')}
           onPress={() => onChangeQuery('')}
         />
-      </View>
+      </TabHeader>
     );
   }
 
@@ -52,13 +48,3 @@ export function CatalogHeader({ query, onChangeQuery }: CatalogHeaderProps): Rea
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    // As high as the search field, so that opening it does not move the list.
-    minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../state';
-import { Columns, IconButton, Screen, Text, useIsKeyboardVisible } from '../../ui';
+import { Columns, IconButton, Screen, TabHeader, useIsKeyboardVisible } from '../../ui';
 import { SignInPrompt } from '../account/SignInPrompt';
 import { AddFriendForm } from './AddFriendForm';
 import { FriendSections } from './FriendSections';
@@ -17,16 +16,13 @@ export function FriendsScreen(): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
 
   const header = (
-    <View style={styles.header}>
-      <Text variant="display" role="heading">
-        {t('friends.title')}
-      </Text>
+    <TabHeader title={t('friends.title')}>
       <IconButton
         icon={Ban}
         accessibilityLabel={t('friends.blocked.title')}
         onPress={() => router.navigate('/blocked')}
       />
-    </View>
+    </TabHeader>
   );
 
   return (
@@ -48,12 +44,3 @@ export function FriendsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});
