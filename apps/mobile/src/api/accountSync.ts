@@ -23,7 +23,7 @@ export function clearUserData(queryClient: QueryClient): void {
 }
 
 /** The settings stay, since they also suit the device. */
-export function becomeNewGuest(queryClient: QueryClient): void {
+export function resetToGuest(queryClient: QueryClient): void {
   accountState.account = null;
   Object.assign(profile, generateProfile());
   clearUserData(queryClient);
@@ -48,7 +48,7 @@ export function startAccountSync(api: ApiClient, queryClient: QueryClient): () =
     if (response.account) {
       applyAccount(response);
     } else if (account) {
-      becomeNewGuest(queryClient);
+      resetToGuest(queryClient);
       showToast({ message: i18n.t('account.sessionEnded') });
     }
   }

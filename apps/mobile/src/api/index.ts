@@ -1,4 +1,4 @@
-export { applyAccount, becomeNewGuest, clearUserData } from './accountSync';
+export { applyAccount, resetToGuest, clearUserData } from './accountSync';
 export type { ApiClient, TableApi } from './apiClient';
 export * from './apiError';
 export * from './ApiProvider';

@@ -10,7 +10,7 @@ import { publishFriendsChanged } from '../friends/publishFriendsChanged';
 import type { Table } from '../tables/table';
 import { loadTable } from '../tables/tableRepository';
 import type { MatchDependencies } from './matchDependencies';
-import { concludeMatch, dealMatch } from './matchLifecycle';
+import { finalizeMatch, dealMatch } from './matchLifecycle';
 import { planNextMove, resumeProgress, type MatchProgress } from './matchProgress';
 import { MatchPublisher } from './MatchPublisher';
 import { loadLatestSnapshot, loadNewerMoves, saveSnapshot } from './matchRepository';
@@ -105,7 +105,7 @@ export class MatchCache {
       const table = await transaction.lockTable(row.table_id);
       const [isStored] = await insertMoves(transaction.database, [row]);
       if (!isStored) return false;
-      await concludeMatch(table, progress, transaction);
+      await finalizeMatch(table, progress, transaction);
       const userIds = await recordHeadToHead(transaction.database, progress, table.seats);
       transaction.onCommit(applyMove);
       transaction.onCommit(() => publishFriendsChanged(this.dependencies.pubSub, userIds));

@@ -103,7 +103,7 @@ export async function dealMatch(
   return { progress, events: step.events };
 }
 
-export async function concludeMatch(
+export async function finalizeMatch(
   table: Table,
   progress: MatchProgress,
   { database }: TableTransaction,

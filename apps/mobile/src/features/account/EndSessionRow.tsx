@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 
-import { becomeNewGuest, showErrorToast } from '../../api';
+import { resetToGuest, showErrorToast } from '../../api';
 import { ConfirmDialog, ListRow, showToast } from '../../ui';
 
 interface EndSessionRowProps {
@@ -21,7 +21,7 @@ export function EndSessionRow(props: EndSessionRowProps): ReactNode {
     mutationFn: sendRequest,
     onSuccess() {
       showToast({ message: text.success, tone: 'success' });
-      becomeNewGuest(queryClient);
+      resetToGuest(queryClient);
     },
     onError: showErrorToast,
     onSettled: () => setIsConfirming(false),

@@ -31,7 +31,7 @@ function getOtherSide(sideIndex: number): number {
 }
 
 /** The takers must reach their bid and outscore the defenders, with the belote counted in both. */
-function judgeContract(round: CoincheRound, totals: readonly number[]): Outcome {
+function evaluateContract(round: CoincheRound, totals: readonly number[]): Outcome {
   const { bidValue, takerIndex } = getContract(round);
   const takerSideIndex = getTakerSide(round);
   const takerTotal = getItem(totals, takerSideIndex);
@@ -90,7 +90,7 @@ export function scoreRound(round: CoincheRound): RoundResult<null> {
   const trickItems = listTrickItems(round);
   const trickPoints = sumScoreItems(trickItems, TEAM_COUNT);
   const playItems = [...trickItems, createBeloteItem(round)];
-  const outcome = judgeContract(round, sumScoreItems(playItems, TEAM_COUNT));
+  const outcome = evaluateContract(round, sumScoreItems(playItems, TEAM_COUNT));
   const scoresCards = round.rules.options.scoringMethod !== 'bidOnly';
   const cardItems = [...playItems, createForfeitItem(round, outcome, trickPoints)];
   const items = omitBlankItems([
