@@ -36,8 +36,53 @@ export const EMOJI_IDS = [
 ] as const;
 export type EmojiId = (typeof EMOJI_IDS)[number];
 
-export const CARD_BACK_IDS = ['red', 'blue', 'green', 'purple', 'black', 'orange'] as const;
+export const CARD_BACK_IDS = [
+  'red',
+  'blue',
+  'green',
+  'purple',
+  'black',
+  'orange',
+  'tartan',
+  'harlequin',
+  'waves',
+  'azulejo',
+  'botanical',
+  'sunset',
+  'deco',
+  'nightSky',
+  'stainedGlass',
+  'foil',
+] as const;
 export type CardBackId = (typeof CARD_BACK_IDS)[number];
+
+export const CARD_FACE_IDS = ['classic', 'modern', 'heritage', 'midnight'] as const;
+export type CardFaceId = (typeof CARD_FACE_IDS)[number];
+export const DEFAULT_CARD_FACE_ID: CardFaceId = 'classic';
+
+export const MAT_IDS = [
+  'green',
+  'blue',
+  'wine',
+  'linen',
+  'walnut',
+  'lagoon',
+  'damask',
+  'ballroom',
+  'observatory',
+] as const;
+export type MatId = (typeof MAT_IDS)[number];
+
+export const COSMETIC_TYPES = ['back', 'face', 'mat'] as const;
+export type CosmeticType = (typeof COSMETIC_TYPES)[number];
+export type CosmeticId = `back:${CardBackId}` | `face:${CardFaceId}` | `mat:${MatId}`;
+
+/** Null selects the default: the avatar's back, the classic faces, and each game's own mat. */
+export interface EquippedCosmetics {
+  back: CardBackId | null;
+  face: CardFaceId | null;
+  mat: MatId | null;
+}
 
 const BOT_CARD_BACK_ID: CardBackId = 'black';
 
