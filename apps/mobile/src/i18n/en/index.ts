@@ -6,6 +6,7 @@ import { catalog } from './catalog';
 import { about } from './about';
 import { account } from './account';
 import { cards } from './cards';
+import { collection } from './collection';
 import { common } from './common';
 import { games } from './games';
 import { messages } from './messages';
@@ -22,6 +23,7 @@ import { result } from './result';
 
 export const en = {
   cards,
+  collection,
   common,
   games,
   messages,
