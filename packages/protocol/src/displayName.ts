@@ -14,12 +14,19 @@ export function normalizeDisplayName(input: string): string {
 }
 
 /** Returns the rule that `input` breaks once normalized, or null when it is valid. */
-export function validateDisplayName(input: string): DisplayNameErrorCode | null {
-  const displayName = normalizeDisplayName(input);
-  const length = Array.from(displayName).length;
-  if (length < DISPLAY_NAME_MIN_LENGTH) return 'nameTooShort';
-  if (length > DISPLAY_NAME_MAX_LENGTH) return 'nameTooLong';
-  if (FORBIDDEN_CHARACTER.test(displayName)) return 'nameInvalid';
-  if (!LETTER_OR_DIGIT.test(displayName)) return 'nameInvalid';
+export function validateName(
+  input: string,
+  limits: { min: number; max: number },
+): DisplayNameErrorCode | null {
+  const name = normalizeDisplayName(input);
+  const length = Array.from(name).length;
+  if (length < limits.min) return 'nameTooShort';
+  if (length > limits.max) return 'nameTooLong';
+  if (FORBIDDEN_CHARACTER.test(name)) return 'nameInvalid';
+  if (!LETTER_OR_DIGIT.test(name)) return 'nameInvalid';
   return null;
+}
+
+export function validateDisplayName(input: string): DisplayNameErrorCode | null {
+  return validateName(input, { min: DISPLAY_NAME_MIN_LENGTH, max: DISPLAY_NAME_MAX_LENGTH });
 }

@@ -4,9 +4,14 @@ import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
 
+export const optionSelectionSchema = z.record(
+  z.string(),
+  z.union([z.boolean(), z.number(), z.string()]),
+);
+
 const setupSchema = z.object({
   seatCount: z.number(),
-  houseRules: z.record(z.string(), z.union([z.boolean(), z.number(), z.string()])),
+  houseRules: optionSelectionSchema,
   turnTimeoutSeconds: z.literal(TURN_TIMEOUT_CHOICES),
   botLevel: z.enum(BOT_LEVELS),
 });
