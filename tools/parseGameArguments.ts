@@ -27,23 +27,39 @@ function parseOptions(game: Game, assignments: readonly string[]): OptionSelecti
   return options;
 }
 
-/** Reads `--game ID [--matches N] [--seats N] [--option ID=VALUE ...]`. */
-export function parseGameArguments(): GameArguments {
-  const { values } = parseArgs({
-    options: {
-      game: { type: 'string', default: '' },
-      matches: { type: 'string', default: '100' },
-      seats: { type: 'string' },
-      option: { type: 'string', multiple: true, default: [] },
-    },
-  });
+/** The `parseArgs` options for `--game ID [--matches N] [--seats N] [--option ID=VALUE ...]`. */
+export const GAME_FLAGS = {
+  game: { type: 'string', default: '' },
+  matches: { type: 'string', default: '100' },
+  seats: { type: 'string' },
+  option: { type: 'string', multiple: true },
+} as const;
+
+interface GameFlagValues {
+  game: string;
+  matches: string;
+  seats?: string;
+  option?: string[];
+}
+
+export function parseCount(flag: string, text: string): number {
+  const count = Number(text);
+  const isValid = Number.isInteger(count) && count > 0;
+  return isValid ? count : exitWithError(`${flag} must be a positive integer, not "${text}"`);
+}
+
+export function parseGame(gameId: string): Game {
   const gameIds = GAMES.map(({ id }) => id).join(', ');
-  const game = findGame(values.game) ?? exitWithError(`--game must be one of: ${gameIds}`);
-  const matchCount = Number(values.matches);
-  if (!Number.isInteger(matchCount) || matchCount < 1) {
-    exitWithError(`--matches must be a positive integer, not "${values.matches}"`);
-  }
-  const options = parseOptions(game, values.option);
+  return findGame(gameId) ?? exitWithError(`--game must be one of: ${gameIds}`);
+}
+
+/** Validates the values of `GAME_FLAGS`. A tool with further flags parses them all itself. */
+export function parseGameArguments(
+  values: GameFlagValues = parseArgs({ options: GAME_FLAGS }).values,
+): GameArguments {
+  const game = parseGame(values.game);
+  const matchCount = parseCount('--matches', values.matches);
+  const options = parseOptions(game, values.option ?? []);
   const resolution = resolveRules(game, options);
   const validCounts = resolution.isValid ? resolution.rules.seatCounts : [];
   const seatCounts = validCounts.filter((count) => [undefined, `${count}`].includes(values.seats));
