@@ -1,42 +1,13 @@
-import type { OptionValue } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Chip, ListRow, Panel, SegmentedControl, spacing, ToggleRow } from '../../ui';
-import { getValueLabel, listHouseRules, type HouseRule } from '../game/describeHouseRules';
+import { Chip, Panel, spacing } from '../../ui';
+import { listHouseRules } from '../game/describeHouseRules';
+import { HouseRuleControl } from './HouseRuleControl';
 import { applyPreset, isPresetApplied } from './normalizeSetup';
 import type { SetupState } from './useSetup';
-
-interface HouseRuleControlProps {
-  rule: HouseRule;
-  value: OptionValue | undefined;
-  onChange: (value: OptionValue) => void;
-}
-
-function HouseRuleControl({ rule, value, onChange }: HouseRuleControlProps): ReactNode {
-  const { t } = useTranslation();
-  const { label, description, offeredValues } = rule;
-
-  if (typeof value === 'boolean') {
-    return <ToggleRow label={label} description={description} value={value} onChange={onChange} />;
-  }
-  return (
-    <View style={styles.choice}>
-      <ListRow label={label} description={description} />
-      <SegmentedControl
-        accessibilityLabel={label}
-        options={offeredValues.map((offered) => ({
-          value: offered,
-          label: getValueLabel(t, rule, offered),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
-  );
-}
 
 function PresetChips({ game, setup, updateSetup }: SetupState): ReactNode {
   const { t } = useTranslation();
@@ -85,5 +56,4 @@ export function HouseRulesPanel(props: SetupState): ReactNode {
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  choice: { gap: spacing.xs },
 });

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getGameText } from '../../i18n';
 import { ChoicePanel, Columns, Screen, ScreenHeader, useWindowLayout } from '../../ui';
 import { sortSeatCounts } from '../catalog/seatCounts';
-import { getMatchLengthLabel } from '../game/describeHouseRules';
-import { HouseRulesPanel } from './HouseRulesPanel';
 import { SeatPreview } from './SeatPreview';
+import { SetupFields } from './SetupFields';
 import type { SetupState } from './useSetup';
 
 interface SetupFormProps {
@@ -37,17 +36,6 @@ export function SetupForm({ state, isSolo, footer, children }: SetupFormProps): 
       onChange={(seatCount) => updateSetup({ seatCount })}
     />
   );
-  const matchLengthPanel = (
-    <ChoicePanel
-      title={t('setup.matchLength')}
-      options={game.optionValues.matchLength.map((value) => ({
-        value,
-        label: getMatchLengthLabel(game, value),
-      }))}
-      value={setup.houseRules.matchLength}
-      onChange={(matchLength) => updateSetup({ houseRules: { ...setup.houseRules, matchLength } })}
-    />
-  );
 
   return (
     <Screen
@@ -60,11 +48,10 @@ export function SetupForm({ state, isSolo, footer, children }: SetupFormProps): 
           <>
             {!isTablet && !isShort && preview}
             {seatCounts.length > 1 && seatPanel}
-            {matchLengthPanel}
             {children}
           </>
         }
-        right={<HouseRulesPanel {...state} />}
+        right={<SetupFields state={state} />}
       />
     </Screen>
   );

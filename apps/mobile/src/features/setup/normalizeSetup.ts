@@ -1,5 +1,5 @@
 import { getItem, resolveRules, type Game, type OptionSelection } from '@card-table/engine';
-import { DEFAULT_TURN_TIMEOUT_SECONDS } from '@card-table/protocol';
+import { DEFAULT_TURN_TIMEOUT_SECONDS, type HouseRuleSet } from '@card-table/protocol';
 
 import type { Setup } from '../../state';
 
@@ -41,4 +41,8 @@ export function isPresetApplied(
 ): boolean {
   const presetRules = applyPreset(game, presetOptions, houseRules);
   return Object.entries(presetRules).every(([optionId, value]) => houseRules[optionId] === value);
+}
+
+export function isSetApplied(game: Game, set: HouseRuleSet, houseRules: OptionSelection): boolean {
+  return isPresetApplied(game, { ...game.defaultRules.options, ...set.overrides }, houseRules);
 }
