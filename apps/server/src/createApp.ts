@@ -5,6 +5,7 @@ import { createAuthRoutes } from './auth/authRoutes';
 import { requireSession } from './auth/requireSession';
 import type { Components } from './components';
 import { createFriendRoutes, createSafetyRoutes } from './friends/friendRoutes';
+import { createHouseRuleSetRoutes } from './houseRuleSets/houseRuleSetRoutes';
 import { ApiError } from './http/ApiError';
 import type { HttpEnvironment } from './http/environment';
 import { createErrorHandler, respondWithError } from './http/errorHandler';
@@ -53,5 +54,6 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/', createInviteRoutes(components));
   app.route('/me', createPushRoutes(components));
   app.route('/quick-match', createQuickMatchRoutes(components));
+  app.route('/me/house-rule-sets', createHouseRuleSetRoutes(components));
   return app;
 }

@@ -15,6 +15,7 @@ export const ERROR_STATUSES = {
   friendRequestNotFound: 404,
   alreadyFriends: 409,
   friendLimitReached: 409,
+  houseRuleSetLimitReached: 409,
   tableFull: 409,
   seatTaken: 409,
   alreadySeated: 409,

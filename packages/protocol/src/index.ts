@@ -5,6 +5,7 @@ export * from './errors';
 export * from './friendCode';
 export * from './friends';
 export type * from './http';
+export * from './houseRuleSets';
 export * from './invites';
 export * from './limits';
 export * from './live';

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './createPersistedStore';
+export * from './houseRuleSets';
 export * from './profile';
 export * from './settings';
 export * from './setups';

@@ -1,5 +1,6 @@
 import { accountStore } from './account';
 import type { PersistedStore } from './createPersistedStore';
+import { houseRuleSetsStore } from './houseRuleSets';
 import { profileStore } from './profile';
 import { settingsStore } from './settings';
 import { setupsStore } from './setups';
@@ -9,6 +10,7 @@ import { writeQueueStore } from './writeQueue';
 /** The stores that are hydrated before the first screen renders. */
 export const persistedStores: PersistedStore<object>[] = [
   accountStore,
+  houseRuleSetsStore,
   profileStore,
   settingsStore,
   setupsStore,

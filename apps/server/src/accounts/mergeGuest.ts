@@ -59,6 +59,7 @@ async function transferRows(
 const INHERITED_ROWS = [
   ['match_seats', 'user_id', 'match_id'],
   ['match_results', 'user_id', 'match_id'],
+  ['house_rule_sets', 'user_id', 'id'],
   ['blocks', 'blocker_id', 'blocked_id'],
   ['blocks', 'blocked_id', 'blocker_id'],
   ['player_reports', 'reporter_id', 'reported_id'],

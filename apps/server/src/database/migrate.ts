@@ -3,6 +3,7 @@ import * as createTables from './migrations/001_createTables';
 import * as addAccounts from './migrations/002_addAccounts';
 import * as addFriends from './migrations/003_addFriends';
 import * as addInvites from './migrations/004_addInvites';
+import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002_addAccounts': addAccounts,
   '003_addFriends': addFriends,
   '004_addInvites': addInvites,
+  '010_addHouseRuleSets': addHouseRuleSets,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */

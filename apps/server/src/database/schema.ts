@@ -21,6 +21,7 @@ import type {
   TurnTimeoutSeconds,
 } from '@card-table/protocol';
 import type { ColumnType, Generated, Kysely } from 'kysely';
+import type { HouseRuleSetRow } from '../houseRuleSets/houseRuleSetTables';
 
 /** Read as a parsed value and written as JSON text. */
 type Json<Value> = ColumnType<Value, string, string>;
@@ -219,6 +220,7 @@ export interface Schema {
   invites: InviteRow;
   push_tokens: PushTokenRow;
   quick_match_entries: QuickMatchEntryRow;
+  house_rule_sets: HouseRuleSetRow;
   uptime: UptimeRow;
 }
 
