@@ -16,6 +16,9 @@ export type DealSize = number | 'all';
 /** Points keyed by face (`QS`), rank (`A`) or suit (`H`), looked up in that order. */
 export type CardValues = Partial<Record<string, number>>;
 
+/** A custom game's replacement for the scoring of a round. */
+export type RoundGoal = 'firstToEmptyHand' | 'mostTricks';
+
 export interface WinCondition {
   /** The match ends after a round in which a side reaches this score, unless the lead is tied. */
   targetScore: number | null;
@@ -23,6 +26,7 @@ export interface WinCondition {
   roundCount: number | null;
   winningScore: 'highest' | 'lowest';
   initialScore: number;
+  roundGoal?: RoundGoal;
 }
 
 export interface SeatCountOverride {

@@ -10,6 +10,7 @@ import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -36,6 +37,7 @@ export const belote: Game<BeloteState, BeloteOptions, BeloteCarryOver, null> = {
   },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, (seatCount) => seatCount * SECOND_DEAL_SIZE),
   getSideCount: getTeamSideCount,
   dealRound,

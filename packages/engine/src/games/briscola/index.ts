@@ -6,6 +6,7 @@ import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -28,6 +29,7 @@ export const briscola: Game<BriscolaState, BriscolaOptions, null, null> = {
   optionValues: { matchLength: [1, 3, 5], trumpSwap: [false, true] },
   presets: [{ id: 'brisca', options: { trumpSwap: true } }],
   createRules,
+  customization,
   // The stock holds the upcard, which is part of a draw for every seat.
   validateRules: (rules) => validateDeckSize(rules, (seatCount) => seatCount),
   getSideCount: getTeamSideCount,

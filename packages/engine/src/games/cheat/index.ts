@@ -4,6 +4,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -30,6 +31,7 @@ export const cheat: Game<CheatState, CheatOptions, null, null> = {
   },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules),
   dealRound,
   getPrompt,

@@ -7,6 +7,7 @@ import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -34,6 +35,7 @@ export const coinche: Game<CoincheState, CoincheOptions, null, null> = {
   },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules),
   getSideCount: getTeamSideCount,
   dealRound,

@@ -5,6 +5,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -53,6 +54,7 @@ export const crazyEights: Game<CrazyEightsState, CrazyEightsOptions, null, null>
     },
   ],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => STARTER_CARD_COUNT),
   dealRound,
   getPrompt,

@@ -4,6 +4,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -29,6 +30,7 @@ export const cuckoo: Game<CuckooState, CuckooOptions, null, null> = {
   optionValues: { matchLength: [1, 2, 3, 5], ties: ['allLose', 'nobodyLoses', 'pairsAreSafe'] },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
   dealRound,
   getPrompt,

@@ -5,6 +5,7 @@ import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -29,6 +30,7 @@ export const euchre: Game<EuchreState, EuchreOptions, null, null> = {
   optionValues: { matchLength: [3, 5, 10, 15], stickTheDealer: [false, true] },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => UPCARD_COUNT),
   getSideCount: getTeamSideCount,
   dealRound,

@@ -5,6 +5,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -35,6 +36,7 @@ export const ginRummy: Game<GinState, GinOptions, null, null> = {
   },
   presets: [{ id: 'oklahoma', options: { oklahoma: true } }],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
   dealRound,
   getPrompt,

@@ -3,6 +3,7 @@
 // player who has seen it. An exhausted stock is refilled from the discards.
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { chooseEasyMove } from './easyBot';
 import { chooseHardMove } from './hardBot';
@@ -30,6 +31,7 @@ export const golf: Game<GolfState, GolfOptions, null, null> = {
   optionValues: { matchLength: [1, 3, 9, 18], fourCards: [false, true], jokers: [false, true] },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
   dealRound,
   getPrompt,

@@ -5,6 +5,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -34,6 +35,7 @@ export const hearts: Game<HeartsState, HeartsOptions, null, HeartsPrivateState> 
   },
   presets: [{ id: 'omnibus', options: { jackOfDiamonds: true } }],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules),
   dealRound,
   getPrompt,

@@ -6,6 +6,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -38,6 +39,7 @@ export const kems: Game<KemsState, KemsOptions, null, KemsPrivateState> = {
   },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => CENTER_CARD_COUNT),
   getSideCount: (seatCount) => seatCount / TEAM_SIZE,
   dealRound,

@@ -4,6 +4,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -33,6 +34,7 @@ export const ohHell: Game<OhHellState, OhHellOptions, null, null> = {
   },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => UPCARD_COUNT),
   dealRound,
   getPrompt,

@@ -6,6 +6,7 @@
 // reaches the target.
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { chooseEasyMove } from './easyBot';
 import { chooseHardMove } from './hardBot';
@@ -53,6 +54,7 @@ export const rummy: Game<RummyState, RummyOptions, null, null> = {
     { id: 'scala40', options: { ...EUROPEAN_OPTIONS, openingMinimum: 40 } },
   ],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
   dealRound,
   getPrompt,

@@ -6,6 +6,7 @@ import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -38,6 +39,7 @@ export const scopa: Game<ScopaState, ScopaOptions, null, null> = {
     { id: 'escoba', options: { fifteen: true, matchLength: 21 } },
   ],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => getLayoutSize(rules.options)),
   getSideCount: getTeamSideCount,
   dealRound,

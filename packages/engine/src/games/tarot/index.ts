@@ -5,6 +5,7 @@
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -29,6 +30,7 @@ export const tarot: Game<TarotState, TarotOptions, null, null> = {
   optionValues: { matchLength: [2, 5, 10, 20], misere: [false, true] },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules, () => MIN_CHIEN_SIZE),
   dealRound,
   getPrompt,

@@ -7,6 +7,7 @@ import { getTeamSideCount } from '../../mechanics/sideCards';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
 import { chooseEasyMove, chooseHardMove } from './bots';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
@@ -29,6 +30,7 @@ export const tressette: Game<TressetteState, TressetteOptions, null, null> = {
   optionValues: { matchLength: [11, 21, 31], declarations: [false, true] },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules),
   getSideCount: getTeamSideCount,
   dealRound,

@@ -6,6 +6,7 @@ import { yieldMove } from '../../bots/bot';
 import { UNAVAILABLE_MOVE } from '../../mechanics/restrictions';
 import { validateDeckSize } from '../../rules/validateDeckSize';
 import type { Game } from '../game';
+import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type WarOptions } from './rules';
@@ -31,6 +32,7 @@ export const war: Game<WarState, WarOptions, null, null> = {
   },
   presets: [],
   createRules,
+  customization,
   validateRules: (rules) => validateDeckSize(rules),
   dealRound,
   getPrompt,

@@ -1,0 +1,16 @@
+import {
+  TRICK_GAME_SETTINGS,
+  allow,
+  allowCardValues,
+  type Customization,
+} from '../../rules/custom/declaration';
+import type { BeloteOptions } from './rules';
+
+export const customization: Customization<BeloteOptions> = {
+  settings: {
+    ...TRICK_GAME_SETTINGS,
+    seatCounts: allow({ values: [2, 3, 4] }),
+    cardValues: allowCardValues(0),
+  },
+  estimateRoundScore: (rules) => rules.options.matchLength,
+};

@@ -1,0 +1,127 @@
+// What a game declares about its customization. The editor renders the settings.
+import { SUITS, type Rank } from '../../cards/card';
+import { RANKS_52 } from '../../cards/deck';
+import { createRange } from '../../collections/arrays';
+import type { GameOptions, Rules } from '../rules';
+import { CUSTOM_RULES_LIMITS as LIMITS } from './customRules';
+import type { CustomRulesError } from './customRulesError';
+
+export type UnavailableReason =
+  | 'noTricks'
+  | 'noCardPoints'
+  | 'noRankOrder'
+  | 'noJokerRole'
+  | 'twoPlayersOnly'
+  | 'noTurns'
+  | 'handsEmptyTogether'
+  | 'handsNeverEmpty'
+  | 'alreadyTheGoal'
+  | 'playedForLives'
+  | 'fixedHandSize'
+  | 'scoringReplaced';
+
+export interface UnavailableSetting {
+  isAvailable: false;
+  reason: UnavailableReason;
+}
+
+export type Setting<Bounds = unknown> = ({ isAvailable: true } & Bounds) | UnavailableSetting;
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** What a key of `cardValues` may name: a rank (`A`), a suit (`H`) or one card (`QS`). */
+export type CardValueScope = 'rank' | 'suit' | 'face';
+
+export interface SettingDeclarations {
+  ranks: Setting<{ values: readonly Rank[]; minCount: number }>;
+  suits: Setting<{ minCount: number }>;
+  removedCards: Setting;
+  copyCount: Setting<Range>;
+  jokerCount: Setting<Range>;
+  cardValues: Setting<Range & { step: number; scopes: readonly CardValueScope[] }>;
+  rankOrder: Setting;
+  trump: Setting<{ values: readonly Rules['trump'][] }>;
+  direction: Setting;
+  dealSize: Setting<Range & { step: number; allowsAll: boolean }>;
+  /** Ascending. It bounds both `minSeatCount` and `maxSeatCount`. */
+  seatCounts: Setting<{ values: readonly number[] }>;
+  targetScore: Setting<Range>;
+  roundCount: Setting<Range>;
+  firstToEmptyHand: Setting;
+  mostTricks: Setting;
+}
+
+export interface Customization<Options extends GameOptions = GameOptions> {
+  settings: SettingDeclarations;
+  /** Set where `matchLength` is not the target or the round count, and so remains an option. */
+  keepsMatchLength?: boolean;
+  /** Set where the match ends without a win condition: on lives, or after a sequence of hands. */
+  hasOwnEnding?: boolean;
+  /** Returns the cards needed besides the hands: a kitty, an upcard or table cards. */
+  countExtraCards?(rules: Rules<Options>, seatCount: number): number;
+  /** Estimates what the leading score gains in a round. It bounds the target. */
+  estimateRoundScore(rules: Rules<Options>, seatCount: number): number;
+  /** Derives what depends on the edited settings, such as the cards removed for an even deal. */
+  completeRules?(rules: Rules<Options>): Rules<Options>;
+  /** The game's own checks, for a seat count whose deal the deck covers. */
+  listErrors?(rules: Rules<Options>, seatCount: number): CustomRulesError[];
+}
+
+export const AVAILABLE: Setting = { isAvailable: true };
+
+export function allow<Bounds>(bounds: Bounds): Setting<Bounds> {
+  return { isAvailable: true, ...bounds };
+}
+
+export function refuse(reason: UnavailableReason): UnavailableSetting {
+  return { isAvailable: false, reason };
+}
+
+export function allowSeatRange(min: number, max: number): SettingDeclarations['seatCounts'] {
+  return allow({ values: createRange(max - min + 1).map((index) => min + index) });
+}
+
+export function allowDealSizes(min: number, max: number): SettingDeclarations['dealSize'] {
+  return allow({ min, max, step: 1, allowsAll: false });
+}
+
+export function allowCardValues(
+  min: number,
+  max: number = LIMITS.maxCardValue,
+): SettingDeclarations['cardValues'] {
+  return allow({ min, max, step: 1, scopes: ['rank', 'suit', 'face'] });
+}
+
+export const ANY_JOKER_COUNT = allow({ min: 0, max: LIMITS.maxJokerCount });
+export const ANY_DEAL_SIZE = allow({ min: 1, max: LIMITS.maxDealSize, step: 1, allowsAll: true });
+export const FIXED_TRUMPS: readonly Rules['trump'][] = ['none', ...SUITS];
+export const ALL_TRUMPS: readonly Rules['trump'][] = ['variable', ...FIXED_TRUMPS];
+
+/** The declaration that a game spreads and then amends. */
+export const DEFAULT_SETTINGS: SettingDeclarations = {
+  ranks: allow({ values: RANKS_52, minCount: 2 }),
+  suits: allow({ minCount: 1 }),
+  removedCards: AVAILABLE,
+  copyCount: allow({ min: 1, max: LIMITS.maxCopyCount }),
+  jokerCount: refuse('noJokerRole'),
+  cardValues: refuse('noCardPoints'),
+  rankOrder: AVAILABLE,
+  trump: refuse('noTricks'),
+  direction: AVAILABLE,
+  dealSize: ANY_DEAL_SIZE,
+  seatCounts: allowSeatRange(LIMITS.minSeatCount, LIMITS.maxSeatCount),
+  targetScore: allow({ min: 1, max: LIMITS.maxTargetScore }),
+  roundCount: allow({ min: 1, max: LIMITS.maxRoundCount }),
+  firstToEmptyHand: refuse('handsNeverEmpty'),
+  mostTricks: refuse('noTricks'),
+};
+
+export const TRICK_GAME_SETTINGS: SettingDeclarations = {
+  ...DEFAULT_SETTINGS,
+  trump: allow({ values: ALL_TRUMPS }),
+  firstToEmptyHand: refuse('handsEmptyTogether'),
+  mostTricks: AVAILABLE,
+};

@@ -1,0 +1,37 @@
+import { findGame } from '../../games/registry';
+import { resolveRules } from '../resolveRules';
+import type { Rules } from '../rules';
+import { buildRules } from './buildRules';
+import { checkBounds } from './checkBounds';
+import { checkRules } from './checkRules';
+import type { CustomRules } from './customRules';
+import { createError, type CustomRulesError } from './customRulesError';
+import { getRuleSettings } from './ruleSettings';
+
+export type CustomRulesResolution =
+  { isValid: true; rules: Rules } | { isValid: false; errors: CustomRulesError[] };
+
+function reject(...errors: CustomRulesError[]): CustomRulesResolution {
+  return { isValid: false, errors };
+}
+
+/**
+ * Returns the rules that a match of `custom.baseGameId` plays by, or what is wrong with `custom`.
+ * It trusts the shape of `custom` but none of its values, and simulates nothing.
+ */
+export function resolveCustomRules(custom: CustomRules): CustomRulesResolution {
+  const game = findGame(custom.baseGameId);
+  if (!game) return reject(createError('baseGameId', 'unknownBaseGame'));
+  if (!resolveRules(game, custom.options).isValid) {
+    return reject(createError('options', 'invalidOption'));
+  }
+  const boundErrors = checkBounds(custom.overrides, game.customization.settings);
+  if (boundErrors.length > 0) return reject(...boundErrors);
+
+  const { minSeatCount: min, maxSeatCount: max } = getRuleSettings(custom);
+  if (min > max) return reject(createError('minSeatCount', 'minAboveMax', { min, max }));
+
+  const rules = buildRules(game, custom);
+  const errors = checkRules(game, rules);
+  return errors.length > 0 ? reject(...errors) : { isValid: true, rules };
+}

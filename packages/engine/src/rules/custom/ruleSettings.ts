@@ -1,0 +1,111 @@
+// The settings of a custom game as the editor shows them: the base's, under the overrides.
+import { RANKS, SUITS, type Rank } from '../../cards/card';
+import { excludeItems, getItem } from '../../collections/arrays';
+import type { Game } from '../../games/game';
+import { getGame } from '../../games/registry';
+import { resolveRules } from '../resolveRules';
+import { getDealSize, type Rules } from '../rules';
+import type { CustomRules, RuleOverrides, RuleSettings, SettingId } from './customRules';
+import { refuse, type Setting, type SettingDeclarations } from './declaration';
+import { toCanonicalJson } from './hashRules';
+import { completeRankOrder } from './rankOrder';
+
+/** Returns the base game's rules under the options, or its defaults if an option is invalid. */
+export function getBaseRules(custom: CustomRules): Rules {
+  const game = getGame(custom.baseGameId);
+  const resolution = resolveRules(game, custom.options);
+  return resolution.isValid ? resolution.rules : game.defaultRules;
+}
+
+/** Returns which settings apply. A win condition that replaces the scoring rules out card values. */
+export function getSettingDeclarations(custom: CustomRules): SettingDeclarations {
+  const { settings } = getGame(custom.baseGameId).customization;
+  const { firstToEmptyHand, mostTricks } = custom.overrides;
+  const isScoringReplaced = firstToEmptyHand === true || mostTricks === true;
+  if (!isScoringReplaced || !settings.cardValues.isAvailable) return settings;
+  return { ...settings, cardValues: refuse('scoringReplaced') };
+}
+
+export function getDeclaration(declarations: SettingDeclarations, settingId: SettingId): Setting {
+  const isSeatBound = settingId === 'minSeatCount' || settingId === 'maxSeatCount';
+  return declarations[isSeatBound ? 'seatCounts' : settingId];
+}
+
+/** Lists the options that the editor offers. The win conditions usually replace `matchLength`. */
+export function listCustomOptionIds(game: Game): string[] {
+  const optionIds = Object.keys(game.optionValues);
+  return game.customization.keepsMatchLength ? optionIds : excludeItems(optionIds, ['matchLength']);
+}
+
+function listOrderedRanks(deck: Pick<RuleSettings, 'ranks' | 'jokerCount'>): Rank[] {
+  return deck.jokerCount > 0 ? [...deck.ranks, 'JK'] : deck.ranks;
+}
+
+/** Reads the settings that `rules` has at its default seat count. */
+export function readRuleSettings(rules: Rules): RuleSettings {
+  const { deck, winCondition, seatCounts } = rules;
+  return {
+    ranks: RANKS.filter((rank) => deck.ranks.includes(rank)),
+    suits: SUITS.filter((suit) => deck.suits.includes(suit)),
+    removedCards: deck.removedCards,
+    copyCount: deck.copyCount,
+    jokerCount: deck.jokerCount,
+    cardValues: rules.cardValues,
+    rankOrder: completeRankOrder(rules.rankOrder, [], listOrderedRanks(deck)),
+    trump: rules.trump,
+    direction: rules.direction,
+    dealSize: getDealSize(rules, getItem(seatCounts, 0)),
+    minSeatCount: Math.min(...seatCounts),
+    maxSeatCount: Math.max(...seatCounts),
+    targetScore: winCondition.targetScore,
+    roundCount: winCondition.roundCount,
+    firstToEmptyHand: winCondition.roundGoal === 'firstToEmptyHand',
+    mostTricks: winCondition.roundGoal === 'mostTricks',
+  };
+}
+
+/** Returns the value of every setting, with each list in its canonical order. */
+export function getRuleSettings(custom: CustomRules): RuleSettings {
+  const baseRules = getBaseRules(custom);
+  const base = readRuleSettings(baseRules);
+  const merged = { ...base, ...custom.overrides };
+  const hasCardValues = getSettingDeclarations(custom).cardValues.isAvailable;
+  const order = custom.overrides.rankOrder ?? baseRules.rankOrder;
+  return {
+    ...merged,
+    ranks: RANKS.filter((rank) => merged.ranks.includes(rank)),
+    suits: SUITS.filter((suit) => merged.suits.includes(suit)),
+    removedCards: [...merged.removedCards].sort(),
+    cardValues: { ...base.cardValues, ...(hasCardValues && custom.overrides.cardValues) },
+    rankOrder: completeRankOrder(order, baseRules.rankOrder, listOrderedRanks(merged)),
+  };
+}
+
+function omitOverride(custom: CustomRules, settingId: string): CustomRules {
+  const entries = Object.entries(custom.overrides).filter(([id]) => id !== settingId);
+  return { ...custom, overrides: Object.fromEntries(entries) };
+}
+
+/** Returns the value that a setting would have without its override. */
+export function getInheritedSetting<Id extends SettingId>(
+  custom: CustomRules,
+  settingId: Id,
+): RuleSettings[Id] {
+  return getRuleSettings(omitOverride(custom, settingId))[settingId];
+}
+
+export function isSettingEdited(custom: CustomRules, settingId: SettingId): boolean {
+  if (custom.overrides[settingId] === undefined) return false;
+  const value = getRuleSettings(custom)[settingId];
+  return toCanonicalJson(value) !== toCanonicalJson(getInheritedSetting(custom, settingId));
+}
+
+/** Sets an override. `undefined`, or the base's value, removes it. */
+export function setOverride<Id extends SettingId>(
+  custom: CustomRules,
+  settingId: Id,
+  value: RuleOverrides[Id],
+): CustomRules {
+  const edited = { ...custom, overrides: { ...custom.overrides, [settingId]: value } };
+  return isSettingEdited(edited, settingId) ? edited : omitOverride(custom, settingId);
+}
