@@ -6,8 +6,11 @@ import type { KeyValueStorage, Services } from '../src/services';
 // fetch refuses port 1 without opening a connection.
 export const UNREACHABLE_SERVER_URL = 'http://127.0.0.1:1';
 
-export function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
+/** Each of `initialValues` is stored as JSON. */
+export function createMemoryStorage(initialValues: Record<string, unknown> = {}): KeyValueStorage {
+  const values = new Map(
+    Object.entries(initialValues).map(([key, value]) => [key, JSON.stringify(value)]),
+  );
   return {
     getItem: (key) => Promise.resolve(values.get(key) ?? null),
     setItem: (key, value) => {

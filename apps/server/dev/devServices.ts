@@ -4,12 +4,13 @@ import { createBotPool } from '../src/bots/botPool';
 import type { Config } from '../src/config';
 import { createServices, type Services } from '../src/services';
 import { consoleNotifier } from './consoleNotifier';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { getLanOrigin } from './lanAddress';
 
 const BOT_WORKER_PATH = path.join(__dirname, 'botWorker.cjs');
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
-/** Adds CORS for the browser preview, and share links that a phone on the network can open. */
+/** Adds the fake store, CORS for the browser preview, and share links that work on the LAN. */
 export function createDevServices(
   config: Config,
   playoutBudgetScale: number,
@@ -18,6 +19,7 @@ export function createDevServices(
   return createServices(config, {
     botPool: overrides.botPool ?? createBotPool(BOT_WORKER_PATH, playoutBudgetScale),
     notifier: consoleNotifier,
+    purchaseVerifiers: { apple: fakePurchaseVerifier, google: fakePurchaseVerifier },
     middleware: [cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS })],
     getPublicUrl: getLanOrigin,
     ...overrides,

@@ -12,6 +12,7 @@ export interface RateLimitConfig {
   friendRequestsPerHour: number;
   reportsPerHour: number;
   invitesPerHour: number;
+  receiptsPerHour: number;
   quickMatchPollsPerMinute: number;
   emojisPerMinute: number;
   liveMessagesPerMinute: number;
@@ -55,6 +56,7 @@ interface Environment {
   FRIEND_REQUESTS_PER_HOUR: number;
   REPORTS_PER_HOUR: number;
   INVITES_PER_HOUR: number;
+  RECEIPTS_PER_HOUR: number;
   QUICK_MATCH_POLLS_PER_MINUTE: number;
   EMOJIS_PER_MINUTE: number;
   LIVE_MESSAGES_PER_MINUTE: number;
@@ -103,6 +105,7 @@ const environmentSchema = Joi.object<Environment>({
   FRIEND_REQUESTS_PER_HOUR: limit.default(60),
   REPORTS_PER_HOUR: limit.default(10),
   INVITES_PER_HOUR: limit.default(60),
+  RECEIPTS_PER_HOUR: limit.default(120),
   QUICK_MATCH_POLLS_PER_MINUTE: limit.default(180),
   EMOJIS_PER_MINUTE: limit.default(20),
   LIVE_MESSAGES_PER_MINUTE: limit.default(120),
@@ -144,6 +147,7 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
       failedLookupsPerMinute: environment.FAILED_LOOKUPS_PER_MINUTE,
       friendRequestsPerHour: environment.FRIEND_REQUESTS_PER_HOUR,
       reportsPerHour: environment.REPORTS_PER_HOUR,
+      receiptsPerHour: environment.RECEIPTS_PER_HOUR,
       invitesPerHour: environment.INVITES_PER_HOUR,
       quickMatchPollsPerMinute: environment.QUICK_MATCH_POLLS_PER_MINUTE,
       emojisPerMinute: environment.EMOJIS_PER_MINUTE,

@@ -6,6 +6,7 @@ import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import { createDatabase } from './database/connection';
 import type { Database } from './database/schema';
+import type { PurchaseVerifiers } from './entitlements/purchaseVerifier';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createInProcessPubSub, type PubSub } from './pubSub';
 import type { Notifier } from './push/notifier';
@@ -19,6 +20,7 @@ export interface Services {
   pubSub: PubSub;
   mailer: Mailer;
   notifier: Notifier;
+  purchaseVerifiers: PurchaseVerifiers;
   botPool: BotPool;
   /** Multiplies bot delays and the time allowed for animations; 1 in play. */
   paceScale: number;
@@ -35,7 +37,8 @@ export function createLogger(config: Config): Logger {
 
 /**
  * Returns the production services. The build puts botWorker.js beside the server bundle. Only the
- * production entry loads the real `notifier`, whose job runner is slow to start.
+ * production entry loads the real `notifier`, whose job runner is slow to start, and the stores'
+ * libraries.
  */
 export function createServices(
   config: Config,
@@ -50,6 +53,7 @@ export function createServices(
     pubSub: createInProcessPubSub(),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     botPool: overrides.botPool ?? createBotPool(path.join(__dirname, 'botWorker.js'), 1),
+    purchaseVerifiers: {},
     paceScale: 1,
     middleware: [],
     getPublicUrl: () => config.publicUrl,

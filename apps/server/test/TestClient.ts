@@ -13,6 +13,7 @@ import type {
 } from '@card-table/protocol';
 import Joi from 'joi';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { grantPass } from './purchases';
 import { TestSocket } from './TestSocket';
 
 export interface TestResponse<Body> {
@@ -105,9 +106,15 @@ export class TestClient {
     return this.request('POST', `/tables/${this.tableId}/${route}`, body);
   }
 
-  /** Returns the new table's code. */
+  /** Returns the new table's code. Buys the pass if the server refuses the table without it. */
   async createTable(request: CreateTableRequest): Promise<string> {
-    const { id, code } = await this.requestBody<CreateTableResponse>('POST', '/tables', request);
+    const { body } = await this.request<CreateTableResponse>('POST', '/tables', request);
+    if (body.error?.code === 'gameLocked' || body.error?.code === 'passRequired') {
+      await grantPass(this);
+      return this.createTable(request);
+    }
+    if (body.error) throw new Error(`POST /tables failed with ${JSON.stringify(body.error)}`);
+    const { id, code } = body;
     this.tableId = id;
     return code;
   }

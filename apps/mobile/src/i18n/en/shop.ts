@@ -1,0 +1,5 @@
+export const shop = {
+  title: 'Shop',
+  access: { free: 'Free', premium: 'Premium', locked: 'Locked' },
+  pass: { see: 'See the pass' },
+};

@@ -1,0 +1,57 @@
+import {
+  getProductId,
+  ITEM_IDS,
+  STORES,
+  type StoresResponse,
+  type VerifyPurchaseRequest,
+} from '@card-table/protocol';
+import { Hono } from 'hono';
+import Joi from 'joi';
+import type { Components } from '../components';
+import type { HttpEnvironment } from '../http/environment';
+import { RateLimiter } from '../http/RateLimiter';
+import { parseJson, readBody } from '../http/validation';
+import { EntitlementService } from './EntitlementService';
+
+const HOUR_SECONDS = 3_600;
+
+const verifyPurchaseSchema = Joi.object<VerifyPurchaseRequest>({
+  store: Joi.valid(...STORES).required(),
+  productId: Joi.valid(...ITEM_IDS.map(getProductId)).required(),
+  token: Joi.string().required(),
+  allowTransfer: Joi.boolean(),
+});
+
+export function createEntitlementRoutes(components: Components): Hono<HttpEnvironment> {
+  const routes = new Hono<HttpEnvironment>();
+  const entitlements = new EntitlementService(components);
+  const receiptLimiter = new RateLimiter(
+    components.config.rateLimits.receiptsPerHour,
+    HOUR_SECONDS,
+  );
+
+  routes.get('/entitlements', async (context) =>
+    context.json(await entitlements.getEntitlements(context.var.userId)),
+  );
+
+  routes.get('/entitlements/stores', (context) =>
+    context.json({ stores: entitlements.listStores() } satisfies StoresResponse),
+  );
+
+  routes.post('/entitlements/verify', async (context) => {
+    const request = await readBody(context, verifyPurchaseSchema);
+    await receiptLimiter.consume(context.var.userId);
+    return context.json(await entitlements.verifyPurchase(context.var.userId, request));
+  });
+
+  for (const store of STORES) {
+    routes.post(`/store-notifications/${store}`, async (context) => {
+      const body = parseJson(await context.req.text());
+      const authorization = context.req.header('Authorization');
+      await entitlements.handleNotification(store, { body, authorization });
+      return context.body(null, 204);
+    });
+  }
+
+  return routes;
+}
