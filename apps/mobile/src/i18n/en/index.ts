@@ -8,6 +8,7 @@ import { account } from './account';
 import { cards } from './cards';
 import { collection } from './collection';
 import { common } from './common';
+import { customRules } from './customRules';
 import { games } from './games';
 import { messages } from './messages';
 import { table } from './table';
@@ -25,6 +26,7 @@ export const en = {
   cards,
   collection,
   common,
+  customRules,
   games,
   messages,
   table,
