@@ -4,6 +4,7 @@ import { createDeletionRoutes } from './accounts/deletionRoutes';
 import { createAuthRoutes } from './auth/authRoutes';
 import { requireSession } from './auth/requireSession';
 import type { Components } from './components';
+import { createEntitlementRoutes } from './entitlements/entitlementRoutes';
 import { createFriendRoutes, createSafetyRoutes } from './friends/friendRoutes';
 import { createHouseRuleSetRoutes } from './houseRuleSets/houseRuleSetRoutes';
 import { ApiError } from './http/ApiError';
@@ -28,6 +29,7 @@ const AUTHENTICATED_PATHS = [
   '/friends/*',
   '/blocks/*',
   '/player-reports',
+  '/entitlements/*',
 ];
 
 export function createApp(components: Components, live: LiveEndpoint): Hono<HttpEnvironment> {
@@ -55,5 +57,6 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/me', createPushRoutes(components));
   app.route('/quick-match', createQuickMatchRoutes(components));
   app.route('/me/house-rule-sets', createHouseRuleSetRoutes(components));
+  app.route('/', createEntitlementRoutes(components));
   return app;
 }

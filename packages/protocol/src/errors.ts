@@ -6,6 +6,8 @@ export const ERROR_STATUSES = {
   notMember: 403,
   notHost: 403,
   notFriends: 403,
+  gameLocked: 403,
+  passRequired: 403,
   routeNotFound: 404,
   gameNotFound: 404,
   tableNotFound: 404,
@@ -26,8 +28,11 @@ export const ERROR_STATUSES = {
   playerNotIdle: 409,
   nonceRejected: 409,
   stalePrompt: 409,
+  purchasePending: 409,
+  purchaseClaimed: 409,
   codeExpired: 410,
   tableClosed: 410,
+  purchaseInactive: 410,
   payloadTooLarge: 413,
   codeIncorrect: 422,
   nameTooShort: 422,
@@ -39,9 +44,11 @@ export const ERROR_STATUSES = {
   invalidSeatCount: 422,
   invalidHouseRules: 422,
   illegalMove: 422,
+  receiptInvalid: 422,
   rateLimited: 429,
   internalError: 500,
   mailUnavailable: 503,
+  purchasesUnavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

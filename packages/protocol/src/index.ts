@@ -1,6 +1,7 @@
 export * from './account';
 export * from './cosmetics';
 export * from './displayName';
+export * from './entitlements';
 export * from './errors';
 export * from './friendCode';
 export * from './friends';
@@ -10,6 +11,7 @@ export * from './invites';
 export * from './limits';
 export * from './live';
 export type * from './match';
+export * from './purchases';
 export * from './quickMatch';
 export * from './table';
 export * from './tableCode';

@@ -1,6 +1,7 @@
 import { accountStore } from './account';
 import type { PersistedStore } from './createPersistedStore';
 import { houseRuleSetsStore } from './houseRuleSets';
+import { entitlementsStore } from './entitlements';
 import { profileStore } from './profile';
 import { settingsStore } from './settings';
 import { setupsStore } from './setups';
@@ -11,6 +12,7 @@ import { writeQueueStore } from './writeQueue';
 export const persistedStores: PersistedStore<object>[] = [
   accountStore,
   houseRuleSetsStore,
+  entitlementsStore,
   profileStore,
   settingsStore,
   setupsStore,

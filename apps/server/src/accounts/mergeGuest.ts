@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { transferEntitlements } from '../entitlements/entitlementRepository';
 import { deleteBlockedFriendships } from '../friends/blockRepository';
 import { ApiError } from '../http/ApiError';
 import { leavePreviousTable, lockNextTable } from '../tables/MembershipService';
@@ -76,6 +77,7 @@ export async function mergeGuest(
   for (const rows of INHERITED_ROWS) {
     await transferRows(transaction.database, rows, { guestId, accountId });
   }
+  await transferEntitlements(transaction.database, guestId, accountId);
   await deleteBlockedFriendships(transaction.database, accountId);
   await deleteUserRow(transaction.database, guestId);
 }

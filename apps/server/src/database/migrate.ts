@@ -3,6 +3,7 @@ import * as createTables from './migrations/001_createTables';
 import * as addAccounts from './migrations/002_addAccounts';
 import * as addFriends from './migrations/003_addFriends';
 import * as addInvites from './migrations/004_addInvites';
+import * as addEntitlements from './migrations/005_addEntitlements';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import type { Database } from './schema';
 
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002_addAccounts': addAccounts,
   '003_addFriends': addFriends,
   '004_addInvites': addInvites,
+  '005_addEntitlements': addEntitlements,
   '010_addHouseRuleSets': addHouseRuleSets,
 };
 

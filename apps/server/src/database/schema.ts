@@ -21,6 +21,7 @@ import type {
   TurnTimeoutSeconds,
 } from '@card-table/protocol';
 import type { ColumnType, Generated, Kysely } from 'kysely';
+import type { EntitlementRow, StoreNotificationRow } from '../entitlements/entitlementTables';
 import type { HouseRuleSetRow } from '../houseRuleSets/houseRuleSetTables';
 
 /** Read as a parsed value and written as JSON text. */
@@ -221,6 +222,8 @@ export interface Schema {
   push_tokens: PushTokenRow;
   quick_match_entries: QuickMatchEntryRow;
   house_rule_sets: HouseRuleSetRow;
+  entitlements: EntitlementRow;
+  store_notifications: StoreNotificationRow;
   uptime: UptimeRow;
 }
 

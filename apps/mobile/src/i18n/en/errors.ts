@@ -21,6 +21,8 @@ export const errors = {
   alreadyFriends: 'You are already friends with this player.',
   ownFriendCode: 'That is your own code. Ask your friend for theirs.',
   friendLimitReached: 'Your friend list is full. Remove someone to make room.',
+  gameLocked: 'Hosting this game needs the game or the pass.',
+  passRequired: 'Hosting this table needs the pass.',
   notHost: 'Only the host can do that.',
   seatTaken: 'Someone just took that seat.',
   botsNeeded: 'This game needs more players.',

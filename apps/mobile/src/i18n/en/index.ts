@@ -1,4 +1,5 @@
 import { setup } from './setup';
+import { shop } from './shop';
 import { settings } from './settings';
 import { home } from './home';
 import { gamePage } from './gamePage';
@@ -31,6 +32,7 @@ export const en = {
   messages,
   table,
   setup,
+  shop,
   settings,
   home,
   gamePage,
