@@ -41,12 +41,16 @@ export interface ActiveTableResponse {
   table: ActiveTable | null;
 }
 
-/** `POST /tables` */
+/** `POST /tables`, and `POST /tables/:id/game` for a change of game. */
 export interface CreateTableRequest {
   gameId: string;
   seatCount?: number;
   turnTimeoutSeconds?: TurnTimeoutSeconds;
   houseRules?: OptionSelection;
+  /** Shown in the lobby. A name that the word filter matches is dropped. */
+  houseRuleSetName?: string;
+  /** A custom game based on `gameId`. Its rules replace `houseRules`. */
+  customGameId?: string;
 }
 
 export interface CreateTableResponse {
@@ -57,13 +61,18 @@ export interface CreateTableResponse {
 /** `POST /tables/join`. `code` is anything that `parseTableCode` accepts. */
 export interface JoinTableRequest {
   code: string;
+  /** During or after a match at a private table, join without a seat instead of being refused. */
+  canWait?: boolean;
 }
+
+/** `POST /tables/displays` */
+export type DisplayRequest = Pick<JoinTableRequest, 'code'>;
 
 export interface JoinTableResponse {
   id: string;
 }
 
-/** `GET /tables/:id/state` */
+/** `GET /tables/:id/state`, for a seated player. */
 export interface TableStateResponse {
   table: TableView;
   /** The link to share and to encode as the QR code. */
@@ -72,6 +81,14 @@ export interface TableStateResponse {
   seatIndex: number;
   /** Null in the lobby and while nonces are collected. */
   match: SeatMatchState | null;
+}
+
+/** `GET /tables/:id/state`. A viewer without a seat gets an empty `match.hand`. */
+export interface ViewerStateResponse extends Omit<TableStateResponse, 'seatIndex'> {
+  userId: string;
+  /** Null for a waiting player and for a display. */
+  seatIndex: number | null;
+  isDisplay: boolean;
 }
 
 /** The response of every route that changes a table, except create, join and leave. */
@@ -104,6 +121,27 @@ export interface SwapSeatsRequest {
 /** `POST /tables/:id/start`. With `botLevel`, bots make up the next valid seat count. */
 export interface StartMatchRequest {
   botLevel?: BotLevel;
+}
+
+/** `POST /tables/:id/rematch` */
+export interface RematchRequest {
+  /** Play without the seats whose players left. By default bots play them. */
+  dropsVacatedSeats?: boolean;
+}
+
+/** `POST /tables/:id/pause` */
+export interface PauseRequest {
+  isPaused: boolean;
+}
+
+/** `POST /tables/:id/seat-request`. Null withdraws the request. */
+export interface TakeoverRequest {
+  seatIndex: number | null;
+}
+
+/** `POST /tables/:id/waiting-players/:userId/answer` */
+export interface TakeoverAnswer {
+  isApproved: boolean;
 }
 
 /** `POST /tables/:id/nonce` */

@@ -67,11 +67,17 @@ export interface HandEvent {
   events: TableEvent[];
 }
 
-/** The user no longer has a seat at the table, and the subscription to it has ended. */
+/** The player or the display is no longer at the table, and the subscription to it has ended. */
 export interface UnseatedEvent {
   type: 'unseated';
   tableId: string;
   reason: 'left' | 'removed';
+}
+
+/** The host approved this device as a display, so it can now subscribe. */
+export interface DisplayApprovedEvent {
+  type: 'display-approved';
+  tableId: string;
 }
 
 /** The committed position of the subscribed table. A client that is behind refetches the state. */
@@ -83,6 +89,7 @@ export interface TablePosition {
 }
 
 export type TableRoomEvent = SeatUpdateEvent | MoveEvent | StateEvent | EmojiEvent;
+export type SessionRoomEvent = DisplayApprovedEvent | UnseatedEvent;
 export type UserRoomEvent =
   | HandEvent
   | UnseatedEvent
@@ -94,6 +101,7 @@ export type UserRoomEvent =
 export type ServerMessage =
   | TableRoomEvent
   | UserRoomEvent
+  | SessionRoomEvent
   | { type: 'authenticated'; userId: string }
   | { type: 'subscribed'; tableId: string }
   | { type: 'subscribe-error'; tableId: string; error: ErrorDetail }

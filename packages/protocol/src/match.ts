@@ -2,7 +2,7 @@ import type { PrivateView, PublicMatchView } from '@card-table/engine';
 
 /** Relative to the moment of sending, so that a wrong device clock cannot shift it. */
 export interface TurnTimer {
-  /** Exceeds `durationMs` while the latest move is still animating. */
+  /** Exceeds `durationMs` while the latest move is still animating. A pause stops it. */
   remainingMs: number;
   durationMs: number;
 }

@@ -1,5 +1,7 @@
 import type { BotLevel, OptionSelection } from '@card-table/engine';
 import type { AvatarId, CardBackId } from './cosmetics';
+import type { CustomGame } from './customGames';
+import type { TableDisplay, Tally, WaitingPlayer } from './gameNight';
 import type { TurnTimeoutSeconds } from './limits';
 
 export interface Profile {
@@ -28,6 +30,8 @@ export interface Seat {
   isConnected: boolean;
   /** The player's latest turn timed out. */
   isIdle: boolean;
+  /** A bot holds the seat because its player left. */
+  isVacated: boolean;
   cosmeticIds: CosmeticIds;
 }
 
@@ -46,13 +50,29 @@ export interface TableView {
   /** Increases with every change, so a client discards a view with a lower `version`. */
   version: number;
   code: string;
+  /** For a custom game, its base game. */
   gameId: string;
+  /** The version that the host chose. Later edits do not reach the table. */
+  customGame: CustomGame | null;
   hostId: string;
   status: TableStatus;
   houseRules: OptionSelection;
+  houseRuleSetName: string | null;
   turnTimeoutSeconds: TurnTimeoutSeconds;
   seats: Seat[];
   match: MatchCommitment | null;
+  /** Null until `match` has finished. Excludes pauses. */
+  matchDurationMs: number | null;
+  /** A quick match table has no pause, change of game, waiting players or displays. */
+  isQuickMatch: boolean;
+  /** The seat that paused the match. Null unless it is paused. */
+  pausedBySeatIndex: number | null;
+  /** In order of arrival. */
+  waitingPlayers: WaitingPlayer[];
+  displays: TableDisplay[];
+  /** They cannot join again until the host allows it. */
+  removedPlayers: Player[];
+  tally: Tally;
 }
 
 export function isSeatOccupied(seat: Pick<Seat, 'player' | 'botLevel'>): boolean {

@@ -1,0 +1,89 @@
+// What a private table has beyond its seats and its match.
+import { countWhere } from '@card-table/engine';
+import type { Player, TableView } from './table';
+
+export const MAX_WAITING_PLAYER_COUNT = 10;
+export const MAX_DISPLAY_COUNT = 3;
+export const PAUSED_TABLE_TIMEOUT_HOURS = 12;
+
+/** A request to take over a bot's seat. A declined one stands until the match ends. */
+export interface SeatRequest {
+  seatIndex: number;
+  status: 'pending' | 'declined';
+}
+
+/** A player without a seat, who receives public state only. */
+export interface WaitingPlayer {
+  player: Player;
+  isConnected: boolean;
+  seatRequest: SeatRequest | null;
+  /** The player has held a seat in the current match, and so cannot take another in it. */
+  hasPlayedMatch: boolean;
+}
+
+/** A device without a seat, which receives public state once the host has approved it. */
+export interface TableDisplay {
+  id: string;
+  /** The profile of the device's user. */
+  owner: Player;
+  isApproved: boolean;
+}
+
+export interface TallyEntry {
+  player: Player;
+  winCount: number;
+}
+
+/** Covers the table's finished matches. */
+export interface Tally {
+  matchCount: number;
+  /** Everyone with a result in one of them, most wins first. */
+  entries: TallyEntry[];
+}
+
+export interface RematchPlan {
+  /** This many waiting players, from the first, get a seat. */
+  joiningCount: number;
+  /** The seats that a player left and that no waiting player fills. */
+  vacatedCount: number;
+  /** Whether the game can be played without those seats. */
+  canDropSeats: boolean;
+}
+
+/** Waiting players replace bots, and then get new seats as far as `validSeatCounts` allows. */
+export function planRematch(
+  { seats, waitingPlayers }: Pick<TableView, 'seats' | 'waitingPlayers'>,
+  validSeatCounts: readonly number[],
+): RematchPlan {
+  const playerCount = countWhere(seats, (seat) => seat.player !== null);
+  const fillableCounts = validSeatCounts.filter(
+    (seatCount) => seatCount <= playerCount + waitingPlayers.length,
+  );
+  const seatCount = Math.max(seats.length, ...fillableCounts);
+  const joiningCount = Math.min(waitingPlayers.length, seatCount - playerCount);
+  const vacatedCount = Math.max(0, countWhere(seats, (seat) => seat.isVacated) - joiningCount);
+  const canDropSeats = vacatedCount > 0 && validSeatCounts.includes(seatCount - vacatedCount);
+  return { joiningCount, vacatedCount, canDropSeats };
+}
+
+/** Lists the seat counts of another game that leave no seated player out, in ascending order. */
+export function listFittingSeatCounts(
+  { seats }: Pick<TableView, 'seats'>,
+  validSeatCounts: readonly number[],
+): number[] {
+  const playerCount = countWhere(seats, (seat) => seat.player !== null);
+  return validSeatCounts
+    .filter((seatCount) => seatCount >= playerCount)
+    .sort((first, second) => first - second);
+}
+
+/** Returns the fitting count that keeps the most of the table, or undefined when none fits. */
+export function suggestSeatCount(
+  table: Pick<TableView, 'seats' | 'waitingPlayers'>,
+  validSeatCounts: readonly number[],
+): number | undefined {
+  const playerCount = countWhere(table.seats, (seat) => seat.player !== null);
+  const preferredCount = Math.max(table.seats.length, playerCount + table.waitingPlayers.length);
+  const fittingCounts = listFittingSeatCounts(table, validSeatCounts);
+  return fittingCounts.find((seatCount) => seatCount >= preferredCount) ?? fittingCounts.at(-1);
+}
