@@ -1,3 +1,4 @@
+import type { Notice } from './moderation';
 import type { Player } from './table';
 
 /** The Android notification channel that the app creates and the server addresses. */
@@ -22,6 +23,8 @@ export const MAX_INBOX_SIZE = 50;
 /** `GET /inbox`, newest first. */
 export interface InboxResponse {
   invites: Invite[];
+  /** Absent from a response that an earlier release of the app has cached. */
+  notices?: Notice[];
 }
 
 /** `POST /inbox/read` */

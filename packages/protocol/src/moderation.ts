@@ -1,0 +1,97 @@
+import type { CustomGame, GameReportReason, LiveGameStatus } from './customGames';
+import type { PlayerReportReason } from './friends';
+import type { Player } from './table';
+
+export const REJECT_REASON_MAX_LENGTH = 300;
+export const QUEUE_PAGE_SIZE = 20;
+/** A queue entry carries only its latest reports. */
+export const MAX_LISTED_REPORT_COUNT = 10;
+
+/** A page of a moderation queue. Pass `nextCursor` as `?cursor=`; it is null on the last page. */
+export interface QueuePage<Entry> {
+  entries: Entry[];
+  nextCursor: string | null;
+}
+
+/** `GET /moderation/reviews`, oldest first. */
+export interface ReviewEntry {
+  game: CustomGame;
+  /** ISO 8601. */
+  submittedAt: string;
+  /** An earlier version has been approved. */
+  isUpdate: boolean;
+  /** The caller wrote the game, and so cannot approve it. */
+  isOwn: boolean;
+}
+
+export interface ListedReport<Reason> {
+  reason: Reason;
+  note: string;
+  /** ISO 8601. */
+  createdAt: string;
+}
+
+/** `GET /moderation/game-reports`, oldest first, and `GET /moderation/hidden-games`, newest first. */
+export interface ReportedGameEntry {
+  game: CustomGame;
+  status: LiveGameStatus;
+  isOwn: boolean;
+  /** The open reports. */
+  reportCount: number;
+  reports: ListedReport<GameReportReason>[];
+}
+
+export interface ListedPlayerReport extends ListedReport<PlayerReportReason> {
+  /** The player's name at the time of the report. */
+  reportedName: string;
+}
+
+/** `GET /moderation/player-reports`, oldest first. */
+export interface ReportedPlayerEntry {
+  player: Player;
+  isOwn: boolean;
+  reportCount: number;
+  reports: ListedPlayerReport[];
+}
+
+export type GameDecision = 'approve' | 'reject' | 'hide' | 'dismiss' | 'restore';
+export type PlayerDecision = 'hide' | 'dismiss';
+
+/** `POST /moderation/games/:id/:decision`. `reject` requires `reason`. */
+export interface GameDecisionRequest {
+  /** The version that the moderator saw. */
+  version: number;
+  reason?: string;
+}
+
+export type GameNoticeKind = 'gameApproved' | 'gameRejected' | 'gameHidden' | 'gameRestored';
+export type NoticeKind = GameNoticeKind | 'nameReset';
+
+/** The outcome of moderation, in the inbox of the user whom it concerns. */
+export interface Notice {
+  id: string;
+  kind: NoticeKind;
+  /** Null for `nameReset`. */
+  game: { id: string; baseGameId: string } | null;
+  /** The name of the game, or the player's name that was removed. */
+  name: string;
+  /** The moderator's words, for `gameRejected`. */
+  reason: string | null;
+  isRead: boolean;
+  /** ISO 8601. */
+  sentAt: string;
+}
+
+export interface NoticeEvent extends Pick<Notice, 'kind' | 'name'> {
+  type: 'notice';
+}
+
+/** The `data` of a notice's notification. */
+export interface NoticeReference {
+  noticeId: string;
+}
+
+/** `POST /inbox/notices/read` */
+export interface MarkNoticesReadRequest {
+  noticeIds: string[];
+}
