@@ -1,4 +1,5 @@
 import type { CardBackId, CardFaceId, CosmeticId, MatId } from '@card-table/protocol';
+import type { BadgeId } from './badges';
 
 export type Rarity = 'common' | 'rare' | 'epic' | 'legendary';
 
@@ -6,7 +7,7 @@ export type Rarity = 'common' | 'rare' | 'epic' | 'legendary';
 export type CosmeticSource =
   | { kind: 'starter' }
   | { kind: 'tier'; tier: number }
-  | { kind: 'badge'; badgeId: string }
+  | { kind: 'badge'; badgeId: BadgeId }
   | { kind: 'chest' };
 
 export type CosmeticDesign =
@@ -80,6 +81,6 @@ export function findTierCosmetic(tier: number): Cosmetic | undefined {
 }
 
 /** Returns the cosmetic that the badge `badgeId` awards, if any. */
-export function findBadgeCosmetic(badgeId: string): Cosmetic | undefined {
+export function findBadgeCosmetic(badgeId: BadgeId): Cosmetic | undefined {
   return COSMETICS.find(({ source }) => source.kind === 'badge' && source.badgeId === badgeId);
 }

@@ -1,0 +1,65 @@
+import {
+  getGame,
+  getSideIndex,
+  resolveRules,
+  type BotLevel,
+  type Match,
+  type MatchConfig,
+} from '@card-table/engine';
+import { dequal } from 'dequal/lite';
+import { getLocalDate } from './calendar';
+import { MAX_ROUND_COUNT, type MatchEvent, type Opposition } from './events';
+import { tallyRounds } from './tallyRounds';
+
+export interface FinishedMatch extends Pick<Match, 'results' | 'scores' | 'winningSideIndexes'> {
+  config: Pick<MatchConfig, 'gameId' | 'rules'>;
+}
+
+/** Who played a match, and how. */
+export interface Participation extends Pick<
+  MatchEvent,
+  'matchId' | 'finishedAt' | 'isOnline' | 'isAssisted'
+> {
+  seatIndex: number;
+  /** Indexed by seat, as dealt; null for a person. */
+  botLevels: (BotLevel | null)[];
+  timeZone: string;
+}
+
+/** Compares the rules themselves, so that no edited game passes as its base game. */
+function hasCustomRules({ gameId, rules }: FinishedMatch['config']): boolean {
+  const resolution = resolveRules(getGame(gameId), rules.options);
+  return !resolution.isValid || !dequal(resolution.rules, rules);
+}
+
+function getOpposition({ botLevels, seatIndex }: Participation): Opposition {
+  const otherLevels = botLevels.filter((_, index) => index !== seatIndex);
+  if (otherLevels.includes(null)) return 'people';
+  return otherLevels.includes('easy') ? 'easyBots' : 'hardBots';
+}
+
+function getOutcome(match: FinishedMatch, seatIndex: number): MatchEvent['outcome'] {
+  const { scores, winningSideIndexes } = match;
+  if (!winningSideIndexes.includes(getSideIndex(seatIndex, scores.length))) return 'loss';
+  return winningSideIndexes.length === 1 ? 'win' : 'draw';
+}
+
+export function createMatchEvent(match: FinishedMatch, participation: Participation): MatchEvent {
+  const { matchId, finishedAt, isOnline, isAssisted, seatIndex, timeZone } = participation;
+  const { gameId } = match.config;
+  const isCustom = hasCustomRules(match.config);
+  return {
+    kind: 'matchFinished',
+    date: getLocalDate(finishedAt, timeZone),
+    matchId,
+    finishedAt,
+    gameId,
+    outcome: getOutcome(match, seatIndex),
+    opposition: getOpposition(participation),
+    roundCount: Math.min(match.results.length, MAX_ROUND_COUNT),
+    tally: isCustom ? {} : tallyRounds(gameId, match.results, seatIndex),
+    isOnline,
+    isAssisted,
+    isCustom,
+  };
+}

@@ -1,0 +1,15 @@
+export * from './applyEvent';
+export * from './applyMatch';
+export * from './badges';
+export * from './calendar';
+export type { QuestAdvance, RejectionReason } from './change';
+export * from './chest';
+export * from './cosmetics';
+export * from './createMatchEvent';
+export * from './events';
+export type { Goal, GoalMetric } from './goals';
+export * from './metrics';
+export * from './progress';
+export * from './quests';
+export * from './seasons';
+export * from './sync';
