@@ -8,11 +8,12 @@ import {
   type Game,
   type Match,
   type Move,
+  findInteraction,
 } from '@card-table/engine';
 
 import type { SavedMatch } from '../../apps/mobile/src/state/soloMatch';
 import { simulateSoloMatch } from '../../apps/mobile/test/soloMatch';
-import { findInteraction, listTestIds } from '../../packages/engine/test/findInteraction';
+import { listTestIds } from '../../packages/engine/test/listTestIds';
 import type { ConfigSetup } from '../../packages/engine/test/simulateMatch';
 
 export interface Phase {

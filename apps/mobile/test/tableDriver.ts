@@ -2,6 +2,7 @@
 import {
   createRandom,
   createSeatView,
+  findInteraction,
   getGame,
   listPendingSeats,
   type Match,
@@ -9,7 +10,7 @@ import {
 } from '@card-table/engine';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { findInteraction, listTestIds } from '../../../packages/engine/test/findInteraction';
+import { listTestIds } from '../../../packages/engine/test/listTestIds';
 import { choosePolicyMove } from '../../../packages/engine/test/simulateMatch';
 import { SOLO_SEAT_INDEX } from '../src/features/solo/createSoloMatch';
 import { soloStore, type SavedMatch } from '../src/state/soloMatch';

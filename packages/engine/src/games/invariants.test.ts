@@ -1,5 +1,5 @@
 // One suite for every game at every seat count. Filter it with `-t`, for example `-t '^hearts '`.
-import { findInteraction } from '../../test/findInteraction';
+import { findInteraction } from '../table/findInteraction';
 import { permuteHiddenCards } from '../../test/permuteHiddenCards';
 import { createTestConfig, getShortestLength, simulateMatch } from '../../test/simulateMatch';
 import { chooseBotMove, finishSearch } from '../bots/bot';

@@ -2,7 +2,7 @@
 import { createRange } from '../collections/arrays';
 import type { RoundData, RoundResult, SeatView } from '../round/round';
 import { getPrivateZones, redactZones } from '../round/seatView';
-import type { Zones } from '../round/zones';
+import { SPECTATOR_SEAT_INDEX, type Zones } from '../round/zones';
 import type { Rules } from '../rules/rules';
 import type { Match } from './match';
 
@@ -80,6 +80,10 @@ export function mergeViews(
   );
   const zones = { ...round.zones, ...privateView.zones };
   return { ...publicView, round: { ...round, rules, zones, privateStates, seatIndex } };
+}
+
+export function createSpectatorView(publicView: PublicMatchView, rules: Rules): MatchView {
+  return mergeViews(publicView, { zones: {}, privateState: null }, SPECTATOR_SEAT_INDEX, rules);
 }
 
 export function createMatchView(match: Match, seatIndex: number): MatchView {

@@ -12,3 +12,14 @@ export function replayMoves(snapshot: Match, moves: readonly LoggedMove[]): Matc
 export function replayMatch(record: MatchRecord): Match {
   return replayMoves(createMatch(record.config).match, record.moves);
 }
+
+/** Returns the match after `seq` moves. `checkpoints` are earlier states of it, oldest first. */
+export function restoreMatch(
+  record: MatchRecord,
+  seq: number,
+  checkpoints: readonly Match[],
+): Match {
+  const snapshot =
+    checkpoints.findLast((checkpoint) => checkpoint.seq <= seq) ?? createMatch(record.config).match;
+  return replayMoves(snapshot, record.moves.slice(snapshot.seq, seq));
+}

@@ -19,11 +19,16 @@ export interface MatchClock {
   lastMoveTimes: number[];
 }
 
+export const BOT_SPEEDS = ['slow', 'normal', 'fast'] as const;
+export type BotSpeed = (typeof BOT_SPEEDS)[number];
+
 export interface Pacing {
   /** Null when the turn timer is off. A race keeps its own timeout. */
   turnTimeoutMs: number | null;
   /** Multiplies bot delays and animation time; 1 in play. */
   paceScale: number;
+  /** `normal` by default. It leaves the reaction times of a race as they are. */
+  botSpeed?: BotSpeed;
 }
 
 export interface AutomaticMove {
@@ -35,7 +40,7 @@ export interface AutomaticMove {
   isTimeout: boolean;
 }
 
-const BOT_TURN_DELAY_MS = 750;
+const BOT_TURN_DELAYS_MS: Record<BotSpeed, number> = { slow: 1600, normal: 750, fast: 200 };
 const DEFAULT_REACTION_RANGES_MS: NonNullable<Game['reactionRangesMs']> = {
   easy: { min: 1200, max: 3000 },
   hard: { min: 900, max: 2200 },
@@ -79,8 +84,7 @@ export function getTimer(
   return durationMs === null ? null : { expiresAt: clock.timerStartedAt + durationMs, durationMs };
 }
 
-function getBotDelayMs(match: Match, level: BotLevel, seatIndex: number, startAt: number): number {
-  if (match.prompt?.kind !== 'race') return BOT_TURN_DELAY_MS;
+function getReactionMs(match: Match, level: BotLevel, seatIndex: number, startAt: number): number {
   const ranges = getGame(match.config.gameId).reactionRangesMs ?? DEFAULT_REACTION_RANGES_MS;
   const { min, max } = ranges[level];
   // Seeded by the start time, so that the delay stays the same while other seats move.
@@ -91,7 +95,7 @@ function planSeatMove(
   match: Match,
   clock: MatchClock,
   seat: { seatIndex: number; control: SeatControl },
-  paceScale: number,
+  { paceScale, botSpeed = 'normal' }: Pacing,
 ): AutomaticMove[] {
   const { seatIndex, control } = seat;
   if (control === 'connected') return [];
@@ -101,8 +105,18 @@ function planSeatMove(
   if (control === 'disconnected') return [];
   const lastMoveTime = getItem(clock.lastMoveTimes, seatIndex);
   const startAt = Math.max(clock.promptStartedAt, clock.timerStartedAt, lastMoveTime);
-  const delayMs = Math.round(getBotDelayMs(match, control, seatIndex, startAt) * paceScale);
-  return [{ dueAt: startAt + delayMs, seatIndex, source: control, isTimeout: false }];
+  const delayMs =
+    match.prompt?.kind === 'race'
+      ? getReactionMs(match, control, seatIndex, startAt)
+      : BOT_TURN_DELAYS_MS[botSpeed];
+  return [
+    {
+      dueAt: startAt + Math.round(delayMs * paceScale),
+      seatIndex,
+      source: control,
+      isTimeout: false,
+    },
+  ];
 }
 
 /** Returns the next move that nobody taps for, or null if the match only waits for players. */
@@ -116,7 +130,7 @@ export function planAutomaticMove(
   const isPassOnTimeout = match.phase === 'roundSummary' || match.prompt?.kind === 'race';
   const plans = listPendingSeats(match.prompt).flatMap((seatIndex): AutomaticMove[] => {
     const seat = { seatIndex, control: getItem(controls, seatIndex) };
-    const seatPlans = planSeatMove(match, clock, seat, pacing.paceScale);
+    const seatPlans = planSeatMove(match, clock, seat, pacing);
     if (timer === null) return seatPlans;
     const source = isPassOnTimeout ? 'pass' : 'easy';
     return [...seatPlans, { dueAt: timer.expiresAt, seatIndex, source, isTimeout: true }];
@@ -124,7 +138,7 @@ export function planAutomaticMove(
   const notifiedSeatIndexes = match.prompt?.kind === 'race' ? match.prompt.notifiedSeatIndexes : [];
   for (const seatIndex of notifiedSeatIndexes ?? []) {
     const seat = { seatIndex, control: getItem(controls, seatIndex) };
-    plans.push(...planSeatMove(match, clock, seat, pacing.paceScale));
+    plans.push(...planSeatMove(match, clock, seat, pacing));
   }
   return plans.length === 0 ? null : findMinBy(plans, (plan) => plan.dueAt);
 }

@@ -44,3 +44,11 @@ export function recordSightings(witness: ShuffleWitness, view: MatchView): Shuff
     deals: [...otherDeals, { dealIndex, roundIndex: round.roundIndex, sightings }],
   };
 }
+
+/** Drops the sightings made after move `seq`, for a match that is taken back to it. */
+export function truncateWitness(witness: ShuffleWitness, seq: number): ShuffleWitness {
+  const deals = witness.deals
+    .map((deal) => ({ ...deal, sightings: deal.sightings.filter((item) => item.seq <= seq) }))
+    .filter((deal) => deal.sightings.length > 0);
+  return { ...witness, deals };
+}

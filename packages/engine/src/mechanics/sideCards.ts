@@ -1,7 +1,7 @@
 import type { Card } from '../cards/card';
 import { createRange } from '../collections/arrays';
 import type { RoundData, SeatView } from '../round/round';
-import { getSeatSide, listSideSeats } from '../round/seats';
+import { getSeatSide, isSpectator, listSideSeats } from '../round/seats';
 import { getCards, getWonZone } from '../round/zones';
 
 export const TEAM_COUNT = 2;
@@ -26,6 +26,7 @@ export function getPartner(round: RoundData, seatIndex: number): number {
 }
 
 export function isPartner(view: SeatView, seatIndex: number): boolean {
+  if (isSpectator(view)) return false;
   return seatIndex !== view.seatIndex && isSameSide(view, seatIndex, view.seatIndex);
 }
 

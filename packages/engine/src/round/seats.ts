@@ -1,10 +1,15 @@
 import { createRange } from '../collections/arrays';
 import type { RoundData } from './round';
+import { SPECTATOR_SEAT_INDEX } from './zones';
 
 type Seating = Pick<RoundData, 'rules' | 'seatCount'>;
 
 export function listSeats(table: { seatCount: number }): number[] {
   return createRange(table.seatCount);
+}
+
+export function isSpectator(view: { seatIndex: number }): boolean {
+  return view.seatIndex === SPECTATOR_SEAT_INDEX;
 }
 
 /** Returns the seat `stepCount` turns after `seatIndex`. A negative count goes backwards. */

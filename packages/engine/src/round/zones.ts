@@ -3,6 +3,9 @@ import { createRange, getItem } from '../collections/arrays';
 
 export const MAX_SEAT_COUNT = 10;
 
+/** The `seatIndex` of a viewer without a seat. Its zones are empty, and it knows only public cards. */
+export const SPECTATOR_SEAT_INDEX = MAX_SEAT_COUNT;
+
 /** Names an ordered list of cards. `name:seatIndex` belongs to that seat; any other is shared. */
 export type ZoneId = string;
 
@@ -16,7 +19,7 @@ const NO_CARDS: readonly Card[] = [];
 
 /** Declares a zone that every seat has, and returns the function that gives a seat's id. */
 export function defineSeatZone(name: string): (seatIndex: number) => ZoneId {
-  const zoneIds = createRange(MAX_SEAT_COUNT).map((seatIndex) => `${name}:${seatIndex}`);
+  const zoneIds = createRange(SPECTATOR_SEAT_INDEX + 1).map((seatIndex) => `${name}:${seatIndex}`);
   return (seatIndex) => getItem(zoneIds, seatIndex);
 }
 

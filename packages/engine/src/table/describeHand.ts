@@ -7,7 +7,7 @@ import type { CardRanking } from '../mechanics/cardRanking';
 import type { HandDescription } from './tableDescription';
 
 // Black and red alternate.
-const SUIT_ORDER: readonly CardSuit[] = ['C', 'D', 'S', 'H', 'T', 'none'];
+export const SUIT_ORDER: readonly CardSuit[] = ['C', 'D', 'S', 'H', 'T', 'none'];
 const SUIT_KEY_STEP = 100;
 
 /** Sorts by suit, with trumps on the right, and from low to high within a suit. */

@@ -22,7 +22,7 @@ export function describeTrickPlay<View extends SeatView<TrickState>>(
   view: View,
   ranking: CardRanking,
   validateMove: (view: View, move: Move) => MoveRejection | null,
-): Pick<TableDescription, 'instruction' | 'areas' | 'hand' | 'lastTrick'> {
+): Pick<TableDescription, 'instruction' | 'areas' | 'hand' | 'forcedMove' | 'lastTrick'> {
   const { state } = view;
   const cards = sortBySuit(getHand(view), ranking);
   const isOwnTurn = state.currentSeatIndex === view.seatIndex && cards.length > 0;
@@ -39,6 +39,7 @@ export function describeTrickPlay<View extends SeatView<TrickState>>(
     instruction: isOwnTurn ? instruction : undefined,
     areas: [{ kind: 'trick', highlightedCards: winningPlay ? [winningPlay.card] : [] }],
     hand,
+    forcedMove: (cards.length === 1 && hand.cards[0]?.move) || undefined,
     lastTrick: state.completedTricks.at(-1),
   };
 }

@@ -133,5 +133,7 @@ export interface TableDescription {
   buttons?: ButtonDescription[];
   /** A move without a decision, which the player may have the app make for them. */
   automaticMove?: Move;
+  /** The viewer's card of the last trick, which the app plays for them. */
+  forcedMove?: Move;
   lastTrick?: { seatIndexes: number[]; cards: Card[]; winnerIndex: number };
 }

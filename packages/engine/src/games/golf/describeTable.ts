@@ -1,6 +1,6 @@
 import type { Message } from '../../round/message';
 import type { Move } from '../../round/move';
-import { listSeats } from '../../round/seats';
+import { isSpectator, listSeats } from '../../round/seats';
 import { DISCARD_ZONE, STOCK_ZONE } from '../../round/zones';
 import { describeIdleHand } from '../../table/describeHand';
 import { listDrawButtons } from '../../table/describeMeldTurn';
@@ -76,15 +76,16 @@ function describeSeat(view: GolfView, seatIndex: number): SeatDescription {
   return hasKnocked ? { note: { code: 'knockedNote' } } : {};
 }
 
-function describeStatus(view: GolfView): Message {
+function describeStatus(view: GolfView): Message[] {
   const { phase, closerIndex } = view.state;
-  if (closerIndex !== null && phase !== 'finished') return { code: 'lastTurns' };
-  return { code: 'showing', value: scoreGrid(view.rules, getGrid(view, view.seatIndex)) };
+  if (closerIndex !== null && phase !== 'finished') return [{ code: 'lastTurns' }];
+  if (isSpectator(view)) return [];
+  return [{ code: 'showing', value: scoreGrid(view.rules, getGrid(view, view.seatIndex)) }];
 }
 
 export function describeTable(view: GolfView): TableDescription {
   return {
-    status: [describeStatus(view)],
+    status: describeStatus(view),
     caption: view.state.caption ?? undefined,
     seats: listSeats(view).map((seatIndex) => describeSeat(view, seatIndex)),
     areas: describeAreas(view),

@@ -2,7 +2,7 @@ import type { Card } from '../../cards/card';
 import { getPartner } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
-import { listSeats } from '../../round/seats';
+import { isSpectator, listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards, getHand } from '../../round/zones';
 import { describeIdleHand, describeSelectableHand, sortByRank } from '../../table/describeHand';
 import type {
@@ -106,7 +106,7 @@ function describeButtons(view: KemsView, gesture: Gesture | null): ButtonDescrip
 /** A pass is a note, so that the only bubbles are gestures and none stays over the cards. */
 function describeSeat(view: KemsView, seatIndex: number): SeatDescription {
   if (!view.state.passedSeatIndexes.includes(seatIndex)) return {};
-  const isPartner = seatIndex === getPartner(view, view.seatIndex);
+  const isPartner = !isSpectator(view) && seatIndex === getPartner(view, view.seatIndex);
   return { note: { code: isPartner ? 'partnerPassed' : 'passed' } };
 }
 

@@ -4,7 +4,7 @@ import { hasCards } from '../../mechanics/hands';
 import { isSingleRank } from '../../mechanics/rankSets';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
-import { listSeats } from '../../round/seats';
+import { isSpectator, listSeats } from '../../round/seats';
 import { DISCARD_ZONE, getCards, getHand } from '../../round/zones';
 import {
   describeIdleHand,
@@ -142,15 +142,20 @@ function describeControls(view: PresidentView, selection: Selection): Controls {
   return isOwnTurn ? describeTurn(view, cards, selection) : { hand: describeIdleHand(cards) };
 }
 
+function describeStatus(view: PresidentView): Message[] {
+  if (view.state.isReversed) return [{ code: 'reversed' }];
+  if (isSpectator(view)) return [];
+  return [{ code: 'ownScore', count: getItem(view.scores, view.seatIndex) }];
+}
+
 export function describeTable(view: PresidentView, selection: Selection): TableDescription {
   const { state, seatIndex } = view;
   const controls = describeControls(view, selection);
   const isFirstTrick = getCards(view, DISCARD_ZONE).length === 0;
   const receivedCards = isFirstTrick ? view.privateStates[seatIndex] : null;
-  const ownScore = { code: 'ownScore', count: getItem(view.scores, seatIndex) };
   return {
     ...controls,
-    status: [state.isReversed ? { code: 'reversed' } : ownScore],
+    status: describeStatus(view),
     caption: describeCaption(view),
     seats: listSeats(view).map((index) => describeSeat(view, index)),
     areas: [{ kind: 'stack', zoneId: PILE_ZONE, spreadCount: state.lastPlay?.cards.length }],

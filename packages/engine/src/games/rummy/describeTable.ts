@@ -2,7 +2,7 @@ import type { Card } from '../../cards/card';
 import { createRanking } from '../../mechanics/cardRanking';
 import type { Message } from '../../round/message';
 import type { Move } from '../../round/move';
-import { listSeats } from '../../round/seats';
+import { isSpectator, listSeats } from '../../round/seats';
 import { getHand } from '../../round/zones';
 import { describeSelectableHand, markCards, sortBySuit } from '../../table/describeHand';
 import {
@@ -35,7 +35,7 @@ import {
 function describeStatus(view: RummyView): Message[] {
   const { openingMinimum } = view.rules.options;
   if (view.state.refillCount === MAX_REFILL_COUNT) return [{ code: 'lastStock' }];
-  if (!mustOpen(view, view.seatIndex)) return [];
+  if (isSpectator(view) || !mustOpen(view, view.seatIndex)) return [];
   return [{ code: openingMinimum > 0 ? 'openingMinimum' : 'openingRun', value: openingMinimum }];
 }
 

@@ -3,7 +3,7 @@ import { getBid, isBidding, sumBids } from '../../mechanics/trickBidding';
 import { countTricks } from '../../mechanics/tricks';
 import { getPartner } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
-import { getSeatSide, listSeats } from '../../round/seats';
+import { getSeatSide, isSpectator, listSeats } from '../../round/seats';
 import { getCards, getHand } from '../../round/zones';
 import {
   describeIdleHand,
@@ -38,6 +38,7 @@ const BLIND_NIL_DECISION: Partial<TableDescription> = {
 };
 
 function describeStatus(view: SpadesView): Message[] {
+  if (isSpectator(view)) return [];
   const teamIndex = getSeatSide(view, view.seatIndex);
   const { bid, trickCount, bagCount } = getContractProgress(view, teamIndex, countTricks(view));
   const bags = { code: 'bagCount', value: getItem(view.state.bags, teamIndex) + bagCount };

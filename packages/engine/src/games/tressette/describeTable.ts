@@ -1,7 +1,7 @@
 import { getItem, sumBy } from '../../collections/arrays';
 import { listWonCardsBySide } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
-import { getSeatSide, listSeats } from '../../round/seats';
+import { getSeatSide, isSpectator, listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
 import { describePlayableHand } from '../../table/describeHand';
@@ -70,7 +70,7 @@ export function describeTable(view: TressetteView, selection: Selection): TableD
   const hasStock = getCards(view, STOCK_ZONE).length > 0;
   const description: TableDescription = {
     ...trickPlay,
-    status: [describeRoundPoints(view)],
+    status: isSpectator(view) ? [] : [describeRoundPoints(view)],
     caption: describeSignalCaption(view),
     seats: describeSeats(view),
     areas: hasStock ? [...trickPlay.areas, STOCK_AREA] : trickPlay.areas,

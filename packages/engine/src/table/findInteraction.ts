@@ -1,10 +1,10 @@
-// Finds the taps that make a move, so that tests can play any game through the table's controls.
-import type { Card } from '../src/cards/card';
-import type { Game } from '../src/games/game';
-import type { Move } from '../src/round/move';
-import type { SeatView } from '../src/round/round';
-import { getHand, type ZoneId } from '../src/round/zones';
-import type { Selection, TableArea, TableDescription } from '../src/table/tableDescription';
+// Finds the taps that make a move, so that a hint can show them.
+import type { Card } from '../cards/card';
+import type { Game } from '../games/game';
+import type { Move } from '../round/move';
+import type { SeatView } from '../round/round';
+import { getHand, type ZoneId } from '../round/zones';
+import type { Selection, TableArea, TableDescription } from './tableDescription';
 
 export type Control =
   | { kind: 'handCard'; card: Card }
@@ -95,26 +95,4 @@ export function findInteraction(game: Game, view: SeatView, move: Move): Interac
     if (interaction) return interaction;
   }
   return null;
-}
-
-function getControlTestId(control: Control): string {
-  switch (control.kind) {
-    case 'handCard':
-      return `hand-card-${control.card}`;
-    case 'button':
-      return `move-button-${control.index}`;
-    case 'area':
-      return `area-${control.zoneId}`;
-    case 'areaCard':
-      return `area-${control.zoneId}-${control.index}`;
-  }
-}
-
-/** Lists the `testID` of each element of the table screen to tap, in order. */
-export function listTestIds({ selection, control }: Interaction): string[] {
-  return [
-    ...selection.cards.map((card) => getControlTestId({ kind: 'handCard', card })),
-    ...Object.entries(selection.choices).map(([id, value = '']) => `choice-${id}-${value}`),
-    getControlTestId(control),
-  ];
 }
