@@ -5,6 +5,7 @@ export * from './entitlements';
 export * from './errors';
 export * from './friendCode';
 export * from './friends';
+export * from './gameNight';
 export type * from './http';
 export * from './houseRuleSets';
 export * from './invites';

@@ -5,6 +5,7 @@ import * as addFriends from './migrations/003_addFriends';
 import * as addInvites from './migrations/004_addInvites';
 import * as addEntitlements from './migrations/005_addEntitlements';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
+import * as addGameNight from './migrations/011_addGameNight';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_addInvites': addInvites,
   '005_addEntitlements': addEntitlements,
   '010_addHouseRuleSets': addHouseRuleSets,
+  '011_addGameNight': addGameNight,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */

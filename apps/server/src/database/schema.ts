@@ -21,6 +21,7 @@ import type {
   TurnTimeoutSeconds,
 } from '@card-table/protocol';
 import type { ColumnType, Generated, Kysely } from 'kysely';
+import type { GameNightColumns, GameNightTables } from '../tables/gameNightTables';
 import type { EntitlementRow, StoreNotificationRow } from '../entitlements/entitlementTables';
 import type { HouseRuleSetRow } from '../houseRuleSets/houseRuleSetTables';
 
@@ -63,7 +64,7 @@ interface EmailCodeRow {
   expires_at: Date;
 }
 
-interface TableRow {
+interface TableRow extends GameNightColumns {
   id: Generated<string>;
   version: Generated<number>;
   code: string;
@@ -87,6 +88,7 @@ interface SeatRow {
   is_ready: boolean;
   is_connected: boolean;
   is_idle: boolean;
+  is_vacated: Generated<boolean>;
   cosmetic_ids: Json<CosmeticIds>;
   seated_at_version: number;
 }
@@ -107,6 +109,7 @@ interface MatchRow {
   result: NullableJson<{ rounds: RoundResult[]; winningSideIndexes: number[] }>;
   created_at: Date;
   ended_at: Date | null;
+  paused_ms: Generated<number>;
 }
 
 interface MatchSeatRow {
@@ -115,6 +118,8 @@ interface MatchSeatRow {
   user_id: string | null;
   bot_level: BotLevel | null;
   nonce: string | null;
+  /** 0 for whoever started the match in the seat, and from 1 for each latecomer who took it over. */
+  takeover_number: Generated<number>;
 }
 
 export interface MoveRow {
@@ -228,4 +233,4 @@ export interface Schema {
 }
 
 /** A connection pool or a transaction. */
-export type Database = Kysely<Schema>;
+export type Database = Kysely<Schema & GameNightTables>;

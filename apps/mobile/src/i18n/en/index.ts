@@ -2,6 +2,7 @@ import { setup } from './setup';
 import { shop } from './shop';
 import { settings } from './settings';
 import { home } from './home';
+import { gameNight } from './gameNight';
 import { gamePage } from './gamePage';
 import { catalog } from './catalog';
 import { about } from './about';
@@ -35,6 +36,7 @@ export const en = {
   shop,
   settings,
   home,
+  gameNight,
   gamePage,
   catalog,
   about,
