@@ -1,5 +1,7 @@
 export * from './account';
 export * from './cosmetics';
+export * from './customGames';
+export * from './customGameText';
 export * from './displayName';
 export * from './entitlements';
 export * from './errors';
@@ -13,6 +15,7 @@ export * from './limits';
 export * from './live';
 export type * from './match';
 export * from './purchases';
+export * from './moderation';
 export * from './quickMatch';
 export * from './table';
 export * from './tableCode';

@@ -3,6 +3,7 @@ import type { EmojiId } from './cosmetics';
 import type { ErrorDetail } from './errors';
 import type { FriendsChangedEvent, FriendStatusEvent } from './friends';
 import type { InviteEvent } from './invites';
+import type { NoticeEvent } from './moderation';
 import type { PublicMatchState } from './match';
 import type { QuickMatchEvent } from './quickMatch';
 import type { TableView } from './table';
@@ -96,6 +97,7 @@ export type UserRoomEvent =
   | FriendsChangedEvent
   | FriendStatusEvent
   | InviteEvent
+  | NoticeEvent
   | QuickMatchEvent;
 
 export type ServerMessage =
