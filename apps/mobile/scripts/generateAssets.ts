@@ -11,6 +11,7 @@ const INPUT_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'inputs.sha256');
 const INPUT_PATTERNS = [
   'scripts/**/*.ts',
   'src/ui/tokens.ts',
+  'src/ui/cards/facePalettes.ts',
   'package.json',
   '../../packages/protocol/src/cosmetics.ts',
 ];

@@ -5,6 +5,7 @@ import { listAvatars, listEmojis } from './art/avatars';
 import { listCardBacks } from './art/cardBacks';
 import { listCardFaces, listSuitSymbols } from './art/cardFaces';
 import { listAppIcons, listDecorations, listIllustrations } from './art/illustrations';
+import { listMatMotifs } from './art/matMotifs';
 import type { Asset } from './asset';
 import { listSoundEffects } from './sounds/soundEffects';
 
@@ -34,10 +35,14 @@ export async function writeAssets(outputDirectory: string): Promise<void> {
   const bundledGroups = Object.entries({
     avatars: listAvatars(),
     cardBacks: listCardBacks(),
-    cardFaces: listCardFaces(),
+    cardFaces: listCardFaces('classic'),
+    heritageCardFaces: listCardFaces('heritage'),
+    midnightCardFaces: listCardFaces('midnight'),
+    modernCardFaces: listCardFaces('modern'),
     decorations: listDecorations(),
     emojis: listEmojis(),
     illustrations: listIllustrations(),
+    matMotifs: listMatMotifs(),
     sounds: listSoundEffects(),
     suitSymbols: listSuitSymbols(),
   });

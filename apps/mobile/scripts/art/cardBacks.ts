@@ -1,14 +1,22 @@
+import type { CardBackId } from '@card-table/protocol';
+
 import type { Asset } from '../asset';
+import { drawField } from './backs/frame';
+import { drawDecoBack, drawFoilBack, drawStainedGlassBack } from './backs/ornamentBacks';
+import {
+  drawAzulejoBack,
+  drawBotanicalBack,
+  drawHarlequinBack,
+  drawTartanBack,
+} from './backs/patternBacks';
+import { drawNightSkyBack, drawSunsetBack, drawWavesBack } from './backs/sceneBacks';
 import { CARD_CANVAS } from './cardFaces';
+import { repeatMarkup } from './patterns';
 import { drawShape, type Shape } from './suits';
 import { createImageAsset } from './svg';
 
 const RAY_COUNT = 44;
 const FULL_TURN_DEGREES = 360;
-
-function repeatMarkup(count: number, draw: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => draw(index)).join('');
-}
 
 function drawScaleRow(rowIndex: number): string {
   const startX = rowIndex % 2 === 0 ? -4 : -13;
@@ -42,19 +50,33 @@ export const BACK_DESIGNS = {
 
 /** Draws a back in card coordinates, leaving a margin for the card's paper. */
 export function drawBack({ fill, ink, pattern, emblem }: BackDesign): string {
-  const field = 'x="5.5" y="5.5" width="89" height="129" rx="4"';
-  return `<clipPath id="field"><rect ${field}/></clipPath>
-    <rect ${field} fill="${fill}"/>
-    <g clip-path="url(#field)" fill="none" stroke="${ink}" stroke-width="0.7" opacity="0.42">
-      ${PATTERNS[pattern]}
-    </g>
+  const lines = `<g fill="none" stroke="${ink}" stroke-width="0.7" opacity="0.42">${PATTERNS[pattern]}</g>`;
+  return `${drawField(fill, lines)}
     <rect x="10.5" y="10.5" width="79" height="119" rx="3" fill="none" stroke="${ink}" stroke-width="1.3"/>
     <circle cx="50" cy="70" r="21" fill="${fill}" stroke="${ink}" stroke-width="1.6"/>
     ${drawShape(emblem, ink, { centerX: 50, centerY: 70, size: 24 })}`;
 }
 
+const ILLUSTRATED_BACKS: Record<Exclude<CardBackId, keyof typeof BACK_DESIGNS>, () => string> = {
+  tartan: drawTartanBack,
+  harlequin: drawHarlequinBack,
+  waves: drawWavesBack,
+  azulejo: drawAzulejoBack,
+  botanical: drawBotanicalBack,
+  sunset: drawSunsetBack,
+  deco: drawDecoBack,
+  nightSky: drawNightSkyBack,
+  stainedGlass: drawStainedGlassBack,
+  foil: drawFoilBack,
+};
+
 export function listCardBacks(): Asset[] {
-  return Object.entries(BACK_DESIGNS).map(([name, design]) =>
-    createImageAsset(name, CARD_CANVAS, drawBack(design)),
-  );
+  return [
+    ...Object.entries(BACK_DESIGNS).map(([name, design]) =>
+      createImageAsset(name, CARD_CANVAS, drawBack(design)),
+    ),
+    ...Object.entries(ILLUSTRATED_BACKS).map(([name, draw]) =>
+      createImageAsset(name, { ...CARD_CANVAS, hasGradient: true }, draw()),
+    ),
+  ];
 }

@@ -1,11 +1,16 @@
 // A face holds everything but the index, which the app draws as text in the player's language.
-import { readFileSync } from 'node:fs';
-
+import type { CardFaceId } from '@card-table/protocol';
 import { icons as gameIcons } from '@iconify-json/game-icons';
 
+import { FACE_PALETTES, type FacePalette } from '../../src/ui/cards/facePalettes';
 import { cardColors } from '../../src/ui/tokens';
 import type { Asset } from '../asset';
-import { drawShape, SUIT_DESIGNS, type SuitDesign } from './suits';
+import { classicTheme } from './faces/classicTheme';
+import type { CourtRank, FaceTheme } from './faces/faceTheme';
+import { heritageTheme } from './faces/heritageTheme';
+import { midnightTheme } from './faces/midnightTheme';
+import { modernTheme } from './faces/modernTheme';
+import { drawShape, listSuitDesigns, type SuitDesign } from './suits';
 import { createImageAsset, drawGameIcon, type Canvas } from './svg';
 
 /** 400 pixels cover the widest card, 130 points, on a 3x screen. */
@@ -14,96 +19,68 @@ export const CARD_CANVAS: Canvas = { width: 100, height: 140, scale: 4 };
 const INDEX_SYMBOL = { centerX: 19, centerY: 23, size: 29 };
 const CORNER_SYMBOL = { centerX: 19, centerY: 54, size: 24 };
 const CORNER_STAR = { ...CORNER_SYMBOL, size: 20 };
-const LARGE_SYMBOL = { centerX: 64, centerY: 102, size: 57 };
-const TRUMP_PICTURE = { centerX: 60, centerY: 96, size: 68 };
-const KNIGHT_PICTURE = { centerX: 65, centerY: 44, size: 52 };
-const COURT_FRAME = 'x="36" y="6" width="58" height="128"';
-const COURT_LINE_COLOR = '#27466E';
-const COURT_OUTLINE = `<rect ${COURT_FRAME} rx="2" fill="none" stroke="${COURT_LINE_COLOR}" stroke-width="0.7"/>`;
 
-const COURT_COLORS = {
-  '#FC4': '#E6B450',
-  red: cardColors.red,
-  '#44F': COURT_LINE_COLOR,
-  black: cardColors.black,
-};
-
+const COURT_RANKS: CourtRank[] = ['N', 'J', 'Q', 'K'];
 const OUDLER_NUMBERS = [1, 21];
 
-/** Returns the recoloured double-ended figure, without the source card's indexes and pips. */
-function drawCourtFigure(rank: 'J' | 'Q' | 'K', suit: SuitDesign['suit']): string {
-  const source = readFileSync(
-    require.resolve(`@heruka_urgyen/react-playing-cards/src/images/2color/${rank}${suit}.svg`),
-    'utf8',
-  );
-  const symbols = source.match(/<symbol.*?<\/symbol>/gs) ?? [];
-  const figureLayers = source.match(/<use[^>]* width="164.8".*?<\/use>/gs) ?? [];
-  let figure = [...symbols, ...figureLayers].join('');
-  for (const [sourceColor, color] of Object.entries(COURT_COLORS)) {
-    figure = figure.replaceAll(`"${sourceColor}"`, `"${color}"`);
-  }
-  return `<svg ${COURT_FRAME} viewBox="-82.4 -130.4 164.8 260.8" preserveAspectRatio="xMidYMid slice">
-    ${figure}</svg>${COURT_OUTLINE}`;
+const THEMES: Record<CardFaceId, FaceTheme> = {
+  classic: classicTheme,
+  modern: modernTheme,
+  heritage: heritageTheme,
+  midnight: midnightTheme,
+};
+
+function createFace(theme: FaceTheme, name: string, ...layers: string[]): Asset {
+  return createImageAsset(name, CARD_CANVAS, theme.paper + layers.join(''));
 }
 
-function drawKnight(color: string): string {
-  const half = drawGameIcon('chess-knight', color, KNIGHT_PICTURE);
-  return `<rect ${COURT_FRAME} rx="2" fill="#F6E7C4"/>
-    ${half}<g transform="rotate(180 65 70)">${half}</g>${COURT_OUTLINE}`;
-}
-
-function createFace(name: string, ...layers: string[]): Asset {
-  return createImageAsset(name, CARD_CANVAS, layers.join(''));
-}
-
-function drawPipFace(design: SuitDesign): string {
-  return design.drawSymbol(CORNER_SYMBOL) + design.drawSymbol(LARGE_SYMBOL);
-}
-
-function listSuitFaces(designName: string, design: SuitDesign): Asset[] {
-  const corner = design.drawSymbol(CORNER_SYMBOL);
+function listSuitFaces(theme: FaceTheme, suit: SuitDesign): Asset[] {
+  const corner = suit.drawSymbol(CORNER_SYMBOL);
   return [
-    createFace(`${designName}Pip`, drawPipFace(design)),
-    createFace(`${designName}N`, corner, drawKnight(design.color)),
-    ...(['J', 'Q', 'K'] as const).map((rank) =>
-      createFace(`${designName}${rank}`, corner, drawCourtFigure(rank, design.suit)),
+    createFace(theme, `${suit.id}Pip`, corner, theme.drawPip(suit)),
+    ...COURT_RANKS.map((rank) =>
+      createFace(theme, `${suit.id}${rank}`, corner, theme.drawCourt(rank, suit)),
     ),
   ];
 }
 
 /** Icon names are "tarot-NN-title"; number 0, the Fool, is the Excuse. */
-function createTrumpFace(iconName: string): Asset {
+function createTrumpFace(theme: FaceTheme, palette: FacePalette, iconName: string): Asset {
   const trumpNumber = Number(iconName.split('-')[1]);
-  const star = drawShape('star', cardColors.oudler, CORNER_STAR);
-  const oudlerPicture = drawGameIcon(iconName, cardColors.oudler, TRUMP_PICTURE);
+  const star = drawShape('star', palette.oudler, CORNER_STAR);
+  const oudlerPicture = theme.drawPicture(iconName, palette.oudler);
 
   if (trumpNumber === 0) {
-    return createFace('EX', drawShape('star', cardColors.trump, INDEX_SYMBOL), star, oudlerPicture);
+    const index = drawShape('star', palette.trump, INDEX_SYMBOL);
+    return createFace(theme, 'EX', index, star, oudlerPicture);
   }
   if (OUDLER_NUMBERS.includes(trumpNumber)) {
-    return createFace(`T${trumpNumber}`, star, oudlerPicture);
+    return createFace(theme, `T${trumpNumber}`, star, oudlerPicture);
   }
-  const dot = `<circle cx="19" cy="52" r="5" fill="${cardColors.trump}"/>`;
-  const picture = drawGameIcon(iconName, cardColors.trump, TRUMP_PICTURE);
-  return createFace(`T${trumpNumber}`, dot, picture);
+  const dot = `<circle cx="19" cy="52" r="5" fill="${palette.trump}"/>`;
+  return createFace(theme, `T${trumpNumber}`, dot, theme.drawPicture(iconName, palette.trump));
 }
 
-function createJokerFace(name: string, color: string): Asset {
+function createJokerFace(theme: FaceTheme, name: string, color: string): Asset {
   return createFace(
+    theme,
     name,
     drawShape('star', color, INDEX_SYMBOL),
     drawGameIcon('jester-hat', color, CORNER_SYMBOL),
-    drawGameIcon('jester-hat', color, TRUMP_PICTURE),
+    theme.drawPicture('jester-hat', color),
   );
 }
 
-export function listCardFaces(): Asset[] {
+/** Every design has the same asset names. */
+export function listCardFaces(faceId: CardFaceId): Asset[] {
+  const theme = THEMES[faceId];
+  const palette = FACE_PALETTES[faceId];
   const trumpIconNames = Object.keys(gameIcons.icons).filter((name) => name.startsWith('tarot-'));
   return [
-    ...Object.entries(SUIT_DESIGNS).flatMap(([name, design]) => listSuitFaces(name, design)),
-    ...trumpIconNames.map(createTrumpFace),
-    createJokerFace('redJoker', cardColors.red),
-    createJokerFace('blackJoker', cardColors.black),
+    ...listSuitDesigns(palette).flatMap((suit) => listSuitFaces(theme, suit)),
+    ...trumpIconNames.map((iconName) => createTrumpFace(theme, palette, iconName)),
+    createJokerFace(theme, 'redJoker', palette.red),
+    createJokerFace(theme, 'blackJoker', palette.black),
   ];
 }
 
@@ -111,8 +88,8 @@ export function listSuitSymbols(): Asset[] {
   const canvas = { width: 100, height: 100, scale: 1.5 };
   const square = { centerX: 50, centerY: 50, size: 96 };
   return [
-    ...Object.entries(SUIT_DESIGNS).map(([name, design]) =>
-      createImageAsset(name, canvas, design.drawSymbol(square)),
+    ...listSuitDesigns(cardColors).map((suit) =>
+      createImageAsset(suit.id, canvas, suit.drawSymbol(square)),
     ),
     createImageAsset('trumps', canvas, drawShape('star', cardColors.trump, square)),
   ];

@@ -1,4 +1,4 @@
-import { cardColors } from '../../src/ui/tokens';
+import { SUIT_INKS, type FacePalette, type SuitDesignId } from '../../src/ui/cards/facePalettes';
 import { fitToSquare, type Square } from './svg';
 
 /** Every symbol is drawn in a square of this size. */
@@ -23,22 +23,24 @@ const coinRays = [0, 45, 90, 135].map(
 );
 
 const LATIN_SYMBOLS = {
-  swords: `<g transform="rotate(35 50 50)">
-    <path d="M50-8l10 16v58H40V8z" fill="#24578F"/>
+  swords: (color: string) => `<g transform="rotate(35 50 50)">
+    <path d="M50-8l10 16v58H40V8z" fill="${color}"/>
     <path d="M50 4v60" stroke="#9CC2EA" stroke-width="2.5"/>
     <rect x="25" y="65" width="50" height="9" rx="4.5" fill="#D9A032"/>
     <rect x="45" y="73" width="10" height="20" fill="#C62F2A"/>
     <circle cx="50" cy="97" r="8" fill="#D9A032"/>
     </g>`,
-  cups: `<path d="M16 8h68c0 28-10 44-28 49v19c8 3 16 8 19 18H25c3-10 11-15 19-18V57C26 52 16 36 16 8z" fill="#C62F2A"/>
+  cups: (
+    color: string,
+  ) => `<path d="M16 8h68c0 28-10 44-28 49v19c8 3 16 8 19 18H25c3-10 11-15 19-18V57C26 52 16 36 16 8z" fill="${color}"/>
     <path d="M17 20h66l-2 9H19z" fill="#E6B450"/>
     <rect x="38" y="61" width="24" height="8" rx="4" fill="#E6B450"/>`,
-  batons: `<g transform="rotate(30 50 50)">
-    <path d="M34 12c0-20 32-20 32 0 0 24-8 56-10 88-1 7-11 7-12 0-2-32-10-64-10-88z" fill="#2A7343"/>
+  batons: (color: string) => `<g transform="rotate(30 50 50)">
+    <path d="M34 12c0-20 32-20 32 0 0 24-8 56-10 88-1 7-11 7-12 0-2-32-10-64-10-88z" fill="${color}"/>
     <path d="M63 36c10-10 19-8 23-6-3 10-13 15-24 13zM39 56c-10-9-18-7-22-5 3 9 13 14 23 12z" fill="#5BAA63"/>
     <path d="M42 78h16l-1 8H43z" fill="#E6B450"/>
     </g>`,
-  coins: `<circle cx="50" cy="50" r="46" fill="#E6B450" stroke="#B9770E" stroke-width="6"/>
+  coins: () => `<circle cx="50" cy="50" r="46" fill="#E6B450" stroke="#B9770E" stroke-width="6"/>
     <circle cx="50" cy="50" r="33" fill="none" stroke="#B9770E" stroke-width="3"/>
     ${coinRays.join('')}
     <circle cx="50" cy="50" r="7" fill="#C62F2A"/>`,
@@ -50,30 +52,46 @@ export function drawShape(shape: Shape, color: string, square: Square): string {
   return fitToSquare(path, SYMBOL_SIZE, square);
 }
 
+type DrawSymbol = (square: Square, color: string) => string;
+
 export interface SuitDesign {
+  id: SuitDesignId;
   /** Selects the court figures. */
   suit: 'S' | 'H' | 'D' | 'C';
   color: string;
-  drawSymbol: (square: Square) => string;
+  /** `symbolColor` defaults to `color`. */
+  drawSymbol: (square: Square, symbolColor?: string) => string;
 }
 
-function createFrenchDesign(suit: SuitDesign['suit'], shape: Shape, color: string): SuitDesign {
-  return { suit, color, drawSymbol: (square) => drawShape(shape, color, square) };
+function createFrenchSymbol(shape: Shape): DrawSymbol {
+  return (square, color) => drawShape(shape, color, square);
 }
 
-function createLatinDesign(suit: SuitDesign['suit'], markup: string, color: string): SuitDesign {
-  return { suit, color, drawSymbol: (square) => fitToSquare(markup, SYMBOL_SIZE, square) };
+function createLatinSymbol(name: keyof typeof LATIN_SYMBOLS): DrawSymbol {
+  return (square, color) => fitToSquare(LATIN_SYMBOLS[name](color), SYMBOL_SIZE, square);
 }
 
-export const SUIT_DESIGNS = {
-  spades: createFrenchDesign('S', 'spades', cardColors.black),
-  hearts: createFrenchDesign('H', 'hearts', cardColors.red),
-  diamonds: createFrenchDesign('D', 'diamonds', cardColors.red),
-  clubs: createFrenchDesign('C', 'clubs', cardColors.black),
-  blueDiamonds: createFrenchDesign('D', 'diamonds', cardColors.blue),
-  greenClubs: createFrenchDesign('C', 'clubs', cardColors.green),
-  swords: createLatinDesign('S', LATIN_SYMBOLS.swords, cardColors.swords),
-  cups: createLatinDesign('H', LATIN_SYMBOLS.cups, cardColors.red),
-  coins: createLatinDesign('D', LATIN_SYMBOLS.coins, cardColors.coins),
-  batons: createLatinDesign('C', LATIN_SYMBOLS.batons, cardColors.batons),
-};
+const SUIT_SYMBOLS: [SuitDesignId, SuitDesign['suit'], DrawSymbol][] = [
+  ['spades', 'S', createFrenchSymbol('spades')],
+  ['hearts', 'H', createFrenchSymbol('hearts')],
+  ['diamonds', 'D', createFrenchSymbol('diamonds')],
+  ['clubs', 'C', createFrenchSymbol('clubs')],
+  ['blueDiamonds', 'D', createFrenchSymbol('diamonds')],
+  ['greenClubs', 'C', createFrenchSymbol('clubs')],
+  ['swords', 'S', createLatinSymbol('swords')],
+  ['cups', 'H', createLatinSymbol('cups')],
+  ['coins', 'D', createLatinSymbol('coins')],
+  ['batons', 'C', createLatinSymbol('batons')],
+];
+
+export function listSuitDesigns(palette: FacePalette): SuitDesign[] {
+  return SUIT_SYMBOLS.map(([id, suit, draw]) => {
+    const color = palette[SUIT_INKS[id]];
+    return {
+      id,
+      suit,
+      color,
+      drawSymbol: (square, symbolColor = color) => draw(square, symbolColor),
+    };
+  });
+}

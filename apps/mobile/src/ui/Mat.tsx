@@ -1,8 +1,10 @@
+import type { MatId } from '@card-table/protocol';
 import { memo, useId, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { matColors, type MatId } from './tokens';
+import { matMotifs } from '../../generated';
+import { matColors } from './tokens';
 
 interface RadialBackgroundProps {
   /** At least two opaque colours, evenly spaced from the centre to the edge. */
@@ -42,6 +44,8 @@ export const RadialBackground = memo(function RadialBackground({
   );
 });
 
+const MOTIFS: Partial<Record<MatId, number>> = matMotifs;
+
 interface MatProps extends ViewProps {
   matId?: MatId;
 }
@@ -49,9 +53,15 @@ interface MatProps extends ViewProps {
 /** A view with the felt of a play mat behind its children. */
 export function Mat({ matId = 'green', style, children, ...viewProps }: MatProps): ReactNode {
   const gradientColors = matColors[matId];
+  const motif = MOTIFS[matId];
   return (
     <View style={[styles.mat, { backgroundColor: gradientColors[1] }, style]} {...viewProps}>
       <RadialBackground colors={gradientColors} />
+      {motif !== undefined && (
+        <View style={styles.background}>
+          <Image source={motif} resizeMode="cover" fadeDuration={0} style={styles.motif} />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -59,5 +69,6 @@ export function Mat({ matId = 'green', style, children, ...viewProps }: MatProps
 
 const styles = StyleSheet.create({
   background: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  motif: { width: '100%', height: '100%' },
   mat: { overflow: 'hidden' },
 });

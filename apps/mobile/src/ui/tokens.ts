@@ -52,15 +52,32 @@ export const matColors = {
   green: ['#21795A', '#14533F', '#0B3227'],
   blue: ['#275F8E', '#193F63', '#0E2439'],
   wine: ['#85313F', '#5A1F2C', '#31111A'],
+  linen: ['#39444F', '#2A333C', '#171D23'],
+  walnut: ['#6B4328', '#4C2E1B', '#2A180D'],
+  lagoon: ['#084A55', '#063944', '#032029'],
+  damask: ['#4A2670', '#351A54', '#1C0D30'],
+  ballroom: ['#24262B', '#17181C', '#0A0A0D'],
+  observatory: ['#1B2560', '#121945', '#070A22'],
 } as const;
 
-export type MatId = keyof typeof matColors;
+/** The single ink of each mat's motif. Its opacity bounds how much it can lighten the mat. */
+export const matMotifInks = {
+  linen: { color: '#FFFFFF', opacity: 0.07 },
+  walnut: { color: '#1A0C03', opacity: 0.45 },
+  lagoon: { color: '#8FF0E6', opacity: 0.1 },
+  damask: { color: '#E2B8FF', opacity: 0.11 },
+  ballroom: { color: '#E9C46F', opacity: 0.2 },
+  observatory: { color: '#FFD54A', opacity: 0.25 },
+} as const;
 
 export const fonts = {
   display: 'Fraunces_600SemiBold',
   medium: 'Figtree_500Medium',
   bold: 'Figtree_700Bold',
   extraBold: 'Figtree_800ExtraBold',
+  /** The indexes of the modern and midnight card faces. */
+  condensed: 'Oswald_600SemiBold',
+  geometric: 'Righteous_400Regular',
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

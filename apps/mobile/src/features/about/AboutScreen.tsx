@@ -30,6 +30,8 @@ const CREDITS = [
   { id: 'icons', url: 'https://lucide.dev/license' },
   { id: 'displayFont', url: 'https://github.com/undercasetype/Fraunces' },
   { id: 'textFont', url: 'https://github.com/erikdkennedy/figtree' },
+  { id: 'condensedFont', url: 'https://github.com/googlefonts/OswaldFont' },
+  { id: 'geometricFont', url: 'https://fonts.google.com/specimen/Righteous' },
 ] as const;
 
 export function AboutScreen(): ReactNode {

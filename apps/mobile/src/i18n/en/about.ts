@@ -15,5 +15,10 @@ export const about = {
     icons: { label: 'Interface icons', source: 'Lucide · ISC' },
     displayFont: { label: 'Fraunces typeface', source: 'Undercase Type · SIL Open Font License' },
     textFont: { label: 'Figtree typeface', source: 'Erik Kennedy · SIL Open Font License' },
+    condensedFont: {
+      label: 'Oswald typeface',
+      source: 'The Oswald Project Authors · SIL Open Font License',
+    },
+    geometricFont: { label: 'Righteous typeface', source: 'Astigmatic · SIL Open Font License' },
   },
 } as const;

@@ -1,5 +1,5 @@
 import type { Card, DeckStyle } from '@card-table/engine';
-import type { CardBackId } from '@card-table/protocol';
+import type { CardBackId, CardFaceId } from '@card-table/protocol';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -13,6 +13,7 @@ interface CardFanProps {
   cardWidth: number;
   deckStyle?: DeckStyle;
   backId?: CardBackId;
+  faceId?: CardFaceId;
   /** Distance between the centres of neighbouring cards, as a fraction of `cardWidth`. */
   stepRatio?: number;
   stepDegrees?: number;
@@ -25,6 +26,7 @@ export const CardFan = memo(function CardFan({
   cardWidth,
   deckStyle,
   backId,
+  faceId,
   stepRatio = 0.5,
   stepDegrees = 9,
   style,
@@ -42,7 +44,13 @@ export const CardFan = memo(function CardFan({
         const placement = { left: index * step, top, transform: [{ rotate: `${degrees}deg` }] };
         return (
           <View key={index} style={[styles.card, placement]}>
-            <PlayingCard card={card} width={cardWidth} deckStyle={deckStyle} backId={backId} />
+            <PlayingCard
+              card={card}
+              width={cardWidth}
+              deckStyle={deckStyle}
+              backId={backId}
+              faceId={faceId}
+            />
           </View>
         );
       })}

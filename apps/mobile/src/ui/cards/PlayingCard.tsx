@@ -1,39 +1,15 @@
 import { HIDDEN_CARD, type Card, type DeckStyle } from '@card-table/engine';
-import type { CardBackId } from '@card-table/protocol';
+import { DEFAULT_CARD_FACE_ID, type CardBackId, type CardFaceId } from '@card-table/protocol';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 
 import { cardBacks } from '../../../generated';
-import { cardColors, fonts } from '../tokens';
+import { cardColors } from '../tokens';
 import { getCardFace } from './cardFace';
 import { getCardSize, getPaperStyle } from './cardStyle';
+import { getIndexStyle } from './indexStyle';
 import { useSuitSet } from './suitDesign';
-
-// Fractions of the card's width. Two digits are smaller, so that they end within the left 36%.
-const ONE_CHARACTER_INDEX = { fontSize: 0.37, letterSpacing: 0 };
-const TWO_CHARACTER_INDEX = { fontSize: 0.29, letterSpacing: -0.02 };
-const INDEX_CENTER_X = 0.185;
-const INDEX_BASELINE = 0.36;
-/** Wider than any index, so that the text never wraps. */
-const INDEX_BOX_WIDTH = 0.6;
-
-// Metrics of Figtree, as fractions of the font size.
-const FONT_ASCENT = 0.95;
-const FONT_LINE_HEIGHT = 1.2;
-
-function getIndexStyle(index: string, width: number): TextStyle {
-  const ratios = index.length > 1 ? TWO_CHARACTER_INDEX : ONE_CHARACTER_INDEX;
-  const fontSize = ratios.fontSize * width;
-  return {
-    top: INDEX_BASELINE * width - FONT_ASCENT * fontSize,
-    left: (INDEX_CENTER_X - INDEX_BOX_WIDTH / 2) * width,
-    width: INDEX_BOX_WIDTH * width,
-    fontSize,
-    lineHeight: FONT_LINE_HEIGHT * fontSize,
-    letterSpacing: ratios.letterSpacing * width,
-  };
-}
 
 interface CardBackProps {
   width: number;
@@ -54,18 +30,24 @@ export const CardBack = memo(function CardBack({
 interface PlayingCardProps extends CardBackProps {
   card: Card;
   deckStyle?: DeckStyle;
+  faceId?: CardFaceId;
 }
 
-function FaceUpCard({ card, width, deckStyle = 'french' }: PlayingCardProps): ReactNode {
+function FaceUpCard({
+  card,
+  width,
+  deckStyle = 'french',
+  faceId = DEFAULT_CARD_FACE_ID,
+}: PlayingCardProps): ReactNode {
   const { t } = useTranslation();
-  const face = getCardFace(t, card, deckStyle, useSuitSet(deckStyle));
+  const face = getCardFace(t, card, deckStyle, useSuitSet(deckStyle), faceId);
   return (
     <View style={getPaperStyle(width, face.paperColor)}>
       <Image source={face.image} fadeDuration={0} style={getCardSize(width)} />
       <Text
         aria-hidden
         allowFontScaling={false}
-        style={[styles.index, getIndexStyle(face.index, width), { color: face.inkColor }]}
+        style={[styles.index, getIndexStyle(face.index, width, faceId), { color: face.inkColor }]}
       >
         {face.index}
       </Text>
@@ -82,7 +64,6 @@ export const PlayingCard = memo(function PlayingCard(props: PlayingCardProps): R
 const styles = StyleSheet.create({
   index: {
     position: 'absolute',
-    fontFamily: fonts.extraBold,
     textAlign: 'center',
     includeFontPadding: false,
     pointerEvents: 'none',

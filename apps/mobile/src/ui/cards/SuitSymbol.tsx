@@ -6,7 +6,8 @@ import { Image, StyleSheet } from 'react-native';
 import { suitSymbols } from '../../../generated';
 import { cardColors, colors } from '../tokens';
 import { getSuitName } from './cardFace';
-import { useSuitSet, type SuitDesignId } from './suitDesign';
+import type { SuitDesignId } from './facePalettes';
+import { useSuitSet } from './suitDesign';
 
 /** Latin symbols have several colours, so they get a light backing instead of a tint. */
 const TINTS_ON_DARK: Partial<Record<SuitDesignId | 'trumps', string>> = {

@@ -8,13 +8,26 @@ import {
   type Rank,
   type Suit,
 } from '@card-table/engine';
+import type { CardFaceId } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 
-import { cardFaces } from '../../../generated';
+import {
+  cardFaces,
+  heritageCardFaces,
+  midnightCardFaces,
+  modernCardFaces,
+} from '../../../generated';
 import { cards } from '../../i18n/en/cards';
 import { settings } from '../../state/settings';
-import { cardColors } from '../tokens';
-import { SUIT_DESIGN_COLORS, type SuitSet } from './suitDesign';
+import { FACE_PALETTES, SUIT_INKS } from './facePalettes';
+import type { SuitSet } from './suitDesign';
+
+const FACE_IMAGES: Record<CardFaceId, typeof cardFaces> = {
+  classic: cardFaces,
+  modern: modernCardFaces,
+  heritage: heritageCardFaces,
+  midnight: midnightCardFaces,
+};
 
 export interface CardFace {
   image: number;
@@ -28,9 +41,9 @@ function isKeyOf<Target extends object>(target: Target, key: PropertyKey): key i
   return key in target;
 }
 
-function getFaceImage(faceName: string): number {
+function getFaceImage(faceId: CardFaceId, faceName: string): number {
   if (!isKeyOf(cardFaces, faceName)) throw new Error(`faceName "${faceName}" has no image`);
-  return cardFaces[faceName];
+  return FACE_IMAGES[faceId][faceName];
 }
 
 function getTrumpNumber(rank: string): string {
@@ -48,20 +61,22 @@ export function getCardFace(
   card: Card,
   deckStyle: DeckStyle,
   suitSet: SuitSet,
+  faceId: CardFaceId,
 ): CardFace {
+  const palette = FACE_PALETTES[faceId];
   const rank = getPrintedRank(card, deckStyle);
   const suit = getSuit(card);
 
   if (rank === 'JK') {
-    const image = getCopyNumber(card) % 2 === 0 ? cardFaces.blackJoker : cardFaces.redJoker;
-    return { image, index: '', inkColor: cardColors.black, paperColor: cardColors.paper };
+    const image = getFaceImage(faceId, getCopyNumber(card) % 2 === 0 ? 'blackJoker' : 'redJoker');
+    return { image, index: '', inkColor: palette.black, paperColor: palette.paper };
   }
   if (suit === 'T' || suit === 'none') {
     return {
-      image: getFaceImage(rank),
+      image: getFaceImage(faceId, rank),
       index: rank === 'EX' ? '' : getTrumpNumber(rank),
-      inkColor: cardColors.trump,
-      paperColor: cardColors.trumpPaper,
+      inkColor: palette.trump,
+      paperColor: palette.trumpPaper,
     };
   }
 
@@ -69,10 +84,10 @@ export function getCardFace(
   const hasLetterIndex = isKeyOf(cards.indexes, rank);
   const isCourt = hasLetterIndex && rank !== 'A';
   return {
-    image: getFaceImage(designId + (isCourt ? rank : 'Pip')),
+    image: getFaceImage(faceId, designId + (isCourt ? rank : 'Pip')),
     index: hasLetterIndex ? t(`cards.indexes.${rank}`) : rank,
-    inkColor: SUIT_DESIGN_COLORS[designId],
-    paperColor: cardColors.paper,
+    inkColor: palette[SUIT_INKS[designId]],
+    paperColor: palette.paper,
   };
 }
 

@@ -2,7 +2,7 @@ import type { DeckStyle, Suit } from '@card-table/engine';
 import { useSnapshot } from 'valtio';
 
 import { settings } from '../../state/settings';
-import { cardColors } from '../tokens';
+import type { SuitDesignId } from './facePalettes';
 
 const SUIT_SETS = {
   french: { S: 'spades', H: 'hearts', D: 'diamonds', C: 'clubs' },
@@ -10,20 +10,6 @@ const SUIT_SETS = {
   latin: { S: 'swords', H: 'cups', D: 'coins', C: 'batons' },
 } as const;
 
-export const SUIT_DESIGN_COLORS = {
-  spades: cardColors.black,
-  hearts: cardColors.red,
-  diamonds: cardColors.red,
-  clubs: cardColors.black,
-  blueDiamonds: cardColors.blue,
-  greenClubs: cardColors.green,
-  swords: cardColors.swords,
-  cups: cardColors.red,
-  coins: cardColors.coins,
-  batons: cardColors.batons,
-};
-
-export type SuitDesignId = keyof typeof SUIT_DESIGN_COLORS;
 export type SuitSet = Record<Suit, SuitDesignId>;
 
 /** Returns the design of each suit for a game's deck, after the player's settings. */
