@@ -1,3 +1,5 @@
+// Playouts spend much of their time here. Without a JIT, an indexed loop is faster than `for...of`.
+
 /** Returns `items[index]`, and throws where the caller's invariant that it exists is broken. */
 export function getItem<Item>(items: readonly Item[], index: number): Item {
   const item = items[index];
@@ -24,20 +26,34 @@ export function repeatItem<Item>(item: Item, count: number): Item[] {
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   let total = 0;
-  for (const item of items) total += getValue(item);
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index];
+    if (item !== undefined) total += getValue(item);
+  }
   return total;
 }
 
 export function countWhere<Item>(items: readonly Item[], matches: (item: Item) => boolean): number {
-  return sumBy(items, (item) => (matches(item) ? 1 : 0));
+  let count = 0;
+  for (let index = 0; index < items.length; index += 1) {
+    const item = items[index];
+    if (item !== undefined && matches(item)) count += 1;
+  }
+  return count;
 }
 
-/** Returns the first item with the highest score. `items` must not be empty. */
-export function findMaxBy<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
+/** `sign` is 1 for the highest score and -1 for the lowest. */
+function findExtreme<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+  sign: number,
+): Item {
   let bestItem = getItem(items, 0);
+  if (items.length === 1) return bestItem;
   let bestScore = -Infinity;
-  for (const item of items) {
-    const score = getScore(item);
+  for (let index = 0; index < items.length; index += 1) {
+    const item = getItem(items, index);
+    const score = sign * getScore(item);
     if (score > bestScore) {
       bestItem = item;
       bestScore = score;
@@ -46,9 +62,14 @@ export function findMaxBy<Item>(items: readonly Item[], getScore: (item: Item) =
   return bestItem;
 }
 
+/** Returns the first item with the highest score. `items` must not be empty. */
+export function findMaxBy<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
+  return findExtreme(items, getScore, 1);
+}
+
 /** Returns the first item with the lowest score. `items` must not be empty. */
 export function findMinBy<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
-  return findMaxBy(items, (item) => -getScore(item));
+  return findExtreme(items, getScore, -1);
 }
 
 /** Returns a copy of `items` in ascending order of `getKey`. */
