@@ -1,0 +1,26 @@
+/** How a custom game differs from its base game. */
+export const ruleDifferences = {
+  none: 'Plays exactly like {{base}}.',
+  baseValue: 'was {{value}}',
+  labels: {
+    added: 'Added to the deck',
+    removed: 'Taken out of the deck',
+    copyCount: 'Decks',
+    jokerCount: 'Jokers',
+    rankOrder: 'Rank order, highest first',
+    trump: 'Trump',
+    direction: 'Direction of play',
+    dealSize: 'Cards each',
+    minSeatCount: 'Fewest players',
+    maxSeatCount: 'Most players',
+    targetScore: 'Target score',
+    roundCount: 'Number of rounds',
+    firstToEmptyHand: 'First to empty their hand',
+    mostTricks: 'Most tricks',
+  },
+  worth_one: 'Worth {{value}} point',
+  worth_other: 'Worth {{value}} points',
+  trumps: { none: 'No trump', variable: 'Set by the game' },
+  directions: { clockwise: 'Clockwise', counterClockwise: 'Anticlockwise' },
+  wholeDeck: 'Whole deck',
+} as const;
