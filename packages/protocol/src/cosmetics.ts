@@ -113,3 +113,17 @@ const CARD_BACK_ID_BY_AVATAR: Record<AvatarId, CardBackId> = {
 export function getDefaultCardBackId(avatarId: AvatarId | null): CardBackId {
   return avatarId === null ? BOT_CARD_BACK_ID : CARD_BACK_ID_BY_AVATAR[avatarId];
 }
+
+/** `PATCH /me/cosmetics`. An omitted type keeps its choice. */
+export interface EquipRequest extends Partial<EquippedCosmetics> {
+  /**
+   * The equipped cosmetics that a guest has earned. A guest's progress exists only on the device,
+   * so the server shows these at tables without recording them as earned. Ignored for an account.
+   */
+  earnedIds?: CosmeticId[];
+}
+
+/** `GET /me/cosmetics`, `PATCH /me/cosmetics` */
+export interface CosmeticsResponse {
+  equipped: EquippedCosmetics;
+}
