@@ -71,18 +71,20 @@ export function isCard(code: string): boolean {
   return IDENTITIES.has(code);
 }
 
-export function getRank(card: Card): Rank {
-  return getIdentity(card).rank;
+/** Caches a pure function of a card that playouts call in each move. */
+export function memoizeByCard<Value>(compute: (card: Card) => Value): (card: Card) => Value {
+  // Without a JIT, a property lookup takes half the time of `Map.get`.
+  const values: Partial<Record<Card, Value>> = {};
+  Object.setPrototypeOf(values, null);
+  return (card) => (values[card] ??= compute(card));
 }
 
-export function getSuit(card: Card): CardSuit {
-  return getIdentity(card).suit;
-}
+export const getRank = memoizeByCard((card): Rank => getIdentity(card).rank);
+
+export const getSuit = memoizeByCard((card): CardSuit => getIdentity(card).suit);
 
 /** Returns the code that all copies of `card` share: `QH` for `QH#2`. */
-export function getFace(card: Card): string {
-  return getIdentity(card).face;
-}
+export const getFace = memoizeByCard((card): string => getIdentity(card).face);
 
 export function getCopyNumber(card: Card): number {
   return getIdentity(card).copyNumber;

@@ -1,14 +1,15 @@
 // The order and the value of the cards in Belote and Coinche, which depend on the trump.
 import {
-  ALL_CARDS,
   getRank,
   getSuit,
+  memoizeByCard,
   type Card,
   type CardSuit,
   type Rank,
   type Suit,
 } from '../cards/card';
 import { excludeItems } from '../collections/arrays';
+import { memoizeByRules } from '../rules/memoizeByRules';
 import { getCardValue, type CardValues, type Rules } from '../rules/rules';
 import type { CardRanking } from './cardRanking';
 
@@ -50,30 +51,15 @@ function getValueOverride(trump: BeloteTrump, card: Card): number | undefined {
 function createBeloteRanking(rules: Rules, trump: BeloteTrump): BeloteRanking {
   const trumpOrder = getTrumpOrder(rules);
   const hasTrumpOrder = (suit: CardSuit): boolean => trump === 'allTrump' || suit === trump;
-  const strengths = new Map<Card, number>();
-  const values = new Map<Card, number>();
-  for (const card of ALL_CARDS) {
-    const order = hasTrumpOrder(getSuit(card)) ? trumpOrder : rules.rankOrder;
-    strengths.set(card, order.indexOf(getRank(card)));
-    values.set(card, getValueOverride(trump, card) ?? getCardValue(rules, card));
-  }
+  const getOrder = (card: Card): Rank[] =>
+    hasTrumpOrder(getSuit(card)) ? trumpOrder : rules.rankOrder;
   return {
     trump: getTrumpSuit(trump),
     getSuit,
-    getStrength: (card) => strengths.get(card) ?? 0,
-    getValue: (card) => values.get(card) ?? 0,
+    getStrength: memoizeByCard((card) => getOrder(card).indexOf(getRank(card))),
+    getValue: memoizeByCard((card) => getValueOverride(trump, card) ?? getCardValue(rules, card)),
     hasTrumpOrder,
   };
 }
 
-// `Rules` is immutable, and playouts ask for the ranking several times in each move.
-const rankingCache = new WeakMap<Rules, Map<BeloteTrump, BeloteRanking>>();
-
-export function getBeloteRanking(rules: Rules, trump: BeloteTrump): BeloteRanking {
-  const rankings = rankingCache.get(rules) ?? new Map<BeloteTrump, BeloteRanking>();
-  const cachedRanking = rankings.get(trump);
-  if (cachedRanking) return cachedRanking;
-  const ranking = createBeloteRanking(rules, trump);
-  rankingCache.set(rules, rankings.set(trump, ranking));
-  return ranking;
-}
+export const getBeloteRanking = memoizeByRules(createBeloteRanking);

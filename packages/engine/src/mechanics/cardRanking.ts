@@ -1,5 +1,6 @@
-import { getSuit, type Card, type CardSuit } from '../cards/card';
-import { getRankStrength, type Rules } from '../rules/rules';
+import { getSuit, memoizeByCard, type Card, type CardSuit } from '../cards/card';
+import { memoizeByRules } from '../rules/memoizeByRules';
+import { getRankStrength } from '../rules/rules';
 
 /** How cards compare in one round. A game replaces the parts that its trumps change. */
 export interface CardRanking {
@@ -9,9 +10,11 @@ export interface CardRanking {
   getStrength: (card: Card) => number;
 }
 
-export function createRanking(rules: Rules, trump: CardSuit | null): CardRanking {
-  return { trump, getSuit, getStrength: (card) => getRankStrength(rules, card) };
-}
+export const createRanking = memoizeByRules((rules, trump: CardSuit | null): CardRanking => ({
+  trump,
+  getSuit,
+  getStrength: memoizeByCard((card) => getRankStrength(rules, card)),
+}));
 
 /** Of two identical cards the first played wins, so an equal card does not beat. */
 export function beatsCard(card: Card, winningCard: Card, ranking: CardRanking): boolean {

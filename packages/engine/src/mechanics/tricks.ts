@@ -1,10 +1,10 @@
 import type { Card, CardSuit } from '../cards/card';
-import { countWhere, getItem } from '../collections/arrays';
+import { getItem, repeatItem } from '../collections/arrays';
 import { emitHold } from '../round/events';
 import type { Round, RoundData } from '../round/round';
-import { getNextSeat, listSeats } from '../round/seats';
-import { FACE_UP, transferCards, transferZone } from '../round/transferCards';
-import { getHandZone, getPlayedZone, getWonZone } from '../round/zones';
+import { getNextSeat } from '../round/seats';
+import { FACE_UP, transferCard } from '../round/transferCards';
+import { getCards, getHandZone, getPlayedZone, getWonZone } from '../round/zones';
 import { beatsCard, type CardRanking } from './cardRanking';
 import type { Restriction } from './restrictions';
 
@@ -35,13 +35,12 @@ export function createTrickState(leaderIndex: number): TrickState {
 }
 
 /** A card without a suit, such as the Excuse, leaves the next card to set it. */
-function findLeadIndex(trick: Trick, ranking: CardRanking): number {
-  return trick.cards.findIndex((card) => ranking.getSuit(card) !== 'none');
-}
-
 export function getLedSuit(trick: Trick, ranking: CardRanking): CardSuit | null {
-  const leadCard = trick.cards[findLeadIndex(trick, ranking)];
-  return leadCard === undefined ? null : ranking.getSuit(leadCard);
+  for (let index = 0; index < trick.cards.length; index += 1) {
+    const suit = ranking.getSuit(getItem(trick.cards, index));
+    if (suit !== 'none') return suit;
+  }
+  return null;
 }
 
 /** Returns the play that wins the trick so far, or null if the trick is empty. */
@@ -49,16 +48,20 @@ export function findWinningPlay(
   trick: Trick,
   ranking: CardRanking,
 ): { seatIndex: number; card: Card } | null {
-  if (trick.cards.length === 0) return null;
-  let winningIndex = Math.max(0, findLeadIndex(trick, ranking));
-  for (let index = winningIndex + 1; index < trick.cards.length; index += 1) {
-    const winningCard = getItem(trick.cards, winningIndex);
-    if (beatsCard(getItem(trick.cards, index), winningCard, ranking)) winningIndex = index;
+  const { cards, seatIndexes } = trick;
+  let winningCard = cards[0];
+  if (winningCard === undefined) return null;
+  let winningIndex = 0;
+  let hasLedSuit = ranking.getSuit(winningCard) !== 'none';
+  for (let index = 1; index < cards.length; index += 1) {
+    const card = getItem(cards, index);
+    if (hasLedSuit ? beatsCard(card, winningCard, ranking) : ranking.getSuit(card) !== 'none') {
+      winningCard = card;
+      winningIndex = index;
+      hasLedSuit = true;
+    }
   }
-  return {
-    seatIndex: getItem(trick.seatIndexes, winningIndex),
-    card: getItem(trick.cards, winningIndex),
-  };
+  return { seatIndex: getItem(seatIndexes, winningIndex), card: winningCard };
 }
 
 export function createFollowSuitRestriction(suit: CardSuit, ranking: CardRanking): Restriction {
@@ -77,7 +80,7 @@ export function listFollowSuitRestrictions(trick: Trick, ranking: CardRanking): 
 /** Plays `card` face up to the trick, and gives the turn to the next seat. */
 export function playToTrick(round: Round<TrickState>, seatIndex: number, card: Card): void {
   const { state } = round;
-  transferCards(round, getHandZone(seatIndex), getPlayedZone(seatIndex), [card], FACE_UP);
+  transferCard(round, getHandZone(seatIndex), getPlayedZone(seatIndex), card, FACE_UP);
   state.trick.seatIndexes.push(seatIndex);
   state.trick.cards.push(card);
   state.currentSeatIndex = getNextSeat(round, seatIndex);
@@ -93,10 +96,15 @@ export function collectTrick(round: Round<TrickState>, ranking: CardRanking): Co
     highlightedCards: [winningPlay.card],
     caption: { code: 'takesTrick', seatIndex: winnerIndex },
   });
-  for (const seatIndex of state.trick.seatIndexes) {
-    transferZone(round, getPlayedZone(seatIndex), getWonZone(winnerIndex));
-  }
-  const completedTrick = { ...state.trick, winnerIndex };
+  const { seatIndexes, cards } = state.trick;
+  const wonZone = getWonZone(winnerIndex);
+  seatIndexes.forEach((seatIndex) => {
+    const playedZone = getPlayedZone(seatIndex);
+    // The Excuse has already gone back to its owner.
+    const card = getCards(round, playedZone)[0];
+    if (card !== undefined) transferCard(round, playedZone, wonZone, card);
+  });
+  const completedTrick = { seatIndexes, cards, winnerIndex };
   state.completedTricks.push(completedTrick);
   state.trick = { seatIndexes: [], cards: [] };
   state.currentSeatIndex = winnerIndex;
@@ -105,7 +113,9 @@ export function collectTrick(round: Round<TrickState>, ranking: CardRanking): Co
 
 /** Returns the number of tricks that each seat has won. */
 export function countTricks(round: RoundData<TrickState>): number[] {
-  return listSeats(round).map((seatIndex) =>
-    countWhere(round.state.completedTricks, (trick) => trick.winnerIndex === seatIndex),
-  );
+  const trickCounts = repeatItem(0, round.seatCount);
+  round.state.completedTricks.forEach(({ winnerIndex }) => {
+    trickCounts[winnerIndex] = (trickCounts[winnerIndex] ?? 0) + 1;
+  });
+  return trickCounts;
 }

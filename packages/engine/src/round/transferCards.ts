@@ -1,7 +1,7 @@
 // The only functions that change a round's zones. They keep `knownBy` and the events in step.
 import type { Card } from '../cards/card';
 import { createShuffleStream } from '../random/committedShuffle';
-import { shuffleItems } from '../random/random';
+import { createRandom, shuffleItems } from '../random/random';
 import { emitEvent, type TransferEvent } from './events';
 import { KNOWN_BY_EVERYONE, KNOWN_BY_NOBODY, getSeatMask } from './knowledge';
 import type { Round } from './round';
@@ -48,6 +48,33 @@ function recordTransfer(round: Round, transfer: TransferEvent, options: Transfer
   emitEvent(round, { kind: 'secretTransfer', transfer, knownBy });
 }
 
+/** Removes `card`, and returns the index that it had. Unlike `splice`, this allocates nothing. */
+function removeCard(zone: Card[], zoneId: ZoneId, card: Card): number {
+  const index = zone.lastIndexOf(card);
+  if (index === -1) throw new Error(`card ${card} is not in zone ${zoneId}`);
+  for (let laterIndex = index + 1; laterIndex < zone.length; laterIndex += 1) {
+    zone[laterIndex - 1] = zone[laterIndex] ?? card;
+  }
+  zone.pop();
+  return index;
+}
+
+/** Moves one card to the top of `to`. It is `transferCards` with a shortcut for playouts. */
+export function transferCard(
+  round: Round,
+  from: ZoneId,
+  to: ZoneId,
+  card: Card,
+  options?: Pick<TransferOptions, 'shownTo'>,
+): void {
+  if (!round.isPlayout) {
+    transferCards(round, from, to, [card], options);
+    return;
+  }
+  removeCard(round.zones[from] ?? [], from, card);
+  (round.zones[to] ??= []).push(card);
+}
+
 /** Moves `cards`, face down unless `options` says otherwise. Every card must be in `from`. */
 export function transferCards(
   round: Round,
@@ -58,16 +85,12 @@ export function transferCards(
 ): void {
   if (cards.length === 0) return;
   // `cards` may be the source zone itself.
-  const movedCards = [...cards];
+  const movedCards = cards.slice();
   const source = round.zones[from] ?? [];
-  const fromIndexes = movedCards.map((card) => {
-    const index = source.lastIndexOf(card);
-    if (index === -1) throw new Error(`card ${card} is not in zone ${from}`);
-    source.splice(index, 1);
-    return index;
-  });
+  const fromIndexes = movedCards.map((card) => removeCard(source, from, card));
   const destination = (round.zones[to] ??= []);
-  destination.splice(options.toIndex ?? destination.length, 0, ...movedCards);
+  if (options.toIndex === undefined) destination.push(...movedCards);
+  else destination.splice(options.toIndex, 0, ...movedCards);
   if (round.isPlayout) return;
 
   const transfer: TransferEvent = { kind: 'transfer', from, to, cards: movedCards };
@@ -118,7 +141,10 @@ export function shuffleZone(round: Round, zoneId: ZoneId): void {
   const source = round.shuffleSource;
   const streamId = `shuffle:${source.dealIndex}:${source.shuffleCount}`;
   source.shuffleCount += 1;
-  const stream = createShuffleStream(source.shuffleKey, streamId);
+  // A playout's order is not committed to, and hashing it would cost more than the playout.
+  const stream = round.isPlayout
+    ? createRandom(source.shuffleCount)
+    : createShuffleStream(source.shuffleKey, streamId);
   const cards = shuffleItems(getCards(round, zoneId), stream);
   round.zones[zoneId] = cards;
   for (const card of cards) round.knownBy[card] = KNOWN_BY_NOBODY;

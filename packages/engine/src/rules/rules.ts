@@ -1,6 +1,8 @@
-import { getFace, getRank, getSuit, type Card, type Rank, type Suit } from '../cards/card';
+import { getFace, getRank, getSuit, memoizeByCard } from '../cards/card';
+import type { Card, Rank, Suit } from '../cards/card';
 import { createDeck, type DeckRules } from '../cards/deck';
 import { sumBy } from '../collections/arrays';
+import { memoizeByRules } from './memoizeByRules';
 
 export type OptionValue = boolean | number | string;
 
@@ -66,34 +68,37 @@ export function createRoundCountCondition(
   return { targetScore: null, roundCount, winningScore, initialScore: 0 };
 }
 
-// `Rules` is immutable, and playouts ask for the deck far too often to rebuild it.
-const deckCache = new WeakMap<Rules, Map<number, readonly Card[]>>();
-
-export function getDeck(rules: Rules, seatCount: number): readonly Card[] {
-  const decks = deckCache.get(rules) ?? new Map<number, readonly Card[]>();
-  const cachedDeck = decks.get(seatCount);
-  if (cachedDeck) return cachedDeck;
-  const deck = createDeck({ ...rules.deck, ...rules.seatCountOverrides[seatCount]?.deck });
-  deckCache.set(rules, decks.set(seatCount, deck));
-  return deck;
-}
+export const getDeck = memoizeByRules((rules, seatCount: number): readonly Card[] =>
+  createDeck({ ...rules.deck, ...rules.seatCountOverrides[seatCount]?.deck }),
+);
 
 export function getDealSize(rules: Rules, seatCount: number): DealSize {
   return rules.seatCountOverrides[seatCount]?.dealSize ?? rules.dealSize;
 }
 
+const getStrengthLookup = memoizeByRules(({ rankOrder }) =>
+  memoizeByCard((card) => rankOrder.indexOf(getRank(card))),
+);
+
 /** Returns the index of the card's rank in `rankOrder`, or -1 for a rank that it omits. */
 export function getRankStrength(rules: Rules, card: Card): number {
-  return rules.rankOrder.indexOf(getRank(card));
+  return getStrengthLookup(rules)(card);
 }
 
+/** Returns `getCardValue` for one `rules`, for a caller that values many cards. */
+export const getValueLookup = memoizeByRules(({ cardValues }) =>
+  memoizeByCard(
+    (card) =>
+      cardValues[getFace(card)] ?? cardValues[getRank(card)] ?? cardValues[getSuit(card)] ?? 0,
+  ),
+);
+
 export function getCardValue(rules: Rules, card: Card): number {
-  const { cardValues } = rules;
-  return cardValues[getFace(card)] ?? cardValues[getRank(card)] ?? cardValues[getSuit(card)] ?? 0;
+  return getValueLookup(rules)(card);
 }
 
 export function sumCardValues(rules: Rules, cards: readonly Card[]): number {
-  return sumBy(cards, (card) => getCardValue(rules, card));
+  return sumBy(cards, getValueLookup(rules));
 }
 
 export function getFixedTrump(rules: Rules): Suit | null {

@@ -1,7 +1,8 @@
-import { getRank, getSuit, type Card, type Suit } from '../../cards/card';
+import { getRank, getSuit, memoizeByCard, type Card, type Suit } from '../../cards/card';
 import type { CardRanking } from '../../mechanics/cardRanking';
 import { getContract } from '../../mechanics/contract';
-import { getRankStrength, type Rules } from '../../rules/rules';
+import { memoizeByRules } from '../../rules/memoizeByRules';
+import { getRankStrength } from '../../rules/rules';
 import type { EuchreData } from './state';
 
 const SAME_COLOR_SUITS: Record<Suit, Suit> = { S: 'C', C: 'S', H: 'D', D: 'H' };
@@ -15,17 +16,17 @@ export function isRightBower(card: Card, trump: Suit): boolean {
   return getRank(card) === 'J' && getSuit(card) === trump;
 }
 
-export function createEuchreRanking(rules: Rules, trump: Suit): CardRanking {
+export const createEuchreRanking = memoizeByRules((rules, trump: Suit): CardRanking => {
   const leftBowerStrength = rules.rankOrder.length;
   return {
     trump,
-    getSuit: (card) => (isLeftBower(card, trump) ? trump : getSuit(card)),
-    getStrength: (card) => {
+    getSuit: memoizeByCard((card) => (isLeftBower(card, trump) ? trump : getSuit(card))),
+    getStrength: memoizeByCard((card) => {
       if (isRightBower(card, trump)) return leftBowerStrength + 1;
       return isLeftBower(card, trump) ? leftBowerStrength : getRankStrength(rules, card);
-    },
+    }),
   };
-}
+});
 
 export function getRanking(round: EuchreData): CardRanking {
   return createEuchreRanking(round.rules, getContract(round).trump);
