@@ -49,6 +49,7 @@ module.exports = {
   },
   plugins: [
     'expo-router',
+    'expo-iap',
     ['expo-notifications', { icon: './generated/appIcons/foreground.png', color: '#21795A' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-audio', { ...withoutMicrophone, enableBackgroundPlayback: false }],

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { registerApp } from './src/registerApp';
 import { REAL_TIMING } from './src/services';
+import { devicePurchaseService } from './src/services/devicePurchaseService';
 import { devicePushService } from './src/services/devicePushService';
 import { deviceSecureStorage } from './src/services/deviceSecureStorage';
 
@@ -17,6 +18,7 @@ registerApp({
   secureStorage: deviceSecureStorage,
   getRandomBytes,
   getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  purchases: devicePurchaseService,
   push: devicePushService,
   timing: REAL_TIMING,
 });

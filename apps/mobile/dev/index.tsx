@@ -6,6 +6,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { registerApp } from '../src/registerApp';
 import { REAL_TIMING, type Services } from '../src/services';
 import { getDevServerUrl } from './devServerUrl';
+import { FakePurchaseService } from './fakePurchases';
 import { FakePushService } from './FakePushService';
 import { fakeSecureStorage } from './fakeSecureStorage';
 
@@ -21,6 +22,7 @@ registerApp({
   getRandomBytes,
   // Expo Go lacks react-native-localize.
   getPreferredLanguages: () => [Intl.DateTimeFormat().resolvedOptions().locale],
+  purchases: new FakePurchaseService(AsyncStorage),
   push: new FakePushService(`ExponentPushToken[dev-${Date.now()}]`),
   timing: REAL_TIMING,
   ...globalThis.serviceOverrides,

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { FakePurchaseService } from '../dev/fakePurchases';
 import { FakePushService } from '../dev/FakePushService';
 import type { KeyValueStorage, Services } from '../src/services';
 
@@ -26,12 +27,14 @@ export function createMemoryStorage(initialValues: Record<string, unknown> = {})
 
 /** Returns the services of a fresh install that has no server and no animation or bot delays. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
+  const { storage = createMemoryStorage() } = overrides;
   return {
     serverUrl: UNREACHABLE_SERVER_URL,
-    storage: createMemoryStorage(),
+    storage,
     secureStorage: createMemoryStorage(),
     getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
     getPreferredLanguages: () => ['en'],
+    purchases: new FakePurchaseService(storage),
     push: new FakePushService('ExponentPushToken[test]'),
     timing: { paceScale: 0, playoutBudgetScale: 0.01 },
     ...overrides,

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { PurchaseService } from './purchaseService';
 import type { PushService } from './pushService';
 
 export interface KeyValueStorage {
@@ -26,6 +27,7 @@ export interface Services {
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns the device's language tags, most preferred first. */
   getPreferredLanguages: () => string[];
+  purchases: PurchaseService;
   push: PushService;
   timing: Timing;
 }

@@ -2,7 +2,7 @@ import type { Store } from '@card-table/protocol';
 import type { PurchaseStatus } from './purchaseVerifier';
 
 /** The store's latest answer about one transaction. */
-interface EntitlementRow {
+export interface EntitlementRow {
   store: Store;
   transaction_id: string;
   /** Null while only a notification has reported the transaction. */
@@ -16,13 +16,8 @@ interface EntitlementRow {
   checked_at: Date;
 }
 
-interface StoreNotificationRow {
+export interface StoreNotificationRow {
   store: Store;
   notification_id: string;
   received_at: Date;
-}
-
-export interface EntitlementTables {
-  entitlements: EntitlementRow;
-  store_notifications: StoreNotificationRow;
 }

@@ -1,6 +1,7 @@
 import { findGame } from '@card-table/engine';
 import type { QuickMatchResponse } from '@card-table/protocol';
 import { Mutex } from 'async-mutex';
+import { requireTableAccess } from '../entitlements/access';
 import { ApiError } from '../http/ApiError';
 import { publishToUser } from '../live/rooms';
 import type { Services } from '../services';
@@ -24,8 +25,13 @@ export class QuickMatchService {
   /** Adds or renews the user's entry. A user who is in a match gets that table instead. */
   async enqueue(userId: string, gameId: string | null): Promise<QuickMatchResponse> {
     const { database, clock } = this.services;
-    if (gameId !== null && !findGame(gameId)) throw new ApiError('gameNotFound');
-    await upsertEntry(database, userId, gameId, new Date(clock.now()));
+    const now = new Date(clock.now());
+    if (gameId !== null) {
+      const game = findGame(gameId);
+      if (!game) throw new ApiError('gameNotFound');
+      await requireTableAccess(database, { userId, game }, now);
+    }
+    await upsertEntry(database, userId, gameId, now);
 
     const groups = await this.schedulePass();
     const group = groups.find(({ entries }) => entries.some((entry) => entry.userId === userId));

@@ -1,8 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, Sheet, sizes, spacing, Text, Touchable } from '../../ui';
+import { useEntitlements } from '../shop/useEntitlements';
 import { GameThumbnail } from './GameCover';
 import { GameFacts } from './GameFacts';
 import { useCatalogGames } from './useCatalogGames';
@@ -17,7 +20,9 @@ interface GamePickerSheetProps {
 }
 
 export function GamePickerSheet({ onSelect, ...sheetProps }: GamePickerSheetProps): ReactNode {
+  const { t } = useTranslation();
   const games = useCatalogGames();
+  const { getLockReason } = useEntitlements();
 
   function selectGame(gameId: string): void {
     sheetProps.onClose();
@@ -30,6 +35,7 @@ export function GamePickerSheet({ onSelect, ...sheetProps }: GamePickerSheetProp
         <Touchable
           key={game.id}
           accessibilityLabel={name}
+          accessibilityHint={getLockReason({ game }) ? t('shop.access.locked') : undefined}
           onPress={() => selectGame(game.id)}
           style={styles.row}
         >
@@ -38,7 +44,11 @@ export function GamePickerSheet({ onSelect, ...sheetProps }: GamePickerSheetProp
             <Text variant="heading">{name}</Text>
             <GameFacts game={game} />
           </View>
-          <ChevronRight size={sizes.icon} color={colors.textMuted} />
+          {getLockReason({ game }) ? (
+            <Lock size={sizes.icon} color={colors.accent} />
+          ) : (
+            <ChevronRight size={sizes.icon} color={colors.textMuted} />
+          )}
         </Touchable>
       ))}
     </Sheet>

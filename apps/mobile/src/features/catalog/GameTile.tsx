@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, surfaceStyle, Text, Touchable, useWindowLayout } from '../../ui';
+import { AccessBadge, useAccessLevel } from '../shop/AccessBadge';
 import type { NamedGame } from './filterGames';
 import { GameCover } from './GameCover';
-import { Fact, TierBadge } from './GameFacts';
+import { Fact } from './GameFacts';
 import { formatSeatCounts } from './seatCounts';
 
 export const TILE_GAP = spacing.md;
@@ -30,6 +31,37 @@ export function useTileGrid(): { columnCount: number; tileWidth: number } {
   return { columnCount, tileWidth: getTileWidth(contentWidth, columnCount) };
 }
 
+interface GameTileFrameProps extends NamedGame {
+  width: number;
+  badge: ReactNode;
+  accessibilityLabel: string;
+  onPress: () => void;
+}
+
+/** A game's cover, name and player range, with any badge. */
+export function GameTileFrame({
+  game,
+  name,
+  width,
+  badge,
+  ...touchableProps
+}: GameTileFrameProps): ReactNode {
+  return (
+    <Touchable {...touchableProps} style={[styles.tile, { width }]}>
+      <GameCover game={game} height={Math.round(width / COVER_ASPECT_RATIO)} />
+      <View style={styles.body}>
+        <Text variant="title" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <View style={styles.facts}>
+          <Fact icon={Users} label={formatSeatCounts(game.defaultRules.seatCounts)} />
+          {badge}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
 export const GameTile = memo(function GameTile({
   game,
   name,
@@ -38,25 +70,17 @@ export const GameTile = memo(function GameTile({
 }: NamedGame & { width: number; path?: string }): ReactNode {
   const { t } = useTranslation();
   const range = formatSeatCounts(game.defaultRules.seatCounts);
-  const tier = t(`catalog.tiers.${game.catalog.tier}`);
+  const tier = t(`shop.access.${useAccessLevel({ game })}`);
 
   return (
-    <Touchable
+    <GameTileFrame
+      game={game}
+      name={name}
+      width={width}
+      badge={<AccessBadge game={game} />}
       accessibilityLabel={t('catalog.tileLabel', { name, range, tier })}
       onPress={() => router.navigate(path)}
-      style={[styles.tile, { width }]}
-    >
-      <GameCover game={game} height={Math.round(width / COVER_ASPECT_RATIO)} />
-      <View style={styles.body}>
-        <Text variant="title" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-        <View style={styles.facts}>
-          <Fact icon={Users} label={range} />
-          <TierBadge game={game} />
-        </View>
-      </View>
-    </Touchable>
+    />
   );
 });
 

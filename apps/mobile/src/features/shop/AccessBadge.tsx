@@ -12,8 +12,8 @@ export type AccessLevel = 'free' | 'premium' | 'locked';
 
 const BADGE_STYLES = {
   free: { tone: 'success' },
-  premium: { tone: 'accent', icon: Crown },
-  locked: { tone: 'neutral', icon: Lock },
+  premium: { tone: 'success', icon: Crown },
+  locked: { tone: 'accent', icon: Lock },
 } as const;
 
 export function useAccessLevel(request: AccessRequest): AccessLevel {

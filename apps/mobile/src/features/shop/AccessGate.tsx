@@ -1,16 +1,16 @@
 import type { AccessRequest } from '@card-table/protocol';
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { PurchaseScreen } from './PurchaseScreen';
 import { getUnlockingItemId } from './shopNavigation';
 import { useEntitlements } from './useEntitlements';
 
-/** Guards a screen that a link can open. */
+/** Guards a screen that a link can open: it shows the purchase page until the lock is lifted. */
 export function AccessGate({
   children,
   ...request
 }: AccessRequest & { children: ReactNode }): ReactNode {
   const reason = useEntitlements().getLockReason(request);
   if (reason === null) return children;
-  return <Redirect href={`/shop/${getUnlockingItemId(request, reason)}`} />;
+  return <PurchaseScreen itemId={getUnlockingItemId(request, reason)} />;
 }

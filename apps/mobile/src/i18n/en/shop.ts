@@ -1,5 +1,83 @@
 export const shop = {
   title: 'Shop',
+  segments: { label: 'Shop sections', store: 'Store', collection: 'Collection' },
   access: { free: 'Free', premium: 'Premium', locked: 'Locked' },
-  pass: { see: 'See the pass' },
-};
+  pass: {
+    name: 'Card Table Pass',
+    tagline: 'Every game, every design, the biggest tables.',
+    see: 'See the pass',
+    seatNote: 'Tables of more than {{count}} players need the pass.',
+    benefits: {
+      games_one: 'The premium game',
+      games_other: 'All {{count}} premium games',
+      community: 'Every community game',
+      cosmetics: 'Every back, face and mat',
+      seats: 'Tables of up to {{count}} players',
+      statistics: 'Your statistics, game by game',
+    },
+    monthlyPrice: '{{price}} a month',
+    subscribe: 'Subscribe for {{price}} a month',
+    terms: {
+      apple:
+        'Renews every month at {{price}}, charged to your Apple Account, unless you cancel at least a day before.',
+      google:
+        'Renews every month at {{price}}, charged through Google Play, until you cancel it there.',
+    },
+    active: 'Active',
+    renewsOn: 'Renews on {{date, datetime(dateStyle: long)}}',
+    endsOn: 'Ends on {{date, datetime(dateStyle: long)}}',
+    manage: 'Manage subscription',
+    manageFailed: 'Manage your subscription in the settings of the store where you bought it.',
+  },
+  games: {
+    title: 'Premium games',
+    subtitle: 'Buy once and keep it. Friends join your table for free.',
+    owned: 'Owned',
+    included: 'In your pass',
+    tileLabel: '{{name}}, {{offer}}',
+  },
+  offer: {
+    label: 'Ways to unlock {{game}}',
+    game: '{{game}} only',
+    gameDetail: 'One payment, yours to keep',
+    passDetail: 'Every game and design, and more',
+    perMonth: 'a month',
+    buy: 'Buy for {{price}}',
+    gameTerms: 'Only the host needs it: friends join your table for free.',
+    owned: 'This game is yours to host, play solo and customize.',
+    included: 'Your pass includes this game. Buy it to keep it after the pass ends.',
+    play: 'Play {{game}}',
+    unavailable: 'Unavailable',
+    loading: 'Loading prices',
+  },
+  purchased: { pass: 'Your pass is active. Enjoy!', game: '{{game}} is yours.' },
+  notices: {
+    pending: {
+      title: 'Waiting for approval',
+      message: 'It unlocks by itself once the store confirms the payment.',
+    },
+    cancelled: { title: 'Purchase cancelled', message: 'You have not been charged.' },
+    failed: {
+      title: 'The purchase did not go through',
+      message: 'Check your payment method in the store, then try again.',
+    },
+    unconfirmed: {
+      title: 'Paid, but not unlocked yet',
+      message: 'We could not confirm it just now. Tap Restore, or it unlocks on your next visit.',
+    },
+    offline: { title: 'No connection', message: 'What you own still works. Go online to buy.' },
+    down: {
+      title: 'The store is unavailable',
+      message: 'What you own still works. Try again later.',
+    },
+  },
+  restore: {
+    short: 'Restore',
+    label: 'Restore purchases',
+    done_one: '1 purchase restored.',
+    done_other: '{{count}} purchases restored.',
+    nothing: 'This store account has nothing to restore.',
+    failed: 'Your purchases could not be restored. Try again later.',
+  },
+  links: { terms: 'Terms of use', privacy: 'Privacy policy' },
+} as const;

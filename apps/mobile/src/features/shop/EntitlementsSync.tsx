@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+
+import { getErrorCode, type ApiErrorCode } from '../../api';
+import { entitlementsState } from '../../state/entitlements';
+import { deliverTransaction, ENTITLEMENTS_QUERY_KEY, syncEntitlements } from './purchaseFlow';
+import { useEntitlements } from './useEntitlements';
+import { usePurchaseContext } from './usePurchaseContext';
+
+const ACCESS_REFUSALS: ApiErrorCode[] = ['gameLocked', 'passRequired'];
+
+/**
+ * Refreshes the cached entitlements. As an active query, it runs at launch, on resume and when the
+ * user changes. It also runs when the pass expires and when the server refuses a table.
+ */
+export function EntitlementsSync(): ReactNode {
+  const context = usePurchaseContext();
+  const { hasPass } = useEntitlements();
+  const { refetch } = useQuery({
+    queryKey: ENTITLEMENTS_QUERY_KEY,
+    queryFn: ({ signal }) => syncEntitlements(context, signal),
+    notifyOnChangeProps: [],
+  });
+
+  useEffect(() => {
+    if (!hasPass && entitlementsState.pass) void refetch({ cancelRefetch: false });
+  }, [hasPass, refetch]);
+
+  useEffect(
+    () =>
+      context.queryClient.getMutationCache().subscribe((event) => {
+        if (event.type !== 'updated' || event.action.type !== 'error') return;
+        if (ACCESS_REFUSALS.includes(getErrorCode(event.action.error))) void refetch();
+      }),
+    [context, refetch],
+  );
+
+  useEffect(
+    () =>
+      context.purchases.subscribeToTransactions((transaction) => {
+        // A failure leaves the transaction unfinished, for the next refresh.
+        deliverTransaction(context, transaction, false).catch(() => undefined);
+      }),
+    [context],
+  );
+
+  return null;
+}

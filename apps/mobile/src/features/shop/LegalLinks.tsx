@@ -1,0 +1,46 @@
+import { PRIVACY_PATH, TERMS_PATH } from '@card-table/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { showErrorToast } from '../../api';
+import { useServices } from '../../services';
+import { sizes, spacing, Text, Touchable } from '../../ui';
+
+export function LegalLinks(): ReactNode {
+  const { t } = useTranslation();
+  const { serverUrl } = useServices();
+  const links = [
+    { label: t('shop.links.terms'), path: TERMS_PATH },
+    { label: t('shop.links.privacy'), path: PRIVACY_PATH },
+  ];
+  return (
+    <View style={styles.links}>
+      {links.map(({ label, path }) => (
+        <Touchable
+          key={path}
+          role="link"
+          accessibilityLabel={label}
+          onPress={() => void Linking.openURL(serverUrl + path).catch(showErrorToast)}
+          style={styles.link}
+        >
+          <Text variant="caption" color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets overlap the surrounding gaps.
+  links: { flexDirection: 'row', justifyContent: 'center', marginVertical: -spacing.md },
+  link: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  label: { textDecorationLine: 'underline' },
+});

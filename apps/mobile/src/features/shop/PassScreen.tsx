@@ -1,0 +1,63 @@
+import { PASS_ITEM_ID } from '@card-table/protocol';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Panel, spacing, SplitScreen } from '../../ui';
+import { Checkout } from './Checkout';
+import { PassCards, PassSurface, PassTitle } from './PassArt';
+import { PassBenefits } from './PassBenefits';
+import { PassStatus } from './PassStatus';
+import { PurchaseHeader } from './PurchaseHeader';
+import { AvailabilityNotice } from './StoreNotice';
+import { useCoverCardWidth } from './useCoverCardWidth';
+import { useEntitlements } from './useEntitlements';
+import { usePrices } from './usePrices';
+import { usePurchase } from './usePurchase';
+
+export function PassScreen({ onUnlocked }: { onUnlocked?: () => void }): ReactNode {
+  const prices = usePrices();
+  const purchase = usePurchase(onUnlocked);
+  const { pass } = useEntitlements().entitlements;
+  const cardWidth = useCoverCardWidth();
+
+  function handleRestored(itemIds: string[]): void {
+    if (itemIds.includes(PASS_ITEM_ID)) onUnlocked?.();
+  }
+
+  return (
+    <SplitScreen
+      header={<PurchaseHeader onRestored={handleRestored} />}
+      first={
+        <PassSurface style={styles.cover}>
+          <PassCards isFull cardWidth={cardWidth} />
+          <PassTitle isCentered />
+        </PassSurface>
+      }
+      second={
+        <Panel>
+          <PassBenefits />
+        </Panel>
+      }
+      footer={
+        pass ? (
+          <PassStatus pass={pass} />
+        ) : (
+          <>
+            <AvailabilityNotice prices={prices} />
+            <Checkout itemId={PASS_ITEM_ID} prices={prices} purchase={purchase} />
+          </>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingTop: spacing.xl,
+  },
+});

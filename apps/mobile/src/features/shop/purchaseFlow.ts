@@ -1,0 +1,108 @@
+// A transaction is finished only after the server has recorded it, so no payment is lost.
+import {
+  findItemId,
+  getProductId,
+  type Entitlements,
+  type VerifyPurchaseRequest,
+} from '@card-table/protocol';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getErrorCode, type ApiClient, type ApiErrorCode } from '../../api';
+import type { PurchaseService, StoreTransaction } from '../../services';
+import { setEntitlements } from '../../state/entitlements';
+
+export const ENTITLEMENTS_QUERY_KEY = ['entitlements'];
+
+export interface PurchaseContext {
+  api: ApiClient;
+  purchases: PurchaseService;
+  queryClient: QueryClient;
+}
+
+/** `unconfirmed` is paid, and is sent to the server again at each launch and resume. */
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unconfirmed' | 'failed';
+
+/** The server knows the transaction, and sending it again would change nothing. */
+const FINAL_REFUSALS: ApiErrorCode[] = ['purchaseInactive', 'purchaseClaimed'];
+
+/** Resolves to null if the transaction grants this user nothing. */
+async function verifyTransaction(
+  { api, purchases }: PurchaseContext,
+  { productId, token, finish }: StoreTransaction,
+  allowTransfer: boolean,
+): Promise<Entitlements | null> {
+  const body: VerifyPurchaseRequest = { store: purchases.store, productId, token, allowTransfer };
+  const entitlements = await api
+    .request<Entitlements>('POST', '/entitlements/verify', body)
+    .catch((error: unknown) => {
+      if (FINAL_REFUSALS.includes(getErrorCode(error))) return null;
+      throw error;
+    });
+  // If this fails, the store delivers the transaction again.
+  await finish().catch(() => undefined);
+  return entitlements;
+}
+
+/** Returns true if the transaction now belongs to this user. */
+export async function deliverTransaction(
+  context: PurchaseContext,
+  transaction: StoreTransaction,
+  allowTransfer: boolean,
+): Promise<boolean> {
+  const entitlements = await verifyTransaction(context, transaction, allowTransfer);
+  if (!entitlements) return false;
+  // The reply of a fetch in flight would predate this purchase.
+  await context.queryClient.cancelQueries({ queryKey: ENTITLEMENTS_QUERY_KEY });
+  setEntitlements(entitlements);
+  return true;
+}
+
+/** Verifies the unfinished transactions first. Those that fail wait for the next call. */
+export async function syncEntitlements(
+  context: PurchaseContext,
+  signal: AbortSignal,
+): Promise<Entitlements> {
+  const transactions = await context.purchases.listUnfinished().catch(() => []);
+  for (const transaction of transactions) {
+    await verifyTransaction(context, transaction, false).catch(() => null);
+  }
+  const entitlements = await context.api.request<Entitlements>('GET', '/entitlements');
+  if (!signal.aborted) setEntitlements(entitlements);
+  return entitlements;
+}
+
+/** Returns the restored item ids. One failing transaction does not hold up the others. */
+export async function restorePurchases(context: PurchaseContext): Promise<string[]> {
+  const itemIds = new Set<string>();
+  const errors: unknown[] = [];
+  for (const transaction of await context.purchases.restore()) {
+    const itemId = findItemId(transaction.productId);
+    if (itemId === undefined) continue;
+    try {
+      if (await deliverTransaction(context, transaction, true)) itemIds.add(itemId);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
+  return [...itemIds];
+}
+
+export async function purchaseItem(
+  context: PurchaseContext,
+  itemId: string,
+): Promise<PurchaseOutcome> {
+  const result = await context.purchases.purchase(getProductId(itemId)).catch(() => null);
+  if (result === null) return 'failed';
+  if (result.status === 'pending' || result.status === 'cancelled') return result.status;
+  try {
+    // Subscribing again reuses Apple's transaction id, which another user may still hold.
+    const isDelivered =
+      result.status === 'purchased'
+        ? await deliverTransaction(context, result.transaction, true)
+        : (await restorePurchases(context)).includes(itemId);
+    return isDelivered ? 'purchased' : 'failed';
+  } catch (error) {
+    return getErrorCode(error) === 'purchasePending' ? 'pending' : 'unconfirmed';
+  }
+}

@@ -1,0 +1,89 @@
+import { PASS_ITEM_ID } from '@card-table/protocol';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+
+import { getErrorCode, getErrorMessage } from '../../api';
+import { getGameText, i18n } from '../../i18n';
+import { showToast } from '../../ui';
+import { purchaseItem, restorePurchases, type PurchaseOutcome } from './purchaseFlow';
+import { usePurchaseContext } from './usePurchaseContext';
+
+/** The store shows one sheet at a time, so purchases and Restore share a key. */
+const STORE_MUTATION_KEY = ['store'];
+
+function useIsStoreBusy(): boolean {
+  return useIsMutating({ mutationKey: STORE_MUTATION_KEY }) > 0;
+}
+
+function showPurchaseToast(itemId: string): void {
+  const message =
+    itemId === PASS_ITEM_ID
+      ? i18n.t('shop.purchased.pass')
+      : i18n.t('shop.purchased.game', { game: getGameText(itemId).name });
+  showToast({ message, tone: 'success' });
+}
+
+export interface PurchaseAction {
+  buy: (itemId: string) => void;
+  isBuying: boolean;
+  /** Of the latest purchase. */
+  outcome: PurchaseOutcome | undefined;
+}
+
+/** `onPurchased` is not called if the screen has closed meanwhile. */
+export function usePurchase(onPurchased?: () => void): PurchaseAction {
+  const context = usePurchaseContext();
+  const isStoreBusy = useIsStoreBusy();
+  const { mutate, isPending, data } = useMutation({
+    mutationKey: STORE_MUTATION_KEY,
+    mutationFn: (itemId: string) => purchaseItem(context, itemId),
+    onSuccess: (outcome, itemId) => {
+      if (outcome === 'purchased') showPurchaseToast(itemId);
+    },
+  });
+
+  function handleOutcome(outcome: PurchaseOutcome): void {
+    if (outcome === 'purchased') onPurchased?.();
+  }
+
+  return {
+    buy: (itemId) => {
+      if (!isStoreBusy) mutate(itemId, { onSuccess: handleOutcome });
+    },
+    isBuying: isPending,
+    outcome: data,
+  };
+}
+
+function showRestoreToast(itemIds: string[]): void {
+  const count = itemIds.length;
+  if (count === 0) showToast({ message: i18n.t('shop.restore.nothing') });
+  else showToast({ message: i18n.t('shop.restore.done', { count }), tone: 'success' });
+}
+
+function showRestoreError(error: unknown): void {
+  const isExplained = ['offline', 'rateLimited'].includes(getErrorCode(error));
+  const message = isExplained ? getErrorMessage(error) : i18n.t('shop.restore.failed');
+  showToast({ message, tone: 'danger' });
+}
+
+export interface RestoreAction {
+  restore: () => void;
+  isRestoring: boolean;
+}
+
+export function useRestore(onRestored?: (itemIds: string[]) => void): RestoreAction {
+  const context = usePurchaseContext();
+  const isStoreBusy = useIsStoreBusy();
+  const { mutate, isPending } = useMutation({
+    mutationKey: STORE_MUTATION_KEY,
+    mutationFn: () => restorePurchases(context),
+    onSuccess: showRestoreToast,
+    onError: showRestoreError,
+  });
+  return {
+    restore: () => {
+      if (!isStoreBusy) mutate(undefined, { onSuccess: (itemIds) => onRestored?.(itemIds) });
+    },
+    isRestoring: isPending,
+  };
+}
