@@ -4,6 +4,8 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { i18n } from '../i18n';
 import { accountState, generateProfile, profile, settings, writeQueue } from '../state';
+import { houseRuleSets } from '../state/houseRuleSets';
+import { clearMyGames } from '../state/myGames';
 import { showToast } from '../ui';
 import type { ApiClient } from './apiClient';
 import { subscribeToResume } from './resumeEvents';
@@ -26,6 +28,8 @@ export function clearUserData(queryClient: QueryClient): void {
 export function resetToGuest(queryClient: QueryClient): void {
   accountState.account = null;
   Object.assign(profile, generateProfile());
+  houseRuleSets.sets = [];
+  clearMyGames();
   clearUserData(queryClient);
 }
 

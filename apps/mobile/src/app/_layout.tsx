@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { InviteSync } from '../features/invites/InviteSync';
+import { MyGamesSync } from '../features/myGames/MyGamesSync';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
 
 export { CrashScreen as ErrorBoundary } from '../features/fallback/CrashScreen';
@@ -40,6 +41,7 @@ export default function RootLayout(): ReactNode {
         <LaunchRedirect />
         <FriendsSync />
         <InviteSync />
+        <MyGamesSync />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

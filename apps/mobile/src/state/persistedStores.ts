@@ -1,7 +1,9 @@
 import { accountStore } from './account';
 import type { PersistedStore } from './createPersistedStore';
+import { handSortsStore } from './handSorts';
 import { houseRuleSetsStore } from './houseRuleSets';
 import { entitlementsStore } from './entitlements';
+import { libraryStore, workingCopiesStore } from './myGames';
 import { profileStore } from './profile';
 import { settingsStore } from './settings';
 import { setupsStore } from './setups';
@@ -11,8 +13,11 @@ import { writeQueueStore } from './writeQueue';
 /** The stores that are hydrated before the first screen renders. */
 export const persistedStores: PersistedStore<object>[] = [
   accountStore,
+  handSortsStore,
   houseRuleSetsStore,
   entitlementsStore,
+  libraryStore,
+  workingCopiesStore,
   profileStore,
   settingsStore,
   setupsStore,

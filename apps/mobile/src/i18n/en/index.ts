@@ -14,7 +14,10 @@ import { customRules } from './customRules';
 import { games } from './games';
 import { messages } from './messages';
 import { table } from './table';
+import { editor } from './editor';
 import { errors } from './errors';
+import { myGames } from './myGames';
+import { ruleDifferences } from './ruleDifferences';
 import { fairness } from './fairness';
 import { friends } from './friends';
 import { invites } from './invites';
@@ -41,7 +44,10 @@ export const en = {
   catalog,
   about,
   account,
+  editor,
   errors,
+  myGames,
+  ruleDifferences,
   fairness,
   friends,
   invites,
