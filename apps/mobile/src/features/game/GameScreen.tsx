@@ -1,9 +1,7 @@
-import type { Game } from '@card-table/engine';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getGameText } from '../../i18n';
 import {
   BackButton,
   colors,
@@ -17,6 +15,7 @@ import { GameActions } from './GameActions';
 import { GameBanner } from './GameBanner';
 import { GameIntroduction } from './GameIntroduction';
 import { GameSections } from './GameSections';
+import { getSubjectName, type GameSubject } from './gameSubject';
 
 const MAX_CARD_WIDTH = 130;
 const SPLIT_CARD_WIDTH = 68;
@@ -26,7 +25,7 @@ const CARD_WIDTH_PER_WINDOW_HEIGHT = 0.115;
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
 /** One scrolling page. An opaque header replaces the banner as that scrolls away. */
-function StackedLayout({ game }: { game: Game }): ReactNode {
+function StackedLayout(subject: GameSubject): ReactNode {
   const top = Math.max(useSafeAreaInsets().top, spacing.md);
   const { width, height, sideMargin } = useWindowLayout();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -41,7 +40,7 @@ function StackedLayout({ game }: { game: Game }): ReactNode {
     <View style={styles.screen}>
       <View style={[styles.header, margins, { paddingTop: top }, isScrolled && styles.opaque]}>
         {isScrolled ? (
-          <ScreenHeader title={getGameText(game.id).name} />
+          <ScreenHeader title={getSubjectName(subject)} />
         ) : (
           <BackButton variant="onMat" />
         )}
@@ -50,21 +49,25 @@ function StackedLayout({ game }: { game: Game }): ReactNode {
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > cardWidth)}
       >
-        <GameBanner game={game} cardWidth={cardWidth} paddingTop={top + sizes.touchTarget} />
+        <GameBanner
+          game={subject.game}
+          cardWidth={cardWidth}
+          paddingTop={top + sizes.touchTarget}
+        />
         <View style={[styles.content, margins]}>
-          <GameIntroduction game={game} />
-          <GameSections game={game} />
+          <GameIntroduction {...subject} />
+          <GameSections {...subject} />
         </View>
       </ScrollView>
       <ScreenFooter>
-        <GameActions game={game} />
+        <GameActions {...subject} />
       </ScreenFooter>
     </View>
   );
 }
 
 /** For a phone in landscape: the cover and the actions beside the text. */
-function SplitLayout({ game }: { game: Game }): ReactNode {
+function SplitLayout(subject: GameSubject): ReactNode {
   const insets = useSafeAreaInsets();
   const { sideMargin } = useWindowLayout();
   const paddingTop = Math.max(insets.top, spacing.lg);
@@ -79,28 +82,32 @@ function SplitLayout({ game }: { game: Game }): ReactNode {
       </View>
       <View style={[styles.pane, styles.coverPane]}>
         <ScrollView>
-          <GameBanner game={game} cardWidth={SPLIT_CARD_WIDTH} paddingTop={sizes.touchTarget} />
+          <GameBanner
+            game={subject.game}
+            cardWidth={SPLIT_CARD_WIDTH}
+            paddingTop={sizes.touchTarget}
+          />
           <View style={[styles.content, leftMargins]}>
-            <GameIntroduction game={game} />
+            <GameIntroduction {...subject} />
           </View>
         </ScrollView>
         <View style={[leftMargins, { paddingBottom }]}>
-          <GameActions game={game} />
+          <GameActions {...subject} />
         </View>
       </View>
       <ScrollView
         style={styles.pane}
         contentContainerStyle={[styles.content, rightMargins, { paddingTop, paddingBottom }]}
       >
-        <GameSections game={game} />
+        <GameSections {...subject} />
       </ScrollView>
     </View>
   );
 }
 
-export function GameScreen({ game }: { game: Game }): ReactNode {
+export function GameScreen(subject: GameSubject): ReactNode {
   const { isShort, isWide } = useWindowLayout();
-  return isShort && isWide ? <SplitLayout game={game} /> : <StackedLayout game={game} />;
+  return isShort && isWide ? <SplitLayout {...subject} /> : <StackedLayout {...subject} />;
 }
 
 const styles = StyleSheet.create({

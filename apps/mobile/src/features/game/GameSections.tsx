@@ -9,11 +9,13 @@ import { StyleSheet } from 'react-native';
 import { getGameText } from '../../i18n';
 import { Columns, Panel, SegmentedControl, spacing, Text, useWindowLayout } from '../../ui';
 import { GameRules } from './GameRules';
+import type { CustomSubject, GameSubject } from './gameSubject';
 import { IconLine } from './IconLine';
+import { RuleDifferences } from './RuleDifferences';
 
 const SECTION_IDS = ['overview', 'rules', 'tips'] as const;
 
-function Overview({ game }: { game: Game }): ReactNode {
+function ClassicOverview({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   const { appHandles, leftToYou } = getGameText(game.id);
   return (
@@ -31,17 +33,54 @@ function Overview({ game }: { game: Game }): ReactNode {
   );
 }
 
-function Tips({ game, title }: { game: Game; title?: string }): ReactNode {
+function CustomOverview({ game, custom }: { game: Game; custom: CustomSubject }): ReactNode {
+  const { t } = useTranslation();
+  const { notes, rules } = custom.customGame;
+  return (
+    <>
+      {notes !== '' && (
+        <Panel title={t('gamePage.custom.notes')}>
+          <Text>{notes}</Text>
+        </Panel>
+      )}
+      <Panel title={t('editor.preview.changesTitle', { base: getGameText(game.id).name })}>
+        <RuleDifferences customRules={rules} />
+      </Panel>
+      <Panel title={t('gamePage.appHandles')}>
+        <IconLine icon={Check} iconColor="success" text={t('gamePage.custom.appHandles')} />
+      </Panel>
+    </>
+  );
+}
+
+function Overview({ game, custom }: GameSubject): ReactNode {
+  return custom ? <CustomOverview game={game} custom={custom} /> : <ClassicOverview game={game} />;
+}
+
+function TipsPanel({ title, tips }: { title?: string; tips: string[] }): ReactNode {
   return (
     <Panel title={title} style={styles.tips}>
-      {getGameText(game.id).tips.map((text) => (
-        <IconLine key={text} icon={Lightbulb} iconColor="accent" text={text} />
+      {tips.map((text, index) => (
+        <IconLine key={index} icon={Lightbulb} iconColor="accent" text={text} />
       ))}
     </Panel>
   );
 }
 
-function SectionTabs({ game }: { game: Game }): ReactNode {
+function Tips({ game, custom, title }: GameSubject & { title?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { name: base, tips } = getGameText(game.id);
+  if (!custom) return <TipsPanel title={title} tips={tips} />;
+  const authorTips = custom.customGame.tips;
+  return (
+    <>
+      {authorTips.length > 0 && <TipsPanel title={t('gamePage.custom.tips')} tips={authorTips} />}
+      <TipsPanel title={t('gamePage.custom.baseTips', { base })} tips={tips} />
+    </>
+  );
+}
+
+function SectionTabs(subject: GameSubject): ReactNode {
   const { t } = useTranslation();
   const [sectionId, setSectionId] = useState<(typeof SECTION_IDS)[number]>('overview');
 
@@ -54,34 +93,34 @@ function SectionTabs({ game }: { game: Game }): ReactNode {
         value={sectionId}
         onChange={setSectionId}
       />
-      {sectionId === 'overview' && <Overview game={game} />}
+      {sectionId === 'overview' && <Overview {...subject} />}
       {sectionId === 'rules' && (
         <Panel>
-          <GameRules game={game} />
+          <GameRules game={subject.game} customGame={subject.custom?.customGame} />
         </Panel>
       )}
-      {sectionId === 'tips' && <Tips game={game} />}
+      {sectionId === 'tips' && <Tips {...subject} />}
     </>
   );
 }
 
 /** The overview, rules and tips of a game: all at once on a tablet, in tabs on a phone. */
-export function GameSections({ game }: { game: Game }): ReactNode {
+export function GameSections(subject: GameSubject): ReactNode {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
-  if (!isTablet) return <SectionTabs game={game} />;
+  if (!isTablet) return <SectionTabs {...subject} />;
 
   return (
     <Columns
       left={
         <>
-          <Overview game={game} />
-          <Tips game={game} title={t('gamePage.sections.tips')} />
+          <Overview {...subject} />
+          <Tips {...subject} title={t('gamePage.sections.tips')} />
         </>
       }
       right={
         <Panel title={t('gamePage.sections.rules')}>
-          <GameRules game={game} />
+          <GameRules game={subject.game} customGame={subject.custom?.customGame} />
         </Panel>
       }
     />

@@ -1,4 +1,4 @@
-import type { Game, OptionSelection } from '@card-table/engine';
+import type { CustomRules, Game, OptionSelection } from '@card-table/engine';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
@@ -8,16 +8,24 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../ui';
 import { getMatchLengthLabel, listChangedRules } from './describeHouseRules';
 import { IconLine } from './IconLine';
+import { RuleDifferences } from './RuleDifferences';
 
 interface HouseRulesSummaryProps {
   game: Game;
   /** A table's house rules, or the `options` of its resolved rules. */
   options: OptionSelection;
+  /** For a custom game, whose rules replace the house rules. */
+  customRules?: CustomRules;
 }
 
 /** Lists the match length and the rules that differ from the standard game. */
-export function HouseRulesSummary({ game, options }: HouseRulesSummaryProps): ReactNode {
+export function HouseRulesSummary({
+  game,
+  options,
+  customRules,
+}: HouseRulesSummaryProps): ReactNode {
   const { t } = useTranslation();
+  if (customRules) return <RuleDifferences customRules={customRules} />;
   const matchLength = options.matchLength ?? game.defaultRules.options.matchLength;
   const changedRules = listChangedRules(t, game, options);
 

@@ -1,17 +1,17 @@
-import type { Game } from '@card-table/engine';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGameText } from '../../i18n';
 import { Button, ConfirmDialog } from '../../ui';
+import type { GameSubject } from '../game/gameSubject';
 import { useSavedSoloMatch, useStartSoloMatch } from '../solo/useSoloMatch';
 import { BotLevelChoice } from './BotLevelChoice';
 import { SetupForm } from './SetupForm';
 import { useSetup } from './useSetup';
 
-export function SoloSetupScreen({ game }: { game: Game }): ReactNode {
+export function SoloSetupScreen({ game, custom }: GameSubject): ReactNode {
   const { t } = useTranslation();
-  const state = useSetup(game);
+  const state = useSetup(game, { custom });
   const savedMatch = useSavedSoloMatch();
   const startSoloMatch = useStartSoloMatch();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -19,7 +19,13 @@ export function SoloSetupScreen({ game }: { game: Game }): ReactNode {
 
   function startMatch(): void {
     setIsConfirming(false);
-    startSoloMatch({ gameId: game.id, seatCount, houseRules, botLevel });
+    startSoloMatch({
+      gameId: game.id,
+      seatCount,
+      houseRules,
+      botLevel,
+      customGame: custom?.customGame,
+    });
   }
 
   // Only one solo match is saved, so a new one replaces it.

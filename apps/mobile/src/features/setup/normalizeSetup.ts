@@ -1,4 +1,10 @@
-import { getItem, resolveRules, type Game, type OptionSelection } from '@card-table/engine';
+import {
+  getItem,
+  resolveRules,
+  type Game,
+  type OptionSelection,
+  type Rules,
+} from '@card-table/engine';
 import { DEFAULT_TURN_TIMEOUT_SECONDS, type HouseRuleSet } from '@card-table/protocol';
 
 import type { Setup } from '../../state';
@@ -11,9 +17,14 @@ export interface NormalizedSetup {
 }
 
 /** Fills in defaults, and replaces the choices that `game` or its house rules do not allow. */
-export function normalizeSetup(game: Game, choices: Partial<Setup> = {}): NormalizedSetup {
+export function normalizeSetup(
+  game: Game,
+  choices: Partial<Setup> = {},
+  customRules?: Rules,
+): NormalizedSetup {
   const resolution = resolveRules(game, choices.houseRules ?? {});
-  const { options, seatCounts } = resolution.isValid ? resolution.rules : game.defaultRules;
+  const classicRules = resolution.isValid ? resolution.rules : game.defaultRules;
+  const { options, seatCounts } = customRules ?? classicRules;
   const { turnTimeoutSeconds = DEFAULT_TURN_TIMEOUT_SECONDS, botLevel = 'easy' } = choices;
   const seatCount =
     seatCounts.find((count) => count === choices.seatCount) ?? getItem(seatCounts, 0);
@@ -45,4 +56,11 @@ export function isPresetApplied(
 
 export function isSetApplied(game: Game, set: HouseRuleSet, houseRules: OptionSelection): boolean {
   return isPresetApplied(game, { ...game.defaultRules.options, ...set.overrides }, houseRules);
+}
+
+/** Returns `seatCount`, or the largest of `seatCounts` within `seatLimit` if it exceeds that. */
+export function limitSeatCount(seatCount: number, seatCounts: number[], seatLimit: number): number {
+  const allowedCounts = seatCounts.filter((count) => count <= seatLimit);
+  if (seatCount <= seatLimit || allowedCounts.length === 0) return seatCount;
+  return Math.max(...allowedCounts);
 }

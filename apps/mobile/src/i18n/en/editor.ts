@@ -133,7 +133,6 @@ export const editor = {
     continueTest: 'Continue test match',
     testAgain: 'Test again',
     submit: 'Submit for review',
-    signInToSubmit: 'Sign in to submit',
     submitted: '“{{name}}” is in review.',
     host: 'Play it with friends',
     hostHint: 'A private table needs no review.',

@@ -12,6 +12,8 @@ export const gamePage = {
     notes: 'From the author',
     baseRules: 'How {{base}} is played',
     baseRulesNote: 'Where these differ from the rules above, the rules above apply.',
+    appHandles: 'The deal, the turns and the score, with every change above',
+    tips: 'The author’s tips',
     baseTips: 'Tips for {{base}}',
     loadFailed: 'This game could not be loaded',
     goneTitle: 'This game is no longer available',

@@ -1,0 +1,57 @@
+import { getGame, resolveCustomRules } from '@card-table/engine';
+import type { CommunityGameResponse, CustomGame } from '@card-table/protocol';
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+
+import { CACHED_QUERY_OPTIONS, getErrorCode, useApi } from '../../api';
+import type { MyGame } from '../myGames/myGame';
+import { useMyGame, useMyGamesSync } from '../myGames/useMyGames';
+import { GameLoadError, GamePageSkeleton, GameUnavailable } from './GamePageStates';
+import type { GameSubject } from './gameSubject';
+
+interface RouteProps {
+  screen: ComponentType<GameSubject>;
+}
+
+function ResolvedGame({
+  screen: GameScreen,
+  customGame,
+  myGame,
+}: RouteProps & { customGame: CustomGame; myGame: MyGame | null }): ReactNode {
+  const resolution = useMemo(() => resolveCustomRules(customGame.rules), [customGame.rules]);
+  if (!resolution.isValid) return <GameUnavailable reason="unsupported" />;
+  const game = getGame(customGame.rules.baseGameId);
+  return <GameScreen game={game} custom={{ customGame, rules: resolution.rules, myGame }} />;
+}
+
+function CommunityGameRoute({ screen, id }: RouteProps & { id: string }): ReactNode {
+  const { request } = useApi();
+  // The game may be one of the player's own that this device has yet to receive.
+  const sync = useMyGamesSync();
+  const { data, error, isFetching, refetch } = useQuery({
+    ...CACHED_QUERY_OPTIONS,
+    queryKey: ['communityGame', id],
+    queryFn: () =>
+      request<CommunityGameResponse>('GET', `/community/games/${encodeURIComponent(id)}`),
+  });
+
+  if (getErrorCode(error) === 'customGameNotFound') {
+    return sync.isFetching ? <GamePageSkeleton /> : <GameUnavailable reason="gone" />;
+  }
+  if (data) return <ResolvedGame screen={screen} customGame={data.game} myGame={null} />;
+  if (!error || isFetching) return <GamePageSkeleton />;
+  return <GameLoadError error={error} onRetry={() => void refetch()} />;
+}
+
+/** Renders `screen` for the player's own latest version of a custom game, or the published one. */
+export function CustomGameRoute({ screen }: RouteProps): ReactNode {
+  const { customGameId: id } = useLocalSearchParams<{ customGameId: string }>();
+  const myGame = useMyGame(id);
+  if (!myGame) return <CommunityGameRoute screen={screen} id={id} />;
+  if (myGame.status === 'unsaved') return <Redirect href={`/editor?id=${id}`} />;
+
+  const { version = 1, author = null } = myGame.serverGame ?? {};
+  const customGame = { ...myGame.content, id, version, author };
+  return <ResolvedGame screen={screen} customGame={customGame} myGame={myGame} />;
+}
