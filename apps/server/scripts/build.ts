@@ -1,4 +1,4 @@
-// Bundles the server and its bot worker into dist/. Registry packages stay in node_modules.
+// Bundles the server, its workers and its command into dist/. Dependencies stay in node_modules.
 import { buildSync } from 'esbuild';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -9,7 +9,12 @@ const WORKSPACE_SCOPE = '@card-table/';
 
 const { metafile } = buildSync({
   absWorkingDir: SERVER_DIRECTORY,
-  entryPoints: { main: 'src/main.ts', botWorker: 'src/bots/botWorker.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    botWorker: 'src/bots/botWorker.ts',
+    rulesWorker: 'src/customGames/rulesWorker.ts',
+    moderator: 'src/moderation/moderatorMain.ts',
+  },
   outdir: 'dist',
   bundle: true,
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith(WORKSPACE_SCOPE)),

@@ -1,6 +1,6 @@
 import { StartupError } from './StartupError';
 
-function exitWithError(error: unknown): never {
+export function exitWithError(error: unknown): never {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);
 }

@@ -63,6 +63,11 @@ export interface OwnGameResponse {
   game: OwnGame;
 }
 
+/** `POST /me/games/:id/withdraw` names the pending or the live version. */
+export interface VersionReference {
+  version: number;
+}
+
 /** A finished match of the draft, which the server replays. */
 export interface TestMatch {
   /** `hashRules` of the `CustomRules` that were played. */
@@ -98,14 +103,7 @@ export interface CommunityGameResponse {
 }
 
 /** `POST /community/games/:id/reports` */
-export interface GameReportRequest {
-  version: number;
+export interface GameReportRequest extends VersionReference {
   reason: GameReportReason;
   note?: string;
-}
-
-/** `DELETE /me` */
-export interface DeleteUserRequest {
-  /** By default the user's published games stay in the catalog, without an author. */
-  removesPublishedGames?: boolean;
 }

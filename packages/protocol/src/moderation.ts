@@ -54,8 +54,12 @@ export interface ReportedPlayerEntry {
   reports: ListedPlayerReport[];
 }
 
-export type GameDecision = 'approve' | 'reject' | 'hide' | 'dismiss' | 'restore';
-export type PlayerDecision = 'hide' | 'dismiss';
+export const GAME_DECISIONS = ['approve', 'reject', 'hide', 'dismiss', 'restore'] as const;
+export type GameDecision = (typeof GAME_DECISIONS)[number];
+
+/** `POST /moderation/players/:id/:decision` */
+export const PLAYER_DECISIONS = ['hide', 'dismiss'] as const;
+export type PlayerDecision = (typeof PLAYER_DECISIONS)[number];
 
 /** `POST /moderation/games/:id/:decision`. `reject` requires `reason`. */
 export interface GameDecisionRequest {

@@ -21,11 +21,17 @@ const addFriendSchema = Joi.object<AddFriendRequest>({
 
 const blockSchema = Joi.object<PlayerReference>({ userId: uuidSchema.required() });
 
+// PostgreSQL cannot store a NUL character in text.
+export const reportNoteSchema = Joi.string()
+  .replace(/\0/g, '')
+  .trim()
+  .allow('')
+  .max(REPORT_NOTE_MAX_LENGTH);
+
 const reportSchema = Joi.object<PlayerReportRequest>({
   userId: uuidSchema.required(),
   reason: Joi.valid(...PLAYER_REPORT_REASONS).required(),
-  // PostgreSQL cannot store a NUL character in text.
-  note: Joi.string().replace(/\0/g, '').trim().allow('').max(REPORT_NOTE_MAX_LENGTH),
+  note: reportNoteSchema,
 });
 
 export function createFriendRoutes({

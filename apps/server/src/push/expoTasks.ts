@@ -9,7 +9,7 @@ export const RECEIPT_DELAY_MS = 15 * 60_000;
 /** graphile-worker waits e^attempt seconds between attempts, so these span about 10 minutes. */
 export const MAX_ATTEMPTS = 7;
 
-const DELIVERY_OPTIONS = {
+const INVITE_OPTIONS = {
   priority: 'high',
   sound: 'default',
   channelId: INVITE_CHANNEL_ID,
@@ -36,7 +36,9 @@ export function createExpoTasks(
   }
 
   async function sendPush(message: PushMessage, { addJob }: JobHelpers): Promise<void> {
-    const expoMessage = { ...message, data: { ...message.data }, ...DELIVERY_OPTIONS };
+    // A notice is not urgent and does not expire, so it takes Expo's defaults.
+    const options = 'tableCode' in message.data ? INVITE_OPTIONS : {};
+    const expoMessage = { ...message, data: { ...message.data }, ...options };
     const ticket = getItem(await expo.sendPushNotificationsAsync([expoMessage]), 0);
     if (ticket.status === 'ok') {
       const runAt = new Date(Date.now() + RECEIPT_DELAY_MS);

@@ -1,11 +1,11 @@
-import type { InviteReference } from '@card-table/protocol';
+import type { InviteReference, NoticeReference } from '@card-table/protocol';
 
 export interface PushMessage {
   /** A device's push token. */
   to: string;
   title: string;
   body: string;
-  data: InviteReference;
+  data: InviteReference | NoticeReference;
 }
 
 export type UnregisteredTokenListener = (token: string) => Promise<void>;

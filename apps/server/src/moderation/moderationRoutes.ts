@@ -1,0 +1,63 @@
+import {
+  GAME_DECISIONS,
+  normalizeParagraphs,
+  PLAYER_DECISIONS,
+  REJECT_REASON_MAX_LENGTH,
+  type GameDecisionRequest,
+} from '@card-table/protocol';
+import { Hono } from 'hono';
+import Joi from 'joi';
+import { readCursor } from '../community/paging';
+import type { Components } from '../components';
+import { versionReferenceSchema, versionSchema } from '../customGames/customGameSchemas';
+import { readGameReference } from '../customGames/ownGameRoutes';
+import type { HttpEnvironment } from '../http/environment';
+import { readBody, readId } from '../http/validation';
+import { listHiddenGames, listReportedGames, listReportedPlayers, listReviews } from './queues';
+import { requireModerator } from './roles';
+
+const QUEUES = {
+  '/reviews': listReviews,
+  '/game-reports': listReportedGames,
+  '/hidden-games': listHiddenGames,
+  '/player-reports': listReportedPlayers,
+};
+
+const rejectionSchema = Joi.object<GameDecisionRequest>({
+  version: versionSchema.required(),
+  reason: Joi.string().custom(normalizeParagraphs).min(1).max(REJECT_REASON_MAX_LENGTH).required(),
+});
+
+export function createModerationRoutes(components: Components): Hono<HttpEnvironment> {
+  const { database, gameModeration, playerModeration } = components;
+  const routes = new Hono<HttpEnvironment>();
+  routes.use(requireModerator(database));
+
+  for (const [path, listQueue] of Object.entries(QUEUES)) {
+    routes.get(path, async (context) =>
+      context.json(await listQueue(database, context.var.userId, readCursor(context))),
+    );
+  }
+
+  for (const decision of GAME_DECISIONS) {
+    const schema = decision === 'reject' ? rejectionSchema : versionReferenceSchema;
+    routes.post(`/games/:id/${decision}`, async (context) => {
+      const request = await readBody<GameDecisionRequest>(context, schema);
+      await gameModeration.decide(readGameReference(context), decision, request);
+      return context.body(null, 204);
+    });
+  }
+
+  for (const decision of PLAYER_DECISIONS) {
+    routes.post(`/players/:id/${decision}`, async (context) => {
+      await playerModeration.decide(
+        context.var.userId,
+        readId(context, 'playerNotFound'),
+        decision,
+      );
+      return context.body(null, 204);
+    });
+  }
+
+  return routes;
+}
