@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { InviteSync } from '../features/invites/InviteSync';
+import { EntitlementsSync } from '../features/shop/EntitlementsSync';
 import { MyGamesSync } from '../features/myGames/MyGamesSync';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
 
@@ -41,6 +42,7 @@ export default function RootLayout(): ReactNode {
         <LaunchRedirect />
         <FriendsSync />
         <InviteSync />
+        <EntitlementsSync />
         <MyGamesSync />
         <ToastHost />
       </ThemeProvider>
