@@ -1,6 +1,9 @@
 import { AccountService } from './accounts/AccountService';
 import { EmailCodeService } from './accounts/EmailCodeService';
 import { SessionService } from './auth/SessionService';
+import { GameReportService } from './community/GameReportService';
+import { HostableGames } from './customGames/HostableGames';
+import { OwnGameService } from './customGames/OwnGameService';
 import { FriendService } from './friends/FriendService';
 import { OnlineStatus } from './friends/OnlineStatus';
 import { SafetyService } from './friends/SafetyService';
@@ -10,6 +13,9 @@ import { InviteService } from './invites/InviteService';
 import { Uptime } from './maintenance/Uptime';
 import { MatchService } from './matches/MatchService';
 import { createMoveAppender } from './matches/moveRepository';
+import { GameModeration } from './moderation/GameModeration';
+import { PlayerModeration } from './moderation/PlayerModeration';
+import { NoticeSender } from './notices/NoticeSender';
 import { QuickMatchService } from './quickMatch/QuickMatchService';
 import type { Services } from './services';
 import { HostService } from './tables/HostService';
@@ -36,6 +42,11 @@ export interface Components extends Services {
   matches: MatchService;
   host: HostService;
   invites: InviteService;
+  ownGames: OwnGameService;
+  hostableGames: HostableGames;
+  gameReports: GameReportService;
+  gameModeration: GameModeration;
+  playerModeration: PlayerModeration;
   quickMatch: QuickMatchService;
 }
 
@@ -43,6 +54,8 @@ export function createComponents(services: Services): Components {
   const { config, database, clock, pubSub } = services;
   const rateLimiters = createRateLimiters(config.rateLimits);
   const uptime = new Uptime(database, clock);
+  const notices = new NoticeSender(services);
+  const hostableGames = new HostableGames(services, rateLimiters.rulesCheck);
   const tables = new TableStore(database, clock, pubSub);
   const appendMove = createMoveAppender(database);
   const matches = new MatchService({ ...services, tables, uptime, appendMove });
@@ -74,6 +87,11 @@ export function createComponents(services: Services): Components {
     matches,
     host: new HostService(tables, matches),
     invites: new InviteService(services, membership),
+    ownGames: new OwnGameService(services),
+    hostableGames,
+    gameReports: new GameReportService(services, notices),
+    gameModeration: new GameModeration(services, notices),
+    playerModeration: new PlayerModeration(services, membership, notices),
     quickMatch: new QuickMatchService(services, tables),
   };
 }

@@ -14,6 +14,9 @@ export interface RateLimitConfig {
   invitesPerHour: number;
   receiptsPerHour: number;
   quickMatchPollsPerMinute: number;
+  draftSavesPerHour: number;
+  rulesChecksPerHour: number;
+  searchesPerMinute: number;
   emojisPerMinute: number;
   liveMessagesPerMinute: number;
 }
@@ -58,6 +61,9 @@ interface Environment {
   INVITES_PER_HOUR: number;
   RECEIPTS_PER_HOUR: number;
   QUICK_MATCH_POLLS_PER_MINUTE: number;
+  DRAFT_SAVES_PER_HOUR: number;
+  RULES_CHECKS_PER_HOUR: number;
+  SEARCHES_PER_MINUTE: number;
   EMOJIS_PER_MINUTE: number;
   LIVE_MESSAGES_PER_MINUTE: number;
   APPLE_TEAM_ID?: string;
@@ -107,6 +113,9 @@ const environmentSchema = Joi.object<Environment>({
   INVITES_PER_HOUR: limit.default(60),
   RECEIPTS_PER_HOUR: limit.default(120),
   QUICK_MATCH_POLLS_PER_MINUTE: limit.default(180),
+  DRAFT_SAVES_PER_HOUR: limit.default(600),
+  RULES_CHECKS_PER_HOUR: limit.default(30),
+  SEARCHES_PER_MINUTE: limit.default(120),
   EMOJIS_PER_MINUTE: limit.default(20),
   LIVE_MESSAGES_PER_MINUTE: limit.default(120),
   APPLE_TEAM_ID: Joi.string().alphanum().length(10),
@@ -150,6 +159,9 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
       receiptsPerHour: environment.RECEIPTS_PER_HOUR,
       invitesPerHour: environment.INVITES_PER_HOUR,
       quickMatchPollsPerMinute: environment.QUICK_MATCH_POLLS_PER_MINUTE,
+      draftSavesPerHour: environment.DRAFT_SAVES_PER_HOUR,
+      rulesChecksPerHour: environment.RULES_CHECKS_PER_HOUR,
+      searchesPerMinute: environment.SEARCHES_PER_MINUTE,
       emojisPerMinute: environment.EMOJIS_PER_MINUTE,
       liveMessagesPerMinute: environment.LIVE_MESSAGES_PER_MINUTE,
     },

@@ -3,7 +3,9 @@ import { Hono } from 'hono';
 import { createDeletionRoutes } from './accounts/deletionRoutes';
 import { createAuthRoutes } from './auth/authRoutes';
 import { requireSession } from './auth/requireSession';
+import { createCommunityRoutes } from './community/communityRoutes';
 import type { Components } from './components';
+import { createOwnGameRoutes, createSubmissionRoutes } from './customGames/ownGameRoutes';
 import { createEntitlementRoutes } from './entitlements/entitlementRoutes';
 import { createFriendRoutes, createSafetyRoutes } from './friends/friendRoutes';
 import { createHouseRuleSetRoutes } from './houseRuleSets/houseRuleSetRoutes';
@@ -15,6 +17,8 @@ import { createInviteRoutes } from './invites/inviteRoutes';
 import { createLinkRoutes } from './links/linkRoutes';
 import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
+import { createModerationRoutes } from './moderation/moderationRoutes';
+import { createNoticeRoutes } from './notices/noticeRoutes';
 import { createPushRoutes } from './push/pushRoutes';
 import { createQuickMatchRoutes } from './quickMatch/quickMatchRoutes';
 import { createHostRoutes, createMemberRoutes } from './tables/tableRoutes';
@@ -29,6 +33,8 @@ const AUTHENTICATED_PATHS = [
   '/friends/*',
   '/blocks/*',
   '/player-reports',
+  '/community/*',
+  '/moderation/*',
   '/entitlements/*',
 ];
 
@@ -40,6 +46,7 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.get(LIVE_PATH, live.createHandler());
 
   for (const middleware of components.middleware) app.use(middleware);
+  app.route('/me/games', createSubmissionRoutes(components));
   app.use(limitBodySize);
   for (const path of AUTHENTICATED_PATHS) app.use(path, requireSession(components.sessions));
 
@@ -58,5 +65,9 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/quick-match', createQuickMatchRoutes(components));
   app.route('/me/house-rule-sets', createHouseRuleSetRoutes(components));
   app.route('/', createEntitlementRoutes(components));
+  app.route('/me/games', createOwnGameRoutes(components));
+  app.route('/community/games', createCommunityRoutes(components));
+  app.route('/moderation', createModerationRoutes(components));
+  app.route('/inbox/notices', createNoticeRoutes(components));
   return app;
 }

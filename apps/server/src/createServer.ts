@@ -32,7 +32,7 @@ async function listen(httpServer: ServerType, port: number): Promise<number> {
 
 /** Migrates the database, resumes every open table and listens on `services.config.port`. */
 export async function createServer(services: Services): Promise<RunningServer> {
-  const { config, database, botPool, notifier } = services;
+  const { config, database, botPool, rulesPool, notifier } = services;
   await sql`select 1`.execute(database).catch((cause: unknown) => {
     throw createConnectionError(config.databaseUrl, cause);
   });
@@ -53,7 +53,7 @@ export async function createServer(services: Services): Promise<RunningServer> {
     const httpClosed = once(httpServer.close(), 'close');
     await Promise.all([stopMaintenance(), live.stop(), httpClosed]);
     await Promise.all([components.matches.stop(), notifier.stop()]);
-    await Promise.all([botPool.close(), database.destroy()]);
+    await Promise.all([botPool.close(), rulesPool.close(), database.destroy()]);
   }
   return { port, stop };
 }

@@ -4,6 +4,7 @@ import { pino, type Logger } from 'pino';
 import { createBotPool, type BotPool } from './bots/botPool';
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
+import { createRulesPool, type RulesPool } from './customGames/rulesPool';
 import { createDatabase } from './database/connection';
 import type { Database } from './database/schema';
 import type { PurchaseVerifiers } from './entitlements/purchaseVerifier';
@@ -11,7 +12,7 @@ import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createInProcessPubSub, type PubSub } from './pubSub';
 import type { Notifier } from './push/notifier';
 
-/** Everything that the server takes from outside. It closes `database` and `botPool` on stop. */
+/** Everything that the server takes from outside. It closes `database` and the pools on stop. */
 export interface Services {
   config: Config;
   logger: Logger;
@@ -22,6 +23,7 @@ export interface Services {
   notifier: Notifier;
   purchaseVerifiers: PurchaseVerifiers;
   botPool: BotPool;
+  rulesPool: RulesPool;
   /** Multiplies bot delays and the time allowed for animations; 1 in play. */
   paceScale: number;
   /** Runs before every route. */
@@ -36,7 +38,7 @@ export function createLogger(config: Config): Logger {
 }
 
 /**
- * Returns the production services. The build puts botWorker.js beside the server bundle. Only the
+ * Returns the production services. The build puts the workers beside the server bundle. Only the
  * production entry loads the real `notifier`, whose job runner is slow to start, and the stores'
  * libraries.
  */
@@ -54,6 +56,7 @@ export function createServices(
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     botPool: overrides.botPool ?? createBotPool(path.join(__dirname, 'botWorker.js'), 1),
     purchaseVerifiers: {},
+    rulesPool: overrides.rulesPool ?? createRulesPool(path.join(__dirname, 'rulesWorker.js')),
     paceScale: 1,
     middleware: [],
     getPublicUrl: () => config.publicUrl,

@@ -39,6 +39,7 @@ export const ERROR_STATUSES = {
   playerNotIdle: 409,
   nonceRejected: 409,
   stalePrompt: 409,
+  reportsResolved: 409,
   draftConflict: 409,
   gameLimitReached: 409,
   reviewLimitReached: 409,

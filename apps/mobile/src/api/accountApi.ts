@@ -16,7 +16,7 @@ export interface AccountApi {
   requestCode: (body: EmailCodeRequest) => Promise<void>;
   verifyCode: (body: Omit<VerifyCodeRequest, 'deviceId'>) => Promise<SessionResponse>;
   signOut: () => Promise<void>;
-  deleteUser: () => Promise<void>;
+  deleteUser: (removesPublishedGames?: boolean) => Promise<void>;
 }
 
 export function createAccountApi(
@@ -42,9 +42,13 @@ export function createAccountApi(
       session.replaceDeviceId((token) =>
         sendRequest(serverUrl, { method: 'POST', path: '/auth/sign-out' }, token),
       ),
-    deleteUser: () =>
+    deleteUser: (removesPublishedGames = false) =>
       session.replaceDeviceId((token) =>
-        sendRequest(serverUrl, { method: 'DELETE', path: '/me' }, token),
+        sendRequest(
+          serverUrl,
+          { method: 'DELETE', path: `/me?removePublishedGames=${String(removesPublishedGames)}` },
+          token,
+        ),
       ),
   };
 }

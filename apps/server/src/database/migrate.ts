@@ -4,6 +4,7 @@ import * as addAccounts from './migrations/002_addAccounts';
 import * as addFriends from './migrations/003_addFriends';
 import * as addInvites from './migrations/004_addInvites';
 import * as addEntitlements from './migrations/005_addEntitlements';
+import * as addCustomGames from './migrations/009_addCustomGames';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import * as addGameNight from './migrations/011_addGameNight';
 import type { Database } from './schema';
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003_addFriends': addFriends,
   '004_addInvites': addInvites,
   '005_addEntitlements': addEntitlements,
+  '009_addCustomGames': addCustomGames,
   '010_addHouseRuleSets': addHouseRuleSets,
   '011_addGameNight': addGameNight,
 };

@@ -22,6 +22,7 @@ import type {
 } from '@card-table/protocol';
 import type { ColumnType, Generated, Kysely } from 'kysely';
 import type { GameNightColumns, GameNightTables } from '../tables/gameNightTables';
+import type { CustomGameTables } from '../customGames/customGameTables';
 import type { EntitlementRow, StoreNotificationRow } from '../entitlements/entitlementTables';
 import type { HouseRuleSetRow } from '../houseRuleSets/houseRuleSetTables';
 
@@ -211,6 +212,12 @@ interface UptimeRow {
 
 export interface Schema {
   users: UserRow;
+  custom_games: CustomGameTables['custom_games'];
+  game_defs: CustomGameTables['game_defs'];
+  game_reports: CustomGameTables['game_reports'];
+  removed_names: CustomGameTables['removed_names'];
+  moderation_actions: CustomGameTables['moderation_actions'];
+  notices: CustomGameTables['notices'];
   sessions: SessionRow;
   email_codes: EmailCodeRow;
   tables: TableRow;

@@ -36,6 +36,9 @@ export interface RateLimiters {
   quickMatch: RateLimiter;
   emoji: RateLimiter;
   liveMessage: RateLimiter;
+  draftSave: RateLimiter;
+  rulesCheck: RateLimiter;
+  search: RateLimiter;
 }
 
 export function createRateLimiters(config: RateLimitConfig): RateLimiters {
@@ -50,5 +53,8 @@ export function createRateLimiters(config: RateLimitConfig): RateLimiters {
     quickMatch: new RateLimiter(config.quickMatchPollsPerMinute, MINUTE_SECONDS),
     emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
     liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),
+    draftSave: new RateLimiter(config.draftSavesPerHour, HOUR_SECONDS),
+    rulesCheck: new RateLimiter(config.rulesChecksPerHour, HOUR_SECONDS),
+    search: new RateLimiter(config.searchesPerMinute, MINUTE_SECONDS),
   };
 }

@@ -68,6 +68,8 @@ input {
   width: 100%; min-height: 52px; padding: 0 16px; border: 1px solid #FFFFFF29; border-radius: 16px;
   background: #16251F; color: inherit; font: inherit;
 }
+.option { display: flex; align-items: center; gap: 12px; min-height: 44px; font-weight: 500; }
+.option input { flex: none; width: 22px; min-height: 22px; accent-color: #F0C05A; }
 input:focus { outline: 2px solid #F0C05A; }
 .mat .error { padding: 12px 16px; border-radius: 16px; background: #030907B8; color: #F0796B; font-size: 15px; }
 .stores { display: flex; gap: 12px; }

@@ -24,6 +24,7 @@ export const errors = {
   gameLocked: 'Hosting this game needs the game or the pass.',
   passRequired: 'Hosting this table needs the pass.',
   notHost: 'Only the host can do that.',
+  reportsResolved: 'Another moderator has already dealt with these reports.',
   notModerator: 'Only moderators can do that.',
   ownContent: 'Someone else has to do this one, because it is yours.',
   customGameNotFound: 'This game is no longer available.',
