@@ -38,7 +38,7 @@ export async function loadEquipped(
 /** Gives each of `seats`, of a locked table, its player's back and faces. */
 export async function applySeatCosmetics(
   seats: Seat[],
-  { database, now }: TableTransaction,
+  { database, now }: Pick<TableTransaction, 'database' | 'now'>,
 ): Promise<void> {
   const userIds = seats.flatMap(({ player }) => (player ? [player.id] : []));
   const rows = await listEquippedRows(database, userIds);
