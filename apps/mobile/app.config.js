@@ -22,6 +22,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    entitlements: { 'com.apple.developer.game-center': true },
     associatedDomains: [`applinks:${linkHost}`],
     config: { usesNonExemptEncryption: false },
   },

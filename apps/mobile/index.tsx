@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireNativeModule } from 'expo';
 import Constants from 'expo-constants';
 import { getRandomBytes } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { z } from 'zod';
 
@@ -9,6 +11,8 @@ import { REAL_TIMING } from './src/services';
 import { devicePurchaseService } from './src/services/devicePurchaseService';
 import { devicePushService } from './src/services/devicePushService';
 import { deviceSecureStorage } from './src/services/deviceSecureStorage';
+import { createGameCenterPlatformGames } from './src/services/gameCenterPlatformGames';
+import { unavailablePlatformGames } from './src/services/unavailablePlatformGames';
 
 const { serverUrl } = z.object({ serverUrl: z.url() }).parse(Constants.expoConfig?.extra);
 
@@ -18,6 +22,10 @@ registerApp({
   secureStorage: deviceSecureStorage,
   getRandomBytes,
   getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  platformGames:
+    Platform.OS === 'ios'
+      ? createGameCenterPlatformGames(requireNativeModule('GameCenter'))
+      : unavailablePlatformGames,
   purchases: devicePurchaseService,
   push: devicePushService,
   timing: REAL_TIMING,

@@ -6,6 +6,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { registerApp } from '../src/registerApp';
 import { REAL_TIMING, type Services } from '../src/services';
 import { getDevServerUrl } from './devServerUrl';
+import { FakePlatformGames } from './fakePlatformGames';
 import { FakePurchaseService } from './fakePurchases';
 import { FakePushService } from './FakePushService';
 import { fakeSecureStorage } from './fakeSecureStorage';
@@ -22,6 +23,7 @@ registerApp({
   getRandomBytes,
   // Expo Go lacks react-native-localize.
   getPreferredLanguages: () => [Intl.DateTimeFormat().resolvedOptions().locale],
+  platformGames: new FakePlatformGames(),
   purchases: new FakePurchaseService(AsyncStorage),
   push: new FakePushService(`ExponentPushToken[dev-${Date.now()}]`),
   timing: REAL_TIMING,

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { FakePlatformGames } from '../dev/fakePlatformGames';
 import { FakePurchaseService } from '../dev/fakePurchases';
 import { FakePushService } from '../dev/FakePushService';
 import type { KeyValueStorage, Services } from '../src/services';
@@ -34,6 +35,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     secureStorage: createMemoryStorage(),
     getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
     getPreferredLanguages: () => ['en'],
+    platformGames: new FakePlatformGames(),
     purchases: new FakePurchaseService(storage),
     push: new FakePushService('ExponentPushToken[test]'),
     timing: { paceScale: 0, playoutBudgetScale: 0.01 },

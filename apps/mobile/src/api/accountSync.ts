@@ -6,6 +6,8 @@ import { i18n } from '../i18n';
 import { accountState, generateProfile, profile, settings, writeQueue } from '../state';
 import { houseRuleSets } from '../state/houseRuleSets';
 import { clearMyGames } from '../state/myGames';
+import { clearProgress } from '../state/progress';
+import { resetCollection } from '../state/collection';
 import { showToast } from '../ui';
 import type { ApiClient } from './apiClient';
 import { subscribeToResume } from './resumeEvents';
@@ -28,6 +30,8 @@ export function clearUserData(queryClient: QueryClient): void {
 export function resetToGuest(queryClient: QueryClient): void {
   accountState.account = null;
   Object.assign(profile, generateProfile());
+  resetCollection();
+  clearProgress();
   houseRuleSets.sets = [];
   clearMyGames();
   clearUserData(queryClient);

@@ -1,3 +1,4 @@
+export type * from './platformGames';
 export type * from './purchaseService';
 export type * from './pushService';
 export * from './services';

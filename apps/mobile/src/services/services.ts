@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { PlatformGames } from './platformGames';
 import type { PurchaseService } from './purchaseService';
 import type { PushService } from './pushService';
 
@@ -27,6 +28,7 @@ export interface Services {
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns the device's language tags, most preferred first. */
   getPreferredLanguages: () => string[];
+  platformGames: PlatformGames;
   purchases: PurchaseService;
   push: PushService;
   timing: Timing;

@@ -1,4 +1,5 @@
 import { accountStore } from './account';
+import { collectionStore } from './collection';
 import type { PersistedStore } from './createPersistedStore';
 import { handSortsStore } from './handSorts';
 import { houseRuleSetsStore } from './houseRuleSets';
@@ -18,6 +19,7 @@ export const persistedStores: PersistedStore<object>[] = [
   entitlementsStore,
   libraryStore,
   workingCopiesStore,
+  collectionStore,
   profileStore,
   settingsStore,
   setupsStore,
