@@ -1,10 +1,13 @@
 // What a private table has beyond its seats and its match.
-import { countWhere } from '@card-table/engine';
+import { countWhere, type PrivateView } from '@card-table/engine';
 import type { Player, TableView } from './table';
 
 export const MAX_WAITING_PLAYER_COUNT = 10;
 export const MAX_DISPLAY_COUNT = 3;
 export const PAUSED_TABLE_TIMEOUT_HOURS = 12;
+
+/** The private view of a viewer without a seat. */
+export const EMPTY_HAND: PrivateView = { zones: {}, privateState: null };
 
 /** A request to take over a bot's seat. A declined one stands until the match ends. */
 export interface SeatRequest {

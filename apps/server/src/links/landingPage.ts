@@ -1,5 +1,5 @@
 // The page behind a share link, for a phone that does not open it in the app. `html` escapes
-// every interpolated value, which covers the host's name.
+// every interpolated value, which covers the names of the host and of a custom game.
 import { APP_SCHEME, getJoinPath, isSeatOccupied, type TableView } from '@card-table/protocol';
 import { html, raw } from 'hono/html';
 import type { AppLinkConfig } from '../config';
@@ -95,7 +95,8 @@ export function renderPage(
 export function renderInvitationPage(table: TableView, appLinks: AppLinkConfig): Html {
   const { code, seats } = table;
   const host = seats.find((seat) => seat.player?.id === table.hostId)?.player;
-  const title = `${host?.displayName ?? 'A friend'} invites you to play ${formatGameName(table.gameId)}`;
+  const gameName = table.customGame?.name ?? formatGameName(table.gameId);
+  const title = `${host?.displayName ?? 'A friend'} invites you to play ${gameName}`;
   const description =
     table.status === 'playing'
       ? 'This match has already started'

@@ -12,7 +12,7 @@ import { ApiError } from '../http/ApiError';
 import type { Unsubscribe } from '../pubSub';
 import type { LiveSocket } from './LiveSocket';
 import { parseClientMessage } from './parseClientMessage';
-import { getDeviceChannel, getRevocationChannel, getSessionEndChannel, getUserRoom } from './rooms';
+import { getDeviceChannel, getSessionEndChannel } from './rooms';
 import { TableSubscription } from './TableSubscription';
 
 const CLOSE_GOING_AWAY = 1001;
@@ -103,11 +103,14 @@ export class LiveConnection {
     const { sessions, pubSub, onlineStatus } = this.components;
     const { id: sessionId, userId, isGuest } = await sessions.authenticate(token);
     const forwardEvent = (event: string): void => this.socket.send(event);
-    const subscription = new TableSubscription(this.components, userId, forwardEvent);
+    const subscription = new TableSubscription(
+      this.components,
+      { userId, sessionId },
+      forwardEvent,
+    );
     this.subscription = subscription;
     this.unsubscribers = [
-      pubSub.subscribe(getUserRoom(userId), forwardEvent),
-      pubSub.subscribe(getRevocationChannel(userId), (tableId) => subscription.revoke(tableId)),
+      ...subscription.joinPrivateRooms(),
       pubSub.subscribe(
         getSessionEndChannel(sessionId),
         () => void this.close(CLOSE_CODES.unauthorized),

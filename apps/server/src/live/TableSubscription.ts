@@ -2,44 +2,67 @@ import type { TablePosition } from '@card-table/protocol';
 import type { Components } from '../components';
 import { ApiError } from '../http/ApiError';
 import type { Unsubscribe } from '../pubSub';
-import { getTableRoom } from './rooms';
+import type { Viewer } from '../tables/viewer';
+import { getRevocationChannel, getSessionRoom, getTableRoom, getUserRoom } from './rooms';
 
 /** A socket's subscription to at most one table room, which also marks the seat connected. */
 export class TableSubscription {
   private tableId: string | null = null;
+  /** Also true while the display awaits approval. */
+  private isDisplay = false;
   private leaveRoom: Unsubscribe | null = null;
 
   constructor(
     private readonly components: Components,
-    private readonly userId: string,
+    private readonly identity: Omit<Viewer, 'tableId'>,
     private readonly forwardEvent: (event: string) => void,
   ) {}
 
+  /** Forwards the events of the user and of the session, and listens for revocations. */
+  joinPrivateRooms(): Unsubscribe[] {
+    const { pubSub } = this.components;
+    const { userId, sessionId } = this.identity;
+    return [
+      // The user may hold a seat on another device, whose hand must not reach a display.
+      pubSub.subscribe(getUserRoom(userId), (event) => {
+        if (!this.isDisplay) this.forwardEvent(event);
+      }),
+      pubSub.subscribe(getRevocationChannel(userId), (tableId) => {
+        if (!this.isDisplay) this.revoke(tableId);
+      }),
+      pubSub.subscribe(getSessionRoom(sessionId), this.forwardEvent),
+      pubSub.subscribe(getRevocationChannel(sessionId), (tableId) => this.revoke(tableId)),
+    ];
+  }
+
   async subscribe(tableId: string): Promise<void> {
     const { presence, pubSub } = this.components;
-    if (this.tableId === tableId) this.stopForwarding();
-    await this.unsubscribe();
+    if (this.tableId !== tableId) await this.unsubscribe();
+    this.leaveRoom?.();
+    this.leaveRoom = null;
 
     // Set before the membership check, so that a revocation during the check is not missed.
     this.tableId = tableId;
     try {
-      await presence.connect({ tableId, userId: this.userId });
+      const role = await presence.connect({ tableId, ...this.identity });
+      if (this.tableId !== tableId) throw new ApiError('notMember');
+      this.isDisplay = role.isDisplay;
     } catch (error) {
-      this.tableId = null;
+      if (error instanceof ApiError && error.detail.code === 'approvalPending') {
+        this.isDisplay = true;
+      } else {
+        this.stopForwarding();
+      }
       throw error;
     }
-    if (this.tableId !== tableId) throw new ApiError('notMember');
     this.leaveRoom = pubSub.subscribe(getTableRoom(tableId), this.forwardEvent);
   }
 
   async unsubscribe(): Promise<void> {
-    const { tableId, userId } = this;
+    const { tableId, isDisplay } = this;
     this.stopForwarding();
-    if (tableId !== null) await this.components.presence.disconnect({ tableId, userId });
-  }
-
-  revoke(tableId: string): void {
-    if (this.tableId === tableId) this.stopForwarding();
+    if (tableId === null || isDisplay) return;
+    await this.components.presence.disconnect({ tableId, ...this.identity });
   }
 
   /** Ends the subscription without changing the seat. */
@@ -47,17 +70,24 @@ export class TableSubscription {
     this.leaveRoom?.();
     this.leaveRoom = null;
     this.tableId = null;
+    this.isDisplay = false;
   }
 
   markSeen(): void {
-    if (this.tableId !== null) this.components.presence.markSeen(this.userId);
+    if (this.tableId === null || this.isDisplay) return;
+    this.components.presence.markSeen(this.identity.userId);
   }
 
   async recordHeartbeat(): Promise<TablePosition | null> {
-    const { tableId, userId } = this;
-    if (tableId === null) return null;
-    const position = await this.components.presence.recordHeartbeat({ tableId, userId });
+    const { tableId, isDisplay } = this;
+    if (tableId === null || this.leaveRoom === null) return null;
+    const viewer = { tableId, ...this.identity };
+    const position = await this.components.presence.recordHeartbeat(viewer, isDisplay);
     if (!position) this.revoke(tableId);
     return position;
+  }
+
+  private revoke(tableId: string): void {
+    if (this.tableId === tableId) this.stopForwarding();
   }
 }

@@ -1,4 +1,4 @@
-import type { TableRoomEvent, UserRoomEvent } from '@card-table/protocol';
+import type { SessionRoomEvent, TableRoomEvent, UserRoomEvent } from '@card-table/protocol';
 import type { PubSub } from '../pubSub';
 
 export function getTableRoom(tableId: string): string {
@@ -9,9 +9,16 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
-/** Carries the id of each table that the user loses access to. Never forwarded to a client. */
-export function getRevocationChannel(userId: string): string {
-  return `revocation:${userId}`;
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}
+
+/**
+ * Carries the id of each table that the holder loses access to. Never forwarded to a client.
+ * `holderId` is a player's user id, or a display's session id.
+ */
+export function getRevocationChannel(holderId: string): string {
+  return `revocation:${holderId}`;
 }
 
 /** Carries the id of each socket that the session's device opens. Never forwarded to a client. */
@@ -33,4 +40,8 @@ export function publishToTable(pubSub: PubSub, tableId: string, event: TableRoom
 
 export function publishToUser(pubSub: PubSub, userId: string, event: UserRoomEvent): void {
   pubSub.publish(getUserRoom(userId), JSON.stringify(event));
+}
+
+export function publishToSession(pubSub: PubSub, sessionId: string, event: SessionRoomEvent): void {
+  pubSub.publish(getSessionRoom(sessionId), JSON.stringify(event));
 }

@@ -3,6 +3,7 @@ import {
   BOT_TAKEOVER_MS,
   HEARTBEAT_TIMEOUT_MS,
   HOST_TRANSFER_MS,
+  PAUSED_TABLE_TIMEOUT_HOURS,
   TABLE_IDLE_TIMEOUT_MS,
 } from '@card-table/protocol';
 import type { Components } from '../components';
@@ -10,6 +11,8 @@ import { listDueTableIds } from '../matches/moveRepository';
 import { closeTable, SUBSTITUTE_BOT_LEVEL, transferHost } from '../tables/seating';
 import { requirePlayerSeat, type Table, type TableSeat } from '../tables/table';
 import { listAbsentPlayers, listIdleTableIds, type AbsenceScope } from '../tables/tableQueries';
+
+const PAUSED_TABLE_TIMEOUT_MS = PAUSED_TABLE_TIMEOUT_HOURS * 3_600_000;
 
 /** Returns the time `timeoutMs` ago, or null if the service has not been up for that long. */
 function getCutoff({ clock, uptime }: Components, timeoutMs: number): Date | null {
@@ -53,9 +56,12 @@ async function updateAbsentSeats(
 async function closeIdleTables(components: Components): Promise<void> {
   const cutoff = getCutoff(components, TABLE_IDLE_TIMEOUT_MS);
   if (!cutoff) return;
-  await visitTables(components, await listIdleTableIds(components.database, cutoff), (tableId) =>
+  // Downtime counts toward a pause, or frequent deployments would keep it open for ever.
+  const pausedCutoff = new Date(components.clock.now() - PAUSED_TABLE_TIMEOUT_MS);
+  const cutoffs = { cutoff, pausedCutoff };
+  await visitTables(components, await listIdleTableIds(components.database, cutoffs), (tableId) =>
     components.tables.update(tableId, async (table, transaction) => {
-      const idleTableIds = await listIdleTableIds(transaction.database, cutoff, tableId);
+      const idleTableIds = await listIdleTableIds(transaction.database, cutoffs, tableId);
       if (idleTableIds.includes(tableId)) await closeTable(table, transaction);
     }),
   );

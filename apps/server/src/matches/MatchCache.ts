@@ -11,7 +11,7 @@ import type { Table } from '../tables/table';
 import { loadTable } from '../tables/tableRepository';
 import type { MatchDependencies } from './matchDependencies';
 import { finalizeMatch, dealMatch } from './matchLifecycle';
-import { planNextMove, resumeProgress, type MatchProgress } from './matchProgress';
+import { adjustTimers, planNextMove, type MatchProgress } from './matchProgress';
 import { MatchPublisher } from './MatchPublisher';
 import { loadLatestSnapshot, loadNewerMoves, saveSnapshot } from './matchRepository';
 import { insertMoves, type NewMove } from './moveRepository';
@@ -46,9 +46,14 @@ export class MatchCache {
 
   /** Null before the deal, and until `reload` has read a dealt match. */
   get progress(): MatchProgress | null {
+    return this.getProgressAt(this.currentTable);
+  }
+
+  /** Like `progress`, for a version of the table that may be newer than the cached one. */
+  getProgressAt(table: Table): MatchProgress | null {
     const progress = this.storedProgress;
-    if (!progress || progress.matchId !== this.currentTable.match?.id) return null;
-    return resumeProgress(progress, this.dependencies.uptime.resumedAt);
+    if (!progress || progress.matchId !== table.match?.id) return null;
+    return adjustTimers(progress, table, this.dependencies.uptime.resumedAt);
   }
 
   setTable(table: Table): void {

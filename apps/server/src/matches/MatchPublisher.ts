@@ -5,7 +5,7 @@ import {
   redactEvents,
   type Match,
 } from '@card-table/engine';
-import type { PublicMatchState, SeatMatchState } from '@card-table/protocol';
+import { EMPTY_HAND, type PublicMatchState, type SeatMatchState } from '@card-table/protocol';
 import type { Clock } from '../clock';
 import { publishToTable, publishToUser } from '../live/rooms';
 import type { PubSub } from '../pubSub';
@@ -24,8 +24,10 @@ export class MatchPublisher {
     private readonly clock: Clock,
   ) {}
 
-  createSeatState(table: Table, progress: MatchProgress, seatIndex: number): SeatMatchState {
+  /** A `seatIndex` of null gets the public state and an empty hand. */
+  createSeatState(table: Table, progress: MatchProgress, seatIndex: number | null): SeatMatchState {
     const state = this.createPublicState(table, progress);
+    if (seatIndex === null) return { ...state, hand: EMPTY_HAND };
     return { ...state, hand: createPrivateView(progress.match, seatIndex, state.view) };
   }
 
@@ -38,7 +40,11 @@ export class MatchPublisher {
     const state = this.createPublicState(table, step.progress);
     const position = { tableId: table.id, matchId: state.matchId, seq: state.seq };
     for (const { index, player } of table.seats) {
-      if (!player) continue;
+      if (!player) {
+        // A latecomer who takes the seat over holds the hand that they fetch.
+        this.lastHands.delete(index);
+        continue;
+      }
       const hand = createPrivateView(step.progress.match, index, state.view);
       const handJson = JSON.stringify(hand);
       const isHandUnchanged = this.lastHands.get(index) === handJson;

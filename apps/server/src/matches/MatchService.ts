@@ -3,15 +3,18 @@ import {
   UNTIMED_IDLE_MS,
   type MoveRequest,
   type NonceRequest,
-  type TableStateResponse,
+  type ViewerStateResponse,
 } from '@card-table/protocol';
-import { requirePlayerSeat, toTableView, type Table } from '../tables/table';
+import { ApiError } from '../http/ApiError';
+import { requirePlayerSeat, requirePrivateTable, toTableView, type Table } from '../tables/table';
 import type { SeatReference } from '../tables/tableQueries';
 import { loadTable } from '../tables/tableRepository';
+import { requireViewerRole, type Viewer } from '../tables/viewer';
 import type { MatchCache } from './MatchCache';
 import type { MatchDependencies } from './matchDependencies';
 import { acceptNonce } from './matchLifecycle';
 import { MatchRunner } from './MatchRunner';
+import { pauseMatch, resumeMatch } from './pause';
 import { applyPlayerMove } from './playerMoves';
 
 /** Routes each match operation to its table's runner. A runner lives while its match is in play. */
@@ -40,13 +43,26 @@ export class MatchService {
     });
   }
 
-  getState({ tableId, userId }: SeatReference): Promise<Omit<TableStateResponse, 'joinUrl'>> {
+  setPaused({ tableId, userId }: SeatReference, isPaused: boolean): Promise<Table> {
     return this.runExclusive(tableId, async (cache) => {
       await cache.reload();
+      return this.dependencies.tables.updateAsMember(tableId, userId, (table, transaction) => {
+        requirePrivateTable(table);
+        const progress = cache.getProgressAt(table);
+        if (!progress) throw new ApiError('matchNotInProgress', { status: table.status });
+        if (!isPaused) return resumeMatch(table, progress, transaction);
+        return pauseMatch(table, progress, requirePlayerSeat(table, userId).index, transaction.now);
+      });
+    });
+  }
+
+  getState(viewer: Viewer): Promise<Omit<ViewerStateResponse, 'joinUrl'>> {
+    return this.runExclusive(viewer.tableId, async (cache) => {
+      await cache.reload();
       const { table, progress, publisher } = cache;
-      const seatIndex = requirePlayerSeat(table, userId).index;
+      const { seatIndex, isDisplay } = requireViewerRole(table, viewer);
       const match = progress && publisher.createSeatState(table, progress, seatIndex);
-      return { table: toTableView(table), seatIndex, match };
+      return { table: toTableView(table), userId: viewer.userId, seatIndex, isDisplay, match };
     });
   }
 

@@ -12,6 +12,7 @@ import type { MatchCommitment, NonceRequest } from '@card-table/protocol';
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '../http/ApiError';
 import { getTableRules, requirePlayerSeat, type Table } from '../tables/table';
+import { loadResultFields } from '../tables/tableRepository';
 import type { TableTransaction } from '../tables/TableStore';
 import type { MatchProgress } from './matchProgress';
 import {
@@ -62,6 +63,10 @@ export async function startMatch(table: Table, { database, now }: TableTransacti
 
   table.status = 'playing';
   table.match = { id, seedHash, nonces: null };
+  table.matchDurationMs = null;
+  table.savedClock = null;
+  for (const seat of table.seats) seat.isVacated = false;
+  for (const waitingPlayer of table.waitingPlayers) waitingPlayer.hasPlayedMatch = false;
 }
 
 /** Stores a seat's first nonce, and returns whether every player has now sent one. */
@@ -109,7 +114,11 @@ export async function finalizeMatch(
   { database }: TableTransaction,
 ): Promise<void> {
   await saveResults(database, progress, table.seats);
+  const { tally, matchDurationMs } = await loadResultFields(database, table.id);
   table.status = 'finished';
+  table.tally = tally;
+  table.matchDurationMs = matchDurationMs;
+  for (const waitingPlayer of table.waitingPlayers) waitingPlayer.seatRequest = null;
   for (const seat of table.seats) {
     seat.isReady = seat.player === null;
     seat.isIdle = false;

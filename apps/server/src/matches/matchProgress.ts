@@ -19,9 +19,20 @@ export interface MatchProgress {
   savedAt: number;
 }
 
-/** Restarts the timers of a match whose latest move precedes the end of an outage. */
-export function resumeProgress(progress: MatchProgress, resumedAt: number): MatchProgress {
-  if (progress.savedAt >= resumedAt) return progress;
+/**
+ * Applies the timers of a pause since the latest move. Unless the match is paused, the timers
+ * restart if they precede `resumedAt`, the end of an outage.
+ */
+export function adjustTimers(
+  storedProgress: MatchProgress,
+  { savedClock, pausedAt }: Table,
+  resumedAt: number,
+): MatchProgress {
+  const progress =
+    savedClock?.seq === storedProgress.match.seq
+      ? { ...storedProgress, clock: savedClock.clock, savedAt: savedClock.savedAt }
+      : storedProgress;
+  if (pausedAt || progress.savedAt >= resumedAt) return progress;
   return { ...progress, clock: startClock(progress.match, resumedAt), savedAt: resumedAt };
 }
 
@@ -38,6 +49,7 @@ export function planNextMove(
   { match, clock }: MatchProgress,
   paceScale: number,
 ): AutomaticMove | null {
+  if (table.pausedAt) return null;
   const pacing = { turnTimeoutMs: getTurnTimeoutMs(table), paceScale };
   return planAutomaticMove(match, clock, table.seats.map(getSeatControl), pacing);
 }
@@ -48,5 +60,7 @@ export function getTurnTimer(
   now: number,
 ): TurnTimer | null {
   const timer = getTimer(match, clock, getTurnTimeoutMs(table));
-  return timer && { remainingMs: Math.max(0, timer.expiresAt - now), durationMs: timer.durationMs };
+  if (!timer) return null;
+  const remainingMs = Math.max(0, timer.expiresAt - (table.pausedAt?.getTime() ?? now));
+  return { remainingMs, durationMs: timer.durationMs };
 }

@@ -2,6 +2,7 @@ import type { MatchRecordResponse } from '@card-table/protocol';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/ApiError';
 import { getStoredMatch, listMatchSeats, toMatchConfig } from './matchRepository';
+import { findMatchSeat } from './matchSeatRepository';
 import { listMoves } from './moveRepository';
 
 /** The only path by which a seed leaves the server: to a participant, after the match has ended. */
@@ -10,11 +11,11 @@ export async function getMatchRecord(
   matchId: string,
   userId: string,
 ): Promise<MatchRecordResponse> {
-  const seats = await listMatchSeats(database, matchId);
-  if (!seats.some((seat) => seat.user_id === userId)) throw new ApiError('matchNotFound');
+  if (!(await findMatchSeat(database, matchId, userId))) throw new ApiError('matchNotFound');
   const match = await getStoredMatch(database, matchId);
   if (match.status === 'playing') throw new ApiError('matchInProgress');
 
+  const seats = await listMatchSeats(database, matchId);
   const config = toMatchConfig(match, match.nonces ?? seats.map((seat) => seat.nonce));
   const storedMoves = await listMoves(database, matchId, 0);
   const moves = storedMoves.map(({ seatIndex, move }) => ({ seatIndex, move }));

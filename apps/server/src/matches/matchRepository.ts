@@ -26,6 +26,7 @@ export function toMatchConfig(match: StoredMatch, nonces: MatchConfig['nonces'])
   };
 }
 
+/** Lists who started the match in each seat, without the latecomers. */
 export function listMatchSeats(
   database: Database,
   matchId: string,
@@ -34,6 +35,7 @@ export function listMatchSeats(
     .selectFrom('match_seats')
     .selectAll()
     .where('match_id', '=', matchId)
+    .where('takeover_number', '=', 0)
     .orderBy('seat_index')
     .execute();
 }

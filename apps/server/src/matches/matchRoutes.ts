@@ -1,4 +1,4 @@
-import { getJoinPath, type MoveResponse, type TableStateResponse } from '@card-table/protocol';
+import { getJoinPath, type MoveResponse, type ViewerStateResponse } from '@card-table/protocol';
 import { Hono } from 'hono';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
@@ -13,9 +13,9 @@ export function createMatchRoutes(components: Components): Hono<HttpEnvironment>
 
   routes.get('/tables/:id/state', async (context) => {
     const state = await matches.getState(readCaller(context));
-    presence.markSeen(context.var.userId);
+    if (!state.isDisplay) presence.markSeen(state.userId);
     const joinUrl = new URL(getJoinPath(state.table.code), getPublicUrl(context.req.url)).href;
-    return context.json({ ...state, joinUrl } satisfies TableStateResponse);
+    return context.json({ ...state, joinUrl } satisfies ViewerStateResponse);
   });
 
   routes.post('/tables/:id/nonce', async (context) => {

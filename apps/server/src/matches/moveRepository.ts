@@ -110,7 +110,8 @@ export async function listDueTableIds(database: Database, now: Date): Promise<st
       select due_at, table_version from moves
       where match_id = tables.match_id order by seq desc limit 1
     ) as last_move on true
-    where status = 'playing' and (due_at <= ${now} or table_version is distinct from version)
+    where status = 'playing' and paused_at is null
+      and (due_at <= ${now} or table_version is distinct from version)
   `.execute(database);
   return rows.map((row) => row.id);
 }

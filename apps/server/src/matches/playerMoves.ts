@@ -21,6 +21,7 @@ function validatePlayerMove(
   if (table.status !== 'playing' || !progress) {
     return new ApiError('matchNotInProgress', { status: table.status });
   }
+  if (table.pausedAt) return new ApiError('matchPaused');
   if (matchId !== progress.matchId || promptId !== progress.match.promptId) {
     return new ApiError('stalePrompt', { promptId: progress.match.promptId });
   }

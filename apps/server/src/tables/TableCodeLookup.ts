@@ -1,5 +1,6 @@
 import { parseTableCode } from '@card-table/protocol';
 import type { Database } from '../database/schema';
+import { ApiError } from '../http/ApiError';
 import type { RateLimiter } from '../http/RateLimiter';
 import { findOpenTableId } from './tableQueries';
 
@@ -16,6 +17,12 @@ export class TableCodeLookup {
     const code = parseTableCode(input);
     const tableId = code === null ? undefined : await findOpenTableId(this.database, code);
     if (tableId !== undefined) await this.failedLookupLimiter.refund(clientAddress);
+    return tableId;
+  }
+
+  async requireTableId(input: string, clientAddress: string): Promise<string> {
+    const tableId = await this.findTableId(input, clientAddress);
+    if (tableId === undefined) throw new ApiError('tableNotFound');
     return tableId;
   }
 }

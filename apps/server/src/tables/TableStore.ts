@@ -1,10 +1,9 @@
-import { excludeItems } from '@card-table/engine';
-import type { UnseatedEvent } from '@card-table/protocol';
 import type { Clock } from '../clock';
 import type { Database } from '../database/schema';
-import { getRevocationChannel, publishToTable, publishToUser } from '../live/rooms';
 import type { PubSub } from '../pubSub';
-import { listPlayerIds, requirePlayerSeat, toTableView, type Table } from './table';
+import { publishTableChange, type TableChange } from './publishTableChange';
+import { requireHost, requirePlayerSeat, type Table } from './table';
+import type { SeatReference } from './tableQueries';
 import { loadTable, lockTableRow, saveTable } from './tableRepository';
 
 export interface TableTransaction {
@@ -14,12 +13,6 @@ export interface TableTransaction {
   lockTable(tableId: string): Promise<Table>;
   /** Runs `callback` after the commit, before the table changes are published. */
   onCommit(callback: () => void): void;
-}
-
-interface LockedTable {
-  table: Table;
-  originalJson: string;
-  originalPlayerIds: string[];
 }
 
 export type ChangeTable = (table: Table, transaction: TableTransaction) => void | Promise<void>;
@@ -44,7 +37,7 @@ export class TableStore {
     actorId: string | null,
     work: (transaction: TableTransaction) => Promise<Result>,
   ): Promise<Result> {
-    const lockedTables: LockedTable[] = [];
+    const lockedTables: TableChange[] = [];
     const commitCallbacks: (() => void)[] = [];
     const { result, changes } = await this.database.transaction().execute(async (database) => {
       const result = await work({
@@ -54,22 +47,24 @@ export class TableStore {
         async lockTable(tableId) {
           await lockTableRow(database, tableId);
           const table = await loadTable(database, tableId);
-          const originalJson = JSON.stringify(table);
-          lockedTables.push({ table, originalJson, originalPlayerIds: listPlayerIds(table) });
+          lockedTables.push({ table, original: structuredClone(table) });
           return table;
         },
       });
       const changes = lockedTables.filter(
-        ({ table, originalJson }) => JSON.stringify(table) !== originalJson,
+        ({ table, original }) => JSON.stringify(table) !== JSON.stringify(original),
       );
-      for (const { table } of changes) {
+      for (const { table, original } of changes) {
         table.version += 1;
-        await saveTable(database, table);
+        await saveTable(database, table, original);
       }
       return { result, changes };
     });
     for (const callback of commitCallbacks) callback();
-    for (const change of changes) this.publishChange(change, actorId);
+    for (const change of changes) {
+      publishTableChange(this.pubSub, change, actorId);
+      for (const listener of this.changeListeners) listener(change.table);
+    }
     return result;
   }
 
@@ -93,21 +88,10 @@ export class TableStore {
     });
   }
 
-  private publishChange({ table, originalPlayerIds }: LockedTable, actorId: string | null): void {
-    const playerIds = listPlayerIds(table);
-    for (const userId of excludeItems(originalPlayerIds, playerIds)) {
-      const reason: UnseatedEvent['reason'] = userId === actorId ? 'left' : 'removed';
-      this.revokeAccess(userId, table.id);
-      publishToUser(this.pubSub, userId, { type: 'unseated', tableId: table.id, reason });
-    }
-    publishToTable(this.pubSub, table.id, { type: 'seat-update', table: toTableView(table) });
-    if (table.status === 'closed') {
-      for (const userId of playerIds) this.revokeAccess(userId, table.id);
-    }
-    for (const listener of this.changeListeners) listener(table);
-  }
-
-  private revokeAccess(userId: string, tableId: string): void {
-    this.pubSub.publish(getRevocationChannel(userId), tableId);
+  updateAsHost({ tableId, userId }: SeatReference, changeTable: ChangeTable): Promise<Table> {
+    return this.updateAsMember(tableId, userId, (table, transaction) => {
+      requireHost(table, userId);
+      return changeTable(table, transaction);
+    });
   }
 }

@@ -1,9 +1,10 @@
 import type { Context } from 'hono';
 import type { HttpEnvironment } from '../http/environment';
 import { readId } from '../http/validation';
-import type { SeatReference } from './tableQueries';
+import type { Viewer } from './viewer';
 
 /** Returns the table and the user of a `/tables/:id` request. Membership is not checked yet. */
-export function readCaller(context: Context<HttpEnvironment>): SeatReference {
-  return { tableId: readId(context, 'tableNotFound'), userId: context.var.userId };
+export function readCaller(context: Context<HttpEnvironment>): Viewer {
+  const { id: sessionId, userId } = context.var.session;
+  return { tableId: readId(context, 'tableNotFound'), userId, sessionId };
 }

@@ -1,10 +1,16 @@
 // Changes to a locked table's seats. Callers have already checked who is asking.
-import { findMinBy, type BotLevel } from '@card-table/engine';
-import { countMissingPlayers, isSeatOccupied, type Player } from '@card-table/protocol';
+import { findMinBy, sortBy, type BotLevel } from '@card-table/engine';
+import {
+  countMissingPlayers,
+  isSeatOccupied,
+  type Player,
+  type WaitingPlayer,
+} from '@card-table/protocol';
 import { ApiError } from '../http/ApiError';
 import { abandonMatch, recordForfeit } from '../matches/resultRepository';
 import {
   createSeat,
+  findPlayerSeat,
   getTableRules,
   listPlayerIds,
   requireSeat,
@@ -13,6 +19,7 @@ import {
   type TableSeat,
 } from './table';
 import type { TableTransaction } from './TableStore';
+import { findWaitingPlayer } from './viewer';
 
 /** The level of the bot that plays for someone who left or is disconnected. */
 export const SUBSTITUTE_BOT_LEVEL: BotLevel = 'easy';
@@ -21,13 +28,51 @@ function listEmptySeats(table: Table): TableSeat[] {
   return table.seats.filter((seat) => !isSeatOccupied(seat));
 }
 
+export function renumberSeats(seats: TableSeat[]): TableSeat[] {
+  return seats.map((seat, index) => ({ ...seat, index }));
+}
+
+/** Gives the player the seat at `seatIndex`, which is empty or a bot's. */
+export function occupySeat(table: Table, seatIndex: number, player: Player): void {
+  const seat = createSeat(seatIndex);
+  setSeatPlayer(seat, player);
+  seat.seatedAtVersion = table.version;
+  seat.isReady = player.id === table.hostId;
+  table.seats[seatIndex] = seat;
+}
+
 export function seatPlayer(table: Table, player: Player): void {
   if (table.status === 'playing') throw new ApiError('matchInProgress');
   const [seat] = listEmptySeats(table);
   if (!seat) throw new ApiError('tableFull');
-  setSeatPlayer(seat, player);
-  seat.seatedAtVersion = table.version;
-  seat.isReady = player.id === table.hostId;
+  occupySeat(table, seat.index, player);
+}
+
+export function seatWaitingPlayer(
+  table: Table,
+  seatIndex: number,
+  waitingPlayer: WaitingPlayer,
+): void {
+  table.waitingPlayers = table.waitingPlayers.filter((other) => other !== waitingPlayer);
+  occupySeat(table, seatIndex, waitingPlayer.player);
+  requireSeat(table, seatIndex).isConnected = waitingPlayer.isConnected;
+}
+
+/** Between matches, gives the waiting players the empty and vacated seats, and then the bots'. */
+export function seatWaitingPlayers(table: Table): void {
+  const freeSeats = table.seats.filter((seat) => seat.player === null);
+  for (const seat of sortBy(freeSeats, (seat) => Number(isSeatOccupied(seat) && !seat.isVacated))) {
+    const [waitingPlayer] = table.waitingPlayers;
+    if (waitingPlayer) seatWaitingPlayer(table, seat.index, waitingPlayer);
+  }
+}
+
+/** Shows `player` wherever `userId` sits or waits. */
+export function replacePlayer(table: Table, userId: string, player: Player): void {
+  const seat = findPlayerSeat(table, userId);
+  if (seat) setSeatPlayer(seat, player);
+  const waitingPlayer = findWaitingPlayer(table, userId);
+  if (waitingPlayer) waitingPlayer.player = player;
 }
 
 /** Seats a bot at `seatIndex`, or in every empty seat. A bot already there changes level. */
@@ -55,7 +100,7 @@ export function finalizeSeats(table: Table, botLevel?: BotLevel): void {
     if (botLevel === undefined) throw new ApiError('botsNeeded', { botCount });
     seatBots(table, botLevel, seat.index);
   }
-  table.seats = table.seats.filter(isSeatOccupied).map((seat, index) => ({ ...seat, index }));
+  table.seats = renumberSeats(table.seats.filter(isSeatOccupied));
 }
 
 export async function closeTable(table: Table, transaction: TableTransaction): Promise<void> {
@@ -82,9 +127,24 @@ export async function vacateSeat(
   if (table.status === 'playing' && table.match && seat.player) {
     await recordForfeit(transaction.database, table.match.id, seat.player.id);
   }
-  const botLevel = table.status === 'lobby' ? null : SUBSTITUTE_BOT_LEVEL;
-  table.seats[seat.index] = createSeat(seat.index, botLevel);
+  if (table.status === 'lobby') {
+    table.seats[seat.index] = createSeat(seat.index);
+    seatWaitingPlayers(table);
+  } else {
+    table.seats[seat.index] = { ...createSeat(seat.index, SUBSTITUTE_BOT_LEVEL), isVacated: true };
+  }
 
   if (listPlayerIds(table).length === 0) await closeTable(table, transaction);
   else if (seat.player?.id === table.hostId) transferHost(table, table.seats);
+}
+
+/** Takes the user out of their seat or off the waiting list. */
+export async function removeMember(
+  table: Table,
+  userId: string,
+  transaction: TableTransaction,
+): Promise<void> {
+  table.waitingPlayers = table.waitingPlayers.filter(({ player }) => player.id !== userId);
+  const seat = findPlayerSeat(table, userId);
+  if (seat) await vacateSeat(table, seat, transaction);
 }

@@ -10,19 +10,31 @@ import {
   getDefaultCardBackId,
   type Player,
   type Seat,
+  type TableDisplay,
+  type TableResponse,
   type TableStatus,
   type TableView,
 } from '@card-table/protocol';
 import { ApiError } from '../http/ApiError';
+import type { SavedClock } from './gameNightTables';
 
 export interface TableSeat extends Seat {
   /** The table's version when the player sat down. The lowest is the longest seated. */
   seatedAtVersion: number;
 }
 
+export interface Display extends TableDisplay {
+  sessionId: string;
+}
+
 /** Mutable while a `TableTransaction` holds it, and read-only everywhere else. */
 export interface Table extends TableView {
   seats: TableSeat[];
+  displays: Display[];
+  pausedAt: Date | null;
+  /** The end of the latest pause. */
+  resumedAt: Date | null;
+  savedClock: SavedClock | null;
   /** Of the latest player action other than a move. The move log has the moves' times. */
   lastActivityAt: Date;
 }
@@ -35,6 +47,7 @@ export function createSeat(index: number, botLevel: BotLevel | null = null): Tab
     isReady: botLevel !== null,
     isConnected: false,
     isIdle: false,
+    isVacated: false,
     cosmeticIds: { back: getDefaultCardBackId(null) },
     seatedAtVersion: 0,
   };
@@ -45,32 +58,43 @@ export function setSeatPlayer(seat: TableSeat, player: Player): void {
   seat.cosmeticIds = { back: getDefaultCardBackId(player.avatarId) };
 }
 
+function toSeatView(seat: TableSeat): Seat {
+  const { index, player, botLevel, isReady, isConnected, isIdle, isVacated, cosmeticIds } = seat;
+  return { index, player, botLevel, isReady, isConnected, isIdle, isVacated, cosmeticIds };
+}
+
+/** Names every field, so that one added to `Table` is not published by accident. */
 export function toTableView(table: Table): TableView {
-  const { id, version, code, gameId, hostId, status, houseRules, turnTimeoutSeconds, match } =
-    table;
-  const seats = table.seats.map(
-    ({ index, player, botLevel, isReady, isConnected, isIdle, cosmeticIds }) => ({
-      index,
-      player,
-      botLevel,
-      isReady,
-      isConnected,
-      isIdle,
-      cosmeticIds,
-    }),
-  );
   return {
-    id,
-    version,
-    code,
-    gameId,
-    hostId,
-    status,
-    houseRules,
-    turnTimeoutSeconds,
-    seats,
-    match,
+    id: table.id,
+    version: table.version,
+    code: table.code,
+    gameId: table.gameId,
+    customGame: table.customGame,
+    hostId: table.hostId,
+    status: table.status,
+    houseRules: table.houseRules,
+    houseRuleSetName: table.houseRuleSetName,
+    turnTimeoutSeconds: table.turnTimeoutSeconds,
+    seats: table.seats.map(toSeatView),
+    match: table.match,
+    matchDurationMs: table.matchDurationMs,
+    isQuickMatch: table.isQuickMatch,
+    pausedBySeatIndex: table.pausedBySeatIndex,
+    waitingPlayers: table.waitingPlayers,
+    displays: table.displays.map(({ id, owner, isApproved }) => ({ id, owner, isApproved })),
+    removedPlayers: table.removedPlayers,
+    tally: table.tally,
   };
+}
+
+export function toTableResponse(table: Table): TableResponse {
+  return { table: toTableView(table) };
+}
+
+/** Lists the seated players and the waiting ones. */
+export function listMemberIds(table: Table): string[] {
+  return [...listPlayerIds(table), ...table.waitingPlayers.map(({ player }) => player.id)];
 }
 
 export function listPlayerIds(table: Table): string[] {
@@ -105,12 +129,16 @@ export function requireStatus(table: Table, ...allowedStatuses: TableStatus[]): 
   throw new ApiError(status === 'playing' ? 'matchInProgress' : 'matchNotInProgress', { status });
 }
 
+export function requirePrivateTable(table: Table): void {
+  if (table.isQuickMatch) throw new ApiError('notPrivateTable');
+}
+
 export function requireRules(game: Game, houseRules: OptionSelection): Rules {
   const resolution = resolveRules(game, houseRules);
   if (resolution.isValid) return resolution.rules;
   throw new ApiError('invalidHouseRules', { optionId: resolution.invalidOptionId });
 }
 
-export function getTableRules(table: Table): Rules {
+export function getTableRules(table: Pick<Table, 'gameId' | 'houseRules' | 'customGame'>): Rules {
   return requireRules(getGame(table.gameId), table.houseRules);
 }

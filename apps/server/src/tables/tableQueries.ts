@@ -7,15 +7,46 @@ export interface SeatReference {
   userId: string;
 }
 
+/** The seated players and the waiting ones. A user is in at most one row. */
+const MEMBERS = sql<{ table_id: string; user_id: string; is_connected: boolean }>`(
+  select table_id, user_id, is_connected from seats
+  union all
+  select table_id, user_id, is_connected from waiting_players
+)`.as('members');
+
+// The snapshot of the first deal stands for seq 0, which has no move.
+const LATEST_SEQ = sql<number | null>`coalesce(
+  (select max(seq) from moves where match_id = tables.match_id),
+  (select max(seq) from round_snapshots where match_id = tables.match_id)
+)`.as('seq');
+
+const ACTIVE_TABLE_COLUMNS = ['tables.id', 'code', 'game_id as gameId', 'status'] as const;
+
+/** Finds the table where the user sits or waits. */
 export function findActiveTable(
   database: Database,
   userId: string,
 ): Promise<ActiveTable | undefined> {
   return database
-    .selectFrom('seats')
-    .innerJoin('tables', 'tables.id', 'seats.table_id')
-    .select(['id', 'code', 'game_id as gameId', 'status'])
+    .selectFrom(MEMBERS)
+    .innerJoin('tables', 'tables.id', 'members.table_id')
+    .select(ACTIVE_TABLE_COLUMNS)
     .where('user_id', '=', userId)
+    .executeTakeFirst();
+}
+
+/** Finds the open table that the session last joined as a display. */
+export function findDisplayTable(
+  database: Database,
+  sessionId: string,
+): Promise<ActiveTable | undefined> {
+  return database
+    .selectFrom('table_displays')
+    .innerJoin('tables', 'tables.id', 'table_id')
+    .select(ACTIVE_TABLE_COLUMNS)
+    .where('session_id', '=', sessionId)
+    .where('status', '<>', 'closed')
+    .orderBy('table_displays.created_at', 'desc')
     .executeTakeFirst();
 }
 
@@ -32,27 +63,37 @@ export async function findOpenTableId(
   return row?.id;
 }
 
-export function findSeatPosition(
+export function findMemberPosition(
   database: Database,
   { tableId, userId }: SeatReference,
 ): Promise<(TablePosition & { isConnected: boolean }) | undefined> {
-  // The snapshot of the first deal stands for seq 0, which has no move.
-  const seq = sql<number | null>`coalesce(
-    (select max(seq) from moves where match_id = tables.match_id),
-    (select max(seq) from round_snapshots where match_id = tables.match_id)
-  )`;
   return database
-    .selectFrom('seats')
-    .innerJoin('tables', 'tables.id', 'seats.table_id')
-    .select(['id as tableId', 'version', 'is_connected as isConnected', seq.as('seq')])
+    .selectFrom(MEMBERS)
+    .innerJoin('tables', 'tables.id', 'members.table_id')
+    .select(['id as tableId', 'version', 'is_connected as isConnected', LATEST_SEQ])
     .where('table_id', '=', tableId)
     .where('user_id', '=', userId)
     .executeTakeFirst();
 }
 
+export function findDisplayPosition(
+  database: Database,
+  tableId: string,
+  sessionId: string,
+): Promise<TablePosition | undefined> {
+  return database
+    .selectFrom('table_displays')
+    .innerJoin('tables', 'tables.id', 'table_id')
+    .select(['table_id as tableId', 'version', LATEST_SEQ])
+    .where('table_id', '=', tableId)
+    .where('session_id', '=', sessionId)
+    .executeTakeFirst();
+}
+
 /**
  * `connected`: seats marked connected. `inPlay`: disconnected seats in a match that no bot plays
- * for yet. `hosting`: disconnected hosts of tables that have a connected player.
+ * for yet. `hosting`: disconnected hosts of tables that have a connected player. The last two
+ * leave out a table that is paused, or was resumed after the cutoff.
  */
 export type AbsenceScope = 'connected' | 'inPlay' | 'hosting';
 
@@ -74,6 +115,11 @@ export function listAbsentPlayers(
     .select(['tables.id as tableId', 'users.id as userId'])
     .where('last_seen_at', '<=', cutoff)
     .where('is_connected', '=', scope === 'connected');
+  if (scope !== 'connected') {
+    query = query
+      .where('paused_at', 'is', null)
+      .where((row) => row('resumed_at', 'is', null).or('resumed_at', '<=', cutoff));
+  }
   if (scope === 'inPlay')
     query = query.where('status', '=', 'playing').where('bot_level', 'is', null);
   if (scope === 'hosting') {
@@ -87,10 +133,13 @@ export function listAbsentPlayers(
   return query.execute();
 }
 
-/** Lists the open tables with no player action after `cutoff`, optionally only `tableId`. */
+/**
+ * Lists the open tables with no player action after `cutoff`, optionally only `tableId`. A paused
+ * table is listed only if its pause began by `pausedCutoff`.
+ */
 export async function listIdleTableIds(
   database: Database,
-  cutoff: Date,
+  { cutoff, pausedCutoff }: { cutoff: Date; pausedCutoff: Date },
   tableId?: string,
 ): Promise<string[]> {
   let query = database
@@ -98,6 +147,7 @@ export async function listIdleTableIds(
     .select('id')
     .where('status', '<>', sql.lit('closed' as const))
     .where('last_activity_at', '<=', cutoff)
+    .where((row) => row('paused_at', 'is', null).or('paused_at', '<=', pausedCutoff))
     .where((tables) =>
       tables.not(
         tables.exists(

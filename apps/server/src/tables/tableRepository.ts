@@ -1,15 +1,23 @@
-import type { Game } from '@card-table/engine';
+import { getGame, type Game } from '@card-table/engine';
 import { TABLE_CODE_LENGTH, type MatchCommitment, type Player } from '@card-table/protocol';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../database/schema';
 import { generateCode } from '../generateCode';
 import { ApiError } from '../http/ApiError';
 import { PLAYER_COLUMNS } from '../users/userRepository';
+import {
+  DISPLAYS,
+  MATCH_DURATION_MS,
+  REMOVED_PLAYERS,
+  TALLY,
+  WAITING_PLAYERS,
+} from './gameNightColumns';
 import type { Table } from './table';
 
 interface NewTable extends Pick<Table, 'hostId' | 'houseRules' | 'turnTimeoutSeconds'> {
   game: Game;
   seatCount: number;
+  isQuickMatch?: boolean;
 }
 
 /** Inserts the table, without seats, under a code that no open table has. Returns its id. */
@@ -24,6 +32,7 @@ export async function insertTable(database: Database, table: NewTable, now: Date
       seat_count: table.seatCount,
       house_rules: JSON.stringify(table.houseRules),
       turn_timeout_seconds: table.turnTimeoutSeconds,
+      is_quick_match: table.isQuickMatch,
       created_at: now,
       last_activity_at: now,
     })
@@ -56,6 +65,18 @@ export async function loadTable(database: Database, tableId: string): Promise<Ta
       'house_rules as houseRules',
       'turn_timeout_seconds as turnTimeoutSeconds',
       'last_activity_at as lastActivityAt',
+      'custom_game as customGame',
+      'house_rule_set_name as houseRuleSetName',
+      'is_quick_match as isQuickMatch',
+      'paused_at as pausedAt',
+      'paused_by_seat_index as pausedBySeatIndex',
+      'resumed_at as resumedAt',
+      'saved_clock as savedClock',
+      MATCH_DURATION_MS.as('matchDurationMs'),
+      WAITING_PLAYERS.as('waitingPlayers'),
+      DISPLAYS.as('displays'),
+      REMOVED_PLAYERS.as('removedPlayers'),
+      TALLY.as('tally'),
       jsonObjectFrom<MatchCommitment>(
         tables
           .selectFrom('matches')
@@ -71,6 +92,7 @@ export async function loadTable(database: Database, tableId: string): Promise<Ta
             'is_ready as isReady',
             'is_connected as isConnected',
             'is_idle as isIdle',
+            'is_vacated as isVacated',
             'cosmetic_ids as cosmeticIds',
             'seated_at_version as seatedAtVersion',
             jsonObjectFrom<Player>(
@@ -90,8 +112,38 @@ export async function loadTable(database: Database, tableId: string): Promise<Ta
   return table;
 }
 
-/** A closed table keeps no seats, which frees its players for another table. */
-export async function saveTable(transaction: Database, table: Table): Promise<void> {
+/** Reads the fields that follow from the results, for a transaction that has just stored some. */
+export function loadResultFields(
+  database: Database,
+  tableId: string,
+): Promise<Pick<Table, 'tally' | 'matchDurationMs'>> {
+  return database
+    .selectFrom('tables')
+    .select([TALLY.as('tally'), MATCH_DURATION_MS.as('matchDurationMs')])
+    .where('id', '=', tableId)
+    .executeTakeFirstOrThrow();
+}
+
+async function saveWaitingPlayers(transaction: Database, table: Table): Promise<void> {
+  await transaction.deleteFrom('waiting_players').where('table_id', '=', table.id).execute();
+  if (table.status === 'closed' || table.waitingPlayers.length === 0) return;
+
+  const rows = table.waitingPlayers.map(({ player, isConnected, seatRequest }, position) => ({
+    table_id: table.id,
+    position,
+    user_id: player.id,
+    is_connected: isConnected,
+    seat_request: seatRequest && JSON.stringify(seatRequest),
+  }));
+  await transaction.insertInto('waiting_players').values(rows).execute();
+}
+
+/** A closed table keeps no seats and no waiting players, which frees them for another table. */
+export async function saveTable(
+  transaction: Database,
+  table: Table,
+  original: Table,
+): Promise<void> {
   await transaction
     .updateTable('tables')
     .set({
@@ -102,9 +154,21 @@ export async function saveTable(transaction: Database, table: Table): Promise<vo
       turn_timeout_seconds: table.turnTimeoutSeconds,
       match_id: table.match?.id ?? null,
       last_activity_at: table.lastActivityAt,
+      game_id: table.gameId,
+      game_version: table.customGame?.version ?? getGame(table.gameId).rulesVersion,
+      custom_game: table.customGame && JSON.stringify(table.customGame),
+      house_rules: JSON.stringify(table.houseRules),
+      house_rule_set_name: table.houseRuleSetName,
+      paused_at: table.pausedAt,
+      paused_by_seat_index: table.pausedBySeatIndex,
+      resumed_at: table.resumedAt,
+      saved_clock: table.savedClock && JSON.stringify(table.savedClock),
     })
     .where('id', '=', table.id)
     .execute();
+  if (table.waitingPlayers.length > 0 || original.waitingPlayers.length > 0) {
+    await saveWaitingPlayers(transaction, table);
+  }
   await transaction.deleteFrom('seats').where('table_id', '=', table.id).execute();
   if (table.status === 'closed') return;
 
@@ -116,6 +180,7 @@ export async function saveTable(transaction: Database, table: Table): Promise<vo
     is_ready: seat.isReady,
     is_connected: seat.isConnected,
     is_idle: seat.isIdle,
+    is_vacated: seat.isVacated,
     cosmetic_ids: JSON.stringify(seat.cosmeticIds),
     seated_at_version: seat.seatedAtVersion,
   }));

@@ -6,7 +6,7 @@ import { settingsSchema } from '../accounts/accountSchemas';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
 import { readBody } from '../http/validation';
-import { findActiveTable } from '../tables/tableQueries';
+import { findActiveTable, findDisplayTable } from '../tables/tableQueries';
 import { profileSchemaKeys } from './profile';
 
 const updateProfileSchema = Joi.object<UpdateProfileRequest>({
@@ -37,7 +37,9 @@ export function createUserRoutes({
   });
 
   routes.get('/table', async (context) => {
-    const table = await findActiveTable(database, context.var.userId);
+    const { id: sessionId, userId } = context.var.session;
+    const table =
+      (await findActiveTable(database, userId)) ?? (await findDisplayTable(database, sessionId));
     return context.json({ table: table ?? null } satisfies ActiveTableResponse);
   });
 

@@ -12,6 +12,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       add saved_clock json,
       add check ((paused_at is null) = (paused_by_seat_index is null));
 
+    create index tables_custom_game_author on tables ((custom_game -> 'author' ->> 'id'))
+      where custom_game is not null;
+
     alter table seats add is_vacated boolean not null default false;
 
     alter table matches add paused_ms double precision not null default 0;

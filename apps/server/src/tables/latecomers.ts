@@ -1,0 +1,84 @@
+// How a player joins a locked table whose first match has started.
+import { MAX_WAITING_PLAYER_COUNT, type Player, type WaitingPlayer } from '@card-table/protocol';
+import type { Database } from '../database/schema';
+import { ApiError } from '../http/ApiError';
+import { findMatchSeat, insertTakeover } from '../matches/matchSeatRepository';
+import { addRemovedPlayer, requireAdmission } from './admission';
+import { occupySeat, seatPlayer, seatWaitingPlayer } from './seating';
+import { requireSeat, requireStatus, type Table } from './table';
+import { findWaitingPlayer } from './viewer';
+
+/** Seats a player who is new to the table, or else, with `canWait`, lists them as waiting. */
+export async function admitPlayer(
+  table: Table,
+  player: Player,
+  canWait: boolean,
+  database: Database,
+): Promise<void> {
+  await requireAdmission(table, player.id, database);
+  const matchSeat = table.match && (await findMatchSeat(database, table.match.id, player.id));
+  if (matchSeat?.hasFinished) return occupySeat(table, matchSeat.seatIndex, player);
+  if (table.status === 'lobby' || table.isQuickMatch || !canWait) return seatPlayer(table, player);
+
+  if (table.waitingPlayers.length >= MAX_WAITING_PLAYER_COUNT) throw new ApiError('tableFull');
+  const hasPlayedMatch = Boolean(matchSeat);
+  table.waitingPlayers.push({ player, isConnected: false, seatRequest: null, hasPlayedMatch });
+}
+
+/** A player who has seen one hand of a match must not see another. */
+function requireTakeover(table: Table, waitingPlayer: WaitingPlayer, seatIndex: number): void {
+  if (waitingPlayer.hasPlayedMatch || waitingPlayer.seatRequest?.status === 'declined') {
+    throw new ApiError('takeoverNotAllowed');
+  }
+  if (requireSeat(table, seatIndex).player) throw new ApiError('seatTaken', { seatIndex });
+}
+
+/** A `seatIndex` of null withdraws a pending request. */
+export function requestTakeover(table: Table, userId: string, seatIndex: number | null): void {
+  const waitingPlayer = findWaitingPlayer(table, userId);
+  if (!waitingPlayer) throw new ApiError('notMember');
+  requireStatus(table, 'playing');
+  if (seatIndex !== null) {
+    requireTakeover(table, waitingPlayer, seatIndex);
+    waitingPlayer.seatRequest = { seatIndex, status: 'pending' };
+  } else if (waitingPlayer.seatRequest?.status === 'pending') {
+    waitingPlayer.seatRequest = null;
+  }
+}
+
+export async function answerTakeover(
+  table: Table,
+  userId: string,
+  isApproved: boolean,
+  database: Database,
+): Promise<void> {
+  const waitingPlayer = findWaitingPlayer(table, userId);
+  const request = waitingPlayer?.seatRequest;
+  if (!waitingPlayer || request?.status !== 'pending') throw new ApiError('requestWithdrawn');
+  if (!isApproved) {
+    request.status = 'declined';
+    return;
+  }
+  // The nonces belong to the players who start the match.
+  if (!table.match?.nonces) throw new ApiError('matchNotInProgress', { status: table.status });
+  const { seatIndex } = request;
+  requireTakeover(table, waitingPlayer, seatIndex);
+  await insertTakeover(database, table.match.id, seatIndex, userId);
+  seatWaitingPlayer(table, seatIndex, waitingPlayer);
+
+  for (const other of table.waitingPlayers) {
+    const isForSameSeat = other.seatRequest?.seatIndex === seatIndex;
+    if (isForSameSeat && other.seatRequest?.status === 'pending') other.seatRequest = null;
+  }
+}
+
+export async function removeWaitingPlayer(
+  table: Table,
+  userId: string,
+  database: Database,
+): Promise<void> {
+  const waitingPlayer = findWaitingPlayer(table, userId);
+  if (!waitingPlayer) throw new ApiError('playerNotFound');
+  table.waitingPlayers = table.waitingPlayers.filter((other) => other !== waitingPlayer);
+  await addRemovedPlayer(table, waitingPlayer.player, database);
+}
