@@ -35,6 +35,7 @@ export interface Config {
   publicUrl: string;
   smtpUrl: string;
   mailFrom: string;
+  contactEmail: string;
   expoAccessToken?: string;
   logLevel: string;
   trustedProxies: string[];
@@ -49,6 +50,7 @@ interface Environment {
   PUBLIC_URL: string;
   SMTP_URL: string;
   MAIL_FROM?: string;
+  CONTACT_EMAIL?: string;
   EXPO_ACCESS_TOKEN?: string;
   LOG_LEVEL: string;
   TRUSTED_PROXIES: string[];
@@ -72,7 +74,7 @@ interface Environment {
   PLAY_STORE_URL?: string;
 }
 
-function createListSchema(itemSchema: Joi.StringSchema): Joi.AnySchema {
+export function createListSchema(itemSchema: Joi.StringSchema): Joi.AnySchema {
   const listSchema = Joi.array<string[]>().items(itemSchema.trim());
   return Joi.string()
     .custom((list: string, helpers) => {
@@ -101,6 +103,7 @@ const environmentSchema = Joi.object<Environment>({
     .uri({ scheme: ['smtp', 'smtps'] })
     .required(),
   MAIL_FROM: Joi.string(),
+  CONTACT_EMAIL: Joi.string().email({ tlds: false }),
   EXPO_ACCESS_TOKEN: Joi.string(),
   LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
   TRUSTED_PROXIES: createListSchema(Joi.string().ip()),
@@ -128,24 +131,29 @@ const environmentSchema = Joi.object<Environment>({
   PLAY_STORE_URL: httpUrl,
 });
 
-/** Validates the environment variables that docs/server.md lists. An empty one counts as unset. */
-export function parseConfig(variables: NodeJS.Dict<string>): Config {
+/** An empty variable counts as unset. */
+export function validateEnvironment<Value>(
+  schema: Joi.ObjectSchema<Value>,
+  variables: NodeJS.Dict<string>,
+): Value {
   const setVariables = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
-  const result = environmentSchema.validate(setVariables, {
-    stripUnknown: true,
-    abortEarly: false,
-  });
+  const result = schema.validate(setVariables, { stripUnknown: true, abortEarly: false });
   if (result.error) throw new StartupError(`Invalid environment: ${result.error.message}.`);
+  return result.value;
+}
 
-  const environment = result.value;
+/** Validates the environment variables that docs/server.md lists. */
+export function parseConfig(variables: NodeJS.Dict<string>): Config {
+  const environment = validateEnvironment(environmentSchema, variables);
+  const { hostname } = new URL(environment.PUBLIC_URL);
   return {
     port: environment.PORT,
     databaseUrl: environment.DATABASE_URL,
     sessionSecret: environment.SESSION_SECRET,
     publicUrl: environment.PUBLIC_URL,
     smtpUrl: environment.SMTP_URL,
-    mailFrom:
-      environment.MAIL_FROM ?? `Card Table <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,
+    mailFrom: environment.MAIL_FROM ?? `Card Table <no-reply@${hostname}>`,
+    contactEmail: environment.CONTACT_EMAIL ?? `support@${hostname}`,
     expoAccessToken: environment.EXPO_ACCESS_TOKEN,
     logLevel: environment.LOG_LEVEL,
     trustedProxies: environment.TRUSTED_PROXIES,

@@ -19,3 +19,7 @@ export function grantGame(client: TestClient, gameId: string): Promise<Entitleme
 export function grantPass(client: TestClient, expiresAt = DISTANT_EXPIRY): Promise<Entitlements> {
   return grantItem(client, PASS_ITEM_ID, expiresAt);
 }
+
+export function getEntitlements(client: TestClient): Promise<Entitlements> {
+  return client.requestBody('GET', '/entitlements');
+}

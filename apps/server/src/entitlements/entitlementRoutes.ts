@@ -10,7 +10,7 @@ import Joi from 'joi';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
 import { RateLimiter } from '../http/RateLimiter';
-import { parseJson, readBody } from '../http/validation';
+import { readBody } from '../http/validation';
 import { EntitlementService } from './EntitlementService';
 
 const HOUR_SECONDS = 3_600;
@@ -43,15 +43,6 @@ export function createEntitlementRoutes(components: Components): Hono<HttpEnviro
     await receiptLimiter.consume(context.var.userId);
     return context.json(await entitlements.verifyPurchase(context.var.userId, request));
   });
-
-  for (const store of STORES) {
-    routes.post(`/store-notifications/${store}`, async (context) => {
-      const body = parseJson(await context.req.text());
-      const authorization = context.req.header('Authorization');
-      await entitlements.handleNotification(store, { body, authorization });
-      return context.body(null, 204);
-    });
-  }
 
   return routes;
 }

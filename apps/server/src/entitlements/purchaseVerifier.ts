@@ -42,3 +42,6 @@ export interface PurchaseVerifier {
 
 /** A store without credentials has no verifier. */
 export type PurchaseVerifiers = Partial<Record<Store, PurchaseVerifier>>;
+
+/** Shorter than the app's request timeout, so that the app learns the cause. */
+export const STORE_TIMEOUT_MS = 6_000;
