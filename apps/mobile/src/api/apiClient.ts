@@ -1,22 +1,11 @@
 import type {
   ActiveTableResponse,
-  AddBotsRequest,
   CreateTableRequest,
   CreateTableResponse,
-  EmojiRequest,
   JoinTableRequest,
   JoinTableResponse,
   MatchRecordResponse,
-  MoveRequest,
-  MoveResponse,
-  NonceRequest,
-  ReadyRequest,
-  StartMatchRequest,
-  SwapSeatsRequest,
-  TableResponse,
-  TableStateResponse,
   UpdateProfileRequest,
-  UpdateTableRequest,
   UserResponse,
 } from '@card-table/protocol';
 
@@ -27,21 +16,7 @@ import { createGuestSession, type TokenSource } from './guestSession';
 import { openLiveSocket, type LiveSocket, type LiveSocketListener } from './liveSocket';
 import { sendRequest, type ApiRequest } from './sendRequest';
 import { createSharedSocket } from './sharedSocket';
-
-export interface TableApi {
-  getState: () => Promise<TableStateResponse>;
-  update: (body: UpdateTableRequest) => Promise<TableResponse>;
-  setReady: (body: ReadyRequest) => Promise<TableResponse>;
-  addBots: (body: AddBotsRequest) => Promise<TableResponse>;
-  swapSeats: (body: SwapSeatsRequest) => Promise<TableResponse>;
-  clearSeat: (seatIndex: number) => Promise<TableResponse>;
-  startMatch: (body: StartMatchRequest) => Promise<TableResponse>;
-  startRematch: () => Promise<TableResponse>;
-  sendNonce: (body: NonceRequest) => Promise<void>;
-  sendMove: (body: MoveRequest) => Promise<MoveResponse>;
-  sendEmoji: (body: EmojiRequest) => Promise<void>;
-  leave: () => Promise<void>;
-}
+import { createTableApi, type TableApi } from './tableApi';
 
 export interface ApiClient {
   request: Requester;
@@ -73,24 +48,6 @@ function createRequester(serverUrl: string, session: TokenSource): Requester {
       session.discardToken(token);
       return sendRequest(serverUrl, request, await session.getToken());
     }
-  };
-}
-
-function createTableApi(request: Requester, tableId: string): TableApi {
-  const tablePath = `/tables/${encodeURIComponent(tableId)}`;
-  return {
-    getState: () => request('GET', `${tablePath}/state`),
-    update: (body) => request('PATCH', tablePath, body),
-    setReady: (body) => request('POST', `${tablePath}/ready`, body),
-    addBots: (body) => request('POST', `${tablePath}/bots`, body),
-    swapSeats: (body) => request('POST', `${tablePath}/seats/swap`, body),
-    clearSeat: (seatIndex) => request('DELETE', `${tablePath}/seats/${seatIndex}`),
-    startMatch: (body) => request('POST', `${tablePath}/start`, body),
-    startRematch: () => request('POST', `${tablePath}/rematch`),
-    sendNonce: (body) => request('POST', `${tablePath}/nonce`, body),
-    sendMove: (body) => request('POST', `${tablePath}/moves`, body),
-    sendEmoji: (body) => request('POST', `${tablePath}/emojis`, body),
-    leave: () => request('POST', `${tablePath}/leave`),
   };
 }
 

@@ -1,5 +1,5 @@
 export { applyAccount, resetToGuest, clearUserData } from './accountSync';
-export type { ApiClient, TableApi } from './apiClient';
+export type { ApiClient } from './apiClient';
 export * from './apiError';
 export * from './ApiProvider';
 export { retryRequest } from './backoff';
@@ -8,4 +8,5 @@ export type { LiveSocket, LiveSocketListener } from './liveSocket';
 export { CACHED_QUERY_OPTIONS } from './queryClient';
 export * from './randomValue';
 export * from './syncProfile';
+export type { TableApi } from './tableApi';
 export * from './useLiveEvents';

@@ -4,7 +4,8 @@ import { transferEntitlements } from '../entitlements/entitlementRepository';
 import { deleteBlockedFriendships } from '../friends/blockRepository';
 import { ApiError } from '../http/ApiError';
 import { leavePreviousTable, lockNextTable } from '../tables/MembershipService';
-import { findPlayerSeat, setSeatPlayer, type Table } from '../tables/table';
+import { replacePlayer } from '../tables/seating';
+import type { Table } from '../tables/table';
 import { findActiveTable } from '../tables/tableQueries';
 import type { TableTransaction } from '../tables/TableStore';
 import { markPlayerSeen } from '../users/userRepository';
@@ -36,8 +37,7 @@ async function transferSeat(
   await requireNewToMatch(database, table, accountId);
   // The account may sit at this same table, on another device.
   await leavePreviousTable(table, accountId, transaction);
-  const seat = findPlayerSeat(table, guestId);
-  if (seat) setSeatPlayer(seat, player);
+  replacePlayer(table, guestId, player);
   if (table.hostId === guestId) table.hostId = accountId;
 }
 
@@ -60,6 +60,7 @@ async function transferRows(
 const INHERITED_ROWS = [
   ['match_seats', 'user_id', 'match_id'],
   ['match_results', 'user_id', 'match_id'],
+  ['removed_players', 'user_id', 'table_id'],
   ['house_rule_sets', 'user_id', 'id'],
   ['custom_games', 'author_id', 'id'],
   ['game_reports', 'reporter_id', 'game_id'],

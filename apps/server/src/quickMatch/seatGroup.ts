@@ -49,6 +49,7 @@ export async function seatGroup(
     game,
     seatCount,
     houseRules: {},
+    isQuickMatch: true,
     turnTimeoutSeconds: DEFAULT_TURN_TIMEOUT_SECONDS,
   };
   const tableId = await insertTable(database, newTable, now);
