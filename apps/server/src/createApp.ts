@@ -7,13 +7,16 @@ import { createCommunityRoutes } from './community/communityRoutes';
 import type { Components } from './components';
 import { createOwnGameRoutes, createSubmissionRoutes } from './customGames/ownGameRoutes';
 import { createEntitlementRoutes } from './entitlements/entitlementRoutes';
+import { createStoreNotificationRoutes } from './entitlements/storeNotificationRoutes';
 import { createFriendRoutes, createSafetyRoutes } from './friends/friendRoutes';
 import { createHouseRuleSetRoutes } from './houseRuleSets/houseRuleSetRoutes';
+import { createHistoryRoutes } from './history/historyRoutes';
 import { ApiError } from './http/ApiError';
 import type { HttpEnvironment } from './http/environment';
 import { createErrorHandler, respondWithError } from './http/errorHandler';
 import { limitBodySize } from './http/limitBodySize';
 import { createInviteRoutes } from './invites/inviteRoutes';
+import { createLegalRoutes } from './legal/legalRoutes';
 import { createLinkRoutes } from './links/linkRoutes';
 import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
@@ -47,6 +50,7 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
 
   for (const middleware of components.middleware) app.use(middleware);
   app.route('/me/games', createSubmissionRoutes(components));
+  app.route('/', createStoreNotificationRoutes(components));
   app.use(limitBodySize);
   for (const path of AUTHENTICATED_PATHS) app.use(path, requireSession(components.sessions));
 
@@ -69,5 +73,7 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/community/games', createCommunityRoutes(components));
   app.route('/moderation', createModerationRoutes(components));
   app.route('/inbox/notices', createNoticeRoutes(components));
+  app.route('/me/matches', createHistoryRoutes(components));
+  app.route('/', createLegalRoutes(components));
   return app;
 }

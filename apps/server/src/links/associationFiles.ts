@@ -1,7 +1,7 @@
 import { getJoinPath } from '@card-table/protocol';
 
 /** The iOS bundle id and the Android package name. */
-const APP_ID = 'app.cardtable.mobile';
+export const APP_ID = 'app.cardtable.mobile';
 
 export function createAppleAssociation(appleTeamId: string): object {
   const detail = { appIDs: [`${appleTeamId}.${APP_ID}`], components: [{ '/': getJoinPath('*') }] };

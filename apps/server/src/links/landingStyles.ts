@@ -72,6 +72,10 @@ input {
 .option input { flex: none; width: 22px; min-height: 22px; accent-color: #F0C05A; }
 input:focus { outline: 2px solid #F0C05A; }
 .mat .error { padding: 12px 16px; border-radius: 16px; background: #030907B8; color: #F0796B; font-size: 15px; }
+article { padding: 0 8px; text-align: left; }
+article h2 { margin: 20px 0 6px; font: 600 22px/26px Fraunces, Georgia, serif; }
+article p { color: #B9CBC3; font-size: 15px; overflow-wrap: anywhere; }
+article a { color: #F0C05A; }
 .stores { display: flex; gap: 12px; }
 .note { color: #B9CBC3; font-size: 15px; line-height: 21px; text-wrap: balance; }
 `;
