@@ -7,6 +7,7 @@ export type RejectionReason =
   | 'duplicate'
   | 'futureDate'
   | 'expired'
+  | 'unknownGame'
   | 'offlineLimit'
   | 'customLimit'
   | 'chestAlreadyOpened'

@@ -1,4 +1,4 @@
-// The bodies of the /progress routes.
+// The bodies of the progress routes.
 import type { EventResult } from './applyEvent';
 import type { RejectionReason } from './change';
 import type { ActivityEvent, MatchEvent } from './events';
