@@ -1,9 +1,16 @@
 // Keeps the device's account, profile and settings equal to the server's.
-import type { UserResponse } from '@card-table/protocol';
+import { NO_ENTITLEMENTS, type UserResponse } from '@card-table/protocol';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { i18n } from '../i18n';
-import { accountState, generateProfile, profile, settings, writeQueue } from '../state';
+import {
+  accountState,
+  generateProfile,
+  profile,
+  setEntitlements,
+  settings,
+  writeQueue,
+} from '../state';
 import { houseRuleSets } from '../state/houseRuleSets';
 import { clearMyGames } from '../state/myGames';
 import { clearProgress } from '../state/progress';
@@ -32,6 +39,7 @@ export function resetToGuest(queryClient: QueryClient): void {
   Object.assign(profile, generateProfile());
   resetCollection();
   clearProgress();
+  setEntitlements(NO_ENTITLEMENTS);
   houseRuleSets.sets = [];
   clearMyGames();
   clearUserData(queryClient);
