@@ -13,6 +13,7 @@ const INPUT_PATTERNS = [
   'src/ui/tokens.ts',
   'src/ui/cards/facePalettes.ts',
   'package.json',
+  '../../packages/progression/src/badges.ts',
   '../../packages/protocol/src/cosmetics.ts',
 ];
 

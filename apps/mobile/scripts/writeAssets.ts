@@ -2,8 +2,10 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { listAvatars, listEmojis } from './art/avatars';
+import { listBadges, listLockedBadges } from './art/badges';
 import { listCardBacks } from './art/cardBacks';
 import { listCardFaces, listSuitSymbols } from './art/cardFaces';
+import { listChestImages } from './art/chest';
 import { listAppIcons, listDecorations, listIllustrations } from './art/illustrations';
 import { listMatMotifs } from './art/matMotifs';
 import type { Asset } from './asset';
@@ -39,6 +41,9 @@ export async function writeAssets(outputDirectory: string): Promise<void> {
     heritageCardFaces: listCardFaces('heritage'),
     midnightCardFaces: listCardFaces('midnight'),
     modernCardFaces: listCardFaces('modern'),
+    badges: listBadges(),
+    lockedBadges: listLockedBadges(),
+    chestImages: listChestImages(),
     decorations: listDecorations(),
     emojis: listEmojis(),
     illustrations: listIllustrations(),

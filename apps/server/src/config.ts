@@ -17,6 +17,7 @@ export interface RateLimitConfig {
   draftSavesPerHour: number;
   rulesChecksPerHour: number;
   searchesPerMinute: number;
+  progressSyncsPerMinute: number;
   emojisPerMinute: number;
   liveMessagesPerMinute: number;
 }
@@ -66,6 +67,7 @@ interface Environment {
   DRAFT_SAVES_PER_HOUR: number;
   RULES_CHECKS_PER_HOUR: number;
   SEARCHES_PER_MINUTE: number;
+  PROGRESS_SYNCS_PER_MINUTE: number;
   EMOJIS_PER_MINUTE: number;
   LIVE_MESSAGES_PER_MINUTE: number;
   APPLE_TEAM_ID?: string;
@@ -119,6 +121,7 @@ const environmentSchema = Joi.object<Environment>({
   DRAFT_SAVES_PER_HOUR: limit.default(600),
   RULES_CHECKS_PER_HOUR: limit.default(30),
   SEARCHES_PER_MINUTE: limit.default(120),
+  PROGRESS_SYNCS_PER_MINUTE: limit.default(120),
   EMOJIS_PER_MINUTE: limit.default(20),
   LIVE_MESSAGES_PER_MINUTE: limit.default(120),
   APPLE_TEAM_ID: Joi.string().alphanum().length(10),
@@ -170,6 +173,7 @@ export function parseConfig(variables: NodeJS.Dict<string>): Config {
       draftSavesPerHour: environment.DRAFT_SAVES_PER_HOUR,
       rulesChecksPerHour: environment.RULES_CHECKS_PER_HOUR,
       searchesPerMinute: environment.SEARCHES_PER_MINUTE,
+      progressSyncsPerMinute: environment.PROGRESS_SYNCS_PER_MINUTE,
       emojisPerMinute: environment.EMOJIS_PER_MINUTE,
       liveMessagesPerMinute: environment.LIVE_MESSAGES_PER_MINUTE,
     },

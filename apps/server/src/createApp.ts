@@ -22,6 +22,7 @@ import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
 import { createModerationRoutes } from './moderation/moderationRoutes';
 import { createNoticeRoutes } from './notices/noticeRoutes';
+import { createProgressRoutes } from './progress/progressRoutes';
 import { createPushRoutes } from './push/pushRoutes';
 import { createQuickMatchRoutes } from './quickMatch/quickMatchRoutes';
 import { createHostRoutes, createMemberRoutes } from './tables/tableRoutes';
@@ -75,5 +76,6 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/inbox/notices', createNoticeRoutes(components));
   app.route('/me/matches', createHistoryRoutes(components));
   app.route('/', createLegalRoutes(components));
+  app.route('/', createProgressRoutes(components));
   return app;
 }

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { InviteSync } from '../features/invites/InviteSync';
+import { ProgressSync } from '../features/progress/ProgressSync';
 import { EntitlementsSync } from '../features/shop/EntitlementsSync';
 import { MyGamesSync } from '../features/myGames/MyGamesSync';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
@@ -42,6 +43,7 @@ export default function RootLayout(): ReactNode {
         <LaunchRedirect />
         <FriendsSync />
         <InviteSync />
+        <ProgressSync />
         <EntitlementsSync />
         <MyGamesSync />
         <ToastHost />

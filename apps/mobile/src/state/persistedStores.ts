@@ -6,8 +6,10 @@ import { houseRuleSetsStore } from './houseRuleSets';
 import { entitlementsStore } from './entitlements';
 import { libraryStore, workingCopiesStore } from './myGames';
 import { profileStore } from './profile';
+import { progressStore } from './progress';
 import { settingsStore } from './settings';
 import { setupsStore } from './setups';
+import { soloHistoryStore } from './soloHistory';
 import { soloStore } from './soloMatch';
 import { writeQueueStore } from './writeQueue';
 
@@ -21,8 +23,10 @@ export const persistedStores: PersistedStore<object>[] = [
   workingCopiesStore,
   collectionStore,
   profileStore,
+  progressStore,
   settingsStore,
   setupsStore,
+  soloHistoryStore,
   soloStore,
   writeQueueStore,
 ];

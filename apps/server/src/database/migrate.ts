@@ -4,9 +4,11 @@ import * as addAccounts from './migrations/002_addAccounts';
 import * as addFriends from './migrations/003_addFriends';
 import * as addInvites from './migrations/004_addInvites';
 import * as addEntitlements from './migrations/005_addEntitlements';
+import * as addProgress from './migrations/006_addProgress';
 import * as addCustomGames from './migrations/009_addCustomGames';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import * as addGameNight from './migrations/011_addGameNight';
+import * as indexHistory from './migrations/012_indexHistory';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -16,9 +18,11 @@ const MIGRATIONS: Record<string, Migration> = {
   '003_addFriends': addFriends,
   '004_addInvites': addInvites,
   '005_addEntitlements': addEntitlements,
+  '006_addProgress': addProgress,
   '009_addCustomGames': addCustomGames,
   '010_addHouseRuleSets': addHouseRuleSets,
   '011_addGameNight': addGameNight,
+  '012_indexHistory': indexHistory,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */

@@ -26,6 +26,8 @@ import type { CustomGameTables } from '../customGames/customGameTables';
 import type { EntitlementRow, StoreNotificationRow } from '../entitlements/entitlementTables';
 import type { HouseRuleSetRow } from '../houseRuleSets/houseRuleSetTables';
 
+import type { ProgressTables } from '../progress/progressTables';
+
 /** Read as a parsed value and written as JSON text. */
 type Json<Value> = ColumnType<Value, string, string>;
 type NullableJson<Value> = ColumnType<Value | null, string | undefined, string>;
@@ -111,6 +113,7 @@ interface MatchRow {
   created_at: Date;
   ended_at: Date | null;
   paused_ms: Generated<number>;
+  custom_game_name: string | null;
 }
 
 interface MatchSeatRow {
@@ -151,6 +154,7 @@ interface MatchResultRow {
   match_id: string;
   user_id: string;
   outcome: MatchOutcome;
+  recorded_at: Generated<Date>;
   score: number | null;
 }
 
@@ -240,4 +244,4 @@ export interface Schema {
 }
 
 /** A connection pool or a transaction. */
-export type Database = Kysely<Schema & GameNightTables>;
+export type Database = Kysely<Schema & ProgressTables & GameNightTables>;

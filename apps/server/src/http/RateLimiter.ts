@@ -34,6 +34,7 @@ export interface RateLimiters {
   report: RateLimiter;
   invite: RateLimiter;
   quickMatch: RateLimiter;
+  progressSync: RateLimiter;
   emoji: RateLimiter;
   liveMessage: RateLimiter;
   draftSave: RateLimiter;
@@ -51,6 +52,7 @@ export function createRateLimiters(config: RateLimitConfig): RateLimiters {
     report: new RateLimiter(config.reportsPerHour, HOUR_SECONDS),
     invite: new RateLimiter(config.invitesPerHour, HOUR_SECONDS),
     quickMatch: new RateLimiter(config.quickMatchPollsPerMinute, MINUTE_SECONDS),
+    progressSync: new RateLimiter(config.progressSyncsPerMinute, MINUTE_SECONDS),
     emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
     liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),
     draftSave: new RateLimiter(config.draftSavesPerHour, HOUR_SECONDS),

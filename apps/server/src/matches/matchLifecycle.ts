@@ -11,6 +11,7 @@ import {
 import type { MatchCommitment, NonceRequest } from '@card-table/protocol';
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '../http/ApiError';
+import { grantMatchRewards } from '../progress/matchRewards';
 import { getTableRules, requirePlayerSeat, type Table } from '../tables/table';
 import { loadResultFields } from '../tables/tableRepository';
 import type { TableTransaction } from '../tables/TableStore';
@@ -44,6 +45,7 @@ export async function startMatch(table: Table, { database, now }: TableTransacti
     .values({
       table_id: table.id,
       game_id: table.gameId,
+      custom_game_name: table.customGame?.name,
       rules_version: getGame(table.gameId).rulesVersion,
       rules: JSON.stringify(getTableRules(table)),
       seat_count: table.seats.length,
@@ -115,6 +117,7 @@ export async function finalizeMatch(
 ): Promise<void> {
   await saveResults(database, progress, table.seats);
   const { tally, matchDurationMs } = await loadResultFields(database, table.id);
+  await grantMatchRewards(database, progress.matchId);
   table.status = 'finished';
   table.tally = tally;
   table.matchDurationMs = matchDurationMs;

@@ -1,6 +1,7 @@
 import { setup } from './setup';
 import { shop } from './shop';
 import { settings } from './settings';
+import { history } from './history';
 import { home } from './home';
 import { gameNight } from './gameNight';
 import { gamePage } from './gamePage';
@@ -24,6 +25,7 @@ import { invites } from './invites';
 import { join } from './join';
 import { lobby } from './lobby';
 import { profile } from './profile';
+import { progress } from './progress';
 import { quickMatch } from './quickMatch';
 import { result } from './result';
 
@@ -38,6 +40,7 @@ export const en = {
   setup,
   shop,
   settings,
+  history,
   home,
   gameNight,
   gamePage,
@@ -54,6 +57,7 @@ export const en = {
   join,
   lobby,
   profile,
+  progress,
   quickMatch,
   result,
 } as const;
