@@ -18,6 +18,8 @@ interface ConfirmDialogProps {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Rendered between the message and the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
@@ -36,6 +38,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
         <Text color="textSecondary" align="center">
           {props.message}
         </Text>
+        {props.children}
         <View style={styles.actions}>
           <Button
             label={props.confirmLabel}

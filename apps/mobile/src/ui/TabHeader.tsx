@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { spacing } from './tokens';
 
 interface TabHeaderProps {
   title: string;
-  /** The button at the end of the row. */
+  /** The buttons at the end of the row. */
   children: ReactNode;
 }
 
@@ -15,7 +16,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
       <Text variant="display" role="heading">
         {title}
       </Text>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -28,4 +29,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

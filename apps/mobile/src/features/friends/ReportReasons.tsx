@@ -1,4 +1,3 @@
-import { PLAYER_REPORT_REASONS, type PlayerReportReason } from '@card-table/protocol';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -10,17 +9,26 @@ import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui'
 /** Gives one column on a phone in portrait, and two in landscape. */
 const MIN_COLUMN_WIDTH = 220;
 
-interface ReportReasonsProps {
-  value: PlayerReportReason | null;
-  onChange: (reason: PlayerReportReason) => void;
+export interface ReasonOption<Reason> {
+  value: Reason;
+  label: string;
 }
 
-export function ReportReasons({ value, onChange }: ReportReasonsProps): ReactNode {
+interface ReportReasonsProps<Reason> {
+  options: ReasonOption<Reason>[];
+  value: Reason | null;
+  onChange: (reason: Reason) => void;
+}
+
+export function ReportReasons<Reason extends string>({
+  options,
+  value,
+  onChange,
+}: ReportReasonsProps<Reason>): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" accessibilityLabel={t('friends.report.reason')} style={styles.group}>
-      {PLAYER_REPORT_REASONS.map((reason) => {
-        const label = t(`friends.report.reasons.${reason}`);
+      {options.map(({ value: reason, label }) => {
         const isSelected = reason === value;
         const Icon = isSelected ? CircleCheck : Circle;
         return (
