@@ -83,18 +83,13 @@ export interface SubmitGameRequest {
   testMatch: TestMatch;
 }
 
+/** An entry of the `Page` of `GET /community/games?query=&cursor=`, newest first. */
 export interface CommunityGame extends CustomGame {
   /** ISO 8601, of this version. */
   publishedAt: string;
+  isOwn: boolean;
   /** The caller has reported this version. */
   isReported: boolean;
-}
-
-/** `GET /community/games?query=&cursor=`, newest first. */
-export interface CommunityGamesResponse {
-  games: CommunityGame[];
-  /** Null on the last page. */
-  nextCursor: string | null;
 }
 
 /** `GET /community/games/:id` */

@@ -7,21 +7,10 @@ export const QUEUE_PAGE_SIZE = 20;
 /** A queue entry carries only its latest reports. */
 export const MAX_LISTED_REPORT_COUNT = 10;
 
-/** A page of a moderation queue. Pass `nextCursor` as `?cursor=`; it is null on the last page. */
-export interface QueuePage<Entry> {
+/** A page of a list. Pass `nextCursor` as `?cursor=`; it is null on the last page. */
+export interface Page<Entry> {
   entries: Entry[];
   nextCursor: string | null;
-}
-
-/** `GET /moderation/reviews`, oldest first. */
-export interface ReviewEntry {
-  game: CustomGame;
-  /** ISO 8601. */
-  submittedAt: string;
-  /** An earlier version has been approved. */
-  isUpdate: boolean;
-  /** The caller wrote the game, and so cannot approve it. */
-  isOwn: boolean;
 }
 
 export interface ListedReport<Reason> {
@@ -31,10 +20,18 @@ export interface ListedReport<Reason> {
   createdAt: string;
 }
 
-/** `GET /moderation/game-reports`, oldest first, and `GET /moderation/hidden-games`, newest first. */
-export interface ReportedGameEntry {
+/**
+ * An entry of `GET /moderation/reviews` and `/game-reports` (oldest first) and `/hidden-games`
+ * (newest first), and the response of `GET /moderation/games/:id?version=`.
+ */
+export interface ModeratedGame {
   game: CustomGame;
-  status: LiveGameStatus;
+  status: 'pending' | LiveGameStatus;
+  /** ISO 8601. */
+  submittedAt: string;
+  /** An earlier version is live. */
+  isUpdate: boolean;
+  /** The caller wrote the game, and so cannot decide on it. */
   isOwn: boolean;
   /** The open reports. */
   reportCount: number;
@@ -47,7 +44,7 @@ export interface ListedPlayerReport extends ListedReport<PlayerReportReason> {
 }
 
 /** `GET /moderation/player-reports`, oldest first. */
-export interface ReportedPlayerEntry {
+export interface ReportedPlayer {
   player: Player;
   isOwn: boolean;
   reportCount: number;

@@ -2,8 +2,8 @@ import {
   COMMUNITY_PAGE_SIZE,
   normalizeSearchText,
   type CommunityGame,
-  type CommunityGamesResponse,
   type CustomGame,
+  type Page,
 } from '@card-table/protocol';
 import { sql, type NotNull, type RawBuilder } from 'kysely';
 import { CUSTOM_GAME } from '../customGames/gameRepository';
@@ -16,8 +16,9 @@ interface PublishedRow extends Cursor {
   isReported: boolean;
 }
 
-function toCommunityGame({ game, time, isReported }: PublishedRow): CommunityGame {
-  return { ...game, publishedAt: time.toISOString(), isReported };
+function toCommunityGame({ game, time, isReported }: PublishedRow, userId: string): CommunityGame {
+  const isOwn = game.author?.id === userId;
+  return { ...game, publishedAt: time.toISOString(), isOwn, isReported };
 }
 
 /** Selects the page from an index alone, and only then reads its rows. */
@@ -55,10 +56,10 @@ export async function listCommunityGames(
   database: Database,
   userId: string,
   { query, cursor }: { query: string; cursor: Cursor | null },
-): Promise<CommunityGamesResponse> {
+): Promise<Page<CommunityGame>> {
   // Only letters and digits remain, so the text holds no wildcard of `like`.
   const searchText = normalizeSearchText(query);
-  if (searchText === '' && query.trim() !== '') return { games: [], nextCursor: null };
+  if (searchText === '' && query.trim() !== '') return { entries: [], nextCursor: null };
 
   const rows = await listPublishedRows(database, userId, [
     filterAfterCursor(cursor, ['published_at', 'game_id'], 'desc'),
@@ -67,8 +68,7 @@ export async function listCommunityGames(
       select id from custom_games join blocks on blocked_id = author_id where blocker_id = ${userId}
     )`,
   ]);
-  const { entries, nextCursor } = createPage(rows, COMMUNITY_PAGE_SIZE, toCommunityGame);
-  return { games: entries, nextCursor };
+  return createPage(rows, COMMUNITY_PAGE_SIZE, (row) => toCommunityGame(row, userId));
 }
 
 export async function getCommunityGame(
@@ -78,5 +78,5 @@ export async function getCommunityGame(
 ): Promise<CommunityGame> {
   const [row] = await listPublishedRows(database, userId, [sql<boolean>`game_id = ${gameId}`]);
   if (!row) throw new ApiError('customGameNotFound');
-  return toCommunityGame(row);
+  return toCommunityGame(row, userId);
 }

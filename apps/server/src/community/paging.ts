@@ -1,5 +1,5 @@
 // Keyset paging over lists that are ordered by a time, then by a UUID.
-import type { QueuePage } from '@card-table/protocol';
+import type { Page } from '@card-table/protocol';
 import type { Context } from 'hono';
 import { sql, type RawBuilder } from 'kysely';
 import { ApiError } from '../http/ApiError';
@@ -37,7 +37,7 @@ export function createPage<Row extends Cursor, Entry>(
   rows: Row[],
   pageSize: number,
   toEntry: (row: Row) => Entry,
-): QueuePage<Entry> {
+): Page<Entry> {
   const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
   return {
     entries: rows.slice(0, pageSize).map(toEntry),

@@ -12,8 +12,9 @@ import type { Components } from '../components';
 import { versionReferenceSchema, versionSchema } from '../customGames/customGameSchemas';
 import { readGameReference } from '../customGames/ownGameRoutes';
 import type { HttpEnvironment } from '../http/environment';
-import { readBody, readId } from '../http/validation';
-import { listHiddenGames, listReportedGames, listReportedPlayers, listReviews } from './queues';
+import { readBody, readId, validateInput } from '../http/validation';
+import { getModeratedGame, listHiddenGames, listReportedGames, listReviews } from './gameQueues';
+import { listReportedPlayers } from './playerQueue';
 import { requireModerator } from './roles';
 
 const QUEUES = {
@@ -38,6 +39,11 @@ export function createModerationRoutes(components: Components): Hono<HttpEnviron
       context.json(await listQueue(database, context.var.userId, readCursor(context))),
     );
   }
+
+  routes.get('/games/:id', async (context) => {
+    const { version } = validateInput(versionReferenceSchema, context.req.query());
+    return context.json(await getModeratedGame(database, readGameReference(context), version));
+  });
 
   for (const decision of GAME_DECISIONS) {
     const schema = decision === 'reject' ? rejectionSchema : versionReferenceSchema;
