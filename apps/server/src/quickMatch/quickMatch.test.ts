@@ -5,6 +5,7 @@ import {
   QUICK_MATCH_ENTRY_TIMEOUT_MS,
 } from '@card-table/protocol';
 import { blockPlayer } from '../../test/friends';
+import { grantGame } from '../../test/purchases';
 import { ServerFixture } from '../../test/ServerFixture';
 
 const server = new ServerFixture();
@@ -89,6 +90,7 @@ test('"any free game" completes the group that can start at once', async () => {
 
 test('"any free game" never leads to a premium game', async () => {
   const [premiumPlayer, anyGamePlayer] = await signInPlayers(2);
+  await grantGame(premiumPlayer, 'ginRummy');
   await enqueue(premiumPlayer, 'ginRummy');
   const { group } = await enqueue(anyGamePlayer, null);
 

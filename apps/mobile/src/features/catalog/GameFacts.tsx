@@ -6,14 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, colors, spacing, Text } from '../../ui';
+import { colors, spacing, Text } from '../../ui';
 import { formatSeatCounts } from './seatCounts';
-
-export function TierBadge({ game }: { game: Game }): ReactNode {
-  const { t } = useTranslation();
-  const { tier } = game.catalog;
-  return <Badge label={t(`catalog.tiers.${tier}`)} tone={tier === 'free' ? 'success' : 'accent'} />;
-}
 
 export function Fact({ icon: Icon, label }: { icon: LucideIcon; label: string }): ReactNode {
   return (
