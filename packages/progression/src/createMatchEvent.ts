@@ -27,7 +27,7 @@ export interface Participation extends Pick<
 }
 
 /** Compares the rules themselves, so that no edited game passes as its base game. */
-function hasCustomRules({ gameId, rules }: FinishedMatch['config']): boolean {
+export function hasCustomRules({ gameId, rules }: FinishedMatch['config']): boolean {
   const resolution = resolveRules(getGame(gameId), rules.options);
   return !resolution.isValid || !dequal(resolution.rules, rules);
 }

@@ -44,7 +44,15 @@ export function listIllustrations(): Asset[] {
 
 export function listDecorations(): Asset[] {
   const laurel = drawGameIcon('laurels', colors.accent, { centerX: 150, centerY: 150, size: 300 });
-  return [createImageAsset('laurel', ILLUSTRATION_CANVAS, laurel)];
+  const trophy = drawGameIcon('trophy-cup', colors.accentLight, {
+    centerX: 150,
+    centerY: 150,
+    size: 220,
+  });
+  return [
+    createImageAsset('laurel', ILLUSTRATION_CANVAS, laurel),
+    createImageAsset('trophy', ILLUSTRATION_CANVAS, trophy),
+  ];
 }
 
 function drawLogo(scale: number): string {

@@ -87,15 +87,23 @@ function PlayerTile({ player, isOpponent, onPress }: PlayerTileProps): ReactNode
 interface PlayerTilesProps {
   players: SeatedPlayer[];
   view: MatchView;
+  /** Shares the grid with the players' tiles. */
+  leadingTile?: ReactNode;
   onSelect: (player: Player) => void;
 }
 
 /** End of game's tile for each other player. An opponent who is a friend shows the head-to-head. */
-export function PlayerTiles({ players, view: { round }, onSelect }: PlayerTilesProps): ReactNode {
-  if (players.length === 0) return null;
+export function PlayerTiles({
+  players,
+  view: { round },
+  leadingTile,
+  onSelect,
+}: PlayerTilesProps): ReactNode {
+  if (players.length === 0 && !leadingTile) return null;
   const ownSide = getSeatSide(round, round.seatIndex);
   return (
     <View style={styles.grid}>
+      {leadingTile}
       {players.map((player) => (
         <PlayerTile
           key={player.id}

@@ -11,9 +11,10 @@ import { Columns, IconButton, Screen, spacing, useWindowLayout } from '../../ui'
 import { GamePickerSheet } from '../catalog/GamePickerSheet';
 import { InboxButton } from '../invites/InboxButton';
 import { ProfileButton } from '../profile/ProfileButton';
+import { DailyTiles } from '../progress/DailyTiles';
+import { QuestPanel } from '../progress/QuestPanel';
 import { ActionTile } from './ActionTile';
 import { ContinueCard } from './ContinueCard';
-import { FairPlayCard } from './FairPlayCard';
 import { GameShelf } from './GameShelf';
 import { Hero } from './Hero';
 import { useResumeTargets } from './useResumeTargets';
@@ -60,6 +61,12 @@ export function HomeScreen(): ReactNode {
       />
     </View>
   );
+  const tileRows = (
+    <>
+      {tiles}
+      <DailyTiles />
+    </>
+  );
   const isHeroInColumn = isWide && !isTablet;
 
   return (
@@ -68,23 +75,17 @@ export function HomeScreen(): ReactNode {
         <ContinueCard key={target.path} {...target} />
       ))}
       {isHeroInColumn ? (
-        <Columns
-          left={<Hero width={(contentWidth - spacing.lg) / 2} />}
-          right={
-            <>
-              {tiles}
-              <FairPlayCard />
-            </>
-          }
-        />
+        <>
+          <Columns left={<Hero width={(contentWidth - spacing.lg) / 2} />} right={tileRows} />
+          <QuestPanel />
+        </>
       ) : (
         <>
           <Hero width={contentWidth} />
-          {isWide ? <Columns left={tiles} right={<FairPlayCard />} /> : tiles}
+          <Columns left={tileRows} right={<QuestPanel />} />
         </>
       )}
       <GameShelf />
-      {!isWide && <FairPlayCard />}
       <GamePickerSheet
         isVisible={isPickingSoloGame}
         title={t('home.solo.pickGame')}

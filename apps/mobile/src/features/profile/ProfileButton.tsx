@@ -1,23 +1,26 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { profile } from '../../state';
-import { Avatar, colors, sizes, spacing, Text, Touchable } from '../../ui';
+import { Avatar, sizes, spacing, Text, Touchable } from '../../ui';
+import { TierLine } from '../progress/TierLine';
+import { useTierStatus } from '../progress/useTierStatus';
 import { ProfileSheet } from './ProfileSheet';
 
-/** Shows the player's avatar and name, and opens the sheet that edits them. */
+/** Shows the player's avatar, name and tier, and opens the sheet that edits the profile. */
 export function ProfileButton(): ReactNode {
   const { t } = useTranslation();
   const { displayName, avatarId } = useSnapshot(profile);
+  const { tier } = useTierStatus();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <>
       <Touchable
         accessibilityLabel={t('profile.editLabel', { name: displayName })}
+        accessibilityHint={t('progress.tier', { tier })}
         onPress={() => setIsEditing(true)}
         style={styles.button}
       >
@@ -26,12 +29,7 @@ export function ProfileButton(): ReactNode {
           <Text variant="heading" numberOfLines={1}>
             {displayName}
           </Text>
-          <View style={styles.hint}>
-            <Text variant="caption" color="textMuted">
-              {t('profile.edit')}
-            </Text>
-            <Pencil size={12} color={colors.textMuted} />
-          </View>
+          <TierLine />
         </View>
       </Touchable>
       {isEditing && <ProfileSheet onClose={() => setIsEditing(false)} />}
@@ -42,5 +40,4 @@ export function ProfileButton(): ReactNode {
 const styles = StyleSheet.create({
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flexShrink: 1 },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -19,12 +19,11 @@ import {
 } from '../../ui';
 import { VerifyShuffleScreen } from '../fairness/VerifyShuffleScreen';
 import { PlayerSheet } from '../friends/PlayerSheet';
-import { PlayerTiles } from '../friends/PlayerTiles';
 import { ScoreSheet, type TableSession } from '../table';
 import { useBackHandler } from '../table/useBackHandler';
 import { getOutcome, isVictory } from './matchOutcome';
 import { ResultHero } from './ResultHero';
-import { StandingTiles } from './StandingTiles';
+import { ResultTiles } from './ResultTiles';
 
 const VICTORY_GLOW = ['#3F3C1C', '#1D2518', colors.background];
 const NEUTRAL_GLOW = ['#1C4535', '#12281F', colors.background];
@@ -34,13 +33,18 @@ const MAX_ROWS_HEIGHTS = { compact: 102, phone: 160, tablet: 360 };
 
 interface ResultScreenProps {
   session: TableSession;
+  /** The id under which the match earns XP. Omit for a match that earns none. */
+  matchId?: string;
   durationMs?: number;
   /** The primary action, which differs between solo and online play. */
   rematchAction: ReactNode;
+  /** Shown under the score sheet. */
+  panel?: ReactNode;
 }
 
 /** The End of game screen. */
-export function ResultScreen({ session, durationMs, rematchAction }: ResultScreenProps): ReactNode {
+export function ResultScreen(props: ResultScreenProps): ReactNode {
+  const { session, matchId, durationMs, rematchAction, panel } = props;
   const { t } = useTranslation();
   const layout = useWindowLayout();
   const isLandscape = layout.width > layout.height;
@@ -49,8 +53,7 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
   const [isVerifying, setIsVerifying] = useState(false);
   const [selectedPlayer, setSelectedPlayer] = useState<Player | null>(null);
   const { view } = session.getUpdate();
-  const outcome = getOutcome(view);
-  const hasWon = isVictory(outcome);
+  const hasWon = isVictory(getOutcome(view));
 
   useEffect(() => {
     if (!hasWon) return;
@@ -68,14 +71,12 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
   }
 
   const tiles = (
-    <>
-      <PlayerTiles
-        players={session.online?.listOtherPlayers() ?? []}
-        view={view}
-        onSelect={setSelectedPlayer}
-      />
-      {outcome !== 'abandoned' && outcome !== 'draw' && <StandingTiles view={view} />}
-    </>
+    <ResultTiles
+      view={view}
+      matchId={matchId}
+      otherPlayers={session.online?.listOtherPlayers() ?? []}
+      onSelectPlayer={setSelectedPlayer}
+    />
   );
   return (
     <>
@@ -100,6 +101,7 @@ export function ResultScreen({ session, durationMs, rematchAction }: ResultScree
                 maxRowsHeight={MAX_ROWS_HEIGHTS[getSizeClass(layout)]}
               />
             </Panel>
+            {panel}
             {!isLandscape && tiles}
           </>
         }

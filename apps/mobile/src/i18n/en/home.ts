@@ -16,9 +16,4 @@ export const home = {
     solo: 'Your solo match is saved',
   },
   shelf: { title: 'Pick a game', seeAll: 'See all' },
-  fairPlay: {
-    overline: 'Fair play',
-    title: 'Every shuffle is sealed',
-    message: 'Check the deal yourself after any match.',
-  },
 } as const;

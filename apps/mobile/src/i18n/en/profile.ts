@@ -1,7 +1,6 @@
 export const profile = {
   title: 'Name and avatar',
   subtitle: 'This is how other players see you',
-  edit: 'Edit profile',
   editLabel: '{{name}}, edit profile',
   name: 'Name',
   avatar: 'Avatar',

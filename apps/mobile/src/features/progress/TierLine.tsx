@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, Text } from '../../ui';
+import { ProgressBar } from './ProgressBar';
+import { useTierStatus } from './useTierStatus';
+
+/** The tier and its bar, under the player's name on Home. */
+export function TierLine(): ReactNode {
+  const { t } = useTranslation();
+  const { tier, fraction } = useTierStatus();
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="textMuted">
+        {t('progress.tier', { tier })}
+      </Text>
+      <ProgressBar key={tier} fraction={fraction} style={styles.bar} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { width: 96, flexShrink: 1 },
+});
