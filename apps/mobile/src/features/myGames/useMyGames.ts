@@ -47,7 +47,7 @@ function showRefusalToast({ content }: UnsentDraft): void {
   });
 }
 
-const MY_GAMES_QUERY_KEY = ['ownGames'];
+export const MY_GAMES_QUERY_KEY = ['ownGames'];
 
 async function runSync(api: ApiClient, signal: AbortSignal): Promise<null> {
   await syncMyGames(api, { signal, onRefusal: showRefusalToast });

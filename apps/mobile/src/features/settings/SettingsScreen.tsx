@@ -10,6 +10,9 @@ import { settings, updateSettings } from '../../state';
 import { ChoicePanel, Columns, ListRow, Panel, Screen, ScreenHeader } from '../../ui';
 import { AccountPanel } from '../account/AccountPanel';
 import { DeletionRow } from '../account/DeletionRow';
+import { HistoryRow } from '../history/HistoryRow';
+import { ModerationPanel } from '../moderation/ModeratorGate';
+import { BotSpeedChoice } from './BotSpeedChoice';
 import { CardSettings } from './CardSettings';
 import { FeedbackToggles } from './FeedbackToggles';
 
@@ -23,6 +26,7 @@ export function SettingsScreen(): ReactNode {
         left={
           <>
             <AccountPanel />
+            <ModerationPanel />
             <CardSettings />
           </>
         }
@@ -31,6 +35,7 @@ export function SettingsScreen(): ReactNode {
             <Panel title={t('settings.feedback')}>
               <FeedbackToggles />
             </Panel>
+            <BotSpeedChoice />
             <ChoicePanel
               title={t('settings.reducedMotion.label')}
               description={t('settings.reducedMotion.description')}
@@ -42,6 +47,7 @@ export function SettingsScreen(): ReactNode {
               onChange={(reducedMotion) => updateSettings({ reducedMotion })}
             />
             <Panel>
+              <HistoryRow />
               <ListRow
                 icon={Ban}
                 label={t('friends.blocked.title')}

@@ -11,6 +11,8 @@ import { account } from './account';
 import { cards } from './cards';
 import { collection } from './collection';
 import { common } from './common';
+import { community } from './community';
+import { moderation } from './moderation';
 import { customRules } from './customRules';
 import { games } from './games';
 import { messages } from './messages';
@@ -33,6 +35,8 @@ export const en = {
   cards,
   collection,
   common,
+  community,
+  moderation,
   customRules,
   games,
   messages,
