@@ -20,6 +20,7 @@ import {
   spacing,
   Text,
 } from '../../ui';
+import { LegalLinks } from '../shop/LegalLinks';
 
 const LOGO_CARDS = ['JC', 'QD', 'KS', 'AH'];
 
@@ -70,6 +71,7 @@ export function AboutScreen(): ReactNode {
           </Panel>
         }
       />
+      <LegalLinks />
     </Screen>
   );
 }

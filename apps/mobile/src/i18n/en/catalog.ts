@@ -10,7 +10,6 @@ export const catalog = {
     tricks: 'Tricks',
     quick: 'Quick',
   },
-  tiers: { free: 'Free', premium: 'Premium' },
   playerRange: '{{range}} players',
   duration: 'About {{minutes, number}} min',
   tileLabel: '{{name}}, {{range}} players, {{tier}}',
