@@ -12,6 +12,7 @@ import type { Drop } from '../state/tableInput';
 import type { TableState } from '../state/tableState';
 import { useMessageContext } from '../text/MessageText';
 import { CardSprite } from './CardSprite';
+import { useCardPlayers } from './cardPlayers';
 import type { Release } from './useCardDrag';
 
 const NEUTRAL_BACK_ID = 'green';
@@ -55,6 +56,8 @@ export function CardLayer({ sprites, layout, notice, controller }: CardLayerProp
   const isReduced = useReducedMotion();
   const motion = useMemo(() => ({ paceScale, isReduced }), [paceScale, isReduced]);
 
+  const cardPlayers = useCardPlayers(sprites);
+
   // The handler reads the layout through a ref, so that a new layout does not render every card.
   const layoutRef = useRef(layout);
   useEffect(() => {
@@ -75,6 +78,7 @@ export function CardLayer({ sprites, layout, notice, controller }: CardLayerProp
       baseWidth={layout.regions.maxCardWidth}
       deckStyle={game.catalog.deckStyle}
       backId={players[sprite.ownerIndex ?? -1]?.backId ?? NEUTRAL_BACK_ID}
+      faceId={players[cardPlayers[sprite.card] ?? -1]?.faceId}
       motion={motion}
       shakeId={notice?.card === sprite.key ? notice.id : null}
       onTap={controller.tapCard}

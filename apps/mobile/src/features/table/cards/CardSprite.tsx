@@ -1,5 +1,5 @@
 import { HIDDEN_CARD, type Card, type DeckStyle } from '@card-table/engine';
-import type { CardBackId } from '@card-table/protocol';
+import type { CardBackId, CardFaceId } from '@card-table/protocol';
 import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +31,7 @@ interface CardSpriteProps {
   baseWidth: number;
   deckStyle: DeckStyle;
   backId: CardBackId;
+  faceId: CardFaceId | undefined;
   motion: Motion;
   shakeId: number | null;
   onTap: (card: Card) => void;
@@ -38,7 +39,7 @@ interface CardSpriteProps {
 }
 
 function CardSpriteView(props: CardSpriteProps): ReactNode {
-  const { sprite, baseWidth, deckStyle, motion, shakeId, onRelease } = props;
+  const { sprite, baseWidth, deckStyle, faceId, motion, shakeId, onRelease } = props;
   const { card, hand, isHighlighted, isDimmed } = sprite;
   const { t } = useTranslation();
   const { width, height } = getCardSize(baseWidth);
@@ -80,8 +81,16 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
             if (isInHand && !drag.hasDragged.get()) props.onTap(card);
           }}
         >
-          <PlayingCard card={card} width={baseWidth} deckStyle={deckStyle} backId={props.backId} />
-          {isDimmed && <View style={[styles.dim, corners]} />}
+          <PlayingCard
+            card={card}
+            width={baseWidth}
+            deckStyle={deckStyle}
+            backId={props.backId}
+            faceId={faceId}
+          />
+          {isDimmed && (
+            <View style={[styles.dim, faceId === 'midnight' && styles.darkPaperDim, corners]} />
+          )}
           {hand?.isMarked && <View style={styles.mark} />}
           {isHighlighted && <View style={[styles.outline, corners]} />}
           {hand && hand.pileSize > 1 && (
@@ -100,6 +109,7 @@ const styles = StyleSheet.create({
   sprite: { position: 'absolute' },
   inert: { pointerEvents: 'none' },
   dim: { ...StyleSheet.absoluteFill, backgroundColor: 'rgba(12, 24, 21, 0.3)' },
+  darkPaperDim: { backgroundColor: 'rgba(6, 8, 16, 0.52)' },
   mark: {
     position: 'absolute',
     left: '9%',

@@ -29,6 +29,8 @@ export interface Sprite {
   isDimmed: boolean;
   /** The seat whose card back it shows; null for the neutral back. */
   ownerIndex: number | null;
+  /** The zone that the card leaves in this frame, if it moves. */
+  sourceZoneId: ZoneId | null;
   /** Set for a card of the viewer's hand. */
   hand: { isMarked: boolean; pileSize: number } | null;
 }
@@ -85,6 +87,7 @@ function createSlotSprite(input: SpriteInput, slot: CardSlot): Sprite {
     isHighlighted: isOutlined ?? false,
     isDimmed: slot.isDimmed ?? false,
     ownerIndex: getZoneOwner(slot.zoneId),
+    sourceZoneId: arrival?.from ?? null,
     hand: null,
   };
 }

@@ -1,0 +1,82 @@
+import { isCosmeticOwned, type Cosmetic } from '@card-table/progression';
+import Check from 'lucide-react-native/icons/check';
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { equipCosmetics } from '../../state/collection';
+import { Button, Sheet, Text } from '../../ui';
+import { openShop } from '../shop/shopNavigation';
+import { getCosmeticStatus, type CosmeticStatus } from './cosmeticStatus';
+import { getCosmeticName } from './cosmeticText';
+import { LargePreview } from './LargePreview';
+import { SourcePanel } from './SourcePanel';
+import { useCosmeticAccess, useDesigns } from './useEquipped';
+
+interface CosmeticSheetProps {
+  cosmetic: Cosmetic;
+  onClose: () => void;
+}
+
+function ActionButton({
+  cosmetic: { type, designId },
+  status,
+  onClose,
+}: CosmeticSheetProps & { status: CosmeticStatus }): ReactNode {
+  const { t } = useTranslation();
+  const closeThen = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+
+  if (status === 'locked') {
+    return (
+      <Button icon={Crown} label={t('collection.unlock')} onPress={closeThen(() => openShop())} />
+    );
+  }
+  if (status !== 'equipped') {
+    const equip = closeThen(() => equipCosmetics({ [type]: designId }));
+    return <Button label={t('collection.equip')} onPress={equip} />;
+  }
+  if (type === 'mat') {
+    const unequip = closeThen(() => equipCosmetics({ mat: null }));
+    return <Button variant="secondary" label={t('collection.unequip')} onPress={unequip} />;
+  }
+  return (
+    <Button
+      variant="secondary"
+      icon={Check}
+      iconColor="success"
+      label={t('collection.statuses.equipped')}
+      onPress={onClose}
+    />
+  );
+}
+
+export function CosmeticSheet({ cosmetic, onClose }: CosmeticSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const access = useCosmeticAccess();
+  const status = getCosmeticStatus(cosmetic, useDesigns(), access);
+  const isOwned = isCosmeticOwned(cosmetic, access.earnedIds);
+
+  return (
+    <Sheet
+      isVisible
+      title={getCosmeticName(t, cosmetic)}
+      subtitle={t('collection.subtitle', {
+        type: t(`collection.type.${cosmetic.type}`),
+        rarity: t(`collection.rarities.${cosmetic.rarity}`),
+      })}
+      onClose={onClose}
+      footer={<ActionButton cosmetic={cosmetic} status={status} onClose={onClose} />}
+    >
+      <LargePreview cosmetic={cosmetic} />
+      <SourcePanel source={cosmetic.source} isOwned={isOwned} />
+      {access.hasPass && !isOwned && (
+        <Text variant="caption" color="accent" align="center">
+          {t('collection.passOnly')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
