@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { Text } from './Text';
 import { colors, fonts, MAX_FONT_SCALE, radii, sizes, spacing } from './tokens';
@@ -13,6 +13,20 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   icon?: LucideIcon;
   /** Rendered inside the field, after the text. */
   accessory?: ReactNode;
+  /** Makes the field multiline, and at least this many lines high. */
+  lineCount?: number;
+}
+
+const LINE_HEIGHT = 22;
+
+function getMultilineStyle(lineCount: number): TextStyle {
+  return {
+    minHeight: lineCount * LINE_HEIGHT + 2 * spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    paddingRight: spacing.md,
+    textAlignVertical: 'top',
+  };
 }
 
 export function TextField({
@@ -21,6 +35,7 @@ export function TextField({
   errorMessage,
   icon: Icon,
   accessory,
+  lineCount,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -48,7 +63,8 @@ export function TextField({
           onBlur={() => {
             setIsFocused(false);
           }}
-          style={styles.input}
+          multiline={lineCount !== undefined}
+          style={[styles.input, lineCount !== undefined && getMultilineStyle(lineCount)]}
           {...inputProps}
         />
         {accessory}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { MyGamesScreen } from '../features/myGames/MyGamesScreen';
+
+export default function MyGamesRoute(): ReactNode {
+  return <MyGamesScreen />;
+}

@@ -1,0 +1,152 @@
+import { getRank, getSuit, type Card, type Game, type Rank, type Suit } from '@card-table/engine';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, Mat, radii, sizes, spacing, SuitSymbol, Text, Touchable } from '../../../ui';
+import { getCardOfRank, getGroupName, getRankIndex, isSuitedRank } from '../../game/cardLabels';
+import { TableauCard } from './TableauCard';
+
+const MAX_CARD_WIDTH = 72;
+const UNSUITED_CARD_WIDTH = 52;
+const COLUMN_GAP = 6;
+/** Stands in until the first layout. */
+const TYPICAL_WIDTH = 320;
+
+interface CardTableauProps {
+  game: Game;
+  /** From the top row down. Ranks without suits follow as single cards. */
+  ranks: Rank[];
+  suits: readonly Suit[];
+  deckCards: Card[];
+  /** A `checkbox` takes cards in and out of the deck. A `button` exists only for a card in it. */
+  role: 'checkbox' | 'button';
+  getLabel: (card: Card) => string;
+  getBadge?: (card: Card) => string | undefined;
+  onPressCard: (card: Card) => void;
+  onPressRank?: (rank: Rank) => void;
+  onPressSuit?: (suit: Suit) => void;
+}
+
+/** The deck laid out as in a game of patience: a column for each suit, and a row for each rank. */
+export function CardTableau(props: CardTableauProps): ReactNode {
+  const { game, ranks, suits, deckCards, role, onPressRank, onPressSuit } = props;
+  const { t } = useTranslation();
+  const { deckStyle, mat } = game.catalog;
+  const [width, setWidth] = useState(TYPICAL_WIDTH);
+  const fittingWidth = (width - sizes.touchTarget) / suits.length - COLUMN_GAP;
+  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.floor(fittingWidth));
+  const suitedRanks = ranks.filter(isSuitedRank);
+  const unsuitedRanks = ranks.filter((rank) => !isSuitedRank(rank));
+
+  function renderCard(card: Card, size: number, isCovered: boolean): ReactNode {
+    const isInDeck = deckCards.includes(card);
+    return (
+      <Touchable
+        key={card}
+        role={role}
+        aria-checked={role === 'checkbox' ? isInDeck : undefined}
+        accessibilityLabel={props.getLabel(card)}
+        disabled={role === 'button' && !isInDeck}
+        onPress={() => props.onPressCard(card)}
+        style={isCovered && styles.coveredCard}
+      >
+        <TableauCard
+          card={card}
+          width={size}
+          deckStyle={deckStyle}
+          isInDeck={isInDeck}
+          badge={props.getBadge?.(card)}
+        />
+      </Touchable>
+    );
+  }
+
+  function renderHeader(
+    key: Rank | Suit,
+    size: number,
+    label: ReactNode,
+    onPress?: () => void,
+  ): ReactNode {
+    const isInDeck = deckCards.some((card) => getRank(card) === key || getSuit(card) === key);
+    return (
+      <Touchable
+        key={key}
+        role={role}
+        aria-checked={role === 'checkbox' ? isInDeck : undefined}
+        accessibilityLabel={t('editor.deck.allOf', { cards: getGroupName(t, key, deckStyle) })}
+        disabled={!onPress}
+        onPress={onPress}
+        style={[styles.header, { width: size }]}
+      >
+        <View
+          aria-hidden
+          style={[styles.pill, onPress && styles.pressable, !isInDeck && styles.out]}
+        >
+          {label}
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Mat matId={mat} style={styles.mat}>
+      <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.rows}>
+        <View style={[styles.row, styles.suitRow]}>
+          {suits.map((suit) => {
+            const symbol = <SuitSymbol suit={suit} size={20} deckStyle={deckStyle} isOnDark />;
+            return renderHeader(suit, cardWidth, symbol, onPressSuit && (() => onPressSuit(suit)));
+          })}
+        </View>
+        {suitedRanks.map((rank, index) => {
+          const label = <Text variant="bodyStrong">{getRankIndex(t, rank, deckStyle)}</Text>;
+          const isCovered = index < suitedRanks.length - 1;
+          return (
+            <View key={rank} style={styles.row}>
+              {renderHeader(
+                rank,
+                sizes.touchTarget,
+                label,
+                onPressRank && (() => onPressRank(rank)),
+              )}
+              {suits.map((suit) => renderCard(rank + suit, cardWidth, isCovered))}
+            </View>
+          );
+        })}
+      </View>
+      {unsuitedRanks.length > 0 && (
+        <View style={styles.unsuitedCards}>
+          {unsuitedRanks.map((rank) =>
+            renderCard(getCardOfRank(rank, 'S'), UNSUITED_CARD_WIDTH, false),
+          )}
+        </View>
+      )}
+    </Mat>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The mat reaches into the panel's padding, so that a small phone's cards stay wide enough to tap.
+  mat: {
+    marginHorizontal: -spacing.sm,
+    marginBottom: -spacing.sm,
+    padding: spacing.sm,
+    paddingBottom: spacing.lg,
+    gap: spacing.lg,
+    borderRadius: radii.control,
+  },
+  rows: { alignItems: 'center' },
+  row: { flexDirection: 'row', gap: COLUMN_GAP },
+  suitRow: { paddingLeft: sizes.touchTarget + COLUMN_GAP, marginBottom: spacing.xs },
+  coveredCard: { height: sizes.touchTarget },
+  header: { height: sizes.touchTarget, padding: spacing.xs },
+  pill: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  pressable: { backgroundColor: colors.tintDark },
+  out: { opacity: 0.45 },
+  unsuitedCards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: COLUMN_GAP,
+  },
+});

@@ -1,0 +1,96 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, fonts, IconButton, MAX_FONT_SCALE, radii, sizes } from '../../../ui';
+import { formatNumber } from '../../table/text/formatMessage';
+import { parseNumber } from './parseNumber';
+
+const MAX_INPUT_LENGTH = 6;
+/** On iOS, only this keyboard has a minus sign. */
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  /** The buttons stay within these bounds. A typed number is passed on, for the rules to judge. */
+  bounds: { min: number; max: number; step?: number };
+  onChange: (value: number) => void;
+}
+
+/** A number that the player steps through or types. */
+export function Stepper({ label, value, bounds, onChange }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const { min, max, step = 1 } = bounds;
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const isPlainInteger = min >= 0 && Number.isInteger(step);
+
+  function changeText(text: string): void {
+    setTypedText(text);
+    const typedValue = parseNumber(text);
+    if (typedValue !== null) onChange(typedValue);
+  }
+
+  function stepTo(nextValue: number): void {
+    setTypedText(null);
+    onChange(Math.min(max, Math.max(min, nextValue)));
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        accessibilityLabel={t('editor.decrease', { setting: label })}
+        disabled={value <= min}
+        onPress={() => stepTo((Math.ceil(value / step) - 1) * step)}
+        style={value <= min && styles.disabled}
+      />
+      <TextInput
+        accessibilityLabel={label}
+        value={typedText ?? formatNumber(value)}
+        keyboardType={isPlainInteger ? 'number-pad' : SIGNED_KEYBOARD}
+        keyboardAppearance="dark"
+        returnKeyType="done"
+        disableFullscreenUI
+        selectTextOnFocus
+        maxLength={MAX_INPUT_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        selectionColor={colors.accent}
+        onChangeText={changeText}
+        onBlur={() => setTypedText(null)}
+        style={[styles.input, max > MAX_NARROW_VALUE && styles.wideInput]}
+      />
+      <IconButton
+        icon={Plus}
+        accessibilityLabel={t('editor.increase', { setting: label })}
+        disabled={value >= max}
+        onPress={() => stepTo((Math.floor(value / step) + 1) * step)}
+        style={value >= max && styles.disabled}
+      />
+    </View>
+  );
+}
+
+const MAX_NARROW_VALUE = 40;
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+  input: {
+    width: 52,
+    height: sizes.touchTarget,
+    padding: 0,
+    color: colors.textPrimary,
+    fontFamily: fonts.extraBold,
+    fontSize: 19,
+    textAlign: 'center',
+  },
+  wideInput: { width: 76 },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,36 @@
+import type { CustomRulesError, CustomRulesField } from '@card-table/engine';
+import { validateGameText, type GameText } from '@card-table/protocol';
+import type { TFunction } from 'i18next';
+
+import { FIELD_STEP_IDS, type StepId } from './editorSteps';
+
+export type EditorField = CustomRulesField | keyof GameText;
+
+/** Something that blocks saving. */
+export interface Problem {
+  field: EditorField;
+  stepId: StepId;
+  message: string;
+}
+
+export function formatRulesError(t: TFunction, { code, params }: CustomRulesError): string {
+  return t(`customRules.errors.${code}`, { count: params.count, replace: params });
+}
+
+export function listProblems(
+  t: TFunction,
+  rulesErrors: CustomRulesError[],
+  text: GameText,
+): Problem[] {
+  const rulesProblems = rulesErrors.map((error) => ({
+    field: error.field,
+    stepId: FIELD_STEP_IDS[error.field],
+    message: formatRulesError(t, error),
+  }));
+  const textProblems = validateGameText(text).map(({ field, problem, limit }) => ({
+    field,
+    stepId: 'text' as const,
+    message: t(`editor.text.errors.${problem}`, { limit }),
+  }));
+  return [...rulesProblems, ...textProblems];
+}

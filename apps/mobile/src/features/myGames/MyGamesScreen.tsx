@@ -1,0 +1,119 @@
+import { createRange } from '@card-table/engine';
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorCode, getErrorMessage } from '../../api';
+import {
+  Button,
+  Columns,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  spacing,
+  useWindowLayout,
+} from '../../ui';
+import { GamePickerSheet } from '../catalog/GamePickerSheet';
+import { listMyGames, type MyGame } from './myGame';
+import { MyGameCard } from './MyGameCard';
+import { StatusNote } from './StatusNote';
+import { useLibrary, useMyGamesSync, useWorkingCopies } from './useMyGames';
+
+const SKELETON_COUNT = 3;
+const SKELETON_HEIGHT = 156;
+
+function ListSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      accessibilityLabel={t('common.loading')}
+      style={styles.list}
+    >
+      {createRange(SKELETON_COUNT).map((index) => (
+        <Skeleton key={index} height={SKELETON_HEIGHT} />
+      ))}
+    </View>
+  );
+}
+
+function GameCards({ games, isOffline }: { games: MyGame[]; isOffline: boolean }): ReactNode {
+  const { isWide } = useWindowLayout();
+  const cards = games.map((myGame) => (
+    <MyGameCard key={myGame.id} myGame={myGame} isOffline={isOffline} />
+  ));
+  if (!isWide) return cards;
+  return (
+    <Columns
+      left={cards.filter((_card, index) => index % 2 === 0)}
+      right={cards.filter((_card, index) => index % 2 === 1)}
+    />
+  );
+}
+
+function GameList(): ReactNode {
+  const { t } = useTranslation();
+  const library = useLibrary();
+  const games = listMyGames(library, useWorkingCopies());
+  const { error, refetch } = useMyGamesSync();
+  const retry = { label: t('common.retry'), onPress: () => void refetch() };
+
+  if (games.length > 0) {
+    return (
+      <>
+        {error && <StatusNote icon={CloudOff} isProblem text={t('myGames.stale')} action={retry} />}
+        <GameCards games={games} isOffline={error !== null} />
+      </>
+    );
+  }
+  if (library.serverGames !== null) {
+    return (
+      <EmptyState
+        illustration="table"
+        title={t('myGames.empty.title')}
+        message={t('myGames.empty.message')}
+      />
+    );
+  }
+  if (!error) return <ListSkeleton />;
+  return (
+    <EmptyState
+      illustration={getErrorCode(error) === 'offline' ? 'offline' : 'error'}
+      title={t('myGames.loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ ...retry, variant: 'secondary' }}
+    />
+  );
+}
+
+export function MyGamesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [isPickingBase, setIsPickingBase] = useState(false);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('myGames.title')} />}
+      footer={
+        <Button label={t('myGames.newGame')} icon={Plus} onPress={() => setIsPickingBase(true)} />
+      }
+    >
+      <GameList />
+      <GamePickerSheet
+        isVisible={isPickingBase}
+        title={t('myGames.pickBase.title')}
+        subtitle={t('myGames.pickBase.subtitle')}
+        onSelect={(gameId) => router.navigate(`/editor?base=${gameId}`)}
+        onClose={() => setIsPickingBase(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+});
