@@ -1,4 +1,4 @@
-import type { CustomRules, LoggedMove } from '@card-table/engine';
+import { hashRules, type CustomRules, type LoggedMove } from '@card-table/engine';
 import type { GameText } from './customGameText';
 import type { Player } from './table';
 
@@ -19,6 +19,12 @@ export const HIDING_REPORTER_COUNT = 3;
 /** What an author edits. */
 export interface CustomGameContent extends GameText {
   rules: CustomRules;
+}
+
+export function isSameContent(first: CustomGameContent, second: CustomGameContent): boolean {
+  const serializeContent = ({ name, notes, tips, rules }: CustomGameContent): string =>
+    JSON.stringify([name, notes, tips, hashRules(rules)]);
+  return serializeContent(first) === serializeContent(second);
 }
 
 /** One version of a custom game, with everything that playing or showing it takes. */

@@ -12,6 +12,8 @@ export interface Invite {
   sender: Player;
   tableCode: string;
   gameId: string;
+  /** For a custom game, whose base `gameId` then is. */
+  customGameName?: string;
   status: InviteStatus;
   isRead: boolean;
   /** ISO 8601. */
@@ -42,6 +44,9 @@ export interface PushTokenRequest {
   token: string;
 }
 
-export interface InviteEvent extends Pick<Invite, 'sender' | 'tableCode' | 'gameId'> {
+export interface InviteEvent extends Pick<
+  Invite,
+  'sender' | 'tableCode' | 'gameId' | 'customGameName'
+> {
   type: 'invite';
 }

@@ -13,6 +13,7 @@ import {
   type Session,
 } from '../auth/sessionRepository';
 import type { SessionService } from '../auth/SessionService';
+import { removeAuthor, replaceAuthorAtTables } from '../customGames/authorship';
 import type { Database } from '../database/schema';
 import { listFriendships } from '../friends/friendshipRepository';
 import { publishFriendsChanged } from '../friends/publishFriendsChanged';
@@ -22,7 +23,7 @@ import { removeMember } from '../tables/seating';
 import { findActiveTable } from '../tables/tableQueries';
 import type { TableStore, TableTransaction } from '../tables/TableStore';
 import { generateGuestProfile } from '../users/profile';
-import { insertGuest, markPlayerSeen } from '../users/userRepository';
+import { getPlayer, insertGuest, markPlayerSeen } from '../users/userRepository';
 import {
   deleteUserRow,
   findUserId,
@@ -30,6 +31,7 @@ import {
   updateLanguage,
   upgradeGuest,
 } from './accountRepository';
+import type { DeletionOptions } from './accountSchemas';
 import type { EmailCodeService } from './EmailCodeService';
 import { mergeGuest } from './mergeGuest';
 
@@ -74,17 +76,23 @@ export class AccountService {
     );
   }
 
-  deleteUser(userId: string): Promise<void> {
-    return this.tables.runTransaction(userId, (transaction) => this.eraseUser(userId, transaction));
+  deleteUser(userId: string, options: DeletionOptions): Promise<void> {
+    return this.tables.runTransaction(userId, (transaction) =>
+      this.eraseUser(userId, options, transaction),
+    );
   }
 
   /** Returns false when the code is right but `email` has no account. */
-  async deleteAccountByCode(email: string, code: string): Promise<boolean> {
+  async deleteAccountByCode(
+    email: string,
+    code: string,
+    options: DeletionOptions,
+  ): Promise<boolean> {
     const checkedCode = await this.emailCodes.checkCode({ email, purpose: 'deletion' }, code);
     return this.tables.runTransaction(null, async (transaction) => {
       await this.emailCodes.consumeCode(transaction.database, checkedCode);
       const userId = await findUserId(transaction.database, 'email', email);
-      if (userId !== undefined) await this.eraseUser(userId, transaction);
+      if (userId !== undefined) await this.eraseUser(userId, options, transaction);
       return userId !== undefined;
     });
   }
@@ -116,7 +124,9 @@ export class AccountService {
     const { database, now } = transaction;
     const accountId = await findUserId(database, 'email', email);
     if (accountId !== undefined) {
-      if (guestId !== undefined) await mergeGuest(guestId, accountId, transaction);
+      if (guestId === undefined) return accountId;
+      await replaceAuthorAtTables(database, guestId, await getPlayer(database, accountId));
+      await mergeGuest(guestId, accountId, transaction);
       return accountId;
     }
     const userId = guestId ?? (await insertGuest(database, generateGuestProfile(), now)).id;
@@ -124,9 +134,14 @@ export class AccountService {
     return userId;
   }
 
-  private async eraseUser(userId: string, transaction: TableTransaction): Promise<void> {
+  private async eraseUser(
+    userId: string,
+    options: DeletionOptions,
+    transaction: TableTransaction,
+  ): Promise<void> {
     const { database, now } = transaction;
     await markPlayerSeen(database, userId, now);
+    await removeAuthor(database, userId, options.removePublishedGames);
     const activeTable = await findActiveTable(database, userId);
     const table = activeTable && (await transaction.lockTable(activeTable.id));
     if (table) await removeMember(table, userId, transaction);

@@ -1,3 +1,4 @@
+import { BOT_SPEEDS } from '@card-table/engine';
 import {
   LANGUAGES,
   parseEmail,
@@ -29,10 +30,20 @@ export const verifyCodeSchema = Joi.object<VerifyCodeRequest>({
   deviceId: randomValueSchema,
 });
 
+export interface DeletionOptions {
+  /** Otherwise the user's published games stay in the catalog, without an author. */
+  removePublishedGames: boolean;
+}
+
+export const deletionOptionsSchema = Joi.object<DeletionOptions>({
+  removePublishedGames: Joi.boolean().default(false),
+});
+
 export const settingsSchema = Joi.object<Settings, true>({
   sounds: Joi.boolean(),
   vibration: Joi.boolean(),
   fourColorDeck: Joi.boolean(),
   latinSuits: Joi.boolean(),
+  botSpeed: Joi.string().valid(...BOT_SPEEDS),
   reducedMotion: Joi.string().valid(...REDUCED_MOTION_MODES),
 });

@@ -9,6 +9,8 @@ export const DELETION_CONFIRMATION_PATH = `${DELETION_PATH}/confirm`;
 
 const MINUTE_SECONDS = 60;
 
+export type FormFields = Partial<Record<string, string>>;
+
 function getErrorText({ detail: { code, params } }: ApiError): string {
   switch (code) {
     case 'codeIncorrect':
@@ -30,7 +32,7 @@ function renderError(error: ApiError | undefined): Html | null {
   return error ? html`<p class="error" role="alert">${getErrorText(error)}</p>` : null;
 }
 
-export function renderEmailForm(email: string, error?: ApiError): Html {
+export function renderEmailForm({ email = '' }: FormFields, error?: ApiError): Html {
   const form = html`<form id="deletion" method="post" action="${DELETION_PATH}">
     <label for="email">Your account’s email</label>
     <input
@@ -49,17 +51,29 @@ export function renderEmailForm(email: string, error?: ApiError): Html {
     <p class="note">You can also do this in the app’s Settings, even as a guest.</p>`;
   return renderPage(
     'Delete your account',
-    'This erases your email, profile, friends and online match history at once, and cannot be undone.',
+    'This erases your email, profile, friends, game drafts and online match history at once, and cannot be undone.',
     form,
     actions,
   );
 }
 
-export function renderCodeForm(email: string, error?: ApiError): Html {
+export function renderCodeForm(
+  { email = '', removePublishedGames }: FormFields,
+  error?: ApiError,
+): Html {
   const form = html`<form id="deletion" method="post" action="${DELETION_CONFIRMATION_PATH}">
     <input type="hidden" name="email" value="${email}" />
     <label for="code">Six-digit code</label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
+    <label class="option">
+      <input
+        type="checkbox"
+        name="removePublishedGames"
+        value="true"
+        ${removePublishedGames ? 'checked' : ''}
+      />
+      Also remove the games I published. Otherwise they stay up without my name.
+    </label>
     ${renderError(error)}
   </form>`;
   const actions = html`<button class="button danger" form="deletion">Delete for good</button>

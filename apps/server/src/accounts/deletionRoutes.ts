@@ -7,21 +7,20 @@ import type { HttpEnvironment } from '../http/environment';
 import { validateInput } from '../http/validation';
 import type { Html } from '../links/landingPage';
 import { pageHeaders } from '../links/linkRoutes';
-import { emailCodeSchema, verifyCodeSchema } from './accountSchemas';
+import { deletionOptionsSchema, emailCodeSchema, verifyCodeSchema } from './accountSchemas';
 import {
   DELETION_CONFIRMATION_PATH,
   DELETION_PATH,
   renderCodeForm,
   renderDeletionResult,
   renderEmailForm,
+  type FormFields,
 } from './deletionPage';
-
-type FormFields = Record<string, string>;
 
 /** Responds with the page that `submitForm` returns, or with the form again and its error. */
 async function handleForm(
   context: Context,
-  renderForm: (email: string, error: ApiError) => Html,
+  renderForm: (fields: FormFields, error: ApiError) => Html,
   submitForm: (fields: FormFields) => Promise<Awaited<Html>>,
 ): Promise<Response> {
   const fields = Object.fromEntries(new URLSearchParams(await context.req.text()));
@@ -30,7 +29,7 @@ async function handleForm(
     return context.html(await submitForm(fields));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    return context.html(renderForm(fields.email ?? '', error), ERROR_STATUSES[error.detail.code]);
+    return context.html(renderForm(fields, error), ERROR_STATUSES[error.detail.code]);
   }
 }
 
@@ -38,7 +37,7 @@ export function createDeletionRoutes(components: Components): Hono<HttpEnvironme
   const { accounts, emailCodes, getClientAddress } = components;
   const routes = new Hono<HttpEnvironment>();
 
-  routes.get(DELETION_PATH, pageHeaders, (context) => context.html(renderEmailForm('')));
+  routes.get(DELETION_PATH, pageHeaders, (context) => context.html(renderEmailForm({})));
 
   routes.post(DELETION_PATH, pageHeaders, (context) =>
     handleForm(context, renderEmailForm, async (fields) => {
@@ -54,14 +53,15 @@ export function createDeletionRoutes(components: Components): Hono<HttpEnvironme
         language,
         getClientAddress(context),
       );
-      return renderCodeForm(email);
+      return renderCodeForm({ email });
     }),
   );
 
   routes.post(DELETION_CONFIRMATION_PATH, pageHeaders, (context) =>
-    handleForm(context, renderCodeForm, async (fields) => {
+    handleForm(context, renderCodeForm, async ({ removePublishedGames, ...fields }) => {
       const { email, code } = validateInput(verifyCodeSchema, fields);
-      return renderDeletionResult(await accounts.deleteAccountByCode(email, code));
+      const options = validateInput(deletionOptionsSchema, { removePublishedGames });
+      return renderDeletionResult(await accounts.deleteAccountByCode(email, code, options));
     }),
   );
 

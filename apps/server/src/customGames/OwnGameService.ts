@@ -1,5 +1,6 @@
-import { getGame, toCanonicalJson } from '@card-table/engine';
+import { getGame } from '@card-table/engine';
 import {
+  isSameContent,
   MAX_OWN_GAME_COUNT,
   MAX_PENDING_GAME_COUNT,
   type CustomGameContent,
@@ -40,12 +41,8 @@ export interface GameReference {
   gameId: string;
 }
 
-function serializeContent({ name, notes, tips, rules }: CustomGameContent): string {
-  return toCanonicalJson([name, notes, tips, rules]);
-}
-
 function hasContent(version: StoredVersion | undefined, content: CustomGameContent): boolean {
-  return version !== undefined && serializeContent(version.game) === serializeContent(content);
+  return version !== undefined && isSameContent(version.game, content);
 }
 
 function requireAuthor(stored: StoredGame, userId: string): StoredGame {

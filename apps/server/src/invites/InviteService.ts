@@ -19,7 +19,17 @@ import {
 
 function toInvite(invite: StoredInvite): Invite {
   const { id, sender, tableCode, gameId, status, isRead, sentAt } = invite;
-  return { id, sender, tableCode, gameId, status, isRead, sentAt: sentAt.toISOString() };
+  const customGameName = invite.customGameName ?? undefined;
+  return {
+    id,
+    sender,
+    tableCode,
+    gameId,
+    customGameName,
+    status,
+    isRead,
+    sentAt: sentAt.toISOString(),
+  };
 }
 
 export class InviteService {
@@ -45,7 +55,8 @@ export class InviteService {
     if (!(await upsertInvite(database, { senderId: userId, recipientId, tableId }, now))) return;
 
     const { code: tableCode, gameId } = table;
-    const event: InviteEvent = { type: 'invite', sender, tableCode, gameId };
+    const customGameName = table.customGame?.name;
+    const event: InviteEvent = { type: 'invite', sender, tableCode, gameId, customGameName };
     publishToUser(pubSub, recipientId, event);
     // The invite is already in the inbox, so a failed push does not fail the request.
     await this.sendPush(recipientId, event).catch((error: unknown) =>

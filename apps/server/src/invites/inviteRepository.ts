@@ -5,7 +5,8 @@ import type { Database } from '../database/schema';
 export const RESEND_INTERVAL_MS = 60_000;
 export const INVITE_RETENTION_MS = 7 * 24 * 3_600_000;
 
-export interface StoredInvite extends Omit<Invite, 'sentAt'> {
+export interface StoredInvite extends Omit<Invite, 'sentAt' | 'customGameName'> {
+  customGameName: string | null;
   tableId: string;
   sentAt: Date;
 }
@@ -74,6 +75,7 @@ export function listInvites(
       'game_id as gameId',
       'is_read as isRead',
       'sent_at as sentAt',
+      sql<string | null>`custom_game->>'name'`.as('customGameName'),
       SENDER.as('sender'),
       INVITE_STATUS.as('status'),
     ])

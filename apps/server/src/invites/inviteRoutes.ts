@@ -13,6 +13,7 @@ import { requireAccount } from '../auth/requireAccount';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
 import { readBody, readId, uuidSchema } from '../http/validation';
+import { listNotices } from '../notices/noticeRepository';
 import { readCaller } from '../tables/readCaller';
 import { deleteInvite, markInvitesRead } from './inviteRepository';
 
@@ -42,8 +43,12 @@ export function createInviteRoutes({
   });
 
   routes.get('/inbox', async (context) => {
-    const inbox = await invites.listInbox(context.var.userId);
-    return context.json({ invites: inbox } satisfies InboxResponse);
+    const { userId } = context.var;
+    const [inbox, notices] = await Promise.all([
+      invites.listInbox(userId),
+      listNotices(database, userId),
+    ]);
+    return context.json({ invites: inbox, notices } satisfies InboxResponse);
   });
 
   routes.post('/inbox/read', async (context) => {

@@ -2,10 +2,11 @@ import type { ActiveTableResponse, UpdateProfileRequest } from '@card-table/prot
 import { Hono } from 'hono';
 import Joi from 'joi';
 import { loadUser, mergeSettings } from '../accounts/accountRepository';
-import { settingsSchema } from '../accounts/accountSchemas';
+import { deletionOptionsSchema, settingsSchema } from '../accounts/accountSchemas';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
-import { readBody } from '../http/validation';
+import { readBody, validateInput } from '../http/validation';
+import { requireNameNotRemoved } from '../moderation/removedNames';
 import { findActiveTable, findDisplayTable } from '../tables/tableQueries';
 import { profileSchemaKeys } from './profile';
 
@@ -26,13 +27,16 @@ export function createUserRoutes({
   routes.patch('/', async (context) => {
     const { userId } = context.var;
     const { settings, ...profileChanges } = await readBody(context, updateProfileSchema);
+    const { displayName } = profileChanges;
+    if (displayName !== undefined) await requireNameNotRemoved(database, userId, displayName);
     await membership.changeProfile(userId, profileChanges);
     if (settings) await mergeSettings(database, userId, settings);
     return context.json(await loadUser(database, userId));
   });
 
   routes.delete('/', async (context) => {
-    await accounts.deleteUser(context.var.userId);
+    const options = validateInput(deletionOptionsSchema, context.req.query());
+    await accounts.deleteUser(context.var.userId, options);
     return context.body(null, 204);
   });
 

@@ -1,14 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../api';
 import { useAccount } from '../../state';
 import { EndSessionRow } from './EndSessionRow';
+import { PublishedGamesToggle } from './PublishedGamesToggle';
 
 export function DeletionRow(): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
+  const [removesGames, setRemovesGames] = useState(false);
   const userKind = useAccount() ? 'account' : 'guest';
   const text = t(`account.deletion.${userKind}`, { returnObjects: true });
 
@@ -17,7 +19,9 @@ export function DeletionRow(): ReactNode {
       icon={Trash}
       isDestructive
       text={{ ...text, confirm: t('account.deletion.confirm') }}
-      sendRequest={api.account.deleteUser}
-    />
+      sendRequest={() => api.account.deleteUser(removesGames)}
+    >
+      <PublishedGamesToggle value={removesGames} onChange={setRemovesGames} />
+    </EndSessionRow>
   );
 }

@@ -10,11 +10,13 @@ interface EndSessionRowProps {
   text: { label: string; title: string; message: string; confirm: string; success: string };
   isDestructive?: boolean;
   sendRequest: () => Promise<void>;
+  /** Rendered in the dialog. */
+  children?: ReactNode;
 }
 
 /** Asks first, then sends a request after which the device is a new guest. */
 export function EndSessionRow(props: EndSessionRowProps): ReactNode {
-  const { icon, text, isDestructive, sendRequest } = props;
+  const { icon, text, isDestructive, sendRequest, children } = props;
   const queryClient = useQueryClient();
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, isPending } = useMutation({
@@ -45,7 +47,9 @@ export function EndSessionRow(props: EndSessionRowProps): ReactNode {
           isLoading={isPending}
           onConfirm={() => mutate()}
           onCancel={() => setIsConfirming(false)}
-        />
+        >
+          {children}
+        </ConfirmDialog>
       )}
     </>
   );

@@ -11,15 +11,16 @@ const BADGE_SIZE = 22;
 
 export function InboxButton(): ReactNode {
   const { t } = useTranslation();
-  const count = listUnreadIds(useInbox().data?.invites).length;
+  const inbox = useInbox().data;
+  const noticeCount = listUnreadIds(inbox?.notices).length;
+  const count = listUnreadIds(inbox?.invites).length + noticeCount;
+  const unreadKey = noticeCount > 0 ? 'community.notices.unreadLabel' : 'invites.inbox.unreadLabel';
 
   return (
     <View>
       <IconButton
         icon={Bell}
-        accessibilityLabel={
-          count > 0 ? t('invites.inbox.unreadLabel', { count }) : t('invites.inbox.title')
-        }
+        accessibilityLabel={count > 0 ? t(unreadKey, { count }) : t('invites.inbox.title')}
         onPress={() => router.navigate('/inbox')}
       />
       {count > 0 && (

@@ -5,6 +5,7 @@ import { useAccount } from '../../state';
 import { Screen, ScreenHeader, sizes } from '../../ui';
 import { SignInPrompt } from '../account/SignInPrompt';
 import { LoadError, PlayerListSkeleton, StaleBanner } from '../friends/ListStates';
+import { NoticeList } from '../notices/NoticeList';
 import { InviteList } from './InviteList';
 import { NotificationPrompt, NotificationsOffNotice } from './NotificationPrompt';
 import { useAcceptInvite } from './useAcceptInvite';
@@ -22,6 +23,7 @@ function Inbox(): ReactNode {
       {error && <StaleBanner onRetry={refresh} />}
       <InviteList
         invites={data.invites}
+        notices={data.notices ?? []}
         now={Math.max(dataUpdatedAt, errorUpdatedAt)}
         pendingTableCode={pendingTableCode}
         onJoin={acceptInvite}
@@ -29,6 +31,18 @@ function Inbox(): ReactNode {
       <NotificationPrompt />
       <NotificationsOffNotice />
     </>
+  );
+}
+
+function GuestInbox(): ReactNode {
+  const { t } = useTranslation();
+  const { data, dataUpdatedAt } = useInbox();
+  if (data?.notices?.length) return <NoticeList notices={data.notices} now={dataUpdatedAt} />;
+  return (
+    <SignInPrompt
+      title={t('invites.inbox.signIn.title')}
+      message={t('invites.inbox.signIn.message')}
+    />
   );
 }
 
@@ -41,14 +55,7 @@ export function InboxScreen(): ReactNode {
       maxContentWidth={sizes.columnWidth}
       header={<ScreenHeader title={t('invites.inbox.title')} />}
     >
-      {account ? (
-        <Inbox />
-      ) : (
-        <SignInPrompt
-          title={t('invites.inbox.signIn.title')}
-          message={t('invites.inbox.signIn.message')}
-        />
-      )}
+      {account ? <Inbox /> : <GuestInbox />}
     </Screen>
   );
 }

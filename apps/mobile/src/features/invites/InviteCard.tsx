@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Button, colors, Panel, sizes, spacing, Text } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
 import { formatAge, getInviteGameName } from './inviteText';
-import { useDeleteInvite } from './useInbox';
+import { useDeleteInboxItem } from './useInbox';
 
 const AVATAR_SIZE = sizes.touchTarget - spacing.sm;
 
@@ -22,9 +22,9 @@ interface InviteCardProps {
 /** An invite to a table that has a seat for the player. */
 export function InviteCard({ invite, now, isNew, isJoining, onJoin }: InviteCardProps): ReactNode {
   const { t } = useTranslation();
-  const { deleteInvite, isPending } = useDeleteInvite(invite.id);
+  const { deleteItem, isPending } = useDeleteInboxItem(invite.id);
   const game = findGame(invite.gameId);
-  const names = { name: invite.sender.displayName, game: getInviteGameName(invite.gameId) };
+  const names = { name: invite.sender.displayName, game: getInviteGameName(invite) };
 
   return (
     <Panel style={[styles.card, isNew && styles.newCard]}>
@@ -56,7 +56,7 @@ export function InviteCard({ invite, now, isNew, isJoining, onJoin }: InviteCard
           variant="secondary"
           size="small"
           isLoading={isPending}
-          onPress={deleteInvite}
+          onPress={deleteItem}
         />
         <Button
           label={t(invite.status === 'joined' ? 'invites.openTable' : 'invites.inbox.join')}

@@ -1,27 +1,36 @@
-import type { Invite } from '@card-table/protocol';
+import type { Invite, Notice } from '@card-table/protocol';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Panel } from '../../ui';
+import { NoticeList } from '../notices/NoticeList';
 import { InviteCard } from './InviteCard';
 import { isPastInvite, PastInviteRow } from './PastInviteRow';
 import { useMarkRead } from './useInbox';
 
 interface InviteListProps {
   invites: Invite[];
+  /** Rendered between the open invites and the past ones. */
+  notices: Notice[];
   now: number;
   pendingTableCode: string | null;
   onJoin: (tableCode: string) => void;
 }
 
-export function InviteList({ invites, now, pendingTableCode, onJoin }: InviteListProps): ReactNode {
+export function InviteList({
+  invites,
+  notices,
+  now,
+  pendingTableCode,
+  onJoin,
+}: InviteListProps): ReactNode {
   const { t } = useTranslation();
-  const newIds = useMarkRead(invites);
+  const newIds = useMarkRead('invites', invites);
   const currentInvites = invites.filter((invite) => !isPastInvite(invite));
   const pastInvites = invites.filter(isPastInvite);
 
-  if (invites.length === 0) {
+  if (invites.length === 0 && notices.length === 0) {
     return (
       <EmptyState
         illustration="table"
@@ -48,6 +57,7 @@ export function InviteList({ invites, now, pendingTableCode, onJoin }: InviteLis
           onJoin={() => onJoin(invite.tableCode)}
         />
       ))}
+      <NoticeList notices={notices} now={now} />
       {pastInvites.length > 0 && (
         <Panel title={t('invites.inbox.earlier')}>
           {pastInvites.map((invite) => (

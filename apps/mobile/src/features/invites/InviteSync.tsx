@@ -8,6 +8,7 @@ import { i18n } from '../../i18n';
 import { useServices } from '../../services';
 import { useAccount } from '../../state';
 import { showToast } from '../../ui';
+import { NoticeSync, openInbox } from '../notices/NoticeSync';
 import { getInviteGameName } from './inviteText';
 import { openInvite } from './useAcceptInvite';
 import { refreshInbox } from './useInbox';
@@ -15,7 +16,8 @@ import { usePushRegistration } from './usePush';
 
 const INVITE_TOAST_DURATION_MS = 10_000;
 
-const notificationSchema = z.object({ tableCode: z.string() });
+const inviteDataSchema = z.object({ tableCode: z.string() });
+const noticeDataSchema = z.object({ noticeId: z.string() });
 
 // A change of friends can hide invites.
 const REFRESH_MESSAGE_TYPES: ServerMessage['type'][] = [
@@ -24,8 +26,8 @@ const REFRESH_MESSAGE_TYPES: ServerMessage['type'][] = [
   'friends-changed',
 ];
 
-function showInviteToast({ sender, gameId, tableCode }: InviteEvent): void {
-  const game = getInviteGameName(gameId);
+function showInviteToast({ sender, tableCode, ...invite }: InviteEvent): void {
+  const game = getInviteGameName(invite);
   showToast({
     message: i18n.t('invites.received', { name: sender.displayName, game }),
     durationMs: INVITE_TOAST_DURATION_MS,
@@ -34,8 +36,9 @@ function showInviteToast({ sender, gameId, tableCode }: InviteEvent): void {
 }
 
 function handleNotificationTap(data: unknown): void {
-  const notification = notificationSchema.safeParse(data);
-  if (notification.success) openInvite(notification.data.tableCode);
+  const invite = inviteDataSchema.safeParse(data);
+  if (invite.success) openInvite(invite.data.tableCode);
+  else if (noticeDataSchema.safeParse(data).success) openInbox();
 }
 
 function InviteListener(): ReactNode {
@@ -48,9 +51,15 @@ function InviteListener(): ReactNode {
   return null;
 }
 
-/** Receives invites on every screen: over the socket, and as tapped notifications. */
+/** Receives invites and notices on every screen: over the socket, and as tapped notifications. */
 export function InviteSync(): ReactNode {
   const { push } = useServices();
   useEffect(() => push.subscribeToTaps(handleNotificationTap), [push]);
-  return useAccount() && <InviteListener />;
+  const account = useAccount();
+  return (
+    <>
+      {account && <InviteListener />}
+      <NoticeSync />
+    </>
+  );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui';
 import { PlayerRow } from '../friends/PlayerRow';
 import { formatAge, getInviteGameName } from './inviteText';
-import { useDeleteInvite } from './useInbox';
+import { useDeleteInboxItem } from './useInbox';
 
 export interface PastInvite extends Invite {
   status: Exclude<InviteStatus, 'open' | 'joined'>;
@@ -19,9 +19,9 @@ export function isPastInvite(invite: Invite): invite is PastInvite {
 /** An invite that cannot be accepted, with the reason. */
 export function PastInviteRow({ invite, now }: { invite: PastInvite; now: number }): ReactNode {
   const { t } = useTranslation();
-  const { deleteInvite, isPending } = useDeleteInvite(invite.id);
+  const { deleteItem, isPending } = useDeleteInboxItem(invite.id);
   const caption = t('invites.inbox.pastCaption', {
-    game: getInviteGameName(invite.gameId),
+    game: getInviteGameName(invite),
     status: t(`invites.inbox.statuses.${invite.status}`),
     age: formatAge(invite.sentAt, now),
   });
@@ -37,7 +37,7 @@ export function PastInviteRow({ invite, now }: { invite: PastInvite; now: number
           color="textMuted"
           accessibilityLabel={t('invites.inbox.dismissLabel', { name: invite.sender.displayName })}
           disabled={isPending}
-          onPress={deleteInvite}
+          onPress={deleteItem}
         />
       }
     />

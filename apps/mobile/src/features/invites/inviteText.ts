@@ -1,4 +1,5 @@
 import { findGame } from '@card-table/engine';
+import type { Invite } from '@card-table/protocol';
 
 import { getGameText, i18n } from '../../i18n';
 
@@ -9,7 +10,11 @@ const AGE_UNITS = [
 ] as const;
 
 /** The sender's app can be newer, and have a game that this one lacks. */
-export function getInviteGameName(gameId: string): string {
+export function getInviteGameName({
+  gameId,
+  customGameName,
+}: Pick<Invite, 'gameId' | 'customGameName'>): string {
+  if (customGameName !== undefined) return customGameName;
   return findGame(gameId) ? getGameText(gameId).name : i18n.t('invites.unknownGame');
 }
 

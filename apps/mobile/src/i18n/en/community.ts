@@ -35,7 +35,7 @@ export const community = {
   deletion: {
     label_one: 'Remove my published game',
     label_other: 'Remove my {{count}} published games',
-    description: 'Otherwise what you published stays up, without your name. Drafts are erased.',
+    description: 'Otherwise what you published stays up, without your name.',
   },
   notices: {
     unreadLabel_one: 'Inbox, 1 new message',
