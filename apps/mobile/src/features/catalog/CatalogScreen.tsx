@@ -1,90 +1,55 @@
-import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, EmptyState, Screen, spacing, useWindowLayout } from '../../ui';
+import { Screen, SegmentedControl, spacing, useWindowLayout } from '../../ui';
+import { CommunityList } from '../community/CommunityList';
 import { CatalogHeader } from './CatalogHeader';
-import { FILTER_IDS, filterGames, type FilterId } from './filterGames';
-import { GameTile, TILE_GAP, useTileGrid } from './GameTile';
-import { useCatalogGames } from './useCatalogGames';
+import { ClassicList } from './ClassicList';
 
+const SEGMENTS = ['classic', 'community'] as const;
+const WIDE_SEGMENTS_WIDTH = 300;
+
+/** `/catalog?segment=community` opens the second segment. A search applies to both. */
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
-  const { sideMargin } = useWindowLayout();
-  const { columnCount, tileWidth } = useTileGrid();
-  const [filterId, setFilterId] = useState<FilterId>('all');
+  const { isWide } = useWindowLayout();
+  const isCommunity = useLocalSearchParams<{ segment?: string }>().segment === 'community';
   const [query, setQuery] = useState<string | null>(null);
-  const games = filterGames(useCatalogGames(), filterId, query ?? '');
+  const GameList = isCommunity ? CommunityList : ClassicList;
 
-  function showAllGames(): void {
-    setFilterId('all');
-    setQuery(null);
-  }
-
-  const filterChips = (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      accessibilityLabel={t('catalog.filters.label')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.chips, { paddingHorizontal: sideMargin }]}
-      style={{ marginHorizontal: TILE_GAP / 2 - sideMargin }}
-    >
-      {FILTER_IDS.map((id) => (
-        <Chip
-          key={id}
-          label={t(`catalog.filters.${id}`)}
-          isSelected={id === filterId}
-          onPress={() => setFilterId(id)}
+  const header = (
+    <View style={[styles.header, isWide && styles.wideHeader]}>
+      <View style={isWide && styles.wideTitle}>
+        <CatalogHeader
+          query={query}
+          searchLabel={t(isCommunity ? 'community.search' : 'catalog.search')}
+          onChangeQuery={setQuery}
         />
-      ))}
-    </ScrollView>
+      </View>
+      <View style={isWide && styles.wideSegments}>
+        <SegmentedControl
+          kind="tabs"
+          accessibilityLabel={t('community.segments.label')}
+          options={SEGMENTS.map((value) => ({ value, label: t(`community.segments.${value}`) }))}
+          value={isCommunity ? 'community' : 'classic'}
+          onChange={(segment) => router.setParams({ segment })}
+        />
+      </View>
+    </View>
   );
 
   return (
-    <Screen
-      hasTabBar
-      isScrollable={false}
-      header={<CatalogHeader query={query} onChangeQuery={setQuery} />}
-    >
-      <View style={[styles.list, { marginHorizontal: -sideMargin }]}>
-        <FlashList
-          data={games}
-          numColumns={columnCount}
-          extraData={tileWidth}
-          keyExtractor={({ game }) => game.id}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{
-            paddingHorizontal: sideMargin - TILE_GAP / 2,
-            paddingBottom: TILE_GAP,
-          }}
-          ListHeaderComponent={filterChips}
-          ListEmptyComponent={
-            <EmptyState
-              illustration="search"
-              title={t('catalog.empty.title')}
-              message={t('catalog.empty.message')}
-              action={{ label: t('catalog.empty.action'), onPress: showAllGames }}
-            />
-          }
-          renderItem={({ item }) => (
-            <View style={styles.cell}>
-              <GameTile {...item} width={tileWidth} />
-            </View>
-          )}
-        />
-      </View>
+    <Screen hasTabBar isScrollable={false} header={header}>
+      <GameList searchText={query ?? ''} onClearSearch={() => setQuery(null)} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // Cancels the screen's padding, so that tiles scroll right up to the tab bar.
-  list: { flex: 1, marginBottom: -spacing.lg },
-  chips: { gap: spacing.sm },
-  cell: { padding: TILE_GAP / 2 },
+  header: { gap: spacing.md },
+  wideHeader: { flexDirection: 'row', alignItems: 'center' },
+  wideTitle: { flex: 1 },
+  wideSegments: { width: WIDE_SEGMENTS_WIDTH },
 });

@@ -1,4 +1,5 @@
 import type { Game } from '@card-table/engine';
+import { normalizeSearchText } from '@card-table/protocol';
 
 const BIG_GROUP_SEAT_COUNT = 6;
 
@@ -17,14 +18,6 @@ const FILTERS: Record<FilterId, (game: Game) => boolean> = {
   tricks: (game) => game.catalog.tags.includes('tricks'),
   quick: (game) => game.catalog.tags.includes('quick'),
 };
-
-/** Drops case, accents, spaces, hyphens and apostrophes. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{M}\s'’-]/gu, '')
-    .toLowerCase();
-}
 
 export function filterGames(games: NamedGame[], filterId: FilterId, query: string): NamedGame[] {
   const normalizedQuery = normalizeSearchText(query);
