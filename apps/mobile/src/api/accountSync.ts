@@ -15,6 +15,7 @@ import { houseRuleSets } from '../state/houseRuleSets';
 import { clearMyGames } from '../state/myGames';
 import { clearProgress } from '../state/progress';
 import { resetCollection } from '../state/collection';
+import { clearTestMatches } from '../state/testMatches';
 import { showToast } from '../ui';
 import type { ApiClient } from './apiClient';
 import { subscribeToResume } from './resumeEvents';
@@ -42,6 +43,7 @@ export function resetToGuest(queryClient: QueryClient): void {
   setEntitlements(NO_ENTITLEMENTS);
   houseRuleSets.sets = [];
   clearMyGames();
+  clearTestMatches();
   clearUserData(queryClient);
 }
 

@@ -11,6 +11,7 @@ import { settingsStore } from './settings';
 import { setupsStore } from './setups';
 import { soloHistoryStore } from './soloHistory';
 import { soloStore } from './soloMatch';
+import { testMatchStore, testRecordsStore } from './testMatches';
 import { writeQueueStore } from './writeQueue';
 
 /** The stores that are hydrated before the first screen renders. */
@@ -28,5 +29,7 @@ export const persistedStores: PersistedStore<object>[] = [
   setupsStore,
   soloHistoryStore,
   soloStore,
+  testMatchStore,
+  testRecordsStore,
   writeQueueStore,
 ];
