@@ -65,6 +65,7 @@ export function OnlineTableScreen({ tableId }: { tableId: string }): ReactNode {
     return (
       <OnlineMatch
         key={snapshot.match?.matchId}
+        matchId={snapshot.match?.matchId}
         session={session}
         isTableClosed={isTableClosed}
         rematchAction={
