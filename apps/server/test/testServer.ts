@@ -6,6 +6,7 @@ import { parseConfig } from '../src/config';
 import { createServer } from '../src/createServer';
 import type { Services } from '../src/services';
 import { FakeNotifier } from './fakeNotifier';
+import { createModeratorMiddleware } from './moderatorMiddleware';
 import { startTestMailbox } from './testMailbox';
 
 const DATABASE_SUFFIX_BYTES = 6;
@@ -72,7 +73,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     getPublicUrl: () => config.publicUrl,
     ...options.services,
   });
-  services.middleware.push(mailbox.middleware);
+  services.middleware.push(mailbox.middleware, createModeratorMiddleware(services.database));
   const server = await createServer(services);
   return {
     url: `http://127.0.0.1:${server.port}`,
