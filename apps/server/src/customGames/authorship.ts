@@ -11,7 +11,8 @@ export async function replaceAuthorAtTables(
 ): Promise<void> {
   await sql`
     update tables
-    set custom_game = (custom_game::jsonb || ${JSON.stringify({ author })}::jsonb)::json
+    set custom_game = (custom_game::jsonb || ${JSON.stringify({ author })}::jsonb)::json,
+      version = version + 1
     where custom_game is not null and custom_game->'author'->>'id' = ${userId}
   `.execute(transaction);
 }

@@ -1,0 +1,1 @@
+export { ModeratedGameScreen as default } from '../../features/moderation/ModeratedGameScreen';
