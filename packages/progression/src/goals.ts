@@ -1,70 +1,73 @@
 // The goals that quests and challenges rotate through. Every game named here is free.
-import type { Metric } from './metrics';
 
-export type GoalMetric = Exclude<
-  Metric,
-  'capots' | 'petits' | 'gins' | 'sweeps' | 'nils' | 'marches'
->;
+type SharedMetric = 'matches' | 'wins' | 'tricks' | 'contracts' | 'goOuts';
 
-export interface Goal {
-  metric: GoalMetric;
+interface AnyGameGoal {
+  metric: SharedMetric | 'hardWins' | 'socialMatches';
   target: number;
-  /** Null when every game counts. */
-  gameId: string | null;
+  gameId: null;
 }
 
-function createGoal(metric: GoalMetric, target: number, gameId: string | null = null): Goal {
-  return { metric, target, gameId };
+interface OneGameGoal {
+  metric: SharedMetric | 'moonShots' | 'cleanRounds' | 'belotes' | 'presidencies' | 'kemsCalls';
+  target: number;
+  gameId: string;
 }
+
+export type Goal = AnyGameGoal | OneGameGoal;
 
 export const DAILY_GOALS: readonly Goal[] = [
-  createGoal('wins', 1, 'briscola'),
-  createGoal('contracts', 2, 'belote'),
-  createGoal('goOuts', 2, 'crazyEights'),
-  createGoal('cleanRounds', 2, 'hearts'),
-  createGoal('wins', 1, 'cheat'),
-  createGoal('presidencies', 2, 'president'),
-  createGoal('contracts', 1, 'tarot'),
-  createGoal('hardWins', 1),
-  createGoal('goOuts', 2, 'rummy'),
-  createGoal('tricks', 20, 'briscola'),
-  createGoal('kemsCalls', 3, 'kems'),
-  createGoal('belotes', 1, 'belote'),
-  createGoal('moonShots', 1, 'hearts'),
-  createGoal('wins', 1, 'war'),
-  createGoal('tricks', 25, 'tarot'),
-  createGoal('wins', 2),
-  createGoal('wins', 1, 'hearts'),
+  { metric: 'wins', target: 1, gameId: 'briscola' },
+  { metric: 'contracts', target: 2, gameId: 'belote' },
+  { metric: 'goOuts', target: 2, gameId: 'crazyEights' },
+  { metric: 'cleanRounds', target: 2, gameId: 'hearts' },
+  { metric: 'wins', target: 1, gameId: 'cheat' },
+  { metric: 'presidencies', target: 2, gameId: 'president' },
+  { metric: 'contracts', target: 1, gameId: 'tarot' },
+  { metric: 'hardWins', target: 1, gameId: null },
+  { metric: 'goOuts', target: 2, gameId: 'rummy' },
+  { metric: 'tricks', target: 20, gameId: 'briscola' },
+  { metric: 'kemsCalls', target: 3, gameId: 'kems' },
+  { metric: 'belotes', target: 1, gameId: 'belote' },
+  { metric: 'moonShots', target: 1, gameId: 'hearts' },
+  { metric: 'wins', target: 1, gameId: 'war' },
+  { metric: 'tricks', target: 25, gameId: 'tarot' },
+  { metric: 'wins', target: 2, gameId: null },
+  { metric: 'wins', target: 1, gameId: 'hearts' },
 ];
 
 export const WEEKEND_GOALS: readonly Goal[] = [
-  createGoal('contracts', 10),
-  createGoal('wins', 3, 'hearts'),
-  createGoal('presidencies', 6, 'president'),
-  createGoal('tricks', 120),
-  createGoal('hardWins', 3),
-  createGoal('goOuts', 10),
-  createGoal('wins', 3, 'briscola'),
-  createGoal('contracts', 4, 'tarot'),
+  { metric: 'contracts', target: 10, gameId: null },
+  { metric: 'wins', target: 3, gameId: 'hearts' },
+  { metric: 'presidencies', target: 6, gameId: 'president' },
+  { metric: 'tricks', target: 120, gameId: null },
+  { metric: 'hardWins', target: 3, gameId: null },
+  { metric: 'goOuts', target: 10, gameId: null },
+  { metric: 'wins', target: 3, gameId: 'briscola' },
+  { metric: 'contracts', target: 4, gameId: 'tarot' },
 ];
 
 /** One list per weekly quest. Their lengths are coprime, so a combination recurs after 105 weeks. */
 export const WEEKLY_GOAL_LISTS: readonly (readonly Goal[])[] = [
   [
-    createGoal('wins', 3, 'belote'),
-    createGoal('matches', 3, 'hearts'),
-    createGoal('wins', 3, 'crazyEights'),
-    createGoal('matches', 3, 'tarot'),
-    createGoal('wins', 3, 'briscola'),
-    createGoal('matches', 3, 'president'),
-    createGoal('wins', 2, 'rummy'),
+    { metric: 'wins', target: 3, gameId: 'belote' },
+    { metric: 'matches', target: 3, gameId: 'hearts' },
+    { metric: 'wins', target: 3, gameId: 'crazyEights' },
+    { metric: 'matches', target: 3, gameId: 'tarot' },
+    { metric: 'wins', target: 3, gameId: 'briscola' },
+    { metric: 'matches', target: 3, gameId: 'president' },
+    { metric: 'wins', target: 2, gameId: 'rummy' },
   ],
   [
-    createGoal('tricks', 40),
-    createGoal('goOuts', 8),
-    createGoal('contracts', 6),
-    createGoal('tricks', 80),
-    createGoal('wins', 5),
+    { metric: 'tricks', target: 40, gameId: null },
+    { metric: 'goOuts', target: 8, gameId: null },
+    { metric: 'contracts', target: 6, gameId: null },
+    { metric: 'tricks', target: 80, gameId: null },
+    { metric: 'wins', target: 5, gameId: null },
   ],
-  [createGoal('socialMatches', 1), createGoal('hardWins', 2), createGoal('matches', 8)],
+  [
+    { metric: 'socialMatches', target: 1, gameId: null },
+    { metric: 'hardWins', target: 2, gameId: null },
+    { metric: 'matches', target: 8, gameId: null },
+  ],
 ];

@@ -6,10 +6,9 @@ import { MINUTE_MS } from './playerClock';
 
 const MINUTES_PER_HOUR = 60;
 
-export function describeGoal(t: TFunction, { metric, target, gameId }: Goal): string {
-  const key = `progress.goals.${metric}` as const;
-  if (gameId === null) return t(key, { count: target, game: '' });
-  return t(key, { count: target, game: getGameText(gameId).name, context: 'game' });
+export function describeGoal(t: TFunction, { metric, target: count, gameId }: Goal): string {
+  if (gameId === null) return t(`progress.goals.anyGame.${metric}`, { count });
+  return t(`progress.goals.oneGame.${metric}`, { count, game: getGameText(gameId).name });
 }
 
 function splitDuration(durationMs: number): { hours: number; minutes: number } {
