@@ -14,7 +14,10 @@ export interface Problem {
 }
 
 export function formatRulesError(t: TFunction, { code, params }: CustomRulesError): string {
-  return t(`customRules.errors.${code}`, { count: params.count, replace: params });
+  // A newer server can send a code that this app has no text for.
+  const key: string = `customRules.errors.${code}`;
+  const defaultValue = t('errors.invalidCustomRules');
+  return t(key, { defaultValue, count: params.count, replace: params });
 }
 
 export function listProblems(
@@ -27,7 +30,7 @@ export function listProblems(
     stepId: FIELD_STEP_IDS[error.field],
     message: formatRulesError(t, error),
   }));
-  const textProblems = validateGameText(text).map(({ field, problem, limit }) => ({
+  const textProblems = validateGameText(text).map(({ field, problem, limit = 0 }) => ({
     field,
     stepId: 'text' as const,
     message: t(`editor.text.errors.${problem}`, { limit }),

@@ -1,10 +1,10 @@
 import { getGame, resolveCustomRules } from '@card-table/engine';
-import type { CommunityGameResponse, CustomGame } from '@card-table/protocol';
-import { useQuery } from '@tanstack/react-query';
+import type { CustomGame } from '@card-table/protocol';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ComponentType, type ReactNode } from 'react';
 
-import { CACHED_QUERY_OPTIONS, getErrorCode, useApi } from '../../api';
+import { getErrorCode } from '../../api';
+import { useCommunityGame } from '../community/communityQueries';
 import type { MyGame } from '../myGames/myGame';
 import { useMyGame, useMyGamesSync } from '../myGames/useMyGames';
 import { GameLoadError, GamePageSkeleton, GameUnavailable } from './GamePageStates';
@@ -26,15 +26,9 @@ function ResolvedGame({
 }
 
 function CommunityGameRoute({ screen, id }: RouteProps & { id: string }): ReactNode {
-  const { request } = useApi();
   // The game may be one of the player's own that this device has yet to receive.
   const sync = useMyGamesSync();
-  const { data, error, isFetching, refetch } = useQuery({
-    ...CACHED_QUERY_OPTIONS,
-    queryKey: ['communityGame', id],
-    queryFn: () =>
-      request<CommunityGameResponse>('GET', `/community/games/${encodeURIComponent(id)}`),
-  });
+  const { data, error, isFetching, refetch } = useCommunityGame(id);
 
   if (getErrorCode(error) === 'customGameNotFound') {
     return sync.isFetching ? <GamePageSkeleton /> : <GameUnavailable reason="gone" />;

@@ -1,45 +1,42 @@
-import type { Game } from '@card-table/engine';
+import { listDifferences, resolveCustomRules, type Game } from '@card-table/engine';
 import type { CustomGameContent } from '@card-table/protocol';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { spacing, Text } from '../../ui';
-import { RuleDifferences } from './RuleDifferences';
+import { listCustomRuleSections, type RuleSection } from './ruleSections';
 
 interface GameRulesProps {
   game: Game;
   customGame?: Pick<CustomGameContent, 'rules'> | null;
 }
 
-function RuleSection({ title, body }: { title: string; body: string }): ReactNode {
-  return (
-    <View style={styles.section}>
-      <Text variant="heading" role="heading">
-        {title}
-      </Text>
-      <Text color="textSecondary">{body}</Text>
-    </View>
-  );
+function listSections(t: TFunction, { game, customGame }: GameRulesProps): RuleSection[] {
+  const classicSections = getGameText(game.id).rules;
+  if (!customGame || listDifferences(customGame.rules).length === 0) return classicSections;
+  const resolution = resolveCustomRules(customGame.rules);
+  // A guest at a table may have an app that is too old for the host's game.
+  if (!resolution.isValid) {
+    const title = t('gamePage.custom.unsupportedTitle');
+    return [{ title, body: t('gamePage.custom.unsupportedMessage') }];
+  }
+  return listCustomRuleSections(t, game, resolution.rules);
 }
 
-export function GameRules({ game, customGame }: GameRulesProps): ReactNode {
+export function GameRules(props: GameRulesProps): ReactNode {
   const { t } = useTranslation();
-  const { name: base, rules: sections } = getGameText(game.id);
   return (
     <View style={styles.sections}>
-      {customGame && (
-        <>
-          <RuleDifferences customRules={customGame.rules} />
-          <RuleSection
-            title={t('gamePage.custom.baseRules', { base })}
-            body={t('gamePage.custom.baseRulesNote')}
-          />
-        </>
-      )}
-      {sections.map((section) => (
-        <RuleSection key={section.title} {...section} />
+      {listSections(t, props).map(({ title, body }) => (
+        <View key={title} style={styles.section}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{body}</Text>
+        </View>
       ))}
     </View>
   );

@@ -11,6 +11,7 @@ import {
   spacing,
   useWindowLayout,
 } from '../../ui';
+import { ReportGameButton } from '../community/ReportGame';
 import { GameActions } from './GameActions';
 import { GameBanner } from './GameBanner';
 import { GameIntroduction } from './GameIntroduction';
@@ -23,6 +24,19 @@ const SPLIT_CARD_WIDTH = 68;
 const CARD_WIDTH_PER_WINDOW_WIDTH = 0.225;
 const CARD_WIDTH_PER_WINDOW_HEIGHT = 0.115;
 const SCROLL_EVENT_INTERVAL_MS = 32;
+
+function ReportAction({ custom }: GameSubject): ReactNode {
+  return custom?.myGame === null && <ReportGameButton id={custom.customGame.id} variant="onMat" />;
+}
+
+function BannerButtons(subject: GameSubject): ReactNode {
+  return (
+    <View style={styles.bannerButtons}>
+      <BackButton variant="onMat" />
+      <ReportAction {...subject} />
+    </View>
+  );
+}
 
 /** One scrolling page. An opaque header replaces the banner as that scrolls away. */
 function StackedLayout(subject: GameSubject): ReactNode {
@@ -40,9 +54,9 @@ function StackedLayout(subject: GameSubject): ReactNode {
     <View style={styles.screen}>
       <View style={[styles.header, margins, { paddingTop: top }, isScrolled && styles.opaque]}>
         {isScrolled ? (
-          <ScreenHeader title={getSubjectName(subject)} />
+          <ScreenHeader title={getSubjectName(subject)} right={<ReportAction {...subject} />} />
         ) : (
-          <BackButton variant="onMat" />
+          <BannerButtons {...subject} />
         )}
       </View>
       <ScrollView
@@ -77,8 +91,8 @@ function SplitLayout(subject: GameSubject): ReactNode {
 
   return (
     <View style={[styles.screen, styles.split]}>
-      <View style={[styles.header, { paddingTop, paddingLeft: sideMargin }]}>
-        <BackButton variant="onMat" />
+      <View style={[styles.header, styles.coverHeader, leftMargins, { paddingTop }]}>
+        <BannerButtons {...subject} />
       </View>
       <View style={[styles.pane, styles.coverPane]}>
         <ScrollView>
@@ -121,6 +135,12 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  coverHeader: { right: '50%' },
+  bannerButtons: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
   opaque: { backgroundColor: colors.background },

@@ -1,4 +1,4 @@
-import type { OwnGame, OwnGameResponse, WithdrawGameRequest } from '@card-table/protocol';
+import type { OwnGame, OwnGameResponse, VersionReference } from '@card-table/protocol';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ export function WithdrawButton({ game, version, style }: WithdrawButtonProps): R
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, name, status } = game;
   const withdrawal = useMutation({
-    mutationFn: (body: WithdrawGameRequest) =>
+    mutationFn: (body: VersionReference) =>
       request<OwnGameResponse>('POST', `${MY_GAMES_PATH}/${id}/withdraw`, body),
     onSuccess(response) {
       storeServerGame(response.game);

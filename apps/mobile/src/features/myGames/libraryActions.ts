@@ -1,6 +1,7 @@
 // Every change to the player's games on the device. `syncMyGames` then sends what is unsent.
 import {
   GAME_NAME_MAX_LENGTH,
+  isSameContent,
   normalizeGameText,
   type CustomGameContent,
   type ErrorDetail,
@@ -16,7 +17,7 @@ import {
   type GameEdit,
   type UnsentDraft,
 } from '../../state/myGames';
-import { findById, findMyGame, isSameContent, type MyGame } from './myGame';
+import { findById, findMyGame, type MyGame } from './myGame';
 
 function excludeId<Item extends { id: string }>(items: readonly Item[] | null, id: string): Item[] {
   return (items ?? []).filter((item) => item.id !== id);

@@ -1,5 +1,5 @@
-import { findGame, hashRules } from '@card-table/engine';
-import type { CustomGameContent, ErrorDetail, GameStatus, OwnGame } from '@card-table/protocol';
+import { findGame } from '@card-table/engine';
+import type { ErrorDetail, GameStatus, OwnGame } from '@card-table/protocol';
 
 import type { GameEdit, GameLibrary } from '../../state/myGames';
 
@@ -19,12 +19,6 @@ export function findById<Item extends { id: string }>(
   id: string,
 ): Item | null {
   return items?.find((item) => item.id === id) ?? null;
-}
-
-export function isSameContent(first: CustomGameContent, second: CustomGameContent): boolean {
-  const serializeContent = ({ name, notes, tips, rules }: CustomGameContent): string =>
-    JSON.stringify([name, notes, tips, hashRules(rules)]);
-  return serializeContent(first) === serializeContent(second);
 }
 
 export function findMyGame(library: GameLibrary, copies: GameEdit[], id: string): MyGame | null {

@@ -10,8 +10,6 @@ export const gamePage = {
     byYou: 'By you',
     byAnonymous: 'By a former player',
     notes: 'From the author',
-    baseRules: 'How {{base}} is played',
-    baseRulesNote: 'Where these differ from the rules above, the rules above apply.',
     appHandles: 'The deal, the turns and the score, with every change above',
     tips: 'The author’s tips',
     baseTips: 'Tips for {{base}}',

@@ -9,7 +9,7 @@ export const myGames = {
   loadFailed: 'Your games could not be loaded',
   stale: 'Showing the games on this device.',
   basedOn: 'Based on {{base}}',
-  basedOnWithVersion: 'Based on {{base}} · version {{version}}',
+  basedOnWithVersion: 'Based on {{base}} · version {{version, number}}',
   open: '{{name}}, {{status}}',
   statuses: {
     unsaved: 'Not saved',
@@ -25,7 +25,7 @@ export const myGames = {
     pending: 'A moderator will review it. You will get the answer in your inbox.',
     rejected: 'From the moderator: “{{reason}}”',
     hidden: 'Hidden from the Community tab after reports from players.',
-    liveVersion: 'Version {{version}} stays in the Community tab meanwhile.',
+    liveVersion: 'Version {{version, number}} stays in the Community tab meanwhile.',
   },
   refusal: {
     conflict: 'This game was also changed on another device.',

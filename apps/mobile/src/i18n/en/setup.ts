@@ -31,10 +31,10 @@ export const setup = {
     editTitle: 'Edit saved rules',
     name: 'Name',
     namePlaceholder: 'Sunday rules',
-    limit: 'You have {{max}} saved sets for this game. Delete one to save another.',
+    limit: 'You have {{max, number}} saved sets for this game. Delete one to save another.',
     errors: {
       nameTooShort: 'Give these rules a name.',
-      nameTooLong: 'Use at most {{max}} characters.',
+      nameTooLong: 'Use at most {{max, number}} characters.',
       nameInvalid: 'Use at least one letter or digit.',
       nameTaken: 'You already have rules with this name.',
     },
