@@ -12,6 +12,7 @@ import {
   simulateMatch,
   type ConfigSetup,
 } from '../../../packages/engine/test/simulateMatch';
+import { summarizeSoloMatch } from '../src/features/history/summarizeSoloMatch';
 import { SOLO_SEAT_INDEX, createSoloMatch } from '../src/features/solo/createSoloMatch';
 import type { SavedMatch } from '../src/state/soloMatch';
 
@@ -19,6 +20,22 @@ export const SOLO_STORAGE_KEY = 'soloMatch';
 
 export function createStoredValue(saved: SavedMatch): unknown {
   return { version: 1, value: { saved } };
+}
+
+const HISTORY_INTERVAL_MS = 7 * 60 * 60 * 1000;
+
+/** Returns the device storage of a player who has finished `savedMatches`, the first one last. */
+export function createHistoryStorage(savedMatches: SavedMatch[]): Record<string, unknown> {
+  const profile = { displayName: 'Camille', avatarId: 'fox' } as const;
+  const matches = savedMatches.map((saved, index) => ({
+    ...summarizeSoloMatch(saved, profile, new Date(Date.now() - index * HISTORY_INTERVAL_MS)),
+    id: `match-${index}`,
+  }));
+  const records = savedMatches.map(({ match, moves }, index): [string, unknown] => [
+    `soloRecord.match-${index}`,
+    { version: 1, value: { config: match.config, moves } },
+  ]);
+  return { soloHistory: { version: 1, value: { matches } }, ...Object.fromEntries(records) };
 }
 
 /** The bots act first, so that the player is often the only seat that the match waits for. */

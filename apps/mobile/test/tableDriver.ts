@@ -13,6 +13,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listTestIds } from '../../../packages/engine/test/listTestIds';
 import { choosePolicyMove } from '../../../packages/engine/test/simulateMatch';
 import { SOLO_SEAT_INDEX } from '../src/features/solo/createSoloMatch';
+import { isPlayerDecision } from '../src/features/solo/undoHistory';
 import { soloStore, type SavedMatch } from '../src/state/soloMatch';
 import { renderApp, type RenderedApp } from './renderApp';
 import { SOLO_STORAGE_KEY, createStoredValue } from './soloMatch';
@@ -51,22 +52,22 @@ async function tapMove(match: Match, move: Move): Promise<void> {
   for (const testId of listTestIds(interaction)) await pressControl(testId);
 }
 
-/** Plays the solo match with the Easy bot's choices, up to and including the last summary. */
-export async function playSoloMatchByTapping(): Promise<void> {
+/** Plays the open match with the Easy bot's choices, up to and including the last summary. */
+export async function playSoloMatchByTapping(getMatch = getSoloMatch): Promise<void> {
   const player = { policy: 'easy', random: createRandom(1), playoutBudgetScale: 0 } as const;
-  for (let match = getSoloMatch(); match.phase !== 'finished'; match = getSoloMatch()) {
+  for (let match = getMatch(); match.phase !== 'finished'; match = getMatch()) {
     // Bots move first, so that none changes the table between two taps.
     const isOnlyPlayerPending = listPendingSeats(match.prompt).every(
       (seat) => seat === SOLO_SEAT_INDEX,
     );
-    if (!isOnlyPlayerPending) {
+    const isLastTrick = match.phase === 'playing' && !isPlayerDecision(match);
+    if (!isOnlyPlayerPending || isLastTrick) {
       await flushUpdates();
       continue;
     }
     if (match.phase === 'roundSummary') await pressControl('continue-button');
     else await tapMove(match, choosePolicyMove(match, SOLO_SEAT_INDEX, player));
-    if (getSoloMatch().seq === match.seq)
-      throw new Error(`the taps at seq ${match.seq} made no move`);
+    if (getMatch().seq === match.seq) throw new Error(`the taps at seq ${match.seq} made no move`);
   }
   await flushUpdates();
   await pressControl('continue-button');

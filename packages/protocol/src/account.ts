@@ -1,3 +1,5 @@
+import type { BotSpeed } from '@card-table/engine';
+
 export const LANGUAGES = ['en', 'fr', 'it', 'es', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export const DEFAULT_LANGUAGE: Language = 'en';
@@ -31,6 +33,7 @@ export interface Settings {
   vibration: boolean;
   fourColorDeck: boolean;
   latinSuits: boolean;
+  botSpeed: BotSpeed;
   reducedMotion: (typeof REDUCED_MOTION_MODES)[number];
 }
 

@@ -1,6 +1,7 @@
 import type { BotLevel, MatchRecord, Move, OptionSelection } from '@card-table/engine';
 import type { Account, Settings } from './account';
 import type { EmojiId } from './cosmetics';
+import type { PastSeat } from './history';
 import type { TurnTimeoutSeconds } from './limits';
 import type { SeatMatchState } from './match';
 import type { Player, Profile, TableStatus, TableView } from './table';
@@ -176,4 +177,5 @@ export interface MatchRecordResponse {
   seedHash: string;
   /** Includes the seed, the nonces and the move log. */
   record: MatchRecord;
+  seats: PastSeat[];
 }

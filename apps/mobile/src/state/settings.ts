@@ -1,3 +1,4 @@
+import { BOT_SPEEDS } from '@card-table/engine';
 import { REDUCED_MOTION_MODES, type Settings } from '@card-table/protocol';
 import { z } from 'zod';
 
@@ -11,6 +12,7 @@ const settingsSchema = z.object({
   vibration: z.boolean().default(true),
   fourColorDeck: z.boolean().default(false),
   latinSuits: z.boolean().default(true),
+  botSpeed: z.enum(BOT_SPEEDS).default('normal'),
   reducedMotion: z.enum(REDUCED_MOTION_MODES).default('system'),
 });
 

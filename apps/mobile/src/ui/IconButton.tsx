@@ -26,7 +26,12 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
-      style={[styles.button, { backgroundColor: BACKGROUND_COLORS[variant] }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: BACKGROUND_COLORS[variant] },
+        touchableProps.disabled && styles.disabled,
+        style,
+      ]}
       {...touchableProps}
     >
       <Icon size={sizes.icon} color={colors[color]} />
@@ -35,6 +40,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: 0.4 },
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,5 +1,6 @@
 import type { MatchRecordResponse } from '@card-table/protocol';
 import type { Database } from '../database/schema';
+import { loadPastSeats } from '../history/historyRepository';
 import { ApiError } from '../http/ApiError';
 import { getStoredMatch, listMatchSeats, toMatchConfig } from './matchRepository';
 import { findMatchSeat } from './matchSeatRepository';
@@ -24,5 +25,6 @@ export async function getMatchRecord(
     status: match.status,
     seedHash: match.seed_hash,
     record: { config, moves },
+    seats: (await loadPastSeats(database, [matchId])).get(matchId) ?? [],
   };
 }

@@ -1,12 +1,7 @@
-import { getItem, getSideIndex, type Match } from '@card-table/engine';
+import { getItem, getSideIndex, getSideOutcome } from '@card-table/engine';
 import type { Seat } from '@card-table/protocol';
-import type { Database, MatchOutcome } from '../database/schema';
+import type { Database } from '../database/schema';
 import type { MatchProgress } from './matchProgress';
-
-function getOutcome({ winningSideIndexes }: Match, sideIndex: number): MatchOutcome {
-  if (!winningSideIndexes.includes(sideIndex)) return 'loss';
-  return winningSideIndexes.length === 1 ? 'win' : 'draw';
-}
 
 /** Stores the result of a finished match, and one row for each player still in `seats`. */
 export async function saveResults(
@@ -30,7 +25,7 @@ export async function saveResults(
   const rows = seats.flatMap(({ index, player }) => {
     if (!player) return [];
     const sideIndex = getSideIndex(index, scores.length);
-    const outcome = getOutcome(match, sideIndex);
+    const outcome = getSideOutcome(match, sideIndex);
     return [{ match_id: matchId, user_id: player.id, outcome, score: getItem(scores, sideIndex) }];
   });
   await transaction.insertInto('match_results').values(rows).execute();

@@ -8,6 +8,15 @@ export function listLeadingSides(condition: WinCondition, scores: readonly numbe
   return createRange(scores.length).filter((sideIndex) => scores[sideIndex] === bestScore);
 }
 
+/** For a finished match. A first place that is shared is a draw. */
+export function getSideOutcome(
+  { winningSideIndexes }: { winningSideIndexes: readonly number[] },
+  sideIndex: number,
+): 'win' | 'draw' | 'loss' {
+  if (!winningSideIndexes.includes(sideIndex)) return 'loss';
+  return winningSideIndexes.length === 1 ? 'win' : 'draw';
+}
+
 export function isMatchOver(
   condition: WinCondition,
   scores: readonly number[],

@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getGameText } from '../../i18n';
 import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
 import type { ResumeTarget } from './useResumeTargets';
 
-export function ContinueCard({ game, status, path }: ResumeTarget): ReactNode {
+export function ContinueCard({ game, name, status, path }: ResumeTarget): ReactNode {
   const { t } = useTranslation();
-  const title = t('home.resume.title', { game: getGameText(game.id).name });
+  const title = t('home.resume.title', { game: name });
   const subtitle = t(`home.resume.${status}`);
 
   return (

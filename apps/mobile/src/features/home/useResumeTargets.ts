@@ -1,10 +1,13 @@
 import { findGame, type Game } from '@card-table/engine';
 
+import { getGameText } from '../../i18n';
 import { useActiveTable } from '../lobby';
 import { useSavedSoloMatch } from '../solo/useSoloMatch';
 
 export interface ResumeTarget {
   game: Game;
+  /** The name of a custom game, or else the game's own. */
+  name: string;
   status: 'lobby' | 'playing' | 'finished' | 'solo';
   path: string;
 }
@@ -18,8 +21,10 @@ export function useResumeTargets(): ResumeTarget[] {
 
   const targets: ResumeTarget[] = [];
   if (tableGame && table.status !== 'closed') {
-    targets.push({ game: tableGame, status: table.status, path: `/tables/${table.id}` });
+    const { name } = getGameText(tableGame.id);
+    targets.push({ game: tableGame, name, status: table.status, path: `/tables/${table.id}` });
   }
-  if (soloGame) targets.push({ game: soloGame, status: 'solo', path: '/solo' });
+  if (soloGame)
+    targets.push({ game: soloGame, name: soloMatch.name, status: 'solo', path: '/solo' });
   return targets;
 }

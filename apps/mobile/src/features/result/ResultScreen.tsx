@@ -19,6 +19,7 @@ import {
 } from '../../ui';
 import { VerifyShuffleScreen } from '../fairness/VerifyShuffleScreen';
 import { PlayerSheet } from '../friends/PlayerSheet';
+import { ReplayButton } from '../history/ReplayButton';
 import { ScoreSheet, type TableSession } from '../table';
 import { useBackHandler } from '../table/useBackHandler';
 import { getOutcome, isVictory } from './matchOutcome';
@@ -33,7 +34,7 @@ const MAX_ROWS_HEIGHTS = { compact: 102, phone: 160, tablet: 360 };
 
 interface ResultScreenProps {
   session: TableSession;
-  /** The id under which the match earns XP. Omit for a match that earns none. */
+  /** The id under which the match earns XP and has a replay. Omit for a test match. */
   matchId?: string;
   durationMs?: number;
   /** The primary action, which differs between solo and online play. */
@@ -100,6 +101,7 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
                 players={players}
                 maxRowsHeight={MAX_ROWS_HEIGHTS[getSizeClass(layout)]}
               />
+              {matchId !== undefined && <ReplayButton matchId={matchId} />}
             </Panel>
             {panel}
             {!isLandscape && tiles}

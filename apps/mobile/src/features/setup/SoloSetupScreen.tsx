@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getGameText } from '../../i18n';
 import { Button, ConfirmDialog } from '../../ui';
 import type { GameSubject } from '../game/gameSubject';
 import { useSavedSoloMatch, useStartSoloMatch } from '../solo/useSoloMatch';
@@ -19,13 +18,7 @@ export function SoloSetupScreen({ game, custom }: GameSubject): ReactNode {
 
   function startMatch(): void {
     setIsConfirming(false);
-    startSoloMatch({
-      gameId: game.id,
-      seatCount,
-      houseRules,
-      botLevel,
-      customGame: custom?.customGame,
-    });
+    startSoloMatch({ game, custom, seatCount, houseRules, botLevel });
   }
 
   // Only one solo match is saved, so a new one replaces it.
@@ -49,7 +42,7 @@ export function SoloSetupScreen({ game, custom }: GameSubject): ReactNode {
           isVisible={isConfirming}
           isDestructive
           title={t('setup.replaceSolo.title')}
-          message={t('setup.replaceSolo.message', { game: getGameText(savedMatch.gameId).name })}
+          message={t('setup.replaceSolo.message', { game: savedMatch.name })}
           confirmLabel={t('setup.replaceSolo.confirm')}
           onConfirm={startMatch}
           onCancel={() => setIsConfirming(false)}

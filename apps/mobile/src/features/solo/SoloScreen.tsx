@@ -1,73 +1,55 @@
-import { Redirect, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { getGame } from '@card-table/engine';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
-import { useServices, type Services } from '../../services';
-import { profile } from '../../state';
-import { saveSoloMatch, soloStore } from '../../state/soloMatch';
+import { useServices } from '../../services';
+import { saveSoloMatch, soloStore, type SavedMatch } from '../../state/soloMatch';
+import { archiveSoloMatch } from '../history/soloHistory';
 import { navigateHome } from '../lobby/tableNavigation';
+import { canAdvanceChallenge } from '../progress/canAdvanceChallenge';
+import { recordSoloMatch } from '../progress/recordActivity';
 import { RematchButton } from '../result/RematchButton';
-import { ResultScreen } from '../result/ResultScreen';
-import { TableScreen } from '../table';
-import { createSoloSession, type SoloSession } from './soloSession';
+import { runIfUnlocked } from '../shop';
+import { SOLO_SEAT_INDEX, getSoloMatchId } from './createSoloMatch';
+import { LocalMatch } from './LocalMatch';
 import { dealSoloMatch } from './useSoloMatch';
 
-function openSavedMatch({ timing }: Services): SoloSession | null {
-  const { saved } = soloStore.state;
-  const leave = (): void => {
-    saveSoloMatch(null);
-    navigateHome();
-  };
-  return (
-    saved &&
-    createSoloSession(saved, { profile: { ...profile }, timing, save: saveSoloMatch, leave })
-  );
-}
-
-function SoloMatch({
-  session,
-  onRematch,
-}: {
-  session: SoloSession;
-  onRematch: () => void;
-}): ReactNode {
-  const [isFinished, setIsFinished] = useState(session.getUpdate().view.phase === 'finished');
-
-  useFocusEffect(
-    useCallback(() => {
-      session.resume();
-      const subscription = AppState.addEventListener('change', (status) => {
-        if (status === 'active') session.resume();
-        else session.pause();
-      });
-      return () => {
-        subscription.remove();
-        session.pause();
-      };
-    }, [session]),
-  );
-
-  if (!isFinished) return <TableScreen session={session} onFinish={() => setIsFinished(true)} />;
-  return (
-    <ResultScreen
-      session={session}
-      durationMs={session.getSaved().durationMs}
-      rematchAction={<RematchButton onPress={onRematch} />}
-    />
-  );
+function leaveSoloMatch(): void {
+  saveSoloMatch(null);
+  navigateHome();
 }
 
 /** Plays the saved solo match, which needs no server. */
 export function SoloScreen(): ReactNode {
   const services = useServices();
-  const [session, setSession] = useState(() => openSavedMatch(services));
-  if (!session) return <Redirect href="/" />;
+  const [saved, setSaved] = useState(soloStore.state.saved);
+  if (!saved) return <Redirect href="/" />;
 
-  const { match, botLevel } = session.getSaved();
-  const { rules, seatCount, seed } = match.config;
-  const startRematch = (): void => {
-    dealSoloMatch(services, { game: session.game, rules, seatCount, botLevel });
-    setSession(openSavedMatch(services));
-  };
-  return <SoloMatch key={seed} session={session} onRematch={startRematch} />;
+  const { botLevel, customGame, isCommunityGame } = saved;
+  const { gameId, rules, seatCount } = saved.match.config;
+  const setup = { game: getGame(gameId), rules, seatCount, botLevel, customGame, isCommunityGame };
+
+  function save(changed: SavedMatch): void {
+    saveSoloMatch(changed);
+    if (changed.match.phase !== 'finished') return;
+    recordSoloMatch({ ...changed, id: getSoloMatchId(changed), seatIndex: SOLO_SEAT_INDEX });
+    archiveSoloMatch(services.storage, changed);
+  }
+
+  function startRematch(): void {
+    dealSoloMatch(services, setup);
+    setSaved(soloStore.state.saved);
+  }
+
+  return (
+    <LocalMatch
+      key={getSoloMatchId(saved)}
+      matchId={getSoloMatchId(saved)}
+      saved={saved}
+      save={save}
+      leave={leaveSoloMatch}
+      isChallengeAtStake={() => canAdvanceChallenge(saved.match.config)}
+      resultAction={<RematchButton onPress={() => runIfUnlocked(setup, startRematch)} />}
+    />
+  );
 }

@@ -8,6 +8,7 @@ import {
   type Game,
   type Rules,
 } from '@card-table/engine';
+import type { CustomGame } from '@card-table/protocol';
 
 import type { SavedMatch } from '../../state/soloMatch';
 
@@ -18,6 +19,9 @@ export interface SoloSetup {
   rules: Rules;
   seatCount: number;
   botLevel: BotLevel;
+  /** Set when `rules` are those of a custom game. */
+  customGame?: CustomGame | null;
+  isCommunityGame?: boolean;
 }
 
 /** Deals a match in the same way as the server does, with this device in both roles. */
@@ -25,7 +29,7 @@ export function createSoloMatch(
   setup: SoloSetup,
   secrets: { seed: string; nonce: string },
 ): SavedMatch {
-  const { game, rules, seatCount, botLevel } = setup;
+  const { game, rules, seatCount, botLevel, customGame = null, isCommunityGame = false } = setup;
   const { seed, nonce } = secrets;
   const nonces = listSeats(setup).map((index) => (index === SOLO_SEAT_INDEX ? nonce : null));
   const { id: gameId, rulesVersion } = game;
@@ -34,5 +38,19 @@ export function createSoloMatch(
     { seatIndex: SOLO_SEAT_INDEX, seedHash: hashSeed(seed), nonce, deals: [] },
     createMatchView(match, SOLO_SEAT_INDEX),
   );
-  return { botLevel, durationMs: 0, match, moves: [], witness };
+  return {
+    botLevel,
+    durationMs: 0,
+    match,
+    moves: [],
+    witness,
+    isAssisted: false,
+    undoSeqs: [],
+    customGame,
+    isCommunityGame,
+  };
+}
+
+export function getSoloMatchId(saved: SavedMatch): string {
+  return saved.witness.seedHash;
 }

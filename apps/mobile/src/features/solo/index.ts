@@ -1,1 +1,2 @@
+export { LocalMatch } from './LocalMatch';
 export { useSavedSoloMatch, useStartSoloMatch } from './useSoloMatch';

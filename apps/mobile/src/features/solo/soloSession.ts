@@ -2,6 +2,7 @@ import {
   advanceClock,
   createMatch,
   createMatchView,
+  createSeatView,
   getAnimationEndTime,
   getGame,
   getTimer,
@@ -12,6 +13,7 @@ import {
   redactEvents,
   startClock,
   type BotLevel,
+  type Match,
   type MatchStep,
   type Move,
   type MoveRejection,
@@ -21,11 +23,14 @@ import { getDefaultCardBackId } from '@card-table/protocol';
 import { proxy } from 'valtio';
 
 import type { Timing } from '../../services';
-import type { Profile } from '../../state';
-import type { TablePlayer, TableSession, TableUpdate } from '../table';
-import { startAutomaticMove } from './automaticPlayer';
-import { SOLO_SEAT_INDEX } from './createSoloMatch';
+import { settings, type Profile } from '../../state';
 import type { SavedMatch } from '../../state/soloMatch';
+import { getOwnCardDesigns } from '../collection/useEquipped';
+import type { SoloActions, TablePlayer, TableSession, TableUpdate } from '../table';
+import { startAutomaticMove } from './automaticPlayer';
+import { startBotSearch } from './botSearch';
+import { SOLO_SEAT_INDEX } from './createSoloMatch';
+import { getUndoSeqs, isPlayerDecision, undoLastDecision } from './undoHistory';
 
 export interface SoloSession extends TableSession {
   getSaved: () => SavedMatch;
@@ -39,17 +44,23 @@ interface SoloSessionOptions {
   timing: Timing;
   save: (saved: SavedMatch) => void;
   leave: () => void;
+  /** Runs the match's first hint or undo, if the player agrees to what it costs. */
+  confirmFirstAssistance: (action: () => void) => void;
 }
 
+/** An undo that reaches further back replays the match from its start. */
+const MAX_CHECKPOINT_COUNT = 30;
+
 function createPlayer(profile: Profile | null, botLevel: BotLevel | null): TablePlayer {
-  const backId = getDefaultCardBackId(profile?.avatarId ?? null);
-  return { profile, botLevel, backId, isConnected: true, isReplaceable: false };
+  const designs = profile ? getOwnCardDesigns() : { backId: getDefaultCardBackId(null) };
+  return { profile, botLevel, ...designs, isConnected: true, isReplaceable: false };
 }
 
 /** Plays a saved match against bots on this device. The player's turns have no timer. */
 export function createSoloSession(initial: SavedMatch, options: SoloSessionOptions): SoloSession {
   const { paceScale, playoutBudgetScale } = options.timing;
   const { config } = initial.match;
+  const game = getGame(config.gameId);
   const controls = listSeats(config).map((index): SeatControl =>
     index === SOLO_SEAT_INDEX ? 'connected' : initial.botLevel,
   );
@@ -59,6 +70,8 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
       : createPlayer(null, initial.botLevel),
   );
   const listeners = new Set<(update: TableUpdate) => void>();
+  const undoState = proxy({ canUndo: initial.undoSeqs.length > 0 });
+  let checkpoints: Match[] = [];
   let saved = initial;
   let step: MatchStep =
     saved.moves.length === 0 ? createMatch(config) : { match: saved.match, events: [] };
@@ -79,16 +92,31 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
   function scheduleAutomaticMove(): void {
     cancelAutomaticMove?.();
     const { match } = step;
-    const plan = planAutomaticMove(match, clock, controls, { turnTimeoutMs: null, paceScale });
+    const pacing = { turnTimeoutMs: null, paceScale, botSpeed: settings.botSpeed };
+    const plan = planAutomaticMove(match, clock, controls, pacing);
     if (!plan || isPaused) return;
     const onMove = (move: Move): void => {
-      const rejection = applyMove(plan.seatIndex, move);
+      const rejection = applyMove(plan.seatIndex, move, false);
       if (rejection) throw new Error(`automatic move was rejected with code ${rejection.code}`);
     };
     cancelAutomaticMove = startAutomaticMove({ match, plan, playoutBudgetScale, onMove });
   }
 
-  function applyMove(seatIndex: number, move: Move): MoveRejection | null {
+  function saveMatch(changed: SavedMatch): void {
+    saved = changed;
+    undoState.canUndo = saved.undoSeqs.length > 0;
+    options.save(saved);
+  }
+
+  /** Shows the match without an animation, and starts its timers from `startAt`. */
+  function restartClock(startAt: number): void {
+    clock = startClock(step.match, startAt);
+    update = { ...createUpdate(), events: [] };
+    listeners.forEach((listener) => listener(update));
+    scheduleAutomaticMove();
+  }
+
+  function applyMove(seatIndex: number, move: Move, isDecision: boolean): MoveRejection | null {
     const previous = step.match;
     const outcome = playMove(previous, seatIndex, move);
     if (!outcome.isAccepted) return outcome.rejection;
@@ -103,22 +131,44 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     );
     clock = advanceClock(clock, { previous, next: step.match, seatIndex }, animationEndTime);
     update = createUpdate();
-    saved = {
+    if (isDecision) checkpoints = [...checkpoints, previous].slice(-MAX_CHECKPOINT_COUNT);
+    saveMatch({
       ...saved,
+      undoSeqs: getUndoSeqs(saved, step.match, isDecision),
       durationMs: saved.durationMs + now - lastActivityAt,
       match: step.match,
       moves: [...saved.moves, { seatIndex, move }],
       witness: recordSightings(saved.witness, update.view),
-    };
+    });
     lastActivityAt = now;
-    options.save(saved);
     listeners.forEach((listener) => listener(update));
     scheduleAutomaticMove();
     return null;
   }
 
+  const solo: SoloActions = {
+    state: undoState,
+    confirmAssistance: (action) =>
+      saved.isAssisted ? action() : options.confirmFirstAssistance(action),
+    findHint(onMove) {
+      saveMatch({ ...saved, isAssisted: true });
+      const view = createSeatView(step.match.round, SOLO_SEAT_INDEX);
+      return startBotSearch({ game, view, level: 'hard', playoutBudgetScale, onMove });
+    },
+    undo() {
+      const restored = undoLastDecision(saved, checkpoints);
+      if (!restored) return;
+      checkpoints = checkpoints.filter(({ seq }) => seq < restored.match.seq);
+      step = { match: restored.match, events: [] };
+      saveMatch(restored);
+      restartClock(Date.now());
+    },
+  };
+
   return {
-    game: getGame(config.gameId),
+    game,
+    customGame: initial.customGame,
+    solo,
     state: proxy({ players, isOffline: false }),
     online: null,
     getUpdate: () => update,
@@ -129,18 +179,15 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
       return () => listeners.delete(listener);
     },
     submitMove(move, promptId) {
-      const isCurrent = promptId === step.match.promptId;
-      return Promise.resolve(isCurrent ? applyMove(SOLO_SEAT_INDEX, move) : { code: 'tooLate' });
+      if (promptId !== step.match.promptId) return Promise.resolve({ code: 'tooLate' });
+      return Promise.resolve(applyMove(SOLO_SEAT_INDEX, move, isPlayerDecision(step.match)));
     },
     loadShuffleEvidence: () =>
       Promise.resolve({ record: { config, moves: saved.moves }, witness: saved.witness }),
     resume() {
       isPaused = false;
       lastActivityAt = Date.now();
-      clock = startClock(step.match, getAnimationEndTime(step, Date.now(), paceScale));
-      update = { ...createUpdate(), events: [] };
-      listeners.forEach((listener) => listener(update));
-      scheduleAutomaticMove();
+      restartClock(getAnimationEndTime(step, Date.now(), paceScale));
     },
     pause() {
       isPaused = true;

@@ -1,15 +1,18 @@
-import { PASS_MOVE, listPendingSeats } from '@card-table/engine';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PASS_MOVE, canSeatAct, listPendingSeats } from '@card-table/engine';
+import Menu from 'lucide-react-native/icons/menu';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
-import { Mat, colors, radii, spacing } from '../../ui';
+import { IconButton, colors, radii, sizes, spacing } from '../../ui';
+import { OwnMat } from '../collection/OwnMat';
 import { OfflineBanner } from '../lobby/OfflineBanner';
 import { Board } from './board/Board';
 import { CardLayer } from './cards/CardLayer';
 import { Controls } from './controls/Controls';
 import { EmojiBar } from './controls/EmojiBar';
+import { TableTools } from './controls/TableTools';
 import { LAYERS } from './layers';
 import { createSprites } from './layout/createSprites';
 import { getBottom, getRight } from './layout/geometry';
@@ -19,9 +22,11 @@ import { Opponents } from './seats/Opponents';
 import { TableSheet, type SheetId } from './sheets/TableSheet';
 import { describeScene, isPromptShown } from './state/describeScene';
 import type { TableController } from './state/tableController';
+import { getHintedControl } from './state/tableHint';
 import { TableHeader } from './TableHeader';
 import type { TableSession } from './tableSession';
 import { useBackHandler } from './useBackHandler';
+import { useViewport } from './useViewport';
 
 interface TableProps {
   session: TableSession;
@@ -32,9 +37,9 @@ interface TableProps {
 /** Renders the controller's state: describes it, lays it out, and draws each layer. */
 export function Table({ session, controller, onFinish }: TableProps): ReactNode {
   const { game, online } = session;
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const viewport = useMemo(() => ({ width, height, insets }), [width, height, insets]);
+  const { t } = useTranslation();
+  const viewport = useViewport();
+  const { width, height } = viewport;
   const state = useSnapshot(controller.state).current;
   const { isOffline } = useSnapshot(session.state);
   const [measurement, setMeasurement] = useState({ width, controlsHeight: 0 });
@@ -50,7 +55,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const view = scene.previousView ?? scene.view;
   const { seatIndex } = view.round;
   const selectedCards = state.selection.cards;
-  const { description, zones, pendingCards } = describeScene(game, state);
+  const { description, zones, pendingCards, isInteractive } = describeScene(game, state);
   const layout = layoutTable({
     viewport,
     description,
@@ -79,14 +84,26 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   useEffect(() => {
     if (isCutShort) onFinish();
   }, [isCutShort, onFinish]);
-  const onToggleEmojis = online && toggleEmojiBar;
+  // Beside undo and hint, only a tablet has room for a third button.
+  const hasSortRoom = !session.solo || (!regions.isInline && width > sizes.columnWidth);
+  const hintAvailability =
+    isInteractive && canSeatAct(view.prompt, seatIndex) ? 'available' : 'unavailable';
+  const tools = (
+    <TableTools
+      {...{ session, controller }}
+      handSort={hasSortRoom && handPositionCount > 1 ? state.handSort : null}
+      hintStatus={state.hint === 'searching' ? 'searching' : hintAvailability}
+      onToggleEmojis={toggleEmojiBar}
+    />
+  );
   const topSeatCount = layout.opponents.filter((seat) => seat.edge === 'top').length;
-  const emojiBarPosition = regions.isInline
-    ? { right: width - getRight(regions.header), top: getBottom(regions.header) + spacing.sm }
-    : {
-        right: width - getRight(regions.controls),
-        bottom: height - getBottom(regions.controls) + controlsHeight,
-      };
+  const emojiBarPosition =
+    regions.isInline || regions.sideCenter
+      ? { right: width - getRight(regions.header), top: getBottom(regions.header) + spacing.sm }
+      : {
+          right: width - getRight(regions.controls),
+          bottom: height - getBottom(regions.controls) + controlsHeight,
+        };
   const bannerPosition = {
     left: regions.controls.x,
     width: regions.controls.width,
@@ -94,7 +111,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   };
 
   return (
-    <Mat testID="table" matId={game.catalog.mat} style={styles.table}>
+    <OwnMat testID="table" game={game} style={styles.table}>
       <TableHeader
         rect={regions.header}
         inlineSeatCount={regions.isInline ? topSeatCount : null}
@@ -102,10 +119,22 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
         roundIndex={view.round.roundIndex}
         roundCount={view.round.rules.winCondition.roundCount}
         status={description.status}
-        onToggleEmojis={regions.isInline ? onToggleEmojis : null}
-        onOpenSheet={setSheetId}
+        left={
+          <IconButton
+            icon={Menu}
+            variant="onMat"
+            accessibilityLabel={t('table.menu.title')}
+            onPress={() => setSheetId('menu')}
+          />
+        }
+        tools={(regions.isInline || regions.sideCenter) && tools}
+        onShowScores={() => setSheetId('scores')}
       />
-      <Board {...{ layout, description, zones, controller }} onShowLastTrick={showLastTrick} />
+      <Board
+        {...{ layout, description, zones, controller }}
+        hintedControl={getHintedControl(state)}
+        onShowLastTrick={showLastTrick}
+      />
       <Opponents
         {...{ layout, view, description, zones, activeSeatIndexes }}
         timer={scene.timer}
@@ -114,7 +143,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
       <Controls
         {...{ regions, state, view, description, activeSeatIndexes, controller }}
         screenHeight={height}
-        onToggleEmojis={onToggleEmojis}
+        tools={!regions.sideCenter && tools}
         onHeightChange={(measured) => setMeasurement({ width, controlsHeight: measured })}
       />
       <CardLayer key={view.dealIndex} {...{ sprites, layout, controller }} notice={state.notice} />
@@ -130,7 +159,8 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
       )}
       {isRoundShown && view.lastResult && (
         <RoundSummary
-          {...{ view, regions, viewport }}
+          {...{ view, regions }}
+          bottomInset={viewport.insets.bottom}
           result={view.lastResult}
           rejection={state.notice?.rejection}
           onContinue={view.phase === 'finished' ? onFinish : () => controller.submitMove(PASS_MOVE)}
@@ -141,8 +171,13 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
           <OfflineBanner />
         </View>
       )}
-      {sheetId && <TableSheet {...{ sheetId, session, view, description }} onChange={setSheetId} />}
-    </Mat>
+      {sheetId && (
+        <TableSheet
+          {...{ sheetId, session, controller, view, description }}
+          onChange={setSheetId}
+        />
+      )}
+    </OwnMat>
   );
 }
 

@@ -1,16 +1,13 @@
 import type { Message, RoundData } from '@card-table/engine';
 import { dequal } from 'dequal/lite';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Menu from 'lucide-react-native/icons/menu';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text, colors, sizes, spacing } from '../../ui';
-import { EmojiButton } from './controls/EmojiBar';
 import { LAYERS } from './layers';
 import type { Rect } from './layout/geometry';
 import { INLINE_HEADER_WIDTH } from './layout/layoutSeats';
-import type { SheetId } from './sheets/TableSheet';
 import { formatNumber } from './text/formatMessage';
 import { MessageText, useMessageContext } from './text/MessageText';
 import { listSides } from './text/playerNames';
@@ -21,7 +18,7 @@ const SINGLE_SEAT_CLEARANCE = 64;
 type MatchFactProps = Pick<RoundData, 'scores' | 'roundIndex'> & { roundCount: number | null };
 
 /** The scores of two teams, or else the round. */
-function MatchFact({ scores, roundIndex, roundCount }: MatchFactProps): ReactNode {
+function MatchFactView({ scores, roundIndex, roundCount }: MatchFactProps): ReactNode {
   const { t, players, seatIndex } = useMessageContext();
   if (scores.length === 2 && players.length > 2) {
     return listSides(t, players, { seatIndex, sideCount: 2 }).map(({ sideIndex, name }) => (
@@ -44,18 +41,22 @@ function MatchFact({ scores, roundIndex, roundCount }: MatchFactProps): ReactNod
   );
 }
 
+const MatchFact = memo(MatchFactView, dequal);
+
 interface TableHeaderProps extends MatchFactProps {
   rect: Rect;
   /** On a phone on its side, the seats that share the header's line. Otherwise null. */
   inlineSeatCount: number | null;
   status: Message[];
-  /** Set where the header holds the emoji button. */
-  onToggleEmojis: (() => void) | null;
-  onOpenSheet: (sheetId: SheetId) => void;
+  /** The first button: the menu, or the way out. */
+  left: ReactNode;
+  /** Buttons before the one of the score sheet. */
+  tools?: ReactNode;
+  onShowScores: () => void;
 }
 
-function TableHeaderView(props: TableHeaderProps): ReactNode {
-  const { rect, inlineSeatCount, onToggleEmojis, onOpenSheet } = props;
+export function TableHeader(props: TableHeaderProps): ReactNode {
+  const { rect, inlineSeatCount, scores, roundIndex, roundCount } = props;
   const { t } = useMessageContext();
   const isInline = inlineSeatCount !== null;
   const inlineWidth =
@@ -64,32 +65,25 @@ function TableHeaderView(props: TableHeaderProps): ReactNode {
 
   return (
     <View style={[styles.header, { left: rect.x, top: rect.y, width: rect.width }]}>
-      <IconButton
-        icon={Menu}
-        variant="onMat"
-        accessibilityLabel={t('table.menu.title')}
-        onPress={() => onOpenSheet('menu')}
-      />
+      {props.left}
       <View style={[styles.middle, isInline && styles.inlineMiddle]}>
         <View style={[styles.pill, isInline && inlinePill]}>
-          <MatchFact {...props} />
+          <MatchFact {...{ scores, roundIndex, roundCount }} />
           {props.status.map((message, index) => (
             <MessageText key={index} message={message} {...FACT_TEXT} />
           ))}
         </View>
       </View>
-      {onToggleEmojis && <EmojiButton onPress={onToggleEmojis} />}
+      {props.tools}
       <IconButton
         icon={ListOrdered}
         variant="onMat"
         accessibilityLabel={t('table.scores.title')}
-        onPress={() => onOpenSheet('scores')}
+        onPress={props.onShowScores}
       />
     </View>
   );
 }
-
-export const TableHeader = memo(TableHeaderView, dequal);
 
 const styles = StyleSheet.create({
   header: {

@@ -9,6 +9,13 @@ export const settings = {
     label: 'Italian suits',
     description: 'Cups, coins, swords and batons in Italian games',
   },
+  botSpeed: {
+    label: 'Bot speed',
+    description: 'How long bots take over their turns when you play solo.',
+    slow: 'Relaxed',
+    normal: 'Normal',
+    fast: 'Fast',
+  },
   reducedMotion: {
     label: 'Reduced motion',
     description: 'Cards fade into place instead of flying across the table.',

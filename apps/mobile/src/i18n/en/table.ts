@@ -30,6 +30,20 @@ export const table = {
   lastTrick: 'Last trick',
   trickWinner: 'Won',
   automatic: 'Auto',
+  undo: 'Undo',
+  hint: { label: 'Hint', searching: 'Looking for a good move', suggested: 'Suggested' },
+  assistance: {
+    title: 'Give up the challenge?',
+    message: 'A match played with hints or undo still earns XP, but can’t complete a challenge.',
+    confirm: 'Use it anyway',
+  },
+  sort: {
+    title: 'Sort your hand',
+    automatic: 'Automatic',
+    suit: 'By suit',
+    rank: 'By rank',
+    by: { suit: 'Sort by suit', rank: 'Sort by rank' },
+  },
   sendEmoji: 'Send an emoji',
   emojis: {
     'thumbs-up': 'Thumbs up',
@@ -70,6 +84,8 @@ export const table = {
     title: 'Menu',
     houseRules: 'At this table',
     rules: 'How to play',
+    pause: 'Pause the game',
+    visitors: 'Table code and display',
     finishLater: 'Finish later',
     replace: {
       label: 'Replace {{name}} with a bot',

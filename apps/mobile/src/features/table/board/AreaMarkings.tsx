@@ -1,8 +1,10 @@
-import { getCards, type Move, type Zones } from '@card-table/engine';
+import { getCards, type Control, type Move, type Zones } from '@card-table/engine';
+import { dequal } from 'dequal/lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_RADIUS_RATIO, Touchable, colors, getCardName, shadows, sizes } from '../../../ui';
+import { HintRing } from '../controls/HintRing';
 import { LAYERS } from '../layers';
 import { getBottom, getCardRect, getCenter, getRectStyle, type Rect } from '../layout/geometry';
 import type { AreaLayout } from '../layout/layoutFlow';
@@ -26,11 +28,13 @@ interface TargetProps {
   move: Move;
   label: string;
   testID: string;
+  isHinted: boolean;
   controller: TableController;
 }
 
 /** Glows while its move is legal. Otherwise a tap states the reason. */
-function Target({ rect, cardWidth, move, label, testID, controller }: TargetProps): ReactNode {
+function Target(props: TargetProps): ReactNode {
+  const { rect, cardWidth, move, label, testID, controller } = props;
   const isLegal = controller.validateMove(move) === null;
   const borderRadius = cardWidth * CARD_RADIUS_RATIO + TARGET_MARGIN;
   return (
@@ -42,6 +46,7 @@ function Target({ rect, cardWidth, move, label, testID, controller }: TargetProp
       style={[getRectStyle(rect), styles.target]}
     >
       {isLegal && <View style={[styles.glow, { borderRadius }]} />}
+      {props.isHinted && <HintRing borderRadius={borderRadius} />}
     </Touchable>
   );
 }
@@ -49,11 +54,13 @@ function Target({ rect, cardWidth, move, label, testID, controller }: TargetProp
 interface AreaMarkingsProps {
   layout: AreaLayout;
   zones: Zones;
+  hintedControl: Control | null;
   controller: TableController;
 }
 
 /** Everything of an area but its cards: its outline, label, count and touch targets. */
-export function AreaMarkings({ layout, zones, controller }: AreaMarkingsProps): ReactNode {
+export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
+  const { layout, zones, hintedControl, controller } = props;
   const context = useMessageContext();
   const { area, rect, cardWidth, cardCount, slots } = layout;
   const { zoneId, label, move } = area;
@@ -86,6 +93,7 @@ export function AreaMarkings({ layout, zones, controller }: AreaMarkingsProps): 
           {...{ rect, cardWidth, move, controller }}
           label={[...spokenName, ...spokenCards].join(', ')}
           testID={`area-${zoneId}`}
+          isHinted={dequal(hintedControl, { kind: 'area', zoneId })}
         />
       )}
       {slots.map(({ index, card, placement }) => {
@@ -99,6 +107,7 @@ export function AreaMarkings({ layout, zones, controller }: AreaMarkingsProps): 
               move={cardMove}
               label={nameCard(card)}
               testID={`area-${zoneId}-${index}`}
+              isHinted={dequal(hintedControl, { kind: 'areaCard', zoneId, index })}
             />
           )
         );

@@ -1,4 +1,4 @@
-import type { TableDescription, Zones } from '@card-table/engine';
+import type { Control, TableDescription, Zones } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,12 +17,13 @@ interface BoardProps {
   description: TableDescription;
   zones: Zones;
   controller: TableController;
-  onShowLastTrick: () => void;
+  hintedControl?: Control | null;
+  onShowLastTrick?: () => void;
 }
 
 /** What is drawn on the mat, under and around the cards. */
 export function Board(props: BoardProps): ReactNode {
-  const { layout, description, zones, controller } = props;
+  const { layout, description, zones, controller, hintedControl = null, onShowLastTrick } = props;
   const { regions, trick, pegboard, lastTrickRect } = layout;
   const { caption, lastTrick } = description;
 
@@ -34,13 +35,17 @@ export function Board(props: BoardProps): ReactNode {
       )}
       {pegboard && <Pegboard {...pegboard} />}
       {layout.areas.map((area) => (
-        <AreaMarkings key={area.area.zoneId} layout={area} zones={zones} controller={controller} />
+        <AreaMarkings
+          key={area.area.zoneId}
+          layout={area}
+          {...{ zones, hintedControl, controller }}
+        />
       ))}
-      {lastTrick && lastTrickRect && (
+      {lastTrick && lastTrickRect && onShowLastTrick && (
         <LastTrickButton
           {...lastTrickRect}
           winnerIndex={lastTrick.winnerIndex}
-          onPress={props.onShowLastTrick}
+          onPress={onShowLastTrick}
         />
       )}
       {caption && !regions.isInline && !regions.sideCenter && (

@@ -1,3 +1,4 @@
+import type { Message } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,8 +8,8 @@ import { LAYERS } from '../layers';
 import { getBottom } from '../layout/geometry';
 import type { Regions } from '../layout/regions';
 import type { TableController } from '../state/tableController';
+import { getHintedControl } from '../state/tableHint';
 import { MessageText, useMessageContext } from '../text/MessageText';
-import { EmojiButton } from './EmojiBar';
 import { MoveButtons } from './MoveButtons';
 import { Notice } from './Notice';
 import { OwnAvatar, OwnBubble, OwnNote, isViewerActive, type OwnSeatProps } from './OwnSeat';
@@ -23,8 +24,8 @@ interface ControlsProps extends OwnSeatProps {
   regions: Regions;
   screenHeight: number;
   controller: TableController;
-  /** Null in solo play. */
-  onToggleEmojis: (() => void) | null;
+  /** Shown beside the viewer's seat, unless the controls are inline. */
+  tools: ReactNode;
   onHeightChange: (height: number) => void;
 }
 
@@ -41,11 +42,20 @@ function AutomaticToggle({ state, description, controller }: ControlsProps): Rea
   );
 }
 
+/** A hint replaces the game's instruction with the tap that is left to make. */
+function getInstruction({ state, description }: ControlsProps): Message | undefined {
+  const control = getHintedControl(state);
+  if (control === null) return description.instruction;
+  return control.kind === 'handCard'
+    ? { code: 'hintCard', card: control.card }
+    : { code: 'hintControl' };
+}
+
 /** Upright: the viewer's avatar beside the prompt. */
 function SeatRow(props: ControlsProps): ReactNode {
-  const { instruction, caption } = props.description;
+  const { caption } = props.description;
   // Beside grids, the table has no room for the caption.
-  const detail = instruction ?? (props.regions.sideCenter ? caption : undefined);
+  const detail = getInstruction(props) ?? (props.regions.sideCenter ? caption : undefined);
   return (
     <View style={styles.seatRow}>
       <OwnAvatar {...props} />
@@ -58,7 +68,7 @@ function SeatRow(props: ControlsProps): ReactNode {
       </View>
       <OwnBubble {...props} />
       <AutomaticToggle {...props} />
-      {props.onToggleEmojis && <EmojiButton onPress={props.onToggleEmojis} />}
+      {props.tools}
     </View>
   );
 }
@@ -72,7 +82,7 @@ function InlinePrompt(props: ControlsProps): ReactNode {
       {caption && <MessageText message={caption} variant="caption" align="center" />}
       <View style={styles.inlineLine}>
         <PromptTitle {...props} variant="captionStrong" />
-        <PromptDetail message={props.description.instruction} />
+        <PromptDetail message={getInstruction(props)} />
       </View>
     </View>
   );
@@ -91,7 +101,11 @@ export function Controls(props: ControlsProps): ReactNode {
     <PickerRow key={picker.id} picker={picker} controller={controller} isSingleLine={isCompact} />
   ));
   const buttonRow = buttons.length > 0 && (
-    <MoveButtons {...{ buttons, controller, isCompact, isOnPanel }} isInline={isOneLine} />
+    <MoveButtons
+      {...{ buttons, controller, isCompact, isOnPanel }}
+      isInline={isOneLine}
+      hintedControl={getHintedControl(state)}
+    />
   );
   const position = {
     left: controls.x,

@@ -1,30 +1,13 @@
 import { EMOJI_IDS, type EmojiId } from '@card-table/protocol';
-import Smile from 'lucide-react-native/icons/smile';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Emoji, IconButton, Touchable, colors, radii, shadows, sizes, spacing } from '../../../ui';
+import { Emoji, Touchable, colors, radii, shadows, sizes, spacing } from '../../../ui';
 
 const COLUMN_COUNT = 4;
 const EMOJI_SIZE = 32;
 const CELL_SIZE = sizes.touchTarget + spacing.xs;
-
-export const EmojiButton = memo(function EmojiButton({
-  onPress,
-}: {
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <IconButton
-      icon={Smile}
-      variant="onMat"
-      accessibilityLabel={t('table.sendEmoji')}
-      onPress={onPress}
-    />
-  );
-});
 
 export function EmojiBar({ onSelect }: { onSelect: (emojiId: EmojiId) => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { ButtonDescription } from '@card-table/engine';
+import type { ButtonDescription, Control } from '@card-table/engine';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
 import type { TableController } from '../state/tableController';
 import { formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+import { HintRing } from './HintRing';
 
 /** From this many buttons in a row, the labels are set smaller. */
 const SMALL_LABEL_BUTTON_COUNT = 3;
@@ -14,6 +15,7 @@ const SMALL_LABEL_BUTTON_COUNT = 3;
 interface MoveButtonsProps {
   buttons: ButtonDescription[];
   controller: TableController;
+  hintedControl: Control | null;
   isInline: boolean;
   isCompact: boolean;
   isOnPanel: boolean;
@@ -21,7 +23,7 @@ interface MoveButtonsProps {
 
 /** The game's buttons. One whose move is illegal looks disabled, and a tap states the reason. */
 export function MoveButtons(props: MoveButtonsProps): ReactNode {
-  const { buttons, controller, isInline, isCompact, isOnPanel } = props;
+  const { buttons, controller, hintedControl, isInline, isCompact, isOnPanel } = props;
   const context = useMessageContext();
   const hasSmallLabels = isCompact || buttons.length >= SMALL_LABEL_BUTTON_COUNT;
 
@@ -63,6 +65,9 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
                 <SmallCards cards={label.cards} deckStyle={context.game.catalog.deckStyle} />
               )}
             </View>
+            {hintedControl?.kind === 'button' && hintedControl.index === index && (
+              <HintRing borderRadius={radii.button} />
+            )}
           </Touchable>
         );
       })}

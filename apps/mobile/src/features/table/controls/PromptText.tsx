@@ -8,7 +8,7 @@ import { getPlayerName } from '../text/playerNames';
 import { isViewerActive, type OwnSeatProps } from './OwnSeat';
 
 /** Says whose move it is. Null while cards are moving and nobody is asked yet. */
-function getTitle({ t, players }: MessageContext, props: OwnSeatProps): string | null {
+export function getPromptTitle({ t, players }: MessageContext, props: OwnSeatProps): string | null {
   const { view, activeSeatIndexes } = props;
   const [firstIndex] = activeSeatIndexes;
   if (firstIndex === undefined) return null;
@@ -25,7 +25,7 @@ function getTitle({ t, players }: MessageContext, props: OwnSeatProps): string |
 export function PromptTitle(
   props: OwnSeatProps & { variant: 'heading' | 'captionStrong' },
 ): ReactNode {
-  const title = getTitle(useMessageContext(), props);
+  const title = getPromptTitle(useMessageContext(), props);
   const { description, variant } = props;
   if (description.question) return <MessageText message={description.question} variant={variant} />;
   if (title === null) return null;

@@ -12,7 +12,7 @@ export interface AreaShape {
   slots: CardSlot[];
 }
 
-const OVERLAP_STEP_RATIO = 0.42;
+export const OVERLAP_STEP_RATIO = 0.42;
 const GAP_RATIO = 0.08;
 /** How far a crosswise card shows beside its stack. */
 const BOTTOM_CARD_RATIO = 0.75;

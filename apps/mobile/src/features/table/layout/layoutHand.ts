@@ -48,11 +48,13 @@ const GROUP_GAP = 0.6;
 const MAX_UNGROUPED_CARD_COUNT = 26;
 const EDGE_ROTATION = 6;
 
+export function isPiledByRank(hand: HandDescription): boolean {
+  return hand.canGroupByRank === true && hand.cards.length > MAX_UNGROUPED_CARD_COUNT;
+}
+
 /** Piles each rank of a very large hand. A selected card leaves its pile. */
 function createPiles(hand: HandDescription, selectedCards: readonly Card[]): HandCard[][] {
-  if (!hand.canGroupByRank || hand.cards.length <= MAX_UNGROUPED_CARD_COUNT) {
-    return hand.cards.map((handCard) => [handCard]);
-  }
+  if (!isPiledByRank(hand)) return hand.cards.map((handCard) => [handCard]);
   const piles = groupBy(hand.cards, ({ card }) =>
     selectedCards.includes(card) ? card : getRank(card),
   );

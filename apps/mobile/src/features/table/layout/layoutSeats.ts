@@ -23,6 +23,8 @@ export interface SeatLayout extends Point {
   hasNote: boolean;
   /** Whether a bubble fits under the plate without covering the centre. */
   hasBubbleRoom: boolean;
+  /** The top right corner of a bubble that has a position of its own. */
+  bubbleCorner?: Point;
 }
 
 export interface Seating {
@@ -107,6 +109,23 @@ function listSideYs(
   const columnTop = Math.max(top, Math.min(middleY - columnHeight / 2, bottom - columnHeight));
   const firstY = columnTop + size.avatarSize * ABOVE_CENTER_RATIO;
   return createRange(count).map((index) => firstY + index * pitch);
+}
+
+export function getBottomSeatHeight(avatarSize: number): number {
+  return getSeatHeight({ avatarSize, hasNote: true }) + spacing.sm;
+}
+
+/** On a display, the seat that lies where a player would see their own controls. */
+export function layoutBottomSeat({ controls, avatarSize }: Regions): SeatLayout {
+  return {
+    edge: 'top',
+    x: getCenter(controls).x,
+    y: controls.y + avatarSize * ABOVE_CENTER_RATIO,
+    avatarSize,
+    width: avatarSize * MAX_TOP_PITCH_RATIO,
+    hasNote: true,
+    hasBubbleRoom: false,
+  };
 }
 
 export interface SeatingNeeds {

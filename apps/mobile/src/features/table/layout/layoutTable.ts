@@ -2,8 +2,10 @@
 import {
   createRange,
   getCards,
+  getItem,
   getPlayedZone,
   getZoneOwner,
+  isSpectator,
   type Card,
   type TableDescription,
   type Zones,
@@ -15,14 +17,16 @@ import { arrangeTable, type Arrangement } from './arrangements';
 import { getBottom, getCardRect, getCenter, type Point, type Rect } from './geometry';
 import { layoutFlow, LABEL_HEIGHT, type AreaLayout } from './layoutFlow';
 import { layoutHand, type HandSlot } from './layoutHand';
-import type { SeatLayout } from './layoutSeats';
+import { layoutBottomSeat, type SeatLayout } from './layoutSeats';
 import { layoutTrick, type TrickLayout } from './layoutTrick';
 import { computeRegions, type RegionNeeds, type Regions, type Viewport } from './regions';
+import { computeDisplayRegions } from './spectatorRegions';
 
 export interface TableLayoutInput {
   viewport: Viewport;
   description: TableDescription;
   zones: Zones;
+  /** For `SPECTATOR_SEAT_INDEX`, the layout is a display's, with seat 0 at the bottom. */
   seatIndex: number;
   selectedCards: readonly Card[];
   /** The most positions that the hand has taken in this deal, which its region keeps room for. */
@@ -82,22 +86,28 @@ function getCaptionTop(
 }
 
 export function layoutTable(input: TableLayoutInput): TableLayout {
-  const { description, zones, seatIndex, handPositionCount } = input;
+  const { description, zones, handPositionCount } = input;
+  const isDisplay = isSpectator(input);
+  const seatIndex = isDisplay ? 0 : input.seatIndex;
   const seatCount = description.seats.length;
   const zoneAreas = description.areas.filter((area) => 'zoneId' in area);
   const ownAreas = listOwnAreas(input, zoneAreas);
-  const ownContent = getOwnContent(ownAreas);
-  const regions = computeRegions(input.viewport, {
-    ownContent,
-    handPositionCount,
-    hasPickerAndCenterCards: hasPickerAndCenterCards(input),
-  });
+  // A display tiles every grid alike, so no seat is at its bottom.
+  const isEverySeatTiled = isDisplay && zoneAreas.some((area) => area.kind === 'grid');
+  const hasBottomSeat = isDisplay && !isEverySeatTiled;
+  const regions = isDisplay
+    ? computeDisplayRegions(input.viewport, hasBottomSeat)
+    : computeRegions(input.viewport, {
+        ownContent: getOwnContent(ownAreas),
+        handPositionCount,
+        hasPickerAndCenterCards: hasPickerAndCenterCards(input),
+      });
   const controlsHeight = regions.isDocked
     ? 0
     : Math.max(input.controlsHeight, regions.controlsHeight);
-  const opponentIndexes = createRange(seatCount - 1).map(
-    (step) => (seatIndex + step + 1) % seatCount,
-  );
+  const opponentIndexes = isEverySeatTiled
+    ? createRange(seatCount)
+    : createRange(seatCount - 1).map((step) => (seatIndex + step + 1) % seatCount);
 
   const arrangement = arrangeTable({
     regions,
@@ -110,9 +120,10 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
   const { center, overflowAreas = [] } = arrangement;
   const opponents = arrangement.opponents.map((seat, step) => ({
     ...seat,
-    seatIndex: (seatIndex + step + 1) % seatCount,
+    seatIndex: getItem(opponentIndexes, step),
   }));
-  const ownPoint = getCenter(regions.own);
+  const bottomSeats = hasBottomSeat ? [{ ...layoutBottomSeat(regions), seatIndex }] : [];
+  const ownPoint = bottomSeats[0] ?? getCenter(regions.own);
   const seatPoints = createRange(seatCount).map(
     (index) => opponents.find((seat) => seat.seatIndex === index) ?? ownPoint,
   );
@@ -140,7 +151,7 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
   return {
     ...arrangement,
     regions,
-    opponents,
+    opponents: [...opponents, ...bottomSeats],
     seatPoints,
     areas: [...arrangement.areas, ...ownLayouts],
     trick: trick ?? null,

@@ -37,7 +37,7 @@ const MIN_TABLET_SIDE = 600;
 /** Includes the drop of the outer cards of a fan. */
 const FULL_CARD_RATIO = CARD_HEIGHT_RATIO + 0.1;
 
-const SIZINGS = {
+export const SIZINGS = {
   tablet: {
     maxCardWidth: 124,
     visibleHeightRatio: FULL_CARD_RATIO,
@@ -86,20 +86,24 @@ export interface RegionNeeds {
   hasPickerAndCenterCards: boolean;
 }
 
-function getSizing({ width, height }: Viewport): DeviceSizing {
+export function getSizing({ width, height }: Viewport): DeviceSizing {
   if (Math.min(width, height) >= MIN_TABLET_SIDE) return SIZINGS.tablet;
   if (height < MAX_SHORT_HEIGHT) return SIZINGS.short;
   return height < MAX_SMALL_HEIGHT ? SIZINGS.small : SIZINGS.phone;
 }
 
-function centerColumn(rect: Rect, margin: number, maxWidth: number): Rect {
+export function centerColumn(rect: Rect, margin: number, maxWidth: number): Rect {
   const width = Math.min(rect.width - 2 * margin, maxWidth);
   return { ...rect, x: rect.x + (rect.width - width) / 2, width };
 }
 
-function getSafeRect({ width, height, insets }: Viewport): Rect {
+export function getSafeRect({ width, height, insets }: Viewport): Rect {
   const top = Math.max(insets.top, spacing.sm);
   return createRect(insets.left, top, width - insets.right, height - insets.bottom - spacing.xs);
+}
+
+export function getHeaderRect(safe: Rect): Rect {
+  return centerColumn({ ...safe, height: sizes.touchTarget }, spacing.md, Infinity);
 }
 
 /** Puts the opponents' grids on the left, and everything of the viewer's on the right. */
@@ -127,7 +131,7 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
   const sizing = getSizing(viewport);
   const isInline = sizing === SIZINGS.short;
   const safe = getSafeRect(viewport);
-  const header = centerColumn({ ...safe, height: sizes.touchTarget }, spacing.md, Infinity);
+  const header = getHeaderRect(safe);
   if (isInline && needs.ownContent === 'grid') return splitForGrids(safe, header, sizing);
 
   const ownColumn = centerColumn(safe, isInline ? INLINE_HAND_MARGIN : HAND_MARGIN, MAX_HAND_WIDTH);

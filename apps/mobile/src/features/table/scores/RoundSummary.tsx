@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, Text, colors, radii, shadows, sizes, spacing, useWindowLayout } from '../../../ui';
 import { LAYERS } from '../layers';
 import { getBottom } from '../layout/geometry';
-import type { Regions, Viewport } from '../layout/regions';
+import type { Regions } from '../layout/regions';
 import { MessageText, useMessageContext } from '../text/MessageText';
 import { RoundScore } from './RoundScore';
 
@@ -14,32 +14,38 @@ interface RoundSummaryProps {
   view: MatchView;
   result: RoundResult;
   /** Why Continue failed. */
-  rejection: MoveRejection | undefined;
+  rejection?: MoveRejection;
   regions: Regions;
-  viewport: Viewport;
-  onContinue: () => void;
+  /** The height to keep clear at the bottom of the screen. */
+  bottomInset: number;
+  /** Absent for a spectator. */
+  onContinue?: () => void;
 }
 
 /** The score of the round just played. It is not a modal, so a sheet can open over it. */
 export function RoundSummary(props: RoundSummaryProps): ReactNode {
-  const { view, result, regions, viewport } = props;
+  const { view, result, regions, bottomInset, onContinue } = props;
   const { t } = useMessageContext();
   const { isShort } = useWindowLayout();
+  const coversHeader = isShort && onContinue !== undefined;
   const padding = {
-    paddingTop: isShort ? spacing.sm : getBottom(regions.header) + spacing.sm,
-    paddingBottom: Math.max(viewport.insets.bottom, spacing.md),
+    paddingTop: coversHeader ? spacing.sm : getBottom(regions.header) + spacing.sm,
+    paddingBottom: Math.max(bottomInset, spacing.md),
   };
-  const button = (
+  const button = onContinue && (
     <Button
       testID="continue-button"
       label={t(view.phase === 'finished' ? 'table.summary.showResult' : 'table.summary.continue')}
       size={isShort ? 'small' : 'regular'}
-      onPress={props.onContinue}
+      onPress={onContinue}
     />
   );
 
   return (
-    <Animated.View entering={FadeIn} style={[styles.scrim, padding, isShort && styles.aboveHeader]}>
+    <Animated.View
+      entering={FadeIn}
+      style={[styles.scrim, padding, coversHeader && styles.aboveHeader]}
+    >
       <View style={styles.panel}>
         <View style={styles.header}>
           <View style={styles.titles}>

@@ -16,6 +16,8 @@ import { SeatNote } from './SeatNote';
 import { TurnAvatar } from './TurnAvatar';
 
 const MAX_FAN_SIZE = 5;
+/** Avatars are this large on a display, which is read from across a table. */
+const MIN_LARGE_NAME_AVATAR_SIZE = 72;
 /** One array for each size, so that the memoized fan renders only when its size changes. */
 const FANS = repeatItem(HIDDEN_CARD, MAX_FAN_SIZE + 1).map((card, size) => repeatItem(card, size));
 // Fractions of the avatar's size.
@@ -87,7 +89,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
       </View>
       <View style={isTile ? styles.tilePlate : styles.plate}>
         <Text
-          variant="captionStrong"
+          variant={avatarSize >= MIN_LARGE_NAME_AVATAR_SIZE ? 'heading' : 'captionStrong'}
           color={isActive ? 'accent' : 'textPrimary'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}

@@ -2,6 +2,7 @@ import {
   getItem,
   getSeatHand,
   getSeatSide,
+  isSpectator,
   type MatchView,
   type TableDescription,
   type Zones,
@@ -33,6 +34,7 @@ export function getDefaultNote(t: TFunction, view: MatchView, seatIndex: number)
   const points = t('table.points', { count, points: formatNumber(count) });
   const hasScores = round.rules.winCondition.roundCount !== 1;
   if (scores.length === round.seatCount) return hasScores ? points : '';
+  if (isSpectator(round)) return t('table.team', { count: sideIndex + 1 });
   const isPartner =
     seatIndex !== round.seatIndex && sideIndex === getSeatSide(round, round.seatIndex);
   if (isPartner) return t('table.partner');
@@ -60,6 +62,10 @@ function getBubbleTop(seat: SeatLayout, remark: Remark): number {
 
 /** A bubble is centred on its seat as far as the edge of the table allows. */
 function getBubbleStyle(seat: SeatLayout, table: Rect, remark: Remark): ViewStyle {
+  const { bubbleCorner } = seat;
+  if (bubbleCorner) {
+    return { left: bubbleCorner.x - BUBBLE_WIDTH, top: bubbleCorner.y, alignItems: 'flex-end' };
+  }
   const top = getBubbleTop(seat, remark);
   if (seat.edge === 'left') return { left: table.x, top, alignItems: 'flex-start' };
   if (seat.edge === 'right')
@@ -104,7 +110,12 @@ export function Opponents(props: OpponentsProps): ReactNode {
           <View
             style={[styles.bubble, getBubbleStyle(seatLayout, props.layout.regions.table, remark)]}
           >
-            <View style={[styles.bubbleSlot, { minWidth: seatLayout.width }]}>
+            <View
+              style={[
+                styles.bubbleSlot,
+                !seatLayout.bubbleCorner && { minWidth: seatLayout.width },
+              ]}
+            >
               <Bubble remark={remark} />
             </View>
           </View>

@@ -30,7 +30,12 @@ export function LastTrick({
             aria-label={`${name}, ${getCardName(t, card, deckStyle)}`}
             style={styles.play}
           >
-            <PlayingCard card={card} width={CARD_WIDTH} deckStyle={deckStyle} />
+            <PlayingCard
+              card={card}
+              width={CARD_WIDTH}
+              deckStyle={deckStyle}
+              faceId={players[playerIndex]?.faceId}
+            />
             <Text
               variant="captionStrong"
               color={isWinner ? 'accent' : 'textSecondary'}

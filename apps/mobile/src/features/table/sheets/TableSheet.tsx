@@ -2,10 +2,11 @@ import type { MatchView, TableDescription } from '@card-table/engine';
 import type { ReactNode } from 'react';
 
 import { getGameText } from '../../../i18n';
-import { Panel, Sheet, Text } from '../../../ui';
+import { Sheet } from '../../../ui';
 import { getMatchLengthLabel } from '../../game/describeHouseRules';
 import { GameRules } from '../../game/GameRules';
-import { ScoreSheet } from '../scores/ScoreSheet';
+import { ScorePanel } from '../scores/ScorePanel';
+import type { TableController } from '../state/tableController';
 import type { TableSession } from '../tableSession';
 import { useMessageContext } from '../text/MessageText';
 import { LastTrick } from './LastTrick';
@@ -16,6 +17,7 @@ export type SheetId = 'menu' | 'rules' | 'scores' | 'lastTrick';
 interface TableSheetProps {
   sheetId: SheetId;
   session: TableSession;
+  controller: TableController;
   view: MatchView;
   description: TableDescription;
   onChange: (sheetId: SheetId | null) => void;
@@ -24,8 +26,8 @@ interface TableSheetProps {
 /** The table's one modal. Its content changes, because iOS cannot swap two modals at once. */
 export function TableSheet(props: TableSheetProps): ReactNode {
   const { sheetId, session, view, description, onChange } = props;
-  const { t, game, players } = useMessageContext();
-  const gameName = getGameText(game.id).name;
+  const { t, game } = useMessageContext();
+  const gameName = session.customGame?.name ?? getGameText(game.id).name;
   const matchLength = getMatchLengthLabel(game, view.round.rules.options.matchLength);
   const close = (): void => onChange(null);
   const titles = {
@@ -41,22 +43,14 @@ export function TableSheet(props: TableSheetProps): ReactNode {
       {sheetId === 'menu' && (
         <TableMenu
           session={session}
+          controller={props.controller}
           view={view}
           onShowRules={() => onChange('rules')}
           onClose={close}
         />
       )}
-      {sheetId === 'rules' && <GameRules game={game} />}
-      {sheetId === 'scores' && (
-        <Panel>
-          <ScoreSheet view={view} players={players} />
-          {view.roundPoints.length === 0 && (
-            <Text variant="caption" color="textMuted" align="center">
-              {t('table.scores.empty')}
-            </Text>
-          )}
-        </Panel>
-      )}
+      {sheetId === 'rules' && <GameRules game={game} customGame={session.customGame} />}
+      {sheetId === 'scores' && <ScorePanel view={view} />}
       {sheetId === 'lastTrick' && description.lastTrick && (
         <LastTrick trick={description.lastTrick} />
       )}

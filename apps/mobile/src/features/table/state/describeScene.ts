@@ -7,6 +7,7 @@ import {
   getPlayedZone,
   getSeatHand,
   sortBy,
+  sortHand,
   type Card,
   type Game,
   type HandDescription,
@@ -15,6 +16,7 @@ import {
   type Zones,
 } from '@card-table/engine';
 
+import { isPiledByRank } from '../layout/layoutHand';
 import type { Scene } from './animationQueue';
 import type { TableState } from './tableState';
 
@@ -126,7 +128,7 @@ export function isPromptShown({ scene, isSettled }: TableState): boolean {
 }
 
 export function describeScene(game: Game, state: TableState): SceneDescription {
-  const { scene, selection, handOrder } = state;
+  const { scene, selection, handOrder, handSort } = state;
   const { previousView, view, frame } = scene;
   const described = previousView
     ? describeTransition(game, scene, game.describeTable(previousView.round, EMPTY_SELECTION))
@@ -135,7 +137,10 @@ export function describeScene(game: Game, state: TableState): SceneDescription {
   const current = isInteractive
     ? described
     : disableControls(described, getSeatHand(frame, view.round.seatIndex));
-  const description = { ...current, hand: applyHandOrder(current.hand, handOrder) };
+  const sortedHand = isPiledByRank(current.hand)
+    ? current.hand
+    : sortHand(game, view.round.rules, current.hand, handSort);
+  const description = { ...current, hand: applyHandOrder(sortedHand, handOrder) };
   if (state.pendingMove) return applyPendingMove(state, description);
   return {
     description,

@@ -1,24 +1,31 @@
 // Connects a session to the table's state: updates go through the queue, input goes back as moves.
-import { EMPTY_SELECTION, canSeatAct, getHand, type Selection } from '@card-table/engine';
+import { EMPTY_SELECTION, getHand, type HandSort, type Selection } from '@card-table/engine';
+import { subscribe } from 'valtio';
 
+import { handSortsStore } from '../../../state/handSorts';
 import type { Feedback } from '../../../ui';
 import { countHandPositions } from '../layout/layoutHand';
-import type { TableSession } from '../tableSession';
+import type { PlayableSession } from '../tableSession';
 import { createAnimationQueue, type Scene } from './animationQueue';
+import { createAutomaticMoves } from './automaticMoves';
 import { createSceneFeedback } from './sceneFeedback';
+import { createTableHint } from './tableHint';
 import { createTableInput, type TableInput } from './tableInput';
 import { createTableStore, type Remark, type TableState, type TableStore } from './tableState';
 
 export interface TableController extends TableInput {
   state: TableStore['state'];
   setAutomatic: (isAutomatic: boolean) => void;
+  /** Replaces any order into which the player dragged the hand. */
+  setHandSort: (handSort: HandSort) => void;
+  requestHint: () => void;
+  undoMove: () => void;
   dismissNotice: () => void;
   /** Starts following the session, and returns the function that stops it. */
   start: () => () => void;
 }
 
 const REMARK_DURATION_MS = 2600;
-const AUTOMATIC_MOVE_DELAY_MS = 450;
 
 /** A selection lasts as long as its decision. In a race, the lifted cards outlast that. */
 function keepSelection({ scene, selection }: TableState, next: Scene): Selection {
@@ -30,14 +37,20 @@ function keepSelection({ scene, selection }: TableState, next: Scene): Selection
 }
 
 export function createTableController(
-  session: TableSession,
+  session: PlayableSession,
   { feedback, paceScale }: { feedback: Feedback; paceScale: number },
 ): TableController {
   const { game } = session;
   const initialUpdate = session.getUpdate();
   const isDealing = paceScale > 0 && initialUpdate.events[0]?.kind === 'deal';
-  const store = createTableStore(initialUpdate.view, isDealing);
+  const initialSort = handSortsStore.state[game.id] ?? 'automatic';
+  const store = createTableStore(initialUpdate.view, isDealing, initialSort);
   const input = createTableInput(session, store, feedback);
+  const { requestHint, clearHint } = createTableHint(session, store);
+  const automaticMoves = createAutomaticMoves(session, store, {
+    paceScale,
+    submitMove: input.submitMove,
+  });
   const sceneFeedback = createSceneFeedback(feedback);
   const timeouts = new Map<string, ReturnType<typeof setTimeout>>();
 
@@ -64,6 +77,7 @@ export function createTableController(
       scene.frame.isDeal ||
       (scene.previousView ?? state.scene.view).dealIndex !== scene.view.dealIndex;
     const isPendingMoveShown = pendingMove?.isAccepted && scene.view.seq > pendingMove.seq;
+    if (pendingMove || scene.view.promptId !== state.scene.view.promptId) clearHint();
     store.update({
       scene,
       isSettled: false,
@@ -79,24 +93,10 @@ export function createTableController(
     sceneFeedback.play(scene);
   }
 
-  function playAutomaticMove(): void {
-    const { isAutomatic, scene, pendingMove } = store.state.current;
-    const { phase, prompt, round } = scene.view;
-    if (!isAutomatic || phase !== 'playing' || !canSeatAct(prompt, round.seatIndex)) return;
-    const { automaticMove } = game.describeTable(round, EMPTY_SELECTION);
-    if (automaticMove && !pendingMove && !session.state.isOffline) input.submitMove(automaticMove);
-    scheduleAutomaticMove();
-  }
-
-  function scheduleAutomaticMove(): void {
-    if (!store.state.current.isAutomatic) return;
-    restartTimeout('automaticMove', playAutomaticMove, AUTOMATIC_MOVE_DELAY_MS * paceScale);
-  }
-
   function start(): () => void {
     const onIdle = (): void => {
       store.update({ isSettled: true });
-      scheduleAutomaticMove();
+      automaticMoves.schedule();
     };
     const queue = createAnimationQueue({ paceScale, showScene, onIdle });
     const update = session.getUpdate();
@@ -106,10 +106,15 @@ export function createTableController(
     const unsubscribeFromEmojis = session.online?.subscribeToEmojis((seatIndex, emojiId) =>
       showRemark(seatIndex, { emojiId }),
     );
+    // A move that was due during a pause or an outage is made when that ends.
+    const unsubscribeFromState = subscribe(session.state, automaticMoves.schedule);
     return () => {
+      unsubscribeFromState();
       unsubscribeFromUpdates();
       unsubscribeFromEmojis?.();
       queue.stop();
+      clearHint();
+      automaticMoves.stop();
       sceneFeedback.stop();
       timeouts.forEach((timeout) => clearTimeout(timeout));
     };
@@ -122,7 +127,17 @@ export function createTableController(
     dismissNotice: () => store.update({ notice: null }),
     setAutomatic(isAutomatic) {
       store.update({ isAutomatic });
-      scheduleAutomaticMove();
+      automaticMoves.schedule();
+    },
+    setHandSort(handSort) {
+      handSortsStore.state[game.id] = handSort;
+      store.update({ handSort, handOrder: [] });
+    },
+    requestHint,
+    undoMove() {
+      clearHint();
+      store.update({ selection: EMPTY_SELECTION, notice: null, remarks: {}, isAutomatic: false });
+      session.solo?.undo();
     },
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '@card-table/engine';
 
 import type { Feedback } from '../../../ui';
-import type { TableSession } from '../tableSession';
+import type { PlayableSession } from '../tableSession';
 import { describeScene } from './describeScene';
 import type { TableStore } from './tableState';
 
@@ -34,7 +34,7 @@ export interface TableInput {
 }
 
 export function createTableInput(
-  session: TableSession,
+  session: PlayableSession,
   store: TableStore,
   { playSound, triggerHaptic }: Feedback,
 ): TableInput {

@@ -3,6 +3,8 @@ import {
   createFrames,
   getLastItem,
   type Card,
+  type HandSort,
+  type Interaction,
   type MatchView,
   type Message,
   type Move,
@@ -30,6 +32,8 @@ export interface TableState {
   remarks: Partial<Record<number, Remark>>;
   /** The order into which the player dragged the hand; empty if they have not. */
   handOrder: Card[];
+  handSort: HandSort;
+  hint: Interaction | 'searching' | null;
   /** The most positions that the hand has taken in this deal. */
   handPositionCount: number;
   isAutomatic: boolean;
@@ -41,7 +45,11 @@ export interface TableStore {
   update: (changes: Partial<TableState>) => void;
 }
 
-export function createTableStore(view: MatchView, isDealing: boolean): TableStore {
+export function createTableStore(
+  view: MatchView,
+  isDealing: boolean,
+  handSort: HandSort,
+): TableStore {
   const frame = getLastItem(createFrames(isDealing ? {} : view.round.zones, []));
   const state = proxy<TableStore['state']>({
     current: ref<TableState>({
@@ -53,6 +61,8 @@ export function createTableStore(view: MatchView, isDealing: boolean): TableStor
       notice: null,
       remarks: {},
       handOrder: [],
+      handSort,
+      hint: null,
       handPositionCount: 0,
       isAutomatic: false,
     }),

@@ -1,4 +1,4 @@
-import { createRange, getItem, listSideSeats } from '@card-table/engine';
+import { createRange, getItem, isSpectator, listSideSeats } from '@card-table/engine';
 import type { AvatarId } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 
@@ -39,13 +39,15 @@ export function listSides(
   { seatIndex, sideCount }: { seatIndex: number; sideCount: number },
 ): Side[] {
   const hasTeams = sideCount < players.length;
+  const ownSideIndex = isSpectator({ seatIndex }) ? null : seatIndex % sideCount;
   const getName = (sideIndex: number): string => {
-    if (sideIndex === seatIndex % sideCount) return t(hasTeams ? 'table.us' : 'table.you');
+    if (sideIndex === ownSideIndex) return t(hasTeams ? 'table.us' : 'table.you');
     if (!hasTeams) return getPlayerName(t, players, sideIndex);
-    return sideCount === 2 ? t('table.them') : t('table.team', { count: sideIndex + 1 });
+    const isOnlyOtherTeam = ownSideIndex !== null && sideCount === 2;
+    return isOnlyOtherTeam ? t('table.them') : t('table.team', { count: sideIndex + 1 });
   };
   return createRange(sideCount).map((step) => {
-    const sideIndex = (seatIndex + step) % sideCount;
+    const sideIndex = ((ownSideIndex ?? 0) + step) % sideCount;
     const seatIndexes = listSideSeats(sideIndex, sideCount, players.length);
     const avatarIds = seatIndexes.map((index) => getPlayerAvatarId(getItem(players, index)));
     const name = getName(sideIndex);

@@ -1,0 +1,55 @@
+import { EMPTY_SELECTION, canSeatAct, type Move } from '@card-table/engine';
+
+import type { PlayableSession } from '../tableSession';
+import type { TableState, TableStore } from './tableState';
+
+const AUTOMATIC_MOVE_DELAY_MS = 450;
+
+export interface AutomaticMoves {
+  /** Makes the viewer's move after a short delay, if it needs no decision. */
+  schedule: () => void;
+  stop: () => void;
+}
+
+interface AutomaticMoveOptions {
+  paceScale: number;
+  submitMove: (move: Move) => void;
+}
+
+function findAutomaticMove({ game }: PlayableSession, state: TableState): Move | undefined {
+  const { phase, prompt, round } = state.scene.view;
+  if (phase !== 'playing' || !canSeatAct(prompt, round.seatIndex)) return undefined;
+  const { automaticMove, forcedMove, buttons = [] } = game.describeTable(round, EMPTY_SELECTION);
+  if (state.isAutomatic && automaticMove) return automaticMove;
+  return buttons.length === 0 ? forcedMove : undefined;
+}
+
+/** Plays the last trick, and every move of a game that the player has set to Auto. */
+export function createAutomaticMoves(
+  session: PlayableSession,
+  store: TableStore,
+  { paceScale, submitMove }: AutomaticMoveOptions,
+): AutomaticMoves {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+
+  function stop(): void {
+    clearTimeout(timeout);
+  }
+
+  function playMove(): void {
+    const state = store.state.current;
+    const { isOffline, isPaused } = session.state;
+    const move = state.isSettled && !isOffline && !isPaused && findAutomaticMove(session, state);
+    if (!move) return;
+    // The next prompt can arrive over the socket before the reply to the previous move.
+    if (state.pendingMove) schedule();
+    else submitMove(move);
+  }
+
+  function schedule(): void {
+    stop();
+    timeout = setTimeout(playMove, AUTOMATIC_MOVE_DELAY_MS * paceScale);
+  }
+
+  return { schedule, stop };
+}

@@ -1,0 +1,30 @@
+export const history = {
+  title: 'Match history',
+  description: 'Replay a match with every hand face up',
+  sources: { online: 'Online', solo: 'Solo' },
+  outcomes: { win: 'Won', draw: 'Draw', loss: 'Lost', forfeit: 'Left' },
+  openReplay: 'Replay {{name}}, {{outcome}}, {{date}}',
+  deletedPlayer: 'Former player',
+  empty: {
+    online: 'No online matches yet',
+    solo: 'No solo matches yet',
+    message: 'Finish a match, and you can watch it here with every hand face up.',
+    action: 'Choose a game',
+  },
+  replay: {
+    title: 'Replay',
+    open: 'Watch the replay',
+    position: 'Position in the match',
+    step: '{{index, number}} / {{total, number}}',
+    play: 'Play',
+    pause: 'Pause',
+    previousMove: 'Previous move',
+    nextMove: 'Next move',
+    previousRound: 'Start of the round',
+    nextRound: 'Next round',
+    unavailable: {
+      title: 'This replay is not available',
+      message: 'The match was played with another version of the game, or is no longer stored.',
+    },
+  },
+} as const;
