@@ -16,6 +16,7 @@ import { PASS_MOVE, type Move } from '../src/round/move';
 import { listPendingSeats } from '../src/round/round';
 import { createSeatView } from '../src/round/seatView';
 import { resolveRules, type OptionSelection } from '../src/rules/resolveRules';
+import type { Rules } from '../src/rules/rules';
 
 /** `random` plays uniformly among the listed legal moves. */
 export type Policy = BotLevel | 'random';
@@ -23,6 +24,8 @@ export type Policy = BotLevel | 'random';
 export interface ConfigSetup {
   seatCount?: number;
   options?: OptionSelection;
+  /** Takes the place of `options`, for a custom game. */
+  rules?: Rules;
   /** Any integer; it becomes the shuffle seed. */
   seedNumber?: number;
 }
@@ -38,7 +41,7 @@ export function getShortestLength(game: Game): OptionSelection {
 export function createTestConfig(game: Game, setup: ConfigSetup = {}): MatchConfig {
   const resolution = resolveRules(game, setup.options ?? {});
   if (!resolution.isValid) throw new Error(`option ${resolution.invalidOptionId} is invalid`);
-  const { rules } = resolution;
+  const rules = setup.rules ?? resolution.rules;
   const seatCount = setup.seatCount ?? getItem(rules.seatCounts, 0);
   return {
     gameId: game.id,

@@ -62,15 +62,15 @@ export function listBeloteRestrictions(
   const isPartnerWinning = isSameSide(round, winningPlay.seatIndex, seatIndex);
   if (isPartnerWinning && !ranking.hasTrumpOrder(ledSuit)) return [followSuit];
 
-  const isTrumpWinning = ranking.hasTrumpOrder(getSuit(winningPlay.card));
+  const isTrumpWinning = ranking.hasTrumpOrder(ranking.getSuit(winningPlay.card));
   const winWithTrump: Restriction = {
     allows: (card) =>
-      ranking.hasTrumpOrder(getSuit(card)) && beatsCard(card, winningPlay.card, ranking),
+      ranking.hasTrumpOrder(ranking.getSuit(card)) && beatsCard(card, winningPlay.card, ranking),
     rejection: { code: isTrumpWinning ? 'mustOvertrump' : 'mustTrump' },
   };
   if (!round.rules.options.mustUndertrump) return [followSuit, winWithTrump];
   const undertrump: Restriction = {
-    allows: (card) => getSuit(card) === ranking.trump,
+    allows: (card) => ranking.getSuit(card) === ranking.trump,
     rejection: { code: 'mustUndertrump' },
   };
   return [followSuit, winWithTrump, undertrump];

@@ -11,7 +11,7 @@ import {
 import { excludeItems } from '../collections/arrays';
 import { memoizeByRules } from '../rules/memoizeByRules';
 import { getCardValue, type CardValues, type Rules } from '../rules/rules';
-import type { CardRanking } from './cardRanking';
+import { addJokerTrumps, type CardRanking } from './cardRanking';
 
 export type BeloteTrump = Suit | 'noTrump' | 'allTrump';
 
@@ -48,18 +48,26 @@ function getValueOverride(trump: BeloteTrump, card: Card): number | undefined {
   return getSuit(card) === trump ? TRUMP_VALUES[rank] : undefined;
 }
 
+/** A promotion adds to a custom value what it adds to the classic one. */
+function getBeloteValue(rules: Rules, trump: BeloteTrump, card: Card): number {
+  const classicValue = BELOTE_CARD_VALUES[getRank(card)] ?? 0;
+  const promotion = (getValueOverride(trump, card) ?? classicValue) - classicValue;
+  return Math.max(0, getCardValue(rules, card) + promotion);
+}
+
 function createBeloteRanking(rules: Rules, trump: BeloteTrump): BeloteRanking {
   const trumpOrder = getTrumpOrder(rules);
-  const hasTrumpOrder = (suit: CardSuit): boolean => trump === 'allTrump' || suit === trump;
+  const hasTrumpOrder = (suit: CardSuit): boolean =>
+    trump === 'allTrump' || suit === trump || suit === 'T';
   const getOrder = (card: Card): Rank[] =>
     hasTrumpOrder(getSuit(card)) ? trumpOrder : rules.rankOrder;
-  return {
+  const ranking = addJokerTrumps(rules, {
     trump: getTrumpSuit(trump),
     getSuit,
     getStrength: memoizeByCard((card) => getOrder(card).indexOf(getRank(card))),
-    getValue: memoizeByCard((card) => getValueOverride(trump, card) ?? getCardValue(rules, card)),
-    hasTrumpOrder,
-  };
+  });
+  const getValue = memoizeByCard((card) => getBeloteValue(rules, trump, card));
+  return { ...ranking, getValue, hasTrumpOrder };
 }
 
 export const getBeloteRanking = memoizeByRules(createBeloteRanking);

@@ -1,6 +1,6 @@
-import { getSuit, memoizeByCard, type Card, type CardSuit } from '../cards/card';
+import { getSuit, isJoker, memoizeByCard, type Card, type CardSuit } from '../cards/card';
 import { memoizeByRules } from '../rules/memoizeByRules';
-import { getRankStrength } from '../rules/rules';
+import { getRankStrength, type Rules } from '../rules/rules';
 
 /** How cards compare in one round. A game replaces the parts that its trumps change. */
 export interface CardRanking {
@@ -10,11 +10,31 @@ export interface CardRanking {
   getStrength: (card: Card) => number;
 }
 
-export const createRanking = memoizeByRules((rules, trump: CardSuit | null): CardRanking => ({
-  trump,
-  getSuit,
-  getStrength: memoizeByCard((card) => getRankStrength(rules, card)),
-}));
+/** Leaves room above the rank order for the cards that a game promotes, such as the bowers. */
+const PROMOTED_CARD_COUNT = 2;
+
+/** Makes jokers the highest trumps. Without a trump suit they are the only ones, of suit `T`. */
+export function addJokerTrumps(rules: Rules, ranking: CardRanking): CardRanking {
+  if (rules.deck.jokerCount === 0) return ranking;
+  const trump = ranking.trump ?? 'T';
+  const jokerStrength = rules.rankOrder.length + PROMOTED_CARD_COUNT;
+  return {
+    trump,
+    getSuit: memoizeByCard((card) => (isJoker(card) ? trump : ranking.getSuit(card))),
+    getStrength: memoizeByCard((card) =>
+      isJoker(card) ? jokerStrength : ranking.getStrength(card),
+    ),
+  };
+}
+
+/** The `trump` of `none`, which is the suit of a joker turned up for trump, means no trump suit. */
+export const createRanking = memoizeByRules((rules, trump: CardSuit | null): CardRanking =>
+  addJokerTrumps(rules, {
+    trump: trump === 'none' ? null : trump,
+    getSuit,
+    getStrength: memoizeByCard((card) => getRankStrength(rules, card)),
+  }),
+);
 
 /** Of two identical cards the first played wins, so an equal card does not beat. */
 export function beatsCard(card: Card, winningCard: Card, ranking: CardRanking): boolean {

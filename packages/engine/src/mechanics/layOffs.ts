@@ -69,6 +69,13 @@ export function listExtensions(
   );
 }
 
+/** Like `listExtensions`, for a game in which a lay-off never replaces a joker. */
+export function listAdditions(runRanks: RunRanks, tableMeld: TableMeld, card: Card): Meld[] {
+  return listExtensions(runRanks, tableMeld, [card]).filter(
+    (meld) => meld.cards.length > tableMeld.length,
+  );
+}
+
 function findLayOff(
   runRanks: RunRanks,
   tableMelds: readonly TableMeld[],
@@ -76,7 +83,7 @@ function findLayOff(
 ): (LayOff & { meld: Meld }) | undefined {
   const layOffs = cards.flatMap((card) =>
     tableMelds.flatMap((tableMeld, meldIndex) =>
-      listExtensions(runRanks, tableMeld, [card]).map((meld) => ({ meldIndex, card, meld })),
+      listAdditions(runRanks, tableMeld, card).map((meld) => ({ meldIndex, card, meld })),
     ),
   );
   // A card on a run can make room for the next one; a card on a set never does.

@@ -1,5 +1,5 @@
 // Sets and runs, for the rummy games. A meld holds at most one joker.
-import { SUITS, getRank, getSuit, isJoker, type Card, type Rank } from '../cards/card';
+import { SUITS, getFace, getRank, getSuit, isJoker, type Card, type Rank } from '../cards/card';
 import { groupBy } from '../collections/arrays';
 
 export const MIN_MELD_SIZE = 3;
@@ -76,6 +76,8 @@ export function listMelds(runRanks: RunRanks, cards: readonly Card[]): Meld[] {
 
 /** Lists the ways in which all of `cards` form one meld: two where a joker fits either end. */
 export function listCompleteMelds(runRanks: RunRanks, cards: readonly Card[]): Meld[] {
+  // Only an ace at both ends repeats a face. More copies would multiply the runs to list.
+  if (new Set(cards.map(getFace)).size < cards.length - 1) return [];
   return listMelds(runRanks, cards).filter((meld) => meld.cards.length === cards.length);
 }
 

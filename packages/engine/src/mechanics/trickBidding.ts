@@ -6,6 +6,7 @@ import type { Move } from '../round/move';
 import type { Round, RoundData } from '../round/round';
 import { findNextSeat, getNextSeat } from '../round/seats';
 import { UNAVAILABLE_MOVE } from './restrictions';
+import { isPlayedForTricks } from './roundGoal';
 import { createTrickState, type TrickState } from './tricks';
 
 export interface TrickBidState extends TrickState {
@@ -21,6 +22,11 @@ export function createTrickBidState(table: Dealing): TrickBidState {
     ...createTrickState(getNextSeat(table, table.dealerIndex)),
     bids: repeatItem(null, table.seatCount),
   };
+}
+
+/** A game played for the most tricks has no bidding: every seat is after all `handSize` of them. */
+export function skipUnscoredBidding(round: Round<TrickBidState>, handSize: number): void {
+  if (isPlayedForTricks(round.rules)) round.state.bids.fill(handSize);
 }
 
 export function isBidding(round: RoundData<TrickBidState>): boolean {

@@ -1,6 +1,6 @@
 // Two rounds of bidding over an upcard, as in Belote and Euchre: first its suit, then any other.
 import { getSuit, type Card, type Suit } from '../cards/card';
-import { getLastItem } from '../collections/arrays';
+import { getItem, getLastItem } from '../collections/arrays';
 import { emitCall, emitHold } from '../round/events';
 import type { MoveRejection } from '../round/message';
 import type { Move } from '../round/move';
@@ -8,6 +8,7 @@ import type { Round, RoundData } from '../round/round';
 import { getNextSeat } from '../round/seats';
 import { drawCards, revealCards } from '../round/transferCards';
 import { STOCK_ZONE, getCards, getHandZone } from '../round/zones';
+import { getFixedTrump } from '../rules/rules';
 import { UNAVAILABLE_MOVE } from './restrictions';
 
 export interface UpcardBiddingState {
@@ -33,19 +34,32 @@ export function pickUpUpcard(round: Round, seatIndex: number): void {
   drawCards(round, STOCK_ZONE, getHandZone(seatIndex), 1);
 }
 
+/** Returns the suit of the first round: the fixed trump, the upcard's, or for a joker the first. */
+export function getProposedSuit(round: RoundData): Suit {
+  const { suits } = round.rules.deck;
+  const suit = getFixedTrump(round.rules) ?? getSuit(getUpcard(round));
+  return suits.find((deckSuit) => deckSuit === suit) ?? getItem(suits, 0);
+}
+
+/** A fixed trump leaves no other suit to bid in a second round. */
+function hasSecondRound(round: RoundData): boolean {
+  return round.rules.trump === 'variable';
+}
+
 export function isSecondRound(round: BiddingRound): boolean {
-  return round.state.passCount >= round.seatCount;
+  return hasSecondRound(round) && round.state.passCount >= round.seatCount;
 }
 
 /** Returns how many more passes would throw the deal in; 0 once it is thrown in. */
 export function countRemainingPasses(round: BiddingRound): number {
-  return BIDDING_ROUND_COUNT * round.seatCount - round.state.passCount;
+  const roundCount = hasSecondRound(round) ? BIDDING_ROUND_COUNT : 1;
+  return roundCount * round.seatCount - round.state.passCount;
 }
 
 export function listBiddableSuits(round: BiddingRound): Suit[] {
-  const upcardSuit = getSuit(getUpcard(round));
+  const proposedSuit = getProposedSuit(round);
   return round.rules.deck.suits.filter((suit) =>
-    isSecondRound(round) ? suit !== upcardSuit : suit === upcardSuit,
+    isSecondRound(round) ? suit !== proposedSuit : suit === proposedSuit,
   );
 }
 
@@ -59,7 +73,7 @@ export function validateUpcardBid(round: BiddingRound, move: Move): MoveRejectio
   if (move.action === 'pass') return null;
   if (move.action !== 'bid' || move.suit === undefined) return UNAVAILABLE_MOVE;
   if (listBiddableSuits(round).includes(move.suit)) return null;
-  const suit = getSuit(getUpcard(round));
+  const suit = getProposedSuit(round);
   return { code: isSecondRound(round) ? 'upcardSuitRefused' : 'upcardSuitOnly', suit };
 }
 
@@ -67,7 +81,7 @@ export function passUpcardBid(round: Round<UpcardBiddingState>, seatIndex: numbe
   const { state } = round;
   state.passCount += 1;
   state.currentSeatIndex = getNextSeat(round, seatIndex);
-  if (state.passCount !== round.seatCount) return;
+  if (state.passCount !== round.seatCount || !hasSecondRound(round)) return;
   // The second round clears the bubbles, so the last pass of the first needs a call of its own.
   emitCall(round, seatIndex, { code: 'pass' });
   emitHold(round);

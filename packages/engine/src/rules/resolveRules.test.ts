@@ -1,6 +1,5 @@
 import { hearts } from '../games/hearts';
 import { resolveRules } from './resolveRules';
-import { validateDeckSize } from './validateDeckSize';
 
 test('applies a selected option to the rules', () => {
   expect(resolveRules(hearts, { matchLength: 50 }).rules.winCondition.targetScore).toBe(50);
@@ -15,7 +14,11 @@ test.each([
 });
 
 test('reports the seat count at which the deck is too small', () => {
-  expect(validateDeckSize({ ...hearts.defaultRules, dealSize: 13 })).toEqual([
-    { code: 'deckTooSmall', seatCount: 5, requiredCardCount: 65, deckSize: 50 },
+  expect(hearts.validateRules({ ...hearts.defaultRules, dealSize: 13 })).toEqual([
+    {
+      field: 'dealSize',
+      code: 'deckTooSmall',
+      params: { seatCount: 5, count: 13, extraCardCount: 0, requiredCardCount: 65, deckSize: 50 },
+    },
   ]);
 });

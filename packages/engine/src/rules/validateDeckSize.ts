@@ -1,26 +1,25 @@
-import { getDealSize, getDeck, type Rules } from './rules';
+import type { Customization } from './custom/declaration';
+import { createError, type CustomRulesError } from './custom/customRulesError';
+import { getDealSize, getDeck, type GameOptions, type Rules } from './rules';
 
-export interface RulesError {
-  code: 'deckTooSmall';
-  seatCount: number;
-  requiredCardCount: number;
-  deckSize: number;
-}
+export type RulesError = CustomRulesError;
 
-/**
- * Checks that the deck covers the deal at every seat count. `getExtraCardCount` returns the cards
- * that the game needs besides the hands: a kitty, an upcard or table cards.
- */
-export function validateDeckSize(
-  rules: Rules,
-  getExtraCardCount: (seatCount: number) => number = () => 0,
+/** Checks that the deck covers the hands and the table's cards at every seat count. */
+export function validateDeckSize<Options extends GameOptions>(
+  rules: Rules<Options>,
+  customization: Customization<Options>,
 ): RulesError[] {
-  return rules.seatCounts.flatMap((seatCount): RulesError[] => {
+  const dealSizes = customization.settings.dealSize;
+  const minDealSize = dealSizes.isAvailable ? dealSizes.min : 1;
+  return rules.seatCounts.flatMap((seatCount) => {
     const dealSize = getDealSize(rules, seatCount);
-    const minHandSize = dealSize === 'all' ? 1 : dealSize;
-    const requiredCardCount = seatCount * minHandSize + getExtraCardCount(seatCount);
+    const count = dealSize === 'all' ? minDealSize : Math.max(dealSize, minDealSize);
+    const extraCardCount = customization.countExtraCards?.(rules, seatCount) ?? 0;
+    const requiredCardCount = seatCount * count + extraCardCount;
     const deckSize = getDeck(rules, seatCount).length;
     if (deckSize >= requiredCardCount) return [];
-    return [{ code: 'deckTooSmall', seatCount, requiredCardCount, deckSize }];
+    const code = extraCardCount > 0 ? 'deckTooSmallWithTableCards' : 'deckTooSmall';
+    const params = { seatCount, count, extraCardCount, requiredCardCount, deckSize };
+    return [createError('dealSize', code, params)];
   });
 }

@@ -17,6 +17,7 @@ export const cards = {
     Q: 'queen',
     K: 'king',
     A: 'ace',
+    JK: 'joker',
   },
   suits: { S: 'spades', H: 'hearts', D: 'diamonds', C: 'clubs', T: 'trumps' },
   latinSuits: { S: 'swords', H: 'cups', D: 'coins', C: 'batons', T: 'trumps' },

@@ -1,4 +1,4 @@
-import type { CustomRulesErrorCode, UnavailableReason } from '@card-table/engine';
+import type { CustomRulesErrorCode, JokerRole, UnavailableReason } from '@card-table/engine';
 
 const errors = {
   unknownBaseGame: 'This game is based on one that this version of the app does not have.',
@@ -19,8 +19,17 @@ const errors = {
   deckTooSmallWithTableCards_one:
     '{{seatCount}} players × 1 card, plus {{extraCardCount}} for the table, needs {{requiredCardCount}}; this deck has {{deckSize}}',
   handTooLarge: '{{seatCount}} players would hold {{handSize}} cards each; the most is {{max}}.',
+  kittyTooLarge:
+    '{{seatCount}} players would leave {{kittySize}} cards in the chien; the most is {{max}}. Deal more cards, or change the players.',
+  cribTooLarge:
+    '{{seatCount}} players would put {{cribSize}} cards in the crib; the most is {{max}}.',
+  kingsRequired: 'With {{seatCount}} players the taker calls a king, so every suit needs its king.',
+  noCompleteSet: 'No rank has {{count}} cards in this deck, so nobody could fill a hand.',
+  openingUnreachable:
+    'With {{seatCount}} players a hand is worth {{max}} at most, and opening takes {{openingMinimum}}.',
+  targetRequired: 'The board needs a finish line: choose a target score.',
   trumpNotInDeck: 'The trump suit is not in this deck.',
-  noCardPoints: 'No card in this deck is worth points, so nobody could score.',
+  noCardPoints: 'These cards are worth too little for anyone to score.',
   minAboveMax: 'The minimum of {{min}} players is above the maximum of {{max}}.',
   noWinCondition: 'Choose at least one way to win.',
   targetUnreachable:
@@ -36,13 +45,90 @@ const reasons = {
   noJokerRole: 'A joker would have no part to play in this game.',
   twoPlayersOnly: 'This game is a duel between two players.',
   noTurns: 'Everyone plays at once, so there are no turns.',
-  handsEmptyTogether: 'Everyone plays their last card in the same trick.',
+  handsEmptyTogether: 'Everyone runs out of cards together.',
   handsNeverEmpty: 'Players keep their cards until the round ends.',
   alreadyTheGoal: 'This is already how a round is won.',
   playedForLives: 'This game is played for lives, not points.',
   fixedHandSize: 'This game is built on the size of its hand.',
+  suitsDoNotMatter: 'Suits make no difference in this game.',
+  ownTrumps: 'This deck has a suit of trumps of its own.',
+  uniqueCards: 'There can be only one of each oudler, and one holder of the called king.',
+  excuseIsJoker: 'The Excuse is already this game’s joker.',
+  twoTeamsOfTwo: 'This game is built on two teams of two.',
+  wonByContract: 'A round is won by making the contract that you bid.',
+  wonByGoingOut: 'This game is about getting rid of cards, not collecting them.',
+  emptyHandLoses: 'Running out of cards is how you lose this game.',
   scoringReplaced: 'The way to win that you chose does not count card points.',
 } as const satisfies Record<UnavailableReason, string>;
 
-/** Why a custom game's rules are invalid, and why a setting does not apply to its base game. */
-export const customRules = { errors, reasons } as const;
+const jokerRoles = {
+  trump: 'Jokers are the highest trumps, even in a round with no trump suit.',
+  ranked: 'Jokers are a rank of their own.',
+  wild: 'Jokers are wild.',
+  plain: 'Jokers are ordinary cards with a value of their own.',
+} as const satisfies Record<JokerRole, string>;
+
+const page = {
+  titles: {
+    winning: 'Winning',
+    cards: 'The cards',
+    deal: 'The deal',
+    play: 'How to play',
+    scoring: 'Scoring',
+  },
+  mostTricks: 'Each trick that you take scores 1, and nothing else counts.',
+  firstToEmptyHand: 'The first player to get rid of every card wins the round and scores 1.',
+  lives_one: 'Everyone has one life.',
+  lives_other: 'Everyone starts with {{count}} lives.',
+  target: 'The match ends when a score reaches {{targetScore}} and one side is ahead.',
+  rounds_one: 'The match is one round.',
+  rounds_other: 'The match is {{count}} rounds.',
+  maxRounds_one: 'It ends after one round at the latest.',
+  maxRounds_other: 'It ends after {{count}} rounds at the latest.',
+  highest: 'The highest score wins.',
+  lowest: 'The lowest score wins.',
+  suits_other: 'The suits are {{suits}}.',
+  suits_one: 'The only suit is {{suits}}.',
+  rankOrder: 'From high to low: {{ranks}}.',
+  ranks: 'The ranks are {{ranks}}.',
+  removed: 'Left out: {{cards}}.',
+  values: 'Values: {{values}}.',
+  value: '{{name}} {{value}}',
+  valuePrecedence: 'A single card’s value comes before its rank’s, and a rank’s before its suit’s.',
+  otherValues: 'Other cards are worth nothing.',
+  fixedTrump: 'The trump suit is always {{suit}}.',
+  noTrump: 'There is no trump suit.',
+  identicalCards: 'Of two identical cards, the first one played wins.',
+  hands_one: '{{seatCounts}} players: one card each, from {{deck}}.',
+  hands_other: '{{seatCounts}} players: {{count}} cards each, from {{deck}}.',
+  wholeDeck: '{{seatCounts}} players: everything is dealt, from {{deck}}.',
+  deck_one: 'one deck of {{deckSize}} cards',
+  deck_other: '{{count}} decks, {{deckSize}} cards in all',
+  deckWithJokers_one: '{{deck}}, one of them a joker',
+  deckWithJokers_other: '{{deck}}, {{count}} of them jokers',
+  deckWithout: '{{deck}} (left out: {{cards}})',
+  clockwise: 'Play runs clockwise.',
+  counterClockwise: 'Play runs counter-clockwise.',
+} as const;
+
+const matchLengths = {
+  target: 'To {{targetScore}}',
+  rounds_one: 'One round',
+  rounds_other: '{{count}} rounds',
+  targetOrRounds_one: 'To {{targetScore}}, or one round',
+  targetOrRounds_other: 'To {{targetScore}}, or {{count}} rounds',
+  mostTricks: 'Most tricks',
+  firstToEmptyHand: 'First out',
+  cards_one: '{{count}} card',
+  cards_other: '{{count}} cards',
+} as const;
+
+/** A custom game's errors and rules page, and why a setting does not apply to its base game. */
+export const customRules = {
+  errors,
+  reasons,
+  jokerRoles,
+  thirdsHint: 'Values are in thirds: 3 is one point.',
+  page,
+  matchLengths,
+} as const;

@@ -1,16 +1,38 @@
+import { LAST_TRICK_POINTS } from '../../mechanics/beloteScoring';
+import { isPlayedForTricks } from '../../mechanics/roundGoal';
+import { getHandSize, getMeanCardValue } from '../../rules/custom/deckMeasures';
 import {
   TRICK_GAME_SETTINGS,
+  SUIT_TRUMPS,
   allow,
   allowCardValues,
+  allowDealSizes,
+  allowSeatRange,
   type Customization,
 } from '../../rules/custom/declaration';
-import type { BeloteOptions } from './rules';
+import type { Rules } from '../../rules/rules';
+import { SECOND_DEAL_SIZE, type BeloteOptions } from './rules';
+
+function estimateRoundScore(rules: Rules<BeloteOptions>, seatCount: number): number {
+  const cardCount = getHandSize(rules, seatCount) + SECOND_DEAL_SIZE;
+  return cardCount * getMeanCardValue(rules, seatCount) + LAST_TRICK_POINTS;
+}
+
+function completeRules(rules: Rules<BeloteOptions>): Rules<BeloteOptions> {
+  const declarations = rules.options.declarations && !isPlayedForTricks(rules);
+  return { ...rules, options: { ...rules.options, declarations } };
+}
 
 export const customization: Customization<BeloteOptions> = {
   settings: {
     ...TRICK_GAME_SETTINGS,
-    seatCounts: allow({ values: [2, 3, 4] }),
-    cardValues: allowCardValues(0),
+    suits: allow({ minCount: 2 }),
+    cardValues: allowCardValues(0, 50),
+    trump: allow({ values: SUIT_TRUMPS }),
+    dealSize: allowDealSizes(2, 17),
+    seatCounts: allowSeatRange(2, 4),
   },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  countExtraCards: (_rules, seatCount) => seatCount * SECOND_DEAL_SIZE,
+  estimateRoundScore,
+  completeRules,
 };

@@ -1,5 +1,5 @@
 // A seat announces its declarations with its first card, and the best side shows them afterwards.
-import { SUITS, getRank, getSuit, type Card, type Rank } from '../../cards/card';
+import { SUITS, getFace, getRank, getSuit, type Card, type Rank } from '../../cards/card';
 import { RANKS_52 } from '../../cards/deck';
 import { excludeItems, getItem, groupBy, sortBy } from '../../collections/arrays';
 import { getContractRanking } from '../../mechanics/belotePlay';
@@ -80,9 +80,16 @@ function compareDeclarations(round: BeloteData, first: Declaration, second: Decl
 
 /** Lists the declarations of `hand`, the best first. A card counts in only one of them. */
 export function listDeclarations(round: BeloteData, hand: readonly Card[]): Declaration[] {
-  const foursOfAKind = listFoursOfAKind(hand);
+  // With several decks, a second copy of a card adds nothing.
+  const distinctCards = [...groupBy(hand, getFace).values()].map((copies) =>
+    getItem([...copies].sort(), 0),
+  );
+  const foursOfAKind = listFoursOfAKind(distinctCards);
   const usedCards = foursOfAKind.flatMap(({ cards }) => cards);
-  const otherCards = sortBy(excludeItems(hand, usedCards), (card) => -getSequenceIndex(card));
+  const otherCards = sortBy(
+    excludeItems(distinctCards, usedCards),
+    (card) => -getSequenceIndex(card),
+  );
   const sequences = [...groupBy(otherCards, getSuit).values()].flatMap(listSequences);
   return [...foursOfAKind, ...sequences].sort((first, second) =>
     compareDeclarations(round, first, second),

@@ -12,6 +12,7 @@ import { getHand } from '../../round/zones';
 import { describeBelotePlay } from '../../table/describeBelotePlay';
 import { describeIdleHand, markCards, sortBySuit } from '../../table/describeHand';
 import { describeTrump } from '../../table/describeTrick';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import {
   UPCARD_AREA,
   describeUpcardBidding,
@@ -83,8 +84,9 @@ function offerDeclarations(
 
 function describePlay(view: BeloteView, selection: Selection): TableDescription {
   const { state, seatIndex } = view;
-  const status = [describeTrump(getContractRanking(view))];
-  const description = { ...describeBelotePlay(view), status };
+  const ranking = getContractRanking(view);
+  const status = [describeTrump(ranking)];
+  const description = describeTrickGoal(view, ranking, { ...describeBelotePlay(view), status });
   const isOwnTurn = state.currentSeatIndex === seatIndex;
   const declarations = isOwnTurn ? listPendingDeclarations(view, seatIndex) : [];
   return declarations.length > 0

@@ -14,7 +14,7 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, SECOND_DEAL_SIZE, createRules, type BeloteOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type BeloteOptions } from './rules';
 import type { BeloteCarryOver, BeloteState } from './state';
 
 export const belote: Game<BeloteState, BeloteOptions, BeloteCarryOver, null> = {
@@ -38,7 +38,7 @@ export const belote: Game<BeloteState, BeloteOptions, BeloteCarryOver, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, (seatCount) => seatCount * SECOND_DEAL_SIZE),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

@@ -2,6 +2,7 @@ import type { Suit } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { playBeloteCard } from '../../mechanics/belotePlay';
 import { createRedealResult } from '../../mechanics/redeal';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { createTrickState } from '../../mechanics/tricks';
 import {
   countRemainingPasses,
@@ -42,7 +43,7 @@ export function getPrompt(round: BeloteRound): Prompt<BeloteCarryOver> {
     return { kind: 'finished', result: createRedealResult(round, disputedPoints) };
   }
   if (contract && getSeatHand(round, currentSeatIndex).length === 0) {
-    return { kind: 'finished', result: scoreRound(round) };
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   }
   return { kind: 'turn', seatIndex: currentSeatIndex };
 }

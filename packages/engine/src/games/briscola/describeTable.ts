@@ -5,6 +5,7 @@ import { getSeatSide, listSeats } from '../../round/seats';
 import { getSeatHand } from '../../round/zones';
 import { TRUMP_STOCK_AREA } from '../../table/describeStock';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import type {
   ButtonDescription,
   SeatDescription,
@@ -44,12 +45,12 @@ function describeSwapButtons(view: BriscolaView): ButtonDescription[] {
 export function describeTable(view: BriscolaView): TableDescription {
   const ranking = getRanking(view);
   const trickPlay = describeTrickPlay(view, ranking, validateMove);
-  const description: TableDescription = {
+  const description = describeTrickGoal(view, ranking, {
     ...trickPlay,
     status: [describeTrump(ranking)],
     seats: describeSeats(view),
     areas: getUpcard(view) === null ? trickPlay.areas : [...trickPlay.areas, TRUMP_STOCK_AREA],
-  };
+  });
   const isOwnTurn = trickPlay.instruction !== undefined;
   if (!isOwnTurn) return description;
   return {

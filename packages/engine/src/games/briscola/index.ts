@@ -30,8 +30,7 @@ export const briscola: Game<BriscolaState, BriscolaOptions, null, null> = {
   presets: [{ id: 'brisca', options: { trumpSwap: true } }],
   createRules,
   customization,
-  // The stock holds the upcard, which is part of a draw for every seat.
-  validateRules: (rules) => validateDeckSize(rules, (seatCount) => seatCount),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

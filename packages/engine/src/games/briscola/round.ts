@@ -1,5 +1,6 @@
 import { getSuit, type Card } from '../../cards/card';
 import { getItem, getLastItem } from '../../collections/arrays';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { isTeamRound, listTeamSeats } from '../../mechanics/sideCards';
 import { collectTrick, createTrickState, playToTrick } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -38,7 +39,7 @@ export function dealRound(context: RoundContext<BriscolaOptions>): BriscolaRound
 export function getPrompt(round: BriscolaRound): Prompt<null> {
   const { currentSeatIndex, hasSwapped } = round.state;
   if (getSeatHand(round, currentSeatIndex).length === 0) {
-    return { kind: 'finished', result: scoreRound(round) };
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   }
   return { kind: 'turn', seatIndex: currentSeatIndex, isContinuation: hasSwapped };
 }

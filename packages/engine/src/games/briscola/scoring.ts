@@ -1,4 +1,4 @@
-import { filterByRank } from '../../cards/card';
+import { filterByRank, type Rank } from '../../cards/card';
 import { createScoreItem, omitBlankItems } from '../../mechanics/scoreItems';
 import { findSoleLeader, isTeamRound, listWonCardsBySide } from '../../mechanics/sideCards';
 import { countTricks } from '../../mechanics/tricks';
@@ -11,7 +11,8 @@ import { sumSidePoints, type BriscolaRound } from './state';
 function listRankItems(round: BriscolaRound): ScoreItem[] {
   const { rules } = round;
   const wonCards = listWonCardsBySide(round);
-  const items = [...rules.rankOrder].reverse().map((rank) => {
+  const ranks: Rank[] = [...rules.rankOrder, 'JK'];
+  const items = ranks.reverse().map((rank) => {
     const values = wonCards.map((cards) => sumCardValues(rules, filterByRank(cards, rank)));
     return createScoreItem({ code: 'rankItem', rank }, values);
   });

@@ -1,7 +1,16 @@
-import { DEFAULT_SETTINGS, type Customization } from '../../rules/custom/declaration';
+import {
+  DEFAULT_SETTINGS,
+  allowJokers,
+  refuse,
+  type Customization,
+} from '../../rules/custom/declaration';
 import type { CheatOptions } from './rules';
 
 export const customization: Customization<CheatOptions> = {
-  settings: { ...DEFAULT_SETTINGS },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  settings: {
+    ...DEFAULT_SETTINGS,
+    jokerCount: allowJokers('wild'),
+    trump: refuse('suitsDoNotMatter'),
+    firstToEmptyHand: refuse('alreadyTheGoal'),
+  },
 };

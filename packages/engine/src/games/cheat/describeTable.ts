@@ -24,6 +24,7 @@ import {
   REVEALED_ZONE,
   findWinner,
   getOpenClaim,
+  isTrueCard,
   listClaimableRanks,
   type CheatView,
   type Claim,
@@ -48,7 +49,7 @@ function describeRankPicker(ranks: readonly Rank[], selectedRank: Rank): Picker 
 function describeClaimControls(view: CheatView, cards: Card[], selection: Selection): Controls {
   const ranks = listClaimableRanks(view);
   const rank = getSelectedRank(ranks, selection);
-  const trueCards = filterByRank(cards, rank);
+  const trueCards = cards.filter((card) => isTrueCard(card, rank));
   const cardCount = selection.cards.length;
   const label =
     cardCount === 0

@@ -1,10 +1,16 @@
-import { filterByRank, type Card, type Rank } from '../../cards/card';
+import type { Card, Rank } from '../../cards/card';
 import { getLastItem } from '../../collections/arrays';
 import { UNAVAILABLE_MOVE, validateHandMove } from '../../mechanics/restrictions';
 import type { MoveRejection } from '../../round/message';
 import { PASS_MOVE, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
-import { MAX_CLAIM_SIZE, getOpenClaim, listClaimableRanks, type CheatView } from './state';
+import {
+  MAX_CLAIM_SIZE,
+  getOpenClaim,
+  isTrueCard,
+  listClaimableRanks,
+  type CheatView,
+} from './state';
 
 export const CHALLENGE_MOVE: Move = { action: 'declare', cards: [] };
 
@@ -14,7 +20,9 @@ export function createClaimMove(cards: Card[], claimedRank: Rank): Move {
 
 /** Lists the viewer's cards of `rank`, as many as one claim may hold. */
 export function listTrueCards(view: CheatView, rank: Rank): Card[] {
-  return filterByRank(getHand(view), rank).slice(0, MAX_CLAIM_SIZE);
+  return getHand(view)
+    .filter((card) => isTrueCard(card, rank))
+    .slice(0, MAX_CLAIM_SIZE);
 }
 
 function validateClaim(view: CheatView, move: Move): MoveRejection | null {

@@ -1,4 +1,4 @@
-import { getRank, type Card, type Rank } from '../../cards/card';
+import type { Card, Rank } from '../../cards/card';
 import { excludeItems } from '../../collections/arrays';
 import { createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -14,6 +14,7 @@ import {
   REVEALED_ZONE,
   findWinner,
   getOpenClaim,
+  isTrueCard,
   type CheatRound,
   type Claim,
 } from './state';
@@ -71,7 +72,7 @@ function resolveChallenge(round: CheatRound, challengerIndex: number, claim: Cla
   const { state } = round;
   const pile = getCards(round, PILE_ZONE);
   const cards = pile.slice(-claim.cardCount);
-  const falseCards = cards.filter((card) => getRank(card) !== claim.rank);
+  const falseCards = cards.filter((card) => !isTrueCard(card, claim.rank));
   const isLie = falseCards.length > 0;
   const loserIndex = isLie ? claim.seatIndex : challengerIndex;
   state.undecidedSeatIndexes = [];

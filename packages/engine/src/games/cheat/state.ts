@@ -1,4 +1,4 @@
-import type { Rank } from '../../cards/card';
+import { getRank, isJoker, type Card, type Rank } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import { getSeatHand, type ZoneId } from '../../round/zones';
@@ -30,6 +30,11 @@ export const PILE_ZONE: ZoneId = 'pile';
 /** Holds the cards of a challenged claim while everyone looks at them. */
 export const REVEALED_ZONE: ZoneId = 'revealed';
 export const MAX_CLAIM_SIZE = 4;
+
+/** A joker is whatever it is claimed to be. */
+export function isTrueCard(card: Card, rank: Rank): boolean {
+  return getRank(card) === rank || isJoker(card);
+}
 
 /** Returns the claim that can be challenged now. */
 export function getOpenClaim(round: CheatData): Claim | null {

@@ -2,15 +2,33 @@ import {
   TRICK_GAME_SETTINGS,
   allow,
   allowCardValues,
+  allowDealSizes,
+  refuse,
   type Customization,
 } from '../../rules/custom/declaration';
+import type { Rules } from '../../rules/rules';
+import { getCapotValue, listPointBidValues } from './bids';
 import type { CoincheOptions } from './rules';
+
+function getThresholds(rules: Rules<CoincheOptions>, seatCount: number): Record<string, number> {
+  const table = { rules, seatCount };
+  const values = listPointBidValues(table);
+  return {
+    minBid: Math.min(...values),
+    maxBid: Math.max(...values),
+    capotBid: getCapotValue(table),
+  };
+}
 
 export const customization: Customization<CoincheOptions> = {
   settings: {
     ...TRICK_GAME_SETTINGS,
-    seatCounts: allow({ values: [4] }),
-    cardValues: allowCardValues(0),
+    suits: allow({ minCount: 2 }),
+    cardValues: allowCardValues(0, 50),
+    dealSize: allowDealSizes(3, 20),
+    seatCounts: refuse('twoTeamsOfTwo'),
+    mostTricks: refuse('wonByContract'),
   },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  estimateRoundScore: (rules, seatCount) => getCapotValue({ rules, seatCount }) / 2,
+  getThresholds,
 };

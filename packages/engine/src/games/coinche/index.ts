@@ -36,7 +36,7 @@ export const coinche: Game<CoincheState, CoincheOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

@@ -1,12 +1,28 @@
+import { CUSTOM_RULES_LIMITS } from '../../rules/custom/customRules';
+import { checkCardPoints, getMeanHandValue } from '../../rules/custom/deckMeasures';
 import {
+  AVAILABLE,
   DEFAULT_SETTINGS,
   allowCardValues,
-  AVAILABLE,
+  allowDealSizes,
+  allowJokers,
+  refuse,
   type Customization,
 } from '../../rules/custom/declaration';
 import type { CrazyEightsOptions } from './rules';
 
+const STARTER_CARD_COUNT = 1;
+
 export const customization: Customization<CrazyEightsOptions> = {
-  settings: { ...DEFAULT_SETTINGS, cardValues: allowCardValues(0), firstToEmptyHand: AVAILABLE },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  settings: {
+    ...DEFAULT_SETTINGS,
+    jokerCount: allowJokers('wild'),
+    cardValues: allowCardValues(0, CUSTOM_RULES_LIMITS.maxCardValue),
+    rankOrder: refuse('noRankOrder'),
+    dealSize: allowDealSizes(1, 20),
+    firstToEmptyHand: AVAILABLE,
+  },
+  countExtraCards: () => STARTER_CARD_COUNT,
+  estimateRoundScore: (rules, seatCount) => getMeanHandValue(rules, seatCount) / 2,
+  listErrors: checkCardPoints,
 };

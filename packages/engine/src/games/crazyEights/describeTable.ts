@@ -51,7 +51,9 @@ function describeStatus(view: CrazyEightsView): Message[] {
     const isClockwise = (rules.direction === 'clockwise') !== state.isReversed;
     return [{ code: isClockwise ? 'playsClockwise' : 'playsCounterClockwise' }];
   }
-  return [{ code: 'wildRank', rank: getCardSet(rules).wildRank }];
+  const { wildRank } = getCardSet(rules);
+  if (rules.deck.ranks.includes(wildRank)) return [{ code: 'wildRank', rank: wildRank }];
+  return rules.deck.jokerCount > 0 ? [{ code: 'wildRank', rank: 'JK' }] : [];
 }
 
 function describeHand(view: CrazyEightsView): HandDescription {

@@ -12,8 +12,6 @@ import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type CrazyEightsOptions } from './rules';
 import type { CrazyEightsState } from './state';
 
-const STARTER_CARD_COUNT = 1;
-
 export const crazyEights: Game<CrazyEightsState, CrazyEightsOptions, null, null> = {
   id: 'crazyEights',
   rulesVersion: 1,
@@ -55,7 +53,7 @@ export const crazyEights: Game<CrazyEightsState, CrazyEightsOptions, null, null>
   ],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => STARTER_CARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -1,4 +1,4 @@
-import { SUITS, getRank, type Card } from '../../cards/card';
+import { getRank, type Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { UNAVAILABLE_MOVE, validateHandMove } from '../../mechanics/restrictions';
 import { canDrawFromStock } from '../../mechanics/stock';
@@ -44,7 +44,8 @@ function validatePlay(view: CrazyEightsView, move: Move): MoveRejection | null {
   const handRejection = validateHandMove(view, move, 'play', 1);
   if (handRejection) return handRejection;
   const card = getItem(move.cards, 0);
-  const lacksSuit = requiresSuit(view, card) && move.suit === undefined;
+  const lacksSuit =
+    requiresSuit(view, card) && !view.rules.deck.suits.some((suit) => suit === move.suit);
   return validateCard(view, card) ?? (lacksSuit ? { code: 'mustNameSuit' } : null);
 }
 
@@ -80,7 +81,9 @@ export function getFallbackMove(view: CrazyEightsView): Move {
 
 export function listCardMoves(view: CrazyEightsView, card: Card): Move[] {
   const move = createPlayMove(card);
-  return requiresSuit(view, card) ? SUITS.map((suit) => ({ ...move, suit })) : [move];
+  return requiresSuit(view, card)
+    ? view.rules.deck.suits.map((suit) => ({ ...move, suit }))
+    : [move];
 }
 
 export function listLegalMoves(view: CrazyEightsView): Move[] {

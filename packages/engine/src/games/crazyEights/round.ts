@@ -1,6 +1,7 @@
 import { getSuit, type Card } from '../../cards/card';
 import { getItem, repeatItem } from '../../collections/arrays';
 import { revealHands } from '../../mechanics/handScores';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { refillStock } from '../../mechanics/stock';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
@@ -45,7 +46,8 @@ export function dealRound(context: RoundContext<CrazyEightsOptions>): CrazyEight
 }
 
 export function getPrompt(round: CrazyEightsRound): Prompt<null> {
-  if (isRoundOver(round)) return { kind: 'finished', result: scoreRound(round) };
+  if (isRoundOver(round))
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   const { currentSeatIndex, hasDrawn } = round.state;
   return { kind: 'turn', seatIndex: currentSeatIndex, isContinuation: hasDrawn };
 }

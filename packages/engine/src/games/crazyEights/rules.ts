@@ -1,4 +1,4 @@
-import { getRank, type Card } from '../../cards/card';
+import { getRank, isJoker, type Card } from '../../cards/card';
 import { createDeckRules } from '../../cards/deck';
 import { createTargetCondition, type Rules } from '../../rules/rules';
 import { CARD_SETS, EFFECTS, type CardSet, type CardSetId, type Effect } from './cardSets';
@@ -26,6 +26,7 @@ export const DEFAULT_OPTIONS: CrazyEightsOptions = {
   playAgain: false,
 };
 
+const JOKER_VALUE = 50;
 const SEAT_COUNTS = [4, 2, 3, 5, 6, 7, 8];
 
 export function createRules(options: CrazyEightsOptions): CrazyEightsRules {
@@ -42,7 +43,7 @@ export function createRules(options: CrazyEightsOptions): CrazyEightsRules {
     dealSize: cardSet.dealSize,
     seatCountOverrides,
     rankOrder: cardSet.ranks,
-    cardValues: cardSet.cardValues,
+    cardValues: { ...cardSet.cardValues, JK: JOKER_VALUE },
     trump: 'none',
     direction: 'clockwise',
     winCondition: createTargetCondition(options.matchLength, 'lowest'),
@@ -55,7 +56,7 @@ export function getCardSet(rules: CrazyEightsRules): CardSet {
 }
 
 export function isWild(rules: CrazyEightsRules, card: Card): boolean {
-  return getRank(card) === getCardSet(rules).wildRank;
+  return getRank(card) === getCardSet(rules).wildRank || isJoker(card);
 }
 
 /** Returns the effect of `card` under the house rules in force. */

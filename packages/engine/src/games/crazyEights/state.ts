@@ -1,5 +1,5 @@
-import { getRank, getSuit, type Card, type CardSuit, type Suit } from '../../cards/card';
-import { getLastItem } from '../../collections/arrays';
+import { getRank, getSuit, isJoker, type Card, type CardSuit, type Suit } from '../../cards/card';
+import { getItem, getLastItem } from '../../collections/arrays';
 import type { Message } from '../../round/message';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import { DISCARD_ZONE, getCards, getSeatHand } from '../../round/zones';
@@ -30,7 +30,11 @@ export function getTopDiscard(round: CrazyEightsData): Card {
 }
 
 export function getActiveSuit(round: CrazyEightsData): CardSuit {
-  return round.state.namedSuit ?? getSuit(getTopDiscard(round));
+  const card = getTopDiscard(round);
+  // A joker names no suit as the last card of a hand, or as the starter that empties the stock.
+  return (
+    round.state.namedSuit ?? (isJoker(card) ? getItem(round.rules.deck.suits, 0) : getSuit(card))
+  );
 }
 
 export function matchesDiscard(round: CrazyEightsData, card: Card): boolean {

@@ -3,7 +3,7 @@ import { getRank, getSuit, type Card } from '../../cards/card';
 import { createRange, getItem, listCombinations, sortBy, sumBy } from '../../collections/arrays';
 import { isSingleRank, listRankSets } from '../../mechanics/rankSets';
 import { getCardValue, getRankStrength, sumCardValues, type Rules } from '../../rules/rules';
-import { HAND_SIZE, MAX_COUNT } from './rules';
+import { MAX_COUNT, MAX_CRIB_SIZE } from './rules';
 
 type CombinationKind =
   'fifteen' | 'pair' | 'run' | 'flush' | 'nobs' | 'heels' | 'thirtyOne' | 'go' | 'lastCard';
@@ -22,7 +22,7 @@ const NOBS_POINTS = 1;
 const MIN_RUN_LENGTH = 3;
 
 /** For each card count, every subset of the indexes, smallest first. */
-const INDEX_SUBSETS = createRange(HAND_SIZE + 2).map((cardCount) =>
+const INDEX_SUBSETS = createRange(MAX_CRIB_SIZE + 2).map((cardCount) =>
   createRange(cardCount).flatMap((index) => listCombinations(createRange(cardCount), index + 1)),
 );
 
@@ -63,18 +63,20 @@ function listSelections([firstSet, ...otherSets]: readonly Card[][]): Card[][] {
   return firstSet.flatMap((card) => listSelections(otherSets).map((rest) => [card, ...rest]));
 }
 
-/** A run inside a longer one does not score, and five cards cannot hold two separate runs. */
+/** A run inside a longer one does not score. */
 function listRuns(rules: Rules, rankSets: readonly Card[][]): Combination[] {
-  const sets = sortBy(rankSets, (set) => getRankStrength(rules, getItem(set, 0)));
-  const strengths = sets.map((set) => getRankStrength(rules, getItem(set, 0)));
-  for (let length = sets.length; length >= MIN_RUN_LENGTH; length -= 1) {
-    const startIndex = strengths.findIndex(
-      (strength, index) => strengths[index + length - 1] === strength + length - 1,
-    );
-    if (startIndex === -1) continue;
-    return listSelections(sets.slice(startIndex, startIndex + length)).map(createRun);
-  }
-  return [];
+  const getStrength = (set: readonly Card[]): number => getRankStrength(rules, getItem(set, 0));
+  const sets = sortBy(rankSets, getStrength);
+  const runs: Combination[] = [];
+  let startIndex = 0;
+  sets.forEach((set, index) => {
+    const nextSet = sets[index + 1];
+    if (nextSet && getStrength(nextSet) === getStrength(set) + 1) return;
+    const runSets = sets.slice(startIndex, index + 1);
+    if (runSets.length >= MIN_RUN_LENGTH) runs.push(...listSelections(runSets).map(createRun));
+    startIndex = index + 1;
+  });
+  return runs;
 }
 
 function listFlushes(hand: readonly Card[], starter: Card | null, isCrib: boolean): Combination[] {

@@ -1,4 +1,3 @@
-import { getItem } from '../../collections/arrays';
 import type { Message } from '../../round/message';
 import type { Combination } from './combinations';
 
@@ -8,6 +7,7 @@ const PAIR_SIZE = 2;
 /** Returns the fields of a message that embeds the combination's name and its points. */
 export function describeCombination(combination: Combination): Omit<Message, 'code'> {
   const { kind, cards, points } = combination;
-  const term = kind === 'pair' ? getItem(PAIR_TERMS, cards.length - PAIR_SIZE) : kind;
+  const pairTerm = PAIR_TERMS[cards.length - PAIR_SIZE] ?? 'manyOfAKind';
+  const term = kind === 'pair' ? pairTerm : kind;
   return { term, count: cards.length, value: points };
 }

@@ -18,7 +18,7 @@ import type {
 } from '../../table/tableDescription';
 import { scoreHand } from './combinations';
 import { COUNT_MOVE, GO_MOVE, createDiscardMove, validateMove } from './legalMoves';
-import { MAX_COUNT, getDiscardCount } from './rules';
+import { MAX_COUNT, getDiscardCount, getTargetScore } from './rules';
 import {
   CRIB_ZONE,
   RUN_ZONE,
@@ -57,7 +57,7 @@ function describeAreas(view: CribbageView, selection: Selection): TableArea[] {
       kind: 'pegboard',
       scores: frontPegs,
       previousScores: backPegs,
-      targetScore: view.rules.options.matchLength,
+      targetScore: getTargetScore(view.rules),
     },
     { kind: 'stack', zoneId: CRIB_ZONE, label: { code: 'crib' }, isFaceDown: true },
     { kind: 'stack', zoneId: STARTER_ZONE, label: { code: 'starter' } },

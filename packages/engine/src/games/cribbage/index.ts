@@ -9,10 +9,8 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, countCribFillers, createRules, type CribbageOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type CribbageOptions } from './rules';
 import type { CribbageCarryOver, CribbageState } from './state';
-
-const STARTER_COUNT = 1;
 
 export const cribbage: Game<CribbageState, CribbageOptions, CribbageCarryOver, null> = {
   id: 'cribbage',
@@ -31,8 +29,7 @@ export const cribbage: Game<CribbageState, CribbageOptions, CribbageCarryOver, n
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) =>
-    validateDeckSize(rules, (seatCount) => STARTER_COUNT + countCribFillers(rules, seatCount)),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

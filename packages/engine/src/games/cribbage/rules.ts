@@ -12,6 +12,8 @@ export const DEFAULT_OPTIONS: CribbageOptions = { matchLength: 121, skunks: fals
 
 /** The size of each hand after the discard, and of the crib. */
 export const HAND_SIZE = 4;
+/** Only a custom deal puts more than `HAND_SIZE` cards in the crib. */
+export const MAX_CRIB_SIZE = 8;
 export const MAX_COUNT = 31;
 
 export function createRules(options: CribbageOptions): Rules<CribbageOptions> {
@@ -27,6 +29,13 @@ export function createRules(options: CribbageOptions): Rules<CribbageOptions> {
     winCondition: createTargetCondition(options.matchLength, 'highest'),
     options,
   };
+}
+
+export function getTargetScore(rules: Rules): number {
+  const { targetScore } = rules.winCondition;
+  if (targetScore === null)
+    throw new Error('winCondition.targetScore is null: cribbage requires one');
+  return targetScore;
 }
 
 export function getDiscardCount(rules: Rules, seatCount: number): number {

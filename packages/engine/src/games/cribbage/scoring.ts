@@ -16,6 +16,7 @@ import {
   type Combination,
 } from './combinations';
 import { describeCombination } from './describeCombination';
+import { getTargetScore } from './rules';
 import {
   findWinningSide,
   getStarter,
@@ -84,7 +85,7 @@ function scoreSkunksGame(
 ): RoundResult<CribbageCarryOver> {
   const { frontPegs } = round.state;
   const deal = scoreDeal(round);
-  const skunkLine = round.rules.options.matchLength - SKUNK_MARGIN;
+  const skunkLine = getTargetScore(round.rules) - SKUNK_MARGIN;
   const isSkunk = frontPegs.every((score, index) => index === winnerIndex || score < skunkLine);
   const gamePoints = [...round.state.gamePoints];
   gamePoints[winnerIndex] = getItem(gamePoints, winnerIndex) + (isSkunk ? MATCH_GAME_POINTS : 1);

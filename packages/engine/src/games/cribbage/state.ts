@@ -5,7 +5,7 @@ import type { Round, RoundData, SeatView } from '../../round/round';
 import { getSeatSide } from '../../round/seats';
 import { getCards, getSeatHand, type ZoneId } from '../../round/zones';
 import { getCardValue, sumCardValues } from '../../rules/rules';
-import { MAX_COUNT, type CribbageOptions } from './rules';
+import { MAX_COUNT, getTargetScore, type CribbageOptions } from './rules';
 
 export interface CribbageCarryOver {
   /** Indexed by side: the score before its latest peg. */
@@ -72,7 +72,7 @@ export function getShownHand(round: CribbageData): ShownHand {
 
 /** Returns the side that has reached the target, if any. */
 export function findWinningSide(round: CribbageData): number | null {
-  const targetScore = round.rules.options.matchLength;
+  const targetScore = getTargetScore(round.rules);
   const sideIndex = round.state.frontPegs.findIndex((score) => score >= targetScore);
   return sideIndex === -1 ? null : sideIndex;
 }

@@ -11,9 +11,6 @@ import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type CuckooOptions } from './rules';
 import type { CuckooState } from './state';
 
-/** The card that the dealer may cut. */
-const EXTRA_CARD_COUNT = 1;
-
 export const cuckoo: Game<CuckooState, CuckooOptions, null, null> = {
   id: 'cuckoo',
   rulesVersion: 1,
@@ -31,7 +28,7 @@ export const cuckoo: Game<CuckooState, CuckooOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

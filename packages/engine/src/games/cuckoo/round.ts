@@ -59,6 +59,10 @@ function listLosers(round: CuckooRound): number[] {
   return rules.options.ties === 'nobodyLoses' && lowestSeats.length > 1 ? [] : lowestSeats;
 }
 
+function isKingHigh(round: CuckooRound): boolean {
+  return round.rules.rankOrder.at(-1) === 'K';
+}
+
 function swapWithNeighbor(round: CuckooRound, seatIndex: number): void {
   const { state } = round;
   const neighborIndex = getNextActiveSeat(round, seatIndex);
@@ -66,7 +70,8 @@ function swapWithNeighbor(round: CuckooRound, seatIndex: number): void {
     transferZone(round, getHandZone(neighborIndex), getPlayedZone(neighborIndex), FACE_UP);
     emitCall(round, neighborIndex, { code: 'blocked' });
     state.outcomes.push('refused', 'blocked');
-    state.caption = { code: 'blockedSwap', seatIndex: neighborIndex, otherSeatIndex: seatIndex };
+    const fields = { seatIndex: neighborIndex, otherSeatIndex: seatIndex };
+    state.caption = { code: isKingHigh(round) ? 'blockedSwap' : 'blockedWithTopCard', ...fields };
     return;
   }
   transferZone(round, getHandZone(seatIndex), getOfferZone(seatIndex));
@@ -83,7 +88,7 @@ function swapWithStock(round: CuckooRound, seatIndex: number): void {
   if (isTopRank(round.rules, card)) {
     revealCards(round, STOCK_ZONE, [card]);
     state.outcomes.push('refused');
-    state.caption = { code: 'cutKing', seatIndex };
+    state.caption = { code: isKingHigh(round) ? 'cutKing' : 'cutTopCard', seatIndex };
     return;
   }
   transferZone(round, getHandZone(seatIndex), STOCK_ZONE, { toIndex: 0 });

@@ -1,7 +1,24 @@
-import { DEFAULT_SETTINGS, AVAILABLE, type Customization } from '../../rules/custom/declaration';
+import {
+  AVAILABLE,
+  DEFAULT_SETTINGS,
+  ALL_TRUMPS,
+  allow,
+  allowDealSizes,
+  allowJokers,
+  allowSeatRange,
+  refuse,
+  type Customization,
+} from '../../rules/custom/declaration';
 import type { DurakOptions } from './rules';
 
 export const customization: Customization<DurakOptions> = {
-  settings: { ...DEFAULT_SETTINGS, firstToEmptyHand: AVAILABLE },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  settings: {
+    ...DEFAULT_SETTINGS,
+    jokerCount: allowJokers('trump'),
+    trump: allow({ values: ALL_TRUMPS }),
+    dealSize: allowDealSizes(2, 12),
+    seatCounts: allowSeatRange(2, 8),
+    firstToEmptyHand: AVAILABLE,
+    mostTricks: refuse('wonByGoingOut'),
+  },
 };

@@ -1,3 +1,4 @@
+import { isPlayedToGoOut } from '../../mechanics/roundGoal';
 import type { Message } from '../../round/message';
 import { listSeats } from '../../round/seats';
 import { STOCK_ZONE, getCards } from '../../round/zones';
@@ -17,7 +18,7 @@ function describeSeat(view: DurakView, seatIndex: number): SeatDescription {
   const { attackerIndex, defenderIndex, isTaking, passedSeatIndexes, finishedSeatIndexes } =
     view.state;
   if (finishedSeatIndexes.includes(seatIndex)) return { note: { code: 'safe' }, isOut: true };
-  if (isRoundOver(view)) return { note: { code: 'durak' } };
+  if (isRoundOver(view)) return isPlayedToGoOut(view.rules) ? {} : { note: { code: 'durak' } };
   if (seatIndex === defenderIndex) return { note: { code: isTaking ? 'taking' : 'defender' } };
   if (passedSeatIndexes.includes(seatIndex)) return { note: { code: 'done' } };
   return seatIndex === attackerIndex ? { note: { code: 'attacker' } } : {};

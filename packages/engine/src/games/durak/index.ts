@@ -34,7 +34,7 @@ export const durak: Game<DurakState, DurakOptions, DurakCarryOver, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

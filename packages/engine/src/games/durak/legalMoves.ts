@@ -1,4 +1,4 @@
-import { getRank, getSuit, type Card } from '../../cards/card';
+import { getRank, type Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { beatsCard } from '../../mechanics/cardRanking';
 import { isSingleRank, listRankSets } from '../../mechanics/rankSets';
@@ -62,8 +62,10 @@ export function validateTransfer(view: DurakView, card: Card): MoveRejection | n
 
 function validateBeat(view: DurakView, card: Card, attackCard: Card): MoveRejection | null {
   if (!view.state.unbeatenCards.includes(attackCard)) return UNAVAILABLE_MOVE;
-  if (beatsCard(card, attackCard, getRanking(view))) return null;
-  const isTrump = getSuit(attackCard) === view.state.trump;
+  const ranking = getRanking(view);
+  if (beatsCard(card, attackCard, ranking)) return null;
+  if (ranking.trump === null) return { code: 'needsHigherInSuit', card: attackCard };
+  const isTrump = ranking.getSuit(attackCard) === ranking.trump;
   return { code: isTrump ? 'needsHigherTrump' : 'needsHigherCard', card: attackCard };
 }
 

@@ -1,5 +1,6 @@
 import { filterBySuit, getSuit } from '../../cards/card';
 import { findMinBy, getItem } from '../../collections/arrays';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
 import type { Move } from '../../round/move';
@@ -7,7 +8,6 @@ import type { Prompt } from '../../round/round';
 import { getNextSeat, listSeats } from '../../round/seats';
 import { revealCards } from '../../round/transferCards';
 import { STOCK_ZONE, getCards, getHandZone, getSeatHand } from '../../round/zones';
-import { getFixedTrump } from '../../rules/rules';
 import { addAttackCards, beatAttackCard, finishBout, startBout, transferAttack } from './bout';
 import type { DurakOptions } from './rules';
 import { scoreRound } from './scoring';
@@ -28,6 +28,7 @@ const MIN_RACE_SEAT_COUNT = 4;
 /** Gives the first attack to the holder of the lowest trump, who shows it. */
 export function assignOpeningAttack(round: DurakRound): void {
   const { trump } = round.state;
+  if (trump === 'none') return;
   const holdings = listSeats(round).flatMap((seatIndex) =>
     filterBySuit(getSeatHand(round, seatIndex), trump).map((card) => ({ seatIndex, card })),
   );
@@ -60,7 +61,8 @@ export function dealRound(context: RoundContext<DurakOptions, DurakCarryOver>): 
   dealCards(round);
   const isDealt = getCards(round, STOCK_ZONE).length === 0;
   revealCards(round, isDealt ? getHandZone(dealerIndex) : STOCK_ZONE, [bottomCard]);
-  state.trump = getFixedTrump(context.rules) ?? getSuit(bottomCard);
+  const { trump } = context.rules;
+  state.trump = trump === 'variable' ? getSuit(bottomCard) : trump;
   startBout(round, getNextSeat(round, dealerIndex));
   if (loserIndex === null) assignOpeningAttack(round);
   return round;
@@ -84,7 +86,8 @@ function getThrowInPrompt(round: DurakRound): Prompt<DurakCarryOver> {
 }
 
 export function getPrompt(round: DurakRound): Prompt<DurakCarryOver> {
-  if (isRoundOver(round)) return { kind: 'finished', result: scoreRound(round) };
+  if (isRoundOver(round))
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   switch (getPhase(round)) {
     case 'lead':
       return { kind: 'turn', seatIndex: round.state.attackerIndex };

@@ -1,4 +1,4 @@
-import { excludeItems, repeatItem } from '../../collections/arrays';
+import { excludeItems, repeatItem, sortBy } from '../../collections/arrays';
 import { createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
 import type { RoundResult } from '../../round/round';
 import { listSeats } from '../../round/seats';
@@ -8,7 +8,11 @@ import type { DurakCarryOver, DurakData } from './state';
 /** The seat left with cards takes one penalty point. If the last seats go out together, none does. */
 export function scoreRound(round: DurakData): RoundResult<DurakCarryOver> {
   const { seatCount, state } = round;
-  const [loserIndex] = excludeItems(listSeats(round), state.finishedSeatIndexes);
+  // Several are left only where the first seat out ends the round. The largest hand then deals.
+  const [loserIndex] = sortBy(
+    excludeItems(listSeats(round), state.finishedSeatIndexes),
+    (seatIndex) => -getSeatHand(round, seatIndex).length,
+  );
   if (loserIndex === undefined) {
     const points = repeatItem(0, seatCount);
     return {

@@ -1,6 +1,7 @@
 import type { Card, CardSuit } from '../../cards/card';
 import { createRange } from '../../collections/arrays';
 import { createRanking, type CardRanking } from '../../mechanics/cardRanking';
+import { isPlayedToGoOut } from '../../mechanics/roundGoal';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import { findNextSeat, listSeatsFrom } from '../../round/seats';
 import { STOCK_ZONE, getCards, getSeatHand, type ZoneId } from '../../round/zones';
@@ -53,7 +54,8 @@ export function getPhase(round: DurakData): Phase {
 }
 
 export function isRoundOver(round: DurakData): boolean {
-  return round.state.finishedSeatIndexes.length >= round.seatCount - 1;
+  const finishedSeatCount = isPlayedToGoOut(round.rules) ? 1 : round.seatCount - 1;
+  return round.state.finishedSeatIndexes.length >= finishedSeatCount;
 }
 
 export function listBoutCards(round: DurakData): Card[] {

@@ -1,8 +1,9 @@
-import { getSuit, type Suit } from '../../cards/card';
+import type { Suit } from '../../cards/card';
 import { createRanking } from '../../mechanics/cardRanking';
 import { getContract } from '../../mechanics/contract';
 import {
   createSuitBid,
+  getProposedSuit,
   getUpcard,
   isSecondRound,
   listBiddableSuits,
@@ -18,6 +19,7 @@ import {
   sortBySuit,
 } from '../../table/describeHand';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import {
   UPCARD_AREA,
   describeUpcardBidding,
@@ -70,7 +72,7 @@ function describeBidPrompt(
     question: { code: isDealerStuck(view) ? 'stuckQuestion' : 'otherSuitQuestion' },
     instruction: {
       code: isDealerStuck(view) ? 'dealerMustCall' : 'callInstruction',
-      suit: getSuit(getUpcard(view)),
+      suit: getProposedSuit(view),
     },
   };
 }
@@ -147,5 +149,6 @@ function describePlay(view: EuchreView): TableDescription {
 }
 
 export function describeTable(view: EuchreView, selection: Selection): TableDescription {
-  return view.state.contract ? describePlay(view) : describeBidding(view, selection);
+  if (!view.state.contract) return describeBidding(view, selection);
+  return describeTrickGoal(view, getRanking(view), describePlay(view));
 }

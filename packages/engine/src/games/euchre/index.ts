@@ -12,8 +12,6 @@ import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type EuchreOptions } from './rules';
 import type { EuchreState } from './state';
 
-const UPCARD_COUNT = 1;
-
 export const euchre: Game<EuchreState, EuchreOptions, null, null> = {
   id: 'euchre',
   rulesVersion: 1,
@@ -31,7 +29,7 @@ export const euchre: Game<EuchreState, EuchreOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => UPCARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

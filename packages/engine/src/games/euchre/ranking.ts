@@ -1,5 +1,5 @@
 import { getRank, getSuit, memoizeByCard, type Card, type Suit } from '../../cards/card';
-import type { CardRanking } from '../../mechanics/cardRanking';
+import { addJokerTrumps, type CardRanking } from '../../mechanics/cardRanking';
 import { getContract } from '../../mechanics/contract';
 import { memoizeByRules } from '../../rules/memoizeByRules';
 import { getRankStrength } from '../../rules/rules';
@@ -18,14 +18,14 @@ export function isRightBower(card: Card, trump: Suit): boolean {
 
 export const createEuchreRanking = memoizeByRules((rules, trump: Suit): CardRanking => {
   const leftBowerStrength = rules.rankOrder.length;
-  return {
+  return addJokerTrumps(rules, {
     trump,
     getSuit: memoizeByCard((card) => (isLeftBower(card, trump) ? trump : getSuit(card))),
     getStrength: memoizeByCard((card) => {
       if (isRightBower(card, trump)) return leftBowerStrength + 1;
       return isLeftBower(card, trump) ? leftBowerStrength : getRankStrength(rules, card);
     }),
-  };
+  });
 });
 
 export function getRanking(round: EuchreData): CardRanking {

@@ -1,6 +1,7 @@
 import type { Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { createRedealResult } from '../../mechanics/redeal';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { collectTrick, createTrickState, playToTrick } from '../../mechanics/tricks';
 import {
   countRemainingPasses,
@@ -40,7 +41,7 @@ export function getPrompt(round: EuchreRound): Prompt<null> {
     return { kind: 'finished', result: createRedealResult(round, null) };
   }
   if (contract && getSeatHand(round, currentSeatIndex).length === 0) {
-    return { kind: 'finished', result: scoreRound(round) };
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   }
   return { kind: 'turn', seatIndex: currentSeatIndex };
 }

@@ -2,6 +2,7 @@ import type { Card } from '../../cards/card';
 import { excludeItems, findMinBy } from '../../collections/arrays';
 import { excludeLayOffs } from '../../mechanics/layOffs';
 import {
+  findBestArrangement,
   getMinDeadwood,
   listArrangements,
   type Arrangement,
@@ -30,7 +31,11 @@ export function getNetDeadwood(round: GinData, deadwood: readonly Card[]): numbe
 
 /** Returns the best arrangement of a defender's `hand`, which may break a meld to lay cards off. */
 export function findBestDefence(round: GinData, hand: readonly Card[]): Arrangement {
-  return findMinBy(listArrangements(round.rules.rankOrder, hand), ({ deadwood }) =>
-    getNetDeadwood(round, deadwood),
-  );
+  const { rules } = round;
+  // The list is cut short for a hand with many jokers, and may then lack the best melds.
+  const arrangements = [
+    ...listArrangements(rules.rankOrder, hand),
+    findBestArrangement(rules, hand),
+  ];
+  return findMinBy(arrangements, ({ deadwood }) => getNetDeadwood(round, deadwood));
 }

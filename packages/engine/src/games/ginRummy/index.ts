@@ -9,11 +9,8 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEAD_STOCK_SIZE, DEFAULT_OPTIONS, createRules, type GinOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type GinOptions } from './rules';
 import type { GinState } from './state';
-
-/** The upcard, one card to draw, and the cards that are never drawn. */
-const EXTRA_CARD_COUNT = 2 + DEAD_STOCK_SIZE;
 
 export const ginRummy: Game<GinState, GinOptions, null, null> = {
   id: 'ginRummy',
@@ -37,7 +34,7 @@ export const ginRummy: Game<GinState, GinOptions, null, null> = {
   presets: [{ id: 'oklahoma', options: { oklahoma: true } }],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -1,5 +1,6 @@
 import type { Card } from '../../cards/card';
-import { createLayOffMove, listExtensions } from '../../mechanics/layOffs';
+import { getItem } from '../../collections/arrays';
+import { createLayOffMove, listAdditions } from '../../mechanics/layOffs';
 import {
   DRAW_STOCK_MOVE,
   TAKE_DISCARD_MOVE,
@@ -49,7 +50,7 @@ function validateLayOff(view: GinView, move: Move): MoveRejection | null {
   if (meld === undefined) return UNAVAILABLE_MOVE;
   const handRejection = validateHandMove(view, move, 'declare', 1);
   if (handRejection) return handRejection;
-  const fits = listExtensions(view.rules.rankOrder, meld, move.cards).length > 0;
+  const fits = listAdditions(view.rules.rankOrder, meld, getItem(move.cards, 0)).length > 0;
   return fits ? null : { code: 'doesNotFitMeld', count: 1 };
 }
 

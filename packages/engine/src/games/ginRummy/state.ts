@@ -4,7 +4,7 @@ import type { MeldTurnState } from '../../mechanics/meldTurn';
 import type { Round, RoundData, SeatView } from '../../round/round';
 import type { ZoneId } from '../../round/zones';
 import { getCardValue } from '../../rules/rules';
-import { DEFAULT_KNOCK_LIMIT, type GinOptions } from './rules';
+import { getPlainKnockLimit, type GinOptions } from './rules';
 
 export interface Knock {
   seatIndex: number;
@@ -44,7 +44,7 @@ function getOklahomaCard(round: GinData): Card | null {
 /** Returns the most deadwood with which a seat may knock. */
 export function getKnockLimit(round: GinData): number {
   const card = getOklahomaCard(round);
-  if (card === null) return DEFAULT_KNOCK_LIMIT;
+  if (card === null) return getPlainKnockLimit(round.rules);
   return getRank(card) === 'A' ? 0 : getCardValue(round.rules, card);
 }
 

@@ -12,9 +12,6 @@ import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type GolfOptions } from './rules';
 import type { GolfState } from './state';
 
-/** The first discard, and a card to draw. */
-const EXTRA_CARD_COUNT = 2;
-
 export const golf: Game<GolfState, GolfOptions, null, null> = {
   id: 'golf',
   rulesVersion: 1,
@@ -32,7 +29,7 @@ export const golf: Game<GolfState, GolfOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

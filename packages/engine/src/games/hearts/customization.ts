@@ -1,11 +1,31 @@
+import { CUSTOM_RULES_LIMITS } from '../../rules/custom/customRules';
+import { checkCardPoints, getMeanHandValue } from '../../rules/custom/deckMeasures';
 import {
   TRICK_GAME_SETTINGS,
+  FIXED_TRUMPS,
+  allow,
+  allowAnyDealSize,
   allowCardValues,
+  allowSeatRange,
   type Customization,
 } from '../../rules/custom/declaration';
+import { equalizeHands } from '../../rules/custom/removeSpareCards';
+import { PASS_CARD_COUNT } from './state';
 import type { HeartsOptions } from './rules';
 
 export const customization: Customization<HeartsOptions> = {
-  settings: { ...TRICK_GAME_SETTINGS, cardValues: allowCardValues(0) },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  settings: {
+    ...TRICK_GAME_SETTINGS,
+    cardValues: allowCardValues(
+      CUSTOM_RULES_LIMITS.minCardValue,
+      CUSTOM_RULES_LIMITS.maxCardValue,
+      ['rank', 'suit', 'face'],
+    ),
+    trump: allow({ values: FIXED_TRUMPS }),
+    dealSize: allowAnyDealSize(PASS_CARD_COUNT),
+    seatCounts: allowSeatRange(2, 8),
+  },
+  estimateRoundScore: getMeanHandValue,
+  completeRules: equalizeHands,
+  listErrors: checkCardPoints,
 };

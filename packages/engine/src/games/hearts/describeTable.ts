@@ -1,4 +1,5 @@
 import { getItem } from '../../collections/arrays';
+import type { Message } from '../../round/message';
 import { listSeats } from '../../round/seats';
 import { getCards, getHand, getWonZone } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
@@ -8,16 +9,22 @@ import {
   markCards,
   sortBySuit,
 } from '../../table/describeHand';
-import { describeTrickPlay } from '../../table/describeTrick';
+import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import type { SeatDescription, Selection, TableDescription } from '../../table/tableDescription';
 import { createPassMove, findOpeningCard, validateMove } from './legalMoves';
 import { PASS_CARD_COUNT, getPassReceiver, getRanking, isPassing, type HeartsView } from './state';
+
+function listTrumpStatus(view: HeartsView): Message[] {
+  const ranking = getRanking(view);
+  return ranking.trump === null ? [] : [describeTrump(ranking)];
+}
 
 function describePass(view: HeartsView, selection: Selection): TableDescription {
   const { passingSeatIndexes, passDirection } = view.state;
   const cards = sortBySuit(getHand(view), getRanking(view));
   const description: TableDescription = {
-    status: [{ code: 'passing', term: passDirection }],
+    status: [{ code: 'passing', term: passDirection }, ...listTrumpStatus(view)],
     seats: listSeats(view).map((seatIndex) =>
       passingSeatIndexes.includes(seatIndex) ? {} : { bubble: { code: 'ready' } },
     ),
@@ -54,7 +61,10 @@ function describePlay(view: HeartsView): TableDescription {
   const receivedCards = state.completedTricks.length === 0 ? view.privateStates[seatIndex] : null;
   return {
     ...trickPlay,
-    status: [{ code: state.areHeartsBroken ? 'broken' : 'unbroken', suit: 'H' }],
+    status: [
+      { code: state.areHeartsBroken ? 'broken' : 'unbroken', suit: 'H' },
+      ...listTrumpStatus(view),
+    ],
     instruction: openingCard
       ? { code: 'leadOpeningCard', card: openingCard }
       : trickPlay.instruction,
@@ -64,5 +74,6 @@ function describePlay(view: HeartsView): TableDescription {
 }
 
 export function describeTable(view: HeartsView, selection: Selection): TableDescription {
-  return isPassing(view) ? describePass(view, selection) : describePlay(view);
+  if (isPassing(view)) return describePass(view, selection);
+  return describeTrickGoal(view, getRanking(view), describePlay(view));
 }

@@ -36,7 +36,7 @@ export const hearts: Game<HeartsState, HeartsOptions, null, HeartsPrivateState> 
   presets: [{ id: 'omnibus', options: { jackOfDiamonds: true } }],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -1,4 +1,4 @@
-import { filterBySuit, getSuit, type Card } from '../../cards/card';
+import { filterBySuit, getFace, getSuit, type Card } from '../../cards/card';
 import { findMinBy, listCombinations } from '../../collections/arrays';
 import {
   listAllowedCards,
@@ -12,6 +12,9 @@ import { createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
 import { getCardValue } from '../../rules/rules';
 import { PASS_CARD_COUNT, getRanking, isPassing, type HeartsView } from './state';
+
+/** The passes of a larger hand, which only a custom game deals, are too many to list. */
+const MAX_LISTED_CARD_COUNT = 17;
 
 const UNBROKEN_HEARTS_RESTRICTION: Restriction = {
   allows: (card) => getSuit(card) !== 'H',
@@ -30,7 +33,7 @@ function listLeadRestrictions(view: HeartsView): Restriction[] {
   const openingCard = findOpeningCard(view);
   if (openingCard === null) return view.state.areHeartsBroken ? [] : [UNBROKEN_HEARTS_RESTRICTION];
   const rejection = { code: 'mustLeadLowestClub', card: openingCard };
-  return [{ allows: (card) => card === openingCard, rejection }];
+  return [{ allows: (card) => getFace(card) === getFace(openingCard), rejection }];
 }
 
 function listRestrictions(view: HeartsView): Restriction[] {
@@ -63,6 +66,7 @@ export function validateMove(view: HeartsView, move: Move): MoveRejection | null
 }
 
 export function listLegalMoves(view: HeartsView): Move[] {
-  if (isPassing(view)) return listCombinations(getHand(view), PASS_CARD_COUNT).map(createPassMove);
-  return listPlayableCards(view).map(createPlayMove);
+  if (!isPassing(view)) return listPlayableCards(view).map(createPlayMove);
+  const cards = getHand(view).slice(0, MAX_LISTED_CARD_COUNT);
+  return listCombinations(cards, PASS_CARD_COUNT).map(createPassMove);
 }

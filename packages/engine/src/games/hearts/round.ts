@@ -1,5 +1,6 @@
 import { filterBySuit, getFace, getSuit, type Card } from '../../cards/card';
 import { excludeItems, findMinBy, getItem } from '../../collections/arrays';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { collectTrick, createTrickState, playToTrick } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import type { Move } from '../../round/move';
@@ -55,7 +56,7 @@ export function getPrompt(round: HeartsRound): Prompt<null> {
   if (isPassing(round)) return { kind: 'simultaneous', seatIndexes: passingSeatIndexes };
   const hasCardsLeft = getSeatHand(round, currentSeatIndex).length > 0;
   if (hasCardsLeft) return { kind: 'turn', seatIndex: currentSeatIndex };
-  return { kind: 'finished', result: scoreRound(round) };
+  return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
 }
 
 function passCards(round: HeartsRound, seatIndex: number, cards: readonly Card[]): void {

@@ -30,7 +30,7 @@ export function createRules(options: HeartsOptions): Rules<HeartsOptions> {
       5: { deck: { removedCards: ['2D', '2C'] } },
     },
     rankOrder: RANKS_52,
-    cardValues: { H: 1, QS: 13, JD: options.jackOfDiamonds ? -10 : 0 },
+    cardValues: { H: 1, QS: 13, ...(options.jackOfDiamonds && { JD: -10 }) },
     trump: 'none',
     direction: 'clockwise',
     winCondition: createTargetCondition(options.matchLength, 'lowest'),

@@ -1,5 +1,12 @@
 // What a seat can tell from the cards that it has seen: every swap and every cleared layout.
-import { HIDDEN_CARD, filterByRank, getRank, type Card, type Rank } from '../../cards/card';
+import {
+  HIDDEN_CARD,
+  filterByRank,
+  getRank,
+  isJoker,
+  type Card,
+  type Rank,
+} from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { isSingleRank } from '../../mechanics/rankSets';
 import { DISCARD_ZONE, getCards, getSeatHand } from '../../round/zones';
@@ -22,11 +29,14 @@ export function isRankLive(view: KemsView, rank: Rank): boolean {
  * part of four of a kind, and 0 if the cards seen anywhere rule that out.
  */
 export function countProvenCards(view: KemsView, seatIndex: number): number {
-  const knownCards = listKnownCards(view, seatIndex);
+  const knownCards = listKnownCards(view, seatIndex).filter((card) => !isJoker(card));
   if (!isSingleRank(knownCards)) return 0;
   const rank = getRank(getItem(knownCards, 0));
   const seenCards = Object.values(view.zones)
     .flatMap((cards) => cards ?? [])
     .filter((card) => card !== HIDDEN_CARD);
-  return filterByRank(seenCards, rank).length === knownCards.length ? knownCards.length : 0;
+  const deckCount = filterByRank(getDeck(view.rules, view.seatCount), rank).length;
+  const elsewhereCount = filterByRank(seenCards, rank).length - knownCards.length;
+  const isPossible = deckCount - elsewhereCount >= getSeatHand(view, seatIndex).length;
+  return isPossible ? knownCards.length : 0;
 }

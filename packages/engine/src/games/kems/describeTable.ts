@@ -1,4 +1,4 @@
-import type { Card } from '../../cards/card';
+import { SUITS, type Card } from '../../cards/card';
 import { getPartner } from '../../mechanics/sideCards';
 import type { Message } from '../../round/message';
 import { PASS_MOVE } from '../../round/move';
@@ -84,7 +84,9 @@ function describeSignalChoice(
 
 function describeInstruction(view: KemsView, selection: Selection): Message {
   if (hasFourOfAKind(view, view.seatIndex)) {
-    return { code: 'signalPartner', seatIndex: getPartner(view, view.seatIndex) };
+    const isFourOfAKind = getHand(view).length === SUITS.length;
+    const seatIndex = getPartner(view, view.seatIndex);
+    return { code: isFourOfAKind ? 'signalPartner' : 'signalFullHand', seatIndex };
   }
   if (selection.cards.length > 0) return { code: 'tapCenterCard' };
   const hasPassed = view.state.passedSeatIndexes.includes(view.seatIndex);

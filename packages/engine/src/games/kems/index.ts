@@ -10,13 +10,7 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import {
-  CENTER_CARD_COUNT,
-  DEFAULT_OPTIONS,
-  TEAM_SIZE,
-  createRules,
-  type KemsOptions,
-} from './rules';
+import { DEFAULT_OPTIONS, TEAM_SIZE, createRules, type KemsOptions } from './rules';
 import type { KemsPrivateState, KemsState } from './state';
 
 export const kems: Game<KemsState, KemsOptions, null, KemsPrivateState> = {
@@ -40,7 +34,7 @@ export const kems: Game<KemsState, KemsOptions, null, KemsPrivateState> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => CENTER_CARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: (seatCount) => seatCount / TEAM_SIZE,
   dealRound,
   getPrompt,

@@ -1,3 +1,4 @@
+import { isJoker } from '../../cards/card';
 import { isSingleRank } from '../../mechanics/rankSets';
 import { isSameSide } from '../../mechanics/sideCards';
 import type { Round, RoundData, SeatView } from '../../round/round';
@@ -62,7 +63,9 @@ export function listOpponents(round: KemsData, seatIndex: number): number[] {
   return listSeats(round).filter((index) => !isSameSide(round, index, seatIndex));
 }
 
-/** The hand of `seatIndex` must be known. */
+/** Says whether the whole hand is one rank, with jokers wild. The hand must be known. */
 export function hasFourOfAKind(round: KemsData, seatIndex: number): boolean {
-  return isSingleRank(getSeatHand(round, seatIndex));
+  const hand = getSeatHand(round, seatIndex);
+  const cards = hand.filter((card) => !isJoker(card));
+  return isSingleRank(cards.length > 0 ? cards : hand);
 }

@@ -5,12 +5,17 @@ import { getHand } from '../../round/zones';
 import { describeIdleHand, sortBySuit } from '../../table/describeHand';
 import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
 import { describeTrickBidControls } from '../../table/describeTrickBidding';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import type { Selection, TableArea, TableDescription } from '../../table/tableDescription';
 import { estimateBid } from './bots';
 import { findForbiddenBid, validateMove } from './legalMoves';
 import { UPCARD_ZONE, getRanking, type OhHellView } from './state';
 
 const UPCARD_AREA: TableArea = { kind: 'stack', zoneId: UPCARD_ZONE, label: { code: 'upcard' } };
+
+function listUpcardAreas(view: OhHellView): TableArea[] {
+  return view.rules.trump === 'variable' ? [UPCARD_AREA] : [];
+}
 
 function describeBidInstruction(view: OhHellView): Message {
   const forbiddenBid = findForbiddenBid(view);
@@ -25,7 +30,7 @@ function describeBidding(view: OhHellView, selection: Selection): TableDescripti
     status: [describeTrump(ranking)],
     showsDealer: true,
     seats: bids.map((value) => (value === null ? {} : { bubble: { code: 'bidValue', value } })),
-    areas: [UPCARD_AREA],
+    areas: listUpcardAreas(view),
     hand: describeIdleHand(sortBySuit(getHand(view), ranking)),
   };
   if (currentSeatIndex !== view.seatIndex) return description;
@@ -47,12 +52,12 @@ export function describeTable(view: OhHellView, selection: Selection): TableDesc
   if (isBidding(view)) return describeBidding(view, selection);
   const ranking = getRanking(view);
   const trickPlay = describeTrickPlay(view, ranking, validateMove);
-  return {
+  return describeTrickGoal(view, ranking, {
     ...trickPlay,
     status: [describeTrump(ranking), describeBidBalance(view)],
     seats: countTricks(view).map((value, seatIndex) => ({
       note: { code: 'tricksOfBid', value, total: getBid(view, seatIndex) },
     })),
-    areas: [...trickPlay.areas, UPCARD_AREA],
-  };
+    areas: [...trickPlay.areas, ...listUpcardAreas(view)],
+  });
 }

@@ -8,7 +8,7 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, UPCARD_COUNT, createRules, type OhHellOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type OhHellOptions } from './rules';
 import type { OhHellState } from './state';
 
 export const ohHell: Game<OhHellState, OhHellOptions, null, null> = {
@@ -35,7 +35,7 @@ export const ohHell: Game<OhHellState, OhHellOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => UPCARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -32,18 +32,22 @@ function getMaxHandSize(deckSize: number, seatCount: number): number {
   return Math.floor((deckSize - UPCARD_COUNT) / seatCount);
 }
 
-export function createRules(options: OhHellOptions): Rules<OhHellOptions> {
-  const deck = createDeckRules(RANKS_52);
-  const deckSize = createDeck(deck).length;
-  const overrides = SEAT_COUNTS.flatMap((seatCount) => {
-    const dealSize = getMaxHandSize(deckSize, seatCount);
-    return dealSize < options.matchLength ? [[seatCount, { dealSize }] as const] : [];
+/** Shrinks the largest hand at each seat count where the deck cannot fill it. */
+export function limitHandSizes(rules: Rules<OhHellOptions>): Rules<OhHellOptions> {
+  const deckSize = createDeck(rules.deck).length;
+  const overrides = rules.seatCounts.flatMap((seatCount) => {
+    const dealSize = Math.max(1, getMaxHandSize(deckSize, seatCount));
+    return dealSize < rules.options.matchLength ? [[seatCount, { dealSize }] as const] : [];
   });
-  return {
+  return { ...rules, seatCountOverrides: Object.fromEntries(overrides) };
+}
+
+export function createRules(options: OhHellOptions): Rules<OhHellOptions> {
+  return limitHandSizes({
     seatCounts: SEAT_COUNTS,
-    deck,
+    deck: createDeckRules(RANKS_52),
     dealSize: options.matchLength,
-    seatCountOverrides: Object.fromEntries(overrides),
+    seatCountOverrides: {},
     rankOrder: RANKS_52,
     cardValues: {},
     trump: 'variable',
@@ -51,7 +55,7 @@ export function createRules(options: OhHellOptions): Rules<OhHellOptions> {
     // The number of rounds depends on the seat count, so the last round ends the match itself.
     winCondition: { targetScore: null, roundCount: null, winningScore: 'highest', initialScore: 0 },
     options,
-  };
+  });
 }
 
 /** Lists the hand size of each round of the match. */

@@ -25,6 +25,13 @@ function getTrickPoints(options: OhHellOptions, bid: number, trickCount: number)
   return missedBidScoring === 'penalty' ? -Math.abs(trickCount - bid) * pointsPerTrick : 0;
 }
 
+/** With a target or a round count, the sequence of hands repeats until that ends the match. */
+function isLastRound({ rules, seatCount, roundIndex }: OhHellData): boolean {
+  const { targetScore, roundCount } = rules.winCondition;
+  if (targetScore !== null || roundCount !== null) return false;
+  return roundIndex === listHandSizes(rules, seatCount).length - 1;
+}
+
 export function scoreRound(round: OhHellData): RoundResult<null> {
   const { rules, seatCount } = round;
   const trickCounts = countTricks(round);
@@ -50,6 +57,6 @@ export function scoreRound(round: OhHellData): RoundResult<null> {
     headline: describeHeadline(listSeats(round).filter(isExact)),
     carryOver: null,
     trickCounts,
-    endsMatch: round.roundIndex === listHandSizes(rules, seatCount).length - 1,
+    endsMatch: isLastRound(round),
   };
 }

@@ -35,7 +35,7 @@ export const president: Game<PresidentState, PresidentOptions, null, PresidentPr
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -2,6 +2,7 @@ import { getRank, type Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import { findNextSeatWithCards, hasCards } from '../../mechanics/hands';
 import { isSingleRank } from '../../mechanics/rankSets';
+import { applyRoundGoal, isPlayedToGoOut } from '../../mechanics/roundGoal';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall, emitHold } from '../../round/events';
 import type { Move } from '../../round/move';
@@ -45,13 +46,15 @@ export function dealRound(context: RoundContext<PresidentOptions, null>): Presid
 
 export function isRoundOver(round: PresidentData): boolean {
   const { finishedSeatIndexes, demotedSeatIndexes } = round.state;
+  if (finishedSeatIndexes.length > 0 && isPlayedToGoOut(round.rules)) return true;
   return finishedSeatIndexes.length + demotedSeatIndexes.length >= round.seatCount - 1;
 }
 
 export function getPrompt(round: PresidentRound): Prompt<null> {
   const { phase, givingSeatIndexes, currentSeatIndex } = round.state;
   if (phase !== 'play') return { kind: 'simultaneous', seatIndexes: givingSeatIndexes };
-  if (isRoundOver(round)) return { kind: 'finished', result: scoreRound(round) };
+  if (isRoundOver(round))
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   return { kind: 'turn', seatIndex: currentSeatIndex };
 }
 

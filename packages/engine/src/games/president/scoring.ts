@@ -1,7 +1,8 @@
-import { excludeItems, getItem } from '../../collections/arrays';
+import { excludeItems, getItem, sortBy } from '../../collections/arrays';
 import { createSideItem, sumScoreItems } from '../../mechanics/scoreItems';
 import type { RoundResult } from '../../round/round';
 import { listSeats } from '../../round/seats';
+import { getSeatHand } from '../../round/zones';
 import type { PresidentData } from './state';
 import { getTitle } from './titles';
 
@@ -9,7 +10,10 @@ import { getTitle } from './titles';
 export function listFinishingOrder(round: PresidentData): number[] {
   const { finishedSeatIndexes, demotedSeatIndexes } = round.state;
   const outSeatIndexes = [...finishedSeatIndexes, ...demotedSeatIndexes];
-  const playingSeatIndexes = excludeItems(listSeats(round), outSeatIndexes);
+  const playingSeatIndexes = sortBy(
+    excludeItems(listSeats(round), outSeatIndexes),
+    (seatIndex) => getSeatHand(round, seatIndex).length,
+  );
   return [...finishedSeatIndexes, ...playingSeatIndexes, ...demotedSeatIndexes];
 }
 

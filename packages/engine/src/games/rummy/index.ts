@@ -15,9 +15,6 @@ import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type RummyOptions } from './rules';
 import type { RummyState } from './state';
 
-/** The upcard, and one card to draw. */
-const EXTRA_CARD_COUNT = 2;
-
 const EUROPEAN_OPTIONS: Partial<RummyOptions> = {
   jokers: true,
   aceHigh: true,
@@ -55,7 +52,7 @@ export const rummy: Game<RummyState, RummyOptions, null, null> = {
   ],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => EXTRA_CARD_COUNT),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -1,8 +1,9 @@
 import { isJoker, type Card } from '../../cards/card';
-import { countWhere, listCombinations } from '../../collections/arrays';
+import { countWhere, listCombinations, sortBy } from '../../collections/arrays';
 import { createLayOffMove } from '../../mechanics/layOffs';
-import { listArrangements, type Arrangement } from '../../mechanics/meldArrangement';
-import { listMeldCards } from '../../mechanics/melds';
+import type { Arrangement } from '../../mechanics/meldArrangement';
+import { searchArrangements } from '../../mechanics/meldSearch';
+import { listMeldCards, listMelds, type Meld } from '../../mechanics/melds';
 import {
   DRAW_STOCK_MOVE,
   TAKE_DISCARD_MOVE,
@@ -13,7 +14,7 @@ import type { MoveRejection } from '../../round/message';
 import { createPlayMove, type Move } from '../../round/move';
 import { DISCARD_ZONE, getCards, getHand, getHandZone, getTopCard } from '../../round/zones';
 import { createMeldMove, validateLaidCards, validateMeldMove } from './melding';
-import { validateOpening } from './opening';
+import { isPureRun, validateOpening } from './opening';
 import { getRunRanks } from './rules';
 import { getRequiredCard, getTableMelds, mustOpen, type RummyView } from './state';
 
@@ -37,20 +38,35 @@ function canLayArrangement(view: RummyView, { melds, deadwood }: Arrangement): b
   return validateLaidCards(view, listMeldCards(melds), deadwood.length) === null;
 }
 
+/** Orders the melds so that the search meets a good legal move early, and prunes the rest. */
+function listPromisingMelds(view: RummyView, hand: readonly Card[]): Meld[] {
+  const melds = listMelds(getRunRanks(view.rules), hand);
+  const needsPureRun = mustOpen(view, view.seatIndex) && view.rules.options.pureRun;
+  if (needsPureRun && !melds.some(isPureRun)) return [];
+  const bySize = sortBy(melds, ({ cards }) => -cards.length);
+  return sortBy(bySize, ({ cards }) => countWhere(cards, isJoker));
+}
+
 /** Returns the legal move that melds the most natural cards, with the fewest jokers. */
 export function findLargestMeldMove(view: RummyView): Move | null {
-  // The search uses the first joker first, and a joker just taken may be the required card.
+  const requiredCard = getRequiredCard(view);
+  // The search uses the first of identical cards first, and the card just taken may be required.
   const hand = [...getHand(view)].reverse();
-  let best: { arrangement: Arrangement; score: number } | null = null;
-  for (const arrangement of listArrangements(getRunRanks(view.rules), hand)) {
+  const rate = (keptJokerCount: number, keptNaturalCount: number): number =>
+    keptJokerCount - keptNaturalCount * hand.length;
+  let bestMelds: Meld[] = [];
+  let bestScore = -Infinity;
+  searchArrangements(hand, listPromisingMelds(view, hand), (arrangement, unmeldableCards) => {
     const keptJokerCount = countWhere(arrangement.deadwood, isJoker);
-    const keptNaturalCount = arrangement.deadwood.length - keptJokerCount;
-    const score = keptJokerCount - keptNaturalCount * hand.length;
-    // Only an improvement is validated, because several jokers make thousands of arrangements.
-    const isImprovement = best === null || score > best.score;
-    if (isImprovement && canLayArrangement(view, arrangement)) best = { arrangement, score };
-  }
-  return best && createMeldMove(listMeldCards(best.arrangement.melds));
+    const score = rate(keptJokerCount, arrangement.deadwood.length - keptJokerCount);
+    if (score > bestScore && canLayArrangement(view, arrangement)) {
+      bestMelds = arrangement.melds;
+      bestScore = score;
+    }
+    if (requiredCard !== null && unmeldableCards.includes(requiredCard)) return false;
+    return rate(keptJokerCount, unmeldableCards.length) > bestScore;
+  });
+  return bestMelds.length > 0 ? createMeldMove(listMeldCards(bestMelds)) : null;
 }
 
 /** Lists single cards, and for a required card also the pairs in which another card bridges to it. */

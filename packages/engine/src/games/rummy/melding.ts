@@ -2,7 +2,7 @@
 import { isJoker, type Card } from '../../cards/card';
 import { excludeItems } from '../../collections/arrays';
 import { listExtensions, type TableMeld } from '../../mechanics/layOffs';
-import { listArrangements } from '../../mechanics/meldArrangement';
+import { listPartitions } from '../../mechanics/meldArrangement';
 import { MIN_MELD_SIZE, listMeldCards, type Meld } from '../../mechanics/melds';
 import type { MoveRejection } from '../../round/message';
 import type { Move } from '../../round/move';
@@ -31,9 +31,7 @@ function listLayouts(view: RummyView, move: Move): Meld[][] {
     return listExtensions(runRanks, tableMeld, move.cards).map((meld) => [meld]);
   }
   // Sorted, so that the order of the selection does not change the result.
-  return listArrangements(runRanks, [...move.cards].sort())
-    .filter(({ melds, deadwood }) => melds.length > 0 && deadwood.length === 0)
-    .map(({ melds }) => melds);
+  return listPartitions(runRanks, [...move.cards].sort()).map(({ melds }) => melds);
 }
 
 function startsWithJoker(melds: readonly Meld[]): boolean {

@@ -3,7 +3,7 @@ import { isJoker } from '../../cards/card';
 import { sumBy } from '../../collections/arrays';
 import type { Meld } from '../../mechanics/melds';
 import type { MoveRejection } from '../../round/message';
-import { getRunRanks, type RummyRules } from './rules';
+import { getRunRanks, hasTwoEndedAce, type RummyRules } from './rules';
 
 const LOW_ACE_VALUE = 1;
 
@@ -15,7 +15,8 @@ function getMeldValue(rules: RummyRules, meld: Meld): number {
   );
   return sumBy(rankIndexes, (rankIndex) => {
     const rank = runRanks[rankIndex] ?? '';
-    return rankIndex === 0 && rank === 'A' ? LOW_ACE_VALUE : (rules.cardValues[rank] ?? 0);
+    const isLowAce = rankIndex === 0 && hasTwoEndedAce(rules);
+    return isLowAce ? LOW_ACE_VALUE : (rules.cardValues[rank] ?? 0);
   });
 }
 

@@ -8,6 +8,7 @@ import {
   createMeldTurnState,
   turnUpcard,
 } from '../../mechanics/meldTurn';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { canDrawFromStock, refillStock } from '../../mechanics/stock';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitHold } from '../../round/events';
@@ -43,7 +44,8 @@ export function dealRound(context: RoundContext<RummyOptions>): RummyRound {
 }
 
 export function getPrompt(round: RummyRound): Prompt<null> {
-  if (isRoundOver(round)) return { kind: 'finished', result: scoreRound(round) };
+  if (isRoundOver(round))
+    return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
   const { currentSeatIndex, hasDrawn } = round.state;
   return { kind: 'turn', seatIndex: currentSeatIndex, isContinuation: hasDrawn };
 }

@@ -65,8 +65,13 @@ export function createRules(options: RummyOptions): RummyRules {
   };
 }
 
+/** A custom order may put the ace elsewhere than at the bottom, where it then stays. */
+export function hasTwoEndedAce(rules: RummyRules): boolean {
+  return rules.options.aceHigh && rules.rankOrder[0] === 'A';
+}
+
 export function getRunRanks(rules: RummyRules): RunRanks {
-  return rules.options.aceHigh ? [...rules.rankOrder, 'A'] : rules.rankOrder;
+  return hasTwoEndedAce(rules) ? [...rules.rankOrder, 'A'] : rules.rankOrder;
 }
 
 export function hasOpeningRule(rules: RummyRules): boolean {

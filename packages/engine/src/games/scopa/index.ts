@@ -10,7 +10,7 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, createRules, getLayoutSize, type ScopaOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type ScopaOptions } from './rules';
 import type { ScopaState } from './state';
 
 export const scopa: Game<ScopaState, ScopaOptions, null, null> = {
@@ -40,7 +40,7 @@ export const scopa: Game<ScopaState, ScopaOptions, null, null> = {
   ],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => getLayoutSize(rules.options)),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

@@ -5,7 +5,7 @@ import type { MoveRejection } from '../../round/message';
 import { createPlayMove, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
-import { getCaptureTotal, isAceSweep, listCaptures } from './captures';
+import { getCaptureTotal, isAceSweep, listCaptures, listSingleMatches } from './captures';
 import { getLayout, type ScopaView } from './state';
 
 export function getCapturedCards(move: Move): readonly Card[] {
@@ -27,22 +27,19 @@ function validateCapture(view: ScopaView, move: Move): MoveRejection | null {
   const { rules } = view;
   const card = getItem(move.cards, 0);
   const targetCards = getCapturedCards(move);
-  const isLegal = listCardMoves(view, card)
-    .map(getCapturedCards)
-    .some(
-      (cards) =>
-        cards.length === targetCards.length && cards.every((item) => targetCards.includes(item)),
-    );
-  if (isLegal) return null;
-
   const layout = getLayout(view);
-  if (targetCards.length === 0) return { code: 'mustCapture', card };
+  if (targetCards.length === 0) {
+    return listCaptures(rules, layout, card).length > 0 ? { code: 'mustCapture', card } : null;
+  }
   const layoutTargets = layout.filter((item) => targetCards.includes(item));
   if (layoutTargets.length !== targetCards.length) return { code: 'cardNotOnTable' };
-  if (isAceSweep(rules, layout, card)) return { code: 'aceMustTakeAll' };
+  if (isAceSweep(rules, layout, card)) {
+    return targetCards.length === layout.length ? null : { code: 'aceMustTakeAll' };
+  }
   const total = getCaptureTotal(rules, card);
-  const isTotalCorrect = sumCardValues(rules, targetCards) === total;
-  return isTotalCorrect ? { code: 'mustTakeSingleCard' } : { code: 'wrongCaptureTotal', total };
+  if (sumCardValues(rules, targetCards) !== total) return { code: 'wrongCaptureTotal', total };
+  const skipsMatch = targetCards.length > 1 && listSingleMatches(rules, layout, total).length > 0;
+  return skipsMatch ? { code: 'mustTakeSingleCard' } : null;
 }
 
 export function validateMove(view: ScopaView, move: Move): MoveRejection | null {

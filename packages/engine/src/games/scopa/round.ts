@@ -10,6 +10,7 @@ import type { Prompt } from '../../round/round';
 import { getNextSeat, getSeatSide } from '../../round/seats';
 import { FACE_UP, drawCards, transferCards } from '../../round/transferCards';
 import { STOCK_ZONE, getCards, getHandZone, getSeatHand, getWonZone } from '../../round/zones';
+import { getHandSize } from '../../rules/custom/deckMeasures';
 import { sumCardValues } from '../../rules/rules';
 import { isAceSweep, listSums } from './captures';
 import { getCapturedCards } from './legalMoves';
@@ -129,7 +130,9 @@ export function applyMove(round: ScopaRound, seatIndex: number, move: Move): voi
   const needsCards = findNextSeatWithCards(round, seatIndex) === null;
   if (needsCards && getCards(round, STOCK_ZONE).length > 0) {
     emitHold(round, { caption: { code: 'newHands' } });
-    dealCards(round);
+    // The last hands of a custom deal may be smaller, but are equal.
+    const evenShare = Math.ceil(getCards(round, STOCK_ZONE).length / round.seatCount);
+    dealCards(round, { cardCount: Math.min(evenShare, getHandSize(round.rules, round.seatCount)) });
   }
   const nextSeatIndex = findNextSeatWithCards(round, seatIndex);
   if (nextSeatIndex === null) collectRemainingCards(round);

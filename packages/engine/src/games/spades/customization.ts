@@ -1,7 +1,32 @@
-import { TRICK_GAME_SETTINGS, allow, type Customization } from '../../rules/custom/declaration';
-import type { SpadesOptions } from './rules';
+import { isPlayedForTricks } from '../../mechanics/roundGoal';
+import { getHandSize } from '../../rules/custom/deckMeasures';
+import {
+  TRICK_GAME_SETTINGS,
+  FIXED_TRUMPS,
+  allow,
+  allowAnyDealSize,
+  refuse,
+  type Customization,
+} from '../../rules/custom/declaration';
+import { equalizeHands } from '../../rules/custom/removeSpareCards';
+import type { Rules } from '../../rules/rules';
+import { EXCHANGE_CARD_COUNT, type SpadesOptions } from './rules';
+
+/** A team bids under half of the tricks, for 10 points each. */
+const POINTS_PER_CARD = 4;
+
+function completeRules(rules: Rules<SpadesOptions>): Rules<SpadesOptions> {
+  const blindNil = rules.options.blindNil && !isPlayedForTricks(rules);
+  return equalizeHands({ ...rules, options: { ...rules.options, blindNil } });
+}
 
 export const customization: Customization<SpadesOptions> = {
-  settings: { ...TRICK_GAME_SETTINGS, seatCounts: allow({ values: [4] }) },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  settings: {
+    ...TRICK_GAME_SETTINGS,
+    trump: allow({ values: FIXED_TRUMPS }),
+    dealSize: allowAnyDealSize(EXCHANGE_CARD_COUNT),
+    seatCounts: refuse('twoTeamsOfTwo'),
+  },
+  estimateRoundScore: (rules, seatCount) => getHandSize(rules, seatCount) * POINTS_PER_CARD,
+  completeRules,
 };

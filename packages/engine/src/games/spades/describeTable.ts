@@ -11,8 +11,9 @@ import {
   markCards,
   sortBySuit,
 } from '../../table/describeHand';
-import { describeTrickPlay } from '../../table/describeTrick';
+import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
 import { describeTrickBidControls } from '../../table/describeTrickBidding';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import type { SeatDescription, Selection, TableDescription } from '../../table/tableDescription';
 import { estimateBid } from './bidTactics';
 import { LOOK_MOVE, NIL_MOVE, createExchangeMove, getMaxBid, validateMove } from './legalMoves';
@@ -37,13 +38,20 @@ const BLIND_NIL_DECISION: Partial<TableDescription> = {
   ],
 };
 
-function describeStatus(view: SpadesView): Message[] {
+function describeContract(view: SpadesView): Message[] {
   if (isSpectator(view)) return [];
   const teamIndex = getSeatSide(view, view.seatIndex);
   const { bid, trickCount, bagCount } = getContractProgress(view, teamIndex, countTricks(view));
   const bags = { code: 'bagCount', value: getItem(view.state.bags, teamIndex) + bagCount };
   if (isBidding(view) || bid === 0) return [bags];
   return [{ code: trickCount < bid ? 'tricksNeeded' : 'bidMade', value: bid - trickCount }, bags];
+}
+
+/** The header holds two facts, so an unusual trump takes the position of the bags. */
+function describeStatus(view: SpadesView): Message[] {
+  const ranking = getRanking(view);
+  const contract = describeContract(view);
+  return ranking.trump === 'S' ? contract : [describeTrump(ranking), ...contract.slice(0, 1)];
 }
 
 function describeBiddingSeat(view: SpadesView, seatIndex: number): SeatDescription {
@@ -108,12 +116,12 @@ function describeExchange(view: SpadesView, selection: Selection): Partial<Table
 
 export function describeTable(view: SpadesView, selection: Selection): TableDescription {
   if (isBidding(view)) return describeBidding(view, selection);
-  const description: TableDescription = {
+  const description = describeTrickGoal(view, getRanking(view), {
     ...describeTrickPlay(view, getRanking(view), validateMove),
     status: describeStatus(view),
     seats: describePlayingSeats(view),
     ...(isExchanging(view) ? describeExchange(view, selection) : {}),
-  };
+  });
   const isFirstTrick = view.state.completedTricks.length === 0;
   const receivedCards = isFirstTrick ? view.privateStates[view.seatIndex] : null;
   return { ...description, hand: markCards(description.hand, receivedCards ?? []) };

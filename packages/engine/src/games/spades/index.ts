@@ -33,7 +33,7 @@ export const spades: Game<SpadesState, SpadesOptions, Bags, SpadesPrivateState> 
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   getSideCount: getTeamSideCount,
   dealRound,
   getPrompt,

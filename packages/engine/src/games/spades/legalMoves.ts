@@ -1,4 +1,4 @@
-import { getSuit, type Card } from '../../cards/card';
+import type { Card } from '../../cards/card';
 import { listCombinations } from '../../collections/arrays';
 import {
   listAllowedCards,
@@ -39,9 +39,8 @@ function listRestrictions(view: SpadesView): Restriction[] {
   const ledSuit = getLedSuit(view.state.trick, ranking);
   if (ledSuit !== null) return [createFollowSuitRestriction(ledSuit, ranking)];
   if (view.state.areSpadesBroken) return [];
-  return [
-    { allows: (card) => getSuit(card) !== ranking.trump, rejection: { code: 'spadesNotBroken' } },
-  ];
+  const rejection = { code: ranking.trump === 'S' ? 'spadesNotBroken' : 'trumpsNotBroken' };
+  return [{ allows: (card) => ranking.getSuit(card) !== ranking.trump, rejection }];
 }
 
 export function listPlayableCards(view: SpadesView): readonly Card[] {

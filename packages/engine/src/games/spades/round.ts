@@ -1,7 +1,13 @@
-import { getSuit, type Card } from '../../cards/card';
+import type { Card } from '../../cards/card';
 import { getItem, repeatItem } from '../../collections/arrays';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { getPartner, TEAM_COUNT } from '../../mechanics/sideCards';
-import { applyTrickBid, createTrickBidState, isBidding } from '../../mechanics/trickBidding';
+import {
+  applyTrickBid,
+  createTrickBidState,
+  isBidding,
+  skipUnscoredBidding,
+} from '../../mechanics/trickBidding';
 import { collectTrick, countTricks, playToTrick } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitCall } from '../../round/events';
@@ -37,6 +43,7 @@ export function dealRound(context: RoundContext<SpadesOptions, Bags>): SpadesRou
     return mayBidBlind ? getUnseenZone(seatIndex) : getHandZone(seatIndex);
   };
   dealCards(round, { getZone });
+  skipUnscoredBidding(round, getSeatHand(round, 0).length);
   return round;
 }
 
@@ -46,7 +53,7 @@ export function getPrompt(round: SpadesRound): Prompt<Bags> {
   if (isBidding(round) || getSeatHand(round, seatIndex).length > 0) {
     return { kind: 'turn', seatIndex };
   }
-  return { kind: 'finished', result: scoreRound(round) };
+  return { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) };
 }
 
 function pickUpCards(round: SpadesRound, seatIndex: number): void {
@@ -80,7 +87,7 @@ function playCard(round: SpadesRound, seatIndex: number, card: Card): void {
   const { state } = round;
   const ranking = getRanking(round);
   playToTrick(round, seatIndex, card);
-  if (getSuit(card) === ranking.trump) state.areSpadesBroken = true;
+  if (ranking.getSuit(card) === ranking.trump) state.areSpadesBroken = true;
   if (state.trick.cards.length < round.seatCount) return;
 
   const { winnerIndex } = collectTrick(round, ranking);

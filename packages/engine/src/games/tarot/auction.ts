@@ -1,5 +1,5 @@
 // The bidding, and with five players the call for a partner.
-import { SUITS, filterByRank, type Rank } from '../../cards/card';
+import { filterByRank, type Rank } from '../../cards/card';
 import { UNAVAILABLE_MOVE } from '../../mechanics/restrictions';
 import type { MoveRejection } from '../../round/message';
 import { PASS_MOVE, type Move } from '../../round/move';
@@ -45,7 +45,7 @@ export function createCallMove(calledCard: CalledCard): Move {
 export function listCallableRanks(view: TarotView): Rank[] {
   const hand = getHand(view);
   const ranks: Rank[] = [];
-  for (const rank of COURT_RANKS) {
+  for (const rank of COURT_RANKS.filter((courtRank) => view.rules.deck.ranks.includes(courtRank))) {
     ranks.push(rank);
     if (filterByRank(hand, rank).length < view.rules.deck.suits.length) break;
   }
@@ -53,10 +53,13 @@ export function listCallableRanks(view: TarotView): Rank[] {
 }
 
 export function listCallableCards(view: TarotView): CalledCard[] {
-  return listCallableRanks(view).flatMap((rank) => SUITS.map((suit) => ({ rank, suit })));
+  return listCallableRanks(view).flatMap((rank) =>
+    view.rules.deck.suits.map((suit) => ({ rank, suit })),
+  );
 }
 
 export function validateCall(view: TarotView, move: Move): MoveRejection | null {
   if (move.action !== 'declare' || !move.suit || !move.claimedRank) return UNAVAILABLE_MOVE;
+  if (!view.rules.deck.suits.includes(move.suit)) return UNAVAILABLE_MOVE;
   return listCallableRanks(view).includes(move.claimedRank) ? null : { code: 'mustCallKing' };
 }

@@ -1,5 +1,5 @@
 // The controls of the seat whose turn it is.
-import { EXCUSE, SUITS } from '../../cards/card';
+import { EXCUSE } from '../../cards/card';
 import { getItem, getLastItem } from '../../collections/arrays';
 import { PASS_MOVE, type Move } from '../../round/move';
 import { getHand } from '../../round/zones';
@@ -51,10 +51,11 @@ function describeCall(view: TarotView, selection: Selection): Decision {
   const hand = getHand(view);
   const ranks = listCallableRanks(view);
   const rank = ranks.find((item) => item === selection.choices.rank) ?? getLastItem(ranks);
+  const { suits } = view.rules.deck;
   const suit =
-    SUITS.find((item) => item === selection.choices.suit) ??
-    SUITS.find((item) => !hand.includes(rank + item)) ??
-    SUITS[0];
+    suits.find((item) => item === selection.choices.suit) ??
+    suits.find((item) => !hand.includes(rank + item)) ??
+    getItem(suits, 0);
   const rankPicker: Picker = {
     id: 'rank',
     choices: ranks.map((value) => ({ value, label: { code: 'rankName', rank: value } })),
@@ -62,7 +63,7 @@ function describeCall(view: TarotView, selection: Selection): Decision {
   };
   const suitPicker: Picker = {
     id: 'suit',
-    choices: SUITS.map((value) => ({ value, label: { code: 'suitIcon', suit: value } })),
+    choices: suits.map((value) => ({ value, label: { code: 'suitIcon', suit: value } })),
     selectedValue: suit,
   };
   const label = { code: 'callCard', card: rank + suit };

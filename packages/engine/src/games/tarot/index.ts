@@ -12,8 +12,6 @@ import { applyMove, dealRound, getPrompt } from './round';
 import { DEFAULT_OPTIONS, createRules, type TarotOptions } from './rules';
 import type { TarotState } from './state';
 
-const MIN_CHIEN_SIZE = 1;
-
 export const tarot: Game<TarotState, TarotOptions, null, null> = {
   id: 'tarot',
   rulesVersion: 1,
@@ -31,7 +29,7 @@ export const tarot: Game<TarotState, TarotOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => MIN_CHIEN_SIZE),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

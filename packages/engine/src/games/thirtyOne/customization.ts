@@ -1,13 +1,27 @@
+import { RANKS_52 } from '../../cards/deck';
 import {
   DEFAULT_SETTINGS,
+  allow,
   allowCardValues,
+  allowJokers,
+  refuse,
   type Customization,
 } from '../../rules/custom/declaration';
-import type { ThirtyOneOptions } from './rules';
+import { getTopValue } from './handValue';
+import { HAND_SIZE, type ThirtyOneOptions } from './rules';
 
 export const customization: Customization<ThirtyOneOptions> = {
-  settings: { ...DEFAULT_SETTINGS, cardValues: allowCardValues(0) },
+  settings: {
+    ...DEFAULT_SETTINGS,
+    ranks: allow({ values: RANKS_52, minCount: HAND_SIZE }),
+    jokerCount: allowJokers('wild'),
+    cardValues: allowCardValues(1, 30),
+    rankOrder: refuse('noRankOrder'),
+    dealSize: refuse('fixedHandSize'),
+    targetScore: refuse('playedForLives'),
+  },
   keepsMatchLength: true,
   hasOwnEnding: true,
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  countExtraCards: () => HAND_SIZE,
+  getThresholds: (rules) => ({ topValue: getTopValue(rules) }),
 };

@@ -1,30 +1,53 @@
-import { getRank, getSuit, type Card, type CardSuit } from '../../cards/card';
-import { getItem } from '../../collections/arrays';
+import { getRank, getSuit, isJoker, type Card, type CardSuit } from '../../cards/card';
+import { getItem, sortBy } from '../../collections/arrays';
 import type { Message } from '../../round/message';
-import { getCardValue, type Rules } from '../../rules/rules';
+import { memoizeByRules } from '../../rules/memoizeByRules';
+import { getCardValue, getDeck, sumCardValues, type Rules } from '../../rules/rules';
 import { HAND_SIZE, type ThirtyOneOptions } from './rules';
 
-/** A hand worth this or more is shown at once. */
 export const THIRTY_ONE = 31;
-export const THREE_ACES_VALUE = 33;
-const THREE_OF_A_KIND_VALUE = 30.5;
+// Both are relative to the top value: 33 and 30½ with the standard deck.
+const THREE_ACES_MARGIN = 2;
+const THREE_OF_A_KIND_MARGIN = -0.5;
+
+/** A joker belongs to every suit. */
+function countsInSuit(card: Card, suit: CardSuit): boolean {
+  return getSuit(card) === suit || isJoker(card);
+}
+
+const measureDeck = memoizeByRules((rules) => {
+  const deck = getDeck(rules, getItem(rules.seatCounts, 0));
+  const cards = sortBy(deck, (card) => -getCardValue(rules, card));
+  const totals = rules.deck.suits.map((suit) =>
+    sumCardValues(rules, cards.filter((card) => countsInSuit(card, suit)).slice(0, HAND_SIZE)),
+  );
+  return { topValue: Math.max(...totals) };
+});
+
+/** Returns the best total in one suit: 31 with the standard deck. Such a hand is shown at once. */
+export function getTopValue(rules: Rules): number {
+  return measureDeck(rules).topValue;
+}
+
+export function getThreeAcesValue(rules: Rules): number {
+  return getTopValue(rules) + THREE_ACES_MARGIN;
+}
 
 export function sumSuit(rules: Rules, cards: readonly Card[], suit: CardSuit): number {
   let total = 0;
-  for (const card of cards) total += getSuit(card) === suit ? getCardValue(rules, card) : 0;
+  for (const card of cards) total += countsInSuit(card, suit) ? getCardValue(rules, card) : 0;
   return total;
 }
 
 export function rateHand(rules: Rules<ThirtyOneOptions>, cards: readonly Card[]): number {
   if (cards.length === 0) return 0;
-  const rank = getRank(getItem(cards, 0));
-  if (cards.length === HAND_SIZE && cards.every((card) => getRank(card) === rank)) {
-    if (rank === 'A' && rules.options.threeAces) return THREE_ACES_VALUE;
-    if (rules.options.threeOfAKind) return THREE_OF_A_KIND_VALUE;
-  }
   let bestTotal = 0;
   for (const card of cards) bestTotal = Math.max(bestTotal, sumSuit(rules, cards, getSuit(card)));
-  return bestTotal;
+  const rank = getRank(getItem(cards, 0));
+  if (cards.length < HAND_SIZE || cards.some((card) => getRank(card) !== rank)) return bestTotal;
+  if (rank === 'A' && rules.options.threeAces) return getThreeAcesValue(rules);
+  if (!rules.options.threeOfAKind) return bestTotal;
+  return Math.max(bestTotal, getTopValue(rules) + THREE_OF_A_KIND_MARGIN);
 }
 
 /** Returns the fields of a message that embeds what `cards` are worth. */
@@ -33,6 +56,7 @@ export function describeHandValue(
   cards: readonly Card[],
 ): Omit<Message, 'code'> {
   const value = rateHand(rules, cards);
-  if (value === THREE_ACES_VALUE) return { term: 'threeAces' };
-  return value === THREE_OF_A_KIND_VALUE ? { term: 'thirtyAndAHalf' } : { term: 'number', value };
+  if (value === getThreeAcesValue(rules)) return { term: 'threeAces' };
+  if (Number.isInteger(value)) return { term: 'number', value };
+  return { term: getTopValue(rules) === THIRTY_ONE ? 'thirtyAndAHalf' : 'threeOfAKind' };
 }

@@ -8,7 +8,7 @@ import { customization } from './customization';
 import { describeTable } from './describeTable';
 import { listLegalMoves, validateMove } from './legalMoves';
 import { applyMove, dealRound, getPrompt } from './round';
-import { DEFAULT_OPTIONS, HAND_SIZE, createRules, type ThirtyOneOptions } from './rules';
+import { DEFAULT_OPTIONS, createRules, type ThirtyOneOptions } from './rules';
 import type { ThirtyOneState } from './state';
 
 export const thirtyOne: Game<ThirtyOneState, ThirtyOneOptions, null, null> = {
@@ -33,7 +33,7 @@ export const thirtyOne: Game<ThirtyOneState, ThirtyOneOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules, () => HAND_SIZE),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove,

@@ -21,7 +21,7 @@ import {
   transferZone,
 } from '../../round/transferCards';
 import { DISCARD_ZONE, STOCK_ZONE, getCards, getHandZone, getSeatHand } from '../../round/zones';
-import { THIRTY_ONE, THREE_ACES_VALUE, describeHandValue, rateHand } from './handValue';
+import { describeHandValue, getThreeAcesValue, getTopValue, rateHand } from './handValue';
 import { HAND_SIZE, type ThirtyOneOptions } from './rules';
 import { TABLE_ZONE, type ThirtyOneRound } from './state';
 
@@ -63,7 +63,9 @@ function rateSeat(round: ThirtyOneRound, seatIndex: number): number {
 /** Three aces cost every other seat a life. Otherwise the lowest hands lose one. */
 function finishRound(round: ThirtyOneRound, caption: Message): void {
   const { activeSeatIndexes } = round.state;
-  const aceHolders = activeSeatIndexes.filter((seat) => rateSeat(round, seat) === THREE_ACES_VALUE);
+  const aceHolders = activeSeatIndexes.filter(
+    (seat) => rateSeat(round, seat) === getThreeAcesValue(round.rules),
+  );
   const loserIndexes =
     aceHolders.length > 0
       ? excludeItems(activeSeatIndexes, aceHolders)
@@ -129,7 +131,8 @@ function chooseDealerHand(round: ThirtyOneRound, move: Move): void {
   state.currentSeatIndex = getNextActiveSeat(round, dealerIndex);
 
   const bestSeatIndex = findMaxBy(state.activeSeatIndexes, (seat) => rateSeat(round, seat));
-  if (rateSeat(round, bestSeatIndex) >= THIRTY_ONE) announceHand(round, bestSeatIndex);
+  if (rateSeat(round, bestSeatIndex) >= getTopValue(round.rules))
+    announceHand(round, bestSeatIndex);
 }
 
 function playTurn(round: ThirtyOneRound, seatIndex: number, move: Move): void {
@@ -143,7 +146,7 @@ function playTurn(round: ThirtyOneRound, seatIndex: number, move: Move): void {
 
   state.turnCount += 1;
   state.currentSeatIndex = getNextActiveSeat(round, seatIndex);
-  if (rateSeat(round, seatIndex) >= THIRTY_ONE) announceHand(round, seatIndex);
+  if (rateSeat(round, seatIndex) >= getTopValue(round.rules)) announceHand(round, seatIndex);
   else if (state.currentSeatIndex === state.knockerIndex) finishRound(round, { code: 'showdown' });
 }
 

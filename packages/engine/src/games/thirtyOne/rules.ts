@@ -28,7 +28,7 @@ export function createRules(options: ThirtyOneOptions): Rules<ThirtyOneOptions> 
     dealSize: HAND_SIZE,
     seatCountOverrides: {},
     rankOrder: RANKS_32,
-    cardValues: { ...PIP_VALUES, A: 11 },
+    cardValues: { ...PIP_VALUES, A: 11, JK: 10 },
     trump: 'none',
     direction: 'clockwise',
     winCondition: createLivesCondition(options.matchLength),

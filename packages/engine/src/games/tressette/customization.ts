@@ -1,16 +1,34 @@
+import { isPlayedForTricks } from '../../mechanics/roundGoal';
+import { TEAM_COUNT } from '../../mechanics/sideCards';
 import {
   TRICK_GAME_SETTINGS,
+  FIXED_TRUMPS,
+  LATIN_RANKS,
   allow,
-  allowCardValues,
   type Customization,
 } from '../../rules/custom/declaration';
-import type { TressetteOptions } from './rules';
+import { removeSpareCards } from '../../rules/custom/removeSpareCards';
+import { getDeck, sumCardValues, type Rules } from '../../rules/rules';
+import { LAST_TRICK_POINTS, THIRDS_PER_POINT, type TressetteOptions } from './rules';
+
+function estimateRoundScore(rules: Rules<TressetteOptions>, seatCount: number): number {
+  const thirdCount = sumCardValues(rules, getDeck(rules, seatCount));
+  return (thirdCount / THIRDS_PER_POINT + LAST_TRICK_POINTS) / TEAM_COUNT;
+}
+
+function completeRules(rules: Rules<TressetteOptions>): Rules<TressetteOptions> {
+  const declarations = rules.options.declarations && !isPlayedForTricks(rules);
+  return removeSpareCards({ ...rules, options: { ...rules.options, declarations } });
+}
 
 export const customization: Customization<TressetteOptions> = {
   settings: {
     ...TRICK_GAME_SETTINGS,
-    seatCounts: allow({ values: [2, 4] }),
-    cardValues: allowCardValues(0),
+    ranks: allow({ values: LATIN_RANKS, minCount: 2 }),
+    cardValues: allow({ min: 0, max: 30, step: 1, scopes: ['rank', 'face'], unit: 'thirds' }),
+    trump: allow({ values: FIXED_TRUMPS }),
+    seatCounts: allow({ values: [2, 4, 6, 8] }),
   },
-  estimateRoundScore: (rules) => rules.options.matchLength,
+  estimateRoundScore,
+  completeRules,
 };

@@ -26,7 +26,7 @@ function listNapoletane(hand: readonly Card[]): Card[][] {
 
 function listSets(hand: readonly Card[]): Card[][] {
   // Sorted, so that the order in which they were dealt stays hidden.
-  return HONOUR_RANKS.map((rank) => filterByRank(hand, rank).sort()).filter(
+  return HONOUR_RANKS.map((rank) => filterByRank(hand, rank).sort().slice(0, SUITS.length)).filter(
     (cards) => cards.length >= MIN_SET_SIZE,
   );
 }

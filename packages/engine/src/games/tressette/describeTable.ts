@@ -6,7 +6,8 @@ import { STOCK_ZONE, getCards } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
 import { describePlayableHand } from '../../table/describeHand';
 import { STOCK_AREA } from '../../table/describeStock';
-import { describeTrickPlay } from '../../table/describeTrick';
+import { describeTrickPlay, describeTrump } from '../../table/describeTrick';
+import { describeTrickGoal } from '../../table/describeTrickGoal';
 import type { SeatDescription, Selection, TableDescription } from '../../table/tableDescription';
 import { canSignal, createSignalMove, validateMove } from './legalMoves';
 import { THIRDS_PER_POINT } from './rules';
@@ -66,15 +67,17 @@ function addSignalPicker(
 }
 
 export function describeTable(view: TressetteView, selection: Selection): TableDescription {
-  const trickPlay = describeTrickPlay(view, getRanking(view), validateMove);
+  const ranking = getRanking(view);
+  const trickPlay = describeTrickPlay(view, ranking, validateMove);
   const hasStock = getCards(view, STOCK_ZONE).length > 0;
-  const description: TableDescription = {
+  const pointStatus = isSpectator(view) ? [] : [describeRoundPoints(view)];
+  const description = describeTrickGoal(view, ranking, {
     ...trickPlay,
-    status: isSpectator(view) ? [] : [describeRoundPoints(view)],
+    status: ranking.trump === null ? pointStatus : [describeTrump(ranking), ...pointStatus],
     caption: describeSignalCaption(view),
     seats: describeSeats(view),
     areas: hasStock ? [...trickPlay.areas, STOCK_AREA] : trickPlay.areas,
-  };
+  });
   const offersSignals = view.state.currentSeatIndex === view.seatIndex && canSignal(view);
   return offersSignals ? addSignalPicker(view, selection, description) : description;
 }

@@ -1,4 +1,4 @@
-import { filterBySuit, getSuit, type Card } from '../../cards/card';
+import { filterBySuit, getSuit, isJoker, type Card } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
 import {
   UNAVAILABLE_MOVE,
@@ -35,7 +35,9 @@ function validateSignal(view: TressetteView, move: Move): MoveRejection | null {
   if (move.choice === undefined) return null;
   const isSignal = SIGNALS.some((signal) => signal === move.choice);
   if (!isSignal || !canSignal(view)) return UNAVAILABLE_MOVE;
-  const suit = getSuit(getItem(move.cards, 0));
+  const card = getItem(move.cards, 0);
+  if (isJoker(card)) return { code: 'jokerCannotSignal' };
+  const suit = getSuit(card);
   const isLastOfSuit = filterBySuit(getHand(view), suit).length === 1;
   if (move.choice === 'volo') return isLastOfSuit ? null : { code: 'voloNeedsLastCard', suit };
   return isLastOfSuit ? { code: 'signalNeedsMoreCards', term: move.choice, suit } : null;

@@ -1,5 +1,6 @@
 import { getSuit } from '../../cards/card';
 import { getItem } from '../../collections/arrays';
+import { applyRoundGoal } from '../../mechanics/roundGoal';
 import { collectTrick, createTrickState, playToTrick } from '../../mechanics/tricks';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
 import { emitHold } from '../../round/events';
@@ -28,7 +29,9 @@ export function dealRound(context: RoundContext<TressetteOptions>): TressetteRou
 export function getPrompt(round: TressetteRound): Prompt<null> {
   const seatIndex = round.state.currentSeatIndex;
   const isFinished = getSeatHand(round, seatIndex).length === 0;
-  return isFinished ? { kind: 'finished', result: scoreRound(round) } : { kind: 'turn', seatIndex };
+  return isFinished
+    ? { kind: 'finished', result: applyRoundGoal(round, scoreRound(round)) }
+    : { kind: 'turn', seatIndex };
 }
 
 /** Each seat, from the trick's winner, draws a card and shows it before taking it in hand. */

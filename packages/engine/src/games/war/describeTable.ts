@@ -1,5 +1,6 @@
 import { listSeats } from '../../round/seats';
-import { getWonZone } from '../../round/zones';
+import { getCards, getPlayedZone, getWonZone } from '../../round/zones';
+import { getFixedTrump } from '../../rules/rules';
 import { describeIdleHand } from '../../table/describeHand';
 import type { TableDescription } from '../../table/tableDescription';
 import { FLIP_MOVE, countReserveCards, getPileZone, type WarView } from './state';
@@ -9,13 +10,16 @@ export function describeTable(view: WarView): TableDescription {
   const battleLimit = view.rules.options.matchLength;
   const move = state.flippingSeatIndexes.includes(seatIndex) ? FLIP_MOVE : undefined;
   const battleNumber = Math.min(state.battleCount + 1, battleLimit);
+  const suit = getFixedTrump(view.rules);
+  const trumpStatus = suit === null ? [] : [{ code: 'trump', suit }];
   return {
-    status: [{ code: 'battle', value: battleNumber, total: battleLimit }],
+    status: [{ code: 'battle', value: battleNumber, total: battleLimit }, ...trumpStatus],
     instruction: move && { code: state.isAtWar ? 'flipForWar' : 'flipCard' },
     caption: state.isAtWar ? { code: 'war' } : undefined,
     seats: listSeats(view).map((index) => {
       const cardCount = countReserveCards(view, index);
-      return { cardCount, note: { code: 'cardCount', count: cardCount } };
+      const isOut = cardCount === 0 && getCards(view, getPlayedZone(index)).length === 0;
+      return { cardCount, isOut, note: { code: 'cardCount', count: cardCount } };
     }),
     areas: [
       { kind: 'trick', highlightedCards: [] },

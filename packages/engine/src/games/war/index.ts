@@ -33,7 +33,7 @@ export const war: Game<WarState, WarOptions, null, null> = {
   presets: [],
   createRules,
   customization,
-  validateRules: (rules) => validateDeckSize(rules),
+  validateRules: (rules) => validateDeckSize(rules, customization),
   dealRound,
   getPrompt,
   validateMove: (_view, move) => (move.action === FLIP_MOVE.action ? null : UNAVAILABLE_MOVE),

@@ -1,3 +1,4 @@
+import { getSuit, isJoker, type Card } from '../../cards/card';
 import { excludeItems, getItem, getLastItem } from '../../collections/arrays';
 import { findSoleLeader } from '../../mechanics/sideCards';
 import { createRound, dealCards, type RoundContext } from '../../round/createRound';
@@ -13,7 +14,7 @@ import {
   type TransferOptions,
 } from '../../round/transferCards';
 import { getCards, getPlayedZone, getWonZone } from '../../round/zones';
-import { getRankStrength } from '../../rules/rules';
+import { getFixedTrump, getRankStrength } from '../../rules/rules';
 import type { WarOptions } from './rules';
 import { countReserveCards, getPileZone, type WarRound } from './state';
 
@@ -84,10 +85,18 @@ function startWar(round: WarRound): void {
   if (round.state.flippingSeatIndexes.length === 0) endBattle(round, null);
 }
 
+/** A trump, or a joker beside one, outranks every plain card. */
+function getBattleStrength({ rules }: WarRound, card: Card | null): number {
+  if (card === null) return -Infinity;
+  const trump = getFixedTrump(rules);
+  const isTrump = trump !== null && (getSuit(card) === trump || isJoker(card));
+  return getRankStrength(rules, card) + (isTrump ? rules.rankOrder.length : 0);
+}
+
 function resolveBattle(round: WarRound): void {
   const playedCards = listSeats(round).map((index) => getCards(round, getPlayedZone(index)));
-  const topCards = playedCards.map(getLastItem);
-  const strengths = topCards.map((card) => getRankStrength(round.rules, card));
+  // A seat that has lost all its cards has played none.
+  const strengths = playedCards.map((cards) => getBattleStrength(round, cards.at(-1) ?? null));
   const winnerIndex = findSoleLeader(strengths);
   if (winnerIndex === null) {
     startWar(round);
@@ -102,7 +111,7 @@ function resolveBattle(round: WarRound): void {
   }
   emitHold(round, {
     durationMs: isAtWar ? WAR_RESULT_HOLD_MS : undefined,
-    highlightedCards: [getItem(topCards, winnerIndex)],
+    highlightedCards: [getLastItem(getItem(playedCards, winnerIndex))],
     caption: { code: 'winsCards', seatIndex: winnerIndex, count: playedCards.flat().length },
   });
   endBattle(round, winnerIndex);

@@ -1,11 +1,14 @@
 // Applies overrides that are within their bounds to the base game's rules.
-import { ALL_CARDS, getFace } from '../../cards/card';
+import { ALL_CARDS, SUITED_RANKS, getFace, type Rank } from '../../cards/card';
 import type { DeckRules } from '../../cards/deck';
-import { getItem, sortBy } from '../../collections/arrays';
+import { excludeItems, getItem, sortBy } from '../../collections/arrays';
 import type { Game } from '../../games/game';
-import type { RoundGoal, Rules, SeatCountOverride, WinCondition } from '../rules';
+import type { CardValues, RoundGoal, Rules, SeatCountOverride, WinCondition } from '../rules';
 import { SETTING_IDS, type CustomRules, type RuleSettings, type SettingId } from './customRules';
 import { getBaseRules, getRuleSettings, isSettingEdited } from './ruleSettings';
+
+/** Equal values make the bots of a point-trick game play for tricks. */
+const EQUAL_CARD_VALUES: CardValues = { S: 1, H: 1, D: 1, C: 1, JK: 1 };
 
 function listSeatCounts(game: Game, base: Rules, settings: RuleSettings): number[] {
   const declaration = game.customization.settings.seatCounts;
@@ -17,10 +20,10 @@ function listSeatCounts(game: Game, base: Rules, settings: RuleSettings): number
   return sortBy(seatCounts, (seatCount) => (seatCount === baseDefault ? 0 : seatCount));
 }
 
-function createDeck(settings: RuleSettings): DeckRules {
+function createDeck(settings: RuleSettings, fixedRanks: readonly Rank[]): DeckRules {
   const { ranks, suits, copyCount, jokerCount } = settings;
   const removedCards = ALL_CARDS.filter((card) => settings.removedCards.includes(getFace(card)));
-  return { ranks, suits, copyCount, jokerCount, removedCards };
+  return { ranks: [...ranks, ...fixedRanks], suits, copyCount, jokerCount, removedCards };
 }
 
 /** Keeps what the base varies by seat count, except for the settings that were edited. */
@@ -41,12 +44,13 @@ function getRoundGoal(settings: RuleSettings): RoundGoal | null {
   return settings.firstToEmptyHand ? 'firstToEmptyHand' : null;
 }
 
-function createWinCondition(base: WinCondition, settings: RuleSettings): WinCondition {
+function createWinCondition(game: Game, base: WinCondition, settings: RuleSettings): WinCondition {
   const { targetScore, roundCount } = settings;
   const roundGoal = getRoundGoal(settings);
   if (roundGoal === null) return { ...base, targetScore, roundCount };
   // On its own, the goal decides the match in the first round that leaves one side ahead.
-  const isOnlyCondition = targetScore === null && roundCount === null;
+  const isOnlyCondition =
+    targetScore === null && roundCount === null && !game.customization.hasOwnEnding;
   return {
     targetScore: isOnlyCondition ? 1 : targetScore,
     roundCount,
@@ -63,21 +67,24 @@ export function buildRules(game: Game, custom: CustomRules): Rules {
 
   const settings = getRuleSettings(custom);
   const seatCounts = listSeatCounts(game, base, settings);
+  const maxBaseSeatCount = Math.max(...base.seatCounts);
+  const fixedRanks = excludeItems(base.deck.ranks, SUITED_RANKS);
   const overrides = seatCounts.map((seatCount) => {
-    const override = base.seatCountOverrides[seatCount] ?? {};
+    // A table larger than the base allows starts from the base's largest.
+    const override = base.seatCountOverrides[Math.min(seatCount, maxBaseSeatCount)] ?? {};
     return [seatCount, inheritSeatCountOverride(override, editedIds)] as const;
   });
   const rules: Rules = {
     seatCounts,
-    deck: createDeck(settings),
+    deck: createDeck(settings, fixedRanks),
     dealSize: editedIds.includes('dealSize') ? settings.dealSize : base.dealSize,
     seatCountOverrides: Object.fromEntries(overrides),
-    rankOrder: settings.rankOrder,
-    cardValues: settings.cardValues,
+    rankOrder: [...settings.rankOrder, ...fixedRanks],
+    cardValues: settings.mostTricks ? EQUAL_CARD_VALUES : settings.cardValues,
     trump: settings.trump,
     direction: settings.direction,
-    winCondition: createWinCondition(base.winCondition, settings),
+    winCondition: createWinCondition(game, base.winCondition, settings),
     options: base.options,
   };
-  return game.customization.completeRules?.(rules) ?? rules;
+  return game.customization.completeRules?.(rules, editedIds) ?? rules;
 }

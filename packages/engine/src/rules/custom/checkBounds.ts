@@ -1,8 +1,14 @@
 // Checks each override against its declaration, before anything is built from it.
-import { RANKS, SUITS, getFace, isCard } from '../../cards/card';
+import { RANKS, SUITS, getFace, getSuit, isCard } from '../../cards/card';
 import { CUSTOM_RULES_LIMITS, SETTING_IDS, type RuleOverrides } from './customRules';
 import { createError, type CustomRulesError, type CustomRulesField } from './customRulesError';
-import type { CardValueScope, Range, Setting, SettingDeclarations } from './declaration';
+import type {
+  CardValueBounds,
+  CardValueScope,
+  Range,
+  Setting,
+  SettingDeclarations,
+} from './declaration';
 import { getDeclaration } from './ruleSettings';
 
 type Check<Value, Bounds> = (
@@ -39,7 +45,7 @@ function isSetOf<Item>(items: readonly Item[], isMember: (item: Item) => boolean
 }
 
 function isFace(code: string): boolean {
-  return isCard(code) && getFace(code) === code;
+  return isCard(code) && getFace(code) === code && SUITS.some((suit) => suit === getSuit(code));
 }
 
 function getScope(key: string): CardValueScope | null {
@@ -51,9 +57,10 @@ function getScope(key: string): CardValueScope | null {
 function checkCardValues(
   field: CustomRulesField,
   cardValues: NonNullable<RuleOverrides['cardValues']>,
-  bounds: Range & { step: number; scopes: readonly CardValueScope[] },
+  bounds: CardValueBounds,
 ): CustomRulesError[] {
-  const isInScope = (key: string): boolean => bounds.scopes.some((s) => s === getScope(key));
+  const isInScope = (key: string): boolean =>
+    bounds.scopes.some((scope) => scope === getScope(key));
   if (!isSetOf(Object.keys(cardValues), isInScope)) return checkValid(field, false);
   const errors = Object.values(cardValues).flatMap((value) =>
     checkRange(field, value ?? NaN, bounds),

@@ -1,50 +1,65 @@
 // Checks that the settings make a playable game together, at every seat count.
-import { getSuit } from '../../cards/card';
-import type { Game } from '../../games/game';
-import { getDealSize, getDeck, getFixedTrump, type Rules } from '../rules';
+import { getRank, getSuit, isJoker } from '../../cards/card';
+import { sortBy } from '../../collections/arrays';
+import { getSideCount, type Game } from '../../games/game';
+import { getDeck, getFixedTrump, type Rules } from '../rules';
 import { CUSTOM_RULES_LIMITS as LIMITS } from './customRules';
 import { createError, type CustomRulesError } from './customRulesError';
+import { getHandSize } from './deckMeasures';
 
 /** A target must be within this many ordinary rounds. */
 const MAX_TARGET_ROUND_COUNT = 50;
 
-function checkDeal(game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
-  const deckSize = getDeck(rules, seatCount).length;
-  if (deckSize > LIMITS.maxDeckSize) {
-    return [createError('deck', 'deckTooLarge', { deckSize, max: LIMITS.maxDeckSize })];
+type Check = (game: Game, rules: Rules, seatCount: number) => CustomRulesError[];
+
+/** Counts what is left once single cards are removed. */
+function checkDeck(game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
+  const deck = getDeck(rules, seatCount);
+  if (deck.length > LIMITS.maxDeckSize) {
+    const params = { deckSize: deck.length, max: LIMITS.maxDeckSize };
+    return [createError('deck', 'deckTooLarge', params)];
   }
-  const { settings, countExtraCards } = game.customization;
-  const extraCardCount = countExtraCards?.(rules, seatCount) ?? 0;
-  const dealSize = getDealSize(rules, seatCount);
-  const minDealSize = settings.dealSize.isAvailable ? settings.dealSize.min : 1;
-  const count = dealSize === 'all' ? minDealSize : dealSize;
-  const requiredCardCount = seatCount * count + extraCardCount;
-  if (requiredCardCount > deckSize) {
-    const code = extraCardCount > 0 ? 'deckTooSmallWithTableCards' : 'deckTooSmall';
-    const params = { seatCount, count, extraCardCount, requiredCardCount, deckSize };
-    return [createError('dealSize', code, params)];
+  const { ranks, suits } = game.customization.settings;
+  const cards = deck.filter((card) => !isJoker(card));
+  if (ranks.isAvailable && new Set(cards.map(getRank)).size < ranks.minCount) {
+    return [createError('ranks', 'tooFewRanks', { count: ranks.minCount })];
   }
-  const handSize = dealSize === 'all' ? Math.ceil(deckSize / seatCount) : dealSize;
-  if (handSize <= LIMITS.maxDealSize) return [];
-  return [
-    createError('dealSize', 'handTooLarge', { seatCount, handSize, max: LIMITS.maxDealSize }),
-  ];
+  if (suits.isAvailable && new Set(cards.map(getSuit)).size < suits.minCount) {
+    return [createError('suits', 'tooFewSuits', { count: suits.minCount })];
+  }
+  return [];
 }
 
-function checkTrump(rules: Rules, seatCount: number): CustomRulesError[] {
+function checkDeckSize(game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
+  return game.validateRules(rules).filter(({ params }) => params.seatCount === seatCount);
+}
+
+function checkHandSize(game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
+  const handSize = getHandSize(rules, seatCount);
+  if (game.customization.dealsToPiles || handSize <= LIMITS.maxDealSize) return [];
+  const params = { seatCount, handSize, max: LIMITS.maxDealSize };
+  return [createError('dealSize', 'handTooLarge', params)];
+}
+
+function checkTrump(_game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
   const trump = getFixedTrump(rules);
   const isInDeck = getDeck(rules, seatCount).some((card) => getSuit(card) === trump);
   return trump === null || isInDeck ? [] : [createError('trump', 'trumpNotInDeck')];
 }
 
+function checkGame(game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
+  return game.customization.listErrors?.(rules, seatCount) ?? [];
+}
+
 function estimateRoundScore(game: Game, rules: Rules, seatCount: number): number {
+  const sideCount = getSideCount(game, rules, seatCount);
   switch (rules.winCondition.roundGoal) {
     case 'firstToEmptyHand':
-      return 1 / seatCount;
+      return 1 / sideCount;
     case 'mostTricks':
-      return getDeck(rules, seatCount).length / seatCount / seatCount;
+      return getHandSize(rules, seatCount) / sideCount;
     case undefined:
-      return game.customization.estimateRoundScore(rules, seatCount);
+      return game.customization.estimateRoundScore?.(rules, seatCount) ?? 1 / sideCount;
   }
 }
 
@@ -52,23 +67,31 @@ function checkTarget(game: Game, rules: Rules, seatCount: number): CustomRulesEr
   const { targetScore } = rules.winCondition;
   const max = Math.floor(estimateRoundScore(game, rules, seatCount) * MAX_TARGET_ROUND_COUNT);
   if (targetScore === null || targetScore <= max) return [];
-  const params = { targetScore, seatCount, max: Math.max(0, max) };
-  return [createError('targetScore', 'targetUnreachable', params)];
+  if (max < 1) return [createError('cardValues', 'noCardPoints')];
+  return [createError('targetScore', 'targetUnreachable', { targetScore, seatCount, max })];
 }
 
+/** Each assumes that the earlier ones passed. */
+const CHECKS: readonly Check[] = [
+  checkDeck,
+  checkDeckSize,
+  checkHandSize,
+  checkTrump,
+  checkGame,
+  checkTarget,
+];
+
 function checkSeatCount(game: Game, rules: Rules, seatCount: number): CustomRulesError[] {
-  const dealErrors = checkDeal(game, rules, seatCount);
-  if (dealErrors.length > 0) return dealErrors;
-  const errors = [
-    ...checkTrump(rules, seatCount),
-    ...(game.customization.listErrors?.(rules, seatCount) ?? []),
-  ];
-  return errors.length > 0 ? errors : checkTarget(game, rules, seatCount);
+  for (const check of CHECKS) {
+    const errors = check(game, rules, seatCount);
+    if (errors.length > 0) return errors;
+  }
+  return [];
 }
 
 /** Returns at most one error for each field: that of the largest seat count. */
 export function checkRules(game: Game, rules: Rules): CustomRulesError[] {
-  const descendingCounts = [...rules.seatCounts].sort((first, second) => second - first);
+  const descendingCounts = sortBy(rules.seatCounts, (seatCount) => -seatCount);
   const errors = descendingCounts.flatMap((seatCount) => checkSeatCount(game, rules, seatCount));
   const { targetScore, roundCount } = rules.winCondition;
   if (targetScore === null && roundCount === null && !game.customization.hasOwnEnding) {

@@ -1,9 +1,9 @@
 // What a game declares about its customization. The editor renders the settings.
 import { SUITS, type Rank } from '../../cards/card';
-import { RANKS_52 } from '../../cards/deck';
+import { RANKS_52, RANKS_LATIN_40 } from '../../cards/deck';
 import { createRange } from '../../collections/arrays';
 import type { GameOptions, Rules } from '../rules';
-import { CUSTOM_RULES_LIMITS as LIMITS } from './customRules';
+import { CUSTOM_RULES_LIMITS as LIMITS, type SettingId } from './customRules';
 import type { CustomRulesError } from './customRulesError';
 
 export type UnavailableReason =
@@ -18,7 +18,15 @@ export type UnavailableReason =
   | 'alreadyTheGoal'
   | 'playedForLives'
   | 'fixedHandSize'
-  | 'scoringReplaced';
+  | 'scoringReplaced'
+  | 'suitsDoNotMatter'
+  | 'ownTrumps'
+  | 'uniqueCards'
+  | 'excuseIsJoker'
+  | 'twoTeamsOfTwo'
+  | 'wonByContract'
+  | 'wonByGoingOut'
+  | 'emptyHandLoses';
 
 export interface UnavailableSetting {
   isAvailable: false;
@@ -35,13 +43,26 @@ export interface Range {
 /** What a key of `cardValues` may name: a rank (`A`), a suit (`H`) or one card (`QS`). */
 export type CardValueScope = 'rank' | 'suit' | 'face';
 
+/**
+ * `trump` is the highest trump, `ranked` has a position in the rank order, `wild` stands for any
+ * card, and `plain` only has a value.
+ */
+export type JokerRole = 'trump' | 'ranked' | 'wild' | 'plain';
+
+export interface CardValueBounds extends Range {
+  step: number;
+  scopes: readonly CardValueScope[];
+  /** Set where a value is not in whole points. */
+  unit?: 'thirds';
+}
+
 export interface SettingDeclarations {
   ranks: Setting<{ values: readonly Rank[]; minCount: number }>;
   suits: Setting<{ minCount: number }>;
   removedCards: Setting;
   copyCount: Setting<Range>;
-  jokerCount: Setting<Range>;
-  cardValues: Setting<Range & { step: number; scopes: readonly CardValueScope[] }>;
+  jokerCount: Setting<Range & { role: JokerRole }>;
+  cardValues: Setting<CardValueBounds>;
   rankOrder: Setting;
   trump: Setting<{ values: readonly Rules['trump'][] }>;
   direction: Setting;
@@ -60,14 +81,21 @@ export interface Customization<Options extends GameOptions = GameOptions> {
   keepsMatchLength?: boolean;
   /** Set where the match ends without a win condition: on lives, or after a sequence of hands. */
   hasOwnEnding?: boolean;
+  /** Set where the cards are dealt to a face-down pile, whose size needs no limit. */
+  dealsToPiles?: boolean;
   /** Returns the cards needed besides the hands: a kitty, an upcard or table cards. */
   countExtraCards?(rules: Rules<Options>, seatCount: number): number;
-  /** Estimates what the leading score gains in a round. It bounds the target. */
-  estimateRoundScore(rules: Rules<Options>, seatCount: number): number;
+  /**
+   * Estimates what the leading score gains in a round. It bounds the target. By default,
+   * each round gives one side a point.
+   */
+  estimateRoundScore?(rules: Rules<Options>, seatCount: number): number;
   /** Derives what depends on the edited settings, such as the cards removed for an even deal. */
-  completeRules?(rules: Rules<Options>): Rules<Options>;
+  completeRules?(rules: Rules<Options>, editedIds: readonly SettingId[]): Rules<Options>;
   /** The game's own checks, for a seat count whose deal the deck covers. */
   listErrors?(rules: Rules<Options>, seatCount: number): CustomRulesError[];
+  /** Returns the numbers that scale with the deck, by the names that the rules text gives them. */
+  getThresholds?(rules: Rules<Options>, seatCount: number): Record<string, number>;
 }
 
 export const AVAILABLE: Setting = { isAvailable: true };
@@ -90,14 +118,27 @@ export function allowDealSizes(min: number, max: number): SettingDeclarations['d
 
 export function allowCardValues(
   min: number,
-  max: number = LIMITS.maxCardValue,
+  max: number,
+  scopes: readonly CardValueScope[] = ['rank', 'face'],
 ): SettingDeclarations['cardValues'] {
-  return allow({ min, max, step: 1, scopes: ['rank', 'suit', 'face'] });
+  return allow({ min, max, step: 1, scopes });
 }
 
-export const ANY_JOKER_COUNT = allow({ min: 0, max: LIMITS.maxJokerCount });
-export const ANY_DEAL_SIZE = allow({ min: 1, max: LIMITS.maxDealSize, step: 1, allowsAll: true });
+export function allowAnyDealSize(min: number): SettingDeclarations['dealSize'] {
+  return allow({ min, max: LIMITS.maxDealSize, step: 1, allowsAll: true });
+}
+
+export function allowJokers(
+  role: JokerRole,
+  max: number = LIMITS.maxJokerCount,
+): SettingDeclarations['jokerCount'] {
+  return allow({ min: 0, max, role });
+}
+
+/** The 40-card deck, and the number cards that it leaves out. */
+export const LATIN_RANKS: readonly Rank[] = [...RANKS_LATIN_40, '8', '9', '10'];
 export const FIXED_TRUMPS: readonly Rules['trump'][] = ['none', ...SUITS];
+export const SUIT_TRUMPS: readonly Rules['trump'][] = ['variable', ...SUITS];
 export const ALL_TRUMPS: readonly Rules['trump'][] = ['variable', ...FIXED_TRUMPS];
 
 /** The declaration that a game spreads and then amends. */
@@ -111,7 +152,7 @@ export const DEFAULT_SETTINGS: SettingDeclarations = {
   rankOrder: AVAILABLE,
   trump: refuse('noTricks'),
   direction: AVAILABLE,
-  dealSize: ANY_DEAL_SIZE,
+  dealSize: allowAnyDealSize(1),
   seatCounts: allowSeatRange(LIMITS.minSeatCount, LIMITS.maxSeatCount),
   targetScore: allow({ min: 1, max: LIMITS.maxTargetScore }),
   roundCount: allow({ min: 1, max: LIMITS.maxRoundCount }),
@@ -121,6 +162,7 @@ export const DEFAULT_SETTINGS: SettingDeclarations = {
 
 export const TRICK_GAME_SETTINGS: SettingDeclarations = {
   ...DEFAULT_SETTINGS,
+  jokerCount: allowJokers('trump'),
   trump: allow({ values: ALL_TRUMPS }),
   firstToEmptyHand: refuse('handsEmptyTogether'),
   mostTricks: AVAILABLE,

@@ -4,10 +4,12 @@ export type { CustomRulesError, CustomRulesErrorCode, CustomRulesField } from '.
 export type {
   CardValueScope,
   Customization,
+  JokerRole,
   Setting,
   SettingDeclarations,
   UnavailableReason,
 } from './declaration';
+export { getHandSize, listSpareCards } from './deckMeasures';
 export { hashRules } from './hashRules';
 export * from './listDifferences';
 export * from './resolveCustomRules';

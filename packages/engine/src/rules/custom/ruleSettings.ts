@@ -1,5 +1,5 @@
 // The settings of a custom game as the editor shows them: the base's, under the overrides.
-import { RANKS, SUITS, type Rank } from '../../cards/card';
+import { SUITED_RANKS, SUITS, getFace, type Rank } from '../../cards/card';
 import { excludeItems, getItem } from '../../collections/arrays';
 import type { Game } from '../../games/game';
 import { getGame } from '../../games/registry';
@@ -17,12 +17,14 @@ export function getBaseRules(custom: CustomRules): Rules {
   return resolution.isValid ? resolution.rules : game.defaultRules;
 }
 
+function isScoringReplaced({ overrides }: CustomRules): boolean {
+  return overrides.firstToEmptyHand === true || overrides.mostTricks === true;
+}
+
 /** Returns which settings apply. A win condition that replaces the scoring rules out card values. */
 export function getSettingDeclarations(custom: CustomRules): SettingDeclarations {
   const { settings } = getGame(custom.baseGameId).customization;
-  const { firstToEmptyHand, mostTricks } = custom.overrides;
-  const isScoringReplaced = firstToEmptyHand === true || mostTricks === true;
-  if (!isScoringReplaced || !settings.cardValues.isAvailable) return settings;
+  if (!isScoringReplaced(custom) || !settings.cardValues.isAvailable) return settings;
   return { ...settings, cardValues: refuse('scoringReplaced') };
 }
 
@@ -37,21 +39,29 @@ export function listCustomOptionIds(game: Game): string[] {
   return game.customization.keepsMatchLength ? optionIds : excludeItems(optionIds, ['matchLength']);
 }
 
-function listOrderedRanks(deck: Pick<RuleSettings, 'ranks' | 'jokerCount'>): Rank[] {
-  return deck.jokerCount > 0 ? [...deck.ranks, 'JK'] : deck.ranks;
+/** Leaves out the Tarot trumps and the Excuse, which no setting affects. */
+function listSuitedRanks(ranks: readonly Rank[]): Rank[] {
+  return SUITED_RANKS.filter((rank) => ranks.includes(rank));
+}
+
+function listOrderedRanks(game: Game, deck: Pick<RuleSettings, 'ranks' | 'jokerCount'>): Rank[] {
+  const jokers = game.customization.settings.jokerCount;
+  const hasRankedJokers = jokers.isAvailable && jokers.role === 'ranked' && deck.jokerCount > 0;
+  const ranks = listSuitedRanks(deck.ranks);
+  return hasRankedJokers ? [...ranks, 'JK'] : ranks;
 }
 
 /** Reads the settings that `rules` has at its default seat count. */
-export function readRuleSettings(rules: Rules): RuleSettings {
+export function readRuleSettings(game: Game, rules: Rules): RuleSettings {
   const { deck, winCondition, seatCounts } = rules;
   return {
-    ranks: RANKS.filter((rank) => deck.ranks.includes(rank)),
+    ranks: listSuitedRanks(deck.ranks),
     suits: SUITS.filter((suit) => deck.suits.includes(suit)),
-    removedCards: deck.removedCards,
+    removedCards: [...new Set(deck.removedCards.map(getFace))],
     copyCount: deck.copyCount,
     jokerCount: deck.jokerCount,
     cardValues: rules.cardValues,
-    rankOrder: completeRankOrder(rules.rankOrder, [], listOrderedRanks(deck)),
+    rankOrder: completeRankOrder(rules.rankOrder, [], listOrderedRanks(game, deck)),
     trump: rules.trump,
     direction: rules.direction,
     dealSize: getDealSize(rules, getItem(seatCounts, 0)),
@@ -67,17 +77,20 @@ export function readRuleSettings(rules: Rules): RuleSettings {
 /** Returns the value of every setting, with each list in its canonical order. */
 export function getRuleSettings(custom: CustomRules): RuleSettings {
   const baseRules = getBaseRules(custom);
-  const base = readRuleSettings(baseRules);
-  const merged = { ...base, ...custom.overrides };
+  const game = getGame(custom.baseGameId);
+  const base = readRuleSettings(game, baseRules);
+  // The base's target is in points, which a replaced scoring does not award.
+  const targetScore = isScoringReplaced(custom) ? null : base.targetScore;
+  const merged = { ...base, targetScore, ...custom.overrides };
   const hasCardValues = getSettingDeclarations(custom).cardValues.isAvailable;
   const order = custom.overrides.rankOrder ?? baseRules.rankOrder;
   return {
     ...merged,
-    ranks: RANKS.filter((rank) => merged.ranks.includes(rank)),
+    ranks: listSuitedRanks(merged.ranks),
     suits: SUITS.filter((suit) => merged.suits.includes(suit)),
     removedCards: [...merged.removedCards].sort(),
     cardValues: { ...base.cardValues, ...(hasCardValues && custom.overrides.cardValues) },
-    rankOrder: completeRankOrder(order, baseRules.rankOrder, listOrderedRanks(merged)),
+    rankOrder: completeRankOrder(order, baseRules.rankOrder, listOrderedRanks(game, merged)),
   };
 }
 

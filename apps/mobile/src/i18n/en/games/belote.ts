@@ -1,5 +1,11 @@
 import type { GameText } from '../../gameText';
-import { BELOTE_CARD_RULES, BELOTE_MESSAGES, UNDERTRUMP_OPTION } from './beloteFamily';
+import {
+  BELOTE_CARD_RULES,
+  BELOTE_MESSAGES,
+  BELOTE_PLAY_PARAGRAPHS,
+  BELOTE_SCORING_PARAGRAPHS,
+  UNDERTRUMP_OPTION,
+} from './beloteFamily';
 
 export const belote: GameText = {
   name: 'Belote',
@@ -31,6 +37,22 @@ export const belote: GameText = {
       body: 'Everyone plays alone. Two players get six cards and then three more, and the rest stay hidden, so a round holds fewer than 162 points. Three players leave out the sevens and eights, and the taker must beat each opponent; otherwise the best opponent gets the taker’s points.',
     },
   ],
+  customRules: {
+    play: {
+      'trump=variable':
+        'One card is turned up. In turn, take its suit as trump or pass. If everyone passes, each player may name another suit.',
+      'trump=fixed': 'One card is turned up. In turn, take or pass.',
+      deal: 'The taker picks that card up, and every hand grows by three cards. If nobody takes, the next player deals. Four players form two teams; fewer play alone.',
+      ...BELOTE_PLAY_PARAGRAPHS,
+    },
+    scoring: {
+      ...BELOTE_SCORING_PARAGRAPHS,
+      contract:
+        'If the takers score the most, each side keeps its points. If they score less, the best defenders get theirs too. In a tie, the takers’ points go to whoever wins the next round.',
+      'declarations=true':
+        'Three cards in a row of one suit score 20, four 50 and five 100. Four jacks score 200, four nines 150, and four aces, tens, kings or queens 100. Only the side with the best declaration scores its own.',
+    },
+  },
   appHandles: [
     'Both rounds of bidding and the second deal',
     'When you must trump, and how high',

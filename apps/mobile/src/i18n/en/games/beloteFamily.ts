@@ -1,5 +1,5 @@
 // The text that Belote and Coinche share.
-import type { GameText, OptionText } from '../../gameText';
+import type { GameText, OptionText, RuleParagraphs } from '../../gameText';
 
 export const BELOTE_CARD_RULES: GameText['rules'] = [
   {
@@ -15,6 +15,20 @@ export const BELOTE_CARD_RULES: GameText['rules'] = [
     body: 'The king and queen of trumps in one hand are worth 20. The app calls them for you as you play them. They count toward the contract, and the other side can never take them.',
   },
 ];
+
+export const BELOTE_PLAY_PARAGRAPHS: RuleParagraphs = {
+  trumps:
+    'In the trump suit, the jack and then the nine rank above the other cards, and are worth 18 and 14 more than in a plain suit.',
+  tricks:
+    'Follow suit if you can. When trumps are led, beat the highest one if you can, even your partner’s. If you can’t follow, you must win the trick with a trump if you can, unless your partner is already winning it.',
+  'mustUndertrump=true':
+    'If you can’t follow and can’t beat an opponent’s trump, you must still play a lower one.',
+};
+
+export const BELOTE_SCORING_PARAGRAPHS: RuleParagraphs = {
+  cards:
+    'You score the cards in your tricks. The last trick adds 10, or 100 if your side won every trick. The king and queen of trumps in one hand are a belote, worth 20, which the other side can never take.',
+};
 
 export const UNDERTRUMP_OPTION: OptionText = {
   label: 'Must undertrump',

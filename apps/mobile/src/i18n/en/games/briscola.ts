@@ -29,6 +29,22 @@ export const briscola: GameText = {
       body: 'Four or six players form two teams, sitting alternately, and pool their points. Once the stock is gone, partners see each other’s cards.',
     },
   ],
+  customRules: {
+    play: {
+      'trump=variable': 'One card goes face up under the stock, and its suit is trump.',
+      upcard:
+        'After each trick everyone draws a card, the winner first. The face-up card under the stock is the last one drawn.',
+      tricks:
+        'Play any card you like: you never have to follow suit. The highest trump takes the trick, or else the highest card of the suit led, and its player leads next.',
+      teams:
+        'Four or more players form two teams, sitting alternately. Once the stock is gone, partners see each other’s cards.',
+    },
+    scoring: {
+      cards: 'The side whose tricks hold the most card points wins the round.',
+      'matchLength=3': 'A round won scores 1, and a drawn round nothing.',
+      'matchLength=5': 'A round won scores 1, and a drawn round nothing.',
+    },
+  },
   appHandles: [
     'Dealing, the trump and drawing in order',
     'A running count of the points',

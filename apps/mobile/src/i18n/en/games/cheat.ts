@@ -25,6 +25,19 @@ export const cheat: GameText = {
       body: 'Your last cards can be challenged like any others. You win the round if nobody calls, or if they turn out to be true.',
     },
   ],
+  customRules: {
+    play: {
+      claim:
+        'On your turn, put one to four cards face down on the pile and claim their rank. The claims start with the lowest rank, climb to the highest and go round again. The cards need not be what you say.',
+      'adjacentRank=true': 'You may also claim the rank below the last one.',
+      'sameRank=true': 'You may also repeat the last rank.',
+      challenge:
+        'Everyone else has five seconds to call “Cheat!”. If even one card is false, the liar picks up the whole pile. If all are true, the challenger does.',
+    },
+    scoring: {
+      out: 'The first player to get rid of every card, and survive any challenge, scores 1.',
+    },
+  },
   appHandles: [
     'Which rank comes next',
     'The five-second window, and who called first',

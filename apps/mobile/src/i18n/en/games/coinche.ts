@@ -1,5 +1,11 @@
 import type { GameText } from '../../gameText';
-import { BELOTE_CARD_RULES, BELOTE_MESSAGES, UNDERTRUMP_OPTION } from './beloteFamily';
+import {
+  BELOTE_CARD_RULES,
+  BELOTE_MESSAGES,
+  BELOTE_PLAY_PARAGRAPHS,
+  BELOTE_SCORING_PARAGRAPHS,
+  UNDERTRUMP_OPTION,
+} from './beloteFamily';
 
 export const coinche: GameText = {
   name: 'Coinche',
@@ -27,6 +33,28 @@ export const coinche: GameText = {
       body: 'With this house rule, you may bid two more contracts in which no suit can trump another. In no trump (NT), aces are worth 19 and there is no belote. In all trump (AT), every suit ranks like trumps, you must beat the suit led if you can, and each suit can hold a belote: jack 14, nine 9, ace 6, ten 5, king 3, queen 1.',
     },
   ],
+  customRules: {
+    play: {
+      auction:
+        'You and the player opposite are a team. In turn, pass or bid a number of points from {{minBid}} to {{maxBid}}, or a capot: every trick. Three passes after a bid end the auction; if nobody bids, the next player deals.',
+      'trump=variable': 'Each bid names the trump.',
+      coinche:
+        'You may coinche an opponent’s bid, which ends the bidding and doubles the stake. A surcoinche in reply doubles it again.',
+      ...BELOTE_PLAY_PARAGRAPHS,
+    },
+    scoring: {
+      ...BELOTE_SCORING_PARAGRAPHS,
+      contract:
+        'The takers must reach their bid and score more than the defenders. A capot bid is worth {{capotBid}}.',
+      'scoringMethod=bidAndCards':
+        'If they do, they add the bid to their points. If not, the defenders score all the tricks and the bid.',
+      'scoringMethod=bidOnly': 'The side that wins the round scores the bid, and nothing else.',
+      'scoringMethod=cardsOnly':
+        'If they do, each side keeps its points. If not, the defenders score all the tricks.',
+      noTrump:
+        'With no trump, an ace is worth 8 more. With all trump, jacks and nines rise in every suit, and the other scoring cards fall.',
+    },
+  },
   appHandles: [
     'The auction, coinche and surcoinche',
     'When you must trump, and how high',

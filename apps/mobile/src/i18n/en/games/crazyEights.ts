@@ -41,6 +41,26 @@ export const crazyEights: GameText = {
       body: 'Eight cards each. Eights are wild, twos draw two, sevens skip, jacks reverse and tens play again. An eight costs 32 and an ace 20. Five or more players use two decks.',
     },
   ],
+  customRules: {
+    play: {
+      turn: 'Play a card of the same suit or rank as the top of the pile. A wild card goes on anything, and names a suit.',
+      'cardSet=american': 'Eights are wild.',
+      'cardSet=german': 'Jacks are wild.',
+      'cardSet=french': 'Eights are wild.',
+      'drawRule=drawOne':
+        'If you can’t play, or would rather not, draw one card and your turn is over.',
+      'drawRule=playDrawn':
+        'If you can’t play, or would rather not, draw one card. You may play it if it fits.',
+      'drawRule=untilPlayable':
+        'If you can’t play, or would rather not, draw until a card fits, then play.',
+      stock:
+        'When the stock runs out, the pile is shuffled into a new one. If nothing can be drawn and everyone passes, the round is blocked.',
+    },
+    scoring: {
+      cards:
+        'When someone plays their last card, whatever is left in your hand counts against you.',
+    },
+  },
   appHandles: [
     'Showing which cards you can play',
     'Calling “last card” for you',

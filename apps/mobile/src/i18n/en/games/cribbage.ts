@@ -33,6 +33,19 @@ export const cribbage: GameText = {
       body: 'Four cards of one suit in your hand score 4, or 5 if the starter matches. The crib scores a flush only with all five. Holding the jack of the starter’s suit scores 1 “for his nobs”.',
     },
   ],
+  customRules: {
+    play: {
+      crib: 'Keep four cards and put the rest in the crib, an extra hand that scores for the dealer. One card is then turned up: the starter. Four players form two teams.',
+      play: 'Take turns to play a card and add its value to the count, which may not pass 31. If you can’t play, say “Go”.',
+    },
+    scoring: {
+      pegging:
+        'Peg 2 for making 15 or 31, 2 for each pair in a row of one rank, 1 a card for a run of three or more, and 1 for the last card of a count. A jack as starter pegs 2 for the dealer.',
+      show: 'Then each hand, and the crib last, is counted with the starter: 2 for every 15 and every pair, 1 a card for every run and for a flush, and 1 for the jack of the starter’s suit.',
+      end: 'A game stops the moment someone reaches the target.',
+      'skunks=true': 'The match is two games. Winning by more than 30 counts as both.',
+    },
+  },
   appHandles: [
     'The running count and every peg',
     'Counting each hand, one combination at a time',
@@ -82,6 +95,7 @@ export const cribbage: GameText = {
     pair: 'pair',
     pairRoyal: 'three of a kind',
     doublePairRoyal: 'four of a kind',
+    manyOfAKind: '{{count}} of a kind',
     run: 'run of {{count}}',
     flush: 'flush',
     nobs: 'his nobs',

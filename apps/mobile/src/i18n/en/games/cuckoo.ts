@@ -25,6 +25,20 @@ export const cuckoo: GameText = {
       body: 'Everyone shows their card, and the lowest loses a life. If several are lowest, they all do, unless that would leave nobody in. With no lives you are out, and the last player left wins.',
     },
   ],
+  customRules: {
+    play: {
+      turn: 'In turn, keep your card or swap it with the next player. The dealer goes last, and may swap with a card cut from the deck.',
+      block: 'A card of the highest rank blocks the swap.',
+    },
+    scoring: {
+      lives:
+        'Everyone shows their card, and the lowest loses a life. The last player with a life wins.',
+      'ties=allLose':
+        'If several are lowest, they all lose one, unless that would leave nobody in.',
+      'ties=nobodyLoses': 'If several are lowest, nobody loses one.',
+      'ties=pairsAreSafe': 'Players whose cards match in rank are safe.',
+    },
+  },
   appHandles: ['Swaps, and the kings that block them', 'The showdown', 'Lives and the deal'],
   leftToYou: ['Deciding how low is too low', 'Working out where the ace went'],
   tips: [
@@ -59,6 +73,8 @@ export const cuckoo: GameText = {
     keptCard_self: 'You kept your card',
     swappedWith: '{{player}} swapped with {{otherPlayer}}',
     blockedSwap: '{{player}} blocked {{otherPlayer}} with a king',
+    blockedWithTopCard: '{{player}} blocked {{otherPlayer}} with a top card',
+    cutTopCard: '{{player}} cut a top card: no swap',
     cutCard: '{{player}} cut the {{card}}',
     cutKing: '{{player}} cut a king: no swap',
     shownCard: '{{player}}’s card',

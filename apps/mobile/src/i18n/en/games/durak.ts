@@ -29,6 +29,21 @@ export const durak: GameText = {
       body: 'After each attack everyone draws back up to six cards, the attacker first and the defender last. The face-up trump is the last card drawn.',
     },
   ],
+  customRules: {
+    play: {
+      'trump=variable': 'The card under the stock shows the trump suit.',
+      attack:
+        'Attack the next player with one card, or several of the same rank. They must beat each with a higher card of the same suit, or with a trump.',
+      throwIn:
+        'Everyone else may add cards of any rank already on the table, up to six in all, and never more than the defender held.',
+      'transfer=true':
+        'Before beating a card, the defender may add one of the same rank and pass the attack on.',
+      end: 'Beat every card, and they are discarded and you attack next. Otherwise you pick them all up and lose your turn. Then everyone draws back up to a full hand while the stock lasts.',
+    },
+    scoring: {
+      durak: 'The last player holding cards is the durak, and scores a penalty point.',
+    },
+  },
   appHandles: [
     'Which cards can beat or be thrown in',
     'The six-card limit and who may throw in',
@@ -89,6 +104,7 @@ export const durak: GameText = {
     attackTooLarge_one: 'The defender can only face one more card',
     attackTooLarge_other: 'The defender can only face {{count}} more cards',
     needsHigherCard: 'The {{card}} needs a higher card of its suit, or a trump',
+    needsHigherInSuit: 'The {{card}} needs a higher card of its suit',
     needsHigherTrump: 'Only a higher trump beats the {{card}}',
     transferTooLate: 'You can’t transfer once you have beaten a card',
     transferNeedsRank: 'Only another {{rank}} can transfer this attack',

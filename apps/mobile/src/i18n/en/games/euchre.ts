@@ -33,6 +33,25 @@ export const euchre: GameText = {
       body: 'The makers score 1 for three or four tricks and 2 for all five, a march. A lone march scores 4. With fewer than three tricks they are euchred, and the defenders score 2.',
     },
   ],
+  customRules: {
+    play: {
+      teams:
+        'You and the player opposite are a team. The jack of trumps ranks above the rest of its suit. Next comes the other jack of the same colour, which counts as a trump in every way.',
+      'trump=variable':
+        'One card is turned up. In turn, each player may order it up: its suit becomes trump, and the dealer swaps a card for it. If everyone passes, each may call another suit.',
+      'trump=fixed':
+        'One card is turned up. In turn, each player may order it up and become the maker, and the dealer swaps a card for it.',
+      'stickTheDealer=true': 'If nobody else calls, the dealer must.',
+      'stickTheDealer=false': 'If nobody calls, the next player deals.',
+      alone: 'The maker may go alone, and their partner then sits the round out.',
+      tricks:
+        'Follow suit if you can; otherwise play anything. The highest trump takes the trick, or else the highest card of the suit led, and its player leads next.',
+    },
+    scoring: {
+      makers:
+        'The makers score 1 for more than half of the tricks, 2 for all of them, and 4 for all of them alone. Otherwise the defenders score 2.',
+    },
+  },
   appHandles: [
     'Both rounds of bidding and the dealer’s swap',
     'Sorting the left bower with your trumps',

@@ -33,6 +33,25 @@ export const ginRummy: GameText = {
       body: 'If a turn ends with two cards in the stock and nobody has knocked, the same dealer deals again. The first player to reach the target wins.',
     },
   ],
+  customRules: {
+    play: {
+      melds:
+        'Arrange your hand into sets of three or four of a rank in different suits, and runs of three or more in one suit. A meld may hold one joker. The cards left over are your deadwood.',
+      turn: 'Draw from the stock or take the top discard, then discard another card. If a turn ends with two cards in the stock, the deal is void.',
+      'oklahoma=false':
+        'You may knock when your discard leaves {{knockLimit}} or less in deadwood.',
+      'oklahoma=true':
+        'You may knock when your deadwood is worth no more than the first upcard. After an ace, only gin counts.',
+      layOff:
+        'Your opponent then lays off any cards that extend your melds, unless you have gin: no deadwood at all.',
+    },
+    scoring: {
+      knock:
+        'The lower deadwood scores the difference. If the knocker’s is not lower, they are undercut.',
+      'classicBonuses=false': 'Gin and an undercut each add 25.',
+      'classicBonuses=true': 'Gin adds 20 and an undercut 10.',
+    },
+  },
   appHandles: [
     'Grouping your best melds as you play',
     'Counting your deadwood',

@@ -29,6 +29,19 @@ export const golf: GameText = {
       body: 'Your cards stay face down in a square, and you start by seeing the bottom two. A 2 scores 2. When you like your cards, knock instead of drawing: everyone else has one more turn.',
     },
   ],
+  customRules: {
+    play: {
+      'fourCards=false':
+        'Your cards lie face down in two rows. Turn any two of them up. The hole ends as soon as one player has every card face up.',
+      'fourCards=true':
+        'Your cards stay face down in two rows, and you start by seeing two of them. Knock instead of drawing, and everyone else has one more turn.',
+      turn: 'Draw from the stock or take the top discard, then put that card in place of any of yours. A card from the stock may be discarded instead.',
+    },
+    scoring: {
+      cards:
+        'You score the value of your cards. Two of the same rank in one column score 0 together.',
+    },
+  },
   appHandles: [
     'The right number of decks for the table',
     'Adding up the cards you have showing',

@@ -30,6 +30,25 @@ export const hearts: GameText = {
       body: 'Take every heart and the queen of spades, and you score 0 while everyone else scores 26.',
     },
   ],
+  customRules: {
+    play: {
+      'noPassing=false':
+        'Before play, everyone passes three cards: left in the first round, then right, then across if someone sits opposite, then not at all.',
+      tricks:
+        'The lowest club opens. Follow suit if you can; otherwise play anything. The highest trump takes the trick, or else the highest card of the suit led, and its player leads next.',
+      breaking: 'You may not lead a heart until one has been played, unless you hold nothing else.',
+      'queenBreaksHearts=true': 'Playing the queen of spades also frees the hearts.',
+    },
+    scoring: {
+      cards: 'You score the value of the cards in your tricks.',
+      'pointsOnFirstTrick=false':
+        'You may not throw a penalty card on the first trick unless you have no choice.',
+      'moonSubtracts=false':
+        'Take every penalty card in play and you shoot the moon: everyone else scores them instead of you.',
+      'moonSubtracts=true':
+        'Take every penalty card in play and you shoot the moon: they come off your score.',
+    },
+  },
   appHandles: [
     'Dealing and passing three cards',
     'Following suit and breaking hearts',
@@ -73,10 +92,12 @@ export const hearts: GameText = {
     leadOpeningCard: 'Open with the {{card}}',
     heartsNotBroken: 'You can’t lead a heart until one has been played',
     mustLeadLowestClub: 'The {{card}} opens the round',
-    noPointsOnFirstTrick: 'No hearts or queen of spades on the first trick',
+    noPointsOnFirstTrick: 'No penalty cards on the first trick',
     heartsItem: 'Hearts',
     queenItem: 'Queen of spades',
     jackItem: 'Jack of diamonds',
+    penaltyCardsItem: 'Other penalty cards',
+    bonusCardsItem: 'Bonus cards',
     moonItem: 'Shooting the moon',
     shotTheMoon: '{{player}} shot the moon!',
   },

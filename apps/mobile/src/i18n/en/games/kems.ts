@@ -29,6 +29,20 @@ export const kems: GameText = {
       body: 'Tap Counter when you think an opponent has four of a kind. If any of them does, your team scores a point. If not, every other team does.',
     },
   ],
+  customRules: {
+    play: {
+      goal: 'Play in teams of two. One of you collects a whole hand of one rank, and the other calls “Kems!”.',
+      'realLifeSignals=false':
+        'Before each round, your team picks a secret gesture that means “I have it”. Anyone can make any gesture, and the whole table sees it.',
+      swap: 'Four cards lie in the centre. There are no turns: swap a card of yours with one of them at any time. When everyone has passed, four new ones are dealt.',
+      counter: 'Tap Counter when you think an opponent has a hand of one rank.',
+    },
+    scoring: {
+      calls:
+        'A right call scores a point for your team. A wrong one scores a point for every other team.',
+      'doubleKems=true': 'A Kems scores double if you both have it.',
+    },
+  },
   appHandles: [
     'Keeping your team’s signal secret',
     'Deciding who reached a card first',
@@ -71,6 +85,7 @@ export const kems: GameText = {
     canStillAct: 'You can still swap or call',
     tapCenterCard: 'Now tap the card you want',
     signalPartner: 'Four of a kind! Signal {{player}}',
+    signalFullHand: 'They all match! Signal {{player}}',
     makeGesture: 'Do {{term}}',
     kems: 'Kems!',
     counterKems: 'Counter!',

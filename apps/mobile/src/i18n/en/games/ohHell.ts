@@ -25,6 +25,30 @@ export const ohHell: GameText = {
       body: 'Each trick is worth 1 point. Take exactly what you bid and you get 10 more.',
     },
   ],
+  customRules: {
+    play: {
+      'handSequence=down':
+        'The first round has the largest hand, and each round has one card fewer, down to one.',
+      'handSequence=downUp': 'The hands shrink from the largest to one card, then grow again.',
+      'handSequence=up':
+        'The first round has one card, and each round one more, up to the largest hand.',
+      'handSequence=upDown': 'The hands grow from one card to the largest, then shrink again.',
+      end: 'The match ends with the last hand, unless it has a target or a number of rounds: then the hands repeat.',
+      'trump=variable': 'After the deal, the next card is turned up and its suit is trump.',
+      tricks:
+        'Follow suit if you can; otherwise play anything. The highest trump takes the trick, or else the highest card of the suit led, and its player leads next.',
+    },
+    scoring: {
+      bidding:
+        'Everyone bids a number of tricks, the dealer last. Take exactly that many and you score {{pointsPerTrick}} for each, and {{exactBidBonus}} more.',
+      'dealerBidRestricted=true':
+        'The dealer may not make the bids add up to the number of tricks.',
+      'missedBidScoring=tricks': 'If you miss, you still score your tricks.',
+      'missedBidScoring=nothing': 'If you miss, you score nothing.',
+      'missedBidScoring=penalty':
+        'If you miss, you lose {{pointsPerTrick}} for each trick over or under.',
+    },
+  },
   appHandles: [
     'Hand sizes, trumps and the dealer’s barred bid',
     'Everyone’s tricks against their bid',

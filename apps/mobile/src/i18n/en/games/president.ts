@@ -30,6 +30,21 @@ export const president: GameText = {
       body: 'After the next deal, the Scum gives their two best cards to the President, who gives back any two. The Vice-Scum and Vice-President do the same with one card. The President then leads.',
     },
   ],
+  customRules: {
+    play: {
+      play: 'Lead one card or a set of the same rank. Each player in turn plays as many cards of a higher rank, or passes.',
+      'equalRankSkips=true': 'You may also play the same rank, which skips the next player.',
+      'revolution=true': 'A set of four or more turns the rank order upside down.',
+      clear:
+        'When everyone else passes, or the top rank is played, the pile is cleared and the last player leads again.',
+      'noFinishingOnTwo=true': 'Going out on the top rank puts you last.',
+      exchange:
+        'The first player out is President and the last is Scum. After the next deal, the Scum gives the President their two best cards and gets any two back. With four or more, the second and the next to last swap one card.',
+    },
+    scoring: {
+      out: 'You score a point for every player who finishes after you.',
+    },
+  },
   appHandles: [
     'Dealing, turns and clearing the pile',
     'Which of your sets can be played',

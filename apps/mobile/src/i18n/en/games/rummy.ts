@@ -41,6 +41,28 @@ export const rummy: GameText = {
       body: 'Both deal 13 cards from two decks with jokers, and aces are high or low. You take a discard only to use it at once, and go out with a discard. Your own cards count against you, or 100 if you never opened, and the lowest score wins. Scala opens at 40; Rami at 51, with a run that has no joker.',
     },
   ],
+  customRules: {
+    play: {
+      melds:
+        'A set is three or four cards of one rank, all in different suits. A run is three or more cards of one suit that follow each other in the rank order. A meld may hold one joker.',
+      'aceHigh=true': 'An ace that is the lowest rank may also follow the highest.',
+      turn: 'Draw from the stock or take the top discard. Lay down any melds you like, add cards to anyone’s melds, then discard one card.',
+      'openingMinimum=30': 'Your first melds must be worth {{openingMinimum}} together.',
+      'openingMinimum=40': 'Your first melds must be worth {{openingMinimum}} together.',
+      'openingMinimum=51': 'Your first melds must be worth {{openingMinimum}} together.',
+      'pureRun=true': 'Your first melds must include a run without a joker.',
+      'meldTakenCard=true': 'You may take the discard only to use it at once.',
+      'finalDiscard=true': 'You must go out with a discard.',
+      stock:
+        'An empty stock is refilled from the discards three times. After that the round is blocked.',
+    },
+    scoring: {
+      'penaltyScoring=false': 'Whoever goes out scores the cards left in the other hands.',
+      'penaltyScoring=true':
+        'When someone goes out, the cards left in your hand count against you, or 100 if you had to open and never did.',
+      rummy: 'Going out in a single turn, with nothing laid before, doubles the score.',
+    },
+  },
   appHandles: [
     'Checking melds and showing where a card fits',
     'Finding and adding up your opening',

@@ -33,6 +33,23 @@ export const scopa: GameText = {
       body: 'Scopone is for two teams, with the whole deck dealt at once. In Escoba your card and the cards it takes must add up to 15, and the dealer sweeps an opening table that makes 15, or two 15s.',
     },
   ],
+  customRules: {
+    play: {
+      deal: 'When all hands are empty, everyone is dealt more while the stock lasts. Four or more players form two teams.',
+      'fifteen=false':
+        'Play one card. It takes a table card of the same value, or else several that add up to it.',
+      'fifteen=true': 'Play one card. It takes any table cards that make 15 with it.',
+      capture:
+        'A card that can capture must; any other stays on the table. What is left at the end goes to the last player who captured.',
+    },
+    scoring: {
+      scopa: 'Taking every card on the table scores 1, except with the very last card.',
+      round:
+        'Score 1 each for the most cards, the most coins (diamonds), the 7 of coins and the best primiera. A tied point goes to nobody.',
+      primiera:
+        'For the primiera, add up your best card of every suit: a 7 counts 21, a 6 is 18, an ace 16, a 5 is 15, a 4 is 14, a 3 is 13, a 2 is 12 and a court 10.',
+    },
+  },
   appHandles: [
     'Showing every capture a card can make',
     'Dealing and counting each scopa',
@@ -92,7 +109,7 @@ export const scopa: GameText = {
     captured_other: '{{player}} took {{count}} cards',
     swept: '{{player}} swept the table',
     dealerSwept_one: '{{player}} dealt 15: +1',
-    dealerSwept_other: '{{player}} dealt two 15s: +{{count}}',
+    dealerSwept_other: '{{player}} dealt {{count}} × 15: +{{count}}',
     tookRemainingCards: '{{player}} took what was left',
     newHands: 'New cards for everyone',
     kingsRedeal: 'Too many kings: dealing again',

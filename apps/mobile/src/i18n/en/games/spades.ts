@@ -29,6 +29,19 @@ export const spades: GameText = {
       body: 'Bid nil to promise that you will take no trick at all. Your team gains 100 if you succeed and loses 100 if you don’t. Your partner’s bid stands alone: any trick you take is a bag and does not help it.',
     },
   ],
+  customRules: {
+    play: {
+      teams: 'You and the player opposite are a team.',
+      tricks:
+        'Follow suit if you can; otherwise play anything. The highest trump takes the trick, or else the highest card of the suit led, and its player leads next. You may not lead a trump until one has been played, unless you hold nothing else.',
+    },
+    scoring: {
+      bidding:
+        'Everyone bids a number of tricks once, and partners’ bids add up to the contract. Make it and score 10 for each trick you bid; fall short and lose as much.',
+      bags: 'Each trick beyond the contract is a bag, worth 1 point. Every tenth bag costs your team 100.',
+      nil: 'Bid nil to promise that you will take no trick. Your team gains 100 if you succeed and loses 100 if you don’t.',
+    },
+  },
   appHandles: [
     'Following suit and breaking spades',
     'Everyone’s tricks against their bid',
@@ -74,6 +87,7 @@ export const spades: GameText = {
     chooseExchangeCards: 'Choose {{count}} cards for {{player}}',
     exchangeCards: 'Pass {{count}} cards',
     spadesNotBroken: 'You can’t lead a spade until one has been played',
+    trumpsNotBroken: 'You can’t lead a trump until one has been played',
     nilMadeItem: '{{player}} made a {{term}}',
     nilFailedItem: '{{player}} failed a {{term}}',
     bagsItem: 'Bags',

@@ -45,6 +45,25 @@ export const tarot: GameText = {
       body: 'Petit au bout: winning a last trick that holds the Petit is worth 10, times the contract. Poignée: just before your first card, show 10, 13 or 15 trumps (13, 15 or 18 with three players; 8, 10 or 13 with five) to add 20, 30 or 40 for whichever side wins. Slam: taking every trick is worth 200, or 400 if the taker announced it. Announcing gives the taker the lead, and costs 200 if it fails.',
     },
   ],
+  customRules: {
+    play: {
+      cards:
+        'The deck also holds 21 trumps and the Excuse. The 21, the Petit (the 1) and the Excuse are the oudlers. The cards left after the deal are the chien.',
+      bidding:
+        'Everyone speaks once, to pass or to beat the last bid. With a Petite (× 1) or a Garde (× 2) you pick up the chien and set as many cards aside, but no king or oudler. With a Garde sans (× 4) it counts for you unseen, and with a Garde contre (× 6) for the defence.',
+      partner: 'With five players the taker calls a king, and its holder is their secret partner.',
+      tricks:
+        'Follow suit if you can; if not, you must trump. A trump must beat the highest one in the trick if it can. Play the Excuse at any time: it does not win, but you keep it, except on the last trick.',
+    },
+    scoring: {
+      values:
+        'An oudler is worth 4½ points and any other trump ½. The taker needs {{noOudler}} points with no oudler, {{oneOudler}} with one, {{twoOudlers}} with two and {{threeOudlers}} with all three.',
+      contract:
+        'The deal is worth 25 plus the points over or short, times the contract. Each defender pays that to the taker, or receives it if the contract fails.',
+      bonuses:
+        'Winning a last trick that holds the Petit is worth 10, times the contract. A poignée of trumps adds 20, 30 or 40, and a slam 200, or 400 if announced.',
+    },
+  },
   appHandles: [
     'Dealing, the chien and a legal écart',
     'Following, trumping and the Excuse',
@@ -96,7 +115,7 @@ export const tarot: GameText = {
     rankName: '{{rank}}',
     calledCard: '{{suitIcon}} {{rank}}',
     isCalling: '{{player}} is calling a partner',
-    mustCallKing: 'Call a king, unless you hold all four',
+    mustCallKing: 'Call a king, unless you hold them all',
     playsAlone: 'The called card: {{player}} plays alone',
     playsAlone_self: 'The called card: you play alone',
     partnerCall: 'Partner!',

@@ -29,6 +29,20 @@ export const thirtyOne: GameText = {
       body: 'If the lowest hands are tied, each loses a life, unless that would leave nobody in. After your last life you are “swimming”: you play on, but the next loss puts you out.',
     },
   ],
+  customRules: {
+    play: {
+      deal: 'Three more cards make a spare hand. The dealer keeps their own hand or takes the spare one unseen, and the other goes face up on the table.',
+      turn: 'Swap one card with the table, swap all three, or pass. When everyone passes in a row, three new cards are turned up.',
+      end: 'Knock instead of taking your turn, and everyone else has one more. A hand of {{topValue}} ends the round at once.',
+    },
+    scoring: {
+      value: 'Your hand is worth the total of its cards in one suit. A joker counts in any suit.',
+      'threeOfAKind=true': 'Three cards of one rank are worth half a point less than {{topValue}}.',
+      'threeAces=true': 'Three aces end the round and cost every other player a life.',
+      lives: 'The lowest hand loses a life, and the last player left wins.',
+      'swimming=true': 'After your last life you play on, but the next loss puts you out.',
+    },
+  },
   appHandles: [
     'What your hand is worth, as you swap',
     'Calling 31 the moment you have it',
@@ -60,6 +74,7 @@ export const thirtyOne: GameText = {
   messages: {
     threeAces: 'three aces',
     thirtyAndAHalf: '30½',
+    threeOfAKind: 'three of a kind',
     ownHand: 'You hold {{term}}',
     shownHand: '{{player}} had {{term}}',
     handCall: '{{term}}!',

@@ -30,6 +30,20 @@ export const tressette: GameText = {
       body: 'The other twenty cards form a stock. After each trick you both draw one, the winner first, and show it to each other.',
     },
   ],
+  customRules: {
+    play: {
+      tricks:
+        'Follow suit if you can; otherwise play anything. The highest trump takes the trick, or else the highest card of the suit led, and its player leads next.',
+      stock:
+        'Any cards left after the deal form a stock. After each trick everyone draws one, the winner first, and shows it.',
+      teams:
+        'Four or more players form two teams, sitting alternately. When you lead, you may say one word about that suit. Busso: play your best card and lead the suit back. Striscio: I have more of these. Volo: this is my last one.',
+    },
+    scoring: {
+      cards:
+        'You score the cards in your tricks, and left-over thirds are dropped. The last trick adds 1 point.',
+    },
+  },
   appHandles: [
     'Following suit and counting in thirds',
     'Spotting and scoring your declarations',
@@ -65,6 +79,7 @@ export const tressette: GameText = {
     voloCaption: '{{player}} has no more {{suit}}',
     voloNeedsLastCard: 'You can’t call volo: you hold more {{suit}}',
     signalNeedsMoreCards: '{{term}} promises more {{suit}}, and this is your last',
+    jokerCannotSignal: 'A joker has no suit to signal',
     takenPoints: 'Points: {{value}}{{term}}',
     takenFraction: 'Points: {{term}}',
     noThirds: '',
@@ -78,7 +93,7 @@ export const tressette: GameText = {
     threeOfRank: 'Three {{ranks}}',
     fourOfRank: 'Four {{ranks}}',
     acesItem: 'Aces',
-    thirdsItem: '3s, 2s and courts, ⅓ each',
+    thirdsItem: 'Other cards, in thirds',
     lastTrickItem: 'Last trick',
     cappotto: 'Cappotto! All {{value}} points',
     winsPlay: '{{player}} won the play {{value}}–{{total}}',

@@ -21,6 +21,17 @@ export const war: GameText = {
       body: 'When your pile is empty, the cards you have won are shuffled into a new one. If you run short during a war, your last card is turned up and fights to the end of it. If you both run out on a tie, you each take your cards back.',
     },
   ],
+  customRules: {
+    play: {
+      battles: 'Everyone turns up the top card of their pile, and the highest card takes them all.',
+      'trump=fixed': 'A trump or a joker beats every other card.',
+      war: 'A tie for the highest starts a war: everyone adds cards face down and one face up, and the highest new card takes everything.',
+      end: 'The cards you win are shuffled into a new pile when you need them. The round ends after {{matchLength}} battles, or when one player holds every card.',
+    },
+    scoring: {
+      cards: 'You score 1 for each card that you hold at the end.',
+    },
+  },
   appHandles: [
     'Dealing, and shuffling the cards you win',
     'Wars, and counting both piles',
