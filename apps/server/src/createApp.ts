@@ -8,6 +8,7 @@ import type { Components } from './components';
 import { createOwnGameRoutes, createSubmissionRoutes } from './customGames/ownGameRoutes';
 import { createEntitlementRoutes } from './entitlements/entitlementRoutes';
 import { createStoreNotificationRoutes } from './entitlements/storeNotificationRoutes';
+import { createCosmeticRoutes } from './cosmetics/cosmeticRoutes';
 import { createFriendRoutes, createSafetyRoutes } from './friends/friendRoutes';
 import { createHouseRuleSetRoutes } from './houseRuleSets/houseRuleSetRoutes';
 import { createHistoryRoutes } from './history/historyRoutes';
@@ -17,6 +18,7 @@ import { createErrorHandler, respondWithError } from './http/errorHandler';
 import { limitBodySize } from './http/limitBodySize';
 import { createInviteRoutes } from './invites/inviteRoutes';
 import { createLegalRoutes } from './legal/legalRoutes';
+import { createLeaderboardRoutes } from './leaderboards/leaderboardRoutes';
 import { createLinkRoutes } from './links/linkRoutes';
 import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
@@ -26,6 +28,7 @@ import { createProgressRoutes } from './progress/progressRoutes';
 import { createPushRoutes } from './push/pushRoutes';
 import { createQuickMatchRoutes } from './quickMatch/quickMatchRoutes';
 import { createHostRoutes, createMemberRoutes } from './tables/tableRoutes';
+import { createStatisticsRoutes } from './statistics/statisticsRoutes';
 import { createUserRoutes } from './users/userRoutes';
 
 const AUTHENTICATED_PATHS = [
@@ -35,6 +38,7 @@ const AUTHENTICATED_PATHS = [
   '/inbox/*',
   '/quick-match',
   '/friends/*',
+  '/leaderboards/*',
   '/blocks/*',
   '/player-reports',
   '/community/*',
@@ -67,6 +71,9 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
   app.route('/', createSafetyRoutes(components));
   app.route('/', createInviteRoutes(components));
   app.route('/me', createPushRoutes(components));
+  app.route('/me', createCosmeticRoutes(components));
+  app.route('/me', createStatisticsRoutes(components));
+  app.route('/leaderboards', createLeaderboardRoutes(components));
   app.route('/quick-match', createQuickMatchRoutes(components));
   app.route('/me/house-rule-sets', createHouseRuleSetRoutes(components));
   app.route('/', createEntitlementRoutes(components));

@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   customGameNotFound: 404,
   gameLocked: 403,
   passRequired: 403,
+  cosmeticLocked: 403,
   routeNotFound: 404,
   gameNotFound: 404,
   tableNotFound: 404,

@@ -1,5 +1,5 @@
 import type { BotLevel, OptionSelection } from '@card-table/engine';
-import type { AvatarId, CardBackId } from './cosmetics';
+import type { AvatarId, CardBackId, CardFaceId } from './cosmetics';
 import type { CustomGame } from './customGames';
 import type { TableDisplay, Tally, WaitingPlayer } from './gameNight';
 import type { TurnTimeoutSeconds } from './limits';
@@ -15,6 +15,8 @@ export interface Player extends Profile {
 
 export interface CosmeticIds {
   back: CardBackId;
+  /** Absent for the default faces. */
+  face?: CardFaceId;
 }
 
 /**

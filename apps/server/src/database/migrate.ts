@@ -5,6 +5,8 @@ import * as addFriends from './migrations/003_addFriends';
 import * as addInvites from './migrations/004_addInvites';
 import * as addEntitlements from './migrations/005_addEntitlements';
 import * as addProgress from './migrations/006_addProgress';
+import * as addCosmetics from './migrations/007_addCosmetics';
+import * as addRankings from './migrations/008_addRankings';
 import * as addCustomGames from './migrations/009_addCustomGames';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import * as addGameNight from './migrations/011_addGameNight';
@@ -19,6 +21,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '004_addInvites': addInvites,
   '005_addEntitlements': addEntitlements,
   '006_addProgress': addProgress,
+  '007_addCosmetics': addCosmetics,
+  '008_addRankings': addRankings,
   '009_addCustomGames': addCustomGames,
   '010_addHouseRuleSets': addHouseRuleSets,
   '011_addGameNight': addGameNight,

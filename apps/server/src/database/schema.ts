@@ -24,6 +24,8 @@ import type { ColumnType, Generated, Kysely } from 'kysely';
 import type { GameNightColumns, GameNightTables } from '../tables/gameNightTables';
 import type { CustomGameTables } from '../customGames/customGameTables';
 import type { EntitlementRow, StoreNotificationRow } from '../entitlements/entitlementTables';
+import type { CosmeticRow, UserCosmeticRow } from '../cosmetics/cosmeticTables';
+import type { RankingQuotaRow, RankingRow } from '../leaderboards/rankingTables';
 import type { HouseRuleSetRow } from '../houseRuleSets/houseRuleSetTables';
 
 import type { ProgressTables } from '../progress/progressTables';
@@ -240,6 +242,10 @@ export interface Schema {
   house_rule_sets: HouseRuleSetRow;
   entitlements: EntitlementRow;
   store_notifications: StoreNotificationRow;
+  cosmetics: CosmeticRow;
+  user_cosmetics: UserCosmeticRow;
+  rankings: RankingRow;
+  ranking_quotas: RankingQuotaRow;
   uptime: UptimeRow;
 }
 

@@ -10,7 +10,9 @@ import {
 } from '@card-table/engine';
 import type { MatchCommitment, NonceRequest } from '@card-table/protocol';
 import { randomBytes } from 'node:crypto';
+import { applySeatCosmetics } from '../cosmetics/equipped';
 import { ApiError } from '../http/ApiError';
+import { recordRankings } from '../leaderboards/recordRankings';
 import { grantMatchRewards } from '../progress/matchRewards';
 import { getTableRules, requirePlayerSeat, type Table } from '../tables/table';
 import { loadResultFields } from '../tables/tableRepository';
@@ -65,6 +67,7 @@ export async function startMatch(table: Table, { database, now }: TableTransacti
 
   table.status = 'playing';
   table.match = { id, seedHash, nonces: null };
+  await applySeatCosmetics(table.seats, { database, now });
   table.matchDurationMs = null;
   table.savedClock = null;
   for (const seat of table.seats) seat.isVacated = false;
@@ -116,6 +119,7 @@ export async function finalizeMatch(
   { database }: TableTransaction,
 ): Promise<void> {
   await saveResults(database, progress, table.seats);
+  await recordRankings(database, table, progress);
   const { tally, matchDurationMs } = await loadResultFields(database, table.id);
   await grantMatchRewards(database, progress.matchId);
   table.status = 'finished';

@@ -70,7 +70,9 @@ export function seatWaitingPlayers(table: Table): void {
 /** Shows `player` wherever `userId` sits or waits. */
 export function replacePlayer(table: Table, userId: string, player: Player): void {
   const seat = findPlayerSeat(table, userId);
-  if (seat) setSeatPlayer(seat, player);
+  // A seat keeps its card designs for the rest of a match.
+  if (seat && table.status === 'playing') seat.player = player;
+  else if (seat) setSeatPlayer(seat, player);
   const waitingPlayer = findWaitingPlayer(table, userId);
   if (waitingPlayer) waitingPlayer.player = player;
 }

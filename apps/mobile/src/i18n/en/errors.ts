@@ -25,6 +25,7 @@ export const errors = {
   passRequired: 'Hosting this table needs the pass.',
   notHost: 'Only the host can do that.',
   reportsResolved: 'Another moderator has already dealt with these reports.',
+  cosmeticLocked: 'Earn this design or get the pass to use it.',
   notModerator: 'Only moderators can do that.',
   ownContent: 'Someone else has to do this one, because it is yours.',
   customGameNotFound: 'This game is no longer available.',
