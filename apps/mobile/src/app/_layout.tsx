@@ -5,10 +5,12 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { CollectionSync } from '../features/collection/CollectionSync';
 import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { InviteSync } from '../features/invites/InviteSync';
 import { ProgressSync } from '../features/progress/ProgressSync';
+import { RankingsSync } from '../features/rankings/RankingsSync';
 import { EntitlementsSync } from '../features/shop/EntitlementsSync';
 import { MyGamesSync } from '../features/myGames/MyGamesSync';
 import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
@@ -45,6 +47,8 @@ export default function RootLayout(): ReactNode {
         <InviteSync />
         <ProgressSync />
         <EntitlementsSync />
+        <CollectionSync />
+        <RankingsSync />
         <MyGamesSync />
         <ToastHost />
       </ThemeProvider>

@@ -12,6 +12,7 @@ import { AccountPanel } from '../account/AccountPanel';
 import { DeletionRow } from '../account/DeletionRow';
 import { HistoryRow } from '../history/HistoryRow';
 import { ModerationPanel } from '../moderation/ModeratorGate';
+import { StatisticsRow } from '../statistics/StatisticsRow';
 import { BotSpeedChoice } from './BotSpeedChoice';
 import { CardSettings } from './CardSettings';
 import { FeedbackToggles } from './FeedbackToggles';
@@ -26,6 +27,9 @@ export function SettingsScreen(): ReactNode {
         left={
           <>
             <AccountPanel />
+            <Panel>
+              <StatisticsRow />
+            </Panel>
             <ModerationPanel />
             <CardSettings />
           </>

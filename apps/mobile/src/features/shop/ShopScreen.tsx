@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SegmentedControl, TabHeader } from '../../ui';
+import { Collection } from '../collection/Collection';
 import { RestoreButton } from './RestoreButton';
 import { StoreSection } from './StoreSection';
 
@@ -30,7 +31,7 @@ export function ShopScreen(): ReactNode {
         value={segment}
         onChange={(value) => router.setParams({ segment: value })}
       />
-      {segment === 'store' ? <StoreSection /> : null}
+      {segment === 'store' ? <StoreSection /> : <Collection />}
     </Screen>
   );
 }

@@ -29,6 +29,7 @@ import { lobby } from './lobby';
 import { profile } from './profile';
 import { progress } from './progress';
 import { quickMatch } from './quickMatch';
+import { leaderboards, statistics } from './rankings';
 import { result } from './result';
 
 export const en = {
@@ -63,5 +64,7 @@ export const en = {
   profile,
   progress,
   quickMatch,
+  leaderboards,
+  statistics,
   result,
 } as const;
