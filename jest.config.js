@@ -16,6 +16,7 @@ const TRANSPILED_APP_DEPENDENCIES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
+  'uuid',
 ];
 
 /** A file named *.ios.test.tsx runs on the iOS preset only; other app tests run on both. */
