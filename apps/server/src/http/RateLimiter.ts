@@ -33,6 +33,7 @@ export interface RateLimiters {
   friendRequest: RateLimiter;
   report: RateLimiter;
   invite: RateLimiter;
+  receipt: RateLimiter;
   quickMatch: RateLimiter;
   progressSync: RateLimiter;
   emoji: RateLimiter;
@@ -50,6 +51,7 @@ export function createRateLimiters(config: RateLimitConfig): RateLimiters {
     failedLookup: new RateLimiter(config.failedLookupsPerMinute, MINUTE_SECONDS),
     friendRequest: new RateLimiter(config.friendRequestsPerHour, HOUR_SECONDS),
     report: new RateLimiter(config.reportsPerHour, HOUR_SECONDS),
+    receipt: new RateLimiter(config.receiptsPerHour, HOUR_SECONDS),
     invite: new RateLimiter(config.invitesPerHour, HOUR_SECONDS),
     quickMatch: new RateLimiter(config.quickMatchPollsPerMinute, MINUTE_SECONDS),
     progressSync: new RateLimiter(config.progressSyncsPerMinute, MINUTE_SECONDS),
