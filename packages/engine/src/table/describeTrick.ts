@@ -45,5 +45,6 @@ export function describeTrickPlay<View extends SeatView<TrickState>>(
 }
 
 export function describeTrump(ranking: CardRanking): Message {
+  if (ranking.trump === 'T') return { code: 'jokersTrump' };
   return ranking.trump === null ? { code: 'noTrump' } : { code: 'trump', suit: ranking.trump };
 }

@@ -1,8 +1,8 @@
-import { filterBySuit, getSuit, type Suit } from '../cards/card';
+import { filterBySuit, type Suit } from '../cards/card';
 import { findMaxBy } from '../collections/arrays';
 import {
   countRemainingPasses,
-  getUpcard,
+  getProposedSuit,
   isSecondRound,
   listBiddableSuits,
   type UpcardBiddingState,
@@ -34,7 +34,7 @@ export function describeUpcardBidding(
   const roundPassCount = state.passCount - (isSecondRound(view) ? seatCount : 0);
   const biddingOrder = listSeatsFrom(view, getNextSeat(view, view.dealerIndex));
   const passedSeatIndexes = biddingOrder.slice(0, roundPassCount);
-  const suit = getSuit(getUpcard(view));
+  const suit = getProposedSuit(view);
   // The question already tells the seat in turn which round it is.
   const needsCaption = isSecondRound(view) && !isViewerBidding(view);
   return {

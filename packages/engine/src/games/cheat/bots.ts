@@ -1,6 +1,6 @@
 import { yieldMove, type BotContext } from '../../bots/bot';
-import { filterByRank, getRank, type Card, type Rank } from '../../cards/card';
-import { createRange, excludeItems, findMaxBy } from '../../collections/arrays';
+import { getRank, type Card, type Rank } from '../../cards/card';
+import { countWhere, createRange, excludeItems, findMaxBy } from '../../collections/arrays';
 import { pickRandomItem, sampleBoolean, shuffleItems, type Random } from '../../random/random';
 import { PASS_MOVE, type Move } from '../../round/move';
 import { getCards, getHand, getSeatHand } from '../../round/zones';
@@ -12,6 +12,7 @@ import {
   PILE_ZONE,
   getOpenClaim,
   getRankAfter,
+  isTrueCard,
   listClaimableRanks,
   type CheatView,
   type Claim,
@@ -40,8 +41,9 @@ function isGoingOut(view: CheatView, claim: Claim): boolean {
 
 /** Says whether the viewer's own hand leaves too few cards of the rank for `claim` to be true. */
 function isDisprovedByHand(view: CheatView, claim: Claim): boolean {
-  const rankCardCount = filterByRank(getDeck(view.rules, view.seatCount), claim.rank).length;
-  return filterByRank(getHand(view), claim.rank).length + claim.cardCount > rankCardCount;
+  const isClaimed = (card: Card): boolean => isTrueCard(card, claim.rank);
+  const trueCardCount = countWhere(getDeck(view.rules, view.seatCount), isClaimed);
+  return countWhere(getHand(view), isClaimed) + claim.cardCount > trueCardCount;
 }
 
 /** Tells the truth when it can, and challenges on its own hand's evidence or a rare guess. */

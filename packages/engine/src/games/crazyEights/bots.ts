@@ -1,6 +1,6 @@
 import type { BotContext } from '../../bots/bot';
 import { listCandidates, searchMove } from '../../bots/searchMove';
-import { SUITS, getSuit, type Card, type CardSuit } from '../../cards/card';
+import { getSuit, type Card, type CardSuit } from '../../cards/card';
 import { countWhere, findMaxBy } from '../../collections/arrays';
 import { pickRandomItem } from '../../random/random';
 import { createPlayMove, type Move } from '../../round/move';
@@ -26,7 +26,7 @@ function chooseMove(view: CrazyEightsView, selectCard: (cards: Card[]) => Card):
   if (plainCards.length > 0) return createPlayMove(selectCard(plainCards));
   const [wildCard] = playableCards;
   if (wildCard === undefined) return getFallbackMove(view);
-  const suit = findMaxBy(SUITS, (candidate) => getSuitLength(view, candidate));
+  const suit = findMaxBy(view.rules.deck.suits, (candidate) => getSuitLength(view, candidate));
   return { ...createPlayMove(wildCard), suit };
 }
 

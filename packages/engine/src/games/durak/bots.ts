@@ -6,7 +6,6 @@ import { beatsCard } from '../../mechanics/cardRanking';
 import { sampleBoolean, type Random } from '../../random/random';
 import { PASS_MOVE, createPlayMove, type Move } from '../../round/move';
 import { STOCK_ZONE, getCards, getHand } from '../../round/zones';
-import { getRankStrength } from '../../rules/rules';
 import {
   TAKE_MOVE,
   createBeatMove,
@@ -26,9 +25,9 @@ const MAX_SEARCH_STOCK_SIZE = 10;
 
 /** Orders cards by worth: the plain suits by rank, then the trumps. */
 function getWorth(view: DurakView, card: Card): number {
-  const { rules, state } = view;
-  const trumpBonus = getSuit(card) === state.trump ? rules.rankOrder.length : 0;
-  return getRankStrength(rules, card) + trumpBonus;
+  const ranking = getRanking(view);
+  const trumpBonus = ranking.getSuit(card) === ranking.trump ? view.rules.rankOrder.length : 0;
+  return ranking.getStrength(card) + trumpBonus;
 }
 
 function findCheapestCard(view: DurakView, cards: readonly Card[]): Card {

@@ -1,5 +1,5 @@
 import { yieldMove, type BotContext } from '../../bots/bot';
-import { filterByRank, getRank, type Card, type Rank } from '../../cards/card';
+import { filterByRank, getRank, isJoker, type Card, type Rank } from '../../cards/card';
 import { findMaxBy, findMinBy, getItem, sumBy } from '../../collections/arrays';
 import { getPartner } from '../../mechanics/sideCards';
 import { pickRandomItem, sampleBoolean, type Random } from '../../random/random';
@@ -52,6 +52,7 @@ function isCollectedElsewhere(view: KemsView, rank: Rank): boolean {
 
 /** Values a rank by the cards of it within reach, which the viewer's own swaps do not change. */
 function getCardWorth(view: KemsView, card: Card, profile: BotProfile): number {
+  if (isJoker(card)) return Infinity;
   const rank = getRank(card);
   if (!isRankLive(view, rank)) return 0;
   if (profile.tracksOtherHands && isCollectedElsewhere(view, rank)) return 0;

@@ -5,7 +5,7 @@ import { getSuit } from '../../cards/card';
 import { excludeItems, findMaxBy, sortBy } from '../../collections/arrays';
 import { PASS_MOVE, type Move } from '../../round/move';
 import { getCards, getHand, getSeatHand } from '../../round/zones';
-import { rateHand, sumSuit } from './handValue';
+import { THIRTY_ONE, getTopValue, rateHand, sumSuit } from './handValue';
 import { KNOCK_MOVE, SWAP_ALL_MOVE, createSwapMove } from './legalMoves';
 import { applyMove, getPrompt } from './round';
 import { TABLE_ZONE, type ThirtyOneRound, type ThirtyOneView } from './state';
@@ -44,7 +44,8 @@ function listImprovingSwaps(view: ThirtyOneView): Swap[] {
 
 function chooseAmongSwaps(view: ThirtyOneView, listSwaps: (view: ThirtyOneView) => Swap[]): Move {
   const { isDealerChoosing, knockerIndex, turnCount, activeSeatIndexes } = view.state;
-  const value = rateHand(view.rules, getHand(view));
+  // The thresholds are on the scale of the standard deck.
+  const value = (rateHand(view.rules, getHand(view)) * THIRTY_ONE) / getTopValue(view.rules);
   if (isDealerChoosing) return value >= MIN_KEPT_VALUE ? PASS_MOVE : SWAP_ALL_MOVE;
   const swaps = listSwaps(view);
   if (swaps.length > 0) return findMaxBy(swaps, (swap) => swap.value).move;
