@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { getSizeClass, spacing, Text, useWindowLayout } from '../../ui';
-import { getMatchLengthLabel } from '../game/describeHouseRules';
+import { describeMatchLength } from '../game/ruleSections';
 import { getPlayerName, type TablePlayer } from '../table';
 import { getOutcome, isVictory } from './matchOutcome';
 import { SuitConfetti } from './SuitConfetti';
@@ -38,7 +38,7 @@ function getSubtitle(t: TFunction, { game, view, durationMs }: ResultHeroProps):
   if (view.phase !== 'finished') return t('result.abandonedMessage');
   const params = {
     game: getGameText(game.id).name,
-    matchLength: getMatchLengthLabel(game, view.round.rules.options.matchLength),
+    matchLength: describeMatchLength(t, game, view.round.rules),
   };
   if (durationMs === undefined) return t('result.subtitle', params);
   const minutes = Math.max(1, Math.round(durationMs / MS_PER_MINUTE));

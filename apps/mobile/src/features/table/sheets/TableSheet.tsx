@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getGameText } from '../../../i18n';
 import { Sheet } from '../../../ui';
-import { getMatchLengthLabel } from '../../game/describeHouseRules';
+import { describeMatchLength } from '../../game/ruleSections';
 import { GameRules } from '../../game/GameRules';
 import { ScorePanel } from '../scores/ScorePanel';
 import type { TableController } from '../state/tableController';
@@ -28,7 +28,7 @@ export function TableSheet(props: TableSheetProps): ReactNode {
   const { sheetId, session, view, description, onChange } = props;
   const { t, game } = useMessageContext();
   const gameName = session.customGame?.name ?? getGameText(game.id).name;
-  const matchLength = getMatchLengthLabel(game, view.round.rules.options.matchLength);
+  const matchLength = describeMatchLength(t, game, view.round.rules);
   const close = (): void => onChange(null);
   const titles = {
     menu: gameName,
