@@ -1,11 +1,17 @@
-import { normalizeTableCodeInput, parseTableCode, TABLE_CODE_LENGTH } from '@card-table/protocol';
+import {
+  normalizeTableCodeInput,
+  parseTableCode,
+  TABLE_CODE_LENGTH,
+  type JoinTableResponse,
+} from '@card-table/protocol';
 import { Camera } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
+import Tablet from 'lucide-react-native/icons/tablet';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, getErrorMessage } from '../../api';
-import { Button, ScreenHeader, showToast, SplitScreen } from '../../ui';
+import { Button, Panel, ScreenHeader, showToast, SplitScreen, ToggleRow } from '../../ui';
 import { openTable, useTakeSeat } from '../lobby';
 import { CodePanel } from './CodePanel';
 import { QrScanner } from './QrScanner';
@@ -25,8 +31,11 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
   const isFocused = useIsFocused();
   const [code, setCode] = useState(normalizeTableCodeInput(linkCode));
   const [cameraState, setCameraState] = useState<CameraState>('closed');
+  const [isDisplay, setIsDisplay] = useState(false);
   const { takeSeat, isPending, error, reset } = useTakeSeat((api, tableCode: string) =>
-    api.joinTable({ code: tableCode }),
+    isDisplay
+      ? api.request<JoinTableResponse>('POST', '/tables/displays', { code: tableCode })
+      : api.joinTable({ code: tableCode, canWait: true }),
   );
   const isCodeValid = parseTableCode(code) !== null;
   const blockingTableId = getBlockingTableId(error);
@@ -76,7 +85,7 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
       footer={
         blockingTableId === null ? (
           <Button
-            label={t('join.submit')}
+            label={t(isDisplay ? 'gameNight.display.submit' : 'join.submit')}
             isDisabled={!isCodeValid}
             isLoading={isPending}
             onPress={() => submitCode(code)}
@@ -94,7 +103,21 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
         />
       }
       second={
-        <ScanPanel isCameraDenied={cameraState === 'denied'} onScan={() => void openScanner()} />
+        <>
+          <Panel>
+            <ToggleRow
+              icon={Tablet}
+              label={t('gameNight.display.toggle')}
+              description={t('gameNight.display.toggleHint')}
+              value={isDisplay}
+              onChange={(value) => {
+                setIsDisplay(value);
+                reset();
+              }}
+            />
+          </Panel>
+          <ScanPanel isCameraDenied={cameraState === 'denied'} onScan={() => void openScanner()} />
+        </>
       }
     />
   );

@@ -14,18 +14,29 @@ interface CodeBoxesProps {
   /** The box that receives the next character. */
   activeIndex?: number;
   isInvalid?: boolean;
+  /** Readable from across a table. */
+  isLarge?: boolean;
 }
 
 /** Draws a table code one character to a box. The parent provides the accessibility label. */
-export function CodeBoxes({ code, activeIndex, isInvalid = false }: CodeBoxesProps): ReactNode {
+export function CodeBoxes(props: CodeBoxesProps): ReactNode {
+  const { code, activeIndex, isInvalid = false, isLarge = false } = props;
   return (
     <View aria-hidden style={styles.row}>
       {createRange(TABLE_CODE_LENGTH).map((index) => (
         <View
           key={index}
-          style={[styles.box, index === activeIndex && styles.active, isInvalid && styles.invalid]}
+          style={[
+            styles.box,
+            isLarge && styles.largeBox,
+            index === activeIndex && styles.active,
+            isInvalid && styles.invalid,
+          ]}
         >
-          <Text maxFontSizeMultiplier={1} style={styles.character}>
+          <Text
+            maxFontSizeMultiplier={1}
+            style={[styles.character, isLarge && styles.largeCharacter]}
+          >
             {code.charAt(index)}
           </Text>
         </View>
@@ -47,6 +58,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colors.tintDark,
   },
+  largeBox: { maxWidth: 68, height: 80 },
+  largeCharacter: { fontSize: 44, lineHeight: 52 },
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   character: { fontFamily: fonts.extraBold, fontSize: 26, lineHeight: 32 },

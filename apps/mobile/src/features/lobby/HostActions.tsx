@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getGameText } from '../../i18n';
 import { Button, spacing, Text } from '../../ui';
-import type { BotOffer, Lobby } from './lobby';
+import { getTableGameName, type BotOffer, type Lobby } from './lobby';
 import { getStartStatus, type StartStatus } from './startStatus';
 
 function describeStartStatus(t: TFunction, status: StartStatus, gameName: string): string {
@@ -31,7 +30,7 @@ interface HostActionsProps {
 export function HostActions({ lobby, onOfferBots }: HostActionsProps): ReactNode {
   const { t } = useTranslation();
   const status = getStartStatus(lobby.table, lobby.rules.seatCounts);
-  const statusText = describeStartStatus(t, status, getGameText(lobby.game.id).name);
+  const statusText = describeStartStatus(t, status, getTableGameName(lobby.table));
 
   function startMatch(): void {
     if (status.kind === 'needsBots') onOfferBots('start');

@@ -11,7 +11,7 @@ function getMessageKey(lobby: Lobby): 'lastPlayerMessage' | 'hostMessage' | 'gue
   return lobby.isHost ? 'hostMessage' : 'guestMessage';
 }
 
-export function LeaveButton({ lobby, onLeave }: { lobby: Lobby; onLeave: () => void }): ReactNode {
+export function LeaveButton({ lobby }: { lobby: Lobby }): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -30,7 +30,7 @@ export function LeaveButton({ lobby, onLeave }: { lobby: Lobby; onLeave: () => v
         cancelLabel={t('lobby.leave.cancel')}
         onConfirm={() => {
           setIsConfirming(false);
-          onLeave();
+          lobby.leave();
         }}
         onCancel={() => setIsConfirming(false)}
       />

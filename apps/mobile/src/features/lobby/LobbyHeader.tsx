@@ -2,28 +2,21 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getGameText } from '../../i18n';
 import { IconButton, ScreenHeader } from '../../ui';
-import { getMatchLengthLabel } from '../game/describeHouseRules';
 import { LeaveButton } from './LeaveButton';
-import type { Lobby } from './lobby';
+import { describeTableRules, getTableGameName, type Lobby } from './lobby';
 import { TableSettingsSheet } from './TableSettingsSheet';
 
-export function LobbyHeader({ lobby, onLeave }: { lobby: Lobby; onLeave: () => void }): ReactNode {
+export function LobbyHeader({ lobby }: { lobby: Lobby }): ReactNode {
   const { t } = useTranslation();
   const [areSettingsVisible, setAreSettingsVisible] = useState(false);
-  const { game, rules, table } = lobby;
-  const seconds = table.turnTimeoutSeconds;
 
   return (
     <>
       <ScreenHeader
-        title={getGameText(game.id).name}
-        subtitle={t('lobby.subtitle', {
-          matchLength: getMatchLengthLabel(game, rules.options.matchLength),
-          timer: seconds === null ? t('lobby.noTimer') : t('lobby.timer', { seconds }),
-        })}
-        left={<LeaveButton lobby={lobby} onLeave={onLeave} />}
+        title={getTableGameName(lobby.table)}
+        subtitle={describeTableRules(t, lobby)}
+        left={<LeaveButton lobby={lobby} />}
         right={
           <IconButton
             icon={Ellipsis}

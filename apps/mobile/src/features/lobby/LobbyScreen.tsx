@@ -1,12 +1,13 @@
-import { getItem, type Game, type Rules } from '@card-table/engine';
-import type { Seat, TableStateResponse, TableView } from '@card-table/protocol';
+import type { Seat } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 
-import { getGameText } from '../../i18n';
 import { Columns, sizes, SplitScreen, useScreenAwake, useWindowLayout } from '../../ui';
 import { PlayerSheet } from '../friends/PlayerSheet';
+import { TallyPanel } from '../gameNight/TallyPanel';
+import { DisplaysPanel, WaitingPlayersPanel } from '../gameNight/VisitorPanels';
 import { InviteFriendsSheet } from '../invites/InviteFriendsSheet';
 import { BotOfferSheet } from './BotOfferSheet';
+import { ChangeGamePanel } from './ChangeGamePanel';
 import { GuestActions } from './GuestActions';
 import { HostActions } from './HostActions';
 import { InvitePanel } from './InvitePanel';
@@ -16,16 +17,6 @@ import { OfflineBanner } from './OfflineBanner';
 import { GameRulesPanel, HouseRulesPanel } from './RulesPanels';
 import { SeatList } from './SeatList';
 import { SeatSheet } from './SeatSheet';
-import { useTableRequest } from './useTableRequest';
-
-interface LobbyScreenProps {
-  game: Game;
-  rules: Rules;
-  snapshot: TableStateResponse;
-  isOffline: boolean;
-  onTableChange: (table: TableView) => void;
-  onLeave: () => void;
-}
 
 interface SeatSelection {
   seat: Seat;
@@ -33,21 +24,15 @@ interface SeatSelection {
   hasHostControls: boolean;
 }
 
-export function LobbyScreen(props: LobbyScreenProps): ReactNode {
+export function LobbyScreen({ lobby }: { lobby: Lobby }): ReactNode {
   // A phone that locks loses its socket, and its player would miss the start.
   useScreenAwake();
-  const { game, rules, isOffline, onTableChange, onLeave } = props;
-  const { table, joinUrl, seatIndex } = props.snapshot;
+  const { table, isHost, isOffline } = lobby;
   const { isTablet, width, height } = useWindowLayout();
-  const { send, isPending } = useTableRequest(table.id, onTableChange);
   const [selection, setSelection] = useState<SeatSelection | null>(null);
   const [isInviting, setIsInviting] = useState(false);
   const [botOffer, setBotOffer] = useState<BotOffer | null>(null);
 
-  const ownSeat = getItem(table.seats, seatIndex);
-  const isHost = ownSeat.player?.id === table.hostId;
-  const isBusy = isOffline || isPending;
-  const lobby: Lobby = { game, rules, table, ownSeat, isHost, isBusy, send };
   // The sheet closes when the seat changes hands, so that it never acts on another player.
   const managedSeat = table.seats.find(
     (seat) => seat.index === selection?.seat.index && seat.player?.id === selection.seat.player?.id,
@@ -55,33 +40,38 @@ export function LobbyScreen(props: LobbyScreenProps): ReactNode {
   if (selection && !managedSeat) setSelection(null);
   const selectSeat = (seat: Seat): void => setSelection({ seat, hasHostControls: isHost });
 
-  const seatList = <SeatList lobby={lobby} onSelectSeat={selectSeat} />;
-  const houseRules = <HouseRulesPanel lobby={lobby} />;
+  const people = (
+    <>
+      <SeatList lobby={lobby} onSelectSeat={selectSeat} />
+      <WaitingPlayersPanel controls={lobby} />
+      <TallyPanel table={table} />
+    </>
+  );
+  const settings = (
+    <>
+      <HouseRulesPanel controls={lobby} />
+      <ChangeGamePanel lobby={lobby} />
+      {table.displays.length > 0 && <DisplaysPanel controls={lobby} />}
+    </>
+  );
 
   return (
     <>
       <SplitScreen
         maxPortraitWidth={sizes.contentWidth}
-        header={<LobbyHeader lobby={lobby} onLeave={onLeave} />}
-        first={
-          <InvitePanel
-            code={table.code}
-            joinUrl={joinUrl}
-            gameName={getGameText(game.id).name}
-            onInviteFriends={() => setIsInviting(true)}
-          />
-        }
+        header={<LobbyHeader lobby={lobby} />}
+        first={<InvitePanel controls={lobby} onInviteFriends={() => setIsInviting(true)} />}
         second={
           <>
             {isTablet && height >= width ? (
-              <Columns left={seatList} right={houseRules} />
+              <Columns left={people} right={settings} />
             ) : (
               <>
-                {seatList}
-                {houseRules}
+                {people}
+                {settings}
               </>
             )}
-            {isTablet && <GameRulesPanel lobby={lobby} />}
+            {isTablet && <GameRulesPanel controls={lobby} />}
           </>
         }
         footer={

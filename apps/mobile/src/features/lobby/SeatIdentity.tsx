@@ -7,12 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, colors, radii, sizes, Text } from '../../ui';
-import { getSeatName, type Lobby } from './lobby';
+import { getSeatName, type Lobby, type TableControls } from './lobby';
 
 const AVATAR_SIZE = 40;
 
 /** Returns the seat's team in a partnership game, and its number otherwise. */
-export function getSeatPosition(t: TFunction, { game, rules, table }: Lobby, seat: Seat): string {
+export function getSeatPosition(t: TFunction, controls: TableControls, seat: Seat): string {
+  const { game, rules, table } = controls;
   const seatCount = table.seats.length;
   const sideCount = getSideCount(game, rules, seatCount);
   if (sideCount === seatCount) return t('lobby.seat.number', { number: seat.index + 1 });

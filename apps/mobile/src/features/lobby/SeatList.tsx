@@ -1,6 +1,8 @@
+import { getSideCount } from '@card-table/engine';
 import { isSeatOccupied, type Seat } from '@card-table/protocol';
 import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -89,6 +91,7 @@ export function SeatList({ lobby, onSelectSeat }: SeatListProps): ReactNode {
   const { t } = useTranslation();
   const { seats } = lobby.table;
   const occupiedCount = seats.filter(isSeatOccupied).length;
+  const hasTeams = getSideCount(lobby.game, lobby.rules, seats.length) < seats.length;
 
   return (
     <Panel
@@ -103,6 +106,16 @@ export function SeatList({ lobby, onSelectSeat }: SeatListProps): ReactNode {
       {seats.map((seat) => (
         <SeatRow key={seat.index} lobby={lobby} seat={seat} onPress={() => onSelectSeat(seat)} />
       ))}
+      {lobby.isHost && hasTeams && occupiedCount > 1 && (
+        <Button
+          label={t('gameNight.shuffleTeams')}
+          variant="secondary"
+          size="small"
+          icon={Shuffle}
+          isDisabled={lobby.isBusy}
+          onPress={() => lobby.send((api) => api.shuffleTeams())}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,27 +1,30 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { Cover } from '../gameNight/Cover';
+import { PauseScreen } from '../gameNight/PauseScreen';
+import { TallyPanel } from '../gameNight/TallyPanel';
+import type { Lobby } from '../lobby/lobby';
 import { trackOnlineMatch } from '../progress/recordActivity';
 import { ResultScreen } from '../result/ResultScreen';
 import { TableScreen, type TableSession } from '../table';
+import { OnlineRematch } from './OnlineRematch';
 
 interface OnlineMatchProps {
-  matchId?: string;
+  lobby: Lobby;
+  matchId: string;
   session: TableSession;
   /** A closed table shows its scores as they stand, and offers no rematch. */
   isTableClosed: boolean;
-  rematchAction: ReactNode;
 }
 
-export function OnlineMatch({
-  matchId,
-  session,
-  isTableClosed,
-  rematchAction,
-}: OnlineMatchProps): ReactNode {
+/** A seated player's match, and then its result. Give it `matchId` as its key. */
+export function OnlineMatch(props: OnlineMatchProps): ReactNode {
+  const { lobby, matchId, session, isTableClosed } = props;
+  const { table, ownSeat } = lobby;
   const [isFinished, setIsFinished] = useState(session.getUpdate().view.phase === 'finished');
 
   useEffect(() => {
-    if (matchId !== undefined) trackOnlineMatch(matchId);
+    trackOnlineMatch(matchId);
   }, [matchId]);
 
   if (isFinished || isTableClosed) {
@@ -29,9 +32,16 @@ export function OnlineMatch({
       <ResultScreen
         matchId={matchId}
         session={session}
-        rematchAction={!isTableClosed && rematchAction}
+        durationMs={table.matchDurationMs ?? undefined}
+        panel={<TallyPanel table={table} />}
+        rematchAction={!isTableClosed && <OnlineRematch lobby={lobby} />}
       />
     );
   }
-  return <TableScreen session={session} onFinish={() => setIsFinished(true)} />;
+  const isPaused = table.pausedBySeatIndex !== null;
+  return (
+    <Cover cover={isPaused && <PauseScreen controls={lobby} seatIndex={ownSeat.index} />}>
+      <TableScreen session={session} onFinish={() => setIsFinished(true)} />
+    </Cover>
+  );
 }

@@ -1,53 +1,73 @@
-import type { TableView } from '@card-table/protocol';
-import type { ReactNode } from 'react';
+import { planRematch } from '@card-table/protocol';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui';
-import { getHostName } from '../lobby/lobby';
+import { Button, spacing } from '../../ui';
+import { RematchRoster } from '../gameNight/RematchRoster';
+import { VacatedSeatsSheet } from '../gameNight/VacatedSeatsSheet';
+import type { Lobby } from '../lobby/lobby';
 import { OfflineBanner } from '../lobby/OfflineBanner';
-import { useTableRequest } from '../lobby/useTableRequest';
 import { RematchButton } from '../result/RematchButton';
-import { isViewerHost } from './tablePlayers';
-import type { TableSnapshot } from './tableSnapshot';
+import { useEntitlements } from '../shop';
 
-interface OnlineRematchProps {
-  snapshot: TableSnapshot;
-  isOffline: boolean;
-  onTableChange: (table: TableView) => void;
-}
-
-/** The host's Rematch deals again at once. Any other player's asks the host for one. */
-export function OnlineRematch(props: OnlineRematchProps): ReactNode {
-  const { snapshot, isOffline, onTableChange } = props;
-  const { table, seatIndex } = snapshot;
+/** The host's Rematch deals again at once. Any other player's accepts it. */
+export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
+  const { table, rules, ownSeat, isHost, isOffline, isBusy, send, showCover } = lobby;
   const { t } = useTranslation();
-  const { send, isPending } = useTableRequest(table.id, onTableChange);
+  const { seatLimit } = useEntitlements();
+  const [isChoosingSeats, setIsChoosingSeats] = useState(false);
   if (isOffline) return <OfflineBanner />;
 
-  const isHost = isViewerHost(snapshot);
-  const isWaiting = !isHost && table.seats[seatIndex]?.isReady === true;
-  const requesterNames = table.seats.flatMap((seat) =>
-    seat.isReady && seat.player && seat.index !== seatIndex ? [seat.player.displayName] : [],
-  );
-  const [firstName = ''] = requesterNames;
-  const caption = isWaiting
-    ? t('lobby.waitingForHost', { name: getHostName(table) })
-    : t('result.rematchRequests', { count: requesterNames.length, name: firstName });
+  const seatCounts = rules.seatCounts.filter((count) => count <= seatLimit);
+  const plan = planRematch(table, seatCounts);
+
+  function startRematch(dropsVacatedSeats: boolean): void {
+    setIsChoosingSeats(false);
+    send((api) => api.startRematch({ dropsVacatedSeats }));
+  }
+
+  function handleRematch(): void {
+    if (!isHost) send((api) => api.setReady({ isReady: true }));
+    else if (plan.canDropSeats) setIsChoosingSeats(true);
+    else startRematch(false);
+  }
 
   return (
     <>
-      {(isWaiting || requesterNames.length > 0) && (
-        <Text variant="captionStrong" color="success" align="center" aria-live="polite">
-          {caption}
-        </Text>
+      <RematchRoster lobby={lobby} plan={plan} />
+      <View style={styles.buttons}>
+        {isHost && !table.isQuickMatch && (
+          <Button
+            label={t('gameNight.changeGame.title')}
+            variant="secondary"
+            icon={Layers}
+            style={styles.button}
+            onPress={() => showCover('changeGame')}
+          />
+        )}
+        <View style={styles.button}>
+          <RematchButton
+            isDisabled={!isHost && ownSeat.isReady}
+            isLoading={isBusy}
+            onPress={handleRematch}
+          />
+        </View>
+      </View>
+      {isChoosingSeats && plan.canDropSeats && (
+        <VacatedSeatsSheet
+          seatCount={table.seats.length}
+          vacatedCount={plan.vacatedCount}
+          onChoose={startRematch}
+          onClose={() => setIsChoosingSeats(false)}
+        />
       )}
-      <RematchButton
-        isDisabled={isWaiting}
-        isLoading={isPending}
-        onPress={() =>
-          send((api) => (isHost ? api.startRematch() : api.setReady({ isReady: true })))
-        }
-      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -5,30 +5,29 @@ import { useSnapshot } from 'valtio';
 import { useApi } from '../../api';
 import { useServices } from '../../services';
 import { useBlockedPlayers } from '../friends/useFriends';
+import { PendingDisplayScreen } from '../gameNight/PendingDisplayScreen';
 import { useLeaveTable } from '../lobby';
-import { LobbyScreen } from '../lobby/LobbyScreen';
-import { OnlineMatch } from './OnlineMatch';
-import { OnlineRematch } from './OnlineRematch';
 import { createOnlineTable } from './onlineTable';
-import { ShufflingScreen } from './ShufflingScreen';
+import { OpenTable } from './OpenTable';
 import { TableNotice } from './TableNotice';
 import { TableSkeleton } from './TableSkeleton';
 
-/** Shows whichever of lobby, match and result the table is in. Give it `tableId` as its key. */
+/** Connects to a table, and shows it or the reason why it cannot. Give it `tableId` as its key. */
 export function OnlineTableScreen({ tableId }: { tableId: string }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const services = useServices();
   const leave = useLeaveTable(tableId);
   const [table] = useState(() => createOnlineTable({ tableId, api, services, leave }));
-  const { status, exitReason, content } = useSnapshot(table.state);
+  const { status, exitReason, content, coverId } = useSnapshot(table.state);
   useEffect(() => table.connect(), [table]);
   const { data: blockedPlayers } = useBlockedPlayers();
   useEffect(() => table.setMutedPlayers(blockedPlayers ?? []), [table, blockedPlayers]);
 
   const isOffline = status === 'offline';
   const isTableClosed = exitReason === 'tableNotFound';
-  const hasScores = isTableClosed && Boolean(content?.session);
+  const hasScores =
+    isTableClosed && Boolean(content?.session) && content?.snapshot.seatIndex !== null;
 
   if (exitReason !== null && !hasScores) {
     return (
@@ -49,37 +48,10 @@ export function OnlineTableScreen({ tableId }: { tableId: string }): ReactNode {
       />
     );
   }
+  if (status === 'awaitingApproval') return <PendingDisplayScreen onCancel={leave} />;
 
-  if (content?.snapshot.table.status === 'lobby') {
-    return (
-      <LobbyScreen
-        {...content}
-        isOffline={isOffline}
-        onTableChange={table.applyTable}
-        onLeave={leave}
-      />
-    );
-  }
-  if (content?.session) {
-    const { session, snapshot } = content;
-    return (
-      <OnlineMatch
-        key={snapshot.match?.matchId}
-        matchId={snapshot.match?.matchId}
-        session={session}
-        isTableClosed={isTableClosed}
-        rematchAction={
-          <OnlineRematch
-            snapshot={snapshot}
-            isOffline={isOffline}
-            onTableChange={table.applyTable}
-          />
-        }
-      />
-    );
-  }
-
-  if (isOffline) {
+  const hasLobbyOrMatch = content?.snapshot.table.status === 'lobby' || Boolean(content?.session);
+  if (isOffline && !hasLobbyOrMatch) {
     return (
       <TableNotice
         illustration="offline"
@@ -89,5 +61,12 @@ export function OnlineTableScreen({ tableId }: { tableId: string }): ReactNode {
       />
     );
   }
-  return content ? <ShufflingScreen game={content.game} /> : <TableSkeleton />;
+  if (!content) return <TableSkeleton />;
+  return (
+    <OpenTable
+      {...{ content, coverId, isOffline, isTableClosed }}
+      onlineTable={table}
+      onLeave={leave}
+    />
+  );
 }

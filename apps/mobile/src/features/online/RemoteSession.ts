@@ -1,5 +1,5 @@
 import { listPendingSeats, type Game, type Move, type MoveRejection } from '@card-table/engine';
-import { UNTIMED_IDLE_MS, type EmojiId } from '@card-table/protocol';
+import { UNTIMED_IDLE_MS, type CustomGame, type EmojiId } from '@card-table/protocol';
 import { proxy } from 'valtio';
 
 import { createRandomValue, showErrorToast, type ApiClient, type TableApi } from '../../api';
@@ -27,6 +27,7 @@ export interface RemoteSessionOptions {
   services: Services;
   witnessRecorder: WitnessRecorder;
   refetch: () => void;
+  showVisitors: () => void;
   leave: () => void;
 }
 
@@ -40,7 +41,9 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): ()
 /** One dealt match on the server. Its table passes in what the connection receives. */
 export class RemoteSession implements TableSession {
   readonly game: Game;
-  readonly state = proxy<TableSessionState>({ players: [], isOffline: false });
+  readonly customGame: CustomGame | null;
+  readonly state = proxy<TableSessionState>({ players: [], isOffline: false, isPaused: false });
+  readonly online: OnlineActions;
   readonly leave: () => void;
 
   private readonly tableApi: TableApi;
@@ -56,18 +59,14 @@ export class RemoteSession implements TableSession {
     private update: TableUpdate,
   ) {
     this.game = options.game;
+    this.customGame = snapshot.table.customGame;
     this.leave = options.leave;
     this.tableApi = options.api.getTableApi(snapshot.table.id);
+    this.online = this.createOnlineActions();
+    this.state.isPaused = snapshot.table.pausedBySeatIndex !== null;
     this.refreshPlayers();
     this.restartStallTimeout();
   }
-
-  readonly online: OnlineActions = {
-    sendEmoji: (emojiId) => void this.tableApi.sendEmoji({ emojiId }).catch(showErrorToast),
-    subscribeToEmojis: (listener) => addListener(this.emojiListeners, listener),
-    listOtherPlayers: () => [...this.otherPlayersBySeat.values()],
-    replaceWithBot: (seatIndex) => void this.tableApi.clearSeat(seatIndex).catch(showErrorToast),
-  };
 
   getUpdate = (): TableUpdate => this.update;
 
@@ -94,6 +93,9 @@ export class RemoteSession implements TableSession {
     // The score sheet keeps the names of players who leave once the match is over.
     if (this.update.view.phase === 'finished') return;
     this.snapshot = snapshot;
+    const isPaused = snapshot.table.pausedBySeatIndex !== null;
+    if (isPaused !== this.state.isPaused) this.restartStallTimeout();
+    this.state.isPaused = isPaused;
     this.refreshPlayers();
   }
 
@@ -115,6 +117,20 @@ export class RemoteSession implements TableSession {
 
   dispose(): void {
     clearTimeout(this.stallTimeout);
+  }
+
+  private createOnlineActions(): OnlineActions {
+    const { tableApi } = this;
+    const { isQuickMatch } = this.snapshot.table;
+    const pause = (): void => void tableApi.setPaused({ isPaused: true }).catch(showErrorToast);
+    return {
+      sendEmoji: (emojiId) => void tableApi.sendEmoji({ emojiId }).catch(showErrorToast),
+      subscribeToEmojis: (listener) => addListener(this.emojiListeners, listener),
+      listOtherPlayers: () => [...this.otherPlayersBySeat.values()],
+      replaceWithBot: (seatIndex) => void tableApi.clearSeat(seatIndex).catch(showErrorToast),
+      pause: isQuickMatch ? null : pause,
+      showVisitors: isQuickMatch ? null : this.options.showVisitors,
+    };
   }
 
   /** With the timer off, no turn times out, so the server never marks a seat as idle. */

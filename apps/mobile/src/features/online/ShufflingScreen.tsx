@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CardFan, Mat, spacing, Text } from '../../ui';
+import { CardFan, spacing, Text } from '../../ui';
+import { OwnMat } from '../collection/OwnMat';
 
 const FAN_CARDS = repeatItem(HIDDEN_CARD, 5);
 const CARD_WIDTH = 72;
@@ -12,7 +13,7 @@ const CARD_WIDTH = 72;
 export function ShufflingScreen({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Mat matId={game.catalog.mat} style={styles.mat}>
+    <OwnMat game={game} style={styles.mat}>
       <CardFan cards={FAN_CARDS} cardWidth={CARD_WIDTH} stepRatio={0.3} style={styles.fan} />
       <Text variant="title" role="heading" align="center">
         {t('lobby.shuffling.title')}
@@ -20,7 +21,7 @@ export function ShufflingScreen({ game }: { game: Game }): ReactNode {
       <Text color="textOnMat" align="center">
         {t('lobby.shuffling.message')}
       </Text>
-    </Mat>
+    </OwnMat>
   );
 }
 

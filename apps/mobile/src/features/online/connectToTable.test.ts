@@ -10,7 +10,7 @@ const table = {
   match: { id: matchId },
 };
 
-const createSnapshot = (seq) => ({ table, seatIndex: 0, match: { matchId, seq } });
+const createSnapshot = (seq) => ({ table, userId: 'user', seatIndex: 0, match: { matchId, seq } });
 const flushPromises = () => new Promise(setImmediate);
 
 function connect() {

@@ -5,16 +5,21 @@ import {
   applyStateEvent,
   applyTableView,
   isSnapshotBehind,
+  isTakeover,
   type PendingEvents,
   type TableSnapshot,
   type SnapshotUpdate,
 } from './tableSnapshot';
 
-/** `replaced` means that this device opened the table in another window. */
-export type ConnectionStatus = 'connecting' | 'online' | 'offline' | 'replaced';
+/**
+ * `replaced` means that this device opened the table in another window, and `awaitingApproval`
+ * that it is a display which the host has yet to approve.
+ */
+export type ConnectionStatus =
+  'connecting' | 'awaitingApproval' | 'online' | 'offline' | 'replaced';
 
 /** Why the table is no longer open to the player. */
-export type ExitReason = 'left' | 'removed' | 'notMember' | 'tableNotFound';
+export type ExitReason = 'left' | 'removed' | 'displayRemoved' | 'notMember' | 'tableNotFound';
 
 export interface TableListener {
   onUpdate: (update: SnapshotUpdate) => void;
@@ -46,7 +51,7 @@ export function connectToTable(
   tableId: string,
   listener: TableListener,
 ): TableConnection {
-  let userId: string | null = null;
+  let isAwaitingApproval = false;
   let isSubscribed = false;
   let snapshot: TableSnapshot | null = null;
   const pendingEvents: PendingEvents = {};
@@ -77,7 +82,13 @@ export function connectToTable(
     if (code === 'notMember' || code === 'tableNotFound') exit(code);
     // The id in the link is malformed.
     else if (code === 'invalidRequest') exit('tableNotFound');
+    else if (code === 'approvalPending') awaitApproval();
     else socket.reportFailure();
+  }
+
+  function awaitApproval(): void {
+    isAwaitingApproval = true;
+    listener.onStatusChange('awaitingApproval');
   }
 
   async function fetchState(): Promise<void> {
@@ -109,6 +120,19 @@ export function connectToTable(
     else if (outcome !== 'duplicate') publish(outcome);
   }
 
+  function handleTableView(currentSnapshot: TableSnapshot, table: TableView): void {
+    if (table.status === 'closed') {
+      exit('tableNotFound');
+      return;
+    }
+    const nextSnapshot = applyTableView(currentSnapshot, table);
+    if (nextSnapshot === currentSnapshot) return;
+    const needsHand = isTakeover(currentSnapshot, nextSnapshot);
+    if (!needsHand) publish({ snapshot: nextSnapshot, events: [] });
+    // Only the state carries the timer, which a pause stops and a resume restarts.
+    if (needsHand || table.pausedBySeatIndex !== currentSnapshot.table.pausedBySeatIndex) refetch();
+  }
+
   function handleTableEvent(message: ServerMessage): void {
     if (eventBuffer !== null) {
       eventBuffer.push(message);
@@ -117,15 +141,9 @@ export function connectToTable(
     if (snapshot === null) return;
 
     switch (message.type) {
-      case 'seat-update': {
-        if (message.table.status === 'closed') {
-          exit('tableNotFound');
-          return;
-        }
-        const nextSnapshot = applyTableView(snapshot, message.table, userId);
-        if (nextSnapshot !== snapshot) publish({ snapshot: nextSnapshot, events: [] });
+      case 'seat-update':
+        handleTableView(snapshot, message.table);
         return;
-      }
       case 'hand':
         pendingEvents.hand = message;
         return;
@@ -146,21 +164,24 @@ export function connectToTable(
   function handleMessage(message: ServerMessage): void {
     // The user's private room also carries the events of a table that they have just left.
     if ((getEventTableId(message) ?? tableId) !== tableId) return;
+    // Asking again at each heartbeat covers a lost approval, and a table that has closed.
+    if (isAwaitingApproval && message.type === 'pong') socket.send({ type: 'subscribe', tableId });
 
     switch (message.type) {
       case 'authenticated':
-        userId = message.userId;
+      case 'display-approved':
         socket.send({ type: 'subscribe', tableId });
         return;
       case 'subscribed':
         isSubscribed = true;
+        isAwaitingApproval = false;
         refetch();
         return;
       case 'subscribe-error':
         handleFailure(message.error.code);
         return;
       case 'unseated':
-        exit(message.reason);
+        exit(isAwaitingApproval || snapshot?.isDisplay ? 'displayRemoved' : message.reason);
         return;
       case 'emoji':
         listener.onEmoji(message);

@@ -1,23 +1,24 @@
 import {
-  findGame,
+  createSpectatorView,
   mergeViews,
-  resolveRules,
   type Game,
   type Rules,
   type TableEvent,
 } from '@card-table/engine';
-import type {
-  EmojiEvent,
-  MatchCommitment,
-  Player,
-  SeatMatchState,
-  TableView,
+import {
+  resolveTableGame,
+  type EmojiEvent,
+  type MatchCommitment,
+  type Player,
+  type SeatMatchState,
+  type TableView,
 } from '@card-table/protocol';
 import { proxy, ref } from 'valtio';
 
 import { retryRequest, type ApiClient } from '../../api';
 import type { Services } from '../../services';
 import { createWitnessRecorder, type WitnessRecorder } from '../fairness/witnessRecorder';
+import type { CoverId } from '../lobby/lobby';
 import type { TableUpdate } from '../table/tableSession';
 import {
   connectToTable,
@@ -32,7 +33,7 @@ export interface TableContent {
   game: Game;
   rules: Rules;
   snapshot: TableSnapshot;
-  /** Null in the lobby, and until the cards are dealt. */
+  /** Null in the lobby, and until the cards are dealt. Without a seat it is only watched. */
   session: RemoteSession | null;
 }
 
@@ -41,6 +42,7 @@ export interface OnlineTableState {
   exitReason: ExitReason | 'unsupportedGame' | null;
   /** Null until the first fetch. */
   content: ReturnType<typeof ref<TableContent>> | null;
+  coverId: CoverId | null;
 }
 
 export interface OnlineTable {
@@ -49,6 +51,7 @@ export interface OnlineTable {
   connect: () => () => void;
   reconnect: () => void;
   applyTable: (table: TableView) => void;
+  showCover: (coverId: CoverId | null) => void;
   /** Hides the emojis of `players`. */
   setMutedPlayers: (players: Player[]) => void;
 }
@@ -60,32 +63,46 @@ interface OnlineTableOptions {
   leave: () => void;
 }
 
-function resolveGame(table: TableView): { game: Game; rules: Rules } | null {
-  const game = findGame(table.gameId);
-  if (game === null) return null;
-  const resolution = resolveRules(game, table.houseRules);
-  return resolution.isValid ? { game, rules: resolution.rules } : null;
+function isSameGame(first: TableView, second: TableView): boolean {
+  const getKey = ({ gameId, houseRules, customGame }: TableView): string =>
+    JSON.stringify([gameId, houseRules, customGame?.rules]);
+  return getKey(first) === getKey(second);
 }
 
 function createTableUpdate(
   { view, hand, timer }: SeatMatchState,
   events: TableEvent[],
-  { rules, snapshot }: Pick<TableContent, 'rules' | 'snapshot'>,
+  { rules, snapshot: { table, seatIndex } }: Pick<TableContent, 'rules' | 'snapshot'>,
 ): TableUpdate {
+  const isTimerRunning = timer !== null && table.pausedBySeatIndex === null;
   return {
-    view: mergeViews(view, hand, snapshot.seatIndex, rules),
+    view:
+      seatIndex === null
+        ? createSpectatorView(view, rules)
+        : mergeViews(view, hand, seatIndex, rules),
     events,
-    timer: timer && { expiresAt: Date.now() + timer.remainingMs, durationMs: timer.durationMs },
+    timer: isTimerRunning
+      ? { expiresAt: Date.now() + timer.remainingMs, durationMs: timer.durationMs }
+      : null,
   };
 }
 
 /** Turns a table's connection into screen state, with one session for each match played at it. */
 export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
   const { tableId, api, services, leave } = options;
-  const state = proxy<OnlineTableState>({ status: 'connecting', exitReason: null, content: null });
+  const state = proxy<OnlineTableState>({
+    status: 'connecting',
+    exitReason: null,
+    content: null,
+    coverId: null,
+  });
   let connection: TableConnection | null = null;
   let mutedPlayers: Player[] = [];
   let recording: { matchId: string; recorder: WitnessRecorder } | null = null;
+
+  function showCover(coverId: CoverId | null): void {
+    state.coverId = coverId;
+  }
 
   function getWitnessRecorder({ id: matchId }: MatchCommitment): WitnessRecorder {
     if (recording?.matchId === matchId) return recording.recorder;
@@ -107,31 +124,50 @@ export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
 
     const update = match && createTableUpdate(match, events, content);
     const witnessRecorder = getWitnessRecorder(table.match);
-    witnessRecorder.observe({ commitment: table.match, seatIndex, view: update?.view ?? null });
+    if (seatIndex !== null) {
+      witnessRecorder.observe({ commitment: table.match, seatIndex, view: update?.view ?? null });
+    }
     if (update === null) return null;
 
     const previous = state.content;
-    if (previous?.session && previous.snapshot.match?.matchId === table.match.id) {
+    const isSameMatch = previous?.snapshot.match?.matchId === table.match.id;
+    if (previous?.session && isSameMatch && previous.snapshot.seatIndex === seatIndex) {
       previous.session.receiveSeats(snapshot);
       if (match !== previous.snapshot.match) previous.session.receiveUpdate(update);
       return previous.session;
     }
     const refetch = (): void => connection?.refetch();
+    const showVisitors = (): void => showCover('visitors');
     const matchId = table.match.id;
-    const sessionOptions = { game, matchId, api, services, witnessRecorder, refetch, leave };
+    const sessionOptions = {
+      game,
+      matchId,
+      api,
+      services,
+      witnessRecorder,
+      refetch,
+      showVisitors,
+      leave,
+    };
     return new RemoteSession(sessionOptions, snapshot, update);
   }
 
   function handleUpdate({ snapshot, events }: SnapshotUpdate): void {
-    // A table's game and house rules never change.
-    const resolved = state.content ?? resolveGame(snapshot.table);
+    const { table } = snapshot;
+    const previous = state.content;
+    const previousTable = previous?.snapshot.table;
+    // The engine caches by the identity of the rules, which therefore last as long as the game.
+    const keepsGame =
+      previousTable === table || (previousTable && isSameGame(previousTable, table));
+    const resolved = keepsGame ? previous : resolveTableGame(table);
     if (resolved === null) {
       state.exitReason = 'unsupportedGame';
       return;
     }
     const content = { game: resolved.game, rules: resolved.rules, snapshot };
     const session = updateSession(content, events);
-    if (session !== state.content?.session) state.content?.session?.dispose();
+    if (session !== previous?.session) previous?.session?.dispose();
+    if (table.status !== previousTable?.status) showCover(null);
     state.content = ref({ ...content, session });
   }
 
@@ -165,6 +201,7 @@ export function createOnlineTable(options: OnlineTableOptions): OnlineTable {
     connect,
     reconnect: () => connection?.reconnect(),
     applyTable: (table) => connection?.applyTable(table),
+    showCover,
     setMutedPlayers(players) {
       mutedPlayers = players;
     },

@@ -2,7 +2,7 @@ import type { TablePlayer } from '../table/tableSession';
 import type { TableSnapshot } from './tableSnapshot';
 
 export function isViewerHost({ table, seatIndex }: TableSnapshot): boolean {
-  return table.seats[seatIndex]?.player?.id === table.hostId;
+  return seatIndex !== null && table.seats[seatIndex]?.player?.id === table.hostId;
 }
 
 /** `stalledSeatIndexes` are the seats that have kept an untimed table waiting. */
@@ -10,6 +10,7 @@ export function listTablePlayers(
   snapshot: TableSnapshot,
   stalledSeatIndexes: readonly number[],
 ): TablePlayer[] {
+  const canReplace = isViewerHost(snapshot) && snapshot.table.pausedBySeatIndex === null;
   return snapshot.table.seats.map((seat) => {
     const { player, index } = seat;
     const isOwnSeat = index === snapshot.seatIndex;
@@ -18,8 +19,9 @@ export function listTablePlayers(
       profile: player && { displayName: player.displayName, avatarId: player.avatarId },
       botLevel: seat.botLevel,
       backId: seat.cosmeticIds.back,
+      faceId: seat.cosmeticIds.face,
       isConnected: player === null || isOwnSeat || seat.isConnected,
-      isReplaceable: isViewerHost(snapshot) && player !== null && !isOwnSeat && isAway,
+      isReplaceable: canReplace && player !== null && !isOwnSeat && isAway,
     };
   });
 }

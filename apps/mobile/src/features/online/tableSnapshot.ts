@@ -1,15 +1,16 @@
-import type { PrivateView, TableEvent } from '@card-table/engine';
-import type {
-  HandEvent,
-  MoveEvent,
-  StateEvent,
-  TablePosition,
-  TableStateResponse,
-  TableView,
+import type { TableEvent } from '@card-table/engine';
+import {
+  EMPTY_HAND,
+  type HandEvent,
+  type MoveEvent,
+  type StateEvent,
+  type TablePosition,
+  type TableView,
+  type ViewerStateResponse,
 } from '@card-table/protocol';
 
-/** Everything that the server has told this seat about its table. */
-export type TableSnapshot = TableStateResponse;
+/** Everything that the server has told this device about its table. */
+export type TableSnapshot = ViewerStateResponse;
 
 /** A snapshot, and the events that led to it. A fetched snapshot has none. */
 export interface SnapshotUpdate {
@@ -23,7 +24,6 @@ export interface PendingEvents {
   move?: MoveEvent;
 }
 
-const EMPTY_HAND: PrivateView = { zones: {}, privateState: null };
 const SEQ_BEFORE_DEAL = -1;
 
 function getSeq(snapshot: TableSnapshot): number {
@@ -31,20 +31,21 @@ function getSeq(snapshot: TableSnapshot): number {
 }
 
 /** Returns `snapshot` itself when `table` is not newer. */
-export function applyTableView(
-  snapshot: TableSnapshot,
-  table: TableView,
-  userId: string | null,
-): TableSnapshot {
+export function applyTableView(snapshot: TableSnapshot, table: TableView): TableSnapshot {
   if (table.version <= snapshot.table.version) return snapshot;
-  const ownSeat = table.seats.find((seat) => seat.player?.id === userId);
+  const ownSeat = table.seats.find((seat) => seat.player?.id === snapshot.userId);
   const isSameMatch = table.match?.id === snapshot.match?.matchId;
   return {
     ...snapshot,
     table,
-    seatIndex: ownSeat?.index ?? snapshot.seatIndex,
+    seatIndex: snapshot.isDisplay ? null : (ownSeat?.index ?? snapshot.seatIndex),
     match: isSameMatch ? snapshot.match : null,
   };
+}
+
+/** The viewer has taken over a seat in the match that they watched, and lacks its hand. */
+export function isTakeover(previous: TableSnapshot, next: TableSnapshot): boolean {
+  return previous.seatIndex === null && next.seatIndex !== null && next.match !== null;
 }
 
 /** Applies a `state` event together with its `hand` and `move`. After a `gap`, fetch the state. */

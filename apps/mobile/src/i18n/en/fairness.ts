@@ -31,7 +31,7 @@ export const fairness = {
       title: 'Your phone cut the deck',
       passed: 'Its random number went into the shuffle.',
       failed: 'The shuffle used a different number than your phone sent.',
-      unavailable: 'Its random number arrived too late or was not recorded.',
+      unavailable: 'You joined after the deal, or your phone’s random number arrived too late.',
     },
     deal: {
       title: 'Same cards, dealt again',

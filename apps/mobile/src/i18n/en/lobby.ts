@@ -1,5 +1,7 @@
 export const lobby = {
   subtitle: '{{matchLength}} · {{timer}}',
+  namedSubtitle: '{{name}} · {{matchLength}} · {{timer}}',
+  customSubtitle: 'Based on {{base}} · {{timer}}',
   timer: '{{seconds, number}} s turns',
   noTimer: 'No timer',
   opening: 'Opening the table',
@@ -28,7 +30,8 @@ export const lobby = {
     removeBot: 'Remove bot',
     removePlayer: 'Remove from table',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'Their seat will be free for someone else.',
+    removeMessage:
+      'Their seat will be free, and they cannot come back unless you let them in again.',
     removeConfirm: 'Remove',
   },
   settings: 'Table settings',
@@ -79,6 +82,10 @@ export const lobby = {
   exit: {
     left: { title: 'You left the table', message: 'Open a new table or join another one.' },
     removed: { title: 'You were removed', message: 'The host removed you from this table.' },
+    displayRemoved: {
+      title: 'The display is off',
+      message: 'The host is not using this device as the table display.',
+    },
     notMember: {
       title: 'You have no seat here',
       message: 'Ask the host for the code to join this table.',

@@ -1,0 +1,36 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../ui';
+
+interface CoverProps {
+  /** Drawn over `children`, which stay mounted. Null shows them. */
+  cover: ReactNode;
+  children: ReactNode;
+}
+
+/** Not a modal, because iOS cannot present one while it dismisses the table's menu. */
+export function Cover({ cover, children }: CoverProps): ReactNode {
+  const isCovered = Boolean(cover);
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={isCovered} style={[styles.fill, isCovered && styles.inert]}>
+        {children}
+      </View>
+      {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
+    </View>
+  );
+}
+
+export function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onPress} />;
+}
+
+const styles = StyleSheet.create({
+  // The `zIndex` keeps the table's own layers below the cover.
+  fill: { flex: 1, zIndex: 0 },
+  inert: { pointerEvents: 'none' },
+});

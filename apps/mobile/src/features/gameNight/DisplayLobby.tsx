@@ -1,0 +1,68 @@
+import { isSeatOccupied } from '@card-table/protocol';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getSizeClass, spacing, Text, useWindowLayout } from '../../ui';
+import { JoinQrCode, TableCode } from '../lobby/JoinCodes';
+import { getHostName, type TableControls } from '../lobby/lobby';
+import { getSeatPosition } from '../lobby/SeatIdentity';
+import { isSeatReady } from '../lobby/startStatus';
+import { DisplayFrame } from './DisplayFrame';
+import { SeatGrid } from './SeatGrid';
+import { TallyPanel } from './TallyPanel';
+
+const SIZES = {
+  compact: { qrCode: 108, avatar: 44 },
+  phone: { qrCode: 180, avatar: 56 },
+  tablet: { qrCode: 320, avatar: 84 },
+};
+
+interface DisplayLobbyProps {
+  controls: TableControls;
+  left: ReactNode;
+}
+
+export function DisplayLobby({ controls, left }: DisplayLobbyProps): ReactNode {
+  const { t } = useTranslation();
+  const layout = useWindowLayout();
+  const { table, joinUrl } = controls;
+  const { qrCode, avatar } = SIZES[getSizeClass(layout)];
+
+  const invitation = (
+    <>
+      <JoinQrCode joinUrl={joinUrl} size={qrCode} />
+      <View style={styles.texts}>
+        <Text variant={layout.isTablet ? 'display' : 'title'} align="center">
+          {t('gameNight.display.scanToJoin')}
+        </Text>
+        {!layout.isShort && (
+          <Text color="textOnMat" align="center">
+            {t('gameNight.display.typeCode')}
+          </Text>
+        )}
+      </View>
+      <TableCode code={table.code} isLarge={layout.isTablet} />
+    </>
+  );
+  const players = (
+    <>
+      <SeatGrid
+        seats={table.seats}
+        avatarSize={avatar}
+        isReady={(seat) => isSeatOccupied(seat) && isSeatReady(seat, table.hostId)}
+        getCaption={(seat) => getSeatPosition(t, controls, seat)}
+      />
+      <Text variant="heading" color="textOnMat" align="center">
+        {t('lobby.waitingForHost', { name: getHostName(table) })}
+      </Text>
+      <TallyPanel table={table} size={layout.isTablet ? 'large' : 'regular'} />
+    </>
+  );
+
+  return <DisplayFrame {...{ controls, left }} first={invitation} second={players} />;
+}
+
+const styles = StyleSheet.create({
+  texts: { gap: spacing.xs },
+});

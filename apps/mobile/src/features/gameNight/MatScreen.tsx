@@ -1,0 +1,15 @@
+import type { Game } from '@card-table/engine';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '../../ui';
+import { OwnMat } from '../collection/OwnMat';
+
+type MatScreenProps = Omit<ComponentProps<typeof Screen>, 'background' | 'footer'> & { game: Game };
+
+/** A menu screen on the mat that the table uses. */
+export function MatScreen({ game, ...screenProps }: MatScreenProps): ReactNode {
+  return (
+    <Screen {...screenProps} background={<OwnMat game={game} style={StyleSheet.absoluteFill} />} />
+  );
+}

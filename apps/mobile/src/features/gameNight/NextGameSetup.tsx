@@ -1,0 +1,121 @@
+import { listFittingSeatCounts, suggestSeatCount } from '@card-table/protocol';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getGameText } from '../../i18n';
+import {
+  Button,
+  colors,
+  Columns,
+  IconButton,
+  Panel,
+  radii,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '../../ui';
+import { GameCover } from '../catalog/GameCover';
+import { getSubjectName, type GameSubject } from '../game/gameSubject';
+import { RuleDifferences } from '../game/RuleDifferences';
+import type { TableControls } from '../lobby/lobby';
+import { OfflineBanner } from '../lobby/OfflineBanner';
+import { useFlushDraft } from '../myGames/useMyGames';
+import { limitSeatCount } from '../setup/normalizeSetup';
+import { SeatCountPanel } from '../setup/SeatCountPanel';
+import { SetupFields } from '../setup/SetupFields';
+import { useSetup } from '../setup/useSetup';
+import { useEntitlements } from '../shop';
+import { countSeatedPlayers } from './gameFit';
+
+const COVER_HEIGHT = 132;
+
+interface NextGameSetupProps {
+  controls: TableControls;
+  subject: GameSubject;
+  onBack: () => void;
+}
+
+/** The setup form for a table whose players are already seated. */
+export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps): ReactNode {
+  const { t } = useTranslation();
+  const { table, isOffline, isBusy, send, showCover } = controls;
+  const { game, custom } = subject;
+  const { seatLimit } = useEntitlements();
+  const flushDraft = useFlushDraft();
+  const [chosenCount, setChosenCount] = useState<number>();
+  const savedState = useSetup(game, { custom });
+
+  const fittingCounts = listFittingSeatCounts(table, savedState.seatCounts);
+  const preferredCount =
+    fittingCounts.find((count) => count === chosenCount) ??
+    suggestSeatCount(table, fittingCounts) ??
+    countSeatedPlayers(table);
+  const seatCount = limitSeatCount(preferredCount, fittingCounts, seatLimit);
+  const state = { ...savedState, setup: { ...savedState.setup, seatCount } };
+  const name = getSubjectName(subject);
+
+  function changeGame(): void {
+    const rulesChoice = custom
+      ? { customGameId: custom.customGame.id }
+      : { houseRules: state.setup.houseRules, houseRuleSetName: state.houseRuleSetName };
+    send(async (api) => {
+      if (custom) await flushDraft(custom.customGame.id);
+      const response = await api.changeGame({ gameId: game.id, seatCount, ...rulesChoice });
+      showCover(null);
+      return response;
+    });
+  }
+
+  const backButton = (
+    <IconButton icon={ChevronLeft} accessibilityLabel={t('common.back')} onPress={onBack} />
+  );
+  const footer = isOffline ? (
+    <OfflineBanner />
+  ) : (
+    <>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('gameNight.changeGame.keepsTable')}
+      </Text>
+      <Button
+        label={t('gameNight.changeGame.confirm', { game: name })}
+        isDisabled={fittingCounts.length === 0}
+        isLoading={isBusy}
+        onPress={changeGame}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={name} left={backButton} />} footer={footer}>
+      <Columns
+        left={
+          <>
+            <GameCover game={game} height={COVER_HEIGHT} style={styles.cover} />
+            {fittingCounts.length > 0 && (
+              <SeatCountPanel
+                {...state}
+                seatCounts={fittingCounts}
+                updateSetup={(changes) => setChosenCount(changes.seatCount)}
+              />
+            )}
+          </>
+        }
+        right={
+          custom ? (
+            <Panel title={t('editor.preview.changesTitle', { base: getGameText(game.id).name })}>
+              <RuleDifferences customRules={custom.customGame.rules} />
+            </Panel>
+          ) : (
+            <SetupFields state={state} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { borderRadius: radii.panel, borderWidth: 1, borderColor: colors.borderStrong },
+});

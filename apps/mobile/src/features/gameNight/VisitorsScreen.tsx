@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns, Screen, ScreenHeader } from '../../ui';
+import { InvitePanel } from '../lobby/InvitePanel';
+import type { TableControls } from '../lobby/lobby';
+import { useBackHandler } from '../table/useBackHandler';
+import { CloseButton } from './Cover';
+import { TallyPanel } from './TallyPanel';
+import { DisplaysPanel, RemovedPlayersPanel, WaitingPlayersPanel } from './VisitorPanels';
+
+/** What the lobby offers to latecomers and displays, for a table whose match has started. */
+export function VisitorsScreen({ controls }: { controls: TableControls }): ReactNode {
+  const { t } = useTranslation();
+  const close = (): void => controls.showCover(null);
+  useBackHandler(close);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('gameNight.visitors.title')}
+          left={<CloseButton onPress={close} />}
+        />
+      }
+    >
+      <Columns
+        left={<InvitePanel controls={controls} />}
+        right={
+          <>
+            <WaitingPlayersPanel controls={controls} />
+            <DisplaysPanel controls={controls} />
+            <TallyPanel table={controls.table} />
+            <RemovedPlayersPanel controls={controls} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
