@@ -8,6 +8,16 @@ import {
   type BriscolaRound,
   type BriscolaView,
 } from '../../packages/engine/src/games/briscola/state';
+import { hearts } from '../../packages/engine/src/games/hearts';
+import * as heartsBots from '../../packages/engine/src/games/hearts/bots';
+import * as heartsRating from '../../packages/engine/src/games/hearts/cardRating';
+import { CARD_WEIGHTS as HEARTS_WEIGHTS } from '../../packages/engine/src/games/hearts/cardWeights';
+import { scoreRound as scoreHeartsRound } from '../../packages/engine/src/games/hearts/scoring';
+import {
+  isPassing,
+  type HeartsRound,
+  type HeartsView,
+} from '../../packages/engine/src/games/hearts/state';
 import { tarot } from '../../packages/engine/src/games/tarot';
 import * as tarotBots from '../../packages/engine/src/games/tarot/bots';
 import * as tarotRating from '../../packages/engine/src/games/tarot/cardRating';
@@ -27,6 +37,18 @@ export const RATED_GAMES: RatedGame[] = [
       getCards(view, STOCK_ZONE).length > 0 ? briscolaRating.describeCardChoice(view) : null,
     evaluateRound: (round: BriscolaRound, seatIndex) =>
       getPointMargin({ ...round, seatIndex }, sumSidePoints(round)),
+  },
+  {
+    game: hearts,
+    seatCounts: [4],
+    weights: HEARTS_WEIGHTS,
+    randomDealShare: 0.5,
+    hasEasyPlayouts: true,
+    chooseEasyMove: heartsBots.chooseEasyMove,
+    describeChoice: (view: HeartsView) =>
+      isPassing(view) ? null : heartsRating.describeCardChoice(view),
+    evaluateRound: (round: HeartsRound, seatIndex) =>
+      heartsBots.evaluatePoints({ ...round, seatIndex }, scoreHeartsRound(round).points),
   },
   {
     game: tarot,

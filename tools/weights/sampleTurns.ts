@@ -1,6 +1,7 @@
-// Plays one seat by its current weights against Easy bots, and plays out each card it considers.
+// Plays one seat by its current weights against other bots, and plays out each card it considers.
 import { randomBytes, randomInt } from 'node:crypto';
 import { getItem, getSideCount, listPendingSeats, type Game } from '@card-table/engine';
+import { UINT32_RANGE, createRandom, pickRandomItem } from '@card-table/engine';
 
 import {
   rankCards,
@@ -15,6 +16,10 @@ export interface RatedGame {
   game: Game;
   seatCounts: readonly number[];
   weights: FeatureWeights;
+  /** The share of deals whose other seats play at random, as an erratic player would. */
+  randomDealShare?: number;
+  /** Lets Easy finish each playout for the rated seat, where rating its cards is too slow. */
+  hasEasyPlayouts?: boolean;
   chooseEasyMove(view: SeatView): Move;
   /** Returns null on a turn that the weights do not decide. */
   describeChoice(view: SeatView): CardChoice | null;
@@ -27,24 +32,36 @@ export interface SampledTurn {
   outcomes: Outcome[];
 }
 
+interface Seating {
+  ratedSeatIndex: number;
+  /** Seeds the moves of the other seats; null if they are Easy bots. */
+  opponentSeed: number | null;
+}
+
 const SHUFFLE_KEY_BYTES = 32;
 
 function playRound(
   ratedGame: RatedGame,
   round: Round,
-  ratedSeatIndex: number,
+  { ratedSeatIndex, opponentSeed }: Seating,
   onChoice?: (choice: CardChoice) => void,
 ): void {
   const { game, weights } = ratedGame;
+  const isRating = onChoice !== undefined || !ratedGame.hasEasyPlayouts;
+  const random = opponentSeed === null ? null : createRandom(opponentSeed);
+  const chooseUnratedMove = (view: SeatView): Move =>
+    random && view.seatIndex !== ratedSeatIndex
+      ? pickRandomItem(game.listLegalMoves(view), random)
+      : ratedGame.chooseEasyMove(view);
   for (;;) {
     const [seatIndex] = listPendingSeats(game.getPrompt(round));
     if (seatIndex === undefined) return;
     const view = { ...round, seatIndex };
-    const choice = seatIndex === ratedSeatIndex ? ratedGame.describeChoice(view) : null;
+    const choice = isRating && seatIndex === ratedSeatIndex ? ratedGame.describeChoice(view) : null;
     if (choice) onChoice?.(choice);
     const move = choice
       ? createPlayMove(getItem(rankCards(choice, weights), 0))
-      : ratedGame.chooseEasyMove(view);
+      : chooseUnratedMove(view);
     game.applyMove(round, seatIndex, move);
   }
 }
@@ -70,12 +87,18 @@ export function sampleTurns(ratedGame: RatedGame): SampledTurn[] {
   const round = dealRandomRound(ratedGame);
   const seatIndex = randomInt(round.seatCount);
   const turns: SampledTurn[] = [];
-  playRound(ratedGame, round, seatIndex, ({ roleIndex, candidates }) => {
+  const isRandomDeal = Math.random() < (ratedGame.randomDealShare ?? 0);
+  const createSeating = (): Seating => ({
+    ratedSeatIndex: seatIndex,
+    opponentSeed: isRandomDeal ? randomInt(UINT32_RANGE) : null,
+  });
+  playRound(ratedGame, round, createSeating(), ({ roleIndex, candidates }) => {
     if (candidates.length === 1) return;
+    const seating = createSeating();
     const outcomes = candidates.map(({ card, features }) => {
       const playout = cloneRound(round);
       ratedGame.game.applyMove(playout, seatIndex, createPlayMove(card));
-      playRound(ratedGame, playout, seatIndex);
+      playRound(ratedGame, playout, seating);
       return { features, value: ratedGame.evaluateRound(playout, seatIndex) };
     });
     turns.push({ roleIndex, outcomes });

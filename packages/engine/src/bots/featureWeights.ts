@@ -15,6 +15,20 @@ export interface CardChoice {
   candidates: { card: Card; features: Features }[];
 }
 
+/** Building a name costs more than the rest of a rating, so each is built once. */
+const productNames: Partial<Record<string, Partial<Record<string, string>>>> = {};
+
+/** Adds the product of each trait and each factor to `features`, as `<trait>By<factor>`. */
+export function addProducts(features: Features, traits: Features, factors: Features): void {
+  for (const traitName in traits) {
+    const names = (productNames[traitName] ??= {});
+    for (const factorName in factors) {
+      const product = (traits[traitName] ?? 0) * (factors[factorName] ?? 0);
+      if (product !== 0) features[(names[factorName] ??= `${traitName}By${factorName}`)] = product;
+    }
+  }
+}
+
 function sumWeightedFeatures(
   features: Features,
   weights: FeatureWeights,

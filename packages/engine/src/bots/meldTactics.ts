@@ -1,8 +1,9 @@
 // How the rummy bots judge a card.
 import { HIDDEN_CARD, getFace, getRank, getSuit, isJoker, type Card } from '../cards/card';
-import { countWhere, sumBy } from '../collections/arrays';
+import { countWhere, excludeItems, getItem, sumBy } from '../collections/arrays';
 import { MIN_MELD_SIZE, listMelds, type RunRanks } from '../mechanics/melds';
 import { listDiscardableCards, type MeldTurnState } from '../mechanics/meldTurn';
+import { createPlayMove, type Move } from '../round/move';
 import type { SeatView } from '../round/round';
 import { getNextSeat } from '../round/seats';
 import { getHand, getSeatHand } from '../round/zones';
@@ -47,19 +48,46 @@ export function estimateDiscardRisk(
   });
 }
 
-/** Returns how far the next card, one of `unknownCards`, lowers the cost of `hand` on average. */
-export function getExpectedGain(
-  runRanks: RunRanks,
+/** How a game weighs the hand that a discard leaves against what the discard gives away. */
+export interface DiscardModel {
+  runRanks: RunRanks;
+  /** The cards from which the kept hand is formed. */
+  hand: readonly Card[];
+  unknownCards: readonly Card[];
+  /** The draws over which a partial meld may pay off. */
+  drawCount: number;
+  getHandCost: (hand: readonly Card[]) => number;
+  getRiskCost: (discard: Card) => number;
+}
+
+/** Returns the cost of `hand`, less what the coming draws should save. It yields for each draw. */
+function* estimateHandCost(
+  model: DiscardModel,
   hand: readonly Card[],
-  unknownCards: readonly Card[],
-  getCost: (hand: readonly Card[]) => number,
-): number {
-  const cost = getCost(hand);
-  const usefulCards = unknownCards.filter(
-    (card) => countPartners(runRanks, card, hand) >= MIN_MELD_SIZE - 1,
-  );
-  const totalGain = sumBy(usefulCards, (card) => Math.max(0, cost - getCost([...hand, card])));
-  return totalGain / Math.max(1, unknownCards.length);
+  bestMove: Move,
+): Generator<Move, number> {
+  const { runRanks, unknownCards, getHandCost } = model;
+  const cost = getHandCost(hand);
+  let totalGain = 0;
+  for (const card of unknownCards) {
+    if (countPartners(runRanks, card, hand) < MIN_MELD_SIZE - 1) continue;
+    yield bestMove;
+    totalGain += Math.max(0, cost - getHandCost([...hand, card]));
+  }
+  return cost - model.drawCount * (totalGain / Math.max(1, unknownCards.length));
+}
+
+export function* searchDiscard(cards: readonly Card[], model: DiscardModel): Generator<Move, Move> {
+  let best = { move: createPlayMove(getItem(cards, 0)), cost: Infinity };
+  if (cards.length === 1) return best.move;
+  for (const card of cards) {
+    yield best.move;
+    const handCost = yield* estimateHandCost(model, excludeItems(model.hand, [card]), best.move);
+    yield best.move;
+    const cost = handCost + model.getRiskCost(card);
+    if (cost < best.cost) best = { move: createPlayMove(card), cost };
+  }
+  return best.move;
 }
 
 /** Lists the legal discards among `spareCards`, else any, and a joker only as a last resort. */

@@ -1,4 +1,3 @@
-import { klona } from 'klona/json';
 import { HIDDEN_CARD, type Card } from '../cards/card';
 import { getItem } from '../collections/arrays';
 import { shuffleItems, swapItems, type Random } from '../random/random';
@@ -22,12 +21,14 @@ const MAX_ATTEMPT_COUNT = 8;
 const PLAYOUT_SHUFFLE_KEY = '00';
 
 function listHiddenSlots(view: SeatView): HiddenSlot[] {
-  return Object.keys(view.zones).flatMap((zoneId) => {
+  const slots: HiddenSlot[] = [];
+  for (const zoneId in view.zones) {
     const holderIndex = getHandHolder(zoneId);
-    return getCards(view, zoneId).flatMap((card, index) =>
-      card === HIDDEN_CARD ? [{ zoneId, index, holderIndex }] : [],
-    );
-  });
+    getCards(view, zoneId).forEach((card, index) => {
+      if (card === HIDDEN_CARD) slots.push({ zoneId, index, holderIndex });
+    });
+  }
+  return slots;
 }
 
 /** Lists the cards of the deck whose position the viewer does not know. */
@@ -66,6 +67,7 @@ function repairAssignment(
 /**
  * Returns a function that deals the unknown cards at random into the view's hidden slots. Where
  * no attempt satisfies `canHold`, the last attempt stands: a rare unlikely world costs little.
+ * The round shares the view's state, so clone it before applying a move.
  */
 export function createRoundSampler<State, Options extends GameOptions, PrivateState>(
   view: SeatView<State, Options, PrivateState>,
@@ -73,6 +75,7 @@ export function createRoundSampler<State, Options extends GameOptions, PrivateSt
   canHold: HoldConstraint = () => true,
   canContain: ZoneConstraint = () => true,
 ): () => Round<State, Options, PrivateState> {
+  const { rules, seatCount, dealerIndex, roundIndex, scores, state, privateStates } = view;
   const slots = listHiddenSlots(view);
   const unknownCards = listUnknownCards(view);
   return () => {
@@ -83,13 +86,18 @@ export function createRoundSampler<State, Options extends GameOptions, PrivateSt
     }
     const zones = cloneZones(view.zones);
     slots.forEach((slot, slotIndex) => {
-      zones[slot.zoneId]?.splice(slot.index, 1, getItem(cards, slotIndex));
+      const zone = zones[slot.zoneId];
+      if (zone) zone[slot.index] = getItem(cards, slotIndex);
     });
     return {
-      ...view,
+      rules,
+      seatCount,
+      dealerIndex,
+      roundIndex,
+      scores,
       zones,
-      state: klona(view.state),
-      privateStates: klona(view.privateStates),
+      state,
+      privateStates,
       knownBy: {},
       shuffleSource: { shuffleKey: PLAYOUT_SHUFFLE_KEY, dealIndex: 0, shuffleCount: 0 },
       events: [],

@@ -1,5 +1,5 @@
 // For games in which a seat bids its tricks, and so must sometimes lose a trick on purpose.
-import { SUITS, filterBySuit, type Card, type Suit } from '../cards/card';
+import { SUITS, type Card, type CardSuit } from '../cards/card';
 import {
   countWhere,
   excludeItems,
@@ -22,12 +22,16 @@ const RUFF_CHANCE = 0.25;
 const LONG_TRUMP_CHANCE = 0.9;
 /** A plain card is taken as safe from a ruff when each other seat has this many left in its suit. */
 const SAFE_SUIT_LENGTH = 2.2;
+/** Jokers form the suit `T` in a round without a trump suit. */
+const RANKED_SUITS: readonly CardSuit[] = [...SUITS, 'T'];
 
-function estimateSuitTricks(view: SeatView, suit: Suit, ranking: CardRanking): number {
+function estimateSuitTricks(view: SeatView, suit: CardSuit, ranking: CardRanking): number {
   const hand = getHand(view);
   const deck = getDeck(view.rules, view.seatCount);
-  const cards = sortBy(filterBySuit(hand, suit), (card) => -ranking.getStrength(card));
-  const otherCards = excludeItems(filterBySuit(deck, suit), cards);
+  const isInSuit = (card: Card): boolean => ranking.getSuit(card) === suit;
+  const cards = sortBy(hand.filter(isInSuit), (card) => -ranking.getStrength(card));
+  if (cards.length === 0) return 0;
+  const otherCards = excludeItems(deck.filter(isInSuit), cards);
   const seatShare = hand.length / (deck.length - hand.length);
   const expectedLength = otherCards.length * seatShare;
 
@@ -47,7 +51,7 @@ function estimateSuitTricks(view: SeatView, suit: Suit, ranking: CardRanking): n
 
 /** Estimates, before the play, how many tricks the viewer's hand will take. */
 export function estimateTricks(view: SeatView, ranking: CardRanking): number {
-  return sumBy(SUITS, (suit) => estimateSuitTricks(view, suit, ranking));
+  return sumBy(RANKED_SUITS, (suit) => estimateSuitTricks(view, suit, ranking));
 }
 
 /** Orders cards by how hard they are to beat: any trump above any plain card. */

@@ -1,11 +1,10 @@
 // The card play of a sensible casual player, for games in which winning tricks is good.
 import type { Card } from '../cards/card';
-import { findMaxBy, findMinBy } from '../collections/arrays';
+import { findMaxBy, findMinBy, getItem } from '../collections/arrays';
 import { beatsCard, type CardRanking } from '../mechanics/cardRanking';
 import { findWinningPlay, type TrickState } from '../mechanics/tricks';
 import type { SeatView } from '../round/round';
-import { getHand } from '../round/zones';
-import { getDeck } from '../rules/rules';
+import { isMasterCard } from './trickCounting';
 
 export interface TrickTactics {
   ranking: CardRanking;
@@ -22,31 +21,6 @@ export interface TrickTactics {
 const TRUMP_COST = 100;
 /** How many ranks of strength one card point outweighs. */
 const POINT_COST = 3;
-
-function wasPlayed(state: TrickState, card: Card): boolean {
-  return (
-    state.trick.cards.includes(card) ||
-    state.completedTricks.some((trick) => trick.cards.includes(card))
-  );
-}
-
-/** Says whether every higher card of the suit is played or in the viewer's hand. */
-export function isMasterCard(
-  view: SeatView<TrickState>,
-  card: Card,
-  ranking: CardRanking,
-): boolean {
-  const suit = ranking.getSuit(card);
-  const strength = ranking.getStrength(card);
-  const hand = getHand(view);
-  return getDeck(view.rules, view.seatCount).every(
-    (other) =>
-      ranking.getSuit(other) !== suit ||
-      ranking.getStrength(other) <= strength ||
-      hand.includes(other) ||
-      wasPlayed(view.state, other),
-  );
-}
 
 /** Returns the card that costs least to give up: a plain suit first, then few points, then low. */
 export function findCheapestCard(
@@ -67,9 +41,12 @@ function chooseLead(
 ): Card {
   const { ranking } = tactics;
   const isTrump = (card: Card): boolean => ranking.getSuit(card) === ranking.trump;
-  const masters = cards.filter((card) => isMasterCard(view, card, ranking));
-  const masterTrump = tactics.drawsTrumps ? masters.find(isTrump) : undefined;
-  return masterTrump ?? masters.find((card) => !isTrump(card)) ?? findCheapestCard(cards, tactics);
+  const isMaster = (card: Card): boolean => isMasterCard(view, card, ranking);
+  return (
+    cards.find((card) => tactics.drawsTrumps && isTrump(card) && isMaster(card)) ??
+    cards.find((card) => !isTrump(card) && isMaster(card)) ??
+    findCheapestCard(cards, tactics)
+  );
 }
 
 /** Adds points to an ally's trick without spending a trump. */
@@ -88,6 +65,7 @@ export function chooseTrickCard(
   cards: readonly Card[],
   tactics: TrickTactics,
 ): Card {
+  if (cards.length === 1) return getItem(cards, 0);
   const { ranking, trickSize = view.seatCount } = tactics;
   const { trick } = view.state;
   const winningPlay = findWinningPlay(trick, ranking);

@@ -74,7 +74,10 @@ export function findMinBy<Item>(items: readonly Item[], getScore: (item: Item) =
 
 /** Returns a copy of `items` in ascending order of `getKey`. */
 export function sortBy<Item>(items: readonly Item[], getKey: (item: Item) => number): Item[] {
-  return [...items].sort((first, second) => getKey(first) - getKey(second));
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => first.key - second.key)
+    .map(({ item }) => item);
 }
 
 export function groupBy<Item, Key>(

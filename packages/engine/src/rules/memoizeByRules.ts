@@ -1,12 +1,14 @@
-import type { Rules } from './rules';
+import type { GameOptions, Rules } from './rules';
 
 /** Caches `compute` for each `rules` and `key`. `Rules` is immutable, so no entry goes stale. */
-export function memoizeByRules<Value extends object, Key = void>(
-  compute: (rules: Rules, key: Key) => Value,
-): (rules: Rules, key: Key) => Value {
+export function memoizeByRules<
+  Value extends object | number,
+  Key = void,
+  Options extends GameOptions = GameOptions,
+>(compute: (rules: Rules<Options>, key: Key) => Value): (rules: Rules<Options>, key: Key) => Value {
   const cache = new WeakMap<Rules, Map<Key, Value>>();
   // A playout repeats the same arguments, which this answers without a lookup.
-  let last: { rules: Rules; key: Key; value: Value } | null = null;
+  let last: { rules: Rules<Options>; key: Key; value: Value } | null = null;
   return (rules, key) => {
     if (last?.rules === rules && last.key === key) return last.value;
     const values = cache.get(rules) ?? new Map<Key, Value>();

@@ -1,4 +1,8 @@
-import { chooseBeloteCard, createBeloteConstraint } from '../../bots/beloteTactics';
+import {
+  chooseBeloteCard,
+  createBeloteConstraint,
+  listBeloteCandidates,
+} from '../../bots/beloteTactics';
 import type { BotContext } from '../../bots/bot';
 import type { HoldConstraint } from '../../bots/sampleRound';
 import { listCandidates, searchMove } from '../../bots/searchMove';
@@ -12,13 +16,14 @@ import {
   listOpenBidValues,
   listTrumps,
 } from './bids';
-import { chooseCall, estimateContract } from './botAuction';
-import { listLegalMoves } from './legalMoves';
+import { chooseCall, estimateContract, getBidScale } from './botAuction';
 import { applyMove, getPrompt } from './round';
 import type { CoincheView } from './state';
 
 /** The estimate, as a share of the capot's value, from which Hard also searches a capot. */
 const MIN_CAPOT_SHARE = 0.56;
+/** A smaller gain over Easy's move is mostly sampling noise. */
+const MIN_ADVANTAGE_POINTS = 4;
 
 export function chooseEasyMove(view: CoincheView): Move {
   return view.state.contract ? createPlayMove(chooseBeloteCard(view)) : chooseCall(view);
@@ -28,12 +33,13 @@ export function chooseEasyMove(view: CoincheView): Move {
 function listSearchCalls(view: CoincheView): Move[] {
   const openValues = listOpenBidValues(view);
   const capotValue = getCapotValue(view);
+  const step = BID_STEP * getBidScale(view.rules, view.seatCount);
   const bidMoves = listTrumps(view).flatMap((trump) => {
     const estimate = estimateContract(view, trump);
     const isNearEstimate = (value: number): boolean =>
       value === capotValue
         ? estimate >= capotValue * MIN_CAPOT_SHARE
-        : value <= estimate + BID_STEP && value > estimate - 2 * BID_STEP;
+        : value <= estimate + step && value > estimate - 2 * step;
     return openValues.filter(isNearEstimate).map((value) => createBidMove(value, trump));
   });
   const double = findAvailableDouble(view);
@@ -53,9 +59,11 @@ function createAuctionConstraint(view: CoincheView): HoldConstraint {
 
 export function chooseHardMove(view: CoincheView, context: BotContext): Generator<Move, Move> {
   const isPlaying = view.state.contract !== null;
-  const moves = isPlaying ? listLegalMoves(view) : listSearchCalls(view);
   return searchMove(view, context, {
-    candidates: listCandidates(chooseEasyMove(view), moves),
+    candidates: isPlaying
+      ? listBeloteCandidates(view)
+      : listCandidates(chooseCall(view), listSearchCalls(view)),
+    minAdvantage: MIN_ADVANTAGE_POINTS,
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,

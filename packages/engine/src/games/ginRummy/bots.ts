@@ -1,12 +1,12 @@
-import { yieldMove } from '../../bots/bot';
 import {
   estimateDiscardRisk,
-  getExpectedGain,
   listDiscardCandidates,
+  searchDiscard,
+  type DiscardModel,
 } from '../../bots/meldTactics';
 import { listUnknownCards } from '../../bots/sampleRound';
 import type { Card } from '../../cards/card';
-import { excludeItems, findMaxBy, findMinBy, getItem, sumBy } from '../../collections/arrays';
+import { excludeItems, findMaxBy, getItem, sumBy } from '../../collections/arrays';
 import { findBestArrangement, getMinDeadwood } from '../../mechanics/meldArrangement';
 import { DRAW_STOCK_MOVE, TAKE_DISCARD_MOVE } from '../../mechanics/meldTurn';
 import { PASS_MOVE, createPlayMove, type Move } from '../../round/move';
@@ -29,15 +29,14 @@ const TYPICAL_KNOCK_POINTS = 10;
 /** The extra cost of each deadwood card to a hand that plays for gin. */
 const GIN_CARD_COST = 5;
 
-interface Tactics {
-  shouldTake(view: GinView, upcard: Card): boolean;
-  /** Decides a legal knock that is not gin. */
-  shouldKnock(view: GinView): boolean;
-  chooseDiscard(view: GinView, candidates: readonly Card[]): Card;
-}
-
 function improvesMelds(view: GinView, card: Card): boolean {
   return getMinDeadwood(view.rules, [...getHand(view), card]) <= getDeadwoodAfter(view, []);
+}
+
+/** A discard lowers the least deadwood by at most its value, which rules most hands out at once. */
+function isKnockOutOfReach(view: GinView, cards: readonly Card[]): boolean {
+  const maxValue = Math.max(...cards.map((card) => getCardValue(view.rules, card)));
+  return getMinDeadwood(view.rules, cards) - maxValue > getKnockLimit(view);
 }
 
 /** Says whether swapping `card` in would bring the hand within the knock limit. */
@@ -45,7 +44,7 @@ function enablesKnock(view: GinView, card: Card): boolean {
   const hand = getHand(view);
   const canKnockWith = (cards: readonly Card[]): boolean =>
     getMinDeadwood(view.rules, cards) <= getKnockLimit(view);
-  if (canKnockWith(hand)) return false;
+  if (canKnockWith(hand) || isKnockOutOfReach(view, [...hand, card])) return false;
   return hand.some((discard) => canKnockWith([...excludeItems(hand, [discard]), card]));
 }
 
@@ -57,62 +56,63 @@ function isKnockTimely(view: GinView): boolean {
   return winsMatch || stockSize >= EARLY_STOCK_SIZE || stockSize <= LATE_STOCK_SIZE;
 }
 
-function chooseHardDiscard(view: GinView, candidates: readonly Card[]): Card {
-  const { rules } = view;
-  const unknownCards = listUnknownCards(view);
-  const drawCount = DRAWS_PER_STOCK_CARD * getCards(view, STOCK_ZONE).length;
-  const isPlayingForGin = getDeadwoodAfter(view, [findBestDiscard(view)]) <= getKnockLimit(view);
-  const cardCost = isPlayingForGin ? GIN_CARD_COST : 0;
-  const getCost = (cards: readonly Card[]): number =>
-    sumBy(
-      findBestArrangement(rules, cards).deadwood,
-      (card) => cardCost + getCardValue(rules, card),
-    );
-  return findMinBy(candidates, (card) => {
-    const keptCards = excludeItems(getHand(view), [card]);
-    const gain = getExpectedGain(rules.rankOrder, keptCards, unknownCards, getCost);
-    const risk = estimateDiscardRisk(view, rules.rankOrder, card, unknownCards);
-    return getCost(keptCards) - drawCount * gain + RISK_WEIGHT * risk;
-  });
+function listDiscards(view: GinView): Card[] {
+  const { deadwood } = findBestArrangement(view.rules, getHand(view));
+  return listDiscardCandidates(view, deadwood);
 }
 
-const EASY_TACTICS: Tactics = {
-  shouldTake: improvesMelds,
-  shouldKnock: () => true,
-  chooseDiscard: (view, cards) => findMaxBy(cards, (card) => getCardValue(view.rules, card)),
-};
+function findKnockMove(view: GinView): Move | null {
+  if (isKnockOutOfReach(view, getHand(view))) return null;
+  const move = createKnockMove(findBestDiscard(view));
+  return validateMove(view, move) === null ? move : null;
+}
 
-const HARD_TACTICS: Tactics = {
-  shouldTake: (view, card) => improvesMelds(view, card) || enablesKnock(view, card),
-  shouldKnock: isKnockTimely,
-  chooseDiscard: chooseHardDiscard,
-};
+function createDiscardModel(view: GinView, isPlayingForGin: boolean): DiscardModel {
+  const { rules } = view;
+  const runRanks = rules.rankOrder;
+  const unknownCards = listUnknownCards(view);
+  const cardCost = isPlayingForGin ? GIN_CARD_COST : 0;
+  return {
+    runRanks,
+    hand: getHand(view),
+    unknownCards,
+    drawCount: DRAWS_PER_STOCK_CARD * getCards(view, STOCK_ZONE).length,
+    getHandCost: (cards) =>
+      sumBy(
+        findBestArrangement(rules, cards).deadwood,
+        (card) => cardCost + getCardValue(rules, card),
+      ),
+    getRiskCost: (card) => RISK_WEIGHT * estimateDiscardRisk(view, runRanks, card, unknownCards),
+  };
+}
 
-function chooseDraw(view: GinView, tactics: Tactics): Move {
+function chooseDraw(view: GinView, shouldTake: (upcard: Card) => boolean): Move {
   const { phase } = view.state;
   const upcard = getTopCard(view, DISCARD_ZONE);
-  if (phase !== 'stockOnly' && upcard && tactics.shouldTake(view, upcard)) return TAKE_DISCARD_MOVE;
+  if (phase !== 'stockOnly' && upcard && shouldTake(upcard)) return TAKE_DISCARD_MOVE;
   return phase === 'upcardOffer' ? PASS_MOVE : DRAW_STOCK_MOVE;
-}
-
-function chooseMove(view: GinView, tactics: Tactics): Move {
-  if (view.state.phase === 'layOff') return SHOW_HAND_MOVE;
-  if (!view.state.hasDrawn) return chooseDraw(view, tactics);
-  if (validateMove(view, BIG_GIN_MOVE) === null) return BIG_GIN_MOVE;
-
-  const knockMove = createKnockMove(findBestDiscard(view));
-  const isGin = getDeadwoodAfter(view, knockMove.cards) === 0;
-  if (isGin || (!validateMove(view, knockMove) && tactics.shouldKnock(view))) return knockMove;
-  const { deadwood } = findBestArrangement(view.rules, getHand(view));
-  return createPlayMove(tactics.chooseDiscard(view, listDiscardCandidates(view, deadwood)));
 }
 
 /** Takes a card that melds, discards its highest deadwood and knocks as soon as it can. */
 export function chooseEasyMove(view: GinView): Move {
-  return chooseMove(view, EASY_TACTICS);
+  if (view.state.phase === 'layOff') return SHOW_HAND_MOVE;
+  if (!view.state.hasDrawn) return chooseDraw(view, (card) => improvesMelds(view, card));
+  if (validateMove(view, BIG_GIN_MOVE) === null) return BIG_GIN_MOVE;
+  return (
+    findKnockMove(view) ??
+    createPlayMove(findMaxBy(listDiscards(view), (card) => getCardValue(view.rules, card)))
+  );
 }
 
 /** Counts the cards that would help it, avoids feeding the opponent and times its knock. */
-export function chooseHardMove(view: GinView): Generator<Move, Move> {
-  return yieldMove(chooseMove(view, HARD_TACTICS));
+export function* chooseHardMove(view: GinView): Generator<Move, Move> {
+  if (view.state.phase === 'layOff') return SHOW_HAND_MOVE;
+  if (!view.state.hasDrawn) {
+    return chooseDraw(view, (card) => improvesMelds(view, card) || enablesKnock(view, card));
+  }
+  if (validateMove(view, BIG_GIN_MOVE) === null) return BIG_GIN_MOVE;
+  const knockMove = findKnockMove(view);
+  const isGin = knockMove !== null && getDeadwoodAfter(view, knockMove.cards) === 0;
+  if (knockMove && (isGin || isKnockTimely(view))) return knockMove;
+  return yield* searchDiscard(listDiscards(view), createDiscardModel(view, knockMove !== null));
 }

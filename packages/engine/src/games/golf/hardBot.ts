@@ -79,12 +79,13 @@ function findBestUse(view: GolfView, outlook: Outlook, card: Card, canDiscard: b
   return findMinBy(options, (option) => option.cost);
 }
 
-function chooseDraw(view: GolfView, outlook: Outlook): Move {
+function* searchDraw(view: GolfView, outlook: Outlook): Generator<Move, Move> {
   const discard = getLastItem(getCards(view, DISCARD_ZONE));
-  const stockCost = sumBy(
-    outlook.draws,
-    ({ card, probability }) => probability * findBestUse(view, outlook, card, true).cost,
-  );
+  let stockCost = 0;
+  for (const { card, probability } of outlook.draws) {
+    stockCost += probability * findBestUse(view, outlook, card, true).cost;
+    yield DRAW_MOVE;
+  }
   const options = [
     { move: DRAW_MOVE, cost: stockCost },
     { move: TAKE_MOVE, cost: findBestUse(view, outlook, discard, false).cost },
@@ -111,7 +112,7 @@ export function chooseHardMove(view: GolfView, context: BotContext): Generator<M
   const { phase, sourcePile } = view.state;
   if (phase === 'opening') return yieldMove(chooseOpening(view, context));
   const outlook = createOutlook(view);
-  if (phase === 'draw') return yieldMove(chooseDraw(view, outlook));
+  if (phase === 'draw') return searchDraw(view, outlook);
   const card = getItem(getCards(view, DRAWN_ZONE), 0);
   return yieldMove(findBestUse(view, outlook, card, sourcePile === 'stock').move);
 }

@@ -1,6 +1,7 @@
 import type { BotContext } from '../../bots/bot';
 import { listCandidates, searchMove } from '../../bots/searchMove';
 import { chooseDuckingCard, chooseWinningCard, estimateTricks } from '../../bots/trickBidTactics';
+import { excludeEquivalentCards } from '../../bots/trickCounting';
 import { countWhere, createRange, findMinBy } from '../../collections/arrays';
 import { createTrickBidMove, getBid, isBidding } from '../../mechanics/trickBidding';
 import { createVoidConstraint } from '../../mechanics/trickInference';
@@ -38,15 +39,18 @@ export function chooseEasyMove(view: OhHellView): Move {
 }
 
 function listSearchMoves(view: OhHellView): Move[] {
-  const moves = listLegalMoves(view);
-  if (!isBidding(view)) return moves;
+  const moves = listCandidates(chooseEasyMove(view), listLegalMoves(view));
+  if (!isBidding(view)) {
+    const cards = moves.flatMap((move) => move.cards);
+    return excludeEquivalentCards(view, cards, getRanking(view), () => 0).map(createPlayMove);
+  }
   const estimate = estimateBid(view);
   return moves.filter(({ bidValue = 0 }) => Math.abs(bidValue - estimate) <= BID_RANGE);
 }
 
 export function chooseHardMove(view: OhHellView, context: BotContext): Generator<Move, Move> {
   return searchMove(view, context, {
-    candidates: listCandidates(chooseEasyMove(view), listSearchMoves(view)),
+    candidates: listSearchMoves(view),
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,

@@ -22,6 +22,8 @@ function listUnmeldedCards(view: RummyView): readonly Card[] {
 /** Says whether the top discard can be laid at once, or adds to the melds held for an opening. */
 export function isDiscardUseful(view: RummyView): boolean {
   if (validateMove(view, TAKE_DISCARD_MOVE)) return false;
+  // Under this rule, only a card that can be laid at once may be taken.
+  if (view.rules.options.meldTakenCard) return true;
   const takenView = previewTake(view);
   const moves = listMeldingMoves(takenView);
   if (moves.some((move) => move.cards.some((card) => card === takenView.state.takenCard))) {

@@ -1,15 +1,16 @@
 import {
   estimateDiscardRisk,
-  getExpectedGain,
   listDiscardCandidates,
+  searchDiscard,
+  type DiscardModel,
 } from '../../bots/meldTactics';
 import { listUnknownCards } from '../../bots/sampleRound';
 import { isJoker, type Card } from '../../cards/card';
-import { countWhere, excludeItems, findMinBy, getItem } from '../../collections/arrays';
+import { countWhere, excludeItems, findMinBy } from '../../collections/arrays';
 import { excludeLayOffs, planLayOffs } from '../../mechanics/layOffs';
 import { listArrangements, type Arrangement } from '../../mechanics/meldArrangement';
 import { DRAW_STOCK_MOVE, TAKE_DISCARD_MOVE } from '../../mechanics/meldTurn';
-import { createPlayMove, type Move } from '../../round/move';
+import type { Move } from '../../round/move';
 import { listSeats } from '../../round/seats';
 import { getHand, getSeatHand } from '../../round/zones';
 import { sumCardValues } from '../../rules/rules';
@@ -31,7 +32,6 @@ const CARD_VALUE_WEIGHT = 0.1;
 const MISSING_PURE_RUN_COST = 30;
 /** The cost of a discard for each meld that it completes or extends for the next seat. */
 const RISK_WEIGHT = 3;
-/** The draws over which a partial meld may pay off. */
 const DRAW_COUNT = 5;
 /** An opponent with this many cards or fewer may go out on its next turn. */
 const THREAT_HAND_SIZE = 2;
@@ -58,28 +58,22 @@ function getArrangementCost(view: RummyView, { melds, deadwood }: Arrangement): 
   return cardCost + shortfall + (lacksPureRun ? MISSING_PURE_RUN_COST : 0);
 }
 
-function getDiscardCost(view: RummyView, card: Card, unknownCards: readonly Card[]): number {
+function createDiscardModel(view: RummyView): DiscardModel {
   const runRanks = getRunRanks(view.rules);
-  const getCost = (cards: readonly Card[]): number =>
-    Math.min(...listArrangements(runRanks, cards).map((item) => getArrangementCost(view, item)));
-  // Jokers stay whatever the discard, and leaving them out keeps the search small.
-  const keptCards = getHand(view).filter((other) => other !== card && !isJoker(other));
-  const gain = getExpectedGain(runRanks, keptCards, unknownCards, getCost);
-  const layOffCount = planLayOffs(runRanks, getTableMelds(view), [card]).length;
-  const risk = layOffCount + estimateDiscardRisk(view, runRanks, card, unknownCards);
-  return getCost(keptCards) - DRAW_COUNT * gain + RISK_WEIGHT * risk;
-}
-
-function* searchDiscard(view: RummyView): Generator<Move, Move> {
   const unknownCards = listUnknownCards(view);
-  const candidates = listDiscardCandidates(view, listUnplayableCards(view));
-  let best = { card: getItem(candidates, 0), cost: Infinity };
-  for (const card of candidates) {
-    const cost = getDiscardCost(view, card, unknownCards);
-    if (cost < best.cost) best = { card, cost };
-    yield createPlayMove(best.card);
-  }
-  return createPlayMove(best.card);
+  return {
+    runRanks,
+    // Jokers stay whatever the discard, and leaving them out keeps the search small.
+    hand: getHand(view).filter((card) => !isJoker(card)),
+    unknownCards,
+    drawCount: DRAW_COUNT,
+    getHandCost: (cards) =>
+      Math.min(...listArrangements(runRanks, cards).map((item) => getArrangementCost(view, item))),
+    getRiskCost: (card) => {
+      const layOffCount = planLayOffs(runRanks, getTableMelds(view), [card]).length;
+      return RISK_WEIGHT * (layOffCount + estimateDiscardRisk(view, runRanks, card, unknownCards));
+    },
+  };
 }
 
 function isRoundEnding(view: RummyView): boolean {
@@ -94,6 +88,7 @@ function isRoundEnding(view: RummyView): boolean {
 /** Until the round is about to end, holds its melds to go rummy, or once open, its jokers. */
 function findMeldingMove(view: RummyView): Move | undefined {
   const moves = listMeldingMoves(view);
+  if (moves.length === 0) return undefined;
   const isObliged = getRequiredCard(view) !== null || mustOpen(view, view.seatIndex);
   if (isObliged || isRoundEnding(view)) return moves[0];
   if (!view.state.openedSeatIndexes.includes(view.seatIndex)) return undefined;
@@ -109,5 +104,8 @@ function shouldTakeDiscard(view: RummyView): boolean {
 /** Counts the cards that would help it, avoids feeding the next seat and plays to go rummy. */
 export function* chooseHardMove(view: RummyView): Generator<Move, Move> {
   if (!view.state.hasDrawn) return shouldTakeDiscard(view) ? TAKE_DISCARD_MOVE : DRAW_STOCK_MOVE;
-  return findMeldingMove(view) ?? (yield* searchDiscard(view));
+  const meldingMove = findMeldingMove(view);
+  if (meldingMove) return meldingMove;
+  const cards = listDiscardCandidates(view, listUnplayableCards(view));
+  return yield* searchDiscard(cards, createDiscardModel(view));
 }

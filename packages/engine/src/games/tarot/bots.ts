@@ -7,11 +7,12 @@ import { listRatedCards } from './cardRating';
 import { chooseCard } from './cardTactics';
 import { MISERE_MOVE, listDeclarationMoves } from './declarations';
 import { chooseRatedDiscard } from './discardRating';
-import { chooseBid, chooseCall, chooseDiscard, listJustifiedContracts } from './handEvaluation';
+import { chooseBid, chooseCall, listJustifiedContracts } from './handEvaluation';
 import { chooseHardBid } from './hardBid';
 import { createHoldConstraint, createZoneConstraint } from './inference';
 import { SLAM_MOVE } from './legalMoves';
 import { countOutcome } from './outcome';
+import { excludeExposedPetit } from './petitSafety';
 import { applyMove, getPrompt } from './round';
 import { sumBonusPoints } from './scoring';
 import { getWinningBid, isAttacker, type TarotRound, type TarotView } from './state';
@@ -42,7 +43,7 @@ export function chooseEasyMove(view: TarotView): Move {
     case 'calling':
       return chooseCall(view);
     case 'discarding':
-      return chooseDiscard(view);
+      return chooseRatedDiscard(view);
     case 'announcing':
       return PASS_MOVE;
     case 'playing':
@@ -82,7 +83,8 @@ function searchCandidates(
 function chooseHardPlay(view: TarotView, context: BotContext): Generator<Move, Move> {
   const declaration = chooseDeclaration(view);
   if (declaration) return yieldMove(declaration);
-  const moves = listRatedCards(view).slice(0, MAX_CANDIDATE_COUNT).map(createPlayMove);
+  const cards = excludeExposedPetit(view, listRatedCards(view));
+  const moves = cards.slice(0, MAX_CANDIDATE_COUNT).map(createPlayMove);
   if (getHand(view).length > MAX_SEARCH_HAND_SIZE) return yieldMove(getItem(moves, 0));
   return searchCandidates(view, context, moves);
 }

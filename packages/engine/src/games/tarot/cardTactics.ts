@@ -1,5 +1,5 @@
 // The card play of a sensible casual player. It reads only the viewer's hand and the public state.
-import { isMasterCard } from '../../bots/trickTactics';
+import { isMasterCard } from '../../bots/trickCounting';
 import { EXCUSE, filterBySuit, getSuit, type Card, type CardSuit } from '../../cards/card';
 import { countWhere, findMaxBy, findMinBy } from '../../collections/arrays';
 import { beatsCard } from '../../mechanics/cardRanking';

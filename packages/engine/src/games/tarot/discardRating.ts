@@ -1,4 +1,4 @@
-// Hard's écart: it compares ways to shorten suits, so that the taker can trump the kings.
+// The bots' écart: it compares ways to shorten suits, so that the taker can trump the kings.
 import { SUITS, filterBySuit, getRank, getSuit, type Card, type Suit } from '../../cards/card';
 import { excludeItems, findMaxBy, sortBy, sumBy } from '../../collections/arrays';
 import type { Move } from '../../round/move';
@@ -16,16 +16,20 @@ const MARRIAGE_VALUE = 2;
 /** It is small because the taker would win most of these points in the play as well. */
 const BANKED_POINT_VALUE = 0.3;
 
-/** Empties `firstSuits` in order, then banks the highest cards of the shortest suits. */
-function createDiscard(view: TarotView, firstSuits: readonly Suit[]): Move {
-  const hand = getHand(view);
-  const byLength = sortBy(hand, (card) => filterBySuit(hand, getSuit(card)).length);
-  const byValue = sortBy(byLength, (card) => -getCardValue(view.rules, card));
-  const firstCards = firstSuits.flatMap((suit) => filterBySuit(byValue, suit));
-  return selectDiscard(view, [...firstCards, ...excludeItems(byValue, firstCards)]);
+/** Empties `firstSuits` in order, then continues with the rest of `orderedHand`. */
+function createDiscard(
+  view: TarotView,
+  orderedHand: readonly Card[],
+  firstSuits: readonly Suit[],
+): Move {
+  const firstCards = firstSuits.flatMap((suit) => filterBySuit(orderedHand, suit));
+  return selectDiscard(view, [...firstCards, ...excludeItems(orderedHand, firstCards)]);
 }
 
 function listDiscardOptions(view: TarotView): Move[] {
+  const hand = getHand(view);
+  const byLength = sortBy(hand, (card) => filterBySuit(hand, getSuit(card)).length);
+  const byValue = sortBy(byLength, (card) => -getCardValue(view.rules, card));
   const suitPairs = SUITS.flatMap((suit) =>
     excludeItems(SUITS, [suit]).map((other) => [suit, other]),
   );
@@ -33,7 +37,7 @@ function listDiscardOptions(view: TarotView): Move[] {
   return [
     chooseDiscard(view),
     ...SUITS.map((suit) => chooseDiscard(view, suit)),
-    ...suitOrders.map((suits) => createDiscard(view, suits)),
+    ...suitOrders.map((suits) => createDiscard(view, byValue, suits)),
   ];
 }
 

@@ -14,6 +14,7 @@ import { getHand } from '../../round/zones';
 import { getCardValue, getRankStrength } from '../../rules/rules';
 import { createBidMove, createCallMove, listCallableCards, listOpenContracts } from './auction';
 import { selectDiscard } from './chien';
+import { canRiskPetite, estimateMargin } from './handValue';
 import { CONTRACTS, type Contract } from './rules';
 import { PETIT, type TarotView } from './state';
 
@@ -34,6 +35,9 @@ const MIN_STRENGTHS: Partial<Record<number, number[]>> = {
   4: [38, 44, 56, 63],
   5: [30, 35, 46, 53],
 };
+
+/** In card points. Easy needs a margin, since it plays a contract less well than Hard. */
+const MIN_GARDE_MARGIN = 4;
 
 /** How many cards of suit length one point banked in the écart outweighs. */
 const BANKED_POINT_WEIGHT = 2;
@@ -64,8 +68,15 @@ export function listJustifiedContracts(view: TarotView): Contract[] {
   return CONTRACTS.filter((_contract, index) => strength >= (minStrengths[index] ?? Infinity));
 }
 
-export function chooseBid(view: TarotView): Move {
+function chooseContract(view: TarotView): Contract | undefined {
   const contract = listJustifiedContracts(view).at(-1);
+  if (contract === 'gardeSans' || contract === 'gardeContre') return contract;
+  if (estimateMargin(view) >= MIN_GARDE_MARGIN) return 'garde';
+  return contract !== undefined || canRiskPetite(view) ? 'petite' : undefined;
+}
+
+export function chooseBid(view: TarotView): Move {
+  const contract = chooseContract(view);
   const isOpen = contract !== undefined && listOpenContracts(view).includes(contract);
   return isOpen ? createBidMove(contract) : PASS_MOVE;
 }

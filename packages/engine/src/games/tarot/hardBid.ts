@@ -1,42 +1,14 @@
 // Hard's bidding, from an estimate of the card points by which it would make a garde.
-import { SUITS, filterByRank, filterBySuit } from '../../cards/card';
-import { countWhere, getItem, sumBy } from '../../collections/arrays';
 import { PASS_MOVE, type Move } from '../../round/move';
-import { getHand } from '../../round/zones';
 import { createBidMove, listOpenContracts } from './auction';
 import { listJustifiedContracts } from './handEvaluation';
+import { canRiskPetite, estimateMargin } from './handValue';
 import type { Contract } from './rules';
-import { isOudler, type TarotView } from './state';
+import type { TarotView } from './state';
 
-// In card points, fitted by least squares to simulated deals.
-const TRUMP_VALUE = 2.6;
-const KING_VALUE = 3.1;
-const QUEEN_VALUE = 0.9;
-/** Indexed by the number of oudlers. The second is worth most: it lowers the target by 10. */
-const OUDLER_VALUES = [0, 5.5, 15, 20.5];
-/** For each card by which a suit is shorter than `SHORT_SUIT_LENGTH`. */
-const SHORTNESS_VALUE = 0.4;
-const SHORT_SUIT_LENGTH = 2;
-/** The hand value at which a garde breaks even, by seat count. */
-const BREAK_EVEN_VALUES: Partial<Record<number, number>> = { 3: 31, 4: 27, 5: 19 };
-
-function getHandValue(view: TarotView): number {
-  const hand = getHand(view);
-  const shortness = sumBy(SUITS, (suit) =>
-    Math.max(0, SHORT_SUIT_LENGTH - filterBySuit(hand, suit).length),
-  );
-  return (
-    TRUMP_VALUE * filterBySuit(hand, 'T').length +
-    getItem(OUDLER_VALUES, countWhere(hand, isOudler)) +
-    KING_VALUE * filterByRank(hand, 'K').length +
-    QUEEN_VALUE * filterByRank(hand, 'Q').length +
-    SHORTNESS_VALUE * shortness
-  );
-}
-
-/** Takes at least a garde where it expects to win, since that doubles the gain, or else passes. */
+/** Takes at least a garde where it expects to win, since that doubles the gain. */
 export function chooseHardBid(view: TarotView): Move {
-  if (getHandValue(view) < (BREAK_EVEN_VALUES[view.seatCount] ?? Infinity)) return PASS_MOVE;
+  if (estimateMargin(view) < 0) return canRiskPetite(view) ? createBidMove('petite') : PASS_MOVE;
   const justifiedContract = listJustifiedContracts(view).at(-1) ?? 'petite';
   const contract: Contract = justifiedContract === 'petite' ? 'garde' : justifiedContract;
   return listOpenContracts(view).includes(contract) ? createBidMove(contract) : PASS_MOVE;

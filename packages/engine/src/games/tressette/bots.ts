@@ -1,13 +1,10 @@
 import type { BotContext } from '../../bots/bot';
 import type { HoldConstraint } from '../../bots/sampleRound';
-import { listCandidates, searchMove } from '../../bots/searchMove';
-import {
-  chooseTrickCard,
-  findCheapestCard,
-  isMasterCard,
-  type TrickTactics,
-} from '../../bots/trickTactics';
-import { filterBySuit, getSuit, type Card } from '../../cards/card';
+import { searchMove } from '../../bots/searchMove';
+import { listCandidateCards } from '../../bots/trickCandidates';
+import { isMasterCard } from '../../bots/trickCounting';
+import { chooseTrickCard, findCheapestCard, type TrickTactics } from '../../bots/trickTactics';
+import { filterBySuit, getSuit, isJoker, type Card } from '../../cards/card';
 import { excludeItems, findMaxBy } from '../../collections/arrays';
 import { beatsCard } from '../../mechanics/cardRanking';
 import { isPartner, isSameSide } from '../../mechanics/sideCards';
@@ -75,7 +72,7 @@ function chooseCard(view: TressetteView): Card {
 }
 
 function chooseSignal(view: TressetteView, card: Card): Signal | undefined {
-  if (!canSignal(view)) return undefined;
+  if (!canSignal(view) || isJoker(card)) return undefined;
   const remainingCards = excludeItems(filterBySuit(getHand(view), getSuit(card)), [card]);
   if (remainingCards.length === 0) return 'volo';
   const keepsControl = remainingCards.some((other) => isControlCard(view, other));
@@ -101,9 +98,10 @@ function createHoldConstraint(view: TressetteView): HoldConstraint {
 }
 
 export function chooseHardMove(view: TressetteView, context: BotContext): Generator<Move, Move> {
-  const moves = listPlayableCards(view).map((card) => createSignalledMove(view, card));
+  const tactics = createTactics(view);
+  const cards = listCandidateCards(view, chooseCard(view), listPlayableCards(view), tactics);
   return searchMove(view, context, {
-    candidates: listCandidates(chooseEasyMove(view), moves),
+    candidates: cards.map((card) => createSignalledMove(view, card)),
     getPrompt,
     applyMove,
     choosePlayoutMove: (playoutView) => createPlayMove(chooseCard(playoutView)),
