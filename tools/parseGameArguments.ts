@@ -27,11 +27,19 @@ function parseOptions(game: Game, assignments: readonly string[]): OptionSelecti
   return options;
 }
 
-/** The `parseArgs` options for `--game ID [--matches N] [--seats N] [--option ID=VALUE ...]`. */
+function parsePreset(game: Game, presetId: string | undefined): OptionSelection {
+  if (presetId === undefined) return {};
+  const preset = game.presets.find(({ id }) => id === presetId);
+  const presetIds = game.presets.map(({ id }) => id).join(', ');
+  return preset?.options ?? exitWithError(`--preset must be one of: ${presetIds}`);
+}
+
+/** For `--game ID [--matches N] [--seats N] [--preset ID] [--option ID=VALUE ...]`. */
 export const GAME_FLAGS = {
   game: { type: 'string', default: '' },
   matches: { type: 'string', default: '100' },
   seats: { type: 'string' },
+  preset: { type: 'string' },
   option: { type: 'string', multiple: true },
 } as const;
 
@@ -39,6 +47,7 @@ interface GameFlagValues {
   game: string;
   matches: string;
   seats?: string;
+  preset?: string;
   option?: string[];
 }
 
@@ -48,7 +57,7 @@ export function parseCount(flag: string, text: string): number {
   return isValid ? count : exitWithError(`${flag} must be a positive integer, not "${text}"`);
 }
 
-export function parseGame(gameId: string): Game {
+function parseGame(gameId: string): Game {
   const gameIds = GAMES.map(({ id }) => id).join(', ');
   return findGame(gameId) ?? exitWithError(`--game must be one of: ${gameIds}`);
 }
@@ -59,7 +68,10 @@ export function parseGameArguments(
 ): GameArguments {
   const game = parseGame(values.game);
   const matchCount = parseCount('--matches', values.matches);
-  const options = parseOptions(game, values.option ?? []);
+  const options = {
+    ...parsePreset(game, values.preset),
+    ...parseOptions(game, values.option ?? []),
+  };
   const resolution = resolveRules(game, options);
   const validCounts = resolution.isValid ? resolution.rules.seatCounts : [];
   const seatCounts = validCounts.filter((count) => [undefined, `${count}`].includes(values.seats));

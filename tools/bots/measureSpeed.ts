@@ -1,6 +1,6 @@
 // Times Hard's decisions. It uses no Node API, so that it also runs on Hermes.
 import { chooseBotMove, createRandom, createSeatView, getGame } from '@card-table/engine';
-import { UINT32_RANGE, shuffleItems, sumBy } from '@card-table/engine';
+import { UINT32_RANGE, getItem, shuffleItems, sumBy } from '@card-table/engine';
 import type { Game, MatchConfig, Random, SeatView } from '@card-table/engine';
 import { simulateMatch } from '../../packages/engine/test/simulateMatch';
 import { getPercentile } from './statistics';
@@ -18,7 +18,9 @@ export interface SpeedReport {
   decisionP95Ms: number;
   /** Of all steps as first timed, so it includes compilation and garbage collection. */
   stepP99Ms: number;
-  longestStepMs: number;
+  /** A decision's first step opens a slice, so it may take the whole of it. */
+  longestFirstStepMs: number;
+  longestLaterStepMs: number;
 }
 
 /** The timed positions are a random share of those played, so that they span several deals. */
@@ -64,12 +66,16 @@ export function measureSpeed(setup: SpeedSetup): SpeedReport {
     const needsRetiming = stepTimesMs.some((timeMs) => timeMs > RETIMING_THRESHOLD_MS);
     // The same `botSeed` repeats the same steps.
     const secondTimesMs = needsRetiming ? timeSteps(game, view, botSeed, setup) : stepTimesMs;
-    const longestStepMs = stepTimesMs.reduce(
-      (longestMs, timeMs, index) =>
-        Math.max(longestMs, Math.min(timeMs, secondTimesMs[index] ?? 0)),
-      0,
+    const [firstStepMs = 0, ...laterStepsMs] = stepTimesMs.map((timeMs, index) =>
+      Math.min(timeMs, getItem(secondTimesMs, index)),
     );
-    return { stepTimesMs, longestStepMs, totalMs: sumBy(stepTimesMs, (timeMs) => timeMs) };
+    const laterStepMs = getPercentile(laterStepsMs, 100);
+    return {
+      stepTimesMs,
+      firstStepMs,
+      laterStepMs,
+      totalMs: sumBy(stepTimesMs, (timeMs) => timeMs),
+    };
   });
   const totalTimesMs = decisions.map(({ totalMs }) => totalMs);
   const allStepTimesMs = decisions.flatMap(({ stepTimesMs }) => stepTimesMs);
@@ -78,6 +84,7 @@ export function measureSpeed(setup: SpeedSetup): SpeedReport {
     decisionP50Ms: getPercentile(totalTimesMs, 50),
     decisionP95Ms: getPercentile(totalTimesMs, 95),
     stepP99Ms: getPercentile(allStepTimesMs, 99),
-    longestStepMs: Math.max(0, ...decisions.map(({ longestStepMs }) => longestStepMs)),
+    longestFirstStepMs: Math.max(0, ...decisions.map(({ firstStepMs }) => firstStepMs)),
+    longestLaterStepMs: Math.max(0, ...decisions.map(({ laterStepMs }) => laterStepMs)),
   };
 }
