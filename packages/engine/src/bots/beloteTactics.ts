@@ -136,4 +136,3 @@ export function createBeloteConstraint(view: BelotePlayView): HoldConstraint {
   });
   return (seatIndex, card) => getItem(holdTests, seatIndex)(card);
 }
-export { rateBeloteHand } from './beloteBidTactics';

@@ -1,4 +1,4 @@
-import { rateBeloteHand } from '../../bots/beloteTactics';
+import { rateBeloteHand } from '../../bots/beloteBidTactics';
 import { findMaxBy, getItem } from '../../collections/arrays';
 import { getBeloteRanking, type BeloteTrump } from '../../mechanics/beloteRanking';
 import type { Message } from '../../round/message';

@@ -39,5 +39,5 @@ export const euchre: Game<EuchreState, EuchreOptions, null, null> = {
   describeTable,
   chooseEasyMove,
   chooseHardMove,
-  playoutBudget: 500,
+  playoutBudget: 650,
 };
