@@ -59,6 +59,7 @@ export function FinishActions({ editor, trySave }: FinishActionsProps): ReactNod
         />
         <Button
           label={t('editor.finish.submit')}
+          accessibilityLabel={t('editor.finish.submitLabel')}
           isDisabled={!canSubmit}
           isLoading={submission.isPending}
           onPress={submitGame}
@@ -71,5 +72,5 @@ export function FinishActions({ editor, trySave }: FinishActionsProps): ReactNod
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

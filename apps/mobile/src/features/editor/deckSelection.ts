@@ -63,3 +63,9 @@ export function toggleCard(custom: CustomRules, face: string): CustomRules {
   const canRemoveCard = getSettingDeclarations(custom).removedCards.isAvailable;
   return canRemoveCard ? toggleFaces(custom, [face]) : toggleRank(custom, getRank(face));
 }
+
+/** Sorts `ranks` from the highest down, as the base game orders them. */
+export function sortRanksForDisplay(custom: CustomRules, ranks: readonly Rank[]): Rank[] {
+  const overrides = { ranks: [...ranks], jokerCount: 0 };
+  return [...getRuleSettings({ ...custom, overrides }).rankOrder].reverse();
+}

@@ -12,12 +12,7 @@ import { Fact, GameFacts } from '../catalog/GameFacts';
 import { formatSeatCounts } from '../catalog/seatCounts';
 import { StatusBadge } from '../myGames/StatusBadge';
 import { AccessBadge } from '../shop';
-import {
-  getAccessRequest,
-  getSubjectName,
-  type CustomSubject,
-  type GameSubject,
-} from './gameSubject';
+import { getSubjectName, type CustomSubject, type GameSubject } from './gameSubject';
 
 const AVATAR_SIZE = 24;
 
@@ -42,6 +37,11 @@ function CustomFacts({ game, custom }: { game: Game; custom: CustomSubject }): R
         <Text color="textSecondary" style={styles.shrinking}>
           {getByline(t, custom)}
         </Text>
+        {custom.myGame ? (
+          <StatusBadge status={custom.myGame.status} />
+        ) : (
+          <AccessBadge game={game} isCommunityGame />
+        )}
       </View>
     </>
   );
@@ -55,11 +55,7 @@ export function GameIntroduction(subject: GameSubject): ReactNode {
         <Text variant="display" role="heading" style={styles.shrinking}>
           {getSubjectName(subject)}
         </Text>
-        {custom?.myGame ? (
-          <StatusBadge status={custom.myGame.status} />
-        ) : (
-          <AccessBadge {...getAccessRequest(subject)} />
-        )}
+        {!custom && <AccessBadge game={game} />}
       </View>
       {custom ? (
         <CustomFacts game={game} custom={custom} />

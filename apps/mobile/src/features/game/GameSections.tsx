@@ -57,26 +57,17 @@ function Overview({ game, custom }: GameSubject): ReactNode {
   return custom ? <CustomOverview game={game} custom={custom} /> : <ClassicOverview game={game} />;
 }
 
-function TipsPanel({ title, tips }: { title?: string; tips: string[] }): ReactNode {
+/** A custom game shows only its author's tips, since the base's may not hold under its rules. */
+function Tips({ game, custom, title }: GameSubject & { title?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { tips } = custom?.customGame ?? getGameText(game.id);
   return (
     <Panel title={title} style={styles.tips}>
+      {tips.length === 0 && <Text color="textSecondary">{t('gamePage.custom.noTips')}</Text>}
       {tips.map((text, index) => (
         <IconLine key={index} icon={Lightbulb} iconColor="accent" text={text} />
       ))}
     </Panel>
-  );
-}
-
-function Tips({ game, custom, title }: GameSubject & { title?: string }): ReactNode {
-  const { t } = useTranslation();
-  const { name: base, tips } = getGameText(game.id);
-  if (!custom) return <TipsPanel title={title} tips={tips} />;
-  const authorTips = custom.customGame.tips;
-  return (
-    <>
-      {authorTips.length > 0 && <TipsPanel title={t('gamePage.custom.tips')} tips={authorTips} />}
-      <TipsPanel title={t('gamePage.custom.baseTips', { base })} tips={tips} />
-    </>
   );
 }
 

@@ -48,7 +48,7 @@ function CardActions({ myGame, name }: { myGame: MyGame; name: string }): ReactN
         onPress={() => router.navigate(`/editor?id=${id}`)}
         style={styles.action}
       />
-      {status === 'draft' && withdrawableVersion === null && (
+      {status === 'draft' && (
         <Button
           label={t('myGames.publish')}
           accessibilityLabel={t('myGames.publishLabel', { name })}
@@ -132,6 +132,6 @@ const styles = StyleSheet.create({
   cover: { width: COVER_WIDTH, borderRadius: radii.control },
   labels: { flex: 1, alignItems: 'flex-start', gap: 3 },
   name: { fontSize: 19, lineHeight: 23 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

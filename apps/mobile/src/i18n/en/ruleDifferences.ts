@@ -1,7 +1,7 @@
 /** How a custom game differs from its base game. */
 export const ruleDifferences = {
   none: 'Plays exactly like {{base}}.',
-  baseValue: 'was {{value}}',
+  baseValue: 'Was: {{value}}',
   labels: {
     added: 'Added to the deck',
     removed: 'Taken out of the deck',

@@ -1,23 +1,32 @@
-import { getRank, getSuit, type Card, type Game, type Rank, type Suit } from '@card-table/engine';
+import {
+  getRank,
+  getSuit,
+  isJoker,
+  type Card,
+  type Game,
+  type Rank,
+  type Suit,
+} from '@card-table/engine';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, Mat, radii, sizes, spacing, SuitSymbol, Text, Touchable } from '../../../ui';
-import { getCardOfRank, getGroupName, getRankIndex, isSuitedRank } from '../../game/cardLabels';
+import { getGroupName, getRankIndex } from '../../game/cardLabels';
 import { TableauCard } from './TableauCard';
 
-const MAX_CARD_WIDTH = 72;
-const UNSUITED_CARD_WIDTH = 52;
+/** A wider card would have its suit covered by the next row. */
+const MAX_CARD_WIDTH = 62;
 const COLUMN_GAP = 6;
 /** Stands in until the first layout. */
 const TYPICAL_WIDTH = 320;
 
 interface CardTableauProps {
   game: Game;
-  /** From the top row down. Ranks without suits follow as single cards. */
+  /** From the top row down. */
   ranks: Rank[];
   suits: readonly Suit[];
+  /** A joker among them lies below the rows. */
   deckCards: Card[];
   /** A `checkbox` takes cards in and out of the deck. A `button` exists only for a card in it. */
   role: 'checkbox' | 'button';
@@ -28,7 +37,7 @@ interface CardTableauProps {
   onPressSuit?: (suit: Suit) => void;
 }
 
-/** The deck laid out as in a game of patience: a column for each suit, and a row for each rank. */
+/** The deck as overlapping cards: a column for each suit, and a row for each rank. */
 export function CardTableau(props: CardTableauProps): ReactNode {
   const { game, ranks, suits, deckCards, role, onPressRank, onPressSuit } = props;
   const { t } = useTranslation();
@@ -36,10 +45,9 @@ export function CardTableau(props: CardTableauProps): ReactNode {
   const [width, setWidth] = useState(TYPICAL_WIDTH);
   const fittingWidth = (width - sizes.touchTarget) / suits.length - COLUMN_GAP;
   const cardWidth = Math.min(MAX_CARD_WIDTH, Math.floor(fittingWidth));
-  const suitedRanks = ranks.filter(isSuitedRank);
-  const unsuitedRanks = ranks.filter((rank) => !isSuitedRank(rank));
+  const joker = deckCards.find(isJoker);
 
-  function renderCard(card: Card, size: number, isCovered: boolean): ReactNode {
+  function renderCard(card: Card, isCovered: boolean): ReactNode {
     const isInDeck = deckCards.includes(card);
     return (
       <Touchable
@@ -53,7 +61,7 @@ export function CardTableau(props: CardTableauProps): ReactNode {
       >
         <TableauCard
           card={card}
-          width={size}
+          width={cardWidth}
           deckStyle={deckStyle}
           isInDeck={isInDeck}
           badge={props.getBadge?.(card)}
@@ -98,9 +106,9 @@ export function CardTableau(props: CardTableauProps): ReactNode {
             return renderHeader(suit, cardWidth, symbol, onPressSuit && (() => onPressSuit(suit)));
           })}
         </View>
-        {suitedRanks.map((rank, index) => {
+        {ranks.map((rank, index) => {
           const label = <Text variant="bodyStrong">{getRankIndex(t, rank, deckStyle)}</Text>;
-          const isCovered = index < suitedRanks.length - 1;
+          const isCovered = index < ranks.length - 1;
           return (
             <View key={rank} style={styles.row}>
               {renderHeader(
@@ -109,18 +117,12 @@ export function CardTableau(props: CardTableauProps): ReactNode {
                 label,
                 onPressRank && (() => onPressRank(rank)),
               )}
-              {suits.map((suit) => renderCard(rank + suit, cardWidth, isCovered))}
+              {suits.map((suit) => renderCard(rank + suit, isCovered))}
             </View>
           );
         })}
       </View>
-      {unsuitedRanks.length > 0 && (
-        <View style={styles.unsuitedCards}>
-          {unsuitedRanks.map((rank) =>
-            renderCard(getCardOfRank(rank, 'S'), UNSUITED_CARD_WIDTH, false),
-          )}
-        </View>
-      )}
+      {joker !== undefined && <View style={styles.rows}>{renderCard(joker, false)}</View>}
     </Mat>
   );
 }
@@ -143,10 +145,4 @@ const styles = StyleSheet.create({
   pill: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   pressable: { backgroundColor: colors.tintDark },
   out: { opacity: 0.45 },
-  unsuitedCards: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: COLUMN_GAP,
-  },
 });

@@ -7,60 +7,65 @@ export interface ChoiceTile<Value> {
   value: Value;
   label: string;
   picture: ReactNode;
-  /** Takes half of a row instead of a quarter. */
-  isWide?: boolean;
 }
 
 interface ChoiceTilesProps<Value> {
   accessibilityLabel: string;
-  tiles: ChoiceTile<Value>[];
+  rows: ChoiceTile<Value>[][];
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** Mutually exclusive choices, each with a picture. */
 export function ChoiceTiles<Value>(props: ChoiceTilesProps<Value>): ReactNode {
+  function renderTile({ value, label, picture }: ChoiceTile<Value>): ReactNode {
+    const isSelected = value === props.value;
+    return (
+      <Touchable
+        key={label}
+        role="radio"
+        aria-checked={isSelected}
+        accessibilityLabel={label}
+        onPress={() => props.onChange(value)}
+        style={[styles.tile, isSelected && styles.selected]}
+      >
+        <View aria-hidden>{picture}</View>
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'accent' : 'textSecondary'}
+          align="center"
+        >
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
-    <View role="radiogroup" accessibilityLabel={props.accessibilityLabel} style={styles.tiles}>
-      {props.tiles.map(({ value, label, picture, isWide }) => {
-        const isSelected = value === props.value;
-        return (
-          <Touchable
-            key={label}
-            role="radio"
-            aria-checked={isSelected}
-            accessibilityLabel={label}
-            onPress={() => props.onChange(value)}
-            style={[styles.tile, isWide && styles.wide, isSelected && styles.selected]}
-          >
-            <View aria-hidden>{picture}</View>
-            <Text
-              variant="captionStrong"
-              color={isSelected ? 'accent' : 'textSecondary'}
-              align="center"
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" accessibilityLabel={props.accessibilityLabel} style={styles.rows}>
+      {props.rows.map((tiles, index) => (
+        <View key={index} style={styles.row}>
+          {tiles.map(renderTile)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  rows: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 72,
+    minWidth: '22%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
+    paddingHorizontal: 2,
     borderRadius: radii.button,
     borderWidth: 1.5,
     borderColor: 'transparent',
     backgroundColor: colors.raised,
   },
-  wide: { flexBasis: '45%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 });

@@ -9,6 +9,8 @@ import { formatNumber } from '../../table/text/formatMessage';
 import { parseNumber } from './parseNumber';
 
 const MAX_INPUT_LENGTH = 6;
+/** A field with a higher `max` is wider. */
+const MAX_NARROW_VALUE = 40;
 /** On iOS, only this keyboard has a minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -73,8 +75,6 @@ export function Stepper({ label, value, bounds, onChange }: StepperProps): React
   );
 }
 
-const MAX_NARROW_VALUE = 40;
-
 const styles = StyleSheet.create({
   stepper: {
     flexDirection: 'row',
@@ -90,6 +90,8 @@ const styles = StyleSheet.create({
     fontFamily: fonts.extraBold,
     fontSize: 19,
     textAlign: 'center',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   wideInput: { width: 76 },
   disabled: { opacity: 0.35 },

@@ -35,9 +35,9 @@ export function TableauCard({
 }: TableauCardProps): ReactNode {
   const { t } = useTranslation();
   const suit = getSuit(card);
+  const shape = { ...getCardSize(width), borderRadius: width * CARD_RADIUS_RATIO };
 
   if (!isInDeck) {
-    const shape = { ...getCardSize(width), borderRadius: width * CARD_RADIUS_RATIO };
     return (
       <View aria-hidden style={[styles.outline, shape]}>
         <View style={styles.outlineIndex}>
@@ -52,7 +52,7 @@ export function TableauCard({
     );
   }
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, shape]}>
       <PlayingCard card={card} width={width} deckStyle={deckStyle} />
       {badge !== undefined && (
         <View style={styles.badge}>
@@ -66,7 +66,8 @@ export function TableauCard({
 }
 
 const styles = StyleSheet.create({
-  card: { pointerEvents: 'none' },
+  // The shadow falls upward, onto the card that this one covers.
+  card: { boxShadow: '0 -1px 3px rgba(0, 0, 0, 0.35)', pointerEvents: 'none' },
   outline: {
     borderWidth: 1,
     borderStyle: 'dashed',
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: 10,
-    right: 3,
+    right: -3,
     minWidth: 24,
     alignItems: 'center',
     paddingHorizontal: 5,

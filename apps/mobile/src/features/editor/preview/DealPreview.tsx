@@ -20,8 +20,8 @@ import type { Editor } from '../useEditor';
 import { createSampleDeal } from './createSampleDeal';
 import { SampleTable } from './SampleTable';
 
-const PHONE_SIZES = { height: 128, cardWidth: 48 };
-const TABLET_SIZES = { height: 240, cardWidth: 68 };
+const PHONE_SIZES = { height: 140, cardWidth: 48 };
+const TABLET_SIZES = { height: 220, cardWidth: 68 };
 
 interface RedealButtonProps {
   game: Game;

@@ -24,6 +24,7 @@ const DEAL_DURATION_MS = 180;
 const MAX_FACE_UP_COUNT = 4;
 const ICON_SIZE = 14;
 // Fractions of the width of a card in the hand.
+const MIN_STEP_RATIO = 0.36;
 const MAX_STEP_RATIO = 0.62;
 const VISIBLE_HEIGHT_RATIO = 0.92;
 const TABLE_CARD_RATIO = 0.54;
@@ -36,17 +37,18 @@ interface SampleTableProps {
   cardWidth: number;
 }
 
-function SampleHand({ game, deal, cardWidth }: SampleTableProps): ReactNode {
+function SampleHand({ game, deal, cardWidth: maxCardWidth }: SampleTableProps): ReactNode {
   const [width, setWidth] = useState(0);
   const fade = useReducedMotion() ? FadeIn : FadeInUp;
   const gapCount = Math.max(1, deal.hand.length - 1);
+  const cardWidth = Math.min(maxCardWidth, width / (1 + gapCount * MIN_STEP_RATIO));
   const step = Math.min(cardWidth * MAX_STEP_RATIO, (width - cardWidth) / gapCount);
   const firstLeft = (width - cardWidth - step * (deal.hand.length - 1)) / 2;
 
   return (
     <View
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{ height: cardWidth * VISIBLE_HEIGHT_RATIO }}
+      style={{ height: maxCardWidth * VISIBLE_HEIGHT_RATIO }}
     >
       {width > 0 &&
         deal.hand.map((card, index) => (

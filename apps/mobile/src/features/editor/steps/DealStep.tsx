@@ -81,11 +81,13 @@ export function DealStep({ editor }: { editor: Editor }): ReactNode {
         {direction.isAvailable ? (
           <ChoiceTiles
             accessibilityLabel={directionTitle}
-            tiles={DIRECTIONS.map(({ value, Icon }) => ({
-              value,
-              label: t(`ruleDifferences.directions.${value}`),
-              picture: <Icon size={PICTURE_SIZE} color={colors.textSecondary} />,
-            }))}
+            rows={[
+              DIRECTIONS.map(({ value, Icon }) => ({
+                value,
+                label: t(`ruleDifferences.directions.${value}`),
+                picture: <Icon size={PICTURE_SIZE} color={colors.textSecondary} />,
+              })),
+            ]}
             value={editor.settings.direction}
             onChange={(value) => editor.setSetting('direction', value)}
           />

@@ -1,4 +1,4 @@
-import { createRange, HIDDEN_CARD, RANKS, repeatItem, SUITS, type Card } from '@card-table/engine';
+import { createRange, HIDDEN_CARD, repeatItem, SUITS, type Card } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,13 @@ import { CardTableau } from '../controls/CardTableau';
 import { Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
 import { Stepper } from '../controls/Stepper';
-import { listDeckFaces, toggleCard, toggleRank, toggleSuit } from '../deckSelection';
+import {
+  listDeckFaces,
+  sortRanksForDisplay,
+  toggleCard,
+  toggleRank,
+  toggleSuit,
+} from '../deckSelection';
 import type { Editor } from '../useEditor';
 
 const PICTURE_CARD_WIDTH = 26;
@@ -81,7 +87,7 @@ function CardsPanel({ editor }: { editor: Editor }): ReactNode {
       )}
       <CardTableau
         game={game}
-        ranks={RANKS.filter((rank) => offeredRanks.includes(rank)).reverse()}
+        ranks={sortRanksForDisplay(customRules, offeredRanks)}
         suits={suits.isAvailable ? SUITS : settings.suits}
         deckCards={listDeckFaces(settings)}
         role="checkbox"

@@ -1,4 +1,4 @@
-import type { DeckStyle, Rules } from '@card-table/engine';
+import { groupBy, type DeckStyle, type Rules } from '@card-table/engine';
 import Ban from 'lucide-react-native/icons/ban';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
@@ -6,13 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { colors, SuitSymbol } from '../../../ui';
 import { getTrumpLabel } from '../../game/describeDifferences';
-import { ChoiceTiles } from '../controls/ChoiceTiles';
+import { ChoiceTiles, type ChoiceTile } from '../controls/ChoiceTiles';
 import { UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
 import type { Editor } from '../useEditor';
 import { RankOrderPicker } from './RankOrderPicker';
 
 const PICTURE_SIZE = 28;
+
+function isSuit(trump: Rules['trump']): boolean {
+  return trump !== 'none' && trump !== 'variable';
+}
 
 function TrumpPicture({
   trump,
@@ -30,6 +34,11 @@ export function OrderStep({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation();
   const { rankOrder, trump } = editor.declarations;
   const { deckStyle } = editor.game.catalog;
+  const createTile = (value: Rules['trump']): ChoiceTile<Rules['trump']> => ({
+    value,
+    label: getTrumpLabel(t, value, deckStyle),
+    picture: <TrumpPicture trump={value} deckStyle={deckStyle} />,
+  });
 
   return (
     <>
@@ -44,12 +53,7 @@ export function OrderStep({ editor }: { editor: Editor }): ReactNode {
         {trump.isAvailable ? (
           <ChoiceTiles
             accessibilityLabel={t('editor.order.trump')}
-            tiles={trump.values.map((value) => ({
-              value,
-              label: getTrumpLabel(t, value, deckStyle),
-              picture: <TrumpPicture trump={value} deckStyle={deckStyle} />,
-              isWide: value === 'none' || value === 'variable',
-            }))}
+            rows={[...groupBy(trump.values, isSuit).values()].map((row) => row.map(createTile))}
             value={editor.settings.trump}
             onChange={(value) => editor.setSetting('trump', value)}
           />

@@ -1,4 +1,4 @@
-import { getFace, getRank, RANKS, type Card } from '@card-table/engine';
+import { getFace, getRank, type Card } from '@card-table/engine';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { createValueLookup, listValuedCards } from '../cardValueEdits';
 import { CardTableau } from '../controls/CardTableau';
 import { Hint } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
+import { sortRanksForDisplay } from '../deckSelection';
 import type { Editor } from '../useEditor';
 import { UnavailableStep } from './UnavailableStep';
 import { ValueSheet } from './ValueSheet';
@@ -43,7 +44,7 @@ export function ValuesStep({ editor }: { editor: Editor }): ReactNode {
       {declaration.unit === 'thirds' && <Hint>{t('customRules.thirdsHint')}</Hint>}
       <CardTableau
         game={game}
-        ranks={RANKS.filter((rank) => cards.some((card) => getRank(card) === rank)).reverse()}
+        ranks={sortRanksForDisplay(editor.content.rules, settings.ranks)}
         suits={settings.suits}
         deckCards={cards}
         role="button"
