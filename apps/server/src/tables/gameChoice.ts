@@ -19,13 +19,13 @@ export interface GameChoice
 
 /** Validates `request`. A custom game may be simulated, so call this outside any transaction. */
 export async function resolveGameChoice(
-  _components: Components,
+  { hostableGames }: Components,
   userId: string,
   request: CreateTableRequest,
 ): Promise<GameChoice> {
   const { customGameId, seatCount, turnTimeoutSeconds, houseRuleSetName: name } = request;
-  if (customGameId !== undefined) throw new ApiError('gameNotFound');
-  const customGame = await Promise.resolve<TableView['customGame']>(null);
+  const customGame =
+    customGameId === undefined ? null : await hostableGames.getHostableGame(userId, customGameId);
   const game = findGame(customGame?.rules.baseGameId ?? request.gameId);
   if (!game) throw new ApiError('gameNotFound');
 

@@ -1,11 +1,13 @@
 // How a player joins a locked table whose first match has started.
 import { MAX_WAITING_PLAYER_COUNT, type Player, type WaitingPlayer } from '@card-table/protocol';
+import { applySeatCosmetics } from '../cosmetics/equipped';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/ApiError';
 import { findMatchSeat, insertTakeover } from '../matches/matchSeatRepository';
 import { addRemovedPlayer, requireAdmission } from './admission';
 import { occupySeat, seatPlayer, seatWaitingPlayer } from './seating';
 import { requireSeat, requireStatus, type Table } from './table';
+import type { TableTransaction } from './TableStore';
 import { findWaitingPlayer } from './viewer';
 
 /** Seats a player who is new to the table, or else, with `canWait`, lists them as waiting. */
@@ -50,7 +52,7 @@ export async function answerTakeover(
   table: Table,
   userId: string,
   isApproved: boolean,
-  database: Database,
+  transaction: TableTransaction,
 ): Promise<void> {
   const waitingPlayer = findWaitingPlayer(table, userId);
   const request = waitingPlayer?.seatRequest;
@@ -63,8 +65,9 @@ export async function answerTakeover(
   if (!table.match?.nonces) throw new ApiError('matchNotInProgress', { status: table.status });
   const { seatIndex } = request;
   requireTakeover(table, waitingPlayer, seatIndex);
-  await insertTakeover(database, table.match.id, seatIndex, userId);
+  await insertTakeover(transaction.database, table.match.id, seatIndex, userId);
   seatWaitingPlayer(table, seatIndex, waitingPlayer);
+  await applySeatCosmetics([requireSeat(table, seatIndex)], transaction);
 
   for (const other of table.waitingPlayers) {
     const isForSameSeat = other.seatRequest?.seatIndex === seatIndex;

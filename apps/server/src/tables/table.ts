@@ -15,6 +15,7 @@ import {
   type TableStatus,
   type TableView,
 } from '@card-table/protocol';
+import { requireCustomRules } from '../customGames/requireCustomRules';
 import { ApiError } from '../http/ApiError';
 import type { SavedClock } from './gameNightTables';
 
@@ -140,5 +141,6 @@ export function requireRules(game: Game, houseRules: OptionSelection): Rules {
 }
 
 export function getTableRules(table: Pick<Table, 'gameId' | 'houseRules' | 'customGame'>): Rules {
+  if (table.customGame) return requireCustomRules(table.customGame.rules);
   return requireRules(getGame(table.gameId), table.houseRules);
 }

@@ -27,8 +27,8 @@ export function createVisitorRoutes(components: Components): Hono<HttpEnvironmen
   routes.post('/:id/waiting-players/:userId/answer', async (context) => {
     const userId = validateInput(uuidSchema, context.req.param('userId'));
     const { isApproved } = await readBody(context, schemas.takeoverAnswerSchema);
-    const updatedTable = await tables.updateAsHost(readCaller(context), (table, { database }) =>
-      answerTakeover(table, userId, isApproved, database),
+    const updatedTable = await tables.updateAsHost(readCaller(context), (table, transaction) =>
+      answerTakeover(table, userId, isApproved, transaction),
     );
     return context.json(toTableResponse(updatedTable));
   });
