@@ -9,11 +9,8 @@ import { Hono } from 'hono';
 import Joi from 'joi';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
-import { RateLimiter } from '../http/RateLimiter';
 import { readBody } from '../http/validation';
 import { EntitlementService } from './EntitlementService';
-
-const HOUR_SECONDS = 3_600;
 
 const verifyPurchaseSchema = Joi.object<VerifyPurchaseRequest>({
   store: Joi.valid(...STORES).required(),
@@ -25,10 +22,6 @@ const verifyPurchaseSchema = Joi.object<VerifyPurchaseRequest>({
 export function createEntitlementRoutes(components: Components): Hono<HttpEnvironment> {
   const routes = new Hono<HttpEnvironment>();
   const entitlements = new EntitlementService(components);
-  const receiptLimiter = new RateLimiter(
-    components.config.rateLimits.receiptsPerHour,
-    HOUR_SECONDS,
-  );
 
   routes.get('/entitlements', async (context) =>
     context.json(await entitlements.getEntitlements(context.var.userId)),
@@ -40,7 +33,7 @@ export function createEntitlementRoutes(components: Components): Hono<HttpEnviro
 
   routes.post('/entitlements/verify', async (context) => {
     const request = await readBody(context, verifyPurchaseSchema);
-    await receiptLimiter.consume(context.var.userId);
+    await components.rateLimiters.receipt.consume(context.var.userId);
     return context.json(await entitlements.verifyPurchase(context.var.userId, request));
   });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services';
-import { Button, radii, sizes, Skeleton, spacing, Text } from '../../ui';
+import { Button, spacing, Text, type ButtonProps } from '../../ui';
 import { LegalLinks } from './LegalLinks';
 import { StoreNotice } from './StoreNotice';
 import type { StorePrices } from './usePrices';
@@ -14,10 +14,11 @@ interface CheckoutProps {
   itemId: string;
   prices: StorePrices;
   purchase: PurchaseAction;
+  variant?: ButtonProps['variant'];
 }
 
 /** The buy button, with the outcome of the last attempt and the terms that the stores require. */
-export function Checkout({ itemId, prices, purchase }: CheckoutProps): ReactNode {
+export function Checkout({ itemId, prices, purchase, variant }: CheckoutProps): ReactNode {
   const { t } = useTranslation();
   const { store } = useServices().purchases;
   const { buy, isBuying, outcome } = purchase;
@@ -25,22 +26,20 @@ export function Checkout({ itemId, prices, purchase }: CheckoutProps): ReactNode
   const isPass = itemId === PASS_ITEM_ID;
 
   if (prices.status === 'loading') {
-    return (
-      <View accessible role="progressbar" aria-label={t('shop.offer.loading')}>
-        <Skeleton height={sizes.buttonHeight} borderRadius={radii.button} />
-      </View>
-    );
+    return <Button label={t('shop.offer.loading')} isDisabled isLoading onPress={prices.retry} />;
   }
 
   if (price === undefined) {
     return <Button label={t('shop.offer.unavailable')} isDisabled onPress={prices.retry} />;
   }
 
+  const buyLabel = t(isPass ? 'shop.pass.subscribe' : 'shop.offer.buy', { price });
   return (
     <View style={styles.checkout}>
       {outcome !== undefined && outcome !== 'purchased' && <StoreNotice kind={outcome} />}
       <Button
-        label={t(isPass ? 'shop.pass.subscribe' : 'shop.offer.buy', { price })}
+        label={outcome === 'unconfirmed' ? t('shop.offer.confirm') : buyLabel}
+        variant={variant}
         isLoading={isBuying}
         onPress={() => buy(itemId)}
       />

@@ -69,7 +69,6 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
   const playButton = (
     <Button
       label={t('shop.offer.play', { game: name })}
-      variant={isOwned ? 'primary' : 'secondary'}
       onPress={() => router.dismissTo(`/games/${game.id}`)}
     />
   );
@@ -83,7 +82,14 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
         <>
           {(isOwned || hasPass) && playButton}
           {!isOwned && <AvailabilityNotice prices={prices} />}
-          {!isOwned && <Checkout itemId={itemId} prices={prices} purchase={purchase} />}
+          {!isOwned && (
+            <Checkout
+              itemId={itemId}
+              prices={prices}
+              purchase={purchase}
+              variant={hasPass ? 'secondary' : 'primary'}
+            />
+          )}
         </>
       }
     />

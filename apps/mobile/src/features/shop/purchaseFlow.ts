@@ -88,21 +88,27 @@ export async function restorePurchases(context: PurchaseContext): Promise<string
   return [...itemIds];
 }
 
+async function getDeliveryOutcome(delivery: Promise<boolean>): Promise<PurchaseOutcome> {
+  try {
+    return (await delivery) ? 'purchased' : 'failed';
+  } catch (error) {
+    return getErrorCode(error) === 'purchasePending' ? 'pending' : 'unconfirmed';
+  }
+}
+
+/** Delivers an item that is already paid for. */
+export function confirmItem(context: PurchaseContext, itemId: string): Promise<PurchaseOutcome> {
+  return getDeliveryOutcome(restorePurchases(context).then((itemIds) => itemIds.includes(itemId)));
+}
+
 export async function purchaseItem(
   context: PurchaseContext,
   itemId: string,
 ): Promise<PurchaseOutcome> {
   const result = await context.purchases.purchase(getProductId(itemId)).catch(() => null);
   if (result === null) return 'failed';
-  if (result.status === 'pending' || result.status === 'cancelled') return result.status;
-  try {
-    // Subscribing again reuses Apple's transaction id, which another user may still hold.
-    const isDelivered =
-      result.status === 'purchased'
-        ? await deliverTransaction(context, result.transaction, true)
-        : (await restorePurchases(context)).includes(itemId);
-    return isDelivered ? 'purchased' : 'failed';
-  } catch (error) {
-    return getErrorCode(error) === 'purchasePending' ? 'pending' : 'unconfirmed';
-  }
+  if (result.status === 'alreadyOwned') return confirmItem(context, itemId);
+  if (result.status !== 'purchased') return result.status;
+  // Subscribing again reuses Apple's transaction id, which another user may still hold.
+  return getDeliveryOutcome(deliverTransaction(context, result.transaction, true));
 }

@@ -4,7 +4,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { getErrorCode, getErrorMessage } from '../../api';
 import { getGameText, i18n } from '../../i18n';
 import { showToast } from '../../ui';
-import { purchaseItem, restorePurchases, type PurchaseOutcome } from './purchaseFlow';
+import { confirmItem, purchaseItem, restorePurchases, type PurchaseOutcome } from './purchaseFlow';
 import { usePurchaseContext } from './usePurchaseContext';
 
 /** The store shows one sheet at a time, so purchases and Restore share a key. */
@@ -23,6 +23,7 @@ function showPurchaseToast(itemId: string): void {
 }
 
 export interface PurchaseAction {
+  /** After an `unconfirmed` outcome, retries that item instead, with no new payment. */
   buy: (itemId: string) => void;
   isBuying: boolean;
   /** Of the latest purchase. */
@@ -33,10 +34,11 @@ export interface PurchaseAction {
 export function usePurchase(onPurchased?: () => void): PurchaseAction {
   const context = usePurchaseContext();
   const isStoreBusy = useIsStoreBusy();
-  const { mutate, isPending, data } = useMutation({
+  const { mutate, isPending, data, variables } = useMutation({
     mutationKey: STORE_MUTATION_KEY,
-    mutationFn: (itemId: string) => purchaseItem(context, itemId),
-    onSuccess: (outcome, itemId) => {
+    mutationFn: ({ itemId, isPaid }: { itemId: string; isPaid: boolean }) =>
+      isPaid ? confirmItem(context, itemId) : purchaseItem(context, itemId),
+    onSuccess: (outcome, { itemId }) => {
       if (outcome === 'purchased') showPurchaseToast(itemId);
     },
   });
@@ -45,13 +47,15 @@ export function usePurchase(onPurchased?: () => void): PurchaseAction {
     if (outcome === 'purchased') onPurchased?.();
   }
 
-  return {
-    buy: (itemId) => {
-      if (!isStoreBusy) mutate(itemId, { onSuccess: handleOutcome });
-    },
-    isBuying: isPending,
-    outcome: data,
-  };
+  function buy(itemId: string): void {
+    if (isStoreBusy) return;
+    const request =
+      data === 'unconfirmed' ? { ...variables, isPaid: true } : { itemId, isPaid: false };
+    mutate(request, { onSuccess: handleOutcome });
+  }
+
+  const isConfirming = isPending && variables.isPaid;
+  return { buy, isBuying: isPending, outcome: isConfirming ? 'unconfirmed' : data };
 }
 
 function showRestoreToast(itemIds: string[]): void {
