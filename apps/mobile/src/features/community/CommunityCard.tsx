@@ -40,7 +40,7 @@ export const CommunityCard = memo(function CommunityCard({
   );
 
   return (
-    <View>
+    <View style={styles.container}>
       <Touchable
         accessibilityLabel={t('community.cardLabel', { ...getGameLabels(t, game) })}
         accessibilityHint={t(game.isOwn ? 'community.badges.own' : `shop.access.${accessLevel}`)}
@@ -59,6 +59,7 @@ export const CommunityCard = memo(function CommunityCard({
 });
 
 const styles = StyleSheet.create({
-  card: { ...surfaceStyle, padding: spacing.md },
+  container: { flexGrow: 1 },
+  card: { ...surfaceStyle, flexGrow: 1, padding: spacing.md },
   report: { position: 'absolute', top: 0, right: 0 },
 });

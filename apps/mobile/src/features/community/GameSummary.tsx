@@ -14,7 +14,7 @@ import { Fact } from '../catalog/GameFacts';
 import { formatSeatCounts } from '../catalog/seatCounts';
 import { describeDifferences } from '../game/describeDifferences';
 
-export const COVER_SIZE = { width: 96, height: 66 };
+export const COVER_SIZE = { width: 96, height: 68 };
 
 const AVATAR_SIZE = 24;
 const ANONYMOUS_ICON_SIZE = 14;
@@ -40,6 +40,7 @@ export function getGameLabels(t: TFunction, { name, author, rules }: CustomGame)
 function getTeaser(t: TFunction, { notes, rules }: CustomGame): string {
   if (notes !== '') return notes.replace(/\n+/g, ' ');
   return describeDifferences(t, rules)
+    .filter(({ value }) => value !== t('common.off'))
     .map(({ label, value }) => t('community.change', { label, value }))
     .join(' · ');
 }
@@ -83,6 +84,7 @@ export function GameSummary(props: GameSummaryProps): ReactNode {
           <Text variant="caption" color="textMuted">
             {t('myGames.basedOn', { base })}
           </Text>
+          <Fact icon={Users} label={t('catalog.playerRange', { range })} />
         </View>
       </View>
       {teaser !== '' && (
@@ -102,7 +104,6 @@ export function GameSummary(props: GameSummaryProps): ReactNode {
             {author}
           </Text>
         </View>
-        <Fact icon={Users} label={range} />
         {badges}
       </View>
     </View>
@@ -110,11 +111,11 @@ export function GameSummary(props: GameSummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 10 },
+  summary: { flexGrow: 1, justifyContent: 'space-between', gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cover: { width: COVER_SIZE.width, borderRadius: radii.control },
-  titles: { flex: 1 },
-  name: { fontSize: 18, lineHeight: 22, marginBottom: 2 },
+  titles: { flex: 1, gap: 2 },
+  name: { fontSize: 18, lineHeight: 22 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   author: {
     flexGrow: 1,

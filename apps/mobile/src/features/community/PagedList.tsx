@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   list: { flex: 1, marginTop: -CELL_PADDING, marginBottom: -spacing.lg },
   header: { padding: CELL_PADDING, gap: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

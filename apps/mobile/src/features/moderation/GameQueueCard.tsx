@@ -11,8 +11,8 @@ import { Badge, colors, Panel, sizes, spacing, Touchable } from '../../ui';
 import { Fact } from '../catalog/GameFacts';
 import { COVER_SIZE, GameSummary, getGameLabels } from '../community/GameSummary';
 import { formatAge } from '../invites/inviteText';
-import { GameDecisions } from './GameDecisions';
 import { ReportList } from './ReportList';
+import { useGameDecisions } from './useGameDecisions';
 
 /** The game's page lists more. */
 const CARD_REPORT_COUNT = 3;
@@ -51,6 +51,16 @@ export function GameReports({
   return <ReportList reports={reports} reportCount={entry.reportCount} now={now} />;
 }
 
+function CardDecisions({ entry }: Pick<EntryProps, 'entry'>): ReactNode {
+  const { buttons, prompt } = useGameDecisions(entry, { size: 'small' });
+  return (
+    <>
+      {buttons}
+      {prompt}
+    </>
+  );
+}
+
 /** A submitted game is decided on its page only, where its whole text and its rules show. */
 export function GameQueueCard({ entry, now }: EntryProps): ReactNode {
   const { t } = useTranslation();
@@ -72,12 +82,12 @@ export function GameQueueCard({ entry, now }: EntryProps): ReactNode {
       </Touchable>
       <GameReports entry={entry} now={now} maxCount={CARD_REPORT_COUNT} />
       {/* The list recycles this card, and the key keeps a prompt from passing to another game. */}
-      {entry.status !== 'pending' && <GameDecisions key={game.id} entry={entry} size="small" />}
+      {entry.status !== 'pending' && <CardDecisions key={game.id} entry={entry} />}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, gap: spacing.md },
+  card: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
   chevron: { position: 'absolute', right: 0, height: COVER_SIZE.height, justifyContent: 'center' },
 });

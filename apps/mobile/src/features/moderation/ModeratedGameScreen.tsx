@@ -25,22 +25,22 @@ import { useStartTestMatch } from '../editor/useTestMatch';
 import { GameLoadError, GamePageSkeleton, GameUnavailable } from '../game/GamePageStates';
 import { IconLine } from '../game/IconLine';
 import { RuleDifferences } from '../game/RuleDifferences';
-import { GameDecisions } from './GameDecisions';
 import { GameReports, StatusBadges } from './GameQueueCard';
 import { useModeratedGame } from './moderationQueries';
 import { ModeratorGate } from './ModeratorGate';
+import { useGameDecisions } from './useGameDecisions';
 
 function AuthorText({ notes, tips }: CustomGame): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       {notes !== '' && (
-        <Panel title={t('gamePage.custom.notes')}>
+        <Panel title={t('moderation.game.notes')}>
           <Text>{notes}</Text>
         </Panel>
       )}
       {tips.length > 0 && (
-        <Panel title={t('gamePage.custom.tips')}>
+        <Panel title={t('moderation.game.tips')}>
           {tips.map((tip, index) => (
             <IconLine key={index} icon={Lightbulb} iconColor="accent" text={tip} />
           ))}
@@ -59,44 +59,49 @@ interface GameReviewProps {
 function GameReview({ entry, now, onDecided }: GameReviewProps): ReactNode {
   const { t } = useTranslation();
   const startTestMatch = useStartTestMatch();
+  const { buttons, prompt } = useGameDecisions(entry, { onDecided });
   const { game, reportCount } = entry;
   const base = getGameText(game.rules.baseGameId).name;
   const subtitle = t('moderation.game.subtitle', { version: game.version });
 
   return (
-    <SplitScreen
-      header={<ScreenHeader title={t('moderation.game.title')} subtitle={subtitle} />}
-      first={
-        <>
-          <Panel>
-            <GameSummary
-              game={game}
-              hasTeaser={false}
-              badges={<StatusBadges entry={entry} now={now} />}
-            />
-          </Panel>
-          {reportCount > 0 && (
-            <Panel title={t('moderation.reportCount', { count: reportCount })}>
-              <GameReports entry={entry} now={now} />
+    <>
+      <SplitScreen
+        header={<ScreenHeader title={t('moderation.game.title')} subtitle={subtitle} />}
+        first={
+          <>
+            <Panel>
+              <GameSummary
+                game={game}
+                hasTeaser={false}
+                badges={<StatusBadges entry={entry} now={now} />}
+              />
+              <Button
+                label={t('moderation.game.testPlay')}
+                icon={Bot}
+                variant="secondary"
+                size="small"
+                style={styles.testPlay}
+                onPress={() => startTestMatch(game)}
+              />
             </Panel>
-          )}
-          <AuthorText {...game} />
-        </>
-      }
-      second={
-        <Panel title={t('editor.preview.changesTitle', { base })}>
-          <RuleDifferences customRules={game.rules} />
-          <Button
-            label={t('moderation.game.testPlay')}
-            icon={Bot}
-            variant="secondary"
-            style={styles.testPlay}
-            onPress={() => startTestMatch(game)}
-          />
-        </Panel>
-      }
-      footer={<GameDecisions entry={entry} onDecided={onDecided} />}
-    />
+            {reportCount > 0 && (
+              <Panel title={t('moderation.reportCount', { count: reportCount })}>
+                <GameReports entry={entry} now={now} />
+              </Panel>
+            )}
+            <AuthorText {...game} />
+          </>
+        }
+        second={
+          <Panel title={t('editor.preview.changesTitle', { base })}>
+            <RuleDifferences customRules={game.rules} />
+          </Panel>
+        }
+        footer={buttons}
+      />
+      {prompt}
+    </>
   );
 }
 
@@ -141,4 +146,4 @@ export function ModeratedGameScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ testPlay: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ testPlay: { marginTop: spacing.xs } });

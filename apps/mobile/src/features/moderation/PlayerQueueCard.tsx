@@ -80,4 +80,4 @@ export function PlayerQueueCard({ entry, now }: { entry: ReportedPlayer; now: nu
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md, gap: spacing.md } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, padding: spacing.md, gap: spacing.md } });

@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api';
 import { Button, Chip, ConfirmDialog, Sheet, spacing, Text, TextField } from '../../ui';
 
+const REASON_LINE_COUNT = 3;
+
 interface RejectSheetProps {
   name: string;
   isPending: boolean;
@@ -74,7 +76,7 @@ export function RejectSheet({
       <TextField
         label={t('moderation.reject.field')}
         value={reason}
-        multiline
+        lineCount={REASON_LINE_COUNT}
         maxLength={REJECT_REASON_MAX_LENGTH}
         onChangeText={setReason}
       />

@@ -12,7 +12,7 @@ export const community = {
   loadMoreFailed: 'Could not load more.',
   empty: {
     title: 'Be the first',
-    message: 'No one has published a game yet. Yours could open the shelf.',
+    message: 'No one has published a game yet. Make one and share it here.',
     action: 'Make a game',
   },
   noResults: {

@@ -43,7 +43,9 @@ export const moderation = {
   ownReports: 'These reports are about you, so another moderator decides.',
   game: {
     title: 'Review',
-    subtitle: 'Version {{version}}',
+    subtitle: 'Version {{version, number}}',
+    notes: 'The author’s notes',
+    tips: 'The author’s tips',
     testPlay: 'Test play',
     goneTitle: 'No longer in the queue',
     goneMessage: 'The author changed this game, or another moderator got here first.',

@@ -14,13 +14,21 @@ function listDecisions({ status, reportCount }: ModeratedGame): GameDecision[] {
   return status === 'hidden' ? ['restore'] : ['hide'];
 }
 
-interface GameDecisionsProps extends Pick<ButtonProps, 'size'> {
-  entry: ModeratedGame;
+interface DecisionOptions extends Pick<ButtonProps, 'size'> {
   onDecided?: () => void;
 }
 
+interface DecisionControls {
+  buttons: ReactNode;
+  /** Apart from the buttons, since a rotation can remount those, and would discard a reason. */
+  prompt: ReactNode;
+}
+
 /** The decisions that are open for a game, with the reason or the confirmation that they take. */
-export function GameDecisions({ entry, size, onDecided }: GameDecisionsProps): ReactNode {
+export function useGameDecisions(
+  entry: ModeratedGame,
+  { size, onDecided }: DecisionOptions,
+): DecisionControls {
   const { t } = useTranslation();
   const { id, version, name } = entry.game;
   const [openPrompt, setOpenPrompt] = useState<'reject' | 'hide' | null>(null);
@@ -49,23 +57,22 @@ export function GameDecisions({ entry, size, onDecided }: GameDecisionsProps): R
     else sendDecision(decision);
   }
 
-  if (entry.isOwn) {
-    return (
-      <Text variant="caption" color="textMuted" align="center">
-        {t('moderation.ownGame')}
-      </Text>
-    );
-  }
+  const buttons = entry.isOwn ? (
+    <Text variant="caption" color="textMuted" align="center">
+      {t('moderation.ownGame')}
+    </Text>
+  ) : (
+    <DecisionButtons
+      decisions={listDecisions(entry)}
+      name={name}
+      size={size}
+      pendingDecision={isPending ? sentDecision : null}
+      onPress={startDecision}
+    />
+  );
 
-  return (
+  const prompt = (
     <>
-      <DecisionButtons
-        decisions={listDecisions(entry)}
-        name={name}
-        size={size}
-        pendingDecision={isPending ? sentDecision : null}
-        onPress={startDecision}
-      />
       {openPrompt === 'reject' && (
         <RejectSheet
           name={name}
@@ -88,4 +95,6 @@ export function GameDecisions({ entry, size, onDecided }: GameDecisionsProps): R
       )}
     </>
   );
+
+  return { buttons, prompt };
 }
