@@ -6,7 +6,7 @@ import {
   playWar,
   pressButton,
 } from './harness/onlineSteps';
-import { playHearts } from './harness/playHearts';
+import { playByTapping } from './harness/playByTapping';
 
 // A cold web export takes minutes.
 const STARTUP_TIMEOUT_MS = 600_000;
@@ -59,7 +59,7 @@ test('two clients play Hearts to the same score sheet, and both verify the shuff
   await pressButton(host, 'Add bots');
   await pressButton(host, 'Start game');
 
-  await Promise.all([playHearts(host), playHearts(guest)]);
+  await Promise.all([playByTapping(host), playByTapping(guest)]);
 
   // Each sheet starts with its viewer's seat.
   const [hostTotal, ...otherTotals] = await readTotals(host);

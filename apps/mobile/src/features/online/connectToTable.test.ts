@@ -149,3 +149,21 @@ test('does not fetch the state after the player was removed', async () => {
 
   expect(getState).toHaveBeenCalledTimes(1);
 });
+
+test('a display that awaits approval subscribes again at each heartbeat', () => {
+  const { deliver, socket } = connect();
+  deliver({ type: 'subscribe-error', tableId, error: { code: 'approvalPending' } });
+  socket.send.mockClear();
+
+  deliver({ type: 'pong', position: null });
+
+  expect(socket.send.mock.calls).toEqual([[{ type: 'subscribe', tableId }]]);
+});
+
+test('fetches the timer again when the table is paused', async () => {
+  const { deliver, getState } = await connectAtSeq3();
+
+  deliver({ type: 'seat-update', table: { ...table, version: 6, pausedBySeatIndex: 0 } });
+
+  expect(getState).toHaveBeenCalledTimes(2);
+});

@@ -18,8 +18,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     alter table seats add is_vacated boolean not null default false;
 
     alter table matches add paused_ms double precision not null default 0;
-    create index if not exists matches_table on matches (table_id);
-    create index if not exists match_results_match on match_results (match_id);
+    create index matches_table on matches (table_id);
+    create index match_results_match on match_results (match_id);
 
     -- Only quick match creates a table and its first match in one transaction.
     update tables set is_quick_match = true
