@@ -38,7 +38,7 @@ function keepsPositions(tableMeld: TableMeld, run: Meld, replacedCard?: Card): b
 }
 
 /** A cheap necessary condition, which spares most cards the search. */
-function isRelatedCard(tableMeld: TableMeld, card: Card): boolean {
+export function isRelatedCard(tableMeld: TableMeld, card: Card): boolean {
   if (isJoker(card)) return true;
   return tableMeld.every(
     (other) =>
@@ -81,13 +81,17 @@ function findLayOff(
   tableMelds: readonly TableMeld[],
   cards: readonly Card[],
 ): (LayOff & { meld: Meld }) | undefined {
-  const layOffs = cards.flatMap((card) =>
-    tableMelds.flatMap((tableMeld, meldIndex) =>
-      listAdditions(runRanks, tableMeld, card).map((meld) => ({ meldIndex, card, meld })),
-    ),
-  );
-  // A card on a run can make room for the next one; a card on a set never does.
-  return layOffs.find(({ meld }) => meld.kind === 'run') ?? layOffs[0];
+  let setLayOff: (LayOff & { meld: Meld }) | undefined;
+  for (const card of cards) {
+    for (const [meldIndex, tableMeld] of tableMelds.entries()) {
+      for (const meld of listAdditions(runRanks, tableMeld, card)) {
+        // A card on a run can make room for the next one; a card on a set never does.
+        if (meld.kind === 'run') return { meldIndex, card, meld };
+        setLayOff ??= { meldIndex, card, meld };
+      }
+    }
+  }
+  return setLayOff;
 }
 
 /** Lists lay-offs of as many of `cards` as possible, in an order in which they can be played. */

@@ -8,7 +8,7 @@ import { listMelds, type RunRanks } from './melds';
 export type { Arrangement };
 
 /** More than any hand of the classic Gin Rummy has. Only jokers make this many. */
-const MAX_LISTED_ARRANGEMENT_COUNT = 1000;
+const MAX_LISTED_ARRANGEMENT_COUNT = 500;
 
 function sortByMeldCount(arrangements: readonly Arrangement[]): Arrangement[] {
   return sortBy(arrangements, ({ melds }) => melds.length);

@@ -54,7 +54,7 @@ function listValueSentences(t: TFunction, game: Game, rules: Rules): string[] {
   const cards = listAllCards(rules).filter((card) => isSuitedRank(getRank(card)) || isJoker(card));
   const cardKeys = cards.map((card) => findValueKey(rules, card));
   const entries = Object.entries(rules.cardValues).filter(([key]) => cardKeys.includes(key));
-  const values = sortBy(entries, ([, value = 0]) => -value).map(([key, value]) =>
+  const values = sortBy(entries, ([, value = 0]) => -value).map(([key, value = 0]) =>
     t('customRules.page.value', { name: getGroupName(t, key, game.catalog.deckStyle), value }),
   );
   const hasOverlap = cards.some((card) => {
@@ -106,7 +106,7 @@ export function listCardSentences(t: TFunction, game: Game, rules: Rules): strin
 function describeDeck(t: TFunction, game: Game, rules: Rules, seatCount: number): string {
   const { copyCount, jokerCount } = { ...rules.deck, ...rules.seatCountOverrides[seatCount]?.deck };
   const cards = getDeck(rules, seatCount);
-  let deck = t('customRules.page.deck', { count: copyCount, deckSize: cards.length });
+  let deck: string = t('customRules.page.deck', { count: copyCount, deckSize: cards.length });
   if (jokerCount > 0) deck = t('customRules.page.deckWithJokers', { deck, count: jokerCount });
   const missingCards = listSpareCards(rules, seatCount);
   if (missingCards.length === 0) return deck;

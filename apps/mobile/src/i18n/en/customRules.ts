@@ -5,37 +5,39 @@ const errors = {
   invalidOption: 'One of these house rules does not exist in the base game.',
   invalidValue: 'This game does not offer that choice.',
   settingUnavailable: 'This setting does not apply to the base game.',
-  outOfRange: 'Choose a number from {{min}} to {{max}}.',
+  outOfRange: 'Choose a number from {{min, number}} to {{max, number}}.',
   tooFewRanks: 'Keep at least {{count}} ranks.',
   tooFewSuits: 'Keep at least {{count}} suits.',
   tooFewSuits_one: 'Keep at least one suit.',
-  deckTooLarge: 'This deck has {{deckSize}} cards; the most is {{max}}.',
+  deckTooLarge: 'This deck has {{deckSize, number}} cards; the most is {{max, number}}.',
   deckTooSmall:
-    '{{seatCount}} players × {{count}} cards needs {{requiredCardCount}}; this deck has {{deckSize}}',
+    '{{seatCount, number}} players × {{count}} cards needs {{requiredCardCount, number}}; this deck has {{deckSize, number}}',
   deckTooSmall_one:
-    '{{seatCount}} players × 1 card needs {{requiredCardCount}}; this deck has {{deckSize}}',
+    '{{seatCount, number}} players × 1 card needs {{requiredCardCount, number}}; this deck has {{deckSize, number}}',
   deckTooSmallWithTableCards:
-    '{{seatCount}} players × {{count}} cards, plus {{extraCardCount}} for the table, needs {{requiredCardCount}}; this deck has {{deckSize}}',
+    '{{seatCount, number}} players × {{count}} cards, plus {{extraCardCount, number}} for the table, needs {{requiredCardCount, number}}; this deck has {{deckSize, number}}',
   deckTooSmallWithTableCards_one:
-    '{{seatCount}} players × 1 card, plus {{extraCardCount}} for the table, needs {{requiredCardCount}}; this deck has {{deckSize}}',
-  handTooLarge: '{{seatCount}} players would hold {{handSize}} cards each; the most is {{max}}.',
+    '{{seatCount, number}} players × 1 card, plus {{extraCardCount, number}} for the table, needs {{requiredCardCount, number}}; this deck has {{deckSize, number}}',
+  handTooLarge:
+    '{{seatCount, number}} players would hold {{handSize, number}} cards each; the most is {{max, number}}.',
   kittyTooLarge:
-    '{{seatCount}} players would leave {{kittySize}} cards in the chien; the most is {{max}}. Deal more cards, or change the players.',
+    '{{seatCount, number}} players would leave {{kittySize, number}} cards in the chien; the most is {{max, number}}. Deal more cards, or change the players.',
   cribTooLarge:
-    '{{seatCount}} players would put {{cribSize}} cards in the crib; the most is {{max}}.',
-  kingsRequired: 'With {{seatCount}} players the taker calls a king, so every suit needs its king.',
+    '{{seatCount, number}} players would put {{cribSize, number}} cards in the crib; the most is {{max, number}}.',
+  kingsRequired:
+    'With {{seatCount, number}} players the taker calls a king, so every suit needs its king.',
   noCompleteSet: 'No rank has {{count}} cards in this deck, so nobody could fill a hand.',
   openingUnreachable:
-    'With {{seatCount}} players a hand is worth {{max}} at most, and opening takes {{openingMinimum}}.',
+    'With {{seatCount, number}} players a hand is worth {{max, number}} at most, and opening takes {{openingMinimum, number}}.',
   targetRequired: 'The board needs a finish line: choose a target score.',
   trumpNotInDeck: 'The trump suit is not in this deck.',
   noCardPoints: 'These cards are worth too little for anyone to score.',
-  minAboveMax: 'The minimum of {{min}} players is above the maximum of {{max}}.',
+  minAboveMax: 'The minimum of {{min, number}} players is above the maximum of {{max, number}}.',
   noWinCondition: 'Choose at least one way to win.',
   targetUnreachable:
-    'With {{seatCount}} players, reaching {{targetScore}} would take too many rounds. Choose {{max}} or less.',
+    'With {{seatCount, number}} players, reaching {{targetScore, number}} would take too many rounds. Choose {{max, number}} or less.',
   stalls:
-    'Bots could not finish a match with {{seatCount}} players. Try a shorter match or a fuller deck.',
+    'Bots could not finish a match with {{seatCount, number}} players. Try a shorter match or a fuller deck.',
 } as const satisfies Record<CustomRulesErrorCode, string> & Record<string, string>;
 
 const reasons = {
@@ -80,7 +82,7 @@ const page = {
   firstToEmptyHand: 'The first player to get rid of every card wins the round and scores 1.',
   lives_one: 'Everyone has one life.',
   lives_other: 'Everyone starts with {{count}} lives.',
-  target: 'The match ends when a score reaches {{targetScore}} and one side is ahead.',
+  target: 'The match ends when a score reaches {{targetScore, number}} and one side is ahead.',
   rounds_one: 'The match is one round.',
   rounds_other: 'The match is {{count}} rounds.',
   maxRounds_one: 'It ends after one round at the latest.',
@@ -93,7 +95,7 @@ const page = {
   ranks: 'The ranks are {{ranks}}.',
   removed: 'Left out: {{cards}}.',
   values: 'Values: {{values}}.',
-  value: '{{name}} {{value}}',
+  value: '{{name}} {{value, number}}',
   valuePrecedence: 'A single card’s value comes before its rank’s, and a rank’s before its suit’s.',
   otherValues: 'Other cards are worth nothing.',
   fixedTrump: 'The trump suit is always {{suit}}.',
@@ -102,8 +104,8 @@ const page = {
   hands_one: '{{seatCounts}} players: one card each, from {{deck}}.',
   hands_other: '{{seatCounts}} players: {{count}} cards each, from {{deck}}.',
   wholeDeck: '{{seatCounts}} players: everything is dealt, from {{deck}}.',
-  deck_one: 'one deck of {{deckSize}} cards',
-  deck_other: '{{count}} decks, {{deckSize}} cards in all',
+  deck_one: 'one deck of {{deckSize, number}} cards',
+  deck_other: '{{count}} decks, {{deckSize, number}} cards in all',
   deckWithJokers_one: '{{deck}}, one of them a joker',
   deckWithJokers_other: '{{deck}}, {{count}} of them jokers',
   deckWithout: '{{deck}} (left out: {{cards}})',
@@ -112,11 +114,11 @@ const page = {
 } as const;
 
 const matchLengths = {
-  target: 'To {{targetScore}}',
+  target: 'To {{targetScore, number}}',
   rounds_one: 'One round',
   rounds_other: '{{count}} rounds',
-  targetOrRounds_one: 'To {{targetScore}}, or one round',
-  targetOrRounds_other: 'To {{targetScore}}, or {{count}} rounds',
+  targetOrRounds_one: 'To {{targetScore, number}}, or one round',
+  targetOrRounds_other: 'To {{targetScore, number}}, or {{count}} rounds',
   mostTricks: 'Most tricks',
   firstToEmptyHand: 'First out',
   cards_one: '{{count}} card',

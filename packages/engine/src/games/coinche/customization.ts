@@ -10,6 +10,11 @@ import type { Rules } from '../../rules/rules';
 import { getCapotValue, listPointBidValues } from './bids';
 import type { CoincheOptions } from './rules';
 
+function completeRules(rules: Rules<CoincheOptions>): Rules<CoincheOptions> {
+  const noTrumpAndAllTrump = rules.options.noTrumpAndAllTrump && rules.trump !== 'none';
+  return { ...rules, options: { ...rules.options, noTrumpAndAllTrump } };
+}
+
 function getThresholds(rules: Rules<CoincheOptions>, seatCount: number): Record<string, number> {
   const table = { rules, seatCount };
   const values = listPointBidValues(table);
@@ -30,5 +35,6 @@ export const customization: Customization<CoincheOptions> = {
     mostTricks: refuse('wonByContract'),
   },
   estimateRoundScore: (rules, seatCount) => getCapotValue({ rules, seatCount }) / 2,
+  completeRules,
   getThresholds,
 };

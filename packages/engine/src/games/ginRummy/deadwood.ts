@@ -1,6 +1,6 @@
 import type { Card } from '../../cards/card';
-import { excludeItems, findMinBy } from '../../collections/arrays';
-import { excludeLayOffs } from '../../mechanics/layOffs';
+import { excludeItems, findMinBy, getItem, groupBy } from '../../collections/arrays';
+import { excludeLayOffs, isRelatedCard } from '../../mechanics/layOffs';
 import {
   findBestArrangement,
   getMinDeadwood,
@@ -32,10 +32,15 @@ export function getNetDeadwood(round: GinData, deadwood: readonly Card[]): numbe
 /** Returns the best arrangement of a defender's `hand`, which may break a meld to lay cards off. */
 export function findBestDefence(round: GinData, hand: readonly Card[]): Arrangement {
   const { rules } = round;
-  // The list is cut short for a hand with many jokers, and may then lack the best melds.
-  const arrangements = [
-    ...listArrangements(rules.rankOrder, hand),
-    findBestArrangement(rules, hand),
-  ];
-  return findMinBy(arrangements, ({ deadwood }) => getNetDeadwood(round, deadwood));
+  const targets = listLayOffTargets(round);
+  const isUnrelated = (card: Card): boolean => !targets.some((meld) => isRelatedCard(meld, card));
+  const plainBest = findBestArrangement(rules, hand);
+  const maxValue = getNetDeadwood(round, plainBest.deadwood);
+  // Planning lay-offs is slow, so it runs once for each deadwood that could match `plainBest`.
+  const contenders = listArrangements(rules.rankOrder, hand).filter(
+    ({ deadwood }) => sumCardValues(rules, deadwood.filter(isUnrelated)) <= maxValue,
+  );
+  const groups = [...groupBy(contenders, ({ deadwood }) => deadwood.join()).values()];
+  const shortlist = groups.map((group) => getItem(group, 0));
+  return findMinBy([...shortlist, plainBest], ({ deadwood }) => getNetDeadwood(round, deadwood));
 }

@@ -81,7 +81,12 @@ export function getRuleSettings(custom: CustomRules): RuleSettings {
   const base = readRuleSettings(game, baseRules);
   // The base's target is in points, which a replaced scoring does not award.
   const targetScore = isScoringReplaced(custom) ? null : base.targetScore;
-  const merged = { ...base, targetScore, ...custom.overrides };
+  const { minSeatCount, maxSeatCount } = { ...base, ...custom.overrides };
+  const seatCount = baseRules.seatCounts.find(
+    (count) => count >= minSeatCount && count <= maxSeatCount,
+  );
+  const dealSize = getDealSize(baseRules, seatCount ?? base.maxSeatCount);
+  const merged = { ...base, targetScore, dealSize, ...custom.overrides };
   const hasCardValues = getSettingDeclarations(custom).cardValues.isAvailable;
   const order = custom.overrides.rankOrder ?? baseRules.rankOrder;
   return {

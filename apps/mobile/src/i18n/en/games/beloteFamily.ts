@@ -17,8 +17,7 @@ export const BELOTE_CARD_RULES: GameText['rules'] = [
 ];
 
 export const BELOTE_PLAY_PARAGRAPHS: RuleParagraphs = {
-  trumps:
-    'In the trump suit, the jack and then the nine rank above the other cards, and are worth 18 and 14 more than in a plain suit.',
+  trumps: 'In the trump suit, the jack and then the nine rank above the other cards.',
   tricks:
     'Follow suit if you can. When trumps are led, beat the highest one if you can, even your partner’s. If you can’t follow, you must win the trick with a trump if you can, unless your partner is already winning it.',
   'mustUndertrump=true':
@@ -27,7 +26,7 @@ export const BELOTE_PLAY_PARAGRAPHS: RuleParagraphs = {
 
 export const BELOTE_SCORING_PARAGRAPHS: RuleParagraphs = {
   cards:
-    'You score the cards in your tricks. The last trick adds 10, or 100 if your side won every trick. The king and queen of trumps in one hand are a belote, worth 20, which the other side can never take.',
+    'You score the cards in your tricks. In trumps, a jack is worth 18 more and a nine 14 more. The last trick adds 10, or 100 if your side won every trick. The king and queen of trumps in one hand are a belote, worth 20, which the other side can never take.',
 };
 
 export const UNDERTRUMP_OPTION: OptionText = {

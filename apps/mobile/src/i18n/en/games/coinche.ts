@@ -51,8 +51,9 @@ export const coinche: GameText = {
       'scoringMethod=bidOnly': 'The side that wins the round scores the bid, and nothing else.',
       'scoringMethod=cardsOnly':
         'If they do, each side keeps its points. If not, the defenders score all the tricks.',
-      noTrump:
-        'With no trump, an ace is worth 8 more. With all trump, jacks and nines rise in every suit, and the other scoring cards fall.',
+      'trump=none': 'With no trump, an ace is worth 8 more.',
+      'noTrumpAndAllTrump=true':
+        'You may also bid no trump, where an ace is worth 8 more, or all trump, where jacks and nines rise in every suit and the other scoring cards fall.',
     },
   },
   appHandles: [
