@@ -6,7 +6,8 @@ import { simulateMatch } from '../../packages/engine/test/simulateMatch';
 import { getPercentile } from './statistics';
 
 export interface SpeedSetup {
-  createConfig: (seedNumber: number) => MatchConfig;
+  /** Each match replaces its seed. */
+  config: MatchConfig;
   decisionCount: number;
   seed: number;
   getTimeMs: () => number;
@@ -33,7 +34,11 @@ function sampleViews(setup: SpeedSetup, random: Random): { game: Game; view: Sea
   const positions: { game: Game; view: SeatView }[] = [];
   let stepCount = 0;
   while (stepCount < setup.decisionCount * POSITIONS_PER_DECISION) {
-    const config = setup.createConfig(random.nextIndex(UINT32_RANGE));
+    const seed = random
+      .nextIndex(UINT32_RANGE)
+      .toString(16)
+      .padStart(setup.config.seed.length, '0');
+    const config = { ...setup.config, seed };
     const game = getGame(config.gameId);
     for (const { previous, seatIndex } of simulateMatch(config)) {
       if (previous.phase !== 'playing') continue;
