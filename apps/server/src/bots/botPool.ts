@@ -23,9 +23,13 @@ export interface BotPool {
 }
 
 /** `workerPath` names a file that Node can load and that has the exports of botWorker.ts. */
-export function createBotPool(workerPath: string, playoutBudgetScale: number): BotPool {
+export function createBotPool(
+  workerPath: string,
+  playoutBudgetScale: number,
+  coreCount = availableParallelism(),
+): BotPool {
   // One core stays free for the event loop.
-  const maxThreads = Math.max(1, availableParallelism() - 1);
+  const maxThreads = Math.max(1, coreCount - 1);
   const pool = new Piscina<WorkerTask, Move>({
     filename: workerPath,
     name: 'searchMove',

@@ -4,6 +4,7 @@ import { PASS_MOVE } from '../../round/move';
 import { createSeatView } from '../../round/seatView';
 import { euchre } from '.';
 import { chooseEasyMove } from './bots';
+import { createBidLikelihood } from './inference';
 import { createAloneBid } from './legalMoves';
 
 /** Seat 3 deals and turns up the queen of hearts. */
@@ -34,4 +35,31 @@ test('Easy discards a singleton so that it can trump the suit', () => {
   const state = { contract: { makerIndex: 3, trump: 'H', isAlone: false }, isDiscarding: true };
 
   expect(chooseFor(3, 'JD AS KC 9D 10D', state).cards).toEqual(['KC']);
+});
+
+describe('Hard infers that', () => {
+  /** Returns the likelihood that seat 0 holds `hand`, as seat 1 sees the bidding. */
+  function rateFirstHand(hand, state) {
+    const round = createTestRound(euchre, {
+      hands: [hand, '', '', ''],
+      zones: { stock: 'QH' },
+      state,
+    });
+    turnUpcard(round);
+    return createBidLikelihood(createSeatView(round, 1))(round);
+  }
+
+  test('a seat that passed has no strong trumps', () => {
+    expect(rateFirstHand('JH JD AH KH AS', { passCount: 1 })).toBeLessThan(0.01);
+  });
+
+  test('a seat that ordered the upcard up has some trumps', () => {
+    const state = { contract: { makerIndex: 0, trump: 'H', isAlone: false }, isDiscarding: true };
+
+    expect(rateFirstHand('9S 10S 9C 10C 9D', state)).toBeLessThan(0.01);
+  });
+
+  test('a weak hand explains a pass', () => {
+    expect(rateFirstHand('9S 10S 9C 10C 9D', { passCount: 1 })).toBeGreaterThan(0.99);
+  });
 });

@@ -1,3 +1,4 @@
+import { listBotCards } from '../../../test/createPosition';
 import { createTestRound, playTestCards } from '../../../test/createTestRound';
 import { createSeatView } from '../../round/seatView';
 import { hearts } from '.';
@@ -27,4 +28,18 @@ test('Easy discards the queen of spades when void', () => {
 
 test('Easy does not win a trick with the queen of spades when another card would do', () => {
   expect(chooseAfterCards(['2S', '3S', '4S', 'QS 9S'], '2S 3S 4S')).toEqual(['9S']);
+});
+
+describe('Hard passes', () => {
+  const listPassedCards = (hand) => listBotCards(hearts, 'hard', { hand });
+
+  test('a bare queen of spades', () => {
+    expect(listPassedCards('QS 2H 5H 9H KH 3D 7D JD AD 4C 8C 10C AC')).toContain('QS');
+  });
+
+  test('high hearts that have no low one beside them', () => {
+    const cards = listPassedCards('2S 5S 8S 9S QH KH 2D 4D 7D 3C 5C 6C 9C');
+
+    expect(cards).toEqual(expect.arrayContaining(['QH', 'KH']));
+  });
 });

@@ -24,6 +24,16 @@ describe('Easy', () => {
     expect(chooseEasyMove(createSeatView(round, 0)).choice).toBe(expectedContract);
   });
 
+  test.each([
+    ['passes as the first seat', [null, null, null, null], undefined],
+    ['takes a petite after three passes', [null, 'pass', 'pass', 'pass'], 'petite'],
+  ])('with a marginal hand, %s', (_title, bids, expectedContract) => {
+    const hand = 'EX T9 T6 T5 T4 T3 KS 2S 3S KH 3H 4H 2D 3D 4D 2C 3C 4C';
+    const round = createTestRound(tarot, { hands: [hand, '', '', ''], state: { bids } });
+
+    expect(chooseEasyMove(createSeatView(round, 0)).choice).toBe(expectedContract);
+  });
+
   test('calls the king beside its own queen', () => {
     const move = chooseAfterCards(['KS 2H QD 2C', '', '', '', ''], '', { phase: 'calling' });
 
