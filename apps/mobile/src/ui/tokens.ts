@@ -40,7 +40,7 @@ export const cardColors = {
   blue: '#1D63C9',
   green: '#18794A',
   swords: '#24578F',
-  coins: '#A86A08',
+  coins: '#A06406',
   batons: '#2A7343',
   trumpPaper: '#F2EDFB',
   trump: '#4B2E8C',

@@ -10,7 +10,7 @@ import { ProgressBar } from '../progress/ProgressBar';
 import { GameThumbnail } from '../catalog/GameCover';
 import { SummaryPanel } from './SummaryPanel';
 import { WeeksChart } from './WeeksChart';
-import { getWinRate } from './winRate';
+import { formatRate, getWinRate } from './winRate';
 
 function GameRow({ summary, onPress }: { summary: GameSummary; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ function GameRow({ summary, onPress }: { summary: GameSummary; onPress: () => vo
   if (!game) return null;
 
   const { name } = getGameText(gameId);
-  const rate = t('statistics.percent', { rate: getWinRate(summary) });
+  const rate = formatRate(t, getWinRate(summary));
   const detail = t('statistics.gameDetail', { count: matchCount, bestStreak });
   return (
     <Touchable

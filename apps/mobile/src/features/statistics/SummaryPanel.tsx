@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { colors, spacing, Text } from '../../ui';
 import { MatPanel } from '../lobby/MatPanel';
-import { getWinRate } from './winRate';
+import { formatRate, getWinRate } from './winRate';
 
 const RING_SIZE = 120;
 const RING_WIDTH = 10;
@@ -24,7 +24,7 @@ const RING = {
 function WinRateRing({ rate }: { rate: number }): ReactNode {
   const { t } = useTranslation();
   const label = t('statistics.winRate');
-  const value = t('statistics.percent', { rate });
+  const value = formatRate(t, rate);
   return (
     <View accessible aria-label={t('statistics.figureLabel', { label, value })} style={styles.ring}>
       <View style={styles.arcs}>

@@ -16,9 +16,14 @@ const NOT_WON_COLOR = '#5C7D70';
 const AXIS_STEP_COUNT = 2;
 const AXIS_FRACTIONS = [1, 0.5, 0];
 const WEEKS_PER_LABEL = 3;
+/** `new Date` reads a date without a time as UTC. */
+const DATE_FORMAT = { month: 'short', day: 'numeric', timeZone: 'UTC' };
 
 function formatWeek(t: TFunction, { startDate }: WeekCounts): string {
-  return t('statistics.chart.date', { date: new Date(startDate) });
+  return t('statistics.chart.date', {
+    date: new Date(startDate),
+    formatParams: { date: DATE_FORMAT },
+  });
 }
 
 function describeWeek(t: TFunction, week: WeekCounts): string {

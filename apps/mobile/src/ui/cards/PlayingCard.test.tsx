@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Image } from 'react-native';
 
-import { cardBacks, cardFaces } from '../../../generated';
+import { cardBacks, cardFaces, heritageCardFaces } from '../../../generated';
 import { i18n, initializeI18n } from '../../i18n';
 import { updateSettings } from '../../state';
 import { getCardName, PlayingCard } from '.';
@@ -34,6 +34,20 @@ test('prints diamonds in blue with the four-colour deck', () => {
   render(<PlayingCard card="7D" width={80} />, { wrapper });
 
   expect(getIndex('7')).toHaveStyle({ color: '#1D63C9' });
+});
+
+test('applies the four-colour deck to another face design', () => {
+  updateSettings({ fourColorDeck: true });
+
+  render(<PlayingCard card="KD" width={80} faceId="heritage" />, { wrapper });
+
+  expect(getImageSource()).toBe(heritageCardFaces.blueDiamondsK);
+});
+
+test("prints the index in the face design's ink and font", () => {
+  render(<PlayingCard card="7S" width={80} faceId="midnight" />, { wrapper });
+
+  expect(getIndex('7')).toHaveStyle({ color: '#F5EFDC', fontFamily: 'Righteous_400Regular' });
 });
 
 test('prints an ace of a Tarot deck as 1', () => {
