@@ -34,6 +34,11 @@ export function getZoneOwner(zoneId: ZoneId): number | null {
   return separatorIndex === -1 ? null : Number(zoneId.slice(separatorIndex + 1));
 }
 
+/** Returns the zone of `seatIndex` that has the same name as the seat zone `zoneId`. */
+export function replaceZoneOwner(zoneId: ZoneId, seatIndex: number): ZoneId {
+  return zoneId.replace(/\d+$/, String(seatIndex));
+}
+
 export function getHandHolder(zoneId: ZoneId): number | null {
   return zoneId.startsWith('hand:') ? getZoneOwner(zoneId) : null;
 }

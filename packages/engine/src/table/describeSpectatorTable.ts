@@ -1,20 +1,38 @@
 import type { Game } from '../games/game';
 import type { SeatView } from '../round/round';
 import { listSeats } from '../round/seats';
-import { SPECTATOR_SEAT_INDEX, STOCK_ZONE, getHandZone, getZoneOwner } from '../round/zones';
+import {
+  SPECTATOR_SEAT_INDEX,
+  STOCK_ZONE,
+  getHandZone,
+  getZoneOwner,
+  replaceZoneOwner,
+} from '../round/zones';
 import { describeIdleHand } from './describeHand';
-import { EMPTY_SELECTION, type TableArea, type TableDescription } from './tableDescription';
+import {
+  EMPTY_SELECTION,
+  type SpreadArea,
+  type StackArea,
+  type TableArea,
+  type TableDescription,
+} from './tableDescription';
 
-function describeSpectatorArea(area: TableArea): TableArea[] {
+/** Returns what to show in place of an area that the game describes as the viewer's own. */
+type ReplaceOwnArea = (area: StackArea | SpreadArea) => TableArea[];
+
+function describeSpectatorArea(area: TableArea, replaceOwnArea: ReplaceOwnArea): TableArea[] {
   if (!('zoneId' in area)) return [area];
-  if (getZoneOwner(area.zoneId) === SPECTATOR_SEAT_INDEX) return [];
+  if (getZoneOwner(area.zoneId) === SPECTATOR_SEAT_INDEX) return replaceOwnArea(area);
   const isFaceDown = area.isFaceDown === true || area.zoneId === STOCK_ZONE;
   const shownArea = { ...area, isFaceDown, move: undefined };
   return [shownArea.kind === 'stack' ? shownArea : { ...shownArea, cardMoves: [] }];
 }
 
-/** Describes the table for a spectator's view: no hand and no controls. */
-export function describeSpectatorTable(game: Game, view: SeatView): TableDescription {
+function describeWithoutControls(
+  game: Game,
+  view: SeatView,
+  replaceOwnArea: ReplaceOwnArea,
+): TableDescription {
   const { status, caption, seats, areas, hasWideCenter, showsDealer } = game.describeTable(
     view,
     EMPTY_SELECTION,
@@ -25,14 +43,24 @@ export function describeSpectatorTable(game: Game, view: SeatView): TableDescrip
     seats,
     hasWideCenter,
     showsDealer,
-    areas: areas.flatMap(describeSpectatorArea),
+    areas: areas.flatMap((area) => describeSpectatorArea(area, replaceOwnArea)),
     hand: describeIdleHand([]),
   };
 }
 
-/** Like `describeSpectatorTable`, with every seat's hand as an area; see `createOpenView`. */
+/** Describes the table for a spectator's view: no hand and no controls. */
+export function describeSpectatorTable(game: Game, view: SeatView): TableDescription {
+  return describeWithoutControls(game, view, () => []);
+}
+
+/** Like `describeSpectatorTable`, with every seat's hand and piles; see `createOpenView`. */
 export function describeOpenTable(game: Game, view: SeatView): TableDescription {
-  const description = describeSpectatorTable(game, view);
+  const description = describeWithoutControls(game, view, ({ zoneId }) =>
+    listSeats(view).map((seatIndex) => ({
+      kind: 'meld',
+      zoneId: replaceZoneOwner(zoneId, seatIndex),
+    })),
+  );
   const hands = listSeats(view).map((seatIndex): TableArea => ({
     kind: 'meld',
     zoneId: getHandZone(seatIndex),

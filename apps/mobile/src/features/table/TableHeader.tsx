@@ -1,4 +1,4 @@
-import type { Message, RoundData } from '@card-table/engine';
+import { isSpectator, type Message, type RoundData } from '@card-table/engine';
 import { dequal } from 'dequal/lite';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { memo, type ReactNode } from 'react';
@@ -23,7 +23,7 @@ function MatchFactView({ scores, roundIndex, roundCount }: MatchFactProps): Reac
   if (scores.length === 2 && players.length > 2) {
     return listSides(t, players, { seatIndex, sideCount: 2 }).map(({ sideIndex, name }) => (
       <Text key={sideIndex} {...FACT_TEXT}>
-        {name}{' '}
+        {isSpectator({ seatIndex }) ? t('table.numberedSide', { name }) : name}{' '}
         <Text {...FACT_TEXT} variant="captionStrong">
           {formatNumber(scores[sideIndex] ?? 0)}
         </Text>

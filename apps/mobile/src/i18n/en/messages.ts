@@ -2,7 +2,7 @@
 export const messages: Record<string, string> = {
   matchFinished: 'The match is over',
   hintCard: 'Hint: the {{card}}',
-  hintControl: 'Hint: tap the green ring',
+  hintControl: 'Hint: follow the bulb',
   notYourTurn: 'Wait for your turn',
   noConnection: 'No connection. Your move was not sent.',
   tooLate: 'Too late: the table has moved on',

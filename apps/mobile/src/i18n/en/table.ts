@@ -4,6 +4,7 @@ export const table = {
   us: 'Us',
   them: 'Them',
   team: 'Team {{count}}',
+  numberedSide: '{{name}}:',
   partner: 'Partner',
   dealer: 'Dealer',
   dealerInitial: 'D',

@@ -15,7 +15,7 @@ import { layoutFlow, type AreaLayout } from './layoutFlow';
 import type { SeatLayout } from './layoutSeats';
 
 export const TILE_AVATAR_SIZE = 22;
-const MIN_NOTE_TILE_WIDTH = 120;
+export const MIN_NOTE_TILE_WIDTH = 120;
 const NAME_LINE_HEIGHT = TILE_AVATAR_SIZE + spacing.sm;
 /** Opponents' cards stay smaller than the viewer's. */
 const MAX_WIDTH_SCALE = 0.62;

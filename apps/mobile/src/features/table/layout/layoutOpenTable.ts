@@ -3,7 +3,6 @@ import {
   createRange,
   findMaxBy,
   getCards,
-  getHandZone,
   getPlayedZone,
   getZoneOwner,
   type TableDescription,
@@ -22,7 +21,8 @@ import {
   type Rect,
 } from './geometry';
 import { layoutFlow, type AreaLayout } from './layoutFlow';
-import { TILE_AVATAR_SIZE } from './layoutGrids';
+import { MIN_NOTE_TILE_WIDTH, TILE_AVATAR_SIZE } from './layoutGrids';
+import type { SeatLayout } from './layoutSeats';
 import type { TableLayout } from './layoutTable';
 import type { Viewport } from './regions';
 import { computeReplayRegions } from './spectatorRegions';
@@ -48,18 +48,38 @@ const MAX_LINE_CARD_COUNT = 18;
 const PLAYED_WIDTH_RATIO = 1.4;
 /** From this width, a tile's name line has room for a bubble beside the name. */
 const MIN_BUBBLE_TILE_WIDTH = 280;
-const BUBBLE_SHARE = 0.4;
+const BUBBLE_SHARE = 0.3;
+const MAX_ROOMY_SEAT_COUNT = 8;
 /** The share of the table that the shared cards take: a few stacks, or rows and melds. */
 const CENTER_SHARES = { stacks: 0.22, spreads: 0.38 };
+
+function hasTrickArea({ areas }: TableDescription): boolean {
+  return areas.some((area) => area.kind === 'trick');
+}
 
 function countLines(cardCount: number): number {
   return Math.max(1, Math.ceil(cardCount / MAX_LINE_CARD_COUNT));
 }
 
-function wrapHand(area: ZoneArea, zones: Zones): ZoneArea {
+function wrapLongMeld(area: ZoneArea, zones: Zones): ZoneArea {
   if (area.kind !== 'meld') return area;
   const cardCount = getCards({ zones }, area.zoneId).length;
   return { ...area, columnCount: Math.ceil(cardCount / countLines(cardCount)) };
+}
+
+/**
+ * Lists the shared areas that take room. An empty one keeps its room, so that the tiles stay still,
+ * unless the hands need it: in a trick game, or at a large table.
+ */
+function listSharedAreas({ description, zones }: OpenTableInput): ZoneArea[] {
+  const isCrowded = hasTrickArea(description) || description.seats.length > MAX_ROOMY_SEAT_COUNT;
+  return description.areas
+    .filter((area) => 'zoneId' in area)
+    .filter((area) => getZoneOwner(area.zoneId) === null)
+    .filter(
+      ({ kind, zoneId }) =>
+        !isCrowded || kind === 'stack' || getCards({ zones }, zoneId).length > 0,
+    );
 }
 
 /** The shared cards lie under the tiles, or to their right on a wide screen. */
@@ -94,10 +114,8 @@ function getCardsRect(tile: Rect): Rect {
 }
 
 /** Returns the size of one seat's cards, in card widths. */
-function measureSeatCards(
-  input: OpenTableInput,
-  hasTrick: boolean,
-): Pick<Rect, 'width' | 'height'> {
+function measureSeatCards(input: OpenTableInput): Pick<Rect, 'width' | 'height'> {
+  const hasTrick = hasTrickArea(input.description);
   const grid = input.description.areas.find((area) => area.kind === 'grid');
   const lineCount = countLines(input.dealtHandSize);
   const overlapCount = Math.max(0, Math.ceil(input.dealtHandSize / lineCount) - 1);
@@ -119,7 +137,7 @@ function layoutSeatCards(
   const areas = description.areas
     .filter((area) => 'zoneId' in area)
     .filter((area) => getZoneOwner(area.zoneId) === seatIndex)
-    .map((area) => (area.zoneId === getHandZone(seatIndex) ? wrapHand(area, zones) : area));
+    .map((area) => wrapLongMeld(area, zones));
   const trick = description.areas.find((area) => area.kind === 'trick');
   if (!trick) return layoutFlow(areas, zones, rect, cardWidth);
 
@@ -135,20 +153,32 @@ function layoutSeatCards(
   ];
 }
 
+/** A bubble lies beside the name, or on a narrow tile over the cards' lower halves. */
+function layoutNameLine(tile: Rect): SeatLayout {
+  const isWide = tile.width >= MIN_BUBBLE_TILE_WIDTH;
+  const width = tile.width * (isWide ? 1 - BUBBLE_SHARE : 1) - 2 * spacing.sm;
+  const bubbleTop = isWide ? tile.y + 2 : getBottom(tile) - NAME_LINE_HEIGHT;
+  return {
+    edge: 'tile',
+    x: tile.x + spacing.sm + width / 2,
+    y: tile.y + NAME_LINE_HEIGHT / 2 + 1,
+    avatarSize: TILE_AVATAR_SIZE,
+    width,
+    hasNote: width >= MIN_NOTE_TILE_WIDTH,
+    hasBubbleRoom: false,
+    bubbleCorner: { x: getRight(tile) - TILE_GAP, y: bubbleTop },
+  };
+}
+
 export function layoutOpenTable(input: OpenTableInput): OpenTableLayout {
   const { description, zones } = input;
   const regions = computeReplayRegions(input.viewport);
   const table = { ...regions.table, height: regions.table.height - CAPTION_HEIGHT };
   const seatCount = description.seats.length;
-  const sharedAreas = description.areas
-    .filter((area) => 'zoneId' in area)
-    .filter((area) => getZoneOwner(area.zoneId) === null);
+  const sharedAreas = listSharedAreas(input);
   const { seats, center } = splitTable(table, sharedAreas);
 
-  const unit = measureSeatCards(
-    input,
-    description.areas.some(({ kind }) => kind === 'trick'),
-  );
+  const unit = measureSeatCards(input);
   const fitCardWidth = ([tile = seats]: readonly Rect[]): number => {
     const { width, height } = getCardsRect(tile);
     return Math.floor(Math.min(regions.maxCardWidth, width / unit.width, height / unit.height));
@@ -161,22 +191,7 @@ export function layoutOpenTable(input: OpenTableInput): OpenTableLayout {
     regions,
     tiles,
     center,
-    opponents: tiles.map((tile, seatIndex) => {
-      const hasNote = tile.width >= MIN_BUBBLE_TILE_WIDTH;
-      const bubbleWidth = hasNote ? tile.width * BUBBLE_SHARE : 0;
-      const width = tile.width - bubbleWidth - 2 * TILE_GAP;
-      return {
-        seatIndex,
-        edge: 'tile',
-        x: tile.x + TILE_GAP + width / 2,
-        y: tile.y + NAME_LINE_HEIGHT / 2,
-        avatarSize: TILE_AVATAR_SIZE,
-        width,
-        hasNote,
-        hasBubbleRoom: false,
-        bubbleCorner: hasNote ? { x: getRight(tile) - TILE_GAP, y: tile.y } : undefined,
-      };
-    }),
+    opponents: tiles.map((tile, seatIndex) => ({ ...layoutNameLine(tile), seatIndex })),
     seatPoints: tiles.map(getCenter),
     areas: [
       ...layoutFlow(sharedAreas, zones, center, regions.maxCardWidth),

@@ -23,7 +23,7 @@ export interface SeatLayout extends Point {
   hasNote: boolean;
   /** Whether a bubble fits under the plate without covering the centre. */
   hasBubbleRoom: boolean;
-  /** The top right corner of a bubble that has a position of its own. */
+  /** Set for a replay's tile, whose name is on the left: the top right corner of its bubble. */
   bubbleCorner?: Point;
 }
 

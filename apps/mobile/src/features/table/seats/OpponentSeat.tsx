@@ -58,7 +58,15 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
   const showsCards = !isTile && cardCount > 0;
 
   return (
-    <View style={[styles.seat, position, isTile && styles.tile, seat.isOut && styles.out]}>
+    <View
+      style={[
+        styles.seat,
+        position,
+        isTile && styles.tile,
+        layout.bubbleCorner && styles.leftAligned,
+        seat.isOut && styles.out,
+      ]}
+    >
       {showsCards && (
         <CardFan
           cards={FANS[Math.min(cardCount, MAX_FAN_SIZE)] ?? []}
@@ -108,6 +116,7 @@ export const OpponentSeat = memo(OpponentSeatView, dequal);
 const styles = StyleSheet.create({
   seat: { position: 'absolute', zIndex: LAYERS.seats, alignItems: 'center', pointerEvents: 'none' },
   tile: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  leftAligned: { justifyContent: 'flex-start', gap: spacing.sm },
   out: { opacity: 0.55 },
   fan: { position: 'absolute' },
   count: { position: 'absolute', right: -10, bottom: -2 },
