@@ -93,3 +93,9 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
+
+/** Returns null for a query of symbols alone, which matches no name. */
+export function parseSearchQuery(query: string): string | null {
+  const searchText = normalizeSearchText(query);
+  return searchText === '' && query.trim() !== '' ? null : searchText;
+}

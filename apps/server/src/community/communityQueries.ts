@@ -1,6 +1,6 @@
 import {
   COMMUNITY_PAGE_SIZE,
-  normalizeSearchText,
+  parseSearchQuery,
   type CommunityGame,
   type CustomGame,
   type Page,
@@ -58,8 +58,8 @@ export async function listCommunityGames(
   { query, cursor }: { query: string; cursor: Cursor | null },
 ): Promise<Page<CommunityGame>> {
   // Only letters and digits remain, so the text holds no wildcard of `like`.
-  const searchText = normalizeSearchText(query);
-  if (searchText === '' && query.trim() !== '') return { entries: [], nextCursor: null };
+  const searchText = parseSearchQuery(query);
+  if (searchText === null) return { entries: [], nextCursor: null };
 
   const rows = await listPublishedRows(database, userId, [
     filterAfterCursor(cursor, ['published_at', 'game_id'], 'desc'),

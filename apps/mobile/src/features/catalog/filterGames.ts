@@ -1,5 +1,5 @@
 import type { Game } from '@card-table/engine';
-import { normalizeSearchText } from '@card-table/protocol';
+import { normalizeSearchText, parseSearchQuery } from '@card-table/protocol';
 
 const BIG_GROUP_SEAT_COUNT = 6;
 
@@ -20,7 +20,8 @@ const FILTERS: Record<FilterId, (game: Game) => boolean> = {
 };
 
 export function filterGames(games: NamedGame[], filterId: FilterId, query: string): NamedGame[] {
-  const normalizedQuery = normalizeSearchText(query);
+  const normalizedQuery = parseSearchQuery(query);
+  if (normalizedQuery === null) return [];
   return games.filter(
     ({ game, name }) =>
       FILTERS[filterId](game) && normalizeSearchText(name).includes(normalizedQuery),
