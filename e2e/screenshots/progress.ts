@@ -1,5 +1,10 @@
 import { createRange } from '@card-table/engine';
-import { applyEvent, OFFLINE_MATCH_LIMIT, type ActivityEvent } from '@card-table/progression';
+import {
+  applyEvent,
+  getCosmetic,
+  OFFLINE_MATCH_LIMIT,
+  type ActivityEvent,
+} from '@card-table/progression';
 import type { Page } from 'playwright-core';
 import { findAlmostWonMatch } from '../../apps/mobile/test/almostWonMatch';
 import { createProgressStorage } from '../../apps/mobile/test/progressStorage';
@@ -32,11 +37,15 @@ const HISTORY: ActivityEvent[] = [
 ];
 
 /** Returns a history after which Friday's chest holds a cosmetic. */
-function findLuckyHistory(): ActivityEvent[] {
+function findCosmeticHistory(): ActivityEvent[] {
   for (let dayCount = 1; ; dayCount += 1) {
     const history = createHistory('2030-01-10', dayCount, 0);
     const { result } = applyEvent(applyEvents(history), { kind: 'chestOpened', date: FRIDAY });
-    if (result.isApplied && result.reward.cosmeticIds.length > 0) return history;
+    if (
+      result.isApplied &&
+      result.reward.cosmeticIds.some((id) => getCosmetic(id).source.kind === 'chest')
+    )
+      return history;
   }
 }
 
@@ -79,7 +88,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'progress-chest-cosmetic',
-    storage: createStorage(findLuckyHistory()),
+    storage: createStorage(findCosmeticHistory()),
     viewports: ['phone', 'small', 'landscape'],
     run: async ({ page }) => {
       await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -105,6 +114,8 @@ export const scenes: Scene[] = [
     run: async ({ page, capture }) => {
       await openOnFriday(page, '/progress');
       await capture('top', ALL_VIEWPORTS);
+      await page.getByText('Keep your progress').scrollIntoViewIfNeeded();
+      await capture('quests');
       await page
         .getByText('Badges', { exact: true })
         .evaluate((element) => element.scrollIntoView());

@@ -21,7 +21,8 @@ import { createMemoryStorage } from '../testServices';
 const server = new OnlineFixture();
 const getRealTime = Date.now;
 
-const FRIDAY = '2030-01-11';
+// In the past, so that restoring the clock never moves it back under a pending timer.
+const FRIDAY = '2024-04-12';
 const READY_CHEST = 'Daily chest, ready to open';
 
 afterEach(() => {
@@ -58,7 +59,7 @@ describe('the daily chest', () => {
   });
 
   test('is ready again on the next day', async () => {
-    setDeviceTime('2030-01-12T00:00:00');
+    setDeviceTime('2024-04-13T00:00:00');
 
     await launchWithHistory([{ kind: 'chestOpened', date: FRIDAY }]);
 

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Columns, IconButton, Screen, spacing, useWindowLayout } from '../../ui';
+import { IconButton, Screen, spacing, useWindowLayout } from '../../ui';
 import { GamePickerSheet } from '../catalog/GamePickerSheet';
 import { InboxButton } from '../invites/InboxButton';
 import { ProfileButton } from '../profile/ProfileButton';
@@ -61,30 +61,29 @@ export function HomeScreen(): ReactNode {
       />
     </View>
   );
-  const tileRows = (
-    <>
-      {tiles}
-      <DailyTiles />
-    </>
-  );
-  const isHeroInColumn = isWide && !isTablet;
+  // The sections wrap into columns, so that a rotation remounts none and closes no dialog.
+  const halfWidth = Math.floor((contentWidth - spacing.md) / 2);
+  const heroWidth = isWide && !isTablet ? halfWidth : contentWidth;
+  const tilesWidth = isWide ? halfWidth : contentWidth;
+  const questsWidth = isTablet ? halfWidth : contentWidth;
 
   return (
     <Screen hasTabBar header={header}>
       {targets.map((target) => (
         <ContinueCard key={target.path} {...target} />
       ))}
-      {isHeroInColumn ? (
-        <>
-          <Columns left={<Hero width={(contentWidth - spacing.lg) / 2} />} right={tileRows} />
+      <View style={styles.sections}>
+        <View style={{ width: heroWidth }}>
+          <Hero width={heroWidth} />
+        </View>
+        <View style={[styles.tileRows, { width: tilesWidth }]}>
+          {tiles}
+          <DailyTiles />
+        </View>
+        <View style={{ width: questsWidth }}>
           <QuestPanel />
-        </>
-      ) : (
-        <>
-          <Hero width={contentWidth} />
-          <Columns left={tileRows} right={<QuestPanel />} />
-        </>
-      )}
+        </View>
+      </View>
       <GameShelf />
       <GamePickerSheet
         isVisible={isPickingSoloGame}
@@ -104,5 +103,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   headerActions: { flexDirection: 'row', gap: spacing.sm },
+  sections: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tileRows: { gap: spacing.md },
   tiles: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -35,7 +35,7 @@ export function DailyTiles(): ReactNode {
 
 // The challenge spans two of the three tiles above it, and the gap between them.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   chest: { flexGrow: 1, flexBasis: 0 },
   challenge: { flexGrow: 2, flexBasis: spacing.sm },
 });

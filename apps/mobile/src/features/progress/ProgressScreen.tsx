@@ -19,6 +19,7 @@ import {
   Text,
 } from '../../ui';
 import { openSignIn } from '../account/openSignIn';
+import { ProgressLinks } from '../rankings/ProgressLinks';
 import { BadgePanel } from './BadgePanel';
 import { ChallengeCard } from './ChallengeCard';
 import { usePlayerClock } from './playerClock';
@@ -44,21 +45,10 @@ function GuestPanel(): ReactNode {
 function ProgressSkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible accessibilityLabel={t('common.loading')}>
-      <Columns
-        left={
-          <>
-            <Skeleton height={280} borderRadius={radii.panel} />
-            <Skeleton height={172} />
-          </>
-        }
-        right={
-          <>
-            <Skeleton height={104} />
-            <Skeleton height={104} />
-          </>
-        }
-      />
+    <View accessible accessibilityLabel={t('common.loading')} style={styles.skeleton}>
+      <Skeleton height={272} borderRadius={radii.panel} />
+      <Columns left={<Skeleton height={96} />} right={<Skeleton height={96} />} />
+      <Skeleton height={172} />
     </View>
   );
 }
@@ -70,24 +60,16 @@ function ProgressSections(): ReactNode {
   return (
     <>
       {!isGuest && <SyncNotice />}
+      <SeasonCard />
       <Columns
-        left={
-          <>
-            <SeasonCard />
-            <QuestPanel />
-          </>
-        }
-        right={
-          <>
-            <ChallengeCard challenge={getDailyChallenge(today)} />
-            <ChallengeCard challenge={getWeekendChallenge(today)} />
-            <Text variant="caption" color="textMuted" align="center">
-              {t('progress.challenge.rule')}
-            </Text>
-            {isGuest && <GuestPanel />}
-          </>
-        }
+        left={<ChallengeCard challenge={getDailyChallenge(today)} />}
+        right={<ChallengeCard challenge={getWeekendChallenge(today)} />}
       />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('progress.challenge.rule')}
+      </Text>
+      <Columns left={<QuestPanel />} right={<ProgressLinks />} />
+      {isGuest && <GuestPanel />}
       <BadgePanel />
     </>
   );
@@ -112,4 +94,7 @@ export function ProgressScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ guestPanel: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+  guestPanel: { paddingVertical: spacing.sm },
+});

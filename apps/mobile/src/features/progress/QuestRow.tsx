@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  labels: { flex: 1, paddingVertical: 2 },
-  bar: { width: '20%' },
-  count: { minWidth: 40 },
+  labels: { flex: 1, paddingVertical: spacing.xs },
+  bar: { width: '18%' },
+  count: { minWidth: 48 },
 });

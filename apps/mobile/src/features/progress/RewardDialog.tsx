@@ -9,7 +9,6 @@ import {
   colors,
   RadialBackground,
   radii,
-  shadows,
   spacing,
   Text,
   useFeedback,
@@ -62,13 +61,23 @@ export function RewardDialog(props: RewardDialogProps): ReactNode {
         onAccessibilityEscape={onClose}
         style={[styles.dialog, isShort && styles.wideDialog]}
       >
-        <RadialBackground colors={GLOW} centerY={30} radius={70} />
+        <Animated.View style={[styles.card, revealStyle]}>
+          <RadialBackground colors={GLOW} centerY={30} radius={70} />
+        </Animated.View>
         <ScrollView contentContainerStyle={[styles.content, isShort && styles.row]}>
           <View style={[styles.stage, isShort && styles.column]}>
             {isRevealed && <RewardBurst size={size} />}
             {renderPicture(size)}
           </View>
-          <Animated.View style={[styles.details, isShort && styles.column, revealStyle]}>
+          <Animated.View
+            aria-hidden={!isRevealed}
+            style={[
+              styles.details,
+              isShort && styles.column,
+              !isRevealed && styles.inert,
+              revealStyle,
+            ]}
+          >
             <View>
               <Text variant="overline" color="textSecondary" role="heading" align="center">
                 {title}
@@ -98,10 +107,14 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xl,
     overflow: 'hidden',
     borderRadius: radii.panel,
+  },
+  card: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.accentBorder,
     backgroundColor: colors.tabBar,
-    boxShadow: shadows.floating,
   },
   wideDialog: { maxWidth: 640 },
   content: { padding: spacing.xl, gap: spacing.sm },
@@ -109,5 +122,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   stage: { alignItems: 'center', marginTop: spacing.lg },
   details: { gap: spacing.md },
+  inert: { pointerEvents: 'none' },
   xp: { fontSize: 40, lineHeight: 48 },
 });

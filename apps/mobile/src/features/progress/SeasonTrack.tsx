@@ -1,15 +1,23 @@
 import { createRange } from '@card-table/engine';
-import { BADGE_IDS, BADGES, findTierCosmetic, TIER_COUNT } from '@card-table/progression';
+import {
+  BADGE_IDS,
+  BADGES,
+  findTierCosmetic,
+  TIER_COUNT,
+  type BadgeId,
+} from '@card-table/progression';
 import Check from 'lucide-react-native/icons/check';
-import { useRef, type ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import type { TFunction } from 'i18next';
 
 import { badges } from '../../../generated';
-import { colors, radii, spacing, Text } from '../../ui';
+import { colors, radii, spacing, Text, Touchable } from '../../ui';
 import { CosmeticPreview } from '../collection/CosmeticPreview';
 import { getCosmeticName } from '../collection/cosmeticText';
+import { openCollection } from '../collection/openCollection';
+import { BadgeSheet } from './BadgeSheet';
 
 const STEP_WIDTH = 96;
 const PICTURE_SIZE = 68;
@@ -18,6 +26,8 @@ interface Milestone {
   tier: number;
   name: string;
   picture: ReactNode;
+  /** Absent when the reward is a cosmetic. */
+  badgeId?: BadgeId;
 }
 
 /** A tier with both a cosmetic and a badge shows the cosmetic. */
@@ -32,20 +42,21 @@ function findMilestone(t: TFunction, tier: number): Milestone | null {
   );
   if (!badgeId) return null;
   const picture = <Image source={badges[badgeId]} style={styles.badge} />;
-  return { tier, name: t(`progress.badges.${badgeId}.name`), picture };
+  return { tier, name: t(`progress.badges.${badgeId}.name`), picture, badgeId };
 }
 
 interface StepProps extends Milestone {
   isReached: boolean;
   isNext: boolean;
+  onPress: () => void;
 }
 
-function Step({ tier, name, picture, isReached, isNext }: StepProps): ReactNode {
+function Step({ tier, name, picture, isReached, isNext, onPress }: StepProps): ReactNode {
   const { t } = useTranslation();
   const labelKey = isReached ? 'earnedRewardLabel' : 'rewardLabel';
   return (
-    <View
-      accessible
+    <Touchable
+      onPress={onPress}
       accessibilityLabel={t(`progress.season.${labelKey}`, { tier, name })}
       style={styles.step}
     >
@@ -63,7 +74,7 @@ function Step({ tier, name, picture, isReached, isNext }: StepProps): ReactNode 
       <Text variant="caption" color="textOnMat" align="center" style={styles.name}>
         {name}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
@@ -71,33 +82,52 @@ function Step({ tier, name, picture, isReached, isNext }: StepProps): ReactNode 
 export function SeasonTrack({ tier }: { tier: number }): ReactNode {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const [selectedBadgeId, setSelectedBadgeId] = useState<BadgeId | null>(null);
   const milestones = createRange(TIER_COUNT).flatMap((index) => findMilestone(t, index + 1) ?? []);
   const reachedCount = milestones.filter((milestone) => milestone.tier <= tier).length;
   const x = Math.max(0, reachedCount - 1) * STEP_WIDTH;
+  const scrollToTier = (): void => scrollView.current?.scrollTo({ x, animated: false });
 
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollView.current?.scrollTo({ x, animated: false })}
-      style={styles.track}
-    >
-      {milestones.map((milestone, index) => (
-        <Step
-          key={milestone.tier}
-          {...milestone}
-          isReached={index < reachedCount}
-          isNext={index === reachedCount}
-        />
-      ))}
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onLayout={scrollToTier}
+        onContentSizeChange={scrollToTier}
+        contentContainerStyle={styles.steps}
+        style={styles.track}
+      >
+        {milestones.map((milestone, index) => (
+          <Step
+            key={milestone.tier}
+            {...milestone}
+            isReached={index < reachedCount}
+            isNext={index === reachedCount}
+            onPress={() =>
+              milestone.badgeId ? setSelectedBadgeId(milestone.badgeId) : openCollection()
+            }
+          />
+        ))}
+      </ScrollView>
+      {selectedBadgeId && (
+        <BadgeSheet badgeId={selectedBadgeId} onClose={() => setSelectedBadgeId(null)} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   track: { flexGrow: 0, backgroundColor: colors.tintDark },
-  step: { width: STEP_WIDTH, alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  steps: { flexGrow: 1 },
+  step: {
+    flexGrow: 1,
+    width: STEP_WIDTH,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   rail: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 3, backgroundColor: colors.tintLight },
   node: {

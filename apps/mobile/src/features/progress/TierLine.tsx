@@ -12,7 +12,7 @@ export function TierLine(): ReactNode {
   const { tier, fraction } = useTierStatus();
   return (
     <View style={styles.line}>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.tier}>
         {t('progress.tier', { tier })}
       </Text>
       <ProgressBar key={tier} fraction={fraction} style={styles.bar} />
@@ -22,5 +22,6 @@ export function TierLine(): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  tier: { flexShrink: 0 },
   bar: { width: 96, flexShrink: 1 },
 });

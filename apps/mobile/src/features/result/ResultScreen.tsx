@@ -30,7 +30,7 @@ const VICTORY_GLOW = ['#3F3C1C', '#1D2518', colors.background];
 const NEUTRAL_GLOW = ['#1C4535', '#12281F', colors.background];
 
 /** Each ends within a row, which shows that more rounds follow. */
-const MAX_ROWS_HEIGHTS = { compact: 102, phone: 160, tablet: 360 };
+const MAX_ROWS_HEIGHTS = { compact: 102, phone: 131, tablet: 360 };
 
 interface ResultScreenProps {
   session: TableSession;
