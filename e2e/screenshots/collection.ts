@@ -107,10 +107,10 @@ const OPPONENTS = [
 
 const onlineScene: Scene = {
   name: 'collection-table-online',
-  storage: createSubscriberStorage({ face: 'heritage', mat: 'walnut' }),
+  storage: createSubscriberStorage({ mat: 'walnut' }),
   viewports: ['phone', 'landscape'],
   async run({ page, serverUrl }) {
-    const code = await createTable(page, 'briscola', ['3', 'Off']);
+    const code = await createTable(page, 'briscola', ['3 players', 'Off']);
     const opponents: TestClient[] = [];
     for (const [profile, choices] of OPPONENTS) {
       const opponent = await TestClient.signIn({ url: serverUrl }, profile);

@@ -48,17 +48,25 @@ const MOTIFS: Partial<Record<MatId, number>> = matMotifs;
 
 interface MatProps extends ViewProps {
   matId?: MatId;
+  /** Enlarges the motif, which a small mat would shrink beyond recognition. */
+  motifScale?: number;
 }
 
 /** A view with the felt of a play mat behind its children. */
-export function Mat({ matId = 'green', style, children, ...viewProps }: MatProps): ReactNode {
+export function Mat({
+  matId = 'green',
+  motifScale = 1,
+  style,
+  children,
+  ...viewProps
+}: MatProps): ReactNode {
   const gradientColors = matColors[matId];
   const motif = MOTIFS[matId];
   return (
     <View style={[styles.mat, { backgroundColor: gradientColors[1] }, style]} {...viewProps}>
       <RadialBackground colors={gradientColors} />
       {motif !== undefined && (
-        <View style={styles.background}>
+        <View style={[styles.background, { transform: [{ scale: motifScale }] }]}>
           <Image source={motif} resizeMode="cover" fadeDuration={0} style={styles.motif} />
         </View>
       )}

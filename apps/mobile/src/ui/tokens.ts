@@ -66,7 +66,7 @@ export const matMotifInks = {
   walnut: { color: '#1A0C03', opacity: 0.45 },
   lagoon: { color: '#8FF0E6', opacity: 0.1 },
   damask: { color: '#E2B8FF', opacity: 0.11 },
-  ballroom: { color: '#E9C46F', opacity: 0.2 },
+  ballroom: { color: '#E9C46F', opacity: 0.17 },
   observatory: { color: '#FFD54A', opacity: 0.25 },
 } as const;
 

@@ -17,7 +17,7 @@ const TILE_GAP = spacing.sm;
 const MIN_TILE_WIDTHS = {
   back: { phone: 108, tablet: 160 },
   face: { phone: 140, tablet: 160 },
-  mat: { phone: 108, tablet: 200 },
+  mat: { phone: 140, tablet: 200 },
 };
 
 function useTileWidth(type: CosmeticType): number {
@@ -32,13 +32,14 @@ export function Collection(): ReactNode {
   const { t } = useTranslation();
   const [type, setType] = useState<CosmeticType>('back');
   const [openCosmetic, setOpenCosmetic] = useState<Cosmetic | null>(null);
+  const { isShort } = useWindowLayout();
   const designs = useDesigns();
   const access = useCosmeticAccess();
   const tileWidth = useTileWidth(type);
 
   return (
     <>
-      <Showcase />
+      {!isShort && <Showcase />}
       <View>
         <View role="radiogroup" accessibilityLabel={t('collection.typesLabel')} style={styles.row}>
           {COSMETIC_TYPES.map((value) => (
@@ -65,6 +66,7 @@ export function Collection(): ReactNode {
           />
         ))}
       </View>
+      {isShort && <Showcase />}
       {!access.hasPass && <PassNote message={t('collection.passNote')} />}
       {openCosmetic && (
         <CosmeticSheet cosmetic={openCosmetic} onClose={() => setOpenCosmetic(null)} />

@@ -9,6 +9,8 @@ import { CARD_ASPECT_RATIO, CardBack, CardFan, colors, Mat } from '../../ui';
 const FAN_CARD_WIDTH = 0.58;
 const MAT_RADIUS = 0.16;
 
+/** A motif shows as it would on a mat of this width. */
+const MOTIF_WIDTH = 400;
 const FAN_CARDS = ['KS', 'QH'];
 const FAN_STEP_RATIO = 0.45;
 
@@ -34,7 +36,11 @@ function PreviewContent({ cosmeticId, size }: CosmeticPreviewProps): ReactNode {
       );
     case 'mat':
       return (
-        <Mat matId={cosmetic.designId} style={[styles.mat, { borderRadius: size * MAT_RADIUS }]} />
+        <Mat
+          matId={cosmetic.designId}
+          motifScale={MOTIF_WIDTH / size}
+          style={[styles.mat, { borderRadius: size * MAT_RADIUS }]}
+        />
       );
   }
 }

@@ -13,6 +13,7 @@ const FACES = ['T21', 'AS', '10D', 'JC', 'QH'];
 
 /** The preview's height, as a fraction of the window's and at most. */
 const HEIGHT_RATIO = 0.32;
+const SHORT_WINDOW_HEIGHT_RATIO = 0.45;
 const MAX_HEIGHT = 280;
 /** Card widths, as fractions of the preview's width. */
 const CARD_WIDTH_RATIOS = { back: 0.42, face: 0.29, mat: 0.19 };
@@ -48,7 +49,8 @@ function Cards({ cosmetic, designs, cardWidth }: CardsProps): ReactNode {
 export function LargePreview({ cosmetic }: { cosmetic: Cosmetic }): ReactNode {
   const window = useWindowLayout(sizes.columnWidth);
   const designs = useDesigns();
-  const height = Math.min(window.height * HEIGHT_RATIO, MAX_HEIGHT);
+  const heightRatio = window.isShort ? SHORT_WINDOW_HEIGHT_RATIO : HEIGHT_RATIO;
+  const height = Math.min(window.height * heightRatio, MAX_HEIGHT);
   const cardWidth = Math.min(
     window.contentWidth * CARD_WIDTH_RATIOS[cosmetic.type],
     (height - 2 * spacing.xl) * CARD_ASPECT_RATIO,

@@ -47,7 +47,7 @@ export function EntryRow({ entry, isOwn, style }: EntryRowProps): ReactNode {
           {getEntryName(t, entry, isOwn)}
         </Text>
         <Text variant="caption" color={isOwn ? 'textSecondary' : 'textMuted'} numberOfLines={1}>
-          {t('leaderboards.record', { winCount, count: matchCount })}
+          {t('leaderboards.record', { winCount, matchCount })}
         </Text>
       </View>
       <Text variant="heading" color={isOwn ? 'accent' : 'textPrimary'} isTabular>

@@ -12,6 +12,9 @@ import { PinnedRank } from './PinnedRank';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { useLeaderboard, useOwnRank, type BoardSelection } from './useLeaderboard';
 
+/** In a shorter window, the podium would leave no room for the list. */
+const MIN_PODIUM_WINDOW_HEIGHT = 640;
+
 function EmptyBoard({ scope }: { scope: LeaderboardScope }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -29,7 +32,7 @@ function EmptyBoard({ scope }: { scope: LeaderboardScope }): ReactNode {
 
 export function Leaderboard(selection: BoardSelection): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useWindowLayout();
+  const hasPodium = useWindowLayout().height >= MIN_PODIUM_WINDOW_HEIGHT;
   const pages = useLeaderboard(selection);
   const ownRank = useOwnRank(selection);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -78,16 +81,16 @@ export function Leaderboard(selection: BoardSelection): ReactNode {
       <View style={styles.list}>
         <FlashList
           testID="leaderboard"
-          data={isShort ? entries : entries.slice(PODIUM_SIZE)}
+          data={hasPodium && entries.length > PODIUM_SIZE ? entries.slice(PODIUM_SIZE) : entries}
           extraData={ownId}
           keyExtractor={({ player }) => player.id}
           maintainVisibleContentPosition={{ disabled: true }}
           showsVerticalScrollIndicator={false}
           refreshing={isRefreshing}
           onRefresh={refresh}
-          onEndReached={loadNextPage}
+          onEndReached={pages.isFetchNextPageError ? undefined : loadNextPage}
           onEndReachedThreshold={1}
-          ListHeaderComponent={isShort ? null : <Podium entries={entries} ownId={ownId} />}
+          ListHeaderComponent={hasPodium ? <Podium entries={entries} ownId={ownId} /> : null}
           ListFooterComponent={<>{footer}</>}
           renderItem={({ item }) => (
             <EntryRow entry={item} isOwn={item.player.id === ownId} style={styles.row} />

@@ -8,10 +8,12 @@ import {
 import {
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { CACHED_QUERY_OPTIONS, useApi } from '../../api';
 import { useAccount } from '../../state';
@@ -34,13 +36,31 @@ function listEntries({ pages }: InfiniteData<LeaderboardResponse>): LeaderboardE
   return [...entriesByPlayerId.values()];
 }
 
+function getPagesKey(boardId: string, scope: LeaderboardScope): string[] {
+  return [...LEADERBOARDS_QUERY_KEY, boardId, scope, 'pages'];
+}
+
+/** Only the first page stays cached, since a refetch requests every cached page again. */
 export function useLeaderboard({
   boardId,
   scope,
 }: BoardSelection): UseInfiniteQueryResult<LeaderboardEntry[]> {
   const { request } = useApi();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    return () => {
+      queryClient.setQueryData<InfiniteData<LeaderboardResponse>>(
+        getPagesKey(boardId, scope),
+        (data) =>
+          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+      );
+    };
+  }, [queryClient, boardId, scope]);
+
   return useInfiniteQuery({
-    queryKey: [...LEADERBOARDS_QUERY_KEY, boardId, scope, 'pages'],
+    ...CACHED_QUERY_OPTIONS,
+    queryKey: getPagesKey(boardId, scope),
     queryFn: ({ pageParam }) =>
       request<LeaderboardResponse>(
         'GET',
