@@ -1,9 +1,12 @@
+import { createCustomRules } from '@card-table/engine';
+import { randomUUID } from 'node:crypto';
 import type { Page } from 'playwright-core';
 import {
   approveLatestDisplay,
   joinAndWait,
   requestDisplay,
 } from '../../apps/server/test/gameNight';
+import { grantPass } from '../../apps/server/test/purchases';
 import type { TestClient } from '../../apps/server/test/TestClient';
 import { createProfileStorage, pressButton } from '../harness/onlineSteps';
 import type { Scene, SceneContext } from '../harness/scene';
@@ -139,7 +142,7 @@ async function runLatecomerScene(context: SceneContext): Promise<void> {
   await capture('pending');
   const { user } = await shareDevice(page, serverUrl);
   await host.post(`waiting-players/${user.id}/answer`, { isApproved: false });
-  await waitForText(page, 'says Camille');
+  await waitForText(page, 'Camille asks you to wait');
   await capture('declined');
   await pressButton(page, 'Watch while you wait');
   await capture('watching');
@@ -183,12 +186,50 @@ async function runDisplayScene(context: SceneContext): Promise<void> {
   await host.post('game', { gameId: 'hearts' });
   await waitForText(page, 'Scan to join');
   await capture('next-lobby', ['tabletLandscape', 'tablet']);
+  await grantPass(host);
+  await host.post('game', { gameId: 'president', seatCount: 10 });
+  await waitForText(page, 'President');
+  await capture('ten-seats', ['tabletLandscape', 'tablet']);
 
   await pressButton(page, 'Stop the display');
   await capture('stop', ['tabletLandscape']);
   await pressButton(page, 'Cancel');
   await host.request('DELETE', `/tables/${host.tableId}/displays/${displayId}`);
   await waitForText(page, 'The display is off');
+}
+
+async function runGuestScene(context: SceneContext): Promise<void> {
+  const { page, serverUrl, capture } = context;
+  const { host, luca, code } = await openScriptedTable(context);
+  await page.goto(`/join/${code}`);
+  await waitForText(page, '3 of 4 seats');
+  const ownSeat = await shareDevice(page, serverUrl);
+  ownSeat.tableId = host.tableId;
+  await host.post('bots', { botLevel: 'easy' });
+  await startAndDeal(host);
+  await addPlayer(context, code, 'Maximilian Alexander', 'lion');
+  await waitForText(page, 'is waiting to play');
+  await capture('arrival');
+  await playMoves([host, luca, ownSeat]);
+  await pressButton(page, 'See the result');
+  await capture('result');
+  await pressButton(page, 'Rematch');
+  await waitForText(page, 'Waiting for Camille to start');
+  await capture('accepted', ['phone', 'small']);
+
+  const customGameId = randomUUID();
+  await host.requestBody('POST', '/me/games', {
+    id: customGameId,
+    baseRevision: null,
+    name: 'Backward Hearts',
+    notes: 'Whoever takes the queen of spades fetches the snacks.',
+    tips: [],
+    rules: { ...createCustomRules('hearts'), overrides: { direction: 'counterClockwise' } },
+  });
+  await host.post('game', { gameId: 'hearts', customGameId });
+  await waitForText(page, 'Based on Hearts');
+  await capture('custom-lobby', ['tablet']);
+  await page.getByText('fetches the snacks').scrollIntoViewIfNeeded();
 }
 
 export const scenes: Scene[] = [
@@ -198,6 +239,7 @@ export const scenes: Scene[] = [
     viewports: ['phone', 'tablet'],
     run: runHostScene,
   },
+  { name: 'night-guest', storage: createProfileStorage('Inès'), run: runGuestScene },
   { name: 'night-latecomer', storage: createProfileStorage('Inès'), run: runLatecomerScene },
   { name: 'night-display', path: '/join', viewports: ['tabletLandscape'], run: runDisplayScene },
 ];

@@ -109,7 +109,7 @@ test('a game with too few seats says why it cannot be chosen', async () => {
   await pressButton('Change game');
 
   const war = await screen.findByRole('button', { name: 'War', disabled: true });
-  expect(war).toHaveTextContent(/Seats 2 at most, and you are 3/);
+  expect(war).toHaveTextContent(/Up to 2 players, and there are 3 of you/);
 });
 
 test("a change of game shows the new game in the table's lobby", async () => {

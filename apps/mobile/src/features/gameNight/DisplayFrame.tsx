@@ -7,8 +7,6 @@ import { describeTableRules, getTableGameName, type TableControls } from '../lob
 import { OfflineBanner } from '../lobby/OfflineBanner';
 import { MatScreen } from './MatScreen';
 
-const MAX_CONTENT_WIDTH = 1200;
-
 interface DisplayFrameProps {
   controls: TableControls;
   /** The header's first button. */
@@ -45,7 +43,7 @@ export function DisplayFrame({ controls, left, first, second }: DisplayFrameProp
   );
 
   return (
-    <MatScreen game={controls.game} header={header} maxContentWidth={MAX_CONTENT_WIDTH}>
+    <MatScreen game={controls.game} header={header}>
       {controls.isOffline && <OfflineBanner />}
       <View style={[styles.halves, isLandscape && styles.row]}>
         <View style={halfStyle}>{first}</View>

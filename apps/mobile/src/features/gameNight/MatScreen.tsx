@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../ui';
 import { OwnMat } from '../collection/OwnMat';
 
+const MAX_CONTENT_WIDTH = 1200;
+
 type MatScreenProps = Omit<ComponentProps<typeof Screen>, 'background' | 'footer'> & { game: Game };
 
 /** A menu screen on the mat that the table uses. */

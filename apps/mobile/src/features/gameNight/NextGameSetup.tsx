@@ -15,6 +15,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  useWindowLayout,
 } from '../../ui';
 import { GameCover } from '../catalog/GameCover';
 import { getSubjectName, type GameSubject } from '../game/gameSubject';
@@ -25,11 +26,12 @@ import { useFlushDraft } from '../myGames/useMyGames';
 import { limitSeatCount } from '../setup/normalizeSetup';
 import { SeatCountPanel } from '../setup/SeatCountPanel';
 import { SetupFields } from '../setup/SetupFields';
+import { TurnTimerChoice } from '../setup/TurnTimerChoice';
 import { useSetup } from '../setup/useSetup';
 import { useEntitlements } from '../shop';
 import { countSeatedPlayers } from './gameFit';
 
-const COVER_HEIGHT = 132;
+const COVER_HEIGHTS = { phone: 132, tablet: 320 };
 
 interface NextGameSetupProps {
   controls: TableControls;
@@ -43,8 +45,10 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
   const { table, isOffline, isBusy, send, showCover } = controls;
   const { game, custom } = subject;
   const { seatLimit } = useEntitlements();
+  const { isShort, isTablet } = useWindowLayout();
   const flushDraft = useFlushDraft();
   const [chosenCount, setChosenCount] = useState<number>();
+  const [turnTimeoutSeconds, setTurnTimeoutSeconds] = useState(table.turnTimeoutSeconds);
   const savedState = useSetup(game, { custom });
 
   const fittingCounts = listFittingSeatCounts(table, savedState.seatCounts);
@@ -62,7 +66,8 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
       : { houseRules: state.setup.houseRules, houseRuleSetName: state.houseRuleSetName };
     send(async (api) => {
       if (custom) await flushDraft(custom.customGame.id);
-      const response = await api.changeGame({ gameId: game.id, seatCount, ...rulesChoice });
+      const request = { gameId: game.id, seatCount, turnTimeoutSeconds, ...rulesChoice };
+      const response = await api.changeGame(request);
       showCover(null);
       return response;
     });
@@ -89,10 +94,13 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
 
   return (
     <Screen header={<ScreenHeader title={name} left={backButton} />} footer={footer}>
+      {isTablet && <GameCover game={game} height={COVER_HEIGHTS.tablet} style={styles.cover} />}
       <Columns
         left={
           <>
-            <GameCover game={game} height={COVER_HEIGHT} style={styles.cover} />
+            {!isTablet && !isShort && (
+              <GameCover game={game} height={COVER_HEIGHTS.phone} style={styles.cover} />
+            )}
             {fittingCounts.length > 0 && (
               <SeatCountPanel
                 {...state}
@@ -100,6 +108,7 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
                 updateSetup={(changes) => setChosenCount(changes.seatCount)}
               />
             )}
+            <TurnTimerChoice value={turnTimeoutSeconds} onChange={setTurnTimeoutSeconds} />
           </>
         }
         right={

@@ -36,8 +36,8 @@ interface PauseScreenProps {
   controls: TableControls;
   /** Null for a viewer without a seat, who cannot resume. */
   seatIndex: number | null;
-  /** Replaces the Home button. */
-  left?: ReactNode;
+  /** The header's first button. */
+  left: ReactNode;
 }
 
 function describePause(t: TFunction, table: TableView, seatIndex: number | null): string {
@@ -56,21 +56,22 @@ export function PauseScreen({ controls, seatIndex, left }: PauseScreenProps): Re
 
   const header = (
     <View style={styles.header}>
-      {left ?? (
-        <IconButton
-          icon={House}
-          variant="onMat"
-          accessibilityLabel={t('common.goHome')}
-          onPress={navigateHome}
-        />
-      )}
+      {left}
       {seatIndex !== null && (
-        <IconButton
-          icon={QrCode}
-          variant="onMat"
-          accessibilityLabel={t('gameNight.visitors.title')}
-          onPress={() => showCover('visitors')}
-        />
+        <View style={styles.shortcuts}>
+          <IconButton
+            icon={House}
+            variant="onMat"
+            accessibilityLabel={t('common.goHome')}
+            onPress={navigateHome}
+          />
+          <IconButton
+            icon={QrCode}
+            variant="onMat"
+            accessibilityLabel={t('gameNight.visitors.title')}
+            onPress={() => showCover('visitors')}
+          />
+        </View>
       )}
     </View>
   );
@@ -115,6 +116,7 @@ export function PauseScreen({ controls, seatIndex, left }: PauseScreenProps): Re
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between' },
+  shortcuts: { flexDirection: 'row', gap: spacing.sm },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   shortContent: { gap: spacing.md },
   emblem: {

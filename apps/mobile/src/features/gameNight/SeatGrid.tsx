@@ -52,7 +52,8 @@ function SeatCell({
       <Text
         variant={avatarSize >= LARGE_AVATAR_SIZE ? 'heading' : 'captionStrong'}
         color={isOccupied ? 'textPrimary' : 'textOnMat'}
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
         style={styles.name}
       >
         {name}

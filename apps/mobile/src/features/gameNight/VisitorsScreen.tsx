@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Columns, Screen, ScreenHeader } from '../../ui';
+import { Button, ScreenHeader, SplitScreen } from '../../ui';
 import { InvitePanel } from '../lobby/InvitePanel';
 import type { TableControls } from '../lobby/lobby';
 import { useBackHandler } from '../table/useBackHandler';
@@ -16,25 +16,23 @@ export function VisitorsScreen({ controls }: { controls: TableControls }): React
   useBackHandler(close);
 
   return (
-    <Screen
+    <SplitScreen
       header={
         <ScreenHeader
           title={t('gameNight.visitors.title')}
           left={<CloseButton onPress={close} />}
         />
       }
-    >
-      <Columns
-        left={<InvitePanel controls={controls} />}
-        right={
-          <>
-            <WaitingPlayersPanel controls={controls} />
-            <DisplaysPanel controls={controls} />
-            <TallyPanel table={controls.table} />
-            <RemovedPlayersPanel controls={controls} />
-          </>
-        }
-      />
-    </Screen>
+      first={<InvitePanel controls={controls} />}
+      second={
+        <>
+          <WaitingPlayersPanel controls={controls} />
+          <DisplaysPanel controls={controls} />
+          <TallyPanel table={controls.table} />
+          <RemovedPlayersPanel controls={controls} />
+        </>
+      }
+      footer={<Button label={t('gameNight.visitors.back')} onPress={close} />}
+    />
   );
 }

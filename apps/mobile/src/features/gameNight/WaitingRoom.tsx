@@ -104,7 +104,9 @@ export function WaitingRoom(props: WaitingRoomProps): ReactNode {
         </Panel>
       )}
       <TallyPanel table={table} />
-      <HouseRulesPanel controls={controls} />
+      <View style={styles.rules}>
+        <HouseRulesPanel controls={controls} />
+      </View>
     </>
   );
   const footer = (
@@ -143,5 +145,6 @@ export function WaitingRoom(props: WaitingRoomProps): ReactNode {
 
 const styles = StyleSheet.create({
   status: { gap: spacing.lg, paddingVertical: spacing.xl },
+  rules: { gap: spacing.md },
   texts: { gap: spacing.xs },
 });

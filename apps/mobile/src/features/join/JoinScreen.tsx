@@ -104,6 +104,7 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
       }
       second={
         <>
+          <ScanPanel isCameraDenied={cameraState === 'denied'} onScan={() => void openScanner()} />
           <Panel>
             <ToggleRow
               icon={Tablet}
@@ -116,7 +117,6 @@ export function JoinScreen({ linkCode = '' }: { linkCode?: string }): ReactNode 
               }}
             />
           </Panel>
-          <ScanPanel isCameraDenied={cameraState === 'denied'} onScan={() => void openScanner()} />
         </>
       }
     />

@@ -13,11 +13,13 @@ function getMessageKey(lobby: Lobby): 'lastPlayerMessage' | 'hostMessage' | 'gue
 
 export function LeaveButton({ lobby }: { lobby: Lobby }): ReactNode {
   const { t } = useTranslation();
+  const isInMatch = lobby.table.status === 'playing';
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <IconButton
         icon={LogOut}
+        variant={isInMatch ? 'onMat' : 'surface'}
         accessibilityLabel={t('lobby.leave.action')}
         onPress={() => setIsConfirming(true)}
       />
@@ -25,7 +27,9 @@ export function LeaveButton({ lobby }: { lobby: Lobby }): ReactNode {
         isVisible={isConfirming}
         isDestructive
         title={t('lobby.leave.title')}
-        message={t(`lobby.leave.${getMessageKey(lobby)}`)}
+        message={t(
+          isInMatch ? 'table.menu.leave.online.message' : `lobby.leave.${getMessageKey(lobby)}`,
+        )}
         confirmLabel={t('lobby.leave.confirm')}
         cancelLabel={t('lobby.leave.cancel')}
         onConfirm={() => {

@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { Cover } from '../gameNight/Cover';
 import { PauseScreen } from '../gameNight/PauseScreen';
-import { TallyPanel } from '../gameNight/TallyPanel';
+import { TallyStrip } from '../gameNight/TallyPanel';
+import { LeaveButton } from '../lobby/LeaveButton';
 import type { Lobby } from '../lobby/lobby';
 import { trackOnlineMatch } from '../progress/recordActivity';
 import { ResultScreen } from '../result/ResultScreen';
@@ -33,14 +34,17 @@ export function OnlineMatch(props: OnlineMatchProps): ReactNode {
         matchId={matchId}
         session={session}
         durationMs={table.matchDurationMs ?? undefined}
-        panel={<TallyPanel table={table} />}
+        panel={<TallyStrip table={table} />}
         rematchAction={!isTableClosed && <OnlineRematch lobby={lobby} />}
       />
     );
   }
   const isPaused = table.pausedBySeatIndex !== null;
+  const pauseScreen = (
+    <PauseScreen controls={lobby} seatIndex={ownSeat.index} left={<LeaveButton lobby={lobby} />} />
+  );
   return (
-    <Cover cover={isPaused && <PauseScreen controls={lobby} seatIndex={ownSeat.index} />}>
+    <Cover cover={isPaused && pauseScreen}>
       <TableScreen session={session} onFinish={() => setIsFinished(true)} />
     </Cover>
   );
