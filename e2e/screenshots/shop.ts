@@ -11,7 +11,7 @@ const SUBSCRIBE = 'Subscribe for $3.99 a month';
 const NOTICE_TITLES = [
   ['pending', 'Waiting for approval'],
   ['cancelled', 'Purchase cancelled'],
-  ['failed', 'The purchase did not go through'],
+  ['failed', 'The purchase failed'],
 ] as const;
 
 function setStoreBehavior(page: Page, value: FakeStoreBehavior): Promise<void> {

@@ -111,7 +111,7 @@ describe('a purchase', () => {
   test.each([
     ['pending', 'Waiting for approval'],
     ['cancelled', 'Purchase cancelled'],
-    ['failed', 'The purchase did not go through'],
+    ['failed', 'The purchase failed'],
   ])('that ends as %s says so and leaves the game locked', async (behavior, expectedTitle) => {
     await launchWithStore('/shop/spades', behavior);
 

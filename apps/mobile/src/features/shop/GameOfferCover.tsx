@@ -4,7 +4,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { CardFan, colors, radii, spacing, surfaceStyle, Text } from '../../ui';
+import {
+  CardFan,
+  colors,
+  getSizeClass,
+  radii,
+  spacing,
+  surfaceStyle,
+  Text,
+  useWindowLayout,
+} from '../../ui';
 import { CoverBackground } from '../catalog/GameCover';
 import { GameFacts } from '../catalog/GameFacts';
 import { AccessBadge } from './AccessBadge';
@@ -17,6 +26,7 @@ export function GameOfferCover({ game }: { game: Game }): ReactNode {
   const { name, tagline } = getGameText(game.id);
   const { coverCards, deckStyle } = game.catalog;
   const cardWidth = useCoverCardWidth();
+  const isCompact = getSizeClass(useWindowLayout()) === 'compact';
   return (
     <View style={styles.cover}>
       <View style={styles.art}>
@@ -32,7 +42,7 @@ export function GameOfferCover({ game }: { game: Game }): ReactNode {
           <AccessBadge game={game} />
         </View>
         <GameFacts game={game} />
-        <Text color="textSecondary">{tagline}</Text>
+        {!isCompact && <Text color="textSecondary">{tagline}</Text>}
       </View>
     </View>
   );

@@ -8,10 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Button, ListRow, Panel, spacing, SplitScreen } from '../../ui';
+import { Button, ListRow, Panel, spacing, SplitScreen, useWindowLayout } from '../../ui';
 import { Checkout } from './Checkout';
 import { GameOfferCover } from './GameOfferCover';
 import { OfferOption } from './OfferOption';
+import { PassBenefits } from './PassBenefits';
 import { PurchaseHeader } from './PurchaseHeader';
 import { AvailabilityNotice } from './StoreNotice';
 import { useEntitlements } from './useEntitlements';
@@ -30,6 +31,7 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
   const purchase = usePurchase(onUnlocked);
   const { entitlements, hasPass } = useEntitlements();
   const [isPassSelected, setIsPassSelected] = useState(false);
+  const { isTablet } = useWindowLayout();
   const { name } = getGameText(game.id);
   const isOwned = entitlements.gameIds.includes(game.id);
   const itemId = isPassSelected && !hasPass ? PASS_ITEM_ID : game.id;
@@ -55,6 +57,11 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
         isSelected={isPassSelected}
         onPress={() => setIsPassSelected(true)}
       />
+      {isTablet && (
+        <Panel title={t('shop.offer.passIncludes')}>
+          <PassBenefits />
+        </Panel>
+      )}
     </View>
   );
   const status = (

@@ -4,65 +4,65 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useWindowLayout } from '../../ui';
 import { Checkout } from './Checkout';
-import { PassCards, PassSurface, PassTitle } from './PassArt';
+import { PassEmblem, PassHeading, PassSurface } from './PassArt';
 import { PassBenefits } from './PassBenefits';
 import { PassStatus } from './PassStatus';
 import { useEntitlements } from './useEntitlements';
 import type { StorePrices } from './usePrices';
 import { usePurchase } from './usePurchase';
 
-const CARD_WIDTH_PER_CONTENT_WIDTH = 0.185;
-const WIDE_CARD_WIDTH = { phone: 62, tablet: 92 };
+const TABLET_CARD_WIDTH = 92;
 
 /** The pass at the top of the Store: what it unlocks, and its price or its status. */
 export function PassHero({ prices }: { prices: StorePrices }): ReactNode {
   const { isWide, isTablet, contentWidth } = useWindowLayout();
   const { pass } = useEntitlements().entitlements;
   const purchase = usePurchase();
-  const details = (
-    <>
-      <PassBenefits />
-      {pass ? (
-        <PassStatus pass={pass} />
-      ) : (
-        <Checkout itemId={PASS_ITEM_ID} prices={prices} purchase={purchase} />
-      )}
-    </>
+  const action = pass ? (
+    <PassStatus pass={pass} />
+  ) : (
+    <Checkout itemId={PASS_ITEM_ID} prices={prices} purchase={purchase} />
   );
+
+  if (isTablet) {
+    return (
+      <PassSurface style={[styles.row, styles.tablet]}>
+        <View style={styles.column}>
+          <PassEmblem cardWidth={TABLET_CARD_WIDTH} />
+        </View>
+        <View style={styles.column}>
+          <PassBenefits />
+          {action}
+        </View>
+      </PassSurface>
+    );
+  }
 
   if (isWide) {
     return (
-      <PassSurface style={[styles.wide, isTablet && styles.tablet]}>
-        <View style={styles.art}>
-          <PassCards isFull cardWidth={isTablet ? WIDE_CARD_WIDTH.tablet : WIDE_CARD_WIDTH.phone} />
-          <PassTitle isCentered />
+      <PassSurface style={styles.row}>
+        <View style={styles.column}>
+          <PassHeading width={contentWidth / 2} />
+          {action}
         </View>
-        <View style={styles.details}>{details}</View>
+        <View style={styles.column}>
+          <PassBenefits />
+        </View>
       </PassSurface>
     );
   }
 
   return (
     <PassSurface>
-      <View style={styles.heading}>
-        <PassTitle />
-        <PassCards isFull={false} cardWidth={contentWidth * CARD_WIDTH_PER_CONTENT_WIDTH} />
-      </View>
-      {details}
+      <PassHeading width={contentWidth} />
+      <PassBenefits />
+      {action}
     </PassSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.lg,
-    paddingRight: spacing.md,
-  },
-  wide: { flexDirection: 'row', gap: spacing.xl },
+  row: { flexDirection: 'row', gap: spacing.xxl },
   tablet: { padding: spacing.xl },
-  art: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
-  details: { flex: 1, gap: spacing.md },
+  column: { flex: 1, gap: spacing.md },
 });

@@ -2,9 +2,10 @@ import { PASS_ITEM_ID } from '@card-table/protocol';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Panel, spacing, SplitScreen } from '../../ui';
+import { Panel, SplitScreen, useWindowLayout } from '../../ui';
 import { Checkout } from './Checkout';
-import { PassCards, PassSurface, PassTitle } from './PassArt';
+import { IncludedGames } from './IncludedGames';
+import { PassEmblem, PassSurface } from './PassArt';
 import { PassBenefits } from './PassBenefits';
 import { PassStatus } from './PassStatus';
 import { PurchaseHeader } from './PurchaseHeader';
@@ -19,6 +20,7 @@ export function PassScreen({ onUnlocked }: { onUnlocked?: () => void }): ReactNo
   const purchase = usePurchase(onUnlocked);
   const { pass } = useEntitlements().entitlements;
   const cardWidth = useCoverCardWidth();
+  const { isShort, isTablet } = useWindowLayout();
 
   function handleRestored(itemIds: string[]): void {
     if (itemIds.includes(PASS_ITEM_ID)) onUnlocked?.();
@@ -29,14 +31,20 @@ export function PassScreen({ onUnlocked }: { onUnlocked?: () => void }): ReactNo
       header={<PurchaseHeader onRestored={handleRestored} />}
       first={
         <PassSurface style={styles.cover}>
-          <PassCards isFull cardWidth={cardWidth} />
-          <PassTitle isCentered />
+          <PassEmblem cardWidth={cardWidth} />
         </PassSurface>
       }
       second={
-        <Panel>
+        isShort ? (
           <PassBenefits />
-        </Panel>
+        ) : (
+          <>
+            <Panel>
+              <PassBenefits />
+            </Panel>
+            {isTablet && <IncludedGames />}
+          </>
+        )
       }
       footer={
         pass ? (
@@ -53,11 +61,5 @@ export function PassScreen({ onUnlocked }: { onUnlocked?: () => void }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxl,
-    paddingTop: spacing.xl,
-  },
+  cover: { flexGrow: 1 },
 });

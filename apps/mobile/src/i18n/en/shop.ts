@@ -41,10 +41,11 @@ export const shop = {
     game: '{{game}} only',
     gameDetail: 'One payment, yours to keep',
     passDetail: 'All games, designs and big tables',
+    passIncludes: 'The pass includes',
     perMonth: 'a month',
     buy: 'Buy for {{price}}',
     confirm: 'Finish unlocking',
-    gameTerms: 'Only the host needs it: friends join your table for free.',
+    gameTerms: 'Your friends join your table for free.',
     owned: 'This game is yours to host, play solo and customize.',
     included: 'Your pass includes this game. Buy it to keep it after the pass ends.',
     play: 'Play {{game}}',
@@ -59,8 +60,8 @@ export const shop = {
     },
     cancelled: { title: 'Purchase cancelled', message: 'You have not been charged.' },
     failed: {
-      title: 'The purchase did not go through',
-      message: 'Check your payment method in the store, then try again.',
+      title: 'The purchase failed',
+      message: 'Check your payment method and try again.',
     },
     unconfirmed: {
       title: 'Paid, but not unlocked yet',
