@@ -17,6 +17,8 @@ const MS_PER_MINUTE = 60_000;
 
 interface ResultHeroProps {
   game: Game;
+  /** The name of a custom game, which replaces that of its base game. */
+  customName?: string;
   view: MatchView;
   players: readonly TablePlayer[];
   durationMs?: number;
@@ -34,10 +36,13 @@ function getTitle(t: TFunction, { view, players }: ResultHeroProps): string {
   return t('result.title.loss', { name: t('table.team', { count: sideIndex + 1 }) });
 }
 
-function getSubtitle(t: TFunction, { game, view, durationMs }: ResultHeroProps): string {
+function getSubtitle(
+  t: TFunction,
+  { game, customName, view, durationMs }: ResultHeroProps,
+): string {
   if (view.phase !== 'finished') return t('result.abandonedMessage');
   const params = {
-    game: getGameText(game.id).name,
+    game: customName ?? getGameText(game.id).name,
     matchLength: describeMatchLength(t, game, view.round.rules),
   };
   if (durationMs === undefined) return t('result.subtitle', params);

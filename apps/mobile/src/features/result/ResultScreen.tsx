@@ -89,7 +89,13 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
         }
         first={
           <>
-            <ResultHero game={session.game} view={view} players={players} durationMs={durationMs} />
+            <ResultHero
+              game={session.game}
+              customName={session.customGame?.name}
+              view={view}
+              players={players}
+              durationMs={durationMs}
+            />
             {isLandscape && tiles}
           </>
         }
