@@ -46,13 +46,18 @@ export class MatchService {
   setPaused({ tableId, userId }: SeatReference, isPaused: boolean): Promise<Table> {
     return this.runExclusive(tableId, async (cache) => {
       await cache.reload();
-      return this.dependencies.tables.updateAsMember(tableId, userId, (table, transaction) => {
-        requirePrivateTable(table);
-        const progress = cache.getProgressAt(table);
-        if (!progress) throw new ApiError('matchNotInProgress', { status: table.status });
-        if (!isPaused) return resumeMatch(table, progress, transaction);
-        return pauseMatch(table, progress, requirePlayerSeat(table, userId).index, transaction.now);
-      });
+      return this.dependencies.tables.updateAsMember(
+        tableId,
+        userId,
+        async (table, transaction) => {
+          requirePrivateTable(table);
+          const progress = cache.getProgressAt(table);
+          if (!progress) throw new ApiError('matchNotInProgress', { status: table.status });
+          const seatIndex = requirePlayerSeat(table, userId).index;
+          if (isPaused) pauseMatch(table, progress, seatIndex, transaction.now);
+          else await resumeMatch(table, progress, transaction);
+        },
+      );
     });
   }
 

@@ -10,7 +10,12 @@ import { requireSeat, requireStatus, type Table } from './table';
 import type { TableTransaction } from './TableStore';
 import { findWaitingPlayer } from './viewer';
 
-/** Seats a player who is new to the table, or else, with `canWait`, lists them as waiting. */
+function addWaitingPlayer(table: Table, player: Player, hasPlayedMatch: boolean): void {
+  if (table.waitingPlayers.length >= MAX_WAITING_PLAYER_COUNT) throw new ApiError('tableFull');
+  table.waitingPlayers.push({ player, isConnected: false, seatRequest: null, hasPlayedMatch });
+}
+
+/** A player who left after finishing the table's match gets that seat back from its bot. */
 export async function admitPlayer(
   table: Table,
   player: Player,
@@ -19,12 +24,10 @@ export async function admitPlayer(
 ): Promise<void> {
   await requireAdmission(table, player.id, database);
   const matchSeat = table.match && (await findMatchSeat(database, table.match.id, player.id));
-  if (matchSeat?.hasFinished) return occupySeat(table, matchSeat.seatIndex, player);
-  if (table.status === 'lobby' || table.isQuickMatch || !canWait) return seatPlayer(table, player);
-
-  if (table.waitingPlayers.length >= MAX_WAITING_PLAYER_COUNT) throw new ApiError('tableFull');
-  const hasPlayedMatch = Boolean(matchSeat);
-  table.waitingPlayers.push({ player, isConnected: false, seatRequest: null, hasPlayedMatch });
+  const waits = canWait && table.status !== 'lobby' && !table.isQuickMatch;
+  if (matchSeat?.hasFinished) occupySeat(table, matchSeat.seatIndex, player);
+  else if (waits) addWaitingPlayer(table, player, Boolean(matchSeat));
+  else seatPlayer(table, player);
 }
 
 /** A player who has seen one hand of a match must not see another. */

@@ -12,6 +12,10 @@ type MatScreenProps = Omit<ComponentProps<typeof Screen>, 'background' | 'footer
 /** A menu screen on the mat that the table uses. */
 export function MatScreen({ game, ...screenProps }: MatScreenProps): ReactNode {
   return (
-    <Screen {...screenProps} background={<OwnMat game={game} style={StyleSheet.absoluteFill} />} />
+    <Screen
+      {...screenProps}
+      maxContentWidth={MAX_CONTENT_WIDTH}
+      background={<OwnMat game={game} style={StyleSheet.absoluteFill} />}
+    />
   );
 }

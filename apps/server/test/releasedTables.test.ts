@@ -1,16 +1,16 @@
 import { Migrator, sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import pino from 'pino';
-import { dropDatabase } from '../../dev/databaseAdmin';
-import { createTestDatabase } from '../../test/testServer';
-import { createDatabase } from '../database/connection';
-import { migrateDatabase } from '../database/migrate';
-import * as createTables from '../database/migrations/001_createTables';
-import * as addAccounts from '../database/migrations/002_addAccounts';
-import * as addFriends from '../database/migrations/003_addFriends';
-import * as addInvites from '../database/migrations/004_addInvites';
-import { listMatchSeats } from '../matches/matchRepository';
-import { loadTable } from './tableRepository';
+import { dropDatabase } from '../dev/databaseAdmin';
+import { createTestDatabase } from './testServer';
+import { createDatabase } from '../src/database/connection';
+import { migrateDatabase } from '../src/database/migrate';
+import * as createTables from '../src/database/migrations/001_createTables';
+import * as addAccounts from '../src/database/migrations/002_addAccounts';
+import * as addFriends from '../src/database/migrations/003_addFriends';
+import * as addInvites from '../src/database/migrations/004_addInvites';
+import { listMatchSeats } from '../src/matches/matchRepository';
+import { loadTable } from '../src/tables/tableRepository';
 
 const RELEASED_MIGRATIONS = {
   '001_createTables': createTables,
