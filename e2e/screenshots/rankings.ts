@@ -7,7 +7,7 @@ import {
   type LeaderboardResponse,
   type OwnRankResponse,
 } from '@card-table/protocol';
-import type { Page, Route } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import { createPurchaseStorage } from '../../apps/mobile/test/purchases';
 import { createEmail, signInWithEmail } from '../../apps/server/test/accounts';
 import { syncEvents } from '../../apps/server/test/progress';
@@ -49,7 +49,7 @@ async function serveBoard(
     ),
     nextOffset: count === LEADERBOARD_PAGE_SIZE ? count : null,
   };
-  await page.route(`${serverUrl}/leaderboards/**`, async (route: Route) => {
+  await page.route(`${serverUrl}/leaderboards/**`, async (route) => {
     const url = route.request().url();
     if (url.endsWith(`offset=${count}`)) return route.abort();
     return route.fulfill({

@@ -9,9 +9,7 @@ describe('summarizeMatches', () => {
   const NOW = Date.parse('2030-04-03T12:00Z');
 
   function createMatches(outcomes, gameId = 'hearts') {
-    return outcomes
-      .split(' ')
-      .map((outcome, index) => ({ gameId, outcome, playedAt: new Date(index) }));
+    return outcomes.split(' ').map((outcome, index) => ({ gameId, outcome, playedAt: index }));
   }
 
   test.each([
@@ -35,8 +33,8 @@ describe('summarizeMatches', () => {
 
   test("a week starts on Monday in the player's zone, also after a clock change", () => {
     const matches = [
-      { gameId: 'war', outcome: 'loss', playedAt: new Date('2030-03-31T21:59Z') },
-      { gameId: 'war', outcome: 'win', playedAt: new Date('2030-03-31T22:00Z') },
+      { gameId: 'war', outcome: 'loss', playedAt: Date.parse('2030-03-31T21:59Z') },
+      { gameId: 'war', outcome: 'win', playedAt: Date.parse('2030-03-31T22:00Z') },
     ];
 
     expect(summarizeMatches(matches, NOW, 'Europe/Paris').overall.weeks.slice(-2)).toEqual([

@@ -18,7 +18,8 @@ import type { MatchOutcome } from '../database/schema';
 export interface PlayedMatch {
   gameId: string;
   outcome: MatchOutcome;
-  playedAt: Date;
+  /** Epoch milliseconds. */
+  playedAt: number;
 }
 
 interface Week {
@@ -60,7 +61,7 @@ function createSummary(matches: PlayedMatch[], weeks: Week[]): MatchSummary {
     weeks: weeks.map(({ startDate, startTime }, index) => {
       const endTime = weeks[index + 1]?.startTime ?? Infinity;
       const weekMatches = matches.filter(
-        ({ playedAt }) => playedAt.getTime() >= startTime && playedAt.getTime() < endTime,
+        ({ playedAt }) => playedAt >= startTime && playedAt < endTime,
       );
       return { startDate, ...countMatches(weekMatches) };
     }),
@@ -74,7 +75,7 @@ export function summarizeMatches(
   timeZone: string,
 ): StatisticsResponse {
   const weeks = listWeeks(now, timeZone);
-  const orderedMatches = sortBy(matches, ({ playedAt }) => playedAt.getTime());
+  const orderedMatches = sortBy(matches, ({ playedAt }) => playedAt);
   const gameIds = new Set(orderedMatches.map(({ gameId }) => gameId));
   const games = [...gameIds].map((gameId) => {
     const gameMatches = orderedMatches.filter((match) => match.gameId === gameId);
