@@ -1,4 +1,4 @@
-import type { CustomRules } from '@card-table/engine';
+import { getGame, type CustomRules } from '@card-table/engine';
 import { randomUUID } from 'node:crypto';
 import type { Page } from 'playwright-core';
 import {
@@ -7,6 +7,7 @@ import {
   createUnsentDraft,
 } from '../../apps/mobile/test/myGames';
 import { createPurchaseStorage } from '../../apps/mobile/test/purchases';
+import { createStoredValue, findSoloMatch } from '../../apps/mobile/test/soloMatch';
 import { SHORT_RULES } from '../../apps/server/test/customGames';
 import { createProfileStorage, pressButton } from '../harness/onlineSteps';
 import type { Scene } from '../harness/scene';
@@ -131,6 +132,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'editor-test-result',
+    path: '/test-match',
+    storage: {
+      ...storage,
+      testMatch: createStoredValue(
+        findSoloMatch(getGame('briscola'), ({ phase }) => phase === 'finished'),
+      ),
+    },
+    run: ({ page }) => page.getByRole('button', { name: 'Finish the test' }).waitFor(),
+  },
+  {
     name: 'editor-submit',
     path: `/editor?id=${TESTED_ID}&step=finish`,
     storage: {
@@ -172,6 +184,9 @@ export const scenes: Scene[] = [
       await page.getByLabel('Name', { exact: true }).fill('sunday rules');
       await pressButton(page, 'Save');
       await capture('name-taken');
+      await pressButton(page, 'Delete these rules');
+      await capture('delete');
+      await pressButton(page, 'Cancel');
       await pressButton(page, 'Close');
       await pressButton(page, 'Open table');
       await page.getByText(/^Sunday rules ·/).waitFor();

@@ -1,4 +1,5 @@
 import type { CustomRules } from '@card-table/engine';
+import { HIDING_REPORTER_COUNT } from '@card-table/protocol';
 import { randomUUID } from 'node:crypto';
 import { createDraftStorage, createUnsentDraft } from '../../apps/mobile/test/myGames';
 import { createEmail, signInWithEmail } from '../../apps/server/test/accounts';
@@ -7,6 +8,7 @@ import {
   editGame,
   publishGame,
   sendDecision,
+  sendReport,
   SHORT_RULES,
   signInModerator,
   submitGame,
@@ -65,6 +67,10 @@ export const scenes: Scene[] = [
       await sendDecision(moderator, await submitGame(author, rejected), 'reject', reason);
       const live = await publishGame(author, moderator, { name: 'Trouble', rules: SHORT_HEARTS });
       await submitGame(author, await editGame(author, live, { name: 'Double Trouble' }));
+      const reported = await publishGame(author, moderator, { name: 'Rude Awakening' });
+      for (let count = 0; count < HIDING_REPORTER_COUNT; count += 1) {
+        await sendReport(await signInWithEmail(await TestClient.signIn(server)), reported);
+      }
       await signIn(page, serverUrl, email);
       await page.goto('/my-games');
       await page.getByText('Double Trouble').waitFor();

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen, spacing, useIsKeyboardVisible, useWindowLayout } from '../../ui';
+import type { StepId } from './editorSteps';
 import { StepScrollView } from './StepScrollView';
 
 /** In a lower window, the preview scrolls away with the step. */
@@ -14,14 +15,13 @@ interface EditorLayoutProps {
   /** Shown under the preview on a tablet. */
   changes: ReactNode;
   footer: ReactNode;
-  /** A new key scrolls back to the top. */
-  stepKey: string;
+  stepId: StepId;
   children: ReactNode;
 }
 
 /** While the keyboard is open, the parts around the step give it their room. */
 export function EditorLayout(props: EditorLayoutProps): ReactNode {
-  const { header, stepBar, preview, changes, footer, stepKey, children } = props;
+  const { header, stepBar, preview, changes, footer, stepId, children } = props;
   const { isWide, isTablet, height } = useWindowLayout();
   const isTyping = useIsKeyboardVisible();
   const isSplitPhone = isWide && !isTablet;
@@ -42,7 +42,7 @@ export function EditorLayout(props: EditorLayoutProps): ReactNode {
             {isSplitPhone && !isTyping && footer}
           </View>
         )}
-        <StepScrollView key={stepKey}>
+        <StepScrollView key={stepId} hasFields={stepId !== 'values'}>
           {!isWide && !isPreviewPinned && preview}
           {children}
         </StepScrollView>

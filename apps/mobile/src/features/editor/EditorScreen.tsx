@@ -117,7 +117,7 @@ export function EditorScreen({ id, initialContent, initialStepId }: EditorScreen
           <StepButtons stepId={stepId} onShowStep={showStep} />
         )
       }
-      stepKey={stepId}
+      stepId={stepId}
     >
       <View style={styles.titleRow}>
         <Text variant="title" role="heading" style={styles.title}>

@@ -11,12 +11,19 @@ function findFocusedInput(): Pick<View, 'measureLayout'> | null {
   return TextInput.State.currentlyFocusedInput();
 }
 
+interface StepScrollViewProps {
+  /** False where the keyboard opens only for a sheet above the step. */
+  hasFields: boolean;
+  children: ReactNode;
+}
+
 /** Scrolls a step, and brings the focused field to the top when the keyboard opens. */
-export function StepScrollView({ children }: { children: ReactNode }): ReactNode {
+export function StepScrollView({ hasFields, children }: StepScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
+    if (!hasFields) return;
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const input = findFocusedInput();
       if (!contentRef.current) return;
@@ -25,7 +32,7 @@ export function StepScrollView({ children }: { children: ReactNode }): ReactNode
       });
     });
     return () => subscription.remove();
-  }, []);
+  }, [hasFields]);
 
   return (
     <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" style={styles.scrollView}>

@@ -72,7 +72,7 @@ function CardActions({ myGame, name }: { myGame: MyGame; name: string }): ReactN
         isDestructive
         title={t('myGames.delete.title', { name })}
         message={isLive ? t('myGames.delete.publishedMessage') : t('myGames.delete.message')}
-        confirmLabel={t('myGames.delete.action')}
+        confirmLabel={t('myGames.delete.confirm')}
         onConfirm={() => deleteGame(id)}
         onCancel={() => setIsConfirmingDelete(false)}
       />

@@ -53,7 +53,7 @@ export function WithdrawButton({ game, version, style }: WithdrawButtonProps): R
         isLoading={withdrawal.isPending}
         title={t('myGames.withdraw.title', { name })}
         message={t(`myGames.withdraw.${status === 'pending' ? 'pending' : 'published'}Message`)}
-        confirmLabel={t('myGames.withdraw.action')}
+        confirmLabel={t('myGames.withdraw.confirm')}
         onConfirm={() => withdrawal.mutate({ version })}
         onCancel={() => setIsConfirming(false)}
       />

@@ -40,6 +40,7 @@ export const myGames = {
   publishLabel: 'Test and submit {{name}}',
   withdraw: {
     action: 'Withdraw',
+    confirm: 'Withdraw game',
     label: 'Withdraw {{name}}',
     title: 'Withdraw “{{name}}”?',
     pendingMessage: 'It leaves the review queue and becomes a draft again.',
@@ -47,7 +48,7 @@ export const myGames = {
     done: '“{{name}}” was withdrawn.',
   },
   delete: {
-    action: 'Delete',
+    confirm: 'Delete game',
     label: 'Delete {{name}}',
     title: 'Delete “{{name}}”?',
     message: 'It will be removed from all your devices. This cannot be undone.',

@@ -83,7 +83,7 @@ export function CardTableau(props: CardTableauProps): ReactNode {
         role={role}
         aria-checked={role === 'checkbox' ? isInDeck : undefined}
         accessibilityLabel={t('editor.deck.allOf', { cards: getGroupName(t, key, deckStyle) })}
-        disabled={!onPress}
+        disabled={!onPress || (role === 'button' && !isInDeck)}
         onPress={onPress}
         style={[styles.header, { width: size }]}
       >

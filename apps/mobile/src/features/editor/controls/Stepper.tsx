@@ -27,6 +27,8 @@ export function Stepper({ label, value, bounds, onChange }: StepperProps): React
   const { t } = useTranslation();
   const { min, max, step = 1 } = bounds;
   const [typedText, setTypedText] = useState<string | null>(null);
+  // Reset can change the value while the field has the focus.
+  const isTypedTextCurrent = typedText !== null && (parseNumber(typedText) ?? value) === value;
   const isPlainInteger = min >= 0 && Number.isInteger(step);
 
   function changeText(text: string): void {
@@ -51,7 +53,7 @@ export function Stepper({ label, value, bounds, onChange }: StepperProps): React
       />
       <TextInput
         accessibilityLabel={label}
-        value={typedText ?? formatNumber(value)}
+        value={isTypedTextCurrent ? typedText : formatNumber(value)}
         keyboardType={isPlainInteger ? 'number-pad' : SIGNED_KEYBOARD}
         keyboardAppearance="dark"
         returnKeyType="done"

@@ -1,0 +1,279 @@
+import { randomUUID } from 'node:crypto';
+
+import { getGame } from '@card-table/engine';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createDraft,
+  editGame,
+  publishGame,
+  sendDecision,
+  SHORT_RULES,
+  signInModerator,
+  submitGame,
+} from '../../../server/test/customGames';
+import { TestClient } from '../../../server/test/TestClient';
+import { testMatchStore } from '../../src/state/testMatches';
+import { createDraftStorage, createTestRecordStorage, createUnsentDraft } from '../myGames';
+import { OnlineFixture, pressButton } from '../onlineFixture';
+import { renderApp } from '../renderApp';
+import { createStoredValue, findSoloMatch, SOLO_STORAGE_KEY } from '../soloMatch';
+import { getSoloMatch, playSoloMatchByTapping } from '../tableDriver';
+import { createMemoryStorage, UNREACHABLE_SERVER_URL } from '../testServices';
+
+const online = new OnlineFixture();
+
+const DRAFT_ID = randomUUID();
+const FINISH_URL = `/editor?id=${DRAFT_ID}&step=finish`;
+/** Eight cards, so four tricks. */
+const TINY_RULES = { ...SHORT_RULES, overrides: { ...SHORT_RULES.overrides, ranks: ['7', 'A'] } };
+
+function openDraft(initialUrl, extraStorage = {}) {
+  const draft = createUnsentDraft(DRAFT_ID, { rules: TINY_RULES });
+  const storage = createMemoryStorage({ ...createDraftStorage(draft), ...extraStorage });
+  return renderApp({ initialUrl, storage });
+}
+
+async function openOnlineDraft(getUrl) {
+  const draft = createUnsentDraft(randomUUID(), { rules: TINY_RULES });
+  const storage = createMemoryStorage(createDraftStorage(draft));
+  return renderApp({ initialUrl: getUrl(draft.id), storage, serverUrl: online.url });
+}
+
+async function enterExcessiveDealSize() {
+  const app = await renderApp({ initialUrl: '/editor?base=hearts&step=deal' });
+  fireEvent.changeText(await screen.findByLabelText('Most players'), '6');
+  fireEvent.press(screen.getByLabelText('Deal the whole deck'));
+  fireEvent.changeText(screen.getByLabelText('Cards each'), '10');
+  return app;
+}
+
+async function saveName(name) {
+  fireEvent.changeText(await screen.findByDisplayValue(/^(My Hearts|Lucky Sevens)$/), name);
+  await pressButton('Save draft');
+}
+
+/** Launches the app again on the same device, with or without a connection. */
+function reconnect(app, initialUrl, serverUrl = online.url) {
+  screen.unmount();
+  return renderApp({ ...app.services, serverUrl, initialUrl });
+}
+
+async function listOwnGames(client) {
+  return (await client.requestBody('GET', '/me/games')).games;
+}
+
+describe('acceptance check 9', () => {
+  test('a deal size that exceeds the deck shows the numbers beside the field', async () => {
+    await enterExcessiveDealSize();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      '6 players × 10 cards needs 60; this deck has 52',
+    );
+  });
+
+  test('a deal size that exceeds the deck blocks saving', async () => {
+    const app = await enterExcessiveDealSize();
+
+    await pressButton('Save draft');
+    await screen.findByText('Fix 1 problem before you save.');
+    await app.relaunch('/my-games');
+
+    expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+  });
+
+  test('Submit is disabled before a test match', async () => {
+    await openDraft(FINISH_URL);
+
+    expect(await screen.findByRole('button', { name: 'Submit for review' })).toBeDisabled();
+  });
+
+  test('a finished test match lets the author submit the game', async () => {
+    await openOnlineDraft((id) => `/editor?id=${id}&step=finish`);
+    await pressButton('Test against bots');
+    await screen.findByLabelText('Menu');
+    await playSoloMatchByTapping(() => testMatchStore.state.saved.match);
+    await pressButton('Finish the test');
+
+    await pressButton('Submit for review');
+
+    expect(await screen.findByText('In review')).toBeOnTheScreen();
+  });
+});
+
+describe('the editor', () => {
+  test('keeps invalid work through a force-quit', async () => {
+    const app = await enterExcessiveDealSize();
+    await screen.findByRole('alert');
+
+    await app.relaunch('/editor?base=hearts&step=deal');
+
+    expect(await screen.findByLabelText('Cards each')).toHaveDisplayValue('10');
+  });
+
+  test('says why a setting does not apply to the base', async () => {
+    await renderApp({ initialUrl: '/editor?base=war&step=values' });
+
+    expect(await screen.findByText('Cards are not worth points in this game.')).toBeOnTheScreen();
+  });
+
+  test('requires a new test match after a change of rules', async () => {
+    await openDraft(`/editor?id=${DRAFT_ID}`, createTestRecordStorage(TINY_RULES));
+
+    fireEvent.press(await screen.findByLabelText('Increase Decks'));
+    fireEvent.press(screen.getByLabelText('Finish'));
+
+    expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+  });
+
+  test('leaves the saved solo match alone when a test match starts', async () => {
+    const saved = findSoloMatch(getGame('hearts'), () => true);
+    await openDraft(FINISH_URL, { [SOLO_STORAGE_KEY]: createStoredValue(saved) });
+
+    await pressButton('Test against bots');
+
+    expect(getSoloMatch()).toEqual(saved.match);
+  });
+});
+
+describe('a draft', () => {
+  test('saved offline reaches the server at the next launch', async () => {
+    const { app, client } = await online.launchSignedInApp('/settings');
+    await reconnect(app, '/editor?base=hearts&step=text', UNREACHABLE_SERVER_URL);
+    await saveName('Night Hearts');
+
+    await reconnect(app, '/settings');
+
+    await waitFor(async () => {
+      expect(await listOwnGames(client)).toMatchObject([{ name: 'Night Hearts' }]);
+    });
+  });
+
+  test('changed on two devices keeps both versions', async () => {
+    const { app, client } = await online.launchSignedInApp('/settings');
+    const game = await createDraft(client);
+    await reconnect(app, '/my-games');
+    await screen.findByText('Lucky Sevens');
+    await reconnect(app, `/editor?id=${game.id}&step=text`, UNREACHABLE_SERVER_URL);
+    await saveName('From the phone');
+    await editGame(client, game, { name: 'From the tablet' });
+    await reconnect(app, '/my-games');
+
+    await pressButton('Keep both');
+
+    await waitFor(async () => {
+      const names = (await listOwnGames(client)).map(({ name }) => name);
+      expect(names.sort()).toEqual(['From the phone (copy)', 'From the tablet']);
+    });
+  });
+
+  test('can be hosted by its author', async () => {
+    await openOnlineDraft((id) => `/custom/${id}/create`);
+
+    await pressButton('Open table');
+    await screen.findByLabelText('Share link');
+
+    expect(screen.getByRole('heading', { name: 'Lucky Sevens' })).toBeOnTheScreen();
+  });
+
+  test('plays solo by its own rules', async () => {
+    await openDraft(`/custom/${DRAFT_ID}/solo`);
+
+    await pressButton('Deal the cards');
+
+    expect(getSoloMatch().config.rules.cardValues).toMatchObject({ 7: 20 });
+  });
+});
+
+describe('My games', () => {
+  async function openMyGames(prepare) {
+    const { app, client } = await online.launchSignedInApp('/settings');
+    await prepare(client, await submitGame(client, await createDraft(client)));
+    await app.relaunch('/my-games');
+    return client;
+  }
+
+  test('shows the reason for a rejection', async () => {
+    const moderator = await signInModerator(online);
+
+    await openMyGames((_client, game) => sendDecision(moderator, game, 'reject', 'Too short.'));
+
+    expect(await screen.findByText('From the moderator: “Too short.”')).toBeOnTheScreen();
+  });
+
+  test('withdraws a game from review', async () => {
+    await openMyGames(() => undefined);
+
+    await pressButton('Withdraw Lucky Sevens');
+    await pressButton('Withdraw game');
+
+    expect(await screen.findByText('Draft')).toBeOnTheScreen();
+  });
+
+  test('deletes a game on the server', async () => {
+    const client = await openMyGames(() => undefined);
+
+    await pressButton('Delete Lucky Sevens');
+    await pressButton('Delete game');
+
+    await waitFor(async () => expect(await listOwnGames(client)).toEqual([]));
+  });
+});
+
+test('the rules page of a community game states its card values', async () => {
+  const author = await TestClient.signIn(online, { displayName: 'Luca' });
+  const { id } = await publishGame(author, await signInModerator(online));
+  await online.launchApp(`/custom/${id}`);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Rules' }));
+
+  expect(screen.getByText(/7s\D+20/)).toBeOnTheScreen();
+});
+
+describe('a house-rule set', () => {
+  const CREATE_URL = '/games/hearts/create';
+
+  async function saveSet() {
+    fireEvent.press(await screen.findByLabelText('No passing'));
+    await pressButton('Save these rules');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Sunday rules');
+    await pressButton('Save');
+  }
+
+  test('saved offline applies to a solo match after a relaunch', async () => {
+    const app = await renderApp({ initialUrl: CREATE_URL });
+    await saveSet();
+    fireEvent.press(screen.getByLabelText('No passing'));
+    await screen.findByLabelText('Save these rules');
+    await app.relaunch('/games/hearts/solo');
+
+    fireEvent.press(await screen.findByLabelText('Sunday rules'));
+
+    expect(await screen.findByRole('switch', { name: 'No passing', checked: true })).toBeTruthy();
+  });
+
+  test('is named in the lobby', async () => {
+    await online.launchApp(CREATE_URL);
+    await saveSet();
+
+    await pressButton('Open table');
+
+    expect(await screen.findByText(/^Sunday rules · /)).toBeOnTheScreen();
+  });
+
+  test('from another device of the account can be renamed', async () => {
+    const { app, client } = await online.launchSignedInApp('/settings');
+    const set = { id: randomUUID(), gameId: 'hearts', name: 'Sunday rules', overrides: {} };
+    await client.requestBody('POST', '/me/house-rule-sets', set);
+    await app.relaunch(CREATE_URL);
+
+    await pressButton('Edit Sunday rules');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Chez Mamie');
+    await pressButton('Save');
+
+    await waitFor(async () => {
+      const { sets } = await client.requestBody('GET', '/me/house-rule-sets');
+      expect(sets).toEqual([{ ...set, name: 'Chez Mamie' }]);
+    });
+  });
+});
