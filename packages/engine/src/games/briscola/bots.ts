@@ -3,10 +3,12 @@ import { getPointMargin, listCandidates, searchMove } from '../../bots/searchMov
 import type { Card } from '../../cards/card';
 import { findMaxBy, sumBy } from '../../collections/arrays';
 import { beatsCard, type CardRanking } from '../../mechanics/cardRanking';
+import { isPlayedForTricks } from '../../mechanics/roundGoal';
 import { isSameSide, listTeamSeats } from '../../mechanics/sideCards';
 import { findWinningPlay } from '../../mechanics/tricks';
 import { createPlayMove, type Move } from '../../round/move';
 import { STOCK_ZONE, getCards, getHand, getSeatHand } from '../../round/zones';
+import { getHandSize } from '../../rules/custom/deckMeasures';
 import { getCardValue, sumCardValues } from '../../rules/rules';
 import { addWinBonus } from './endgame';
 import { findSwapMove, listLegalMoves } from './legalMoves';
@@ -23,7 +25,11 @@ const PARTNER_WIN_PROBABILITY = 0.3;
 const TRUMP_KEEP_VALUE = 5;
 const TRUMP_STRENGTH_WEIGHT = 0.5;
 const PLAIN_STRENGTH_WEIGHT = 0.05;
+/** In card points: what each trick is worth in a custom game that is played for tricks. */
+const TRICK_STAKE = 10;
 const LOOKAHEAD_TRICK_COUNT = 2;
+/** The two-seat endgame grows factorially with the hand, which a custom game may enlarge. */
+const MAX_SOLVED_HAND_SIZE = 3;
 /** With at most this many draws left for each seat, Hard plays the round out. */
 const ENDGAME_DRAW_COUNT = 3;
 
@@ -56,7 +62,9 @@ export function chooseEasyMove(view: BriscolaView): Move {
   const ranking = getRanking(view);
   const trickPoints = sumCardValues(view.rules, view.state.trick.cards);
   const bestCard = findMaxBy(getHand(view), (card) => {
-    const stake = trickPoints + getCardValue(view.rules, card);
+    const stake = isPlayedForTricks(view.rules)
+      ? TRICK_STAKE
+      : trickPoints + getCardValue(view.rules, card);
     const winProbability = estimateWinProbability(view, card, ranking);
     const expectedMargin = stake * winProbability - stake * (1 - winProbability);
     return expectedMargin - getKeepValue(view, card, ranking);
@@ -88,12 +96,18 @@ function getPlayoutMoveLimit(view: BriscolaView): number | undefined {
 export function chooseHardMove(view: BriscolaView, context: BotContext): Generator<Move, Move> {
   const easyMove = chooseEasyMove(view);
   if (easyMove.action === 'declare') return yieldMove(easyMove);
-  if (view.seatCount === 2) return chooseTwoSeatMove(view, context);
-  return searchMove(view, context, {
+  const strategy = {
     candidates: listCandidates(easyMove, listLegalMoves(view)),
     getPrompt,
     applyMove,
     choosePlayoutMove: chooseEasyMove,
+  };
+  // The ratings and evaluations below count card points.
+  if (isPlayedForTricks(view.rules)) return searchMove(view, context, strategy);
+  const isSolvable = getHandSize(view.rules, view.seatCount) <= MAX_SOLVED_HAND_SIZE;
+  if (view.seatCount === 2 && isSolvable) return chooseTwoSeatMove(view, context);
+  return searchMove(view, context, {
+    ...strategy,
     maxPlayoutMoveCount: getPlayoutMoveLimit(view),
     evaluate: (round, result) =>
       result ? evaluateFinishedRound(view, round) : evaluateStoppedRound(view, round),
