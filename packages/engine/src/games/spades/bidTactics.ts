@@ -1,6 +1,6 @@
 // How a bot judges its hand before the play.
 import { estimateTricks, getCardPower } from '../../bots/trickBidTactics';
-import { SUITS, filterBySuit, type Card } from '../../cards/card';
+import { SUITS, filterBySuit, isJoker, type Card } from '../../cards/card';
 import { sortBy } from '../../collections/arrays';
 import { createTrickBidMove, getBid } from '../../mechanics/trickBidding';
 import { getPartner } from '../../mechanics/sideCards';
@@ -26,6 +26,7 @@ export function estimateBid(view: SpadesView): number {
 }
 
 function isNilHand(view: SpadesView): boolean {
+  if (getHand(view).some(isJoker)) return false;
   const { trump, getStrength } = getRanking(view);
   return SUITS.every((suit) => {
     const cards = sortBy(filterBySuit(getHand(view), suit), getStrength);
