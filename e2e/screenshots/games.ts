@@ -1,6 +1,15 @@
-// Every phase of every game at its smallest and largest seat count, and each preset's fullest table.
-import { GAMES, findMaxBy, type Game, type OptionSelection } from '@card-table/engine';
+// Every phase of every game at its smallest and largest seat count, and the fullest table of each
+// preset and of the custom games that stretch the layout most.
+import {
+  GAMES,
+  findMaxBy,
+  getGame,
+  type Game,
+  type OptionSelection,
+  type RuleOverrides,
+} from '@card-table/engine';
 
+import { createCustomTestRules } from '../../packages/engine/test/createCustomTestRules';
 import { createTestConfig } from '../../packages/engine/test/simulateMatch';
 import { findPhases, type Phase } from '../harness/gamePhases';
 import type { Scene } from '../harness/scene';
@@ -42,7 +51,27 @@ function listPresetScenes(game: Game): Scene[] {
   );
 }
 
-export const scenes: Scene[] = GAMES.flatMap((game) => [
-  ...listSeatCountScenes(game),
-  ...listPresetScenes(game),
-]);
+const CUSTOM_TABLES: [gameId: string, seatCount: number, overrides: RuleOverrides][] = [
+  ['hearts', 3, { trump: 'S', copyCount: 2 }],
+  ['spades', 4, { trump: 'none', copyCount: 2, jokerCount: 4, dealSize: 'all' }],
+  ['briscola', 6, { mostTricks: true, dealSize: 5 }],
+  ['war', 6, { trump: 'H', maxSeatCount: 6, jokerCount: 2 }],
+  ['golf', 10, { dealSize: 8 }],
+  ['kems', 10, { copyCount: 2, dealSize: 6, maxSeatCount: 10 }],
+  ['cribbage', 2, { dealSize: 8, maxSeatCount: 2, targetScore: 241 }],
+];
+
+function createCustomScene([gameId, seatCount, overrides]: (typeof CUSTOM_TABLES)[number]): Scene {
+  return createScene(`customTable-${gameId}`, () => {
+    const phases = findPhases(getGame(gameId), {
+      seatCount,
+      rules: createCustomTestRules(gameId, overrides),
+    });
+    return [findMaxBy(phases, (phase) => phase.densityScore)];
+  });
+}
+
+export const scenes: Scene[] = [
+  ...GAMES.flatMap((game) => [...listSeatCountScenes(game), ...listPresetScenes(game)]),
+  ...CUSTOM_TABLES.map(createCustomScene),
+];

@@ -16,8 +16,8 @@ export const customization: Customization<BriscolaOptions> = {
     ...TRICK_GAME_SETTINGS,
     ranks: allow({ values: LATIN_RANKS, minCount: 2 }),
     cardValues: allowCardValues(0, CUSTOM_RULES_LIMITS.maxCardValue),
-    dealSize: allowDealSizes(1, 12),
-    seatCounts: allow({ values: [2, 3, 4, 6, 8] }),
+    dealSize: allowDealSizes(1, 6),
+    seatCounts: allow({ values: [2, 3, 4, 6] }),
   },
   // The stock holds the upcard, which is part of a draw for every seat.
   countExtraCards: (_rules, seatCount) => seatCount,

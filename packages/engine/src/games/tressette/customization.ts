@@ -27,7 +27,7 @@ export const customization: Customization<TressetteOptions> = {
     ranks: allow({ values: LATIN_RANKS, minCount: 2 }),
     cardValues: allow({ min: 0, max: 30, step: 1, scopes: ['rank', 'face'], unit: 'thirds' }),
     trump: allow({ values: FIXED_TRUMPS }),
-    seatCounts: allow({ values: [2, 4, 6, 8] }),
+    seatCounts: allow({ values: [2, 4, 6] }),
   },
   estimateRoundScore,
   completeRules,
