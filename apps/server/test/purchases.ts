@@ -1,14 +1,20 @@
 // Buys from the fake store. Loads no server code.
-import { PASS_ITEM_ID, type Entitlements } from '@card-table/protocol';
+import { PASS_ITEM_ID, type Entitlements, type VerifyPurchaseRequest } from '@card-table/protocol';
 import { randomUUID } from 'node:crypto';
 import { createFakeReceipt } from '../dev/fakeReceipt';
 import type { TestClient } from './TestClient';
 
 const DISTANT_EXPIRY = Date.UTC(2100, 0);
 
+export function createVerifyRequest(
+  itemId: string,
+  expiresAt = DISTANT_EXPIRY,
+): VerifyPurchaseRequest {
+  return { store: 'apple', ...createFakeReceipt(itemId, randomUUID(), expiresAt) };
+}
+
 function grantItem(client: TestClient, itemId: string, expiresAt: number): Promise<Entitlements> {
-  const receipt = createFakeReceipt(itemId, randomUUID(), expiresAt);
-  return client.requestBody('POST', '/entitlements/verify', { store: 'apple', ...receipt });
+  return client.requestBody('POST', '/entitlements/verify', createVerifyRequest(itemId, expiresAt));
 }
 
 export function grantGame(client: TestClient, gameId: string): Promise<Entitlements> {

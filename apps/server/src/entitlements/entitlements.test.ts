@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { createFakeReceipt } from '../../dev/fakeReceipt';
 import { createEmail, signInWithEmail } from '../../test/accounts';
-import { getEntitlements, grantGame, grantPass } from '../../test/purchases';
+import { createVerifyRequest, getEntitlements, grantGame, grantPass } from '../../test/purchases';
 import { ServerFixture } from '../../test/ServerFixture';
 import { loadEntitlements } from './access';
 import { bindTransaction, savePurchase } from './entitlementRepository';
 
 const fixture = new ServerFixture();
 
-const createReceipt = () => ({ store: 'apple', ...createFakeReceipt('spades', randomUUID(), 0) });
+const createReceipt = () => createVerifyRequest('spades');
 const sendReceipt = (client, receipt) => client.request('POST', '/entitlements/verify', receipt);
 const listGameIds = async (client) => (await getEntitlements(client)).gameIds;
 
