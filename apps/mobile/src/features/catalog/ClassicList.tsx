@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, EmptyState, spacing, useWindowLayout } from '../../ui';
+import { ShrinkableList } from '../../ui/ShrinkableList';
 import { FILTER_IDS, filterGames, type FilterId } from './filterGames';
 import { GameTile, TILE_GAP, useTileGrid } from './GameTile';
 import { useCatalogGames } from './useCatalogGames';
@@ -48,7 +48,7 @@ export function ClassicList({ searchText, onClearSearch }: ClassicListProps): Re
 
   return (
     <View style={[styles.list, { marginHorizontal: -sideMargin }]}>
-      <FlashList
+      <ShrinkableList
         data={games}
         numColumns={columnCount}
         extraData={tileWidth}

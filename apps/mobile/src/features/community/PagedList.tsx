@@ -1,10 +1,10 @@
 import { createRange } from '@card-table/engine';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Button, colors, spacing, Text, useWindowLayout } from '../../ui';
+import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, StaleBanner } from '../friends/ListStates';
 import { GameCardSkeleton } from './GameCardSkeleton';
 import type { PagedQuery } from './usePagedQuery';
@@ -94,7 +94,7 @@ export function PagedList<Entry>(props: PagedListProps<Entry>): ReactNode {
 
   return (
     <View style={[styles.list, { marginHorizontal: -sideMargin }]}>
-      <FlashList
+      <ShrinkableList
         data={entries}
         numColumns={columnCount}
         keyExtractor={getKey}
