@@ -11,6 +11,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'join-error',
+    storage: createProfileStorage('Inès'),
     path: '/join',
     run: async ({ page, openClient, capture }) => {
       const codeField = page.getByLabel('Table code');
@@ -29,7 +30,7 @@ export const scenes: Scene[] = [
       await pressButton(luca.page, 'Leave');
       await host.page.getByText('1 of 2 seats').waitFor();
       await pressButton(page, 'Join table');
-      await pressButton(host.page, /^Options for Guest/);
+      await pressButton(host.page, 'Options for Inès');
       await pressButton(host.page, 'Remove from table');
       await pressButton(host.page, 'Remove');
       await page.getByText('You were removed').waitFor();

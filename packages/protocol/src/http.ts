@@ -34,6 +34,7 @@ export interface ActiveTable {
   id: string;
   code: string;
   gameId: string;
+  customGameName: string | null;
   status: TableStatus;
 }
 

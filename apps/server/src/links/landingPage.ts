@@ -97,9 +97,12 @@ export function renderInvitationPage(table: TableView, appLinks: AppLinkConfig):
   const host = seats.find((seat) => seat.player?.id === table.hostId)?.player;
   const gameName = table.customGame?.name ?? formatGameName(table.gameId);
   const title = `${host?.displayName ?? 'A friend'} invites you to play ${gameName}`;
+  const startedText = table.isQuickMatch
+    ? 'This match has already started'
+    : 'The game is under way, and you can still join';
   const description =
     table.status === 'playing'
-      ? 'This match has already started'
+      ? startedText
       : `${seats.filter(isSeatOccupied).length} of ${seats.length} seats taken`;
   const characters = Array.from(code, (character) => html`<span>${character}</span>`);
   const panel = html`<div class="code" role="img" aria-label="Table code ${code}">

@@ -154,6 +154,16 @@ describe('a waiting player', () => {
     expect((await getTable(host)).waitingPlayers).toEqual([]);
   });
 
+  test('leaves the list when a quick match starts', async () => {
+    const { host, latecomer } = await startMatchWithLatecomer();
+    const opponent = await server.signIn();
+    await opponent.request('POST', '/quick-match', { gameId: 'war' });
+
+    await latecomer.request('POST', '/quick-match', { gameId: 'war' });
+
+    expect((await getTable(host)).waitingPlayers).toEqual([]);
+  });
+
   test('leaves the list by deleting their account', async () => {
     const { host, latecomer } = await startMatchWithLatecomer();
 

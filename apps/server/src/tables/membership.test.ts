@@ -186,7 +186,7 @@ describe('the active table', () => {
     const { code, guest } = await server.startMatch();
 
     expect(await guest.requestBody('GET', '/me/table')).toEqual({
-      table: { id: guest.tableId, code, gameId: 'war', status: 'playing' },
+      table: { id: guest.tableId, code, gameId: 'war', customGameName: null, status: 'playing' },
     });
   });
 

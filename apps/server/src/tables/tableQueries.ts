@@ -20,7 +20,13 @@ const LATEST_SEQ = sql<number | null>`coalesce(
   (select max(seq) from round_snapshots where match_id = tables.match_id)
 )`.as('seq');
 
-const ACTIVE_TABLE_COLUMNS = ['tables.id', 'code', 'game_id as gameId', 'status'] as const;
+const ACTIVE_TABLE_COLUMNS = [
+  'tables.id',
+  'code',
+  'game_id as gameId',
+  'status',
+  sql<string | null>`custom_game ->> 'name'`.as('customGameName'),
+] as const;
 
 /** Finds the table where the user sits or waits. */
 export function findActiveTable(
@@ -33,6 +39,21 @@ export function findActiveTable(
     .select(ACTIVE_TABLE_COLUMNS)
     .where('user_id', '=', userId)
     .executeTakeFirst();
+}
+
+/** Finds the table where the user has a seat in a match in progress. */
+export async function findPlayingTableId(
+  database: Database,
+  userId: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('seats')
+    .innerJoin('tables', 'tables.id', 'table_id')
+    .select('id')
+    .where('user_id', '=', userId)
+    .where('status', '=', 'playing')
+    .executeTakeFirst();
+  return row?.id;
 }
 
 /** Finds the open table that the session last joined as a display. */
