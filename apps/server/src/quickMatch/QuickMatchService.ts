@@ -5,7 +5,7 @@ import { requireTableAccess } from '../entitlements/access';
 import { ApiError } from '../http/ApiError';
 import { publishToUser } from '../live/rooms';
 import type { Services } from '../services';
-import { findActiveTable } from '../tables/tableQueries';
+import { findPlayingTableId } from '../tables/tableQueries';
 import type { TableStore } from '../tables/TableStore';
 import { getRemainingMs, planGroups, type Group } from './planGroups';
 import { deleteEntries, deleteStaleEntries, listEntries, upsertEntry } from './queueRepository';
@@ -56,10 +56,8 @@ export class QuickMatchService {
   }
 
   private async getUnqueuedStatus(userId: string): Promise<QuickMatchResponse> {
-    const table = await findActiveTable(this.services.database, userId);
-    return table?.status === 'playing'
-      ? { status: 'matched', tableId: table.id }
-      : { status: 'idle' };
+    const tableId = await findPlayingTableId(this.services.database, userId);
+    return tableId === undefined ? { status: 'idle' } : { status: 'matched', tableId };
   }
 
   /** The requests that arrive during one pass over the queue share the next pass. */

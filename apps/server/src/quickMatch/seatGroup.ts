@@ -3,7 +3,7 @@ import { DEFAULT_TURN_TIMEOUT_SECONDS } from '@card-table/protocol';
 import { startMatch } from '../matches/matchLifecycle';
 import { leavePreviousTable } from '../tables/MembershipService';
 import { seatBots, seatPlayer } from '../tables/seating';
-import { createSeat, type Table } from '../tables/table';
+import { createSeat, findPlayerSeat, type Table } from '../tables/table';
 import { findActiveTable } from '../tables/tableQueries';
 import { insertTable } from '../tables/tableRepository';
 import type { TableTransaction } from '../tables/TableStore';
@@ -37,7 +37,10 @@ export async function seatGroup(
   const userIds = entries.map((entry) => entry.userId);
   if (!(await lockEntries(database, entries))) return null;
   const previousTables = await lockPreviousTables(userIds, transaction);
-  if (previousTables.some((table) => table.status === 'playing')) return null;
+  const isAnyoneInMatch = previousTables.some(
+    (table) => table.status === 'playing' && userIds.some((id) => findPlayerSeat(table, id)),
+  );
+  if (isAnyoneInMatch) return null;
 
   await deleteEntries(database, userIds);
   for (const previousTable of previousTables) {

@@ -21,7 +21,7 @@ export function useResumeTargets(): ResumeTarget[] {
 
   const targets: ResumeTarget[] = [];
   if (tableGame && table.status !== 'closed') {
-    const { name } = getGameText(tableGame.id);
+    const name = table.customGameName ?? getGameText(tableGame.id).name;
     targets.push({ game: tableGame, name, status: table.status, path: `/tables/${table.id}` });
   }
   if (soloGame)
