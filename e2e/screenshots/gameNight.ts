@@ -82,6 +82,7 @@ async function runHostScene(context: SceneContext): Promise<void> {
   await waitForText(page, 'Use a table display?');
   await capture('display-request');
   await pressButton(page, 'Allow');
+  await waitForText(page, 'Showing the table');
   await pressButton(page, 'Shuffle teams');
   await capture('teams');
 

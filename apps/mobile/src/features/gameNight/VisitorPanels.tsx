@@ -104,7 +104,8 @@ export function WaitingPlayersPanel({ controls }: PanelProps): ReactNode {
 /** Explains how to add a display while the table has none. */
 export function DisplaysPanel({ controls }: PanelProps): ReactNode {
   const { t } = useTranslation();
-  const { displays } = controls.table;
+  const { table, isHost, isBusy, send } = controls;
+  const { displays } = table;
   return (
     <Panel title={t('gameNight.visitors.displays')}>
       {displays.length === 0 && (
@@ -115,12 +116,24 @@ export function DisplaysPanel({ controls }: PanelProps): ReactNode {
         const detail = t(`gameNight.visitors.${isApproved ? 'displayOn' : 'displayPending'}`);
         return (
           <VisitorRow key={id} player={owner} name={name} detail={detail}>
-            <RemoveButton
-              controls={controls}
-              name={name}
-              message={t('gameNight.visitors.removeDisplayMessage')}
-              request={(api) => api.removeDisplay(id)}
-            />
+            {/* This panel is also in a sheet, which covers the host's request card. */}
+            {isHost && !isApproved ? (
+              <Button
+                label={t('gameNight.request.allow')}
+                accessibilityLabel={t('gameNight.visitors.allowLabel', { name })}
+                variant="secondary"
+                size="small"
+                isDisabled={isBusy}
+                onPress={() => send((api) => api.approveDisplay(id))}
+              />
+            ) : (
+              <RemoveButton
+                controls={controls}
+                name={name}
+                message={t('gameNight.visitors.removeDisplayMessage')}
+                request={(api) => api.removeDisplay(id)}
+              />
+            )}
           </VisitorRow>
         );
       })}

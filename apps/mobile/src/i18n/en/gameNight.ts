@@ -81,6 +81,7 @@ export const gameNight = {
     displayPending: 'Waiting for the host’s approval',
     removed: 'Removed from this table',
     remove: 'Remove',
+    allowLabel: 'Allow {{name}}',
     removeLabel: 'Remove {{name}}',
     removeDisplayMessage: 'It will stop showing the table.',
     removePlayerMessage: 'They cannot come back unless you let them in again.',
