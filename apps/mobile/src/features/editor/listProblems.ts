@@ -13,11 +13,15 @@ export interface Problem {
   message: string;
 }
 
-export function formatRulesError(t: TFunction, { code, params }: CustomRulesError): string {
+export function formatRulesError(
+  t: TFunction,
+  { code, params }: { code: string; params: CustomRulesError['params'] },
+): string {
   // A newer server can send a code that this app has no text for.
-  const key: string = `customRules.errors.${code}`;
-  const defaultValue = t('errors.invalidCustomRules');
-  return t(key, { defaultValue, count: params.count, replace: params });
+  return t([`customRules.errors.${code}`, 'errors.invalidCustomRules'], {
+    count: params.count,
+    replace: params,
+  });
 }
 
 export function listProblems(

@@ -9,6 +9,7 @@ import {
   type Game,
   type RuleDifference,
   type Rules,
+  type SettingId,
 } from '@card-table/engine';
 import type { TFunction } from 'i18next';
 
@@ -89,6 +90,15 @@ function formatAmount(t: TFunction, amount: number | boolean | 'all' | null): st
   return amount ? t('common.on') : t('common.off');
 }
 
+function createLine(
+  t: TFunction,
+  field: Exclude<SettingId, 'ranks' | 'suits' | 'removedCards' | 'cardValues'>,
+  value: string,
+  baseValue?: string,
+): DifferenceLine {
+  return { field, label: t(`ruleDifferences.labels.${field}`), value, baseValue };
+}
+
 function describeDifference(context: TextContext, difference: RuleDifference): DifferenceLine[] {
   const { t, game } = context;
   const { deckStyle } = game.catalog;
@@ -103,22 +113,18 @@ function describeDifference(context: TextContext, difference: RuleDifference): D
       return describeCardValues(context, baseValue, value);
     case 'options':
       return [describeOption(context, difference)];
-  }
-
-  const createLine = (text: string, baseText?: string): DifferenceLine[] => [
-    { field, label: t(`ruleDifferences.labels.${field}`), value: text, baseValue: baseText },
-  ];
-  switch (field) {
     case 'rankOrder': {
       const indexes = value.map((rank) => getRankIndex(t, rank, deckStyle));
-      return createLine(indexes.reverse().join(' › '));
+      return [createLine(t, field, indexes.reverse().join(' › '))];
     }
-    case 'trump':
-      return createLine(getTrumpLabel(t, value, deckStyle), getTrumpLabel(t, baseValue, deckStyle));
+    case 'trump': {
+      const baseText = getTrumpLabel(t, baseValue, deckStyle);
+      return [createLine(t, field, getTrumpLabel(t, value, deckStyle), baseText)];
+    }
     case 'direction':
-      return createLine(t(`ruleDifferences.directions.${value}`));
+      return [createLine(t, field, t(`ruleDifferences.directions.${value}`))];
     default:
-      return createLine(formatAmount(t, value), formatAmount(t, baseValue));
+      return [createLine(t, field, formatAmount(t, value), formatAmount(t, baseValue))];
   }
 }
 

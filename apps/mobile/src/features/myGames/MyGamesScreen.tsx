@@ -62,22 +62,28 @@ function GameList(): ReactNode {
   const games = listMyGames(library, useWorkingCopies());
   const { error, refetch } = useMyGamesSync();
   const retry = { label: t('common.retry'), onPress: () => void refetch() };
+  const staleNote = error && (
+    <StatusNote icon={CloudOff} isProblem text={t('myGames.stale')} action={retry} />
+  );
 
   if (games.length > 0) {
     return (
       <>
-        {error && <StatusNote icon={CloudOff} isProblem text={t('myGames.stale')} action={retry} />}
+        {staleNote}
         <GameCards games={games} isOffline={error !== null} />
       </>
     );
   }
   if (library.serverGames !== null) {
     return (
-      <EmptyState
-        illustration="table"
-        title={t('myGames.empty.title')}
-        message={t('myGames.empty.message')}
-      />
+      <>
+        {staleNote}
+        <EmptyState
+          illustration="table"
+          title={t('myGames.empty.title')}
+          message={t('myGames.empty.message')}
+        />
+      </>
     );
   }
   if (!error) return <ListSkeleton />;

@@ -72,7 +72,7 @@ export function useFlushDraft(): (id: string) => Promise<void> {
   const queryClient = useQueryClient();
   return async (id) => {
     if (!findById(getLibrary().unsentDrafts, id)) return;
-    await queryClient.fetchQuery({
+    await queryClient.query({
       queryKey: MY_GAMES_QUERY_KEY,
       queryFn: ({ signal }) => runSync(api, signal),
     });
