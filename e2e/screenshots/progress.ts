@@ -75,10 +75,10 @@ export const scenes: Scene[] = [
       await openOnFriday(page, '/');
       await capture('ready', ALL_VIEWPORTS);
       await pressButton(page, READY_CHEST);
-      await capture('chest-shaking');
       await page.waitForTimeout(SETTLE_MS);
       await capture('chest-open', ALL_VIEWPORTS);
       await pressButton(page, 'Collect');
+      await capture('chest-countdown');
       await page
         .getByRole('button', { name: /^Claim/ })
         .first()

@@ -131,11 +131,11 @@ async function saveQuests(transaction: Database, update: ProgressUpdate): Promis
     .insertInto('quests')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['user_id', 'id']).doUpdateSet(({ ref }) => ({
+      conflict.columns(['user_id', 'id']).doUpdateSet((builder) => ({
         goal: sql`excluded.goal`,
-        target: ref('excluded.target'),
-        progress: ref('excluded.progress'),
-        is_claimed: ref('excluded.is_claimed'),
+        target: builder.ref('excluded.target'),
+        progress: builder.ref('excluded.progress'),
+        is_claimed: builder.ref('excluded.is_claimed'),
       })),
     )
     .execute();
@@ -158,9 +158,9 @@ async function saveDays(transaction: Database, update: ProgressUpdate): Promise<
     .insertInto('progress_days')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['user_id', 'date']).doUpdateSet(({ ref }) => ({
-        offline_match_count: ref('excluded.offline_match_count'),
-        custom_match_count: ref('excluded.custom_match_count'),
+      conflict.columns(['user_id', 'date']).doUpdateSet((builder) => ({
+        offline_match_count: builder.ref('excluded.offline_match_count'),
+        custom_match_count: builder.ref('excluded.custom_match_count'),
       })),
     )
     .execute();

@@ -50,7 +50,10 @@ export function QuestPanel(): ReactNode {
     const result = claimQuest(quest.id);
     if (!result.isApplied) return;
     const { reward } = result;
-    if (hasUnlocks(reward) || hasReachedTier(reward)) return setCelebration({ quest, reward });
+    if (hasUnlocks(reward) || hasReachedTier(reward)) {
+      setCelebration({ quest, reward });
+      return;
+    }
     triggerHaptic('win');
     showToast({ message: t('progress.xpGained', { xp: reward.xp }), tone: 'success' });
   }

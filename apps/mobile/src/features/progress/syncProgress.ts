@@ -56,7 +56,10 @@ async function sendEvents({ api, storage }: SyncDependencies, isCurrent: IsCurre
     const response = await api.request<SyncResponse>('POST', '/me/progress', request);
     if (!isCurrent()) return;
     batch.remove();
-    if (isQueueEmpty(getProgressData())) return applyResponse(response);
+    if (isQueueEmpty(getProgressData())) {
+      applyResponse(response);
+      return;
+    }
   }
 }
 
