@@ -8,6 +8,8 @@ const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 const LEAF_OID = '1.2.840.113635.100.6.11.1';
 const ASN1_NULL = '0500';
 
+type Extension = Record<string, unknown> & { extname: string };
+
 interface Subject {
   name: string;
   publicKey: KeyObject;
@@ -22,7 +24,7 @@ export function exportPrivateKey(privateKey: KeyObject): string {
   return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
 }
 
-function issueCertificate(subject: Subject, issuer: Subject, extensions: object[]): Buffer {
+function issueCertificate(subject: Subject, issuer: Subject, extensions: Extension[]): Buffer {
   const certificate = new KJUR.asn1.x509.Certificate({
     serial: { int: 1 },
     issuer: { str: `/CN=${issuer.name}` },

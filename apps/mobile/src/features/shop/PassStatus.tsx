@@ -9,9 +9,9 @@ import { Badge, Button, showToast, spacing, Text } from '../../ui';
 
 /** Replaces the checkout while the pass is active. */
 export function PassStatus({ pass }: { pass: Pass }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { purchases } = useServices();
-  const date = new Date(pass.expiresAt);
+  const date = new Date(pass.expiresAt).toLocaleDateString(i18n.language, { dateStyle: 'long' });
 
   function openSettings(): void {
     purchases
