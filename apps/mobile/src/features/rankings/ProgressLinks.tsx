@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Panel, showToast } from '../../ui';
+import { HistoryRow } from '../history/HistoryRow';
 import { GLOBAL_SEASON_BOARD, useOwnRank } from '../leaderboards/useLeaderboard';
 import { StatisticsRow } from '../statistics/StatisticsRow';
 import { usePlatformGames } from './usePlatformGames';
@@ -29,6 +30,7 @@ export function ProgressLinks(): ReactNode {
         onPress={() => router.navigate('/leaderboards')}
       />
       <StatisticsRow />
+      <HistoryRow />
       {platformGames && (
         <ListRow
           icon={Gamepad2}

@@ -114,6 +114,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
     <OwnMat testID="table" game={game} style={styles.table}>
       <TableHeader
         rect={regions.header}
+        size="regular"
         inlineSeatCount={regions.isInline ? topSeatCount : null}
         scores={layout.pegboard?.area.scores ?? view.scores}
         roundIndex={view.round.roundIndex}

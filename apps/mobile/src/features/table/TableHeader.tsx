@@ -12,19 +12,27 @@ import { formatNumber } from './text/formatMessage';
 import { MessageText, useMessageContext } from './text/MessageText';
 import { listSides } from './text/playerNames';
 
-const FACT_TEXT = { variant: 'caption', maxFontSizeMultiplier: 1.15 } as const;
+const FACT_TEXT = { maxFontSizeMultiplier: 1.15 } as const;
+const FACT_VARIANTS = {
+  regular: { plain: 'caption', strong: 'captionStrong' },
+  large: { plain: 'heading', strong: 'heading' },
+} as const;
 const SINGLE_SEAT_CLEARANCE = 64;
 
-type MatchFactProps = Pick<RoundData, 'scores' | 'roundIndex'> & { roundCount: number | null };
+type MatchFactProps = Pick<RoundData, 'scores' | 'roundIndex'> & {
+  roundCount: number | null;
+  size: keyof typeof FACT_VARIANTS;
+};
 
 /** The scores of two teams, or else the round. */
-function MatchFactView({ scores, roundIndex, roundCount }: MatchFactProps): ReactNode {
+function MatchFactView({ scores, roundIndex, roundCount, size }: MatchFactProps): ReactNode {
+  const { plain, strong } = FACT_VARIANTS[size];
   const { t, players, seatIndex } = useMessageContext();
   if (scores.length === 2 && players.length > 2) {
     return listSides(t, players, { seatIndex, sideCount: 2 }).map(({ sideIndex, name }) => (
-      <Text key={sideIndex} {...FACT_TEXT}>
+      <Text key={sideIndex} {...FACT_TEXT} variant={plain}>
         {isSpectator({ seatIndex }) ? t('table.numberedSide', { name }) : name}{' '}
-        <Text {...FACT_TEXT} variant="captionStrong">
+        <Text {...FACT_TEXT} variant={strong}>
           {formatNumber(scores[sideIndex] ?? 0)}
         </Text>
       </Text>
@@ -33,7 +41,7 @@ function MatchFactView({ scores, roundIndex, roundCount }: MatchFactProps): Reac
   if (roundCount === 1) return null;
   const count = roundIndex + 1;
   return (
-    <Text {...FACT_TEXT} variant="captionStrong">
+    <Text {...FACT_TEXT} variant={strong}>
       {roundCount === null
         ? t('table.round', { count })
         : t('table.roundOf', { count, roundCount })}
@@ -56,7 +64,7 @@ interface TableHeaderProps extends MatchFactProps {
 }
 
 export function TableHeader(props: TableHeaderProps): ReactNode {
-  const { rect, inlineSeatCount, scores, roundIndex, roundCount } = props;
+  const { rect, inlineSeatCount, scores, roundIndex, roundCount, size } = props;
   const { t } = useMessageContext();
   const isInline = inlineSeatCount !== null;
   const inlineWidth =
@@ -68,9 +76,14 @@ export function TableHeader(props: TableHeaderProps): ReactNode {
       {props.left}
       <View style={[styles.middle, isInline && styles.inlineMiddle]}>
         <View style={[styles.pill, isInline && inlinePill]}>
-          <MatchFact {...{ scores, roundIndex, roundCount }} />
+          <MatchFact {...{ scores, roundIndex, roundCount, size }} />
           {props.status.map((message, index) => (
-            <MessageText key={index} message={message} {...FACT_TEXT} />
+            <MessageText
+              key={index}
+              message={message}
+              {...FACT_TEXT}
+              variant={FACT_VARIANTS[size].plain}
+            />
           ))}
         </View>
       </View>

@@ -43,6 +43,7 @@ const FULL_COLUMN_SEAT_COUNT = 3;
 /** The room at each end of an inline top row for the header's buttons and status. */
 export const INLINE_HEADER_WIDTH = 184;
 const MIN_AVATAR_SIZE = 28;
+const MIN_LARGE_AVATAR_SIZE = 72;
 const MIN_SIDE_WIDTH = 74;
 const INLINE_SIDE_WIDTH = 88;
 export const NAME_HEIGHT = 22;
@@ -58,6 +59,11 @@ const MAX_TOP_PITCH_RATIO = 2.6;
 const MAX_SIDE_PITCH_RATIO = 2.6;
 
 type SeatSize = Pick<SeatLayout, 'avatarSize' | 'hasNote'>;
+
+/** Seats are this large on a display, whose text is read from across a table. */
+export function isLargeSeat({ avatarSize }: Pick<SeatLayout, 'avatarSize'>): boolean {
+  return avatarSize >= MIN_LARGE_AVATAR_SIZE;
+}
 
 export function getPlateHeight({ hasNote }: SeatSize): number {
   return NAME_HEIGHT + (hasNote ? NOTE_HEIGHT : 0);

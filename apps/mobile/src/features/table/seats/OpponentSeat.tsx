@@ -9,15 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { CardFan, Text, colors, radii, spacing } from '../../../ui';
 import { COUNT_BADGE_SIZE, CountBadge } from '../board/CountBadge';
 import { LAYERS } from '../layers';
-import type { SeatLayout } from '../layout/layoutSeats';
+import { isLargeSeat, type SeatLayout } from '../layout/layoutSeats';
 import type { TablePlayer, TurnTimer } from '../tableSession';
 import { getPlayerAvatarId } from '../text/playerNames';
 import { SeatNote } from './SeatNote';
 import { TurnAvatar } from './TurnAvatar';
 
 const MAX_FAN_SIZE = 5;
-/** Avatars are this large on a display, which is read from across a table. */
-const MIN_LARGE_NAME_AVATAR_SIZE = 72;
 /** One array for each size, so that the memoized fan renders only when its size changes. */
 const FANS = repeatItem(HIDDEN_CARD, MAX_FAN_SIZE + 1).map((card, size) => repeatItem(card, size));
 // Fractions of the avatar's size.
@@ -97,7 +95,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
       </View>
       <View style={isTile ? styles.tilePlate : styles.plate}>
         <Text
-          variant={avatarSize >= MIN_LARGE_NAME_AVATAR_SIZE ? 'heading' : 'captionStrong'}
+          variant={isLargeSeat(layout) ? 'heading' : 'captionStrong'}
           color={isActive ? 'accent' : 'textPrimary'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}

@@ -4,6 +4,7 @@ import { Sheet } from '../../../ui';
 import { Board } from '../board/Board';
 import { CardLayer } from '../cards/CardLayer';
 import { createSprites } from '../layout/createSprites';
+import { isLargeSeat } from '../layout/layoutSeats';
 import type { TableLayout } from '../layout/layoutTable';
 import { ScorePanel } from '../scores/ScorePanel';
 import { Opponents } from '../seats/Opponents';
@@ -34,6 +35,7 @@ export function SpectatorLayers(props: SpectatorLayersProps): ReactNode {
     <>
       <TableHeader
         rect={layout.regions.header}
+        size={isLargeSeat(layout.regions) ? 'large' : 'regular'}
         inlineSeatCount={null}
         scores={layout.pegboard?.area.scores ?? view.scores}
         roundIndex={view.round.roundIndex}
