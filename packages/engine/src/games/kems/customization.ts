@@ -12,6 +12,9 @@ import {
 import { getDeck, type Rules } from '../../rules/rules';
 import { CENTER_CARD_COUNT, type KemsOptions } from './rules';
 
+/** With fewer layouts, nearly every deal runs out before a hand is complete. */
+const MIN_LAYOUT_COUNT = 3;
+
 function listErrors(rules: Rules<KemsOptions>, seatCount: number): CustomRulesError[] {
   const deck = getDeck(rules, seatCount);
   const count = getHandSize(rules, seatCount);
@@ -29,6 +32,6 @@ export const customization: Customization<KemsOptions> = {
     dealSize: allowDealSizes(2, 6),
     seatCounts: allow({ values: [4, 6, 8, 10] }),
   },
-  countExtraCards: () => CENTER_CARD_COUNT,
+  countExtraCards: () => MIN_LAYOUT_COUNT * CENTER_CARD_COUNT,
   listErrors,
 };

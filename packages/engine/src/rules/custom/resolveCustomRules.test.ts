@@ -1,5 +1,6 @@
 import { createCustomTestRules } from '../../../test/createCustomTestRules';
 import { hasStall } from '../../../test/playCustomRules';
+import { RANKS_32 } from '../../cards/deck';
 import { repeatItem } from '../../collections/arrays';
 import { GAMES, getGame } from '../../games/registry';
 import { getDealSize, getDeck } from '../rules';
@@ -73,6 +74,12 @@ test.each([
     'targetRequired',
   ],
   ['five of a kind from one deck', 'kems', { dealSize: 5 }, 'noCompleteSet'],
+  [
+    'too few centre cards',
+    'kems',
+    { ranks: RANKS_32, maxSeatCount: 6 },
+    'deckTooSmallWithTableCards',
+  ],
   ['a million copies', 'hearts', { copyCount: 1e6 }, 'outOfRange'],
   ['a huge card value', 'hearts', { cardValues: { A: 1e300 } }, 'outOfRange'],
   ['a deal size that is not a number', 'hearts', { dealSize: NaN }, 'outOfRange'],
