@@ -18,10 +18,8 @@ export function formatRulesError(
   { code, params }: { code: string; params: CustomRulesError['params'] },
 ): string {
   // A newer server can send a code that this app has no text for.
-  return t([`customRules.errors.${code}`, 'errors.invalidCustomRules'], {
-    count: params.count,
-    replace: params,
-  });
+  const defaultValue = t('errors.invalidCustomRules');
+  return t(`customRules.errors.${code}`, { defaultValue, count: params.count, replace: params });
 }
 
 export function listProblems(
