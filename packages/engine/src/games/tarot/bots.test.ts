@@ -92,6 +92,26 @@ describe('Hard', () => {
     expect(chooseContract(hand)).toBe('garde');
   });
 
+  describe('in the last deal', () => {
+    function chooseLastContract(hand, scores) {
+      const context = { roundIndex: 4, scores };
+      const round = createTestRound(tarot, { hands: [hand, '', '', ''], context });
+      return chooseMove(createSeatView(round, 0)).choice;
+    }
+
+    test('risks a garde with a marginal hand when only that can win the match', () => {
+      const hand = 'EX T9 T6 T5 T4 T3 KS 2S 3S KH 3H 4H 2D 3D 4D 2C 3C 4C';
+
+      expect(chooseLastContract(hand, [-100, 100, 0, 0])).toBe('garde');
+    });
+
+    test('does not risk a narrow lead on the same hand', () => {
+      const hand = 'EX T9 T6 T5 T4 T3 KS 2S 3S KH 3H 4H 2D 3D 4D 2C 3C 4C';
+
+      expect(chooseLastContract(hand, [90, -30, -30, -30])).toBeUndefined();
+    });
+  });
+
   test('makes a void in the écart before it banks a queen', () => {
     const state = { phase: 'discarding', chienCards: ['2S', '3S'] };
     const hand = 'QS NS 2S 3S 2H 3H KD 2D 3D KC 2C 3C T5';
