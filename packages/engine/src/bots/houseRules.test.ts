@@ -67,6 +67,14 @@ describe.each(BOT_LEVELS)('%s', (level) => {
     },
   );
 
+  test('takes a pointless trick in a Briscola game that is played for tricks', () => {
+    const winCondition = { ...briscola.defaultRules.winCondition, roundGoal: 'mostTricks' };
+    const context = { rules: { ...briscola.defaultRules, winCondition } };
+    const setup = { context, state: { trump: 'H' }, plays: '4S', hand: '5S 2D 2C' };
+
+    expect(listBotCards(briscola, level, setup)).toEqual(['5S']);
+  });
+
   test('keeps within the cap on a team bid in Spades', () => {
     const hand = 'AS KS QS JS 10S 9S AH KH AD KD AC KC 2C';
     const setup = { options: { teamBidCapped: true }, state: { bids: [null, 1, 9, 1] }, hand };
