@@ -31,7 +31,11 @@ function parsePreset(game: Game, presetId: string | undefined): OptionSelection 
   if (presetId === undefined) return {};
   const preset = game.presets.find(({ id }) => id === presetId);
   const presetIds = game.presets.map(({ id }) => id).join(', ');
-  return preset?.options ?? exitWithError(`--preset must be one of: ${presetIds}`);
+  if (!preset) exitWithError(`--preset must be one of: ${presetIds}`);
+  return parseOptions(
+    game,
+    Object.entries(preset.options).map((entry) => entry.join('=')),
+  );
 }
 
 /** For `--game ID [--matches N] [--seats N] [--preset ID] [--option ID=VALUE ...]`. */
