@@ -51,7 +51,7 @@ export function LobbyScreen({ lobby }: { lobby: Lobby }): ReactNode {
     <>
       <HouseRulesPanel controls={lobby} />
       <ChangeGamePanel lobby={lobby} />
-      {table.displays.length > 0 && <DisplaysPanel controls={lobby} />}
+      {table.displays.some((display) => display.isApproved) && <DisplaysPanel controls={lobby} />}
     </>
   );
 
