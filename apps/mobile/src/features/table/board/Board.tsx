@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LAYERS } from '../layers';
 import { getCardRect } from '../layout/geometry';
+import { isLargeSeat } from '../layout/layoutSeats';
 import type { TableLayout } from '../layout/layoutTable';
 import type { TableController } from '../state/tableController';
 import { AreaMarkings, EmptySlot } from './AreaMarkings';
@@ -55,7 +56,7 @@ export function Board(props: BoardProps): ReactNode {
             { left: regions.controls.x, width: regions.controls.width, top: layout.captionTop },
           ]}
         >
-          <Caption message={caption} />
+          <Caption message={caption} isLarge={isLargeSeat(regions)} />
         </View>
       )}
     </>

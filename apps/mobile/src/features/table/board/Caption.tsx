@@ -16,10 +16,15 @@ export const pillStyle = {
 } as const;
 
 /** What just happened. */
-export function Caption({ message }: { message: Message }): ReactNode {
+export function Caption({ message, isLarge }: { message: Message; isLarge: boolean }): ReactNode {
   return (
     <View aria-live="polite" style={styles.pill}>
-      <MessageText message={message} variant="captionStrong" align="center" numberOfLines={2} />
+      <MessageText
+        message={message}
+        variant={isLarge ? 'heading' : 'captionStrong'}
+        align="center"
+        numberOfLines={2}
+      />
     </View>
   );
 }

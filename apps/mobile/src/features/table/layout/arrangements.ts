@@ -135,7 +135,8 @@ function arrangeGrids(input: ArrangementInput, grids: SpreadArea[]): Arrangement
   const upperHeight = bounds.height - STACK_STRIP_RATIO * maxCardWidth;
   const upper = layoutGrids(grids, zones, { ...bounds, height: upperHeight }, maxCardWidth);
 
-  if (upper.cardWidth < MIN_GRID_CARD_RATIO * maxCardWidth) {
+  const hasOwnCardRoom = regions.own.height >= maxCardWidth;
+  if (hasOwnCardRoom && upper.cardWidth < MIN_GRID_CARD_RATIO * maxCardWidth) {
     const { opponents, areas } = layoutGrids(grids, zones, bounds, maxCardWidth);
     // On a narrow screen, labels would push the stacks and the viewer's grid onto two lines.
     const hasLabelRoom = regions.own.width >= MIN_LABELLED_OVERFLOW_WIDTH;

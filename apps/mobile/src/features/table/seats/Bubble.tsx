@@ -8,7 +8,7 @@ import { MessageText, SmallCards, useMessageContext } from '../text/MessageText'
 const EMOJI_SIZE = 30;
 
 /** What a seat says: a bid, a call or an emoji. */
-export function Bubble({ remark }: { remark: Remark }): ReactNode {
+export function Bubble({ remark, isLarge }: { remark: Remark; isLarge?: boolean }): ReactNode {
   const { t, game } = useMessageContext();
   if ('emojiId' in remark) {
     return (
@@ -26,7 +26,7 @@ export function Bubble({ remark }: { remark: Remark }): ReactNode {
     <View aria-live="polite" style={styles.bubble}>
       <MessageText
         message={message}
-        variant="captionStrong"
+        variant={isLarge ? 'heading' : 'captionStrong'}
         color="background"
         align="center"
         isOnLight

@@ -14,7 +14,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '../../../ui';
 import { LAYERS } from '../layers';
 import { getRight, type Rect } from '../layout/geometry';
-import { NAME_HEIGHT, getPlateHeight, type SeatLayout } from '../layout/layoutSeats';
+import { NAME_HEIGHT, getPlateHeight, isLargeSeat, type SeatLayout } from '../layout/layoutSeats';
 import type { TableLayout } from '../layout/layoutTable';
 import type { Remark, TableState } from '../state/tableState';
 import type { TurnTimer } from '../tableSession';
@@ -116,7 +116,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
                 !seatLayout.bubbleCorner && { minWidth: seatLayout.width },
               ]}
             >
-              <Bubble remark={remark} />
+              <Bubble remark={remark} isLarge={isLargeSeat(seatLayout)} />
             </View>
           </View>
         )}
