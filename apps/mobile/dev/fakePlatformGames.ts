@@ -5,10 +5,18 @@ import { showToast } from '../src/ui';
 
 /** Records submissions in memory. */
 export class FakePlatformGames implements PlatformGames {
+  readonly isAvailable = true;
   readonly achievementIds = new Set<BadgeId>();
   readonly scoresBySeasonId = new Map<string, number>();
 
-  signIn(): Promise<boolean> {
+  constructor(private isSignedIn = true) {}
+
+  checkSignIn(): Promise<boolean> {
+    return Promise.resolve(this.isSignedIn);
+  }
+
+  requestSignIn(): Promise<boolean> {
+    this.isSignedIn = true;
     return Promise.resolve(true);
   }
 

@@ -3,6 +3,7 @@ import type { PlatformGames } from './platformGames';
 /** The functions of modules/game-center/ios/GameCenterModule.swift. */
 export interface GameCenterModule {
   authenticate: () => Promise<boolean>;
+  presentSignIn: () => Promise<boolean>;
   reportAchievements: (achievementIds: string[]) => Promise<void>;
   submitScore: (score: number, leaderboardId: string) => Promise<void>;
   showAchievements: () => Promise<void>;
@@ -11,7 +12,9 @@ export interface GameCenterModule {
 /** Maps badges and seasons to their ids in App Store Connect, which allows no hyphen. */
 export function createGameCenterPlatformGames(gameCenter: GameCenterModule): PlatformGames {
   return {
-    signIn: () => gameCenter.authenticate(),
+    isAvailable: true,
+    checkSignIn: () => gameCenter.authenticate(),
+    requestSignIn: () => gameCenter.presentSignIn(),
     submitAchievements: (badgeIds) =>
       gameCenter.reportAchievements(badgeIds.map((badgeId) => `cardtable.badge.${badgeId}`)),
     submitSeasonScore: (seasonId, points) =>

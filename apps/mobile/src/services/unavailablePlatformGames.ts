@@ -1,12 +1,14 @@
 import type { PlatformGames } from './platformGames';
 
 function rejectCall(): Promise<never> {
-  return Promise.reject(new Error('PlatformGames is unavailable: signIn resolved to false'));
+  return Promise.reject(new Error('PlatformGames is unavailable: isAvailable is false'));
 }
 
 /** For a platform without a game service. */
 export const unavailablePlatformGames: PlatformGames = {
-  signIn: () => Promise.resolve(false),
+  isAvailable: false,
+  checkSignIn: () => Promise.resolve(false),
+  requestSignIn: rejectCall,
   submitAchievements: rejectCall,
   submitSeasonScore: rejectCall,
   showAchievements: rejectCall,

@@ -1,43 +1,23 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
 
-import {
-  GLOBAL_SEASON_BOARD,
-  LEADERBOARDS_QUERY_KEY,
-  useOwnRank,
-} from '../leaderboards/useLeaderboard';
-import { getProgress, useProgress } from '../progress/useProgress';
-import { usePlatformGames } from './usePlatformGames';
+import { LEADERBOARDS_QUERY_KEY } from '../leaderboards/useLeaderboard';
+import { useProgress } from '../progress/useProgress';
+import { PlatformSync } from './PlatformSync';
+import { usePlatformSignIn } from './usePlatformSignIn';
 
-/**
- * Refreshes the player's rank after a match with other people, and copies their badges and season
- * points to the platform. Each submission holds the whole state, so the next one repairs a failure.
- */
-export function RankingsSync(): null {
+/** Refreshes the leaderboards after a match with other people, and runs `PlatformSync`. */
+export function RankingsSync(): ReactNode {
   const queryClient = useQueryClient();
-  const platformGames = usePlatformGames();
-  const { badgeIds, counters } = useProgress();
-  const badgeCount = badgeIds.length;
-  const { seasonId, entry } = useOwnRank(GLOBAL_SEASON_BOARD).data ?? {};
-  const points = entry?.points;
-  const { mutate: submit } = useMutation({ mutationFn: (send: () => Promise<void>) => send() });
+  const { data: isSignedIn } = usePlatformSignIn();
+  const { socialMatches } = useProgress().counters;
 
   useEffect(() => {
     void queryClient.invalidateQueries(
       { queryKey: LEADERBOARDS_QUERY_KEY },
       { cancelRefetch: false },
     );
-  }, [queryClient, counters.socialMatches]);
+  }, [queryClient, socialMatches]);
 
-  useEffect(() => {
-    if (!platformGames || badgeCount === 0) return;
-    submit(() => platformGames.submitAchievements(getProgress().badgeIds));
-  }, [platformGames, badgeCount, submit]);
-
-  useEffect(() => {
-    if (!platformGames || seasonId === undefined || points === undefined) return;
-    submit(() => platformGames.submitSeasonScore(seasonId, points));
-  }, [platformGames, seasonId, points, submit]);
-
-  return null;
+  return isSignedIn && <PlatformSync />;
 }

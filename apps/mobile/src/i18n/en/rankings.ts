@@ -3,6 +3,8 @@ export const leaderboards = {
   link: 'See how you rank this season',
   linkRanked: 'You are #{{rank, number}} this season',
   achievements: 'Game Center achievements',
+  achievementsSignIn: 'Sign in to add your badges',
+  achievementsSettings: 'You can sign in to Game Center in the Settings app.',
   achievementsFailed: 'Game Center could not be opened.',
   scopeLabel: 'Players to show',
   scopes: { global: 'Everyone', friends: 'Friends' },
