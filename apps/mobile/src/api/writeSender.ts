@@ -6,6 +6,7 @@ import { showToast } from '../ui';
 import type { ApiClient } from './apiClient';
 import { getErrorCode, isTransientError } from './apiError';
 import { getBackoffDelayMs } from './backoff';
+import { showErrorToast } from './errorMessage';
 import { subscribeToResume } from './resumeEvents';
 import { revertDisplayName } from './syncProfile';
 
@@ -41,6 +42,7 @@ export function startWriteSender(api: ApiClient, onDrained: () => void): () => v
     // A refused write leaves the queue, so that it does not block the later ones.
     finishWrite(write);
     if (code === 'nameNotAllowed') void revertDisplayName(api, error);
+    else if (code === 'cosmeticLocked') showErrorToast(error);
     else showRetryToast(() => enqueueWrite(write));
   }
 

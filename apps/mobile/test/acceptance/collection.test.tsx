@@ -8,6 +8,8 @@ import { syncEvents } from '../../../server/test/progress';
 import { isFinished, playPendingMoves, toMatchView } from '../../../server/test/playMatch';
 import { grantPass } from '../../../server/test/purchases';
 import { TestClient } from '../../../server/test/TestClient';
+import { FakePlatformGames } from '../../dev/fakePlatformGames';
+import { FakePurchaseService } from '../../dev/fakePurchases';
 import { cardBacks, matMotifs } from '../../generated';
 import { unavailablePlatformGames } from '../../src/services/unavailablePlatformGames';
 import { createCollectionStorage } from '../collection';
@@ -95,6 +97,23 @@ describe('collection', () => {
     await waitForServerBack(await server.shareSeat(app, ''), 'harlequin');
   });
 
+  test('a pass design reaches the server after a slow receipt', async () => {
+    const storage = createMemoryStorage(createPurchaseStorage());
+    const purchases = new FakePurchaseService(storage);
+    const transactions = await purchases.listUnfinished();
+    let deliverTransactions;
+    const delivery = new Promise((resolve) => (deliverTransactions = resolve));
+    jest.spyOn(purchases, 'listUnfinished').mockReturnValue(delivery);
+    const services = { serverUrl: server.url, storage, purchases };
+    const app = await renderApp({ ...services, initialUrl: COLLECTION_URL });
+    await equipDesign('Gold Foil');
+    const client = await server.shareSeat(app, '');
+
+    deliverTransactions(transactions);
+
+    await waitForServerBack(client, 'foil');
+  });
+
   test("an account's choice arrives from another device", async () => {
     const { app, client } = await server.launchSignedInApp('/about');
 
@@ -175,6 +194,16 @@ describe('platform games', () => {
     const { services } = await renderApp({ initialUrl: '/about', storage });
 
     await waitFor(() => expect([...services.platformGames.achievementIds]).toEqual(['firstMatch']));
+  });
+
+  test('signing in from Progress submits the badges', async () => {
+    const storage = createMemoryStorage(createProgressStorage([createMatch('loss')]));
+    const platformGames = new FakePlatformGames(false);
+    await renderApp({ initialUrl: '/progress', storage, platformGames });
+
+    await pressButton(/^Game Center achievements/);
+
+    await waitFor(() => expect([...platformGames.achievementIds]).toEqual(['firstMatch']));
   });
 
   test("Progress opens the platform's achievements", async () => {

@@ -1,6 +1,6 @@
 import { listEquippedCosmetics } from '@card-table/progression';
 import type { CosmeticId, CosmeticsResponse } from '@card-table/protocol';
-import { useQuery } from '@tanstack/react-query';
+import { useIsRestoring, useQuery } from '@tanstack/react-query';
 import { dequal } from 'dequal/lite';
 import { useEffect } from 'react';
 import { useSnapshot } from 'valtio';
@@ -11,6 +11,7 @@ import { collectionState } from '../../state/collection';
 import { useProgressData } from '../../state/progress';
 import { isQueueEmpty } from '../progress/eventQueue';
 import { useEntitlements } from '../shop/useEntitlements';
+import { useEntitlementsQuery } from '../shop/useEntitlementsQuery';
 
 const COSMETICS_PATH = '/me/cosmetics';
 
@@ -55,17 +56,20 @@ export function CollectionSync(): null {
   const isWriteQueueEmpty = useSnapshot(writeQueue).writes.length === 0;
   const progressData = useProgressData();
   const earnedIds = progressData.progress.cosmeticIds;
-  // The server refuses a cosmetic until it has received the event that earned it.
+  const isRestoringCache = useIsRestoring();
+  const isAwaitingReceipts = useEntitlementsQuery().isLoading || isRestoringCache;
   const isAwaitingProgress = email !== undefined && !isQueueEmpty(progressData);
+  // The server refuses a cosmetic until it has the receipt or the event that unlocks it.
+  const isServerCurrent = !isAwaitingReceipts && !isAwaitingProgress;
 
   useEffect(() => {
-    if (!isAwaitingProgress) enqueueChanges(earnedIds);
-  }, [isAwaitingProgress, earnedIds, pendingChanges]);
+    if (isServerCurrent) enqueueChanges(earnedIds);
+  }, [isServerCurrent, earnedIds, pendingChanges]);
 
   useQuery({
     queryKey: ['cosmetics', email, hasPass],
     queryFn: ({ signal }) => fetchChoices(api, signal),
-    enabled: email !== undefined && !isAwaitingProgress && isWriteQueueEmpty,
+    enabled: email !== undefined && isServerCurrent && isWriteQueueEmpty,
   });
   return null;
 }

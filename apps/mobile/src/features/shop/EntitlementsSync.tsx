@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 
 import { getErrorCode, type ApiErrorCode } from '../../api';
 import { entitlementsState } from '../../state/entitlements';
-import { deliverTransaction, ENTITLEMENTS_QUERY_KEY, syncEntitlements } from './purchaseFlow';
+import { deliverTransaction } from './purchaseFlow';
 import { useEntitlements } from './useEntitlements';
+import { useEntitlementsQuery } from './useEntitlementsQuery';
 import { usePurchaseContext } from './usePurchaseContext';
 
 const ACCESS_REFUSALS: ApiErrorCode[] = ['gameLocked', 'passRequired'];
@@ -16,11 +16,7 @@ const ACCESS_REFUSALS: ApiErrorCode[] = ['gameLocked', 'passRequired'];
 export function EntitlementsSync(): ReactNode {
   const context = usePurchaseContext();
   const { hasPass } = useEntitlements();
-  const { refetch } = useQuery({
-    queryKey: ENTITLEMENTS_QUERY_KEY,
-    queryFn: ({ signal }) => syncEntitlements(context, signal),
-    notifyOnChangeProps: [],
-  });
+  const { refetch } = useEntitlementsQuery();
 
   useEffect(() => {
     if (!hasPass && entitlementsState.pass) void refetch({ cancelRefetch: false });

@@ -64,7 +64,10 @@ export async function syncEntitlements(
 ): Promise<Entitlements> {
   const transactions = await context.purchases.listUnfinished().catch(() => []);
   for (const transaction of transactions) {
-    await verifyTransaction(context, transaction, false).catch(() => null);
+    await verifyTransaction(context, transaction, false).catch((error: unknown) => {
+      // The server may be recording the receipt still, and would answer without it.
+      if (getErrorCode(error) === 'offline') throw error;
+    });
   }
   const entitlements = await context.api.request<Entitlements>('GET', '/entitlements');
   if (!signal.aborted) setEntitlements(entitlements);
