@@ -1,5 +1,5 @@
 // An account's days follow the server's clock and the account's zone, a guest's follow the device.
-import { getDayStartTime, getLocalDate, type LocalDate } from '@card-table/progression';
+import { getDayStartTime, getLocalDate, isTimeZone, type LocalDate } from '@card-table/progression';
 import { proxy, useSnapshot } from 'valtio';
 
 import { subscribeToResume } from '../../api/resumeEvents';
@@ -24,9 +24,17 @@ export function readDeviceClock(): DeviceClock {
 
 const deviceClock = proxy(readDeviceClock());
 
+/**
+ * Hermes takes its zones from the system, and throws for any other name. That can be the account's
+ * zone, which another device reported, or the device's own when it is a bare UTC offset.
+ */
+function selectTimeZone(preferredTimeZone: string, deviceTimeZone: string): string {
+  return [preferredTimeZone, deviceTimeZone].find(isTimeZone) ?? 'UTC';
+}
+
 function toPlayerClock(device: DeviceClock, { serverClock }: ProgressData): PlayerClock {
   const now = device.time + (serverClock?.offsetMs ?? 0);
-  const timeZone = serverClock?.timeZone ?? device.timeZone;
+  const timeZone = selectTimeZone(serverClock?.timeZone ?? device.timeZone, device.timeZone);
   return { now, timeZone, today: getLocalDate(now, timeZone) };
 }
 

@@ -6,7 +6,7 @@ import { createMemoryStorage } from '../../../test/testServices';
 import { ApiError } from '../../api/apiError';
 import { accountState } from '../../state';
 import { clearProgress, getProgressData, progressStore } from '../../state/progress';
-import { readPlayerClock } from './playerClock';
+import { readDeviceClock, readPlayerClock } from './playerClock';
 import { openChest, trackOnlineMatch } from './recordActivity';
 import { syncProgress } from './syncProgress';
 
@@ -118,6 +118,15 @@ describe('for an account', () => {
     await sync();
 
     expect(readPlayerClock().today).toBe('2030-01-11');
+  });
+
+  test("uses the device's zone when the device lacks the account's", async () => {
+    const { request, sync } = await openDevice([], ACCOUNT);
+    request.mockResolvedValue({ ...SERVER_RESPONSE, timeZone: 'Unknown/Zone' });
+
+    await sync();
+
+    expect(readPlayerClock().timeZone).toBe(readDeviceClock().timeZone);
   });
 
   test('ignores a reply that arrives after sign-out', async () => {

@@ -1,9 +1,4 @@
-import {
-  isTimeZone,
-  type MatchRewardResponse,
-  type SyncRequest,
-  type SyncResponse,
-} from '@card-table/progression';
+import type { MatchRewardResponse, SyncRequest, SyncResponse } from '@card-table/progression';
 
 import type { ApiClient } from '../../api/apiClient';
 import { getErrorCode } from '../../api/apiError';
@@ -39,10 +34,7 @@ async function fetchMatchReward(
 }
 
 function applyResponse({ progress, timeZone, serverTime }: SyncResponse): void {
-  const device = readDeviceClock();
-  // Hermes takes its zones from the system, which may lack the name that another device reported.
-  const knownTimeZone = isTimeZone(timeZone) ? timeZone : device.timeZone;
-  const serverClock = { timeZone: knownTimeZone, offsetMs: serverTime - device.time };
+  const serverClock = { timeZone, offsetMs: serverTime - Date.now() };
   updateProgressData({ progress, serverClock });
   readPlayerClock();
 }
