@@ -1,11 +1,11 @@
 import type { LeaderboardScope } from '@card-table/protocol';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, colors, EmptyState, spacing, useWindowLayout } from '../../ui';
+import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, PlayerListSkeleton, StaleBanner } from '../friends/ListStates';
 import { EntryRow } from './EntryRow';
 import { PinnedRank } from './PinnedRank';
@@ -79,7 +79,7 @@ export function Leaderboard(selection: BoardSelection): ReactNode {
     <>
       {pages.isRefetchError && <StaleBanner onRetry={refresh} />}
       <View style={styles.list}>
-        <FlashList
+        <ShrinkableList
           testID="leaderboard"
           data={hasPodium && entries.length > PODIUM_SIZE ? entries.slice(PODIUM_SIZE) : entries}
           extraData={ownId}
