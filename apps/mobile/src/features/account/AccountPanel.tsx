@@ -8,15 +8,18 @@ import { useSnapshot } from 'valtio';
 
 import { useApi } from '../../api';
 import { useAccount, writeQueue } from '../../state';
+import { useProgressData } from '../../state/progress';
 import { Button, ListRow, Panel, spacing, Text } from '../../ui';
 import { ProfileButton } from '../profile/ProfileButton';
+import { isQueueEmpty } from '../progress/eventQueue';
 import { EndSessionRow } from './EndSessionRow';
 import { openSignIn } from './openSignIn';
 
 function SignedInPanel({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
-  const hasQueuedWrites = useSnapshot(writeQueue).writes.length > 0;
+  const hasQueuedEvents = !isQueueEmpty(useProgressData());
+  const hasQueuedWrites = useSnapshot(writeQueue).writes.length > 0 || hasQueuedEvents;
   const text = t('account.signOut', { returnObjects: true });
   const message = hasQueuedWrites ? text.unsyncedMessage : text.message;
 

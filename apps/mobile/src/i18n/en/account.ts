@@ -59,14 +59,14 @@ export const account = {
       label: 'Delete account',
       title: 'Delete your account?',
       message:
-        'Your profile, friends, game drafts and online match history will be erased on every device, and you will leave your table. This cannot be undone. If you have the pass, cancel it in your store too.',
+        'Your profile, friends, progress, collection, game drafts and online match history will be erased on every device, and you will leave your table. This cannot be undone. If you have the pass, cancel it in your store too.',
       success: 'Your account has been deleted.',
     },
     guest: {
       label: 'Delete guest profile',
       title: 'Delete your guest profile?',
       message:
-        'Your name, game drafts and online match history will be erased, and you will leave your table. This cannot be undone. If you have the pass, cancel it in your store too.',
+        'Your name, progress, collection, game drafts and online match history will be erased, and you will leave your table. This cannot be undone. If you have the pass, cancel it in your store too.',
       success: 'Your guest profile has been deleted.',
     },
     confirm: 'Delete for good',
