@@ -7,6 +7,8 @@ export const MAX_OWN_GAME_COUNT = 50;
 export const MAX_PENDING_GAME_COUNT = 5;
 /** The body limit of a submission, which holds a move log. */
 export const MAX_SUBMISSION_BYTES = 2_097_152;
+/** The longest that a submission, or the first table of a draft, waits for the check of its rules. */
+export const MAX_RULES_CHECK_WAIT_MS = 25_000;
 
 export const COMMUNITY_PAGE_SIZE = 24;
 export const SEARCH_QUERY_MAX_LENGTH = 60;

@@ -1,9 +1,11 @@
 import { MAX_SUBMISSION_BYTES } from '@card-table/protocol';
 import { randomUUID } from 'node:crypto';
+import { RULES_WORKER_PATH } from '../../dev/devServices';
 import { createDraft, sendDraft, sendSubmission, SHORT_RULES } from '../../test/customGames';
 import { createInProcessRulesPool } from '../../test/inProcessRulesPool';
 import { playPendingMoves } from '../../test/playMatch';
 import { ServerFixture } from '../../test/ServerFixture';
+import { createRulesPool } from './rulesPool';
 
 // Unlike the other files, this one runs the checks in the real worker thread.
 const server = new ServerFixture();
@@ -59,6 +61,15 @@ describe('a hostile rule set', () => {
 
     expect(body.error.code).toBe('rulesTooSlow');
   });
+});
+
+test('a check that exceeds maxWaitMs is refused with serverBusy', async () => {
+  const pool = createRulesPool(RULES_WORKER_PATH, 0);
+
+  const error = await pool.checkRules({ customRules: SHORT_RULES }).catch((reason) => reason);
+  await pool.close();
+
+  expect(error.detail.code).toBe('serverBusy');
 });
 
 describe('a hostile submission', () => {

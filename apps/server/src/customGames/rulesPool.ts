@@ -1,5 +1,5 @@
 import type { CustomRules } from '@card-table/engine';
-import type { ErrorDetail } from '@card-table/protocol';
+import { MAX_RULES_CHECK_WAIT_MS, type ErrorDetail } from '@card-table/protocol';
 import { Piscina } from 'piscina';
 import { ApiError } from '../http/ApiError';
 
@@ -8,8 +8,6 @@ export const RULES_CHECK_TIMEOUT_MS = 10_000;
 const MAX_QUEUED_CHECK_COUNT = 8;
 const MAX_HEAP_SIZE_MB = 256;
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
-/** Terminates a thread that never returns to its own deadline check. It includes queueing. */
-const TERMINATION_TIMEOUT_MS = (MAX_QUEUED_CHECK_COUNT + 2) * RULES_CHECK_TIMEOUT_MS;
 
 interface RulesCheck {
   customRules: CustomRules;
@@ -28,8 +26,14 @@ export interface RulesPool {
   close(): Promise<void>;
 }
 
-/** `workerPath` names a file that Node can load and that has the exports of rulesWorker.ts. */
-export function createRulesPool(workerPath: string, timeoutMs = RULES_CHECK_TIMEOUT_MS): RulesPool {
+/**
+ * `workerPath` names a file that Node can load and that has the exports of rulesWorker.ts. After
+ * `maxWaitMs`, which includes queueing, a check leaves the queue or its thread is terminated.
+ */
+export function createRulesPool(
+  workerPath: string,
+  maxWaitMs = MAX_RULES_CHECK_WAIT_MS,
+): RulesPool {
   const pool = new Piscina<RulesTask, ErrorDetail | null>({
     filename: workerPath,
     name: 'findRefusal',
@@ -41,8 +45,11 @@ export function createRulesPool(workerPath: string, timeoutMs = RULES_CHECK_TIME
   return {
     async checkRules(check) {
       if (pool.queueSize >= MAX_QUEUED_CHECK_COUNT) throw new ApiError('serverBusy');
-      const signal = AbortSignal.timeout(TERMINATION_TIMEOUT_MS);
-      const refusal = await pool.run({ ...check, timeoutMs }, { signal });
+      const signal = AbortSignal.timeout(maxWaitMs);
+      const task = { ...check, timeoutMs: RULES_CHECK_TIMEOUT_MS };
+      const refusal = await pool.run(task, { signal }).catch((error: unknown) => {
+        throw signal.aborted ? new ApiError('serverBusy') : error;
+      });
       if (refusal) throw new ApiError(refusal.code, refusal.params);
     },
     close: () => pool.destroy(),
