@@ -2,7 +2,7 @@ import { createTestServices } from '../../test/testServices';
 import { createApiClient } from './apiClient';
 import { ApiError } from './apiError';
 import { retryRequest } from './backoff';
-import { REQUEST_TIMEOUT_MS } from './sendRequest';
+import { REQUEST_TIMEOUT_MS, RULES_CHECK_REQUEST_TIMEOUT_MS } from './sendRequest';
 
 const createResponse = (status, body) => ({
   ok: status < 400,
@@ -71,6 +71,18 @@ test.each([
   const request = createApiClient(createTestServices()).getActiveTable();
 
   await expect(request).rejects.toMatchObject(expectedError);
+});
+
+test('waits for the rules check when it opens a table of a custom game', async () => {
+  mockServer(({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)));
+  const onFailure = jest.fn();
+  createApiClient(createTestServices())
+    .createTable({ gameId: 'hearts', customGameId: 'draft' })
+    .catch(onFailure);
+
+  await jest.advanceTimersByTimeAsync(RULES_CHECK_REQUEST_TIMEOUT_MS - 1);
+
+  expect(onFailure).not.toHaveBeenCalled();
 });
 
 test('rejects with offline when the server does not answer in time', async () => {

@@ -16,7 +16,7 @@ import { createGuestSession, type TokenSource } from './guestSession';
 import { openLiveSocket, type LiveSocket, type LiveSocketListener } from './liveSocket';
 import { sendRequest, type ApiRequest } from './sendRequest';
 import { createSharedSocket } from './sharedSocket';
-import { createTableApi, type TableApi } from './tableApi';
+import { createTableApi, getTableTimeoutMs, type TableApi } from './tableApi';
 
 export interface ApiClient {
   request: Requester;
@@ -34,12 +34,13 @@ export type Requester = <ResponseBody>(
   method: ApiRequest['method'],
   path: string,
   body?: object,
+  timeoutMs?: number,
 ) => Promise<ResponseBody>;
 
 /** Returns a function that sends authenticated requests and renews a refused session once. */
 function createRequester(serverUrl: string, session: TokenSource): Requester {
-  return async (method, path, body) => {
-    const request = { method, path, body };
+  return async (method, path, body, timeoutMs) => {
+    const request = { method, path, body, timeoutMs };
     const token = await session.getToken();
     try {
       return await sendRequest(serverUrl, request, token);
@@ -59,7 +60,7 @@ export function createApiClient(services: Services): ApiClient {
     account: createAccountApi(services.serverUrl, session, request),
     updateProfile: (body) => request('PATCH', '/me', body),
     getActiveTable: () => request('GET', '/me/table'),
-    createTable: (body) => request('POST', '/tables', body),
+    createTable: (body) => request('POST', '/tables', body, getTableTimeoutMs(body)),
     joinTable: (body) => request('POST', '/tables/join', body),
     getTableApi: (tableId) => createTableApi(request, tableId),
     getMatchRecord: (matchId) => request('GET', `/matches/${encodeURIComponent(matchId)}`),

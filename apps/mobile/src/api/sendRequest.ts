@@ -1,14 +1,17 @@
-import { ERROR_STATUSES, type ErrorCode } from '@card-table/protocol';
+import { ERROR_STATUSES, MAX_RULES_CHECK_WAIT_MS, type ErrorCode } from '@card-table/protocol';
 import { z } from 'zod';
 
 import { ApiError } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 8_000;
+/** For a request that can make the server simulate a custom game. */
+export const RULES_CHECK_REQUEST_TIMEOUT_MS = REQUEST_TIMEOUT_MS + MAX_RULES_CHECK_WAIT_MS;
 
 export interface ApiRequest {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
   body?: object;
+  timeoutMs?: number;
 }
 
 const errorResponseSchema = z.object({
@@ -18,9 +21,13 @@ const errorResponseSchema = z.object({
   }),
 });
 
-async function fetchText(url: string, init: RequestInit): Promise<{ isOk: boolean; text: string }> {
+async function fetchText(
+  url: string,
+  init: RequestInit,
+  timeoutMs: number,
+): Promise<{ isOk: boolean; text: string }> {
   const controller = new AbortController();
-  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timeout = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
     return { isOk: response.ok, text: await response.text() };
@@ -40,10 +47,10 @@ function parseBody(text: string): unknown {
   }
 }
 
-/** Sends one JSON request. Rejects with an `ApiError`, at the latest after `REQUEST_TIMEOUT_MS`. */
+/** Sends one JSON request. Rejects with an `ApiError`, at the latest after `timeoutMs`. */
 export async function sendRequest<ResponseBody>(
   serverUrl: string,
-  { method, path, body }: ApiRequest,
+  { method, path, body, timeoutMs = REQUEST_TIMEOUT_MS }: ApiRequest,
   token?: string,
 ): Promise<ResponseBody> {
   const headers: Record<string, string> = {};
@@ -51,7 +58,7 @@ export async function sendRequest<ResponseBody>(
   if (token) headers.Authorization = `Bearer ${token}`;
 
   const init = { method, headers, body: body && JSON.stringify(body) };
-  const { isOk, text } = await fetchText(serverUrl + path, init);
+  const { isOk, text } = await fetchText(serverUrl + path, init, timeoutMs);
   const responseBody = parseBody(text);
   // The server is compiled against the same protocol types, so a success is not validated again.
   if (isOk) return z.custom<ResponseBody>().parse(responseBody);

@@ -18,6 +18,7 @@ import type {
 } from '@card-table/protocol';
 
 import type { Requester } from './apiClient';
+import { REQUEST_TIMEOUT_MS, RULES_CHECK_REQUEST_TIMEOUT_MS } from './sendRequest';
 
 export interface TableApi {
   getState: () => Promise<ViewerStateResponse>;
@@ -43,12 +44,16 @@ export interface TableApi {
   leave: () => Promise<void>;
 }
 
+export function getTableTimeoutMs({ customGameId }: CreateTableRequest): number {
+  return customGameId === undefined ? REQUEST_TIMEOUT_MS : RULES_CHECK_REQUEST_TIMEOUT_MS;
+}
+
 export function createTableApi(request: Requester, tableId: string): TableApi {
   const tablePath = `/tables/${encodeURIComponent(tableId)}`;
   return {
     getState: () => request('GET', `${tablePath}/state`),
     update: (body) => request('PATCH', tablePath, body),
-    changeGame: (body) => request('POST', `${tablePath}/game`, body),
+    changeGame: (body) => request('POST', `${tablePath}/game`, body, getTableTimeoutMs(body)),
     setReady: (body) => request('POST', `${tablePath}/ready`, body),
     setPaused: (body) => request('POST', `${tablePath}/pause`, body),
     addBots: (body) => request('POST', `${tablePath}/bots`, body),

@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { ApiError, getErrorCode, getErrorMessage, syncProfile, useApi } from '../../api';
+import { RULES_CHECK_REQUEST_TIMEOUT_MS } from '../../api/sendRequest';
 import { removeTestRecord } from '../../state/testMatches';
 import { storeServerGame } from '../myGames/libraryActions';
 import { MY_GAMES_PATH } from '../myGames/syncMyGames';
@@ -36,7 +37,8 @@ export function useSubmitGame(
       await syncProfile(api);
       const body: SubmitGameRequest = { testMatch };
       const path = `${MY_GAMES_PATH}/${id}/submit`;
-      return (await api.request<OwnGameResponse>('POST', path, body)).game;
+      const timeoutMs = RULES_CHECK_REQUEST_TIMEOUT_MS;
+      return (await api.request<OwnGameResponse>('POST', path, body, timeoutMs)).game;
     },
     onSuccess: storeServerGame,
     onError(error) {
