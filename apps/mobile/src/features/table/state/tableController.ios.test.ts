@@ -59,6 +59,19 @@ test('a first tap only lifts a card', () => {
   expect([table.getState().selection.cards, table.listSentCards()]).toEqual([['4S'], []]);
 });
 
+test('a hint requested out of turn starts no search', () => {
+  const state = { ...FOLLOWING_SPADES.state, currentSeatIndex: 1 };
+  const table = createTable({
+    hands: ['4S', '5S', '6S', ''],
+    zones: FOLLOWING_SPADES.zones,
+    state,
+  });
+
+  table.requestHint();
+
+  expect(table.getState().hint).toBeNull();
+});
+
 test('a second tap plays it', () => {
   const table = createTable(FOLLOWING_SPADES);
 

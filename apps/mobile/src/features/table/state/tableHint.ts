@@ -1,4 +1,4 @@
-import { findInteraction, type Control, type Move } from '@card-table/engine';
+import { canSeatAct, findInteraction, type Control, type Move } from '@card-table/engine';
 import { dequal } from 'dequal/lite';
 
 import type { PlayableSession } from '../tableSession';
@@ -28,6 +28,9 @@ export function createTableHint(session: PlayableSession, store: TableStore): Ta
 
   return {
     requestHint() {
+      // Bots play on during the confirmation of the first hint, and while the table animates.
+      const { phase, prompt, round } = session.getUpdate().view;
+      if (phase !== 'playing' || !canSeatAct(prompt, round.seatIndex)) return;
       if (store.state.current.hint === 'searching') return;
       store.update({ hint: 'searching' });
       cancelSearch = session.solo?.findHint(showHint);
