@@ -15,6 +15,7 @@ import { houseRuleSets } from '../state/houseRuleSets';
 import { clearMyGames } from '../state/myGames';
 import { clearProgress } from '../state/progress';
 import { resetCollection } from '../state/collection';
+import { replaceSoloHistoryProfile } from '../state/soloHistory';
 import { clearTestMatches } from '../state/testMatches';
 import { showToast } from '../ui';
 import type { ApiClient } from './apiClient';
@@ -38,6 +39,7 @@ export function clearUserData(queryClient: QueryClient): void {
 export function resetToGuest(queryClient: QueryClient): void {
   accountState.account = null;
   Object.assign(profile, generateProfile());
+  replaceSoloHistoryProfile(profile);
   resetCollection();
   clearProgress();
   setEntitlements(NO_ENTITLEMENTS);

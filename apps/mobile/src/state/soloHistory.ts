@@ -1,5 +1,5 @@
 import { BOT_LEVELS } from '@card-table/engine';
-import { AVATAR_IDS, type PastMatch } from '@card-table/protocol';
+import { AVATAR_IDS, type PastMatch, type Profile } from '@card-table/protocol';
 import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
@@ -27,3 +27,10 @@ export const soloHistoryStore = createPersistedStore({
   schema: z.object({ matches: z.array(pastMatchSchema) }),
   initialState: { matches: [] },
 });
+
+/** The history stays on the device when its user leaves, and must not keep their name. */
+export function replaceSoloHistoryProfile({ displayName, avatarId }: Profile): void {
+  for (const seat of soloHistoryStore.state.matches.flatMap(({ seats }) => seats)) {
+    if (seat.profile) seat.profile = { displayName, avatarId };
+  }
+}

@@ -1,5 +1,4 @@
 import type { PastMatch } from '@card-table/protocol';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import {
   sizes,
   spacing,
 } from '../../ui';
+import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, PlayerListSkeleton, StaleBanner } from '../friends/ListStates';
 import { PastMatchRow } from './PastMatchRow';
 import { useOnlineHistory } from './useOnlineHistory';
@@ -42,7 +42,7 @@ function MatchList({ source, matches, isLoadingMore, onEndReached }: MatchListPr
     );
   }
   return (
-    <FlashList
+    <ShrinkableList
       data={matches}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PastMatchRow match={item} />}
