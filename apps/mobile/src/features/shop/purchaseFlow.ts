@@ -99,9 +99,24 @@ async function getDeliveryOutcome(delivery: Promise<boolean>): Promise<PurchaseO
   }
 }
 
-/** Delivers an item that is already paid for. */
+/** Tries the unfinished transactions first, since `restore` may ask for the store's password. */
+async function deliverPaidProduct(context: PurchaseContext, productId: string): Promise<boolean> {
+  async function deliverFrom(transactions: StoreTransaction[]): Promise<boolean> {
+    for (const transaction of transactions) {
+      if (transaction.productId !== productId) continue;
+      if (await deliverTransaction(context, transaction, true)) return true;
+    }
+    return false;
+  }
+
+  const { purchases } = context;
+  if (await deliverFrom(await purchases.listUnfinished())) return true;
+  return deliverFrom(await purchases.restore());
+}
+
+/** Delivers an item that is already paid for, and moves no other purchase to this user. */
 export function confirmItem(context: PurchaseContext, itemId: string): Promise<PurchaseOutcome> {
-  return getDeliveryOutcome(restorePurchases(context).then((itemIds) => itemIds.includes(itemId)));
+  return getDeliveryOutcome(deliverPaidProduct(context, getProductId(itemId)));
 }
 
 export async function purchaseItem(
