@@ -3,9 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { equipCosmetics } from '../../state/collection';
-import { Button, Sheet, Text } from '../../ui';
+import { Button, Sheet, spacing, Text, useWindowLayout } from '../../ui';
 import { openShop } from '../shop/shopNavigation';
 import { getCosmeticStatus, type CosmeticStatus } from './cosmeticStatus';
 import { getCosmeticName } from './cosmeticText';
@@ -55,6 +56,7 @@ function ActionButton({
 
 export function CosmeticSheet({ cosmetic, onClose }: CosmeticSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
   const access = useCosmeticAccess();
   const status = getCosmeticStatus(cosmetic, useDesigns(), access);
   const isOwned = isCosmeticOwned(cosmetic, access.earnedIds);
@@ -70,13 +72,25 @@ export function CosmeticSheet({ cosmetic, onClose }: CosmeticSheetProps): ReactN
       onClose={onClose}
       footer={<ActionButton cosmetic={cosmetic} status={status} onClose={onClose} />}
     >
-      <LargePreview cosmetic={cosmetic} />
-      <SourcePanel source={cosmetic.source} isOwned={isOwned} />
-      {access.hasPass && !isOwned && (
-        <Text variant="caption" color="accent" align="center">
-          {t('collection.passOnly')}
-        </Text>
-      )}
+      <View style={[styles.stack, isShort && styles.row]}>
+        <View style={isShort && styles.column}>
+          <LargePreview cosmetic={cosmetic} />
+        </View>
+        <View style={[styles.stack, isShort && styles.column]}>
+          <SourcePanel source={cosmetic.source} isOwned={isOwned} />
+          {access.hasPass && !isOwned && (
+            <Text variant="caption" color="accent" align="center">
+              {t('collection.passOnly')}
+            </Text>
+          )}
+        </View>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+});

@@ -51,8 +51,10 @@ export function LargePreview({ cosmetic }: { cosmetic: Cosmetic }): ReactNode {
   const designs = useDesigns();
   const heightRatio = window.isShort ? SHORT_WINDOW_HEIGHT_RATIO : HEIGHT_RATIO;
   const height = Math.min(window.height * heightRatio, MAX_HEIGHT);
+  // In a short window, the preview shares its row with the design's source.
+  const width = window.isShort ? window.contentWidth / 2 : window.contentWidth;
   const cardWidth = Math.min(
-    window.contentWidth * CARD_WIDTH_RATIOS[cosmetic.type],
+    width * CARD_WIDTH_RATIOS[cosmetic.type],
     (height - 2 * spacing.xl) * CARD_ASPECT_RATIO,
   );
   const matId = cosmetic.type === 'mat' ? cosmetic.designId : designs.mat;
