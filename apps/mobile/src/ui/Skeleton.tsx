@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import type { DimensionValue } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View, type DimensionValue, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -42,4 +43,10 @@ export function Skeleton({
       style={[{ width, height, borderRadius, backgroundColor: colors.raised }, pulseStyle]}
     />
   );
+}
+
+/** Holds skeletons, which a screen reader announces as one loading indicator. */
+export function SkeletonGroup(props: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  const { t } = useTranslation();
+  return <View accessible role="progressbar" accessibilityLabel={t('common.loading')} {...props} />;
 }

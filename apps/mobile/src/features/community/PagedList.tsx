@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { Button, colors, spacing, Text, useWindowLayout } from '../../ui';
+import { Button, colors, SkeletonGroup, spacing, Text, useWindowLayout } from '../../ui';
 import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, StaleBanner } from '../friends/ListStates';
 import { GameCardSkeleton } from './GameCardSkeleton';
@@ -22,20 +22,14 @@ interface PagedListProps<Entry> {
 }
 
 function ListSkeleton({ columnCount }: { columnCount: number }): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      accessibilityLabel={t('common.loading')}
-      style={styles.grid}
-    >
+    <SkeletonGroup style={styles.grid}>
       {createRange(SKELETON_ROW_COUNT * columnCount).map((index) => (
         <View key={index} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
           <GameCardSkeleton />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

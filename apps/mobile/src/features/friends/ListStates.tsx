@@ -5,14 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
-import { Button, colors, EmptyState, Panel, radii, sizes, Skeleton, spacing, Text } from '../../ui';
+import {
+  Button,
+  colors,
+  EmptyState,
+  Panel,
+  radii,
+  sizes,
+  Skeleton,
+  SkeletonGroup,
+  spacing,
+  Text,
+} from '../../ui';
 
 const SKELETON_ROW_COUNT = 4;
 
 export function PlayerListSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" accessibilityLabel={t('common.loading')}>
+    <SkeletonGroup>
       <Panel>
         {createRange(SKELETON_ROW_COUNT).map((index) => (
           <View key={index} style={styles.row}>
@@ -28,7 +38,7 @@ export function PlayerListSkeleton(): ReactNode {
           </View>
         ))}
       </Panel>
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,27 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
-import { BackButton, EmptyState, Screen, sizes, Skeleton, spacing } from '../../ui';
+import { BackButton, EmptyState, Screen, sizes, Skeleton, SkeletonGroup, spacing } from '../../ui';
 
 export function GamePageSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen header={<BackButton />} footer={<Skeleton height={sizes.buttonHeight} />}>
-      <View
-        accessible
-        role="progressbar"
-        accessibilityLabel={t('common.loading')}
-        style={styles.skeleton}
-      >
+      <SkeletonGroup style={styles.skeleton}>
         <Skeleton height={160} />
         <Skeleton height={32} width="60%" />
         <Skeleton height={16} width="40%" />
         <Skeleton height={sizes.touchTarget} />
         <Skeleton height={180} />
-      </View>
+      </SkeletonGroup>
     </Screen>
   );
 }

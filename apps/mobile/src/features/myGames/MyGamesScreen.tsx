@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
 import {
@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   Skeleton,
+  SkeletonGroup,
   spacing,
   useWindowLayout,
 } from '../../ui';
@@ -27,18 +28,12 @@ const SKELETON_COUNT = 3;
 const SKELETON_HEIGHT = 156;
 
 function ListSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      accessibilityLabel={t('common.loading')}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {createRange(SKELETON_COUNT).map((index) => (
         <Skeleton key={index} height={SKELETON_HEIGHT} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

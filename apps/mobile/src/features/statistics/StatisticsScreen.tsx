@@ -7,7 +7,6 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CACHED_QUERY_OPTIONS, useApi } from '../../api';
 import { useAccount } from '../../state';
@@ -19,6 +18,7 @@ import {
   ScreenHeader,
   SegmentedControl,
   Skeleton,
+  SkeletonGroup,
 } from '../../ui';
 import { openSignIn } from '../account/openSignIn';
 import { SignInPrompt } from '../account/SignInPrompt';
@@ -28,9 +28,8 @@ import { LockedStatistics } from './LockedStatistics';
 import { StatisticsReport } from './StatisticsReport';
 
 function ReportSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" accessibilityLabel={t('common.loading')}>
+    <SkeletonGroup>
       <Columns
         left={
           <>
@@ -40,7 +39,7 @@ function ReportSkeleton(): ReactNode {
         }
         right={<Skeleton height={200} />}
       />
-    </View>
+    </SkeletonGroup>
   );
 }
 
