@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, showToast, spacing, Text } from '../../ui';
+import { createCustomGame } from '../myGames/myGame';
 import type { Editor } from './useEditor';
 import { getSubmitErrorMessage, useSubmitGame } from './useSubmitGame';
 import { useStartTestMatch, useTestStatus } from './useTestMatch';
@@ -28,8 +29,7 @@ export function FinishActions({ editor, trySave }: FinishActionsProps): ReactNod
 
   function testGame(): void {
     submission.reset();
-    const { version = 1, author = null } = myGame?.serverGame ?? {};
-    if (trySave()) startTestMatch({ ...content, id, version, author });
+    if (trySave()) startTestMatch(createCustomGame(id, content, myGame?.serverGame));
   }
 
   function submitGame(): void {

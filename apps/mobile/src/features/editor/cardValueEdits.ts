@@ -6,6 +6,7 @@ import {
   getRank,
   getRuleSettings,
   getSuit,
+  listDeckFaces,
   setOverride,
   type Card,
   type CardValues,
@@ -13,7 +14,6 @@ import {
 } from '@card-table/engine';
 
 import { getCardOfRank } from '../game/cardLabels';
-import { listDeckFaces } from './deckSelection';
 
 /** Lists one card of each face in the deck, a joker included. */
 export function listValuedCards(custom: CustomRules): Card[] {

@@ -5,23 +5,17 @@ import {
   getRuleSettings,
   getSettingDeclarations,
   getSuit,
+  listDeckFaces,
   RANKS,
   setOverride,
   SUITS,
   type CustomRules,
   type Rank,
-  type RuleSettings,
   type Suit,
 } from '@card-table/engine';
 
-type DeckSettings = Pick<RuleSettings, 'ranks' | 'suits' | 'removedCards'>;
-
-function listFaces(ranks: readonly Rank[], suits: readonly Suit[]): string[] {
-  return ranks.flatMap((rank) => suits.map((suit) => rank + suit));
-}
-
-export function listDeckFaces({ ranks, suits, removedCards }: DeckSettings): string[] {
-  return excludeItems(listFaces(ranks, suits), removedCards);
+function listFaces(ranks: Rank[], suits: readonly Suit[]): string[] {
+  return listDeckFaces({ ranks, suits: [...suits], removedCards: [] });
 }
 
 /** A rank or a suit without a card leaves the deck, unless the base game fixes that setting. */

@@ -3,9 +3,11 @@ import {
   getRuleSettings,
   getSettingDeclarations,
   resolveCustomRules,
+  setOption,
   setOverride,
   type CustomRules,
   type Game,
+  type OptionValue,
   type RuleOverrides,
   type Rules,
   type RuleSettings,
@@ -13,7 +15,6 @@ import {
   type SettingId,
 } from '@card-table/engine';
 import type { CustomGameContent, GameText } from '@card-table/protocol';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../ui';
@@ -38,6 +39,7 @@ export interface Editor {
   problems: Problem[];
   setRules: (rules: CustomRules) => void;
   setSetting: <Id extends SettingId>(settingId: Id, value: RuleOverrides[Id]) => void;
+  setOption: (optionId: string, value: OptionValue) => void;
   setText: (changes: Partial<GameText>) => void;
 }
 
@@ -48,7 +50,7 @@ export function useEditor(id: string, initialContent: CustomGameContent): Editor
   const myGame = useMyGame(id);
   const content = (myGame?.workingCopy ?? myGame)?.content ?? initialContent;
   const customRules = content.rules;
-  const resolution = useMemo(() => resolveCustomRules(customRules), [customRules]);
+  const resolution = resolveCustomRules(customRules);
 
   function setRules(rules: CustomRules): void {
     triggerHaptic('selection');
@@ -67,6 +69,7 @@ export function useEditor(id: string, initialContent: CustomGameContent): Editor
     problems: listProblems(t, resolution.isValid ? [] : resolution.errors, content),
     setRules,
     setSetting: (settingId, value) => setRules(setOverride(customRules, settingId, value)),
+    setOption: (optionId, value) => setRules(setOption(customRules, optionId, value)),
     setText: (changes) => keepWorkingCopy(id, { ...content, ...changes }),
   };
 }

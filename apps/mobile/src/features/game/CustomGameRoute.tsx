@@ -1,11 +1,11 @@
 import { getGame, resolveCustomRules } from '@card-table/engine';
 import type { CustomGame } from '@card-table/protocol';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 
 import { getErrorCode } from '../../api';
 import { useCommunityGame } from '../community/communityQueries';
-import type { MyGame } from '../myGames/myGame';
+import { createCustomGame, type MyGame } from '../myGames/myGame';
 import { useMyGame, useMyGamesSync } from '../myGames/useMyGames';
 import { GameLoadError, GamePageSkeleton, GameUnavailable } from './GamePageStates';
 import type { GameSubject } from './gameSubject';
@@ -19,7 +19,7 @@ function ResolvedGame({
   customGame,
   myGame,
 }: RouteProps & { customGame: CustomGame; myGame: MyGame | null }): ReactNode {
-  const resolution = useMemo(() => resolveCustomRules(customGame.rules), [customGame.rules]);
+  const resolution = resolveCustomRules(customGame.rules);
   if (!resolution.isValid) return <GameUnavailable reason="unsupported" />;
   const game = getGame(customGame.rules.baseGameId);
   return <GameScreen game={game} custom={{ customGame, rules: resolution.rules, myGame }} />;
@@ -45,7 +45,6 @@ export function CustomGameRoute({ screen }: RouteProps): ReactNode {
   if (!myGame) return <CommunityGameRoute screen={screen} id={id} />;
   if (myGame.status === 'unsaved') return <Redirect href={`/editor?id=${id}`} />;
 
-  const { version = 1, author = null } = myGame.serverGame ?? {};
-  const customGame = { ...myGame.content, id, version, author };
+  const customGame = createCustomGame(id, myGame.content, myGame.serverGame);
   return <ResolvedGame screen={screen} customGame={customGame} myGame={myGame} />;
 }

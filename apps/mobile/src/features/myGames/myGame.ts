@@ -1,5 +1,11 @@
 import { findGame } from '@card-table/engine';
-import type { ErrorDetail, GameStatus, OwnGame } from '@card-table/protocol';
+import type {
+  CustomGame,
+  CustomGameContent,
+  ErrorDetail,
+  GameStatus,
+  OwnGame,
+} from '@card-table/protocol';
 
 import type { GameEdit, GameLibrary } from '../../state/myGames';
 
@@ -33,6 +39,16 @@ export function findMyGame(library: GameLibrary, copies: GameEdit[], id: string)
   const { name, notes, tips, rules, revision, updatedAt, status } = serverGame;
   const content = { name, notes, tips, rules };
   return { ...common, id, content, baseRevision: revision, updatedAt, status };
+}
+
+/** A game that the server lacks is version 1, and has no author yet. */
+export function createCustomGame(
+  id: string,
+  content: CustomGameContent,
+  serverGame?: OwnGame | null,
+): CustomGame {
+  const { version = 1, author = null } = serverGame ?? {};
+  return { ...content, id, version, author };
 }
 
 function getLastEditTime({ workingCopy, updatedAt }: MyGame): string {

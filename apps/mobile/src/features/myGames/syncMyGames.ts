@@ -1,7 +1,7 @@
 import type { OwnGameResponse, OwnGamesResponse, SaveGameRequest } from '@card-table/protocol';
 
 import type { ApiClient } from '../../api/apiClient';
-import { ApiError, getErrorCode, isTransientError } from '../../api/apiError';
+import { ApiError, isTransientError } from '../../api/apiError';
 import { getLibrary, updateLibrary, type GameLibrary, type UnsentDraft } from '../../state/myGames';
 import { confirmDeletion, confirmDraft, setDraftRefusal } from './libraryActions';
 
@@ -23,11 +23,7 @@ export function hasChangesToSend(library: GameLibrary): boolean {
 }
 
 async function sendDeletion(api: Api, id: string): Promise<void> {
-  try {
-    await api.request('DELETE', `${MY_GAMES_PATH}/${id}`);
-  } catch (error) {
-    if (getErrorCode(error) !== 'gameNotFound') throw error;
-  }
+  await api.request('DELETE', `${MY_GAMES_PATH}/${id}`);
   confirmDeletion(id);
 }
 

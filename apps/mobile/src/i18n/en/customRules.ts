@@ -2,6 +2,7 @@ import type { CustomRulesErrorCode, JokerRole, UnavailableReason } from '@card-t
 
 const errors = {
   unknownBaseGame: 'This game is based on one that this version of the app does not have.',
+  unknownSetting: 'This game has a setting that needs a newer version of the app.',
   invalidOption: 'One of these house rules does not exist in the base game.',
   invalidValue: 'This game does not offer that choice.',
   settingUnavailable: 'This setting does not apply to the base game.',
@@ -61,6 +62,10 @@ const reasons = {
   wonByGoingOut: 'This game is about getting rid of cards, not collecting them.',
   emptyHandLoses: 'Running out of cards is how you lose this game.',
   scoringReplaced: 'The way to win that you chose does not count card points.',
+  scoringUnused: 'Your way to win replaces this scoring.',
+  noBidding: 'Nobody bids when the most tricks win.',
+  noTrump: 'Your game has no trump suit.',
+  ranksOverridden: 'The cards that you picked for the deck decide this.',
 } as const satisfies Record<UnavailableReason, string>;
 
 const jokerRoles = {

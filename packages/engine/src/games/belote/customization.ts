@@ -1,5 +1,4 @@
 import { LAST_TRICK_POINTS } from '../../mechanics/beloteScoring';
-import { isPlayedForTricks } from '../../mechanics/roundGoal';
 import { getHandSize, getMeanCardValue } from '../../rules/custom/deckMeasures';
 import {
   TRICK_GAME_SETTINGS,
@@ -8,6 +7,7 @@ import {
   allowCardValues,
   allowDealSizes,
   allowSeatRange,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import type { Rules } from '../../rules/rules';
@@ -16,11 +16,6 @@ import { SECOND_DEAL_SIZE, type BeloteOptions } from './rules';
 function estimateRoundScore(rules: Rules<BeloteOptions>, seatCount: number): number {
   const cardCount = getHandSize(rules, seatCount) + SECOND_DEAL_SIZE;
   return cardCount * getMeanCardValue(rules, seatCount) + LAST_TRICK_POINTS;
-}
-
-function completeRules(rules: Rules<BeloteOptions>): Rules<BeloteOptions> {
-  const declarations = rules.options.declarations && !isPlayedForTricks(rules);
-  return { ...rules, options: { ...rules.options, declarations } };
 }
 
 export const customization: Customization<BeloteOptions> = {
@@ -34,5 +29,6 @@ export const customization: Customization<BeloteOptions> = {
   },
   countExtraCards: (_rules, seatCount) => seatCount * SECOND_DEAL_SIZE,
   estimateRoundScore,
-  completeRules,
+  getUnavailableOptions: ({ mostTricks }) =>
+    refuseOptions(mostTricks, 'scoringUnused', ['declarations']),
 };

@@ -4,16 +4,12 @@ import {
   allowCardValues,
   allowDealSizes,
   refuse,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import type { Rules } from '../../rules/rules';
 import { getCapotValue, listPointBidValues } from './bids';
 import type { CoincheOptions } from './rules';
-
-function completeRules(rules: Rules<CoincheOptions>): Rules<CoincheOptions> {
-  const noTrumpAndAllTrump = rules.options.noTrumpAndAllTrump && rules.trump !== 'none';
-  return { ...rules, options: { ...rules.options, noTrumpAndAllTrump } };
-}
 
 function getThresholds(rules: Rules<CoincheOptions>, seatCount: number): Record<string, number> {
   const table = { rules, seatCount };
@@ -35,6 +31,10 @@ export const customization: Customization<CoincheOptions> = {
     mostTricks: refuse('wonByContract'),
   },
   estimateRoundScore: (rules, seatCount) => getCapotValue({ rules, seatCount }) / 2,
-  completeRules,
   getThresholds,
+  getUnavailableOptions: ({ trump, jokerCount }) => ({
+    ...refuseOptions(trump === 'none', 'noTrump', ['noTrumpAndAllTrump']),
+    // Jokers are trumps even without a trump suit.
+    ...refuseOptions(trump === 'none' && !jokerCount, 'noTrump', ['mustUndertrump']),
+  }),
 };

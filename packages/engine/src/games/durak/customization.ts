@@ -7,6 +7,7 @@ import {
   allowJokers,
   allowSeatRange,
   refuse,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import type { DurakOptions } from './rules';
@@ -21,4 +22,6 @@ export const customization: Customization<DurakOptions> = {
     firstToEmptyHand: AVAILABLE,
     mostTricks: refuse('wonByGoingOut'),
   },
+  getUnavailableOptions: ({ ranks }) =>
+    refuseOptions(ranks !== undefined, 'ranksOverridden', ['fullDeck']),
 };

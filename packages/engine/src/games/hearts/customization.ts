@@ -7,6 +7,7 @@ import {
   allowAnyDealSize,
   allowCardValues,
   allowSeatRange,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import { equalizeHands } from '../../rules/custom/removeSpareCards';
@@ -28,4 +29,10 @@ export const customization: Customization<HeartsOptions> = {
   estimateRoundScore: getMeanHandValue,
   completeRules: equalizeHands,
   listErrors: checkCardPoints,
+  getUnavailableOptions: ({ mostTricks }) =>
+    refuseOptions(mostTricks, 'scoringUnused', [
+      'jackOfDiamonds',
+      'pointsOnFirstTrick',
+      'moonSubtracts',
+    ]),
 };

@@ -1,9 +1,10 @@
 import {
   TRICK_GAME_SETTINGS,
   allowDealSizes,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
-import { UPCARD_COUNT, limitHandSizes, type OhHellOptions } from './rules';
+import { UPCARD_COUNT, fitDealSize, type OhHellOptions } from './rules';
 
 export const customization: Customization<OhHellOptions> = {
   settings: {
@@ -13,6 +14,12 @@ export const customization: Customization<OhHellOptions> = {
   hasOwnEnding: true,
   countExtraCards: (rules) => (rules.trump === 'variable' ? UPCARD_COUNT : 0),
   estimateRoundScore: (rules) => rules.options.exactBidBonus / 2,
-  completeRules: (rules, editedIds) =>
-    editedIds.includes('dealSize') ? rules : limitHandSizes(rules),
+  fitDealSize,
+  getUnavailableOptions: ({ mostTricks }) =>
+    refuseOptions(mostTricks, 'noBidding', [
+      'dealerBidRestricted',
+      'exactBidBonus',
+      'pointsPerTrick',
+      'missedBidScoring',
+    ]),
 };

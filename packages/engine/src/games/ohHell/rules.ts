@@ -32,11 +32,15 @@ function getMaxHandSize(deckSize: number, seatCount: number): number {
   return Math.floor((deckSize - UPCARD_COUNT) / seatCount);
 }
 
-/** Shrinks the largest hand at each seat count where the deck cannot fill it. */
-export function limitHandSizes(rules: Rules<OhHellOptions>): Rules<OhHellOptions> {
+/** Returns the size of the largest hand, which shrinks where the deck cannot fill it. */
+export function fitDealSize(deckSize: number, seatCount: number, options: OhHellOptions): number {
+  return Math.min(options.matchLength, Math.max(1, getMaxHandSize(deckSize, seatCount)));
+}
+
+function limitHandSizes(rules: Rules<OhHellOptions>): Rules<OhHellOptions> {
   const deckSize = createDeck(rules.deck).length;
   const overrides = rules.seatCounts.flatMap((seatCount) => {
-    const dealSize = Math.max(1, getMaxHandSize(deckSize, seatCount));
+    const dealSize = fitDealSize(deckSize, seatCount, rules.options);
     return dealSize < rules.options.matchLength ? [[seatCount, { dealSize }] as const] : [];
   });
   return { ...rules, seatCountOverrides: Object.fromEntries(overrides) };

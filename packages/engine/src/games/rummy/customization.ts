@@ -10,6 +10,7 @@ import {
   allowDealSizes,
   allowJokers,
   allowSeatRange,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import { getCardValue, getDeck, type Rules } from '../../rules/rules';
@@ -41,4 +42,6 @@ export const customization: Customization<RummyOptions> = {
   countExtraCards: () => EXTRA_CARD_COUNT,
   estimateRoundScore: (rules, seatCount) => getMeanHandValue(rules, seatCount) / 2,
   listErrors,
+  getUnavailableOptions: ({ firstToEmptyHand }) =>
+    refuseOptions(firstToEmptyHand, 'scoringUnused', ['penaltyScoring']),
 };

@@ -1,4 +1,3 @@
-import { isPlayedForTricks } from '../../mechanics/roundGoal';
 import { getHandSize } from '../../rules/custom/deckMeasures';
 import {
   TRICK_GAME_SETTINGS,
@@ -6,19 +5,14 @@ import {
   allow,
   allowAnyDealSize,
   refuse,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import { equalizeHands } from '../../rules/custom/removeSpareCards';
-import type { Rules } from '../../rules/rules';
 import { EXCHANGE_CARD_COUNT, type SpadesOptions } from './rules';
 
 /** A team bids under half of the tricks, for 10 points each. */
 const POINTS_PER_CARD = 4;
-
-function completeRules(rules: Rules<SpadesOptions>): Rules<SpadesOptions> {
-  const blindNil = rules.options.blindNil && !isPlayedForTricks(rules);
-  return equalizeHands({ ...rules, options: { ...rules.options, blindNil } });
-}
 
 export const customization: Customization<SpadesOptions> = {
   settings: {
@@ -28,5 +22,7 @@ export const customization: Customization<SpadesOptions> = {
     seatCounts: refuse('twoTeamsOfTwo'),
   },
   estimateRoundScore: (rules, seatCount) => getHandSize(rules, seatCount) * POINTS_PER_CARD,
-  completeRules,
+  completeRules: equalizeHands,
+  getUnavailableOptions: ({ mostTricks }) =>
+    refuseOptions(mostTricks, 'noBidding', ['blindNil', 'nilTricksCountForTeam', 'teamBidCapped']),
 };

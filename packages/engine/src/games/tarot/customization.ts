@@ -1,5 +1,4 @@
 import { SUITED_RANKS, filterByRank } from '../../cards/card';
-import type { SettingId } from '../../rules/custom/customRules';
 import { createError, type CustomRulesError } from '../../rules/custom/customRulesError';
 import { getHandSize } from '../../rules/custom/deckMeasures';
 import {
@@ -24,17 +23,9 @@ const MIN_DEAL_SIZE = 7;
 const TYPICAL_ROUND_SCORE = 20;
 
 /** Deals all of an edited deck but a chien of about the usual size. */
-function completeRules(
-  rules: Rules<TarotOptions>,
-  editedIds: readonly SettingId[],
-): Rules<TarotOptions> {
-  if (editedIds.includes('dealSize')) return rules;
-  const overrides = rules.seatCounts.map((seatCount) => {
-    const chienSize = seatCount >= CALLING_SEAT_COUNT ? CALLING_CHIEN_SIZE : CHIEN_SIZE;
-    const dealSize = Math.floor((getDeck(rules, seatCount).length - chienSize) / seatCount);
-    return [seatCount, { dealSize: Math.max(MIN_DEAL_SIZE, dealSize) }] as const;
-  });
-  return { ...rules, seatCountOverrides: Object.fromEntries(overrides) };
+function fitDealSize(deckSize: number, seatCount: number): number {
+  const chienSize = seatCount >= CALLING_SEAT_COUNT ? CALLING_CHIEN_SIZE : CHIEN_SIZE;
+  return Math.max(MIN_DEAL_SIZE, Math.floor((deckSize - chienSize) / seatCount));
 }
 
 function listErrors(rules: Rules<TarotOptions>, seatCount: number): CustomRulesError[] {
@@ -77,7 +68,7 @@ export const customization: Customization<TarotOptions> = {
   },
   countExtraCards: () => MIN_CHIEN_SIZE,
   estimateRoundScore: () => TYPICAL_ROUND_SCORE,
-  completeRules,
+  fitDealSize,
   listErrors,
   getThresholds,
 };

@@ -1,10 +1,10 @@
-import { isPlayedForTricks } from '../../mechanics/roundGoal';
 import { TEAM_COUNT } from '../../mechanics/sideCards';
 import {
   TRICK_GAME_SETTINGS,
   FIXED_TRUMPS,
   LATIN_RANKS,
   allow,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import { removeSpareCards } from '../../rules/custom/removeSpareCards';
@@ -16,11 +16,6 @@ function estimateRoundScore(rules: Rules<TressetteOptions>, seatCount: number): 
   return (thirdCount / THIRDS_PER_POINT + LAST_TRICK_POINTS) / TEAM_COUNT;
 }
 
-function completeRules(rules: Rules<TressetteOptions>): Rules<TressetteOptions> {
-  const declarations = rules.options.declarations && !isPlayedForTricks(rules);
-  return removeSpareCards({ ...rules, options: { ...rules.options, declarations } });
-}
-
 export const customization: Customization<TressetteOptions> = {
   settings: {
     ...TRICK_GAME_SETTINGS,
@@ -30,5 +25,7 @@ export const customization: Customization<TressetteOptions> = {
     seatCounts: allow({ values: [2, 4, 6] }),
   },
   estimateRoundScore,
-  completeRules,
+  completeRules: (rules) => removeSpareCards(rules),
+  getUnavailableOptions: ({ mostTricks }) =>
+    refuseOptions(mostTricks, 'scoringUnused', ['declarations']),
 };

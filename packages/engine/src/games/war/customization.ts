@@ -6,6 +6,7 @@ import {
   allowJokers,
   allowSeatRange,
   refuse,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import { equalizeHands } from '../../rules/custom/removeSpareCards';
@@ -24,4 +25,6 @@ export const customization: Customization<WarOptions> = {
   dealsToPiles: true,
   estimateRoundScore: getHandSize,
   completeRules: equalizeHands,
+  getUnavailableOptions: ({ ranks }) =>
+    refuseOptions(ranks !== undefined, 'ranksOverridden', ['shortDeck']),
 };

@@ -3,9 +3,16 @@ import { ALL_CARDS, SUITED_RANKS, getFace, type Rank } from '../../cards/card';
 import type { DeckRules } from '../../cards/deck';
 import { excludeItems, getItem, sortBy } from '../../collections/arrays';
 import type { Game } from '../../games/game';
-import type { CardValues, RoundGoal, Rules, SeatCountOverride, WinCondition } from '../rules';
+import type { CardValues, GameOptions, RoundGoal, Rules, WinCondition } from '../rules';
 import { SETTING_IDS, type CustomRules, type RuleSettings, type SettingId } from './customRules';
-import { getBaseRules, getRuleSettings, isSettingEdited } from './ruleSettings';
+import {
+  getBaseRules,
+  getBaseSeatCount,
+  getInheritedDealSize,
+  getRuleSettings,
+  getUnavailableOptions,
+  isSettingEdited,
+} from './ruleSettings';
 
 /** Equal values make the bots of a point-trick game play for tricks. */
 const EQUAL_CARD_VALUES: CardValues = { S: 1, H: 1, D: 1, C: 1, JK: 1 };
@@ -26,17 +33,22 @@ function createDeck(settings: RuleSettings, fixedRanks: readonly Rank[]): DeckRu
   return { ranks: [...ranks, ...fixedRanks], suits, copyCount, jokerCount, removedCards };
 }
 
-/** Keeps what the base varies by seat count, except for the settings that were edited. */
-function inheritSeatCountOverride(
-  override: SeatCountOverride,
+/** Keeps what the base varies by seat count in the deck, except for the settings that were edited. */
+function inheritDeck(
+  base: Rules,
+  seatCount: number,
   editedIds: readonly string[],
-): SeatCountOverride {
-  const { deck = {}, dealSize } = override;
-  const deckEntries = Object.entries(deck).filter(([id]) => !editedIds.includes(id));
-  return {
-    deck: Object.fromEntries(deckEntries),
-    ...(dealSize !== undefined && !editedIds.includes('dealSize') && { dealSize }),
-  };
+): Partial<DeckRules> {
+  const { deck = {} } = base.seatCountOverrides[getBaseSeatCount(base, seatCount)] ?? {};
+  return Object.fromEntries(Object.entries(deck).filter(([id]) => !editedIds.includes(id)));
+}
+
+/** Switches off each option that has no effect, so that neither play nor the rules page has it. */
+function createOptions(custom: CustomRules, baseOptions: GameOptions): GameOptions {
+  const enabledIds = Object.keys(getUnavailableOptions(custom)).filter(
+    (id) => baseOptions[id] === true,
+  );
+  return { ...baseOptions, ...Object.fromEntries(enabledIds.map((id) => [id, false])) };
 }
 
 function getRoundGoal(settings: RuleSettings): RoundGoal | null {
@@ -67,12 +79,12 @@ export function buildRules(game: Game, custom: CustomRules): Rules {
 
   const settings = getRuleSettings(custom);
   const seatCounts = listSeatCounts(game, base, settings);
-  const maxBaseSeatCount = Math.max(...base.seatCounts);
   const fixedRanks = excludeItems(base.deck.ranks, SUITED_RANKS);
   const overrides = seatCounts.map((seatCount) => {
-    // A table larger than the base allows starts from the base's largest.
-    const override = base.seatCountOverrides[Math.min(seatCount, maxBaseSeatCount)] ?? {};
-    return [seatCount, inheritSeatCountOverride(override, editedIds)] as const;
+    const deck = inheritDeck(base, seatCount, editedIds);
+    if (editedIds.includes('dealSize')) return [seatCount, { deck }] as const;
+    const dealSize = getInheritedDealSize(game, base, settings, seatCount);
+    return [seatCount, { deck, dealSize }] as const;
   });
   const rules: Rules = {
     seatCounts,
@@ -84,7 +96,7 @@ export function buildRules(game: Game, custom: CustomRules): Rules {
     trump: settings.trump,
     direction: settings.direction,
     winCondition: createWinCondition(game, base.winCondition, settings),
-    options: base.options,
+    options: createOptions(custom, base.options),
   };
-  return game.customization.completeRules?.(rules, editedIds) ?? rules;
+  return game.customization.completeRules?.(rules) ?? rules;
 }

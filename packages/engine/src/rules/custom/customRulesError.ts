@@ -5,6 +5,7 @@ export type CustomRulesField = SettingId | 'baseGameId' | 'options' | 'deck' | '
 
 export type CustomRulesErrorCode =
   | 'unknownBaseGame'
+  | 'unknownSetting'
   | 'invalidOption'
   | 'invalidValue'
   | 'settingUnavailable'

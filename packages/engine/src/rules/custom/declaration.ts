@@ -3,7 +3,7 @@ import { SUITS, type Rank } from '../../cards/card';
 import { RANKS_52, RANKS_LATIN_40 } from '../../cards/deck';
 import { createRange } from '../../collections/arrays';
 import type { GameOptions, Rules } from '../rules';
-import { CUSTOM_RULES_LIMITS as LIMITS, type SettingId } from './customRules';
+import { CUSTOM_RULES_LIMITS as LIMITS, type RuleOverrides } from './customRules';
 import type { CustomRulesError } from './customRulesError';
 
 export type UnavailableReason =
@@ -26,7 +26,11 @@ export type UnavailableReason =
   | 'twoTeamsOfTwo'
   | 'wonByContract'
   | 'wonByGoingOut'
-  | 'emptyHandLoses';
+  | 'emptyHandLoses'
+  | 'scoringUnused'
+  | 'noBidding'
+  | 'noTrump'
+  | 'ranksOverridden';
 
 export interface UnavailableSetting {
   isAvailable: false;
@@ -75,6 +79,9 @@ export interface SettingDeclarations {
   mostTricks: Setting;
 }
 
+/** By option id, the reason that an option has no effect. */
+export type UnavailableOptions = Partial<Record<string, UnavailableReason>>;
+
 export interface Customization<Options extends GameOptions = GameOptions> {
   settings: SettingDeclarations;
   /** Set where `matchLength` is not the target or the round count, and so remains an option. */
@@ -90,8 +97,12 @@ export interface Customization<Options extends GameOptions = GameOptions> {
    * each round gives one side a point.
    */
   estimateRoundScore?(rules: Rules<Options>, seatCount: number): number;
+  /** Returns the options that have no effect under `overrides`. */
+  getUnavailableOptions?(overrides: RuleOverrides): UnavailableOptions;
+  /** Set where the deal size follows the deck, unless it has an override. */
+  fitDealSize?(deckSize: number, seatCount: number, options: Options): number;
   /** Derives what depends on the edited settings, such as the cards removed for an even deal. */
-  completeRules?(rules: Rules<Options>, editedIds: readonly SettingId[]): Rules<Options>;
+  completeRules?(rules: Rules<Options>): Rules<Options>;
   /** The game's own checks, for a seat count whose deal the deck covers. */
   listErrors?(rules: Rules<Options>, seatCount: number): CustomRulesError[];
   /** Returns the numbers that scale with the deck, by the names that the rules text gives them. */
@@ -106,6 +117,14 @@ export function allow<Bounds>(bounds: Bounds): Setting<Bounds> {
 
 export function refuse(reason: UnavailableReason): UnavailableSetting {
   return { isAvailable: false, reason };
+}
+
+export function refuseOptions(
+  isRefused: boolean | undefined,
+  reason: UnavailableReason,
+  optionIds: readonly string[],
+): UnavailableOptions {
+  return isRefused ? Object.fromEntries(optionIds.map((optionId) => [optionId, reason])) : {};
 }
 
 export function allowSeatRange(min: number, max: number): SettingDeclarations['seatCounts'] {

@@ -5,6 +5,7 @@ import {
   getBaseRules,
   getInheritedSetting,
   getRuleSettings,
+  getUnavailableOptions,
   isSettingEdited,
 } from './ruleSettings';
 
@@ -31,7 +32,11 @@ export function listDifferences(custom: CustomRules): RuleDifference[] {
   );
   const defaultOptions = getGame(custom.baseGameId).defaultRules.options;
   const { options } = getBaseRules(custom);
+  const unavailableOptions = getUnavailableOptions(custom);
   for (const [optionId, baseValue] of Object.entries(defaultOptions)) {
+    const reason = unavailableOptions[optionId];
+    // The difference of `ranks` is relative to the deck that the option selects.
+    if (reason !== undefined && reason !== 'ranksOverridden') continue;
     const value = options[optionId] ?? baseValue;
     if (value !== baseValue) differences.push({ field: 'options', optionId, baseValue, value });
   }

@@ -8,6 +8,7 @@ import {
   createCustomRules,
   getRuleSettings,
   getSettingDeclarations,
+  getUnavailableOptions,
   hashRules,
   listDifferences,
   resolveCustomRules,
@@ -57,6 +58,7 @@ test('counts the table cards toward the deal', () => {
 
 test.each([
   ['an unknown base', 'poker', {}, 'unknownBaseGame'],
+  ['an unknown setting', 'hearts', { wildRank: '2' }, 'unknownSetting'],
   ['no win condition', 'hearts', { targetScore: null }, 'noWinCondition'],
   ['a minimum above the maximum', 'hearts', { minSeatCount: 5, maxSeatCount: 4 }, 'minAboveMax'],
   ['an unreachable target', 'euchre', { targetScore: 5000 }, 'targetUnreachable'],
@@ -142,6 +144,51 @@ test('lists the settings and options that differ from the base', () => {
     { field: 'options', optionId: 'noPassing', baseValue: false, value: true },
   ]);
 });
+
+describe('an option without an effect', () => {
+  const custom = {
+    baseGameId: 'spades',
+    options: { blindNil: true },
+    overrides: { mostTricks: true },
+  };
+
+  test('has a reason', () => {
+    expect(getUnavailableOptions(custom).blindNil).toBe('noBidding');
+  });
+
+  test('is switched off in the rules', () => {
+    expect(resolveCustomRules(custom).rules.options.blindNil).toBe(false);
+  });
+
+  test('is not a difference from the base', () => {
+    expect(listDifferences(custom).map(({ field }) => field)).toEqual(['mostTricks']);
+  });
+
+  test.each(GAMES.map((game) => [game.id, game]))('is one that %s has', (baseGameId, game) => {
+    const overrides = { mostTricks: true, firstToEmptyHand: true, trump: 'none', ranks: RANKS_32 };
+
+    const optionIds = Object.keys(getUnavailableOptions({ baseGameId, options: {}, overrides }));
+
+    expect(Object.keys(game.optionValues)).toEqual(expect.arrayContaining(optionIds));
+  });
+});
+
+test.each([
+  ['tarot', { suits: ['S', 'H', 'D'] }, 14],
+  ['ohHell', { ranks: RANKS_32 }, 7],
+  ['ohHell', { minSeatCount: 10, maxSeatCount: 10 }, 5],
+  ['rummy', { maxSeatCount: 8 }, 10],
+])(
+  'the deal size setting of %s with %j is the %d that is dealt',
+  (baseGameId, overrides, expectedSize) => {
+    const custom = { baseGameId, options: {}, overrides };
+    const { rules } = resolveCustomRules(custom);
+
+    const dealSizes = [getRuleSettings(custom).dealSize, getDealSize(rules, rules.seatCounts[0])];
+
+    expect(dealSizes).toEqual([expectedSize, expectedSize]);
+  },
+);
 
 describe('hashRules', () => {
   const hashOverrides = (overrides) => hashRules({ baseGameId: 'hearts', options: {}, overrides });

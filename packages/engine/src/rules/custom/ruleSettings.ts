@@ -4,9 +4,20 @@ import { excludeItems, getItem } from '../../collections/arrays';
 import type { Game } from '../../games/game';
 import { getGame } from '../../games/registry';
 import { resolveRules } from '../resolveRules';
-import { getDealSize, type Rules } from '../rules';
-import type { CustomRules, RuleOverrides, RuleSettings, SettingId } from './customRules';
-import { refuse, type Setting, type SettingDeclarations } from './declaration';
+import { getDealSize, type DealSize, type OptionValue, type Rules } from '../rules';
+import {
+  CUSTOM_RULES_LIMITS,
+  type CustomRules,
+  type RuleOverrides,
+  type RuleSettings,
+  type SettingId,
+} from './customRules';
+import {
+  refuse,
+  type Setting,
+  type SettingDeclarations,
+  type UnavailableOptions,
+} from './declaration';
 import { toCanonicalJson } from './hashRules';
 import { completeRankOrder } from './rankOrder';
 
@@ -26,6 +37,10 @@ export function getSettingDeclarations(custom: CustomRules): SettingDeclarations
   const { settings } = getGame(custom.baseGameId).customization;
   if (!isScoringReplaced(custom) || !settings.cardValues.isAvailable) return settings;
   return { ...settings, cardValues: refuse('scoringReplaced') };
+}
+
+export function getUnavailableOptions(custom: CustomRules): UnavailableOptions {
+  return getGame(custom.baseGameId).customization.getUnavailableOptions?.(custom.overrides) ?? {};
 }
 
 export function getDeclaration(declarations: SettingDeclarations, settingId: SettingId): Setting {
@@ -52,7 +67,7 @@ function listOrderedRanks(game: Game, deck: Pick<RuleSettings, 'ranks' | 'jokerC
 }
 
 /** Reads the settings that `rules` has at its default seat count. */
-export function readRuleSettings(game: Game, rules: Rules): RuleSettings {
+function readRuleSettings(game: Game, rules: Rules): RuleSettings {
   const { deck, winCondition, seatCounts } = rules;
   return {
     ranks: listSuitedRanks(deck.ranks),
@@ -74,6 +89,43 @@ export function readRuleSettings(game: Game, rules: Rules): RuleSettings {
   };
 }
 
+/** Lists the faces (`QH`) of the suited cards in the deck. */
+export function listDeckFaces(
+  deck: Pick<RuleSettings, 'ranks' | 'suits' | 'removedCards'>,
+): string[] {
+  const faces = deck.ranks.flatMap((rank) => deck.suits.map((suit) => rank + suit));
+  return excludeItems(faces, deck.removedCards);
+}
+
+/** A table larger than the base allows starts from the base's largest. */
+export function getBaseSeatCount(baseRules: Rules, seatCount: number): number {
+  return Math.min(seatCount, Math.max(...baseRules.seatCounts));
+}
+
+/** Returns the deal size at `seatCount`, as it is without an override. */
+export function getInheritedDealSize(
+  game: Game,
+  baseRules: Rules,
+  settings: RuleSettings,
+  seatCount: number,
+): DealSize {
+  const { customization } = game;
+  if (!customization.fitDealSize)
+    return getDealSize(baseRules, getBaseSeatCount(baseRules, seatCount));
+  const unsuitedCardCount = excludeItems(baseRules.deck.ranks, SUITED_RANKS).length;
+  const faceCount = listDeckFaces(settings).length + unsuitedCardCount;
+  const deckSize = faceCount * settings.copyCount + settings.jokerCount;
+  return customization.fitDealSize(deckSize, seatCount, baseRules.options);
+}
+
+/** Returns the base's default seat count if the bounds allow it, and otherwise the smallest. */
+function getDefaultSeatCount(baseRules: Rules, settings: RuleSettings): number {
+  const { minSeatCount, maxSeatCount } = settings;
+  const baseDefault = getItem(baseRules.seatCounts, 0);
+  if (baseDefault >= minSeatCount && baseDefault <= maxSeatCount) return baseDefault;
+  return Math.max(CUSTOM_RULES_LIMITS.minSeatCount, minSeatCount);
+}
+
 /** Returns the value of every setting, with each list in its canonical order. */
 export function getRuleSettings(custom: CustomRules): RuleSettings {
   const baseRules = getBaseRules(custom);
@@ -81,12 +133,8 @@ export function getRuleSettings(custom: CustomRules): RuleSettings {
   const base = readRuleSettings(game, baseRules);
   // The base's target is in points, which a replaced scoring does not award.
   const targetScore = isScoringReplaced(custom) ? null : base.targetScore;
-  const { minSeatCount, maxSeatCount } = { ...base, ...custom.overrides };
-  const seatCount = baseRules.seatCounts.find(
-    (count) => count >= minSeatCount && count <= maxSeatCount,
-  );
-  const dealSize = getDealSize(baseRules, seatCount ?? base.maxSeatCount);
-  const merged = { ...base, targetScore, dealSize, ...custom.overrides };
+  const merged = { ...base, targetScore, ...custom.overrides };
+  const seatCount = getDefaultSeatCount(baseRules, merged);
   const hasCardValues = getSettingDeclarations(custom).cardValues.isAvailable;
   const order = custom.overrides.rankOrder ?? baseRules.rankOrder;
   return {
@@ -94,6 +142,7 @@ export function getRuleSettings(custom: CustomRules): RuleSettings {
     ranks: listSuitedRanks(merged.ranks),
     suits: SUITS.filter((suit) => merged.suits.includes(suit)),
     removedCards: [...merged.removedCards].sort(),
+    dealSize: custom.overrides.dealSize ?? getInheritedDealSize(game, baseRules, merged, seatCount),
     cardValues: { ...base.cardValues, ...(hasCardValues && custom.overrides.cardValues) },
     rankOrder: completeRankOrder(order, baseRules.rankOrder, listOrderedRanks(game, merged)),
   };
@@ -126,4 +175,12 @@ export function setOverride<Id extends SettingId>(
 ): CustomRules {
   const edited = { ...custom, overrides: { ...custom.overrides, [settingId]: value } };
   return isSettingEdited(edited, settingId) ? edited : omitOverride(custom, settingId);
+}
+
+/** Stores only the options that differ from the default, so that equal rules have equal hashes. */
+export function setOption(custom: CustomRules, optionId: string, value: OptionValue): CustomRules {
+  const defaults = getGame(custom.baseGameId).defaultRules.options;
+  const entries = Object.entries({ ...custom.options, [optionId]: value });
+  const changedEntries = entries.filter(([id, optionValue]) => optionValue !== defaults[id]);
+  return { ...custom, options: Object.fromEntries(changedEntries) };
 }

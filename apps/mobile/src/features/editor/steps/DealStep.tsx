@@ -1,4 +1,4 @@
-import { getBaseRules, getDealSize, isSettingEdited } from '@card-table/engine';
+import { getBaseRules, getDealSize, isSettingEdited, listDeckFaces } from '@card-table/engine';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -10,7 +10,6 @@ import { ChoiceTiles } from '../controls/ChoiceTiles';
 import { Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
 import { Stepper } from '../controls/Stepper';
-import { listDeckFaces } from '../deckSelection';
 import type { Editor } from '../useEditor';
 import { PlayersPanel } from './PlayersPanel';
 

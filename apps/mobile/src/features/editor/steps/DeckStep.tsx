@@ -1,4 +1,11 @@
-import { createRange, HIDDEN_CARD, repeatItem, SUITS, type Card } from '@card-table/engine';
+import {
+  createRange,
+  HIDDEN_CARD,
+  listDeckFaces,
+  repeatItem,
+  SUITS,
+  type Card,
+} from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +15,7 @@ import { CardTableau } from '../controls/CardTableau';
 import { Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
 import { Stepper } from '../controls/Stepper';
-import {
-  listDeckFaces,
-  sortRanksForDisplay,
-  toggleCard,
-  toggleRank,
-  toggleSuit,
-} from '../deckSelection';
+import { sortRanksForDisplay, toggleCard, toggleRank, toggleSuit } from '../deckSelection';
 import type { Editor } from '../useEditor';
 
 const PICTURE_CARD_WIDTH = 26;

@@ -18,7 +18,6 @@ import { FieldErrors, Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
 import { Stepper } from '../controls/Stepper';
 import type { Editor } from '../useEditor';
-import { setOption } from './OptionsStep';
 
 const LIMIT_ICONS = { targetScore: Flag, roundCount: Repeat };
 const GOAL_ICONS = { firstToEmptyHand: Hand, mostTricks: Layers };
@@ -94,7 +93,10 @@ export function WinStep({ editor }: { editor: Editor }): ReactNode {
   const { game, settings } = editor;
   const { winCondition, options } = getBaseRules(editor.content.rules);
   const hasRoundGoal = ROUND_GOALS.some((goal) => settings[goal]);
-  const hasLimit = settings.targetScore !== null || settings.roundCount !== null;
+  const hasEnding =
+    settings.targetScore !== null ||
+    settings.roundCount !== null ||
+    game.customization.hasOwnEnding;
   const winningScore = hasRoundGoal ? 'highest' : winCondition.winningScore;
 
   return (
@@ -107,7 +109,7 @@ export function WinStep({ editor }: { editor: Editor }): ReactNode {
             label: getMatchLengthLabel(game, value),
           }))}
           value={options.matchLength}
-          onChange={(value) => setOption(editor, 'matchLength', value)}
+          onChange={(value) => editor.setOption('matchLength', value)}
         />
       )}
       <SettingPanel
@@ -126,7 +128,7 @@ export function WinStep({ editor }: { editor: Editor }): ReactNode {
           settingId="roundCount"
           description={t('editor.win.roundCount.description')}
         />
-        {hasRoundGoal && !hasLimit && <Hint>{t('editor.win.singleRound')}</Hint>}
+        {hasRoundGoal && !hasEnding && <Hint>{t('editor.win.singleRound')}</Hint>}
       </SettingPanel>
       <Panel title={t('editor.win.scoring')}>
         {ROUND_GOALS.map((goal) => (
