@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
 import { optionSelectionSchema } from './setups';
-import { enqueueWrite } from './writeQueue';
+import { enqueueWrite, type QueuedWrite } from './writeQueue';
 
 export const HOUSE_RULE_SETS_PATH = '/me/house-rule-sets';
 
@@ -24,6 +24,10 @@ export const houseRuleSetsStore = createPersistedStore<{ sets: HouseRuleSet[] }>
 });
 
 export const houseRuleSets = houseRuleSetsStore.state;
+
+export function isHouseRuleSetWrite({ path }: Pick<QueuedWrite, 'path'>): boolean {
+  return path.startsWith(HOUSE_RULE_SETS_PATH);
+}
 
 export function createHouseRuleSet(set: HouseRuleSet): void {
   houseRuleSets.sets.push(deepClone(set));

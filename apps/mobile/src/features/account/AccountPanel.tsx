@@ -10,6 +10,7 @@ import { useApi } from '../../api';
 import { useAccount, writeQueue } from '../../state';
 import { useProgressData } from '../../state/progress';
 import { Button, ListRow, Panel, spacing, Text } from '../../ui';
+import { useLibrary, useWorkingCopies } from '../myGames/useMyGames';
 import { ProfileButton } from '../profile/ProfileButton';
 import { isQueueEmpty } from '../progress/eventQueue';
 import { EndSessionRow } from './EndSessionRow';
@@ -19,16 +20,21 @@ function SignedInPanel({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
   const hasQueuedEvents = !isQueueEmpty(useProgressData());
-  const hasQueuedWrites = useSnapshot(writeQueue).writes.length > 0 || hasQueuedEvents;
+  const { writes } = useSnapshot(writeQueue);
+  const { unsentDrafts, deletedIds } = useLibrary();
+  const hasUnsentChanges =
+    hasQueuedEvents || [writes, unsentDrafts, deletedIds].some(({ length }) => length > 0);
+  const hasUnsavedGames = useWorkingCopies().length > 0;
   const text = t('account.signOut', { returnObjects: true });
-  const message = hasQueuedWrites ? text.unsyncedMessage : text.message;
+  const syncedMessage = hasUnsavedGames ? text.unsavedGamesMessage : text.message;
+  const message = hasUnsentChanges ? text.unsyncedMessage : syncedMessage;
 
   return (
     <Panel title={t('account.title')}>
       <ListRow
-        icon={hasQueuedWrites ? CloudUpload : CloudCheck}
+        icon={hasUnsentChanges ? CloudUpload : CloudCheck}
         label={email}
-        description={t(hasQueuedWrites ? 'account.sync.pending' : 'account.sync.saved')}
+        description={t(hasUnsentChanges ? 'account.sync.pending' : 'account.sync.saved')}
       />
       <EndSessionRow
         icon={LogOut}

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 
 import { applyAccount, clearUserData, syncProfile, useApi } from '../../api';
 import { useServices } from '../../services';
-import { enqueueUserChange, settings } from '../../state';
+import { enqueueUserChange, isHouseRuleSetWrite, settings, writeQueue } from '../../state';
 
 export interface SentCode {
   email: string;
@@ -39,7 +39,10 @@ export function useVerifyCode(email: string): UseMutationResult<void, Error, str
       await syncProfile(api);
       const response = await api.account.verifyCode({ email, code, language });
       applyAccount(response);
+      // The account inherits the guest's sets, including those that the server lacks.
+      const setWrites = writeQueue.writes.filter(isHouseRuleSetWrite);
       clearUserData(queryClient);
+      writeQueue.writes.push(...setWrites);
 
       const missingSettings = Object.entries(settings).filter(
         ([key]) => !(key in response.settings),

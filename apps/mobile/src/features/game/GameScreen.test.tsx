@@ -1,6 +1,12 @@
+import { getGame } from '@card-table/engine';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { SHORT_RULES } from '../../../../server/test/customGames';
+import { createDraftStorage, createUnsentDraft } from '../../../test/myGames';
 import { renderApp } from '../../../test/renderApp';
+import { createStoredValue, findSoloMatch, SOLO_STORAGE_KEY } from '../../../test/soloMatch';
+import { getSoloMatch } from '../../../test/tableDriver';
+import { createMemoryStorage } from '../../../test/testServices';
 
 test.each([
   ['Overview', 'Dealing and passing three cards'],
@@ -82,5 +88,41 @@ describe('Customize (acceptance check 9)', () => {
     await openEditorStep('Finish');
 
     expect(await screen.findByLabelText('Submit for review')).toBeDisabled();
+  });
+});
+
+describe('the page of a draft', () => {
+  function openDraft(rules, extraStorage = {}) {
+    const draftStorage = createDraftStorage(createUnsentDraft('draft', { rules }));
+    const storage = createMemoryStorage({ ...draftStorage, ...extraStorage });
+    return renderApp({ initialUrl: '/custom/draft', storage });
+  }
+
+  async function pressLabels(...labels) {
+    for (const label of labels) fireEvent.press(await screen.findByLabelText(label));
+  }
+
+  test('starts a solo match by its own rules', async () => {
+    await openDraft(SHORT_RULES);
+
+    await pressLabels('Play solo', 'Deal the cards');
+
+    expect(getSoloMatch().config.rules.cardValues).toMatchObject({ 7: 20 });
+  });
+
+  test('leads to a test match that leaves the saved solo match alone', async () => {
+    const saved = findSoloMatch(getGame('hearts'), () => true);
+    await openDraft(SHORT_RULES, { [SOLO_STORAGE_KEY]: createStoredValue(saved) });
+
+    await pressLabels('Edit', 'Finish', 'Test against bots');
+    await screen.findByLabelText('Menu');
+
+    expect(getSoloMatch()).toEqual(saved.match);
+  });
+
+  test('asks for a newer app when the rules have an unknown setting', async () => {
+    await openDraft({ ...SHORT_RULES, overrides: { wildRank: '2' } });
+
+    expect(await screen.findByText('This game needs a newer app')).toBeOnTheScreen();
   });
 });

@@ -53,3 +53,18 @@ test('says so when the server cannot be reached', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/No connection/);
 });
+
+test('a house-rule set saved offline applies to a solo match after a relaunch', async () => {
+  const app = await renderApp({ initialUrl: CREATE_URL });
+  fireEvent.press(await screen.findByLabelText('No passing'));
+  fireEvent.press(await screen.findByLabelText('Save these rules'));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Sunday rules');
+  fireEvent.press(screen.getByLabelText('Save'));
+  await screen.findByRole('radio', { name: 'Sunday rules', checked: true });
+  await selectChoice('Standard');
+  await app.relaunch('/games/hearts/solo');
+
+  await selectChoice('Sunday rules');
+
+  expect(screen.getByRole('switch', { name: 'No passing' })).toBeChecked();
+});

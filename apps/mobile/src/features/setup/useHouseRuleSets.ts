@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { snapshot, useSnapshot } from 'valtio';
 
 import { useApi, type ApiClient } from '../../api';
-import { HOUSE_RULE_SETS_PATH, houseRuleSets, writeQueue } from '../../state';
+import { HOUSE_RULE_SETS_PATH, houseRuleSets, isHouseRuleSetWrite, writeQueue } from '../../state';
 
 /** Replaces the stored sets with the server's, unless the player changed one during the request. */
 async function refreshHouseRuleSets(api: ApiClient, signal: AbortSignal): Promise<null> {
@@ -21,7 +21,7 @@ export function useHouseRuleSets(gameId: string): HouseRuleSet[] {
     queryKey: ['houseRuleSets'],
     queryFn: ({ signal }) => refreshHouseRuleSets(api, signal),
     // Until the queued changes have arrived, the server's list lacks them.
-    enabled: !writes.some(({ path }) => path.startsWith(HOUSE_RULE_SETS_PATH)),
+    enabled: !writes.some(isHouseRuleSetWrite),
   });
   return useSnapshot(houseRuleSets).sets.filter((set) => set.gameId === gameId);
 }

@@ -52,6 +52,7 @@ export const account = {
     title: 'Sign out?',
     message: 'This device will play as a new guest. Sign in again any time to get everything back.',
     unsyncedMessage: 'Your latest changes have not reached your account yet, and will be lost.',
+    unsavedGamesMessage: 'You have unsaved changes in My games, and they will be lost.',
     success: 'Signed out',
   },
   deletion: {
