@@ -1,6 +1,6 @@
 import type { CustomGame, GameStatus, LiveGameStatus, OwnGame } from '@card-table/protocol';
 
-export const LIVE_STATUSES = ['published', 'hidden'] as const;
+const LIVE_STATUSES = ['published', 'hidden'] as const;
 export const WORKING_STATUSES = ['draft', 'pending', 'rejected'] as const;
 
 export interface StoredVersion {

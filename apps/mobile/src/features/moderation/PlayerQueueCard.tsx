@@ -20,7 +20,10 @@ function PlayerDecisions({ player, isOwn }: Pick<ReportedPlayer, 'player' | 'isO
   function sendDecision(decision: PlayerDecision): void {
     setIsConfirming(false);
     setSentDecision(decision);
-    const successMessage = t(`moderation.decisions.${decision}.success`, { name });
+    const successMessage =
+      decision === 'hide'
+        ? t('moderation.hidePlayer.success', { name })
+        : t('moderation.decisions.dismiss.success', { name });
     mutate(
       { path: `players/${player.id}/${decision}`, successMessage },
       { onError: showErrorToast },

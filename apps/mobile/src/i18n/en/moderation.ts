@@ -83,6 +83,7 @@ export const moderation = {
     title: 'Hide the name {{name}}?',
     message: 'The player gets a neutral name and a warning, and cannot use this name again.',
     confirm: 'Hide name',
+    success: 'The name {{name}} was replaced',
   },
   reject: {
     subtitle: 'The author reads your reason, and can submit again.',
