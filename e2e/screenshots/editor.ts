@@ -1,6 +1,7 @@
-import { getGame, type CustomRules } from '@card-table/engine';
+import { createRange, getGame, type CustomRules } from '@card-table/engine';
+import { MAX_HOUSE_RULE_SETS_PER_GAME, type HouseRuleSet } from '@card-table/protocol';
 import { randomUUID } from 'node:crypto';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 import {
   createDraftStorage,
   createTestRecordStorage,
@@ -11,6 +12,7 @@ import { createStoredValue, findSoloMatch } from '../../apps/mobile/test/soloMat
 import { SHORT_RULES } from '../../apps/server/test/customGames';
 import { createProfileStorage, pressButton } from '../harness/onlineSteps';
 import type { Scene } from '../harness/scene';
+import { STATIC_PATH } from '../harness/soloSteps';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');
@@ -21,6 +23,15 @@ const DOUBLE_HEARTS: CustomRules = {
   options: { noPassing: true },
   overrides: { copyCount: 2, trump: 'S', cardValues: { '7': 5 }, targetScore: 150 },
 };
+
+function createFullSetList(): HouseRuleSet[] {
+  return createRange(MAX_HOUSE_RULE_SETS_PER_GAME).map((index) => ({
+    id: randomUUID(),
+    gameId: 'hearts',
+    name: `Club night ${index + 1}`,
+    overrides: { noPassing: true },
+  }));
+}
 
 function showStep(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
@@ -108,6 +119,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'editor-unused-options',
+    path: '/editor?base=hearts&step=win',
+    storage,
+    run: async ({ page }) => {
+      await page.getByRole('switch', { name: 'Most tricks' }).click();
+      await showStep(page, 'Extras');
+    },
+  },
+  {
     name: 'editor-locked',
     path: '/editor?base=spades',
     run: ({ page }) => page.getByText('Spades').first().waitFor(),
@@ -153,9 +173,10 @@ export const scenes: Scene[] = [
     run: async ({ page, capture }) => {
       await page.getByRole('button', { name: 'Test again' }).waitFor();
       await capture('ready');
-      await page.route('**/submit', () => undefined);
+      const submission = new Promise<Route>((resolve) => void page.route('**/submit', resolve));
       await pressButton(page, 'Submit for review');
       await capture('submitting');
+      await (await submission).abort();
       await page.getByRole('alert').waitFor();
       await capture('offline');
       await page.unroute('**/submit');
@@ -190,6 +211,16 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Close');
       await pressButton(page, 'Open table');
       await page.getByText(/^Sunday rules ·/).waitFor();
+    },
+  },
+  {
+    name: 'editor-set-limit',
+    path: STATIC_PATH,
+    storage: { ...storage, houseRuleSets: { version: 1, value: { sets: createFullSetList() } } },
+    run: async ({ page }) => {
+      await page.route('**/me/house-rule-sets', (route) => route.abort());
+      await page.goto('/games/hearts/create');
+      await page.getByText(/Delete one to save another/).scrollIntoViewIfNeeded();
     },
   },
 ];

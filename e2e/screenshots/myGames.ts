@@ -1,4 +1,4 @@
-import type { CustomRules } from '@card-table/engine';
+import { createCustomRules, type CustomRules } from '@card-table/engine';
 import { HIDING_REPORTER_COUNT } from '@card-table/protocol';
 import { randomUUID } from 'node:crypto';
 import { createDraftStorage, createUnsentDraft } from '../../apps/mobile/test/myGames';
@@ -21,6 +21,7 @@ import { STATIC_PATH } from '../harness/soloSteps';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');
+const UNSUPPORTED_ID = randomUUID();
 const SHORT_HEARTS: CustomRules = {
   baseGameId: 'hearts',
   options: {},
@@ -102,6 +103,33 @@ export const scenes: Scene[] = [
       await page.route('**/me/games', (route) => route.abort());
       await page.goto('/my-games');
       await page.getByText('It syncs when you are online').waitFor();
+    },
+  },
+  {
+    name: 'my-games-refused',
+    storage: {
+      ...storage,
+      ...createDraftStorage({
+        ...createUnsentDraft(randomUUID(), { rules: SHORT_RULES }),
+        refusal: { code: 'gameLimitReached', params: {} },
+      }),
+    },
+    path: '/my-games',
+    run: ({ page }) => page.getByText('Saved on this device only').waitFor(),
+  },
+  {
+    name: 'my-games-unsupported',
+    storage: {
+      ...storage,
+      ...createDraftStorage(
+        createUnsentDraft(UNSUPPORTED_ID, { rules: createCustomRules('bridge') }),
+      ),
+    },
+    path: STATIC_PATH,
+    run: async ({ page }) => {
+      await page.route('**/me/games', (route) => route.abort());
+      await page.goto(`/custom/${UNSUPPORTED_ID}`);
+      await page.getByText('This game needs a newer app').waitFor();
     },
   },
   {
