@@ -2,10 +2,18 @@ import { createRange } from '@card-table/engine';
 import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useServices } from '../../services';
-import { BackButton, EmptyState, Screen, ScreenHeader, Skeleton, radii, spacing } from '../../ui';
+import {
+  BackButton,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Skeleton,
+  SkeletonGroup,
+  radii,
+  spacing,
+} from '../../ui';
 import { LoadError } from '../friends/ListStates';
 import { ReplayTable } from '../table';
 import { listPastPlayers } from './pastPlayers';
@@ -38,18 +46,12 @@ function ReplayPlayer({ timeline, seats }: Replay): ReactNode {
 }
 
 function ReplaySkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      accessibilityLabel={t('common.loading')}
-      style={{ gap: spacing.sm }}
-    >
+    <SkeletonGroup style={{ gap: spacing.sm }}>
       {createRange(SKELETON_HAND_COUNT).map((index) => (
         <Skeleton key={index} width="100%" height={112} borderRadius={radii.tile} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
