@@ -67,14 +67,17 @@ export async function saveChoices(
   }
 }
 
+/** Locks only the rows that change, since `grantCosmetics` may be writing the others. */
 export async function saveDeclaredIds(
   transaction: Database,
   userId: string,
   declaredIds: CosmeticId[],
 ): Promise<void> {
+  const isDeclared = sql<boolean>`(cosmetic_id = any(${declaredIds}))`;
   await transaction
     .updateTable('user_cosmetics')
-    .set({ is_declared: sql<boolean>`cosmetic_id = any(${declaredIds})` })
+    .set({ is_declared: isDeclared })
     .where('user_id', '=', userId)
+    .where('is_declared', '<>', isDeclared)
     .execute();
 }

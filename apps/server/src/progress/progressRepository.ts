@@ -1,4 +1,5 @@
 // Every query here reads or writes by primary key, so none depends on the length of a history.
+import { excludeItems } from '@card-table/engine';
 import {
   createProgress,
   listReachableQuests,
@@ -189,7 +190,5 @@ export async function saveProgress(transaction: Database, update: ProgressUpdate
   await saveQuests(transaction, update);
   await saveDays(transaction, update);
   await saveChest(transaction, update);
-  if (next.cosmeticIds.length > previous.cosmeticIds.length) {
-    await grantCosmetics(transaction, userId, next.cosmeticIds);
-  }
+  await grantCosmetics(transaction, userId, excludeItems(next.cosmeticIds, previous.cosmeticIds));
 }
