@@ -1,7 +1,7 @@
 import { findItemId, PASS_PRODUCT_ID } from '@card-table/protocol';
 import { z } from 'zod';
 
-import { createFakeReceipt } from '../../server/dev/fakeReceipt';
+import { createFakeReceipt, FAKE_PASS_DURATION_MS } from '../../server/dev/fakeReceipt';
 import type { KeyValueStorage } from '../src/services';
 import type {
   Prices,
@@ -11,7 +11,6 @@ import type {
 } from '../src/services/purchaseService';
 import { createStorageItem } from '../src/services/storageItem';
 
-const PASS_DURATION_MS = 30 * 24 * 3_600_000;
 const PASS_PRICE = '$3.99';
 const GAME_PRICE = '$1.99';
 const ID_RADIX = 36;
@@ -109,7 +108,7 @@ export class FakePurchaseService implements PurchaseService {
     const itemId = findItemId(productId);
     if (itemId === undefined) throw new Error(`productId ${productId} is not for sale`);
     const transactionId = Math.random().toString(ID_RADIX).replace('.', '');
-    const receipt = createFakeReceipt(itemId, transactionId, Date.now() + PASS_DURATION_MS);
+    const receipt = createFakeReceipt(itemId, transactionId, Date.now() + FAKE_PASS_DURATION_MS);
     const record = { ...receipt, isFinished: false };
     await recordsItem.write(this.storage, [...(await this.readRecords()), record]);
     return this.toTransaction(record);

@@ -3,9 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PASS_ITEM_ID, type Entitlements } from '@card-table/protocol';
 
-import { createFakeReceipt } from '../../server/dev/fakeReceipt';
-
-const PASS_DURATION_MS = 30 * 24 * 3_600_000;
+import { createFakeReceipt, FAKE_PASS_DURATION_MS } from '../../server/dev/fakeReceipt';
 
 /**
  * Returns values by storage key: the cached entitlements, and the unfinished transactions that the
@@ -13,7 +11,7 @@ const PASS_DURATION_MS = 30 * 24 * 3_600_000;
  */
 export function createPurchaseStorage(
   itemIds: string[] = [PASS_ITEM_ID],
-  passExpiresAt = Date.now() + PASS_DURATION_MS,
+  passExpiresAt = Date.now() + FAKE_PASS_DURATION_MS,
 ): Record<string, unknown> {
   const entitlements: Entitlements = {
     gameIds: itemIds.filter((itemId) => itemId !== PASS_ITEM_ID),

@@ -1,6 +1,7 @@
 // The receipts of the fake store. The app's dev entry loads this file too.
 import { getProductId, PASS_ITEM_ID, type Receipt } from '@card-table/protocol';
 
+export const FAKE_PASS_DURATION_MS = 30 * 24 * 3_600_000;
 export const FAKE_TOKEN_PATTERN = /^fake:(?<transactionId>[\w-]{1,64}):(?<expiresAt>\d{1,14})?$/;
 
 /** `passExpiresAt` applies only to the pass. */

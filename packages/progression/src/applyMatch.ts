@@ -11,9 +11,9 @@ import { MATCH_METRICS, ROUND_METRICS, type Metric } from './metrics';
 import { getQuestState, type DayUsage, type Progress } from './progress';
 import { isChallenge, listActiveQuests } from './quests';
 
-/** The matches per day that count on the phone's word: solo ones, and all of a guest's. */
+/** The matches per day that count unverified: solo ones, and all of a guest's. */
 export const OFFLINE_MATCH_LIMIT = 20;
-export const CUSTOM_MATCH_LIMIT = 5;
+const CUSTOM_MATCH_LIMIT = 5;
 
 const CUSTOM_MATCH_XP = 10;
 const MATCH_XP = 20;
@@ -22,7 +22,7 @@ const MAX_PAID_ROUND_COUNT = 6;
 const OUTCOME_XP: Record<MatchEvent['outcome'], number> = { win: 40, draw: 20, loss: 0 };
 const OPPOSITION_XP: Record<Opposition, number> = { easyBots: 0, hardBots: 10, people: 20 };
 
-export function getMatchXp({ roundCount, outcome, opposition }: MatchEvent): number {
+function getMatchXp({ roundCount, outcome, opposition }: MatchEvent): number {
   const roundXp = Math.min(roundCount, MAX_PAID_ROUND_COUNT) * ROUND_XP;
   return MATCH_XP + roundXp + OUTCOME_XP[outcome] + OPPOSITION_XP[opposition];
 }

@@ -12,7 +12,7 @@ export function isCosmeticOwned(cosmetic: Cosmetic, earnedIds: readonly Cosmetic
   return cosmetic.source.kind === 'starter' || earnedIds.includes(cosmetic.id);
 }
 
-export function isCosmeticUsable(cosmetic: Cosmetic, access: CosmeticAccess): boolean {
+function isCosmeticUsable(cosmetic: Cosmetic, access: CosmeticAccess): boolean {
   return access.hasPass || isCosmeticOwned(cosmetic, access.earnedIds);
 }
 

@@ -1,6 +1,7 @@
 import {
   getGame,
   getSideIndex,
+  getSideOutcome,
   resolveRules,
   type BotLevel,
   type Match,
@@ -38,12 +39,6 @@ function getOpposition({ botLevels, seatIndex }: Participation): Opposition {
   return otherLevels.includes('easy') ? 'easyBots' : 'hardBots';
 }
 
-function getOutcome(match: FinishedMatch, seatIndex: number): MatchEvent['outcome'] {
-  const { scores, winningSideIndexes } = match;
-  if (!winningSideIndexes.includes(getSideIndex(seatIndex, scores.length))) return 'loss';
-  return winningSideIndexes.length === 1 ? 'win' : 'draw';
-}
-
 export function createMatchEvent(match: FinishedMatch, participation: Participation): MatchEvent {
   const { matchId, finishedAt, isOnline, isAssisted, seatIndex, timeZone } = participation;
   const { gameId } = match.config;
@@ -54,7 +49,7 @@ export function createMatchEvent(match: FinishedMatch, participation: Participat
     matchId,
     finishedAt,
     gameId,
-    outcome: getOutcome(match, seatIndex),
+    outcome: getSideOutcome(match, getSideIndex(seatIndex, match.scores.length)),
     opposition: getOpposition(participation),
     roundCount: Math.min(match.results.length, MAX_ROUND_COUNT),
     tally: isCustom ? {} : tallyRounds(gameId, match.results, seatIndex),

@@ -36,15 +36,6 @@ export function getTallyLimit(metric: RoundMetric): number {
 }
 
 /** The lifetime totals that badges are measured on. */
-export const COUNTER_IDS = [
-  ...ROUND_METRICS,
-  ...MATCH_METRICS,
-  'distinctGames',
-  'chests',
-  'bestChestStreak',
-  'quests',
-  'challenges',
-  'bestTier',
-] as const;
-export type CounterId = (typeof COUNTER_IDS)[number];
+export type CounterId =
+  Metric | 'distinctGames' | 'chests' | 'bestChestStreak' | 'quests' | 'challenges' | 'bestTier';
 export type Counters = Partial<Record<CounterId, number>>;
