@@ -1,9 +1,8 @@
 import { NO_ENTITLEMENTS } from '@card-table/protocol';
 import { QueryClient } from '@tanstack/react-query';
 
-import { FakePurchaseService } from '../../../dev/fakePurchases';
 import { createPurchaseStorage } from '../../../test/purchases';
-import { createMemoryStorage } from '../../../test/testServices';
+import { createMemoryStorage, createTestServices } from '../../../test/testServices';
 import { ApiError } from '../../api';
 import { entitlementsState, setEntitlements } from '../../state/entitlements';
 import { confirmItem, syncEntitlements } from './purchaseFlow';
@@ -12,7 +11,7 @@ function createContext(unfinishedItemIds) {
   const storage = createMemoryStorage(createPurchaseStorage(unfinishedItemIds));
   return {
     api: { request: jest.fn(async () => NO_ENTITLEMENTS) },
-    purchases: new FakePurchaseService(storage),
+    purchases: createTestServices({ storage }).purchases,
     queryClient: new QueryClient(),
   };
 }
