@@ -1,11 +1,10 @@
 import { MAX_SUBMISSION_BYTES } from '@card-table/protocol';
 import { randomUUID } from 'node:crypto';
-import { RULES_WORKER_PATH } from '../../dev/devServices';
 import { createDraft, sendDraft, sendSubmission, SHORT_RULES } from '../../test/customGames';
 import { createInProcessRulesPool } from '../../test/inProcessRulesPool';
 import { playPendingMoves } from '../../test/playMatch';
 import { ServerFixture } from '../../test/ServerFixture';
-import { createRulesPool } from './rulesPool';
+import { createThreadedRulesPool } from '../../test/threadedRulesPool';
 
 // Unlike the other files, this one runs the checks in the real worker thread.
 const server = new ServerFixture();
@@ -64,7 +63,7 @@ describe('a hostile rule set', () => {
 });
 
 test('a check that exceeds maxWaitMs is refused with serverBusy', async () => {
-  const pool = createRulesPool(RULES_WORKER_PATH, 0);
+  const pool = createThreadedRulesPool(0);
 
   const error = await pool.checkRules({ customRules: SHORT_RULES }).catch((reason) => reason);
   await pool.close();

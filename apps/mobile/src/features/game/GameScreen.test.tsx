@@ -1,7 +1,6 @@
 import { getGame } from '@card-table/engine';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { SHORT_RULES } from '../../../../server/test/customGames';
 import { createDraftStorage, createUnsentDraft } from '../../../test/myGames';
 import { renderApp } from '../../../test/renderApp';
 import { createStoredValue, findSoloMatch, SOLO_STORAGE_KEY } from '../../../test/soloMatch';
@@ -92,6 +91,8 @@ describe('Customize (acceptance check 9)', () => {
 });
 
 describe('the page of a draft', () => {
+  const RULES = { baseGameId: 'briscola', options: {}, overrides: { cardValues: { 7: 20 } } };
+
   function openDraft(rules, extraStorage = {}) {
     const draftStorage = createDraftStorage(createUnsentDraft('draft', { rules }));
     const storage = createMemoryStorage({ ...draftStorage, ...extraStorage });
@@ -103,7 +104,7 @@ describe('the page of a draft', () => {
   }
 
   test('starts a solo match by its own rules', async () => {
-    await openDraft(SHORT_RULES);
+    await openDraft(RULES);
 
     await pressLabels('Play solo', 'Deal the cards');
 
@@ -112,7 +113,7 @@ describe('the page of a draft', () => {
 
   test('leads to a test match that leaves the saved solo match alone', async () => {
     const saved = findSoloMatch(getGame('hearts'), () => true);
-    await openDraft(SHORT_RULES, { [SOLO_STORAGE_KEY]: createStoredValue(saved) });
+    await openDraft(RULES, { [SOLO_STORAGE_KEY]: createStoredValue(saved) });
 
     await pressLabels('Edit', 'Finish', 'Test against bots');
     await screen.findByLabelText('Menu');
@@ -121,7 +122,7 @@ describe('the page of a draft', () => {
   });
 
   test('asks for a newer app when the rules have an unknown setting', async () => {
-    await openDraft({ ...SHORT_RULES, overrides: { wildRank: '2' } });
+    await openDraft({ ...RULES, overrides: { wildRank: '2' } });
 
     expect(await screen.findByText('This game needs a newer app')).toBeOnTheScreen();
   });
