@@ -4,6 +4,7 @@ export * from './Button';
 export * from './cards';
 export * from './Chip';
 export * from './ChoicePanel';
+export * from './CloseButton';
 export * from './Columns';
 export * from './ConfirmDialog';
 export * from './EmptyState';

@@ -3,6 +3,7 @@ import type { Database } from '../database/schema';
 import { transferEntitlements } from '../entitlements/entitlementRepository';
 import { deleteBlockedFriendships } from '../friends/blockRepository';
 import { ApiError } from '../http/ApiError';
+import { findMatchSeat } from '../matches/matchSeatRepository';
 import { leavePreviousTable, lockNextTable } from '../tables/MembershipService';
 import { replacePlayer } from '../tables/seating';
 import type { Table } from '../tables/table';
@@ -14,12 +15,7 @@ import { deleteUserRow } from './accountRepository';
 /** A user has one result per match, so one who left a match cannot take another seat in it. */
 async function requireNewToMatch(database: Database, table: Table, userId: string): Promise<void> {
   if (table.status !== 'playing' || !table.match) return;
-  const previousSeat = await database
-    .selectFrom('match_seats')
-    .select('seat_index')
-    .where('match_id', '=', table.match.id)
-    .where('user_id', '=', userId)
-    .executeTakeFirst();
+  const previousSeat = await findMatchSeat(database, table.match.id, userId);
   if (previousSeat) throw new ApiError('alreadyInMatch', { tableId: table.id });
 }
 
