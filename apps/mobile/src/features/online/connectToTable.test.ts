@@ -167,3 +167,38 @@ test('fetches the timer again when the table is paused', async () => {
 
   expect(getState).toHaveBeenCalledTimes(2);
 });
+
+describe('a display that was removed while disconnected', () => {
+  async function connectDisplay() {
+    const client = connect();
+    client.getState.mockResolvedValueOnce({
+      ...createSnapshot(3),
+      seatIndex: null,
+      isDisplay: true,
+    });
+    client.deliver({ type: 'subscribed', tableId });
+    await flushPromises();
+    client.listener.onUpdate.mockClear();
+    return client;
+  }
+
+  test("does not publish the state of its user's seat", async () => {
+    const { deliver, listener } = await connectDisplay();
+
+    deliver({ type: 'subscribed', tableId });
+    await flushPromises();
+
+    expect([listener.onUpdate.mock.calls, listener.onExit.mock.calls]).toEqual([
+      [],
+      [['displayRemoved']],
+    ]);
+  });
+
+  test('exits as removed when its subscription is refused', async () => {
+    const { deliver, listener } = await connectDisplay();
+
+    deliver({ type: 'subscribe-error', tableId, error: { code: 'notMember' } });
+
+    expect(listener.onExit).toHaveBeenCalledWith('displayRemoved');
+  });
+});

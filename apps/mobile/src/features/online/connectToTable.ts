@@ -52,6 +52,8 @@ export function connectToTable(
   listener: TableListener,
 ): TableConnection {
   let isAwaitingApproval = false;
+  // Stays true once the device has been a display, approved or not.
+  let isDisplay = false;
   let isSubscribed = false;
   let snapshot: TableSnapshot | null = null;
   const pendingEvents: PendingEvents = {};
@@ -79,7 +81,8 @@ export function connectToTable(
   }
 
   function handleFailure(code: ApiErrorCode): void {
-    if (code === 'notMember' || code === 'tableNotFound') exit(code);
+    if (code === 'notMember' && isDisplay) exit('displayRemoved');
+    else if (code === 'notMember' || code === 'tableNotFound') exit(code);
     // The id in the link is malformed.
     else if (code === 'invalidRequest') exit('tableNotFound');
     else if (code === 'approvalPending') awaitApproval();
@@ -88,6 +91,7 @@ export function connectToTable(
 
   function awaitApproval(): void {
     isAwaitingApproval = true;
+    isDisplay = true;
     listener.onStatusChange('awaitingApproval');
   }
 
@@ -104,6 +108,12 @@ export function connectToTable(
       });
     if (!fetchedSnapshot || isSuperseded()) return;
 
+    // A display that missed its removal must not show the hand of its user's seat.
+    if (isDisplay && !fetchedSnapshot.isDisplay) {
+      exit('displayRemoved');
+      return;
+    }
+    isDisplay = fetchedSnapshot.isDisplay;
     eventBuffer = null;
     publish({ snapshot: fetchedSnapshot, events: [] });
     listener.onStatusChange('online');
@@ -181,7 +191,7 @@ export function connectToTable(
         handleFailure(message.error.code);
         return;
       case 'unseated':
-        exit(isAwaitingApproval || snapshot?.isDisplay ? 'displayRemoved' : message.reason);
+        exit(isDisplay ? 'displayRemoved' : message.reason);
         return;
       case 'emoji':
         listener.onEmoji(message);
