@@ -34,7 +34,7 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   toastState.toast = null;
 }
 

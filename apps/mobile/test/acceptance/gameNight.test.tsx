@@ -1,11 +1,18 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { approveLatestDisplay, getTable, requestDisplay } from '../../../server/test/gameNight';
+import {
+  approveLatestDisplay,
+  getTable,
+  joinAndWait,
+  requestDisplay,
+} from '../../../server/test/gameNight';
 import { playPendingMoves } from '../../../server/test/playMatch';
 import { TestClient } from '../../../server/test/TestClient';
 import { OnlineFixture, pressButton } from '../onlineFixture';
 
 const BRISCOLA = { gameId: 'briscola', seatCount: 3, houseRules: { matchLength: 1 } };
+/** Well below the time after which a toast hides by itself. */
+const TOAST_HIDE_TIMEOUT_MS = 1000;
 
 const server = new OnlineFixture();
 
@@ -101,6 +108,22 @@ test("the host approves a display's request", async () => {
 
   await screen.findByText('Showing the table');
   expect((await getTable(appSeat)).displays).toMatchObject([{ isApproved: true }]);
+});
+
+test("a latecomer's request replaces the toast of their arrival", async () => {
+  const { code, appSeat } = await inheritTable(BRISCOLA);
+  await startWithBots(appSeat);
+  await screen.findByTestId('table');
+  const latecomer = await TestClient.signIn(server, { displayName: 'Ines' });
+  await joinAndWait(latecomer, code);
+  await screen.findByText('Ines is waiting to play');
+
+  await latecomer.post('seat-request', { seatIndex: 0 });
+
+  await screen.findByText('Ines wants to play');
+  await waitFor(() => expect(screen.queryByText('Ines is waiting to play')).toBeNull(), {
+    timeout: TOAST_HIDE_TIMEOUT_MS,
+  });
 });
 
 test('a game with too few seats says why it cannot be chosen', async () => {

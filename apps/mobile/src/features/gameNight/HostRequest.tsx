@@ -1,5 +1,3 @@
-import type { AvatarId, TableView } from '@card-table/protocol';
-import type { TFunction } from 'i18next';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,55 +5,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Button, colors, radii, shadows, sizes, spacing, Text } from '../../ui';
+import { Avatar, Button, colors, hideToast, radii, shadows, sizes, spacing, Text } from '../../ui';
 import type { TableControls } from '../lobby/lobby';
-import type { TableRequest } from '../lobby/useTableRequest';
-import { getBotName } from '../table';
+import { findPendingRequest, type PendingRequest } from './pendingRequests';
 
 const AVATAR_SIZE = 44;
 const MAX_CARD_WIDTH = 400;
-
-interface PendingRequest {
-  id: string;
-  /** Null for a display. */
-  avatarId: AvatarId | null;
-  title: string;
-  detail: string;
-  approval: { label: string; request: TableRequest };
-  refusal: { label: string; request: TableRequest };
-}
-
-function listTakeoverRequests(t: TFunction, table: TableView): PendingRequest[] {
-  return table.waitingPlayers.flatMap(({ player: { id, avatarId, displayName }, seatRequest }) => {
-    if (seatRequest?.status !== 'pending') return [];
-    return {
-      id,
-      avatarId,
-      title: t('gameNight.request.takeover', { name: displayName }),
-      detail: t('gameNight.request.takeoverDetail', { bot: getBotName(t, seatRequest.seatIndex) }),
-      approval: {
-        label: t('gameNight.request.letIn'),
-        request: (api) => api.answerTakeover(id, { isApproved: true }),
-      },
-      refusal: {
-        label: t('gameNight.request.notNow'),
-        request: (api) => api.answerTakeover(id, { isApproved: false }),
-      },
-    };
-  });
-}
-
-function listDisplayRequests(t: TFunction, table: TableView): PendingRequest[] {
-  const pendingDisplays = table.displays.filter((display) => !display.isApproved);
-  return pendingDisplays.map(({ id, owner }) => ({
-    id,
-    avatarId: null,
-    title: t('gameNight.request.display'),
-    detail: t('gameNight.request.displayDetail', { name: owner.displayName }),
-    approval: { label: t('gameNight.request.allow'), request: (api) => api.approveDisplay(id) },
-    refusal: { label: t('gameNight.request.decline'), request: (api) => api.removeDisplay(id) },
-  }));
-}
 
 function RequestCard({
   request,
@@ -65,7 +20,11 @@ function RequestCard({
   controls: TableControls;
 }): ReactNode {
   const { avatarId, title, detail, approval, refusal } = request;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    // A toast has the card's position, and is drawn above it.
+    hideToast();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   const buttonProps = { size: 'small', isDisabled: controls.isBusy, style: styles.button } as const;
 
   return (
@@ -106,9 +65,8 @@ function RequestCard({
 export function HostRequest({ controls }: { controls: TableControls }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { table, isHost } = controls;
-  const [request] = [...listTakeoverRequests(t, table), ...listDisplayRequests(t, table)];
-  if (!isHost || !request) return null;
+  const request = findPendingRequest(t, controls);
+  if (!request) return null;
 
   return (
     <View style={[styles.host, { top: Math.max(insets.top, spacing.md) }]}>

@@ -43,7 +43,6 @@ export function OpenTable(props: OpenTableProps): ReactNode {
   const { game, rules, snapshot, session } = content;
   const { table, joinUrl, userId, seatIndex, isDisplay } = snapshot;
   const { send, isPending } = useTableRequest(table.id, onlineTable.applyTable);
-  useArrivalToasts(table);
 
   const controls: TableControls = {
     game,
@@ -57,6 +56,7 @@ export function OpenTable(props: OpenTableProps): ReactNode {
     showCover: onlineTable.showCover,
     leave: onLeave,
   };
+  useArrivalToasts(controls);
 
   if (isDisplay) return <DisplayScreen controls={controls} session={session} />;
   if (seatIndex === null) {
