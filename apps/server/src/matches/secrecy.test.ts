@@ -1,27 +1,46 @@
-import { deriveShuffleKey, GAMES } from '@card-table/engine';
+import { createRange, deriveShuffleKey, GAMES } from '@card-table/engine';
 import { findLeakedCards } from '../../test/findLeakedCards';
+import { addWaitingPlayer, approveLatestDisplay, requestDisplay } from '../../test/gameNight';
 import { isFinished, playPendingMoves, playUntil } from '../../test/playMatch';
 import { ServerFixture } from '../../test/ServerFixture';
 
 /** A longer match is abandoned here, which reveals its record as well. */
 const MAX_RECORDED_MOVE_COUNT = 120;
+const GUEST_SEAT_INDEX = 1;
+const NO_LEAKS = { playerCards: [], viewerCards: [], secrets: [] };
 
 const server = new ServerFixture();
 
+/** Connects a display and a waiting player. */
+async function addViewers({ host, code }) {
+  const display = await server.signIn();
+  await requestDisplay(display, code);
+  await approveLatestDisplay(host);
+  await display.connect();
+  return [display, await addWaitingPlayer(server, code)];
+}
+
+const listPayloads = (client) => [...client.socket.messages, ...client.responses];
+
 async function recordMatch(gameId, maxMoveCount) {
-  const { host, guest } = await server.startMatch({ gameId });
-  await playUntil(
-    server.clock,
-    [host, guest],
-    (view) => isFinished(view) || view.seq >= maxMoveCount,
-  );
+  const table = await server.createLobby({ gameId, botLevel: 'easy' });
+  const { host, guest } = table;
+  await host.post('start');
+  const viewers = await addViewers(table);
+  await host.sendNonce();
+  await guest.sendNonce();
+  for (const seq of [0, maxMoveCount / 2, maxMoveCount]) {
+    await playUntil(server.clock, [host, guest], (view) => isFinished(view) || view.seq >= seq);
+    await Promise.all(viewers.map((viewer) => viewer.getState()));
+  }
   const { matchId } = await guest.getMatch();
   await server.receiveEvents();
-  const payloads = [...guest.socket.messages, ...guest.responses];
+  const playerPayloads = listPayloads(guest);
+  const viewerPayloads = viewers.flatMap(listPayloads);
   await host.post('leave');
   await guest.post('leave');
   const { record } = await guest.requestBody('GET', `/matches/${matchId}`);
-  return { payloads, record };
+  return { playerPayloads, viewerPayloads, record };
 }
 
 function findSecrets(payloads, { config }) {
@@ -30,25 +49,43 @@ function findSecrets(payloads, { config }) {
   return secrets.filter((secret) => recording.includes(secret));
 }
 
-test.each(GAMES.map((game) => game.id))(
-  'a client of %s receives no hidden card and no seed',
-  async (gameId) => {
-    const { payloads, record } = await recordMatch(gameId, MAX_RECORDED_MOVE_COUNT);
+/** A viewer without a seat may receive only the cards that every seat has seen. */
+function findLeaks({ playerPayloads, viewerPayloads, record }) {
+  const seatIndexes = createRange(record.config.seatCount);
+  return {
+    playerCards: findLeakedCards(playerPayloads, record, GUEST_SEAT_INDEX),
+    viewerCards: seatIndexes.flatMap((index) => findLeakedCards(viewerPayloads, record, index)),
+    secrets: findSecrets([...playerPayloads, ...viewerPayloads], record),
+  };
+}
 
-    expect([...findLeakedCards(payloads, record, 1), ...findSecrets(payloads, record)]).toEqual([]);
+test.each(GAMES.map((game) => game.id))(
+  'in %s, a player, a display and a waiting player receive no hidden card and no seed',
+  async (gameId) => {
+    const recording = await recordMatch(gameId, MAX_RECORDED_MOVE_COUNT);
+
+    expect(findLeaks(recording)).toEqual(NO_LEAKS);
   },
 );
 
-test('a client receives no hidden card and no seed in a whole match of Hearts', async () => {
-  const { payloads, record } = await recordMatch('hearts', Infinity);
+test('no client receives a hidden card or the seed in a whole match of Hearts', async () => {
+  const recording = await recordMatch('hearts', Infinity);
 
-  expect([...findLeakedCards(payloads, record, 1), ...findSecrets(payloads, record)]).toEqual([]);
+  expect(findLeaks(recording)).toEqual(NO_LEAKS);
+});
+
+test('a display and a waiting player each receive the deal and every move', async () => {
+  const { viewerPayloads } = await recordMatch('hearts', 2);
+
+  const stateEvents = viewerPayloads.filter((payload) => payload.type === 'state');
+
+  expect(stateEvents.map((event) => event.seq)).toEqual([0, 1, 2, 0, 1, 2]);
 });
 
 test("the leak check reports a hand that is checked against another seat's knowledge", async () => {
-  const { payloads, record } = await recordMatch('hearts', 0);
+  const { playerPayloads, record } = await recordMatch('hearts', 0);
 
-  expect(new Set(findLeakedCards(payloads, record, 0)).size).toBe(13);
+  expect(new Set(findLeakedCards(playerPayloads, record, 0)).size).toBe(13);
 });
 
 test("a player's move sends no hand event to a seat whose private view is unchanged", async () => {
