@@ -1,6 +1,6 @@
 // What a private table has beyond its seats and its match.
 import { countWhere, type PrivateView } from '@card-table/engine';
-import type { Player, TableView } from './table';
+import type { Player, Seat, TableView } from './table';
 
 export const MAX_WAITING_PLAYER_COUNT = 10;
 export const MAX_DISPLAY_COUNT = 3;
@@ -53,12 +53,16 @@ export interface RematchPlan {
   canDropSeats: boolean;
 }
 
+export function countSeatedPlayers(seats: readonly Seat[]): number {
+  return countWhere(seats, (seat) => seat.player !== null);
+}
+
 /** Waiting players replace bots, and then get new seats as far as `validSeatCounts` allows. */
 export function planRematch(
   { seats, waitingPlayers }: Pick<TableView, 'seats' | 'waitingPlayers'>,
   validSeatCounts: readonly number[],
 ): RematchPlan {
-  const playerCount = countWhere(seats, (seat) => seat.player !== null);
+  const playerCount = countSeatedPlayers(seats);
   const fillableCounts = validSeatCounts.filter(
     (seatCount) => seatCount <= playerCount + waitingPlayers.length,
   );
@@ -74,7 +78,7 @@ export function listFittingSeatCounts(
   { seats }: Pick<TableView, 'seats'>,
   validSeatCounts: readonly number[],
 ): number[] {
-  const playerCount = countWhere(seats, (seat) => seat.player !== null);
+  const playerCount = countSeatedPlayers(seats);
   return validSeatCounts
     .filter((seatCount) => seatCount >= playerCount)
     .sort((first, second) => first - second);
@@ -85,7 +89,7 @@ export function suggestSeatCount(
   table: Pick<TableView, 'seats' | 'waitingPlayers'>,
   validSeatCounts: readonly number[],
 ): number | undefined {
-  const playerCount = countWhere(table.seats, (seat) => seat.player !== null);
+  const playerCount = countSeatedPlayers(table.seats);
   const preferredCount = Math.max(table.seats.length, playerCount + table.waitingPlayers.length);
   const fittingCounts = listFittingSeatCounts(table, validSeatCounts);
   return fittingCounts.find((seatCount) => seatCount >= preferredCount) ?? fittingCounts.at(-1);

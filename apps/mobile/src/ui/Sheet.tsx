@@ -1,6 +1,4 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,7 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { colors, radii, shadows, sizes, spacing } from './tokens';
@@ -35,7 +33,6 @@ interface SheetProps {
 }
 
 function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -73,9 +70,7 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
               </Text>
             )}
           </View>
-          {onClose && (
-            <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
-          )}
+          {onClose && <CloseButton onPress={onClose} />}
         </View>
       </GestureDetector>
       <ScrollView

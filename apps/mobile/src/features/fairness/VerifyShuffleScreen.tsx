@@ -6,16 +6,15 @@ import {
   type ShuffleWitness,
 } from '@card-table/engine';
 import { useQuery } from '@tanstack/react-query';
-import X from 'lucide-react-native/icons/x';
 import { useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
 import {
+  CloseButton,
   Columns,
   EmptyState,
-  IconButton,
   Screen,
   ScreenHeader,
   sizes,
@@ -109,9 +108,7 @@ export function VerifyShuffleScreen({
     );
   }
 
-  const closeButton = (
-    <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
-  );
+  const closeButton = <CloseButton onPress={onClose} />;
   return (
     <Screen header={<ScreenHeader title={t('fairness.title')} left={closeButton} />}>
       {renderContent()}

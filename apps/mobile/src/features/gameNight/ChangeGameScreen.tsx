@@ -1,12 +1,12 @@
+import { countSeatedPlayers } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenHeader, SegmentedControl } from '../../ui';
+import { CloseButton, Screen, ScreenHeader, SegmentedControl } from '../../ui';
 import type { GameSubject } from '../game/gameSubject';
 import type { TableControls } from '../lobby/lobby';
 import { useBackHandler } from '../table/useBackHandler';
-import { CloseButton, Cover } from './Cover';
-import { countSeatedPlayers } from './gameFit';
+import { Cover } from './Cover';
 import { ClassicGameList, CommunityGameList, OwnGameList } from './GameLists';
 import { NextGameSetup } from './NextGameSetup';
 
@@ -21,7 +21,7 @@ export function ChangeGameScreen({ controls }: { controls: TableControls }): Rea
   const goBack = (): void => (subject ? setSubject(null) : showCover(null));
   useBackHandler(goBack);
   const listProps = { table, onSelect: setSubject };
-  const playerCount = countSeatedPlayers(table) + table.waitingPlayers.length;
+  const playerCount = countSeatedPlayers(table.seats) + table.waitingPlayers.length;
 
   return (
     <Cover cover={subject && <NextGameSetup {...{ controls, subject }} onBack={goBack} />}>

@@ -1,9 +1,5 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { IconButton } from '../../ui';
 
 interface CoverProps {
   /** Drawn over `children`, which stay mounted. Null shows them. */
@@ -22,11 +18,6 @@ export function Cover({ cover, children }: CoverProps): ReactNode {
       {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
     </View>
   );
-}
-
-export function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { listFittingSeatCounts, suggestSeatCount } from '@card-table/protocol';
+import { countSeatedPlayers, listFittingSeatCounts, suggestSeatCount } from '@card-table/protocol';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,6 @@ import { SetupFields } from '../setup/SetupFields';
 import { TurnTimerChoice } from '../setup/TurnTimerChoice';
 import { useSetup } from '../setup/useSetup';
 import { useEntitlements } from '../shop';
-import { countSeatedPlayers } from './gameFit';
 
 const COVER_HEIGHTS = { phone: 132, tablet: 320 };
 
@@ -55,7 +54,7 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
   const preferredCount =
     fittingCounts.find((count) => count === chosenCount) ??
     suggestSeatCount(table, fittingCounts) ??
-    countSeatedPlayers(table);
+    countSeatedPlayers(table.seats);
   const seatCount = limitSeatCount(preferredCount, fittingCounts, seatLimit);
   const state = { ...savedState, setup: { ...savedState.setup, seatCount } };
   const name = getSubjectName(subject);

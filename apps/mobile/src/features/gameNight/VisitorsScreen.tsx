@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ScreenHeader, SplitScreen } from '../../ui';
+import { Button, CloseButton, ScreenHeader, SplitScreen } from '../../ui';
 import { InvitePanel } from '../lobby/InvitePanel';
 import type { TableControls } from '../lobby/lobby';
 import { useBackHandler } from '../table/useBackHandler';
-import { CloseButton } from './Cover';
 import { TallyPanel } from './TallyPanel';
 import { DisplaysPanel, RemovedPlayersPanel, WaitingPlayersPanel } from './VisitorPanels';
 

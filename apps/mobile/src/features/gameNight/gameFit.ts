@@ -1,5 +1,4 @@
-import { countWhere } from '@card-table/engine';
-import { listFittingSeatCounts, type TableView } from '@card-table/protocol';
+import { countSeatedPlayers, listFittingSeatCounts, type TableView } from '@card-table/protocol';
 
 /** How a game suits the people at a table. Only `tooManyPlayers` rules it out. */
 export type GameFit =
@@ -9,12 +8,8 @@ export type GameFit =
 
 type Occupants = Pick<TableView, 'seats' | 'waitingPlayers'>;
 
-export function countSeatedPlayers({ seats }: Occupants): number {
-  return countWhere(seats, (seat) => seat.player !== null);
-}
-
 export function getGameFit(table: Occupants, seatCounts: readonly number[]): GameFit {
-  const seatedCount = countSeatedPlayers(table);
+  const seatedCount = countSeatedPlayers(table.seats);
   const max = Math.max(...seatCounts);
   if (seatedCount > max) return { kind: 'tooManyPlayers', count: seatedCount, max };
 

@@ -1,7 +1,6 @@
 import { parseTableCode } from '@card-table/protocol';
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import {
   Button,
+  CloseButton,
   colors,
   IconButton,
   radii,
@@ -65,12 +65,7 @@ export function QrScanner({ onScan, onUnavailable, onClose }: QrScannerProps): R
   return (
     <Screen
       isScrollable={false}
-      header={
-        <ScreenHeader
-          title={t('join.scan')}
-          left={<IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />}
-        />
-      }
+      header={<ScreenHeader title={t('join.scan')} left={<CloseButton onPress={onClose} />} />}
       footer={
         !isShort && (
           <Button

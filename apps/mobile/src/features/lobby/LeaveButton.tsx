@@ -1,3 +1,4 @@
+import { countSeatedPlayers } from '@card-table/protocol';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,7 @@ import { ConfirmDialog, IconButton } from '../../ui';
 import type { Lobby } from './lobby';
 
 function getMessageKey(lobby: Lobby): 'lastPlayerMessage' | 'hostMessage' | 'guestMessage' {
-  const playerCount = lobby.table.seats.filter((seat) => seat.player).length;
-  if (playerCount === 1) return 'lastPlayerMessage';
+  if (countSeatedPlayers(lobby.table.seats) === 1) return 'lastPlayerMessage';
   return lobby.isHost ? 'hostMessage' : 'guestMessage';
 }
 
