@@ -1,10 +1,11 @@
-import { getSideIndex, type MatchView } from '@card-table/engine';
+import type { MatchView } from '@card-table/engine';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSizeClass, Panel, Text, useWindowLayout } from '../../ui';
 import { getHostName, type TableControls } from '../lobby/lobby';
+import { listWinners } from '../result/matchOutcome';
 import { WinnerEmblem } from '../result/WinnerEmblem';
 import { listSides, ScoreSheet, type TablePlayer, type WatchedSession } from '../table';
 import { DisplayFrame, displayTextStyles } from './DisplayFrame';
@@ -38,9 +39,7 @@ export function DisplayResult({ controls, session, left }: DisplayResultProps): 
   const { table } = controls;
   const { view } = session.getUpdate();
   const { players } = session.state;
-  const winners = players.filter((_, seatIndex) =>
-    view.winningSideIndexes.includes(getSideIndex(seatIndex, view.scores.length)),
-  );
+  const winners = listWinners(view, players);
 
   const outcome = (
     <>

@@ -1,4 +1,4 @@
-import { getItem, getSideIndex, type Game, type MatchView } from '@card-table/engine';
+import { getItem, type Game, type MatchView } from '@card-table/engine';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { getGameText } from '../../i18n';
 import { getSizeClass, spacing, Text, useWindowLayout } from '../../ui';
 import { describeMatchLength } from '../game/ruleSections';
 import { getPlayerName, type TablePlayer } from '../table';
-import { getOutcome, isVictory } from './matchOutcome';
+import { getOutcome, isVictory, listWinners } from './matchOutcome';
 import { SuitConfetti } from './SuitConfetti';
 import { WinnerEmblem } from './WinnerEmblem';
 
@@ -55,9 +55,7 @@ export function ResultHero(props: ResultHeroProps): ReactNode {
   const { t } = useTranslation();
   const layout = useWindowLayout();
   const outcome = getOutcome(view);
-  const winners = players.filter((_, seatIndex) =>
-    view.winningSideIndexes.includes(getSideIndex(seatIndex, view.scores.length)),
-  );
+  const winners = listWinners(view, players);
 
   return (
     <View style={styles.hero}>

@@ -25,6 +25,16 @@ export function getOutcome(view: MatchView): Outcome {
   return isWinner ? 'win' : 'loss';
 }
 
+/** `players` is by seat index. */
+export function listWinners<Player>(
+  { round, winningSideIndexes }: MatchView,
+  players: readonly Player[],
+): Player[] {
+  return players.filter((_, seatIndex) =>
+    winningSideIndexes.includes(getSeatSide(round, seatIndex)),
+  );
+}
+
 export function isVictory(outcome: Outcome): boolean {
   return outcome === 'win' || outcome === 'sharedWin';
 }
