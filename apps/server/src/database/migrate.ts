@@ -11,6 +11,7 @@ import * as addCustomGames from './migrations/009_addCustomGames';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import * as addGameNight from './migrations/011_addGameNight';
 import * as indexHistory from './migrations/012_indexHistory';
+import * as addOnlineUsers from './migrations/014_addOnlineUsers';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010_addHouseRuleSets': addHouseRuleSets,
   '011_addGameNight': addGameNight,
   '012_indexHistory': indexHistory,
+  '014_addOnlineUsers': addOnlineUsers,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */

@@ -20,6 +20,7 @@ import type {
   TableStatus,
   TurnTimeoutSeconds,
 } from '@card-table/protocol';
+import type { OnlineUserTables } from '../friends/onlineUserTables';
 import type { ColumnType, Generated, Kysely } from 'kysely';
 import type { GameNightColumns, GameNightTables } from '../tables/gameNightTables';
 import type { CustomGameTables } from '../customGames/customGameTables';
@@ -250,4 +251,4 @@ export interface Schema {
 }
 
 /** A connection pool or a transaction. */
-export type Database = Kysely<Schema & ProgressTables & GameNightTables>;
+export type Database = Kysely<Schema & ProgressTables & GameNightTables & OnlineUserTables>;
