@@ -11,7 +11,7 @@ const ApiContext = createContext<ApiClient | null>(null);
 
 export function ApiProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const [api] = useState(() => createApiClient(services));
+  const [api] = useState(() => createApiClient(services, subscribeToResume));
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(services.storage));
 

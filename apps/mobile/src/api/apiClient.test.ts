@@ -2,6 +2,7 @@ import { createTestServices } from '../../test/testServices';
 import { createApiClient } from './apiClient';
 import { ApiError } from './apiError';
 import { retryRequest } from './backoff';
+import { subscribeToResume } from './resumeEvents';
 import { REQUEST_TIMEOUT_MS } from './sendRequest';
 
 const createResponse = (status, body) => ({
@@ -28,7 +29,7 @@ beforeEach(() => jest.useFakeTimers());
 
 test('opens one session for concurrent requests', async () => {
   const { deviceIds } = mockServer(respondWithNoTable);
-  const api = createApiClient(createTestServices());
+  const api = createApiClient(createTestServices(), subscribeToResume);
 
   await Promise.all([api.getActiveTable(), api.getActiveTable()]);
 
@@ -39,8 +40,8 @@ test('signs in with the same device id after a relaunch', async () => {
   const { deviceIds } = mockServer(respondWithNoTable);
   const services = createTestServices();
 
-  await createApiClient(services).getActiveTable();
-  await createApiClient(services).getActiveTable();
+  await createApiClient(services, subscribeToResume).getActiveTable();
+  await createApiClient(services, subscribeToResume).getActiveTable();
 
   expect(deviceIds[1]).toBe(deviceIds[0]);
 });
@@ -52,7 +53,7 @@ test('renews a refused session and repeats the request', async () => {
       : createErrorResponse(401, 'unauthorized'),
   );
 
-  const response = await createApiClient(createTestServices()).getActiveTable();
+  const response = await createApiClient(createTestServices(), subscribeToResume).getActiveTable();
 
   expect(response).toEqual({ table: null });
 });
@@ -68,14 +69,14 @@ test.each([
 ])('rejects with %s', async (_, response, expectedError) => {
   mockServer(() => response);
 
-  const request = createApiClient(createTestServices()).getActiveTable();
+  const request = createApiClient(createTestServices(), subscribeToResume).getActiveTable();
 
   await expect(request).rejects.toMatchObject(expectedError);
 });
 
 test('rejects with offline when the server does not answer in time', async () => {
   mockServer(({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)));
-  const failure = createApiClient(createTestServices())
+  const failure = createApiClient(createTestServices(), subscribeToResume)
     .getActiveTable()
     .catch((error) => error);
 

@@ -9,11 +9,15 @@ import type {
   UserResponse,
 } from '@card-table/protocol';
 
-import type { Services } from '../services';
 import { createAccountApi, type AccountApi } from './accountApi';
 import { getErrorCode } from './apiError';
-import { createGuestSession, type TokenSource } from './guestSession';
-import { openLiveSocket, type LiveSocket, type LiveSocketListener } from './liveSocket';
+import { createGuestSession, type SessionServices, type TokenSource } from './guestSession';
+import {
+  openLiveSocket,
+  type LiveSocket,
+  type LiveSocketListener,
+  type SubscribeToResume,
+} from './liveSocket';
 import { sendRequest, type ApiRequest } from './sendRequest';
 import { createSharedSocket } from './sharedSocket';
 import { createTableApi, type TableApi } from './tableApi';
@@ -51,7 +55,10 @@ function createRequester(serverUrl: string, session: TokenSource): Requester {
   };
 }
 
-export function createApiClient(services: Services): ApiClient {
+export function createApiClient(
+  services: SessionServices,
+  subscribeToResume: SubscribeToResume,
+): ApiClient {
   const session = createGuestSession(services);
   const request = createRequester(services.serverUrl, session);
   return {
@@ -64,7 +71,7 @@ export function createApiClient(services: Services): ApiClient {
     getTableApi: (tableId) => createTableApi(request, tableId),
     getMatchRecord: (matchId) => request('GET', `/matches/${encodeURIComponent(matchId)}`),
     openSocket: createSharedSocket((listener) =>
-      openLiveSocket(services.serverUrl, session, listener),
+      openLiveSocket(services.serverUrl, session, listener, subscribeToResume),
     ),
   };
 }

@@ -7,6 +7,8 @@ import { sendRequest } from './sendRequest';
 
 export const DEVICE_ID_KEY = 'deviceId';
 
+export type SessionServices = Pick<Services, 'serverUrl' | 'secureStorage' | 'getRandomBytes'>;
+
 export interface TokenSource {
   getToken: () => Promise<string>;
   /** Reports that the server refused `token`, so that the next `getToken` opens a new session. */
@@ -23,7 +25,7 @@ export interface DeviceSession extends TokenSource {
   replaceDeviceId: <Result>(send: SendWithNewDeviceId<Result>) => Promise<Result>;
 }
 
-async function getDeviceId(services: Services): Promise<string> {
+async function getDeviceId(services: SessionServices): Promise<string> {
   const storedDeviceId = await services.secureStorage.getItem(DEVICE_ID_KEY);
   if (storedDeviceId !== null) return storedDeviceId;
   const deviceId = createRandomValue(services);
@@ -32,7 +34,7 @@ async function getDeviceId(services: Services): Promise<string> {
 }
 
 /** The device id is the credential, so the token is kept in memory only. */
-export function createGuestSession(services: Services): DeviceSession {
+export function createGuestSession(services: SessionServices): DeviceSession {
   let currentToken: string | null = null;
   let pendingToken: Promise<string> | null = null;
   let pendingReplacement: Promise<unknown> = Promise.resolve();

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { FakeWebSocket } from '../../test/fakeWebSocket';
 import { openLiveSocket, REPLY_TIMEOUT_MS } from './liveSocket';
+import { subscribeToResume } from './resumeEvents';
 
 const ABNORMAL_CLOSURE = 1006;
 
@@ -23,7 +24,7 @@ const getLatestConnection = () => FakeWebSocket.instances.at(-1);
 async function openAcceptedSocket() {
   const session = { getToken: jest.fn().mockResolvedValue('token'), discardToken: jest.fn() };
   const listener = { onMessage: jest.fn(), onDisconnect: jest.fn() };
-  const socket = openLiveSocket('https://server.test', session, listener);
+  const socket = openLiveSocket('https://server.test', session, listener, subscribeToResume);
   await jest.advanceTimersByTimeAsync(0);
   const connection = getLatestConnection();
   connection.accept();

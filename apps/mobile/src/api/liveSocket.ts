@@ -9,7 +9,6 @@ import { z } from 'zod';
 
 import { getBackoffDelayMs } from './backoff';
 import type { TokenSource } from './guestSession';
-import { subscribeToResume } from './resumeEvents';
 
 /** How long the server may take to accept a connection or to answer a ping. */
 export const REPLY_TIMEOUT_MS = 5_000;
@@ -35,6 +34,9 @@ export interface LiveSocket {
   close: () => void;
 }
 
+/** Reports when a socket that looks open may be dead. Returns the function that unsubscribes. */
+export type SubscribeToResume = (listener: () => void) => () => void;
+
 type Timeout = ReturnType<typeof setTimeout>;
 
 const serverMessageSchema = z.custom<ServerMessage>();
@@ -44,6 +46,7 @@ export function openLiveSocket(
   serverUrl: string,
   session: TokenSource,
   listener: LiveSocketListener,
+  subscribeToResume: SubscribeToResume,
 ): LiveSocket {
   let socket: WebSocket | null = null;
   // Identifies the current attempt, so that callbacks of an earlier one are ignored.

@@ -1,6 +1,8 @@
 import type { EmojiEvent, ServerMessage, StateEvent, TableView } from '@card-table/protocol';
 
-import { getErrorCode, type ApiClient, type ApiErrorCode } from '../../api';
+// The fault tests run this module under Node, where the index of api/ does not load.
+import type { ApiClient } from '../../api/apiClient';
+import { getErrorCode, type ApiErrorCode } from '../../api/apiError';
 import {
   applyStateEvent,
   applyTableView,

@@ -2,7 +2,10 @@ import type { MoveRejection } from '@card-table/engine';
 import type { MoveRequest } from '@card-table/protocol';
 import { z } from 'zod';
 
-import { ApiError, isTransientError, retryRequest, type TableApi } from '../../api';
+// The fault tests run this module under Node, where the index of api/ does not load.
+import { ApiError, isTransientError } from '../../api/apiError';
+import { retryRequest } from '../../api/backoff';
+import type { TableApi } from '../../api/tableApi';
 
 const illegalMoveParamsSchema = z.object({ reason: z.looseObject({ code: z.string() }) });
 
