@@ -1,7 +1,9 @@
+import { DEFAULT_PROTOCOL_VERSION, PROTOCOL_VERSION } from '@card-table/protocol';
 import Joi from 'joi';
 import { StartupError } from './StartupError';
 
 const DEFAULT_PORT = 3000;
+const MAX_SHUTDOWN_DELAY_SECONDS = 300;
 const MIN_SESSION_SECRET_LENGTH = 32;
 
 export interface RateLimitConfig {
@@ -31,7 +33,12 @@ export interface AppLinkConfig {
 
 export interface Config {
   port: number;
+  metricsPort?: number;
+  metricsHost: string;
+  shutdownDelayMs: number;
+  minProtocolVersion: number;
   databaseUrl: string;
+  redisUrl?: string;
   sessionSecret: string;
   publicUrl: string;
   smtpUrl: string;
@@ -46,7 +53,12 @@ export interface Config {
 
 interface Environment {
   PORT: number;
+  METRICS_PORT?: number;
+  METRICS_HOST: string;
+  SHUTDOWN_DELAY_SECONDS: number;
+  MIN_PROTOCOL_VERSION: number;
   DATABASE_URL: string;
+  REDIS_URL?: string;
   SESSION_SECRET: string;
   PUBLIC_URL: string;
   SMTP_URL: string;
@@ -91,10 +103,24 @@ export function createListSchema(itemSchema: Joi.StringSchema): Joi.AnySchema {
 }
 
 const httpUrl = Joi.string().uri({ scheme: ['http', 'https'] });
+// An app that is told to update needs a link to its store.
+const storeUrl = httpUrl.when('MIN_PROTOCOL_VERSION', {
+  is: Joi.number().greater(DEFAULT_PROTOCOL_VERSION),
+  then: Joi.required(),
+});
 const limit = Joi.number().integer().min(1);
 
 const environmentSchema = Joi.object<Environment>({
   PORT: Joi.number().port().default(DEFAULT_PORT),
+  METRICS_PORT: Joi.number().port(),
+  METRICS_HOST: Joi.string().ip({ cidr: 'forbidden' }).default('127.0.0.1'),
+  SHUTDOWN_DELAY_SECONDS: Joi.number().min(0).max(MAX_SHUTDOWN_DELAY_SECONDS).default(0),
+  MIN_PROTOCOL_VERSION: Joi.number()
+    .integer()
+    .min(DEFAULT_PROTOCOL_VERSION)
+    .max(PROTOCOL_VERSION)
+    .default(DEFAULT_PROTOCOL_VERSION),
+  REDIS_URL: Joi.string().uri({ scheme: ['redis', 'rediss'] }),
   DATABASE_URL: Joi.string()
     .pattern(/^postgres(ql)?:\/\//)
     .required()
@@ -130,8 +156,8 @@ const environmentSchema = Joi.object<Environment>({
       .uppercase()
       .pattern(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'SHA-256 fingerprint'),
   ),
-  APP_STORE_URL: httpUrl,
-  PLAY_STORE_URL: httpUrl,
+  APP_STORE_URL: storeUrl,
+  PLAY_STORE_URL: storeUrl,
 });
 
 /** An empty variable counts as unset. */
@@ -145,13 +171,18 @@ export function validateEnvironment<Value>(
   return result.value;
 }
 
-/** Validates the environment variables that docs/server.md lists. */
+/** Validates the environment variables that docs/deployment.md lists. */
 export function parseConfig(variables: NodeJS.Dict<string>): Config {
   const environment = validateEnvironment(environmentSchema, variables);
   const { hostname } = new URL(environment.PUBLIC_URL);
   return {
     port: environment.PORT,
+    metricsPort: environment.METRICS_PORT,
+    metricsHost: environment.METRICS_HOST,
+    shutdownDelayMs: environment.SHUTDOWN_DELAY_SECONDS * 1000,
+    minProtocolVersion: environment.MIN_PROTOCOL_VERSION,
     databaseUrl: environment.DATABASE_URL,
+    redisUrl: environment.REDIS_URL,
     sessionSecret: environment.SESSION_SECRET,
     publicUrl: environment.PUBLIC_URL,
     smtpUrl: environment.SMTP_URL,

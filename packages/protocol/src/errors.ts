@@ -68,10 +68,13 @@ export const ERROR_STATUSES = {
   rulesTooSlow: 422,
   testMatchRequired: 422,
   receiptInvalid: 422,
+  updateRequired: 426,
   rateLimited: 429,
+  tooManySockets: 429,
   internalError: 500,
   mailUnavailable: 503,
   serverBusy: 503,
+  serviceUnavailable: 503,
   purchasesUnavailable: 503,
 } as const;
 

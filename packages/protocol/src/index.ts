@@ -23,3 +23,4 @@ export * from './statistics';
 export * from './table';
 export * from './tableCode';
 export * from './tableRules';
+export * from './version';

@@ -1,5 +1,9 @@
 export const MAX_BODY_BYTES = 16_384;
+/** The request line and the headers together. */
+export const MAX_HEADER_BYTES = 16_384;
 export const MAX_FRAME_BYTES = 2_048;
+/** On one server process. Each device of a user has one socket. */
+export const MAX_SOCKETS_PER_USER = 10;
 
 /** Size of a device id or a shuffle nonce. Both travel as lowercase hexadecimal. */
 export const RANDOM_VALUE_BYTES = 32;

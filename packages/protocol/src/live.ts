@@ -17,11 +17,13 @@ export const CLOSE_CODES = {
   heartbeatTimeout: 4408,
   /** The same device opened a newer socket. Do not reconnect automatically. */
   replaced: 4409,
+  updateRequired: 4426,
+  tooManySockets: 4429,
 } as const;
 
 /** `auth` comes first. A socket has one table subscription, which `subscribe` replaces. */
 export type ClientMessage =
-  | { type: 'auth'; token: string }
+  | { type: 'auth'; token: string; protocolVersion?: number }
   | { type: 'subscribe'; tableId: string }
   | { type: 'unsubscribe' }
   | { type: 'ping' };
@@ -105,6 +107,7 @@ export type ServerMessage =
   | UserRoomEvent
   | SessionRoomEvent
   | { type: 'authenticated'; userId: string }
+  | { type: 'error'; error: ErrorDetail }
   | { type: 'subscribed'; tableId: string }
   | { type: 'subscribe-error'; tableId: string; error: ErrorDetail }
   | { type: 'pong'; position: TablePosition | null };

@@ -11,6 +11,7 @@ import * as addCustomGames from './migrations/009_addCustomGames';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import * as addGameNight from './migrations/011_addGameNight';
 import * as indexHistory from './migrations/012_indexHistory';
+import * as indexExpiredRows from './migrations/013_indexExpiredRows';
 import * as addOnlineUsers from './migrations/014_addOnlineUsers';
 import type { Database } from './schema';
 
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010_addHouseRuleSets': addHouseRuleSets,
   '011_addGameNight': addGameNight,
   '012_indexHistory': indexHistory,
+  '013_indexExpiredRows': indexExpiredRows,
   '014_addOnlineUsers': addOnlineUsers,
 };
 

@@ -1,0 +1,8 @@
+/** Increment with each app release that a later server may have to tell from the ones before. */
+export const PROTOCOL_VERSION = 2;
+
+/** The version of an app that sends none. */
+export const DEFAULT_PROTOCOL_VERSION = 1;
+
+/** On the socket, the `auth` message carries the version as `protocolVersion`. */
+export const PROTOCOL_VERSION_HEADER = 'X-Protocol-Version';
