@@ -1,6 +1,7 @@
 import type { MiddlewareHandler } from 'hono';
+import type { Redis } from 'ioredis';
 import path from 'node:path';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { createBotPool, type BotPool } from './bots/botPool';
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
@@ -8,9 +9,12 @@ import { createRulesPool, type RulesPool } from './customGames/rulesPool';
 import { createDatabase } from './database/connection';
 import type { Database } from './database/schema';
 import type { PurchaseVerifiers } from './entitlements/purchaseVerifier';
+import { createLogger } from './logging/createLogger';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createInProcessPubSub, type PubSub } from './pubSub';
 import type { Notifier } from './push/notifier';
+import { createRedisClient } from './redis/redisClient';
+import { RedisPubSub } from './redis/RedisPubSub';
 
 /** Everything that the server takes from outside. It closes `database` and the pools on stop. */
 export interface Services {
@@ -19,6 +23,8 @@ export interface Services {
   database: Database;
   clock: Clock;
   pubSub: PubSub;
+  /** Null for a single process. `pubSub` opens and closes the connection. */
+  redis: Redis | null;
   mailer: Mailer;
   notifier: Notifier;
   purchaseVerifiers: PurchaseVerifiers;
@@ -32,11 +38,6 @@ export interface Services {
   getPublicUrl: (requestUrl: string) => string;
 }
 
-export function createLogger(config: Config): Logger {
-  // PostgreSQL's `detail` and `where` quote row values, which can be seeds or hands.
-  return pino({ level: config.logLevel, redact: ['err.detail', 'err.where'] });
-}
-
 /**
  * Returns the production services. The build puts the workers beside the server bundle. Only the
  * production entry loads the real `notifier`, whose job runner is slow to start, and the stores'
@@ -47,12 +48,14 @@ export function createServices(
   overrides: Partial<Services> & Pick<Services, 'notifier'>,
 ): Services {
   const logger = overrides.logger ?? createLogger(config);
+  const redis = config.redisUrl === undefined ? null : createRedisClient(config.redisUrl);
   return {
     config,
     logger,
     database: createDatabase(config.databaseUrl, logger),
     clock: systemClock,
-    pubSub: createInProcessPubSub(),
+    pubSub: redis ? new RedisPubSub(redis, logger) : createInProcessPubSub(),
+    redis,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     botPool: overrides.botPool ?? createBotPool(path.join(__dirname, 'botWorker.js'), 1),
     purchaseVerifiers: {},

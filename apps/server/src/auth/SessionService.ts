@@ -15,6 +15,7 @@ import {
   findActiveSession,
   hashDeviceId,
   insertSession,
+  listEndedSessionIds,
   lockDevice,
   type Session,
 } from './sessionRepository';
@@ -45,6 +46,7 @@ export class SessionService {
       perf: clock,
     });
     pubSub.subscribe(SESSION_REVOCATIONS_CHANNEL, (id) => this.revokedSessionIds.set(id, true));
+    pubSub.onReconnect(() => this.sessionsByToken.clear());
   }
 
   /** Returns a token for the device's user, and creates a guest for a device that has none. */
@@ -77,6 +79,11 @@ export class SessionService {
       this.pubSub.publish(SESSION_REVOCATIONS_CHANNEL, sessionId);
       this.pubSub.publish(getSessionEndChannel(sessionId), sessionId);
     }
+  }
+
+  /** Announces those of `sessionIds` that the database no longer holds as active. */
+  async announceMissedRevocations(sessionIds: string[]): Promise<void> {
+    this.announceRevocations(await listEndedSessionIds(this.database, sessionIds));
   }
 
   async authenticate(token: string): Promise<Session> {

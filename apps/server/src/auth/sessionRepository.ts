@@ -39,6 +39,18 @@ export function findActiveSession(
     .executeTakeFirst();
 }
 
+/** Returns those of `sessionIds` that are revoked or deleted. */
+export async function listEndedSessionIds(
+  database: Database,
+  sessionIds: string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${sessionIds}::uuid[]) as batch (id)
+    where not exists (select from sessions where sessions.id = batch.id and revoked_at is null)
+  `.execute(database);
+  return rows.map((row) => row.id);
+}
+
 export function insertSession(
   database: Database,
   userId: string,

@@ -5,11 +5,17 @@ import { StartupError } from '../StartupError';
 import type { Database, Schema } from './schema';
 
 export const CONNECTION_TIMEOUT_MS = 5_000;
+/** PostgreSQL then releases the row locks of a process that has frozen or lost its network. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An `error` event without a listener ends the process. A client in use reports the same error
   // through its query, and the pool reports it for an idle client.

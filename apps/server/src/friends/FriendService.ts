@@ -44,9 +44,12 @@ export class FriendService {
   async listFriends(userId: string): Promise<FriendsResponse> {
     const response: FriendsResponse = { friends: [], incomingRequests: [], outgoingRequests: [] };
     const friendships = await listFriendships(this.services.database, userId);
+    const onlineIds = await this.onlineStatus.findOnlineUserIds(
+      friendships.map(({ player }) => player.id),
+    );
     for (const { player, status, isRequester, headToHead } of friendships) {
       if (status === 'accepted') {
-        const isOnline = this.onlineStatus.isOnline(player.id);
+        const isOnline = onlineIds.has(player.id);
         response.friends.push({ ...player, isOnline, headToHead });
       } else {
         response[isRequester ? 'outgoingRequests' : 'incomingRequests'].push(player);

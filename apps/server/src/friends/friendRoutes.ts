@@ -11,6 +11,7 @@ import Joi from 'joi';
 import { requireAccount } from '../auth/requireAccount';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
+import { refuseBody } from '../http/refuseBody';
 import { readBody, readId, uuidSchema } from '../http/validation';
 import { listBlockedPlayers } from './blockRepository';
 
@@ -53,7 +54,7 @@ export function createFriendRoutes({
     );
   });
 
-  routes.post('/requests/:id/accept', async (context) => {
+  routes.post('/requests/:id/accept', refuseBody, async (context) => {
     await friends.acceptRequest(context.var.userId, readId(context, 'friendRequestNotFound'));
     return context.body(null, 204);
   });

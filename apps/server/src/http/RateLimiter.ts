@@ -1,4 +1,5 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
 import type { RateLimitConfig } from '../config';
 import { ApiError } from './ApiError';
 
@@ -6,10 +7,15 @@ const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 3_600;
 
 export class RateLimiter {
-  private readonly limiter: RateLimiterMemory;
+  private readonly limiter: RateLimiterMemory | RateLimiterRedis;
 
-  constructor(points: number, durationSeconds: number) {
-    this.limiter = new RateLimiterMemory({ points, duration: durationSeconds });
+  /** With `redis`, all processes count together, and each counts alone while it is unreachable. */
+  constructor(name: string, points: number, durationSeconds: number, redis: Redis | null) {
+    const options = { keyPrefix: `rate-limit:${name}`, points, duration: durationSeconds };
+    const insuranceLimiter = new RateLimiterMemory(options);
+    this.limiter = redis
+      ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter })
+      : insuranceLimiter;
   }
 
   /** Counts one use by `key`, and throws `rateLimited` when that exceeds the limit. */
@@ -43,22 +49,48 @@ export interface RateLimiters {
   search: RateLimiter;
 }
 
-export function createRateLimiters(config: RateLimitConfig): RateLimiters {
+export function createRateLimiters(config: RateLimitConfig, redis: Redis | null): RateLimiters {
   return {
-    guestCreation: new RateLimiter(config.guestsPerHour, HOUR_SECONDS),
-    codePerEmail: new RateLimiter(config.codesPerEmailPerHour, HOUR_SECONDS),
-    codePerClient: new RateLimiter(config.codesPerClientPerHour, HOUR_SECONDS),
-    failedLookup: new RateLimiter(config.failedLookupsPerMinute, MINUTE_SECONDS),
-    friendRequest: new RateLimiter(config.friendRequestsPerHour, HOUR_SECONDS),
-    report: new RateLimiter(config.reportsPerHour, HOUR_SECONDS),
-    receipt: new RateLimiter(config.receiptsPerHour, HOUR_SECONDS),
-    invite: new RateLimiter(config.invitesPerHour, HOUR_SECONDS),
-    quickMatch: new RateLimiter(config.quickMatchPollsPerMinute, MINUTE_SECONDS),
-    progressSync: new RateLimiter(config.progressSyncsPerMinute, MINUTE_SECONDS),
-    emoji: new RateLimiter(config.emojisPerMinute, MINUTE_SECONDS),
-    liveMessage: new RateLimiter(config.liveMessagesPerMinute, MINUTE_SECONDS),
-    draftSave: new RateLimiter(config.draftSavesPerHour, HOUR_SECONDS),
-    rulesCheck: new RateLimiter(config.rulesChecksPerHour, HOUR_SECONDS),
-    search: new RateLimiter(config.searchesPerMinute, MINUTE_SECONDS),
+    guestCreation: new RateLimiter('guestCreation', config.guestsPerHour, HOUR_SECONDS, redis),
+    codePerEmail: new RateLimiter('codePerEmail', config.codesPerEmailPerHour, HOUR_SECONDS, redis),
+    codePerClient: new RateLimiter(
+      'codePerClient',
+      config.codesPerClientPerHour,
+      HOUR_SECONDS,
+      redis,
+    ),
+    failedLookup: new RateLimiter(
+      'failedLookup',
+      config.failedLookupsPerMinute,
+      MINUTE_SECONDS,
+      redis,
+    ),
+    friendRequest: new RateLimiter(
+      'friendRequest',
+      config.friendRequestsPerHour,
+      HOUR_SECONDS,
+      redis,
+    ),
+    report: new RateLimiter('report', config.reportsPerHour, HOUR_SECONDS, redis),
+    receipt: new RateLimiter('receipt', config.receiptsPerHour, HOUR_SECONDS, redis),
+    invite: new RateLimiter('invite', config.invitesPerHour, HOUR_SECONDS, redis),
+    quickMatch: new RateLimiter(
+      'quickMatch',
+      config.quickMatchPollsPerMinute,
+      MINUTE_SECONDS,
+      redis,
+    ),
+    progressSync: new RateLimiter(
+      'progressSync',
+      config.progressSyncsPerMinute,
+      MINUTE_SECONDS,
+      redis,
+    ),
+    emoji: new RateLimiter('emoji', config.emojisPerMinute, MINUTE_SECONDS, redis),
+    // Counted per socket, and a socket belongs to one process.
+    liveMessage: new RateLimiter('liveMessage', config.liveMessagesPerMinute, MINUTE_SECONDS, null),
+    draftSave: new RateLimiter('draftSave', config.draftSavesPerHour, HOUR_SECONDS, redis),
+    rulesCheck: new RateLimiter('rulesCheck', config.rulesChecksPerHour, HOUR_SECONDS, redis),
+    search: new RateLimiter('search', config.searchesPerMinute, MINUTE_SECONDS, redis),
   };
 }

@@ -1,14 +1,18 @@
 import {
   CLOSE_CODES,
   HEARTBEAT_TIMEOUT_MS,
+  MAX_SOCKETS_PER_USER,
   type ClientMessage,
+  type ErrorCode,
   type ServerMessage,
 } from '@card-table/protocol';
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'node:crypto';
 import type { CancelTimer } from '../clock';
 import type { Components } from '../components';
+import { isTransientDatabaseError } from '../database/transientErrors';
 import { ApiError } from '../http/ApiError';
+import { requireSupportedVersion } from '../http/protocolVersion';
 import type { Unsubscribe } from '../pubSub';
 import type { LiveSocket } from './LiveSocket';
 import { parseClientMessage } from './parseClientMessage';
@@ -17,17 +21,23 @@ import { TableSubscription } from './TableSubscription';
 
 const CLOSE_GOING_AWAY = 1001;
 const CLOSE_INTERNAL_ERROR = 1011;
+const CLOSE_TRY_AGAIN_LATER = 1013;
+
+const REFUSAL_CLOSE_CODES: Partial<Record<ErrorCode, number>> = {
+  unauthorized: CLOSE_CODES.unauthorized,
+  updateRequired: CLOSE_CODES.updateRequired,
+  tooManySockets: CLOSE_CODES.tooManySockets,
+};
 
 function getCloseCode(error: unknown): number {
   if (!(error instanceof ApiError)) return CLOSE_INTERNAL_ERROR;
-  return error.detail.code === 'unauthorized'
-    ? CLOSE_CODES.unauthorized
-    : CLOSE_CODES.invalidMessage;
+  return REFUSAL_CLOSE_CODES[error.detail.code] ?? CLOSE_CODES.invalidMessage;
 }
 
 /** One socket on `/live`. Its messages, and then its close, are handled one at a time. */
 export class LiveConnection {
   private readonly id = randomUUID();
+  private readonly openedAt: number;
   private readonly mutex = new Mutex();
   private unsubscribers: Unsubscribe[] = [];
   private subscription: TableSubscription | null = null;
@@ -40,6 +50,7 @@ export class LiveConnection {
     private readonly components: Components,
     private readonly socket: LiveSocket,
   ) {
+    this.openedAt = components.clock.now();
     this.resetHeartbeatTimer();
   }
 
@@ -51,7 +62,9 @@ export class LiveConnection {
       const message = parseClientMessage(frame);
       await this.mutex.runExclusive(() => (this.closing ? undefined : this.handleMessage(message)));
     } catch (error) {
-      if (!(error instanceof ApiError)) this.logError(error);
+      if (isTransientDatabaseError(error)) return this.closeForRetry();
+      if (error instanceof ApiError) this.send({ type: 'error', error: error.detail });
+      else this.logError(error);
       await this.close(getCloseCode(error));
     }
   }
@@ -65,6 +78,11 @@ export class LiveConnection {
   /** Leaves the seat marked connected, since the client reconnects once a server is up. */
   closeForShutdown(): Promise<void> {
     return this.close(CLOSE_GOING_AWAY, { keepsSeatConnected: true });
+  }
+
+  /** The server is at fault, so the seat stays marked connected while the client reconnects. */
+  private closeForRetry(): Promise<void> {
+    return this.close(CLOSE_TRY_AGAIN_LATER, { keepsSeatConnected: true });
   }
 
   private close(code: number, { keepsSeatConnected = false } = {}): Promise<void> {
@@ -84,6 +102,7 @@ export class LiveConnection {
     const { subscription } = this;
     if (!subscription) {
       if (message.type !== 'auth') throw new ApiError('unauthorized');
+      requireSupportedVersion(this.components.config, message.protocolVersion);
       return this.authenticate(message.token);
     }
     switch (message.type) {
@@ -100,8 +119,14 @@ export class LiveConnection {
   }
 
   private async authenticate(token: string): Promise<void> {
-    const { sessions, pubSub, onlineStatus } = this.components;
-    const { id: sessionId, userId, isGuest } = await sessions.authenticate(token);
+    const { sessions, pubSub, onlineStatus, liveConnections } = this.components;
+    const session = await sessions.authenticate(token);
+    // A socket that its client has given up on must not replace the client's next one.
+    if (this.closing) return;
+    if (liveConnections.countOtherDevices(session) >= MAX_SOCKETS_PER_USER) {
+      throw new ApiError('tooManySockets', { max: MAX_SOCKETS_PER_USER });
+    }
+    const { id: sessionId, userId, isGuest } = session;
     const forwardEvent = (event: string): void => this.socket.send(event);
     const subscription = new TableSubscription(
       this.components,
@@ -115,16 +140,25 @@ export class LiveConnection {
         getSessionEndChannel(sessionId),
         () => void this.close(CLOSE_CODES.unauthorized),
       ),
-      pubSub.subscribe(getDeviceChannel(sessionId), (connectionId) => {
-        if (connectionId !== this.id)
-          void this.close(CLOSE_CODES.replaced, { keepsSeatConnected: true });
-      }),
+      liveConnections.add({ session, requestReconnect: () => void this.closeForRetry() }),
+      this.replaceOlderSockets(sessionId),
     ];
-    pubSub.publish(getDeviceChannel(sessionId), this.id);
+    await pubSub.flush();
     this.send({ type: 'authenticated', userId });
     if (isGuest) return;
     this.accountId = userId;
     await onlineStatus.addSocket(userId);
+  }
+
+  /** Compares opening times, since two processes can each hear of the other's socket second. */
+  private replaceOlderSockets(sessionId: string): Unsubscribe {
+    const { pubSub } = this.components;
+    const channel = getDeviceChannel(sessionId);
+    pubSub.publish(channel, String(this.openedAt));
+    return pubSub.subscribe(channel, (otherOpenedAt) => {
+      if (Number(otherOpenedAt) < this.openedAt) return;
+      void this.close(CLOSE_CODES.replaced, { keepsSeatConnected: true });
+    });
   }
 
   private async releaseOnlineStatus(): Promise<void> {

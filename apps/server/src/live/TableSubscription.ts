@@ -1,4 +1,4 @@
-import type { TablePosition } from '@card-table/protocol';
+import type { ServerMessage, TablePosition } from '@card-table/protocol';
 import type { Components } from '../components';
 import { ApiError } from '../http/ApiError';
 import type { Unsubscribe } from '../pubSub';
@@ -56,6 +56,8 @@ export class TableSubscription {
       throw error;
     }
     this.leaveRoom = pubSub.subscribe(getTableRoom(tableId), this.forwardEvent);
+    // The client fetches the state next, and must receive every event that is newer than it.
+    await pubSub.flush();
   }
 
   async unsubscribe(): Promise<void> {
@@ -83,8 +85,17 @@ export class TableSubscription {
     if (tableId === null || this.leaveRoom === null) return null;
     const viewer = { tableId, ...this.identity };
     const position = await this.components.presence.recordHeartbeat(viewer, isDisplay);
-    if (!position) this.revoke(tableId);
+    if (!position) this.reportLostAccess(tableId);
     return position;
+  }
+
+  /** Stands in for an `unseated` event that was lost together with its revocation. */
+  private reportLostAccess(tableId: string): void {
+    if (this.tableId !== tableId) return;
+    this.stopForwarding();
+    const { detail: error } = new ApiError('notMember');
+    const message: ServerMessage = { type: 'subscribe-error', tableId, error };
+    this.forwardEvent(JSON.stringify(message));
   }
 
   private revoke(tableId: string): void {

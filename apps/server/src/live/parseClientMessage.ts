@@ -5,7 +5,11 @@ import { parseJson, uuidSchema, validateInput } from '../http/validation';
 
 const clientMessageSchema = Joi.alternatives<ClientMessage>(
   Joi.object({ type: Joi.valid('ping', 'unsubscribe').required() }),
-  Joi.object({ type: Joi.valid('auth').required(), token: Joi.string().required() }),
+  Joi.object({
+    type: Joi.valid('auth').required(),
+    token: Joi.string().required(),
+    protocolVersion: Joi.number().integer().min(0),
+  }),
   Joi.object({ type: Joi.valid('subscribe').required(), tableId: uuidSchema.required() }),
 );
 

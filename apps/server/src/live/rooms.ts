@@ -21,7 +21,7 @@ export function getRevocationChannel(holderId: string): string {
   return `revocation:${holderId}`;
 }
 
-/** Carries the id of each socket that the session's device opens. Never forwarded to a client. */
+/** Carries the opening time of each socket of the session's device. Never forwarded to a client. */
 export function getDeviceChannel(sessionId: string): string {
   return `device:${sessionId}`;
 }

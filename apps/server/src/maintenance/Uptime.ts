@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Clock } from '../clock';
 import type { Database } from '../database/schema';
+import type { PubSub } from '../pubSub';
 
 /** A gap this long between heartbeats, from all processes together, is an outage. */
 const OUTAGE_THRESHOLD_MS = 15_000;
@@ -13,6 +14,7 @@ export class Uptime {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly pubSub: PubSub,
   ) {}
 
   get resumedAt(): number {
@@ -26,13 +28,16 @@ export class Uptime {
     );
   }
 
-  /** A process's first heartbeat counts as the end of an outage, however short the restart was. */
+  /**
+   * The first heartbeat of the only process ends an outage, however short the restart was. One that
+   * joins running processes does not, or its repeated crashes would suspend every timeout.
+   */
   async recordHeartbeat(): Promise<void> {
     const now = new Date(this.clock.now());
     const outageCutoff = new Date(now.getTime() - OUTAGE_THRESHOLD_MS);
-    const isFirstHeartbeat = this.lastHeartbeatAt === null;
+    const isRestart = this.lastHeartbeatAt === null && !(await this.pubSub.hasOtherProcesses());
     const resumedAt = sql<Date>`case
-      when ${isFirstHeartbeat} or uptime.heartbeat_at < ${outageCutoff} then excluded.resumed_at
+      when ${isRestart} or uptime.heartbeat_at < ${outageCutoff} then excluded.resumed_at
       else uptime.resumed_at
     end`;
     const row = await this.database

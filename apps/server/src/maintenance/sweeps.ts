@@ -73,9 +73,17 @@ async function resumeDueMatches(components: Components): Promise<void> {
   await visitTables(components, tableIds, (tableId) => matches.resume(tableId));
 }
 
+async function updateOnlineStatuses(components: Components): Promise<void> {
+  await components.onlineStatus.recordHeartbeat();
+  const cutoff = getCutoff(components, HEARTBEAT_TIMEOUT_MS);
+  if (cutoff) await components.onlineStatus.removeExpiredProcesses(cutoff);
+}
+
 export async function runSweeps(components: Components): Promise<void> {
   await components.uptime.recordHeartbeat();
   await components.presence.flush();
+  await updateOnlineStatuses(components);
+  await components.liveConnections.closeRevokedSessions();
   // Covers the sockets of a process that ended without reporting their close.
   await updateAbsentSeats(components, 'connected', HEARTBEAT_TIMEOUT_MS, (seat) => {
     seat.isConnected = false;

@@ -2,8 +2,9 @@ import type { TablePosition } from '@card-table/protocol';
 import type { Clock } from '../clock';
 import type { Database } from '../database/schema';
 import { updateLastSeenTimes } from '../users/userRepository';
+import type { LoadPosition } from './positionLoader';
 import { findPlayerSeat, requireSeat, type Table } from './table';
-import { findDisplayPosition, findMemberPosition, type SeatReference } from './tableQueries';
+import type { SeatReference } from './tableQueries';
 import type { TableStore } from './TableStore';
 import { findWaitingPlayer, requireViewerRole, type Viewer, type ViewerRole } from './viewer';
 
@@ -20,6 +21,7 @@ export class PresenceService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly tables: TableStore,
+    private readonly loadPosition: LoadPosition,
   ) {}
 
   markSeen(userId: string): void {
@@ -52,11 +54,8 @@ export class PresenceService {
 
   /** Returns the table's committed position, or null if the viewer is no longer at the table. */
   async recordHeartbeat(viewer: Viewer, isDisplay: boolean): Promise<TablePosition | null> {
-    if (isDisplay) {
-      return (await findDisplayPosition(this.database, viewer.tableId, viewer.sessionId)) ?? null;
-    }
-    this.markSeen(viewer.userId);
-    const position = await findMemberPosition(this.database, viewer);
+    if (!isDisplay) this.markSeen(viewer.userId);
+    const position = await this.loadPosition({ ...viewer, isDisplay });
     if (!position) return null;
     // The close of the player's previous socket can commit after this socket's `connect`.
     if (!position.isConnected) await this.connect(viewer);

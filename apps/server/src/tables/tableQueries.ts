@@ -1,4 +1,4 @@
-import type { ActiveTable, TablePosition } from '@card-table/protocol';
+import type { ActiveTable } from '@card-table/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 
@@ -13,12 +13,6 @@ const MEMBERS = sql<{ table_id: string; user_id: string; is_connected: boolean }
   union all
   select table_id, user_id, is_connected from waiting_players
 )`.as('members');
-
-// The snapshot of the first deal stands for seq 0, which has no move.
-const LATEST_SEQ = sql<number | null>`coalesce(
-  (select max(seq) from moves where match_id = tables.match_id),
-  (select max(seq) from round_snapshots where match_id = tables.match_id)
-)`.as('seq');
 
 const ACTIVE_TABLE_COLUMNS = [
   'tables.id',
@@ -82,33 +76,6 @@ export async function findOpenTableId(
     .where('status', '<>', sql.lit('closed' as const))
     .executeTakeFirst();
   return row?.id;
-}
-
-export function findMemberPosition(
-  database: Database,
-  { tableId, userId }: SeatReference,
-): Promise<(TablePosition & { isConnected: boolean }) | undefined> {
-  return database
-    .selectFrom(MEMBERS)
-    .innerJoin('tables', 'tables.id', 'members.table_id')
-    .select(['id as tableId', 'version', 'is_connected as isConnected', LATEST_SEQ])
-    .where('table_id', '=', tableId)
-    .where('user_id', '=', userId)
-    .executeTakeFirst();
-}
-
-export function findDisplayPosition(
-  database: Database,
-  tableId: string,
-  sessionId: string,
-): Promise<TablePosition | undefined> {
-  return database
-    .selectFrom('table_displays')
-    .innerJoin('tables', 'tables.id', 'table_id')
-    .select(['table_id as tableId', 'version', LATEST_SEQ])
-    .where('table_id', '=', tableId)
-    .where('session_id', '=', sessionId)
-    .executeTakeFirst();
 }
 
 /**

@@ -2,6 +2,7 @@ import type { CreateTableResponse, JoinTableResponse } from '@card-table/protoco
 import { Hono } from 'hono';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
+import { refuseBody } from '../http/refuseBody';
 import { readBody, seatIndexSchema, validateInput } from '../http/validation';
 import { publishToTable } from '../live/rooms';
 import { resolveGameChoice } from './gameChoice';
@@ -30,7 +31,7 @@ export function createMemberRoutes(components: Components): Hono<HttpEnvironment
     return context.json({ id } satisfies JoinTableResponse);
   });
 
-  routes.post('/:id/leave', async (context) => {
+  routes.post('/:id/leave', refuseBody, async (context) => {
     await membership.leaveTable(readCaller(context));
     return context.body(null, 204);
   });
@@ -82,7 +83,7 @@ export function createHostRoutes(components: Components): Hono<HttpEnvironment> 
     return context.json(toTableResponse(await host.swapSeats(readCaller(context), request)));
   });
 
-  routes.post('/:id/seats/shuffle', async (context) => {
+  routes.post('/:id/seats/shuffle', refuseBody, async (context) => {
     return context.json(toTableResponse(await host.shuffleTeams(readCaller(context))));
   });
 

@@ -3,6 +3,7 @@ import type { JoinTableResponse } from '@card-table/protocol';
 import { Hono } from 'hono';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
+import { refuseBody } from '../http/refuseBody';
 import { readBody, uuidSchema, validateInput } from '../http/validation';
 import { readmitPlayer } from './admission';
 import { approveDisplay, removeDisplay } from './displays';
@@ -47,7 +48,7 @@ export function createVisitorRoutes(components: Components): Hono<HttpEnvironmen
     ['DELETE', '/:id/displays/:targetId', removeDisplay],
   ] as const;
   for (const [method, path, applyAction] of hostActions) {
-    routes.on(method, path, async (context) => {
+    routes.on(method, path, refuseBody, async (context) => {
       const targetId = validateInput(uuidSchema, context.req.param('targetId'));
       const updatedTable = await tables.updateAsHost(readCaller(context), (table, { database }) =>
         applyAction(table, targetId, database),

@@ -59,9 +59,14 @@ export async function updateLastSeenTimes(
 ): Promise<void> {
   const userIds = [...timesByUserId.keys()];
   const times = [...timesByUserId.values()];
+  // Locking in id order keeps two processes with users in common from a deadlock.
   await sql`
-    update users set last_seen_at = greatest(users.last_seen_at, batch.last_seen_at)
-    from unnest(${userIds}::uuid[], ${times}::timestamptz[]) as batch (id, last_seen_at)
+    update users set last_seen_at = greatest(users.last_seen_at, batch.seen_at)
+    from (
+      select id, seen_at from users
+      join unnest(${userIds}::uuid[], ${times}::timestamptz[]) as seen (id, seen_at) using (id)
+      order by id for no key update of users
+    ) as batch
     where users.id = batch.id
   `.execute(database);
 }
