@@ -16,6 +16,8 @@ import { ApiError } from './http/ApiError';
 import type { HttpEnvironment } from './http/environment';
 import { createErrorHandler, respondWithError } from './http/errorHandler';
 import { limitBodySize } from './http/limitBodySize';
+import { createVersionMiddleware } from './http/protocolVersion';
+import { refuseBody } from './http/refuseBody';
 import { createInviteRoutes } from './invites/inviteRoutes';
 import { createLegalRoutes } from './legal/legalRoutes';
 import { createLeaderboardRoutes } from './leaderboards/leaderboardRoutes';
@@ -24,6 +26,7 @@ import type { LiveEndpoint } from './live/LiveEndpoint';
 import { createMatchRoutes } from './matches/matchRoutes';
 import { createModerationRoutes } from './moderation/moderationRoutes';
 import { createNoticeRoutes } from './notices/noticeRoutes';
+import { createProbeRoutes } from './operations/probeRoutes';
 import { createProgressRoutes } from './progress/progressRoutes';
 import { createPushRoutes } from './push/pushRoutes';
 import { createQuickMatchRoutes } from './quickMatch/quickMatchRoutes';
@@ -53,13 +56,17 @@ export function createApp(components: Components, live: LiveEndpoint): Hono<Http
 
   app.get(LIVE_PATH, live.createHandler());
 
+  app.use(components.metrics.middleware);
   for (const middleware of components.middleware) app.use(middleware);
+  const requireVersion = createVersionMiddleware(components.config);
+  for (const path of ['/auth/*', ...AUTHENTICATED_PATHS]) app.use(path, requireVersion);
   app.route('/me/games', createSubmissionRoutes(components));
   app.route('/', createStoreNotificationRoutes(components));
   app.use(limitBodySize);
   for (const path of AUTHENTICATED_PATHS) app.use(path, requireSession(components.sessions));
 
-  app.get('/health', (context) => context.json({ status: 'ok' }));
+  app.delete('*', refuseBody);
+  app.route('/', createProbeRoutes(components.readiness));
   app.route('/', createLinkRoutes(components));
   app.route('/', createDeletionRoutes(components));
   app.route('/auth', createAuthRoutes(components));

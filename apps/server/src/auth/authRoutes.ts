@@ -4,6 +4,7 @@ import Joi from 'joi';
 import { emailCodeSchema, verifyCodeSchema } from '../accounts/accountSchemas';
 import type { Components } from '../components';
 import type { HttpEnvironment } from '../http/environment';
+import { refuseBody } from '../http/refuseBody';
 import { randomValueSchema, readBody } from '../http/validation';
 import { profileSchemaKeys } from '../users/profile';
 import { readBearerToken, requireSession } from './requireSession';
@@ -37,7 +38,7 @@ export function createAuthRoutes({
     return context.json(await accounts.signIn(request, readBearerToken(context)));
   });
 
-  routes.post('/sign-out', requireSession(sessions), async (context) => {
+  routes.post('/sign-out', requireSession(sessions), refuseBody, async (context) => {
     await accounts.signOut(context.var.session.id);
     return context.body(null, 204);
   });

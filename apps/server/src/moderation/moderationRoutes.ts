@@ -12,6 +12,7 @@ import type { Components } from '../components';
 import { versionReferenceSchema, versionSchema } from '../customGames/customGameSchemas';
 import { readGameReference } from '../customGames/ownGameRoutes';
 import type { HttpEnvironment } from '../http/environment';
+import { refuseBody } from '../http/refuseBody';
 import { readBody, readId, validateInput } from '../http/validation';
 import { getModeratedGame, listHiddenGames, listReportedGames, listReviews } from './gameQueues';
 import { listReportedPlayers } from './playerQueue';
@@ -55,7 +56,7 @@ export function createModerationRoutes(components: Components): Hono<HttpEnviron
   }
 
   for (const decision of PLAYER_DECISIONS) {
-    routes.post(`/players/:id/${decision}`, async (context) => {
+    routes.post(`/players/:id/${decision}`, refuseBody, async (context) => {
       await playerModeration.decide(
         context.var.userId,
         readId(context, 'playerNotFound'),
