@@ -26,9 +26,17 @@ const TOKEN_LIFETIME_MS = 90 * 24 * 3_600_000;
 const TOKEN_CACHE_TTL_MS = 30_000;
 const TOKEN_CACHE_SIZE = 50_000;
 
+interface TokenClaims {
+  sid: string;
+  /** Seconds since the Unix epoch. */
+  exp: number;
+}
+
 export class SessionService {
   private readonly signingKey: KeyObject;
-  private readonly sessionsByToken: LRUCache<string, Session>;
+  /** Verified tokens, each until it expires. */
+  private readonly sessionIdsByToken: LRUCache<string, string>;
+  private readonly sessionsById: LRUCache<string, Session>;
   private readonly revokedSessionIds = new LRUCache<string, true>({ max: TOKEN_CACHE_SIZE });
 
   constructor(
@@ -39,14 +47,11 @@ export class SessionService {
     sessionSecret: string,
   ) {
     this.signingKey = createSecretKey(sessionSecret, 'utf8');
-    this.sessionsByToken = new LRUCache({
-      max: TOKEN_CACHE_SIZE,
-      ttl: TOKEN_CACHE_TTL_MS,
-      ttlResolution: 0,
-      perf: clock,
-    });
+    const cacheOptions = { max: TOKEN_CACHE_SIZE, ttlResolution: 0, perf: clock };
+    this.sessionIdsByToken = new LRUCache({ ...cacheOptions, ttl: TOKEN_LIFETIME_MS });
+    this.sessionsById = new LRUCache({ ...cacheOptions, ttl: TOKEN_CACHE_TTL_MS });
     pubSub.subscribe(SESSION_REVOCATIONS_CHANNEL, (id) => this.revokedSessionIds.set(id, true));
-    pubSub.onReconnect(() => this.sessionsByToken.clear());
+    pubSub.onReconnect(() => this.sessionsById.clear());
   }
 
   /** Returns a token for the device's user, and creates a guest for a device that has none. */
@@ -81,18 +86,26 @@ export class SessionService {
     }
   }
 
-  /** Announces those of `sessionIds` that the database no longer holds as active. */
+  /**
+   * Announces those of `sessionIds` that the database no longer holds as active, and renews the
+   * cache entries of the others, so that a connected player's moves need no query.
+   */
   async announceMissedRevocations(sessionIds: string[]): Promise<void> {
     this.announceRevocations(await listEndedSessionIds(this.database, sessionIds));
+    for (const sessionId of sessionIds) {
+      if (this.revokedSessionIds.has(sessionId)) continue;
+      this.sessionsById.get(sessionId, { updateAgeOnGet: true });
+    }
   }
 
   async authenticate(token: string): Promise<Session> {
-    const cachedSession = this.sessionsByToken.get(token);
+    const sessionId = this.sessionIdsByToken.get(token) ?? (await this.verifyToken(token));
+    const cachedSession = this.sessionsById.get(sessionId);
     if (cachedSession && !this.revokedSessionIds.has(cachedSession.id)) return cachedSession;
 
-    const session = await findActiveSession(this.database, 'id', await this.readSessionId(token));
+    const session = await findActiveSession(this.database, 'id', sessionId);
     if (!session) throw new ApiError('unauthorized');
-    this.sessionsByToken.set(token, session);
+    this.sessionsById.set(sessionId, session);
     return session;
   }
 
@@ -103,10 +116,13 @@ export class SessionService {
       .sign(this.signingKey);
   }
 
-  private async readSessionId(token: string): Promise<string> {
+  /** Returns the token's session id. */
+  private async verifyToken(token: string): Promise<string> {
     const options = { algorithms: [TOKEN_ALGORITHM], currentDate: new Date(this.clock.now()) };
     try {
-      const { payload } = await jwtVerify<{ sid: string }>(token, this.signingKey, options);
+      const { payload } = await jwtVerify<TokenClaims>(token, this.signingKey, options);
+      const ttl = payload.exp * 1000 - options.currentDate.getTime();
+      this.sessionIdsByToken.set(token, payload.sid, { ttl });
       return payload.sid;
     } catch (error) {
       throw error instanceof errors.JOSEError ? new ApiError('unauthorized') : error;
