@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { createAppleSigner } from '../../test/appleSigner';
+import { FUZZ_PARAMETERS, junkToken } from '../../test/fuzz/junk';
 import { LocalAppStore } from '../../test/LocalAppStore';
 import { startLocalHttpServer } from '../../test/localHttpServer';
 import { getEntitlements } from '../../test/purchases';
@@ -235,4 +237,16 @@ describe('a notification', () => {
 
     expect(status).toBe(expectedStatus);
   });
+});
+
+test('a malformed notification or receipt is refused with a 4xx', async () => {
+  const client = await fixture.signIn();
+
+  const property = fc.asyncProperty(junkToken, async (token) => {
+    const notification = await notify({ signedPayload: token });
+    const receipt = await sendReceipt(client, 'game.spades', token);
+    expect(`${notification.status} ${receipt.status}`).toMatch(/^4\d\d 4\d\d$/);
+  });
+
+  await fc.assert(property, FUZZ_PARAMETERS);
 });

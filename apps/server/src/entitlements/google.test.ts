@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { startLocalHttpServer } from '../../test/localHttpServer';
+import { FUZZ_PARAMETERS, junkToken } from '../../test/fuzz/junk';
 import { LocalPlayStore, NOTIFICATION_URL } from '../../test/LocalPlayStore';
 import { getEntitlements } from '../../test/purchases';
 import { ServerFixture } from '../../test/ServerFixture';
@@ -180,4 +182,20 @@ describe('a notification', () => {
 
     expect((await sendRequest(url, { method: 'POST', body })).status).toBe(401);
   });
+});
+
+test('a malformed push token or purchase token is refused with a 4xx', async () => {
+  const { body } = await store.createPush({ testNotification: {} });
+  const url = `${fixture.url}/store-notifications/google`;
+  const client = await fixture.signIn();
+
+  const property = fc.asyncProperty(junkToken, async (token) => {
+    const headers = { Authorization: `Bearer ${token.replace(/[^!-~]/g, '')}` };
+    const notification = await sendRequest(url, { method: 'POST', body, headers });
+    const request = { store: 'google', productId: 'game.spades', token };
+    const receipt = await client.request('POST', '/entitlements/verify', request);
+    expect(`${notification.status} ${receipt.status}`).toMatch(/^4\d\d 4\d\d$/);
+  });
+
+  await fc.assert(property, FUZZ_PARAMETERS);
 });

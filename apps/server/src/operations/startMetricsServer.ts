@@ -25,6 +25,7 @@ export async function startMetricsServer(components: Components): Promise<() => 
   );
   const handleRequest = getRequestListener(app.fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
-  await startListening(server, { port, host, variableName: 'METRICS_PORT' });
+  const boundPort = await startListening(server, { port, host, variableName: 'METRICS_PORT' });
+  logger.info({ port: boundPort }, 'Metrics listening');
   return () => closeHttpServer(server, clock);
 }
