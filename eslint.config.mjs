@@ -10,6 +10,8 @@ import tseslint from 'typescript-eslint';
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
+// Their dependencies are installed only by bench:server, so they are linted without types.
+const PEER_FILES = ['bench/peers/**/*.ts'];
 const HERMES_FILES = ['packages/*/src/**', 'apps/mobile/{src,dev}/**', 'apps/mobile/index.tsx'];
 const GAMES_DIRECTORY = 'packages/engine/src/games';
 
@@ -79,7 +81,7 @@ export default defineConfig(
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {
     files: TYPESCRIPT_FILES,
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, ...PEER_FILES],
     extends: [tseslint.configs.strictTypeChecked],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
@@ -96,6 +98,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: PEER_FILES, extends: [tseslint.configs.strict] },
   {
     files: TEST_FILES,
     extends: [tseslint.configs.recommended],
