@@ -8,6 +8,9 @@ import type { MatchDependencies } from './matchDependencies';
 import { findUndealtMatch } from './matchLifecycle';
 import { planNextMove } from './matchProgress';
 
+/** Without a timer, a runner never learns that another process has ended its match. */
+export const UNUSED_RUNNER_TIMEOUT_MS = 5 * 60_000;
+
 /** Runs one table's operations one at a time, and keeps a timer for its next automatic action. */
 export class MatchRunner {
   private readonly cache: MatchCache;
@@ -17,7 +20,7 @@ export class MatchRunner {
   private collection: { matchId: string; startedAt: number } | null = null;
   private isStopped = false;
 
-  /** `onIdle` is called when the table has no match in play, so the runner can be dropped. */
+  /** `onIdle` is called when the runner has nothing to wait for, so it can be dropped. */
   constructor(
     private readonly dependencies: MatchDependencies,
     table: Table,
@@ -49,12 +52,21 @@ export class MatchRunner {
     this.cancelTimer?.();
     if (this.isStopped || this.runningAction) return;
     if (this.cache.table.status !== 'playing') {
-      if (!this.mutex.isLocked()) this.onIdle();
+      this.releaseIfUnused();
       return;
     }
+    const { clock } = this.dependencies;
     const dueAt = this.getDueTime();
-    if (dueAt !== null)
-      this.cancelTimer = this.dependencies.clock.setTimer(dueAt, () => this.handleTimer());
+    this.cancelTimer =
+      dueAt === null
+        ? clock.setTimer(clock.now() + UNUSED_RUNNER_TIMEOUT_MS, () =>
+            Promise.resolve(this.releaseIfUnused()),
+          )
+        : clock.setTimer(dueAt, () => this.handleTimer());
+  }
+
+  private releaseIfUnused(): void {
+    if (!this.mutex.isLocked()) this.onIdle();
   }
 
   private getDueTime(): number | null {

@@ -74,6 +74,8 @@ export async function applyPlayerMove(
     const repeatedSeq = await findRepeatedMoveSeq(dependencies, cache, userId, request);
     if (repeatedSeq !== undefined) return repeatedSeq;
 
+    // Another process may have marked the seat idle, or given it to a bot.
+    await markPlayerActive(dependencies, cache, userId);
     validation = validatePlayerMove(cache, userId, request);
     if (validation instanceof ApiError) throw validation;
   }
