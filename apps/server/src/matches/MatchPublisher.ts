@@ -4,8 +4,10 @@ import {
   hasPrivateEvents,
   redactEvents,
   type Match,
+  type PrivateView,
 } from '@card-table/engine';
 import { EMPTY_HAND, type PublicMatchState, type SeatMatchState } from '@card-table/protocol';
+import { dequal } from 'dequal/lite';
 import type { Clock } from '../clock';
 import { publishToTable, publishToUser } from '../live/rooms';
 import type { PubSub } from '../pubSub';
@@ -16,8 +18,8 @@ import { getTurnTimer, type MatchProgress } from './matchProgress';
 /** Turns one table's match into what clients may see. Nothing else sends match state. */
 export class MatchPublisher {
   private lastMatch: Match | null = null;
-  /** The serialized private views of `lastMatch`, by seat index. */
-  private readonly lastHands = new Map<number, string>();
+  /** The private views of `lastMatch`, by seat index. */
+  private readonly lastHands = new Map<number, PrivateView>();
 
   constructor(
     private readonly pubSub: PubSub,
@@ -46,10 +48,9 @@ export class MatchPublisher {
         continue;
       }
       const hand = createPrivateView(step.progress.match, index, state.view);
-      const handJson = JSON.stringify(hand);
-      const isHandUnchanged = this.lastHands.get(index) === handJson;
+      const isHandUnchanged = dequal(this.lastHands.get(index), hand);
       if (isHandUnchanged && !hasPrivateEvents(step.events, index)) continue;
-      this.lastHands.set(index, handJson);
+      this.lastHands.set(index, hand);
       const events = redactEvents(step.events, index);
       publishToUser(this.pubSub, player.id, { type: 'hand', ...position, hand, events });
     }
