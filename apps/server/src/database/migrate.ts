@@ -13,6 +13,7 @@ import * as addGameNight from './migrations/011_addGameNight';
 import * as indexHistory from './migrations/012_indexHistory';
 import * as indexExpiredRows from './migrations/013_indexExpiredRows';
 import * as addOnlineUsers from './migrations/014_addOnlineUsers';
+import * as indexStatistics from './migrations/015_indexStatistics';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -31,6 +32,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012_indexHistory': indexHistory,
   '013_indexExpiredRows': indexExpiredRows,
   '014_addOnlineUsers': addOnlineUsers,
+  '015_indexStatistics': indexStatistics,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */
