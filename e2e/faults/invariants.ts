@@ -136,11 +136,12 @@ export async function verifyConsistency(
 export async function verifyRecovery(
   deployment: Deployment,
   tables: SimulatedTable[],
+  moveCount = RECOVERY_MOVE_COUNT,
 ): Promise<void> {
   await Promise.all(
     tables.map(async (table) => {
       setPlaying([table], true);
-      await waitForMoves([table], RECOVERY_MOVE_COUNT);
+      await waitForMoves([table], moveCount);
       setPlaying([table], false);
     }),
   );

@@ -100,7 +100,11 @@ export const reconnectSuite: Suite = {
       for (const proxy of deployment.proxies) proxy.closeConnections();
 
       await waitForDisconnects(tables);
-      await verifyRecovery(deployment, tables);
+      await waitUntil('every client is online again', () =>
+        listPlayers(tables).every((player) => player.status === 'online'),
+      );
+      // Each seat passes its cards, so every client makes one move.
+      await verifyRecovery(deployment, tables, SEAT_COUNT);
     },
   },
 };

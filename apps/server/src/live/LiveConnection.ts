@@ -43,6 +43,7 @@ export class LiveConnection {
   private subscription: TableSubscription | null = null;
   /** The account that this socket counts as online. */
   private accountId: string | null = null;
+  private isSubscribing = false;
   private cancelHeartbeatTimer: CancelTimer | null = null;
   private closing: Promise<void> | null = null;
 
@@ -60,6 +61,11 @@ export class LiveConnection {
     try {
       await this.components.rateLimiters.liveMessage.consume(this.id);
       const message = parseClientMessage(frame);
+      if (message.type === 'ping' && this.isSubscribing) {
+        // A client whose `subscribe` waits its turn must not take the server for unreachable.
+        this.send({ type: 'pong', position: null });
+        return;
+      }
       await this.mutex.runExclusive(() => (this.closing ? undefined : this.handleMessage(message)));
     } catch (error) {
       if (isTransientDatabaseError(error)) return this.closeForRetry();
@@ -166,12 +172,15 @@ export class LiveConnection {
   }
 
   private async subscribe(subscription: TableSubscription, tableId: string): Promise<void> {
+    this.isSubscribing = true;
     try {
       await subscription.subscribe(tableId);
       this.send({ type: 'subscribed', tableId });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       this.send({ type: 'subscribe-error', tableId, error: error.detail });
+    } finally {
+      this.isSubscribing = false;
     }
   }
 

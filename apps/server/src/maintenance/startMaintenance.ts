@@ -1,26 +1,39 @@
 import type { Components } from '../components';
-import { runSweeps } from './sweeps';
+import { recordHeartbeats, runSweeps } from './sweeps';
 
-const SWEEP_INTERVAL_MS = 5_000;
+const INTERVAL_MS = 5_000;
 
-/** Runs the sweeps now and then repeatedly. Returns the function that stops them. */
-export function startMaintenance(components: Components): () => Promise<void> {
+type Stop = () => Promise<void>;
+
+function repeatTask(components: Components, task: (components: Components) => Promise<void>): Stop {
   const { clock, logger } = components;
   let isStopped = false;
-  let runningSweep = Promise.resolve();
+  let runningTask = Promise.resolve();
   let cancelTimer = clock.setTimer(clock.now(), handleTimer);
 
   async function handleTimer(): Promise<void> {
-    runningSweep = runSweeps(components).catch((error: unknown) =>
+    runningTask = task(components).catch((error: unknown) =>
       logger.error({ err: error }, 'Sweep failed'),
     );
-    await runningSweep;
-    if (!isStopped) cancelTimer = clock.setTimer(clock.now() + SWEEP_INTERVAL_MS, handleTimer);
+    await runningTask;
+    if (!isStopped) cancelTimer = clock.setTimer(clock.now() + INTERVAL_MS, handleTimer);
   }
 
   return async () => {
     isStopped = true;
     cancelTimer();
-    await runningSweep;
+    await runningTask;
+  };
+}
+
+/**
+ * Runs the heartbeats and the sweeps now and then repeatedly. They repeat separately, or a long
+ * sweep would look like an outage. Returns the function that stops them.
+ */
+export function startMaintenance(components: Components): Stop {
+  const stopHeartbeats = repeatTask(components, recordHeartbeats);
+  const stopSweeps = repeatTask(components, runSweeps);
+  return async () => {
+    await Promise.all([stopHeartbeats(), stopSweeps()]);
   };
 }

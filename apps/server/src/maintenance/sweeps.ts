@@ -6,6 +6,7 @@ import {
   PAUSED_TABLE_TIMEOUT_HOURS,
   TABLE_IDLE_TIMEOUT_MS,
 } from '@card-table/protocol';
+import { Semaphore } from 'async-mutex';
 import type { Components } from '../components';
 import { listDueTableIds } from '../matches/moveRepository';
 import { closeTable, SUBSTITUTE_BOT_LEVEL, transferHost } from '../tables/seating';
@@ -13,6 +14,8 @@ import { requirePlayerSeat, type Table, type TableSeat } from '../tables/table';
 import { listAbsentPlayers, listIdleTableIds, type AbsenceScope } from '../tables/tableQueries';
 
 const PAUSED_TABLE_TIMEOUT_MS = PAUSED_TABLE_TIMEOUT_HOURS * 3_600_000;
+/** Leaves most of the connection pool to requests. */
+const CONCURRENT_VISIT_COUNT = 2;
 
 /** Returns the time `timeoutMs` ago, or null if the service has not been up for that long. */
 function getCutoff({ clock, uptime }: Components, timeoutMs: number): Date | null {
@@ -26,10 +29,11 @@ async function visitTables(
   tableIds: string[],
   visitTable: (tableId: string) => Promise<unknown>,
 ): Promise<void> {
+  const semaphore = new Semaphore(CONCURRENT_VISIT_COUNT);
   const visits = [...new Set(tableIds)].map((tableId) =>
-    visitTable(tableId).catch((error: unknown) =>
-      logger.error({ err: error, tableId }, 'Sweep failed'),
-    ),
+    semaphore
+      .runExclusive(() => visitTable(tableId))
+      .catch((error: unknown) => logger.error({ err: error, tableId }, 'Sweep failed')),
   );
   await Promise.all(visits);
 }
@@ -73,17 +77,23 @@ async function resumeDueMatches(components: Components): Promise<void> {
   await visitTables(components, tableIds, (tableId) => matches.resume(tableId));
 }
 
-async function updateOnlineStatuses(components: Components): Promise<void> {
-  await components.onlineStatus.recordHeartbeat();
+async function removeExpiredProcesses(components: Components): Promise<void> {
   const cutoff = getCutoff(components, HEARTBEAT_TIMEOUT_MS);
   if (cutoff) await components.onlineStatus.removeExpiredProcesses(cutoff);
 }
 
-export async function runSweeps(components: Components): Promise<void> {
+/** Tells the other processes that this one and its players are present. */
+export async function recordHeartbeats(components: Components): Promise<void> {
   await components.uptime.recordHeartbeat();
   await components.presence.flush();
-  await updateOnlineStatuses(components);
+  await components.onlineStatus.recordHeartbeat();
   await components.liveConnections.closeRevokedSessions();
+}
+
+export async function runSweeps(components: Components): Promise<void> {
+  // Until the next heartbeat, the cutoffs would count an outage against the players.
+  if (components.uptime.isInterrupted()) return;
+  await removeExpiredProcesses(components);
   // Covers the sockets of a process that ended without reporting their close.
   await updateAbsentSeats(components, 'connected', HEARTBEAT_TIMEOUT_MS, (seat) => {
     seat.isConnected = false;

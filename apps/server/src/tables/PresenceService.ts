@@ -1,12 +1,25 @@
 import type { TablePosition } from '@card-table/protocol';
+import { Semaphore } from 'async-mutex';
 import type { Clock } from '../clock';
 import type { Database } from '../database/schema';
 import { updateLastSeenTimes } from '../users/userRepository';
 import type { LoadPosition } from './positionLoader';
 import { findPlayerSeat, requireSeat, type Table } from './table';
-import type { SeatReference } from './tableQueries';
 import type { TableStore } from './TableStore';
 import { findWaitingPlayer, requireViewerRole, type Viewer, type ViewerRole } from './viewer';
+
+/**
+ * When many clients reconnect at once, they wait their turn. Otherwise they would fill the
+ * connection pool, and the clients whose heartbeats then time out would reconnect as well.
+ */
+const CONCURRENT_CHANGE_COUNT = 2;
+const CHANGE_WEIGHT = 1;
+/** Ahead of the disconnects, which the reconnects then cancel. */
+const CONNECT_PRIORITY = 1;
+
+function getViewerKey({ sessionId, tableId }: Viewer): string {
+  return `${sessionId}:${tableId}`;
+}
 
 function setConnected(table: Table, userId: string, isConnected: boolean): void {
   const member = findPlayerSeat(table, userId) ?? findWaitingPlayer(table, userId);
@@ -16,6 +29,9 @@ function setConnected(table: Table, userId: string, isConnected: boolean): void 
 /** Tracks who is at their table. Last-seen times collect in memory until `flush` writes them. */
 export class PresenceService {
   private lastSeenTimes = new Map<string, Date>();
+  private readonly semaphore = new Semaphore(CONCURRENT_CHANGE_COUNT);
+  /** The viewers whose `disconnect` is waiting for the semaphore. */
+  private readonly pendingDisconnects = new Set<string>();
 
   constructor(
     private readonly database: Database,
@@ -36,6 +52,36 @@ export class PresenceService {
 
   /** Gives the seat back if a bot took it over. Throws unless the viewer is at the table. */
   connect(viewer: Viewer): Promise<ViewerRole> {
+    this.pendingDisconnects.delete(getViewerKey(viewer));
+    return this.semaphore.runExclusive(
+      () => this.markConnected(viewer),
+      CHANGE_WEIGHT,
+      CONNECT_PRIORITY,
+    );
+  }
+
+  /** Changes nothing if the same device connects again before its turn. */
+  async disconnect(viewer: Viewer): Promise<void> {
+    const { tableId, userId } = viewer;
+    const key = getViewerKey(viewer);
+    this.pendingDisconnects.add(key);
+    await this.semaphore.runExclusive(async () => {
+      if (!this.pendingDisconnects.delete(key)) return;
+      await this.tables.update(tableId, (table) => setConnected(table, userId, false));
+    });
+  }
+
+  /** Returns the table's committed position, or null if the viewer is no longer at the table. */
+  async recordHeartbeat(viewer: Viewer, isDisplay: boolean): Promise<TablePosition | null> {
+    if (!isDisplay) this.markSeen(viewer.userId);
+    const position = await this.loadPosition({ ...viewer, isDisplay });
+    if (!position) return null;
+    // The close of the player's previous socket can commit after this socket's `connect`.
+    if (!position.isConnected) await this.markConnected(viewer);
+    return { tableId: position.tableId, version: position.version, seq: position.seq };
+  }
+
+  private markConnected(viewer: Viewer): Promise<ViewerRole> {
     return this.tables.runTransaction(null, async (transaction) => {
       const table = await transaction.lockTable(viewer.tableId);
       const role = requireViewerRole(table, viewer);
@@ -46,19 +92,5 @@ export class PresenceService {
       this.markSeen(viewer.userId);
       return role;
     });
-  }
-
-  async disconnect({ tableId, userId }: SeatReference): Promise<void> {
-    await this.tables.update(tableId, (table) => setConnected(table, userId, false));
-  }
-
-  /** Returns the table's committed position, or null if the viewer is no longer at the table. */
-  async recordHeartbeat(viewer: Viewer, isDisplay: boolean): Promise<TablePosition | null> {
-    if (!isDisplay) this.markSeen(viewer.userId);
-    const position = await this.loadPosition({ ...viewer, isDisplay });
-    if (!position) return null;
-    // The close of the player's previous socket can commit after this socket's `connect`.
-    if (!position.isConnected) await this.connect(viewer);
-    return { tableId: position.tableId, version: position.version, seq: position.seq };
   }
 }
