@@ -39,6 +39,8 @@ export async function insertMoves(
       table_version integer, created_at timestamptz
     )
     where table_version = (select version from tables where id = batch.table_id)
+    -- Two processes whose batches have matches in common would otherwise deadlock.
+    order by batch.match_id
     on conflict do nothing
     returning match_id
   `.execute(database);
