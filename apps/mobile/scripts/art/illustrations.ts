@@ -15,6 +15,7 @@ const ILLUSTRATION_ICONS = {
   table: 'round-table',
   camera: 'photo-camera',
   friends: 'three-friends',
+  update: 'upgrade',
 };
 
 /** Draws a card centred on the origin, rotated about a point below it. */

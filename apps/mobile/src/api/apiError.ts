@@ -16,8 +16,14 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internalError';
 }
 
-/** Returns true when the same request may succeed later. */
+const TRANSIENT_CODES: ApiErrorCode[] = [
+  'offline',
+  'internalError',
+  'serviceUnavailable',
+  'updateRequired',
+];
+
+/** Returns true when the same request may succeed later, so that its data must be kept. */
 export function isTransientError(error: unknown): boolean {
-  const code = getErrorCode(error);
-  return code === 'offline' || code === 'internalError';
+  return TRANSIENT_CODES.includes(getErrorCode(error));
 }

@@ -1,9 +1,10 @@
-import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from '@card-table/protocol';
+import { CLOSE_CODES, PROTOCOL_VERSION, HEARTBEAT_INTERVAL_MS } from '@card-table/protocol';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { FakeWebSocket } from '../../test/fakeWebSocket';
 import { openLiveSocket, REPLY_TIMEOUT_MS } from './liveSocket';
+import { requiredUpdate } from './requiredUpdate';
 import { subscribeToResume } from './resumeEvents';
 
 const ABNORMAL_CLOSURE = 1006;
@@ -44,7 +45,7 @@ test('sends the token as the first message, not in the URL', async () => {
 
   expect(connection).toMatchObject({
     url: 'wss://server.test/live',
-    sentMessages: [{ type: 'auth', token: 'token' }],
+    sentMessages: [{ type: 'auth', token: 'token', protocolVersion: PROTOCOL_VERSION }],
   });
 });
 
@@ -148,4 +149,24 @@ test('stops reconnecting once closed', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(FakeWebSocket.instances).toHaveLength(1);
+});
+
+describe('after the server refuses the version', () => {
+  const params = { appStoreUrl: 'https://store.test/app' };
+
+  beforeEach(async () => {
+    const { connection } = await openAcceptedSocket();
+    connection.deliver({ type: 'error', error: { code: 'updateRequired', params } });
+    connection.closeFromServer(CLOSE_CODES.updateRequired);
+  });
+
+  test('the store link is recorded', () => {
+    expect(requiredUpdate.storeUrls).toEqual(params);
+  });
+
+  test('no timer reconnects', async () => {
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(FakeWebSocket.instances).toHaveLength(1);
+  });
 });

@@ -2,6 +2,7 @@ import {
   CLOSE_CODES,
   HEARTBEAT_INTERVAL_MS,
   LIVE_PATH,
+  PROTOCOL_VERSION,
   type ClientMessage,
   type ServerMessage,
 } from '@card-table/protocol';
@@ -9,6 +10,7 @@ import { z } from 'zod';
 
 import { getBackoffDelayMs } from './backoff';
 import type { TokenSource } from './guestSession';
+import { recordAcceptance, recordRefusal, requiredUpdate } from './requiredUpdate';
 
 /** How long the server may take to accept a connection or to answer a ping. */
 export const REPLY_TIMEOUT_MS = 5_000;
@@ -75,7 +77,8 @@ export function openLiveSocket(
 
   function reportFailure(): void {
     disconnect();
-    setTimer(reconnect, getBackoffDelayMs(retryCount));
+    // An unsupported version tries again only when the app resumes.
+    if (requiredUpdate.storeUrls === null) setTimer(reconnect, getBackoffDelayMs(retryCount));
     retryCount += 1;
     listener.onDisconnect('lost');
   }
@@ -86,6 +89,8 @@ export function openLiveSocket(
   }
 
   function handleMessage(message: ServerMessage): void {
+    if (message.type === 'error') recordRefusal(message.error);
+    if (message.type === 'authenticated') recordAcceptance();
     // A connection counts as healthy only after a heartbeat, so one that keeps failing backs off.
     if (message.type === 'pong') retryCount = 0;
     if (message.type === 'authenticated' || message.type === 'pong') {
@@ -108,7 +113,7 @@ export function openLiveSocket(
     socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
     setTimer(reportFailure, REPLY_TIMEOUT_MS);
     socket.onopen = () => {
-      if (isCurrent()) send({ type: 'auth', token });
+      if (isCurrent()) send({ type: 'auth', token, protocolVersion: PROTOCOL_VERSION });
     };
     socket.onmessage = ({ data }: MessageEvent<string>) => {
       if (isCurrent()) handleMessage(serverMessageSchema.parse(JSON.parse(data)));

@@ -1,7 +1,13 @@
-import { ERROR_STATUSES, type ErrorCode } from '@card-table/protocol';
+import {
+  ERROR_STATUSES,
+  PROTOCOL_VERSION,
+  PROTOCOL_VERSION_HEADER,
+  type ErrorCode,
+} from '@card-table/protocol';
 import { z } from 'zod';
 
 import { ApiError } from './apiError';
+import { recordAcceptance, recordRefusal } from './requiredUpdate';
 
 export const REQUEST_TIMEOUT_MS = 8_000;
 
@@ -46,16 +52,20 @@ export async function sendRequest<ResponseBody>(
   { method, path, body }: ApiRequest,
   token?: string,
 ): Promise<ResponseBody> {
-  const headers: Record<string, string> = {};
+  const headers: Record<string, string> = { [PROTOCOL_VERSION_HEADER]: `${PROTOCOL_VERSION}` };
   if (body) headers['Content-Type'] = 'application/json';
   if (token) headers.Authorization = `Bearer ${token}`;
 
   const init = { method, headers, body: body && JSON.stringify(body) };
   const { isOk, text } = await fetchText(serverUrl + path, init);
   const responseBody = parseBody(text);
-  // The server is compiled against the same protocol types, so a success is not validated again.
-  if (isOk) return z.custom<ResponseBody>().parse(responseBody);
+  if (isOk) {
+    recordAcceptance();
+    // The server is compiled against the same protocol types, so a success is not validated again.
+    return z.custom<ResponseBody>().parse(responseBody);
+  }
 
   const error = errorResponseSchema.safeParse(responseBody).data?.error;
+  if (error) recordRefusal(error);
   throw new ApiError(error?.code ?? 'internalError', error?.params);
 }

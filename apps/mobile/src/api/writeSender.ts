@@ -32,6 +32,8 @@ export function startWriteSender(api: ApiClient, onDrained: () => void): () => v
 
   function handleFailure(write: QueuedWrite, error: unknown): void {
     const code = getErrorCode(error);
+    // The write stays queued for the updated app, and is tried again when this one resumes.
+    if (code === 'updateRequired') return;
     if (isTransientError(error) || code === 'rateLimited') {
       if (code !== 'offline' && retryCount === 0) showRetryToast(retryNow);
       retryTimer = setTimeout(sendNextWrite, getBackoffDelayMs(retryCount));

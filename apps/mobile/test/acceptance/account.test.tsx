@@ -1,5 +1,8 @@
+import { PROTOCOL_VERSION_HEADER } from '@card-table/protocol';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { router } from 'expo-router';
+import { Linking, Platform } from 'react-native';
 
 import {
   createEmail,
@@ -14,7 +17,10 @@ import { profile, settings, updateProfile, updateSettings, writeQueue } from '..
 import { OnlineFixture, pressButton } from '../onlineFixture';
 import { renderApp } from '../renderApp';
 
-const server = new OnlineFixture({ CODES_PER_EMAIL_PER_HOUR: '2' });
+const APP_STORE_URL = 'https://cardtable.example/app-store';
+const PLAY_STORE_URL = 'https://cardtable.example/play-store';
+
+const server = new OnlineFixture({ CODES_PER_EMAIL_PER_HOUR: '2', APP_STORE_URL, PLAY_STORE_URL });
 const realFetch = globalThis.fetch;
 
 afterEach(() => {
@@ -287,4 +293,57 @@ test('a guest deletes their profile', async () => {
 
   await screen.findByText('Your guest profile has been deleted.');
   expect((await guest.request('GET', '/me')).status).toBe(401);
+});
+
+describe('an app whose version the server refuses', () => {
+  /** Lowers the version that the app's requests carry, until the returned spy is restored. */
+  function sendUnsupportedVersion() {
+    return jest.spyOn(globalThis, 'fetch').mockImplementation((url, init) => {
+      if (!init.headers?.[PROTOCOL_VERSION_HEADER]) return realFetch(url, init);
+      const headers = { ...init.headers, [PROTOCOL_VERSION_HEADER]: '0' };
+      return realFetch(url, { ...init, headers });
+    });
+  }
+
+  test("links from Home to its platform's store", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    sendUnsupportedVersion();
+    await server.launchApp('/');
+
+    await pressButton('Update');
+
+    expect(openUrl).toHaveBeenCalledWith(Platform.OS === 'ios' ? APP_STORE_URL : PLAY_STORE_URL);
+  });
+
+  test('asks for the update in place of a table', async () => {
+    const { host } = await server.hostTable({ gameId: 'war' });
+    sendUnsupportedVersion();
+
+    await server.launchApp(`/tables/${host.tableId}`);
+
+    expect(await screen.findByRole('heading', { name: 'Update the app' })).toBeOnTheScreen();
+  });
+
+  test('still starts a solo match', async () => {
+    sendUnsupportedVersion();
+    await server.launchApp('/');
+    await screen.findByText('Update the app');
+    await act(async () => router.navigate('/games/war/solo'));
+
+    await pressButton('Deal the cards');
+
+    expect(await screen.findByTestId('table')).toBeOnTheScreen();
+  });
+
+  test('keeps a queued write, which the updated app sends', async () => {
+    const { app, client } = await server.launchSignedInApp('/');
+    const interception = sendUnsupportedVersion();
+    updateSettings({ sounds: false });
+    await screen.findByText('Update the app');
+    interception.mockRestore();
+
+    await app.relaunch('/');
+
+    await waitForSavedUser(client, { settings: { sounds: false } });
+  });
 });

@@ -13,6 +13,7 @@ import { InboxButton } from '../invites/InboxButton';
 import { ProfileButton } from '../profile/ProfileButton';
 import { DailyTiles } from '../progress/DailyTiles';
 import { QuestPanel } from '../progress/QuestPanel';
+import { UpdateCard } from '../update/UpdateCard';
 import { ActionTile } from './ActionTile';
 import { ContinueCard } from './ContinueCard';
 import { GameShelf } from './GameShelf';
@@ -69,6 +70,7 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen hasTabBar header={header}>
+      <UpdateCard />
       {targets.map((target) => (
         <ContinueCard key={target.path} {...target} />
       ))}

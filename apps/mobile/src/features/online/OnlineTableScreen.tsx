@@ -7,6 +7,8 @@ import { useServices } from '../../services';
 import { useBlockedPlayers } from '../friends/useFriends';
 import { PendingDisplayScreen } from '../gameNight/PendingDisplayScreen';
 import { useLeaveTable } from '../lobby';
+import { UpdateScreen } from '../update/UpdateScreen';
+import { useRequiredUpdate } from '../update/useRequiredUpdate';
 import { createOnlineTable } from './onlineTable';
 import { OpenTable } from './OpenTable';
 import { TableNotice } from './TableNotice';
@@ -23,6 +25,8 @@ export function OnlineTableScreen({ tableId }: { tableId: string }): ReactNode {
   useEffect(() => table.connect(), [table]);
   const { data: blockedPlayers } = useBlockedPlayers();
   useEffect(() => table.setMutedPlayers(blockedPlayers ?? []), [table, blockedPlayers]);
+  const update = useRequiredUpdate();
+  if (update) return <UpdateScreen {...update} />;
 
   const isOffline = status === 'offline';
   const isTableClosed = exitReason === 'tableNotFound';

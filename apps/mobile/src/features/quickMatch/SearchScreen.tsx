@@ -17,6 +17,8 @@ import {
 } from '../../ui';
 import { OfflineBanner } from '../lobby/OfflineBanner';
 import { TableNotice } from '../online/TableNotice';
+import { UpdateScreen } from '../update/UpdateScreen';
+import { useRequiredUpdate } from '../update/useRequiredUpdate';
 import { SearchStatus } from './SearchStatus';
 import { SearchTable } from './SearchTable';
 import { useSearch } from './useSearch';
@@ -28,8 +30,10 @@ export function SearchScreen({ gameId }: { gameId: string | null }): ReactNode {
   const { t } = useTranslation();
   const isCompact = getSizeClass(useWindowLayout()) === 'compact';
   const { group, error } = useSearch(gameId);
+  const update = useRequiredUpdate();
   const isOffline = error !== null;
 
+  if (update) return <UpdateScreen {...update} />;
   if (error !== null && !isTransientError(error)) {
     return (
       <TableNotice

@@ -2,6 +2,8 @@
 export const errors = {
   offline: 'No connection. Check your network and try again.',
   internalError: 'Something went wrong on our side. Please try again.',
+  serviceUnavailable: 'Card Table is unavailable for a moment. Please try again.',
+  updateRequired: 'Update the app to use online features.',
   rateLimited: 'Too many attempts. Wait a moment, then try again.',
   accountRequired: 'Sign in to do that.',
   codeExpired: 'This code no longer works. Ask for a new one.',

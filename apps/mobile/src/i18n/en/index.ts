@@ -31,6 +31,7 @@ import { progress } from './progress';
 import { quickMatch } from './quickMatch';
 import { leaderboards, statistics } from './rankings';
 import { result } from './result';
+import { update } from './update';
 
 export const en = {
   cards,
@@ -67,4 +68,5 @@ export const en = {
   leaderboards,
   statistics,
   result,
+  update,
 } as const;
