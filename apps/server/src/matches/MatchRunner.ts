@@ -57,12 +57,14 @@ export class MatchRunner {
     }
     const { clock } = this.dependencies;
     const dueAt = this.getDueTime();
-    this.cancelTimer =
-      dueAt === null
-        ? clock.setTimer(clock.now() + UNUSED_RUNNER_TIMEOUT_MS, () =>
-            Promise.resolve(this.releaseIfUnused()),
-          )
-        : clock.setTimer(dueAt, () => this.handleTimer());
+    if (dueAt !== null) {
+      this.cancelTimer = clock.setTimer(dueAt, () => this.handleTimer());
+      return;
+    }
+    this.cancelTimer = clock.setTimer(clock.now() + UNUSED_RUNNER_TIMEOUT_MS, () => {
+      this.releaseIfUnused();
+      return Promise.resolve();
+    });
   }
 
   private releaseIfUnused(): void {

@@ -11,9 +11,7 @@ const PRINTABLE_ASCII_NAME = /^[ -~]{1,64}$/;
 const cardsSchema = Joi.array().items(Joi.string().max(MAX_CARD_CODE_LENGTH)).max(ALL_CARDS.length);
 const indexSchema = Joi.number().integer().min(0);
 
-const moveSchemaKeys: Record<keyof Move, Joi.Schema> = {
-  action: Joi.valid(...MOVE_ACTIONS).required(),
-  cards: cardsSchema.default([]),
+const detailSchemas: Record<Exclude<keyof Move, 'action' | 'cards'>, Joi.Schema> = {
   targetCards: cardsSchema,
   choice: Joi.string().pattern(PRINTABLE_ASCII_NAME, 'name'),
   bidValue: Joi.number(),
@@ -23,10 +21,16 @@ const moveSchemaKeys: Record<keyof Move, Joi.Schema> = {
   slotIndex: indexSchema,
 };
 
+// Joi runs a key's schema even when the key is absent, as most details are, but not a pattern's.
+const moveSchema = Object.entries(detailSchemas).reduce(
+  (schema, [key, detailSchema]) => schema.pattern(Joi.valid(key), detailSchema),
+  Joi.object({ action: Joi.valid(...MOVE_ACTIONS).required(), cards: cardsSchema.default([]) }),
+);
+
 export const moveRequestSchema = Joi.object<MoveRequest>({
   moveId: Joi.string().pattern(MOVE_ID, 'move id').required(),
   promptId: indexSchema.required(),
-  move: Joi.object(moveSchemaKeys).required(),
+  move: moveSchema.required(),
   matchId: uuidSchema,
 });
 

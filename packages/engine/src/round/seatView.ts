@@ -12,8 +12,9 @@ function redactZone(round: Round, zoneId: ZoneId, viewer: Viewer): Card[] {
   const holderIndex = getHandHolder(zoneId);
   if (holderIndex === null || holderIndex === viewer) return cards;
   // The position of a known card in another seat's hand would tell which cards came and went.
-  const knownCards = cards.filter((card) => card !== HIDDEN_CARD).sort();
-  return [...knownCards, ...repeatItem(HIDDEN_CARD, cards.length - knownCards.length)];
+  const knownCards = cards.filter((card) => card !== HIDDEN_CARD);
+  if (knownCards.length === 0) return cards;
+  return [...knownCards.sort(), ...repeatItem(HIDDEN_CARD, cards.length - knownCards.length)];
 }
 
 export function redactZones(round: Round, viewer: Viewer): Zones {

@@ -146,7 +146,8 @@ export function shuffleZone(round: Round, zoneId: ZoneId): void {
     ? createRandom(source.shuffleCount)
     : createShuffleStream(source.shuffleKey, streamId);
   const cards = shuffleItems(getCards(round, zoneId), stream);
+  // Keys in the unshuffled order give every deal's `knownBy` the same hidden class.
+  for (const card of getCards(round, zoneId)) round.knownBy[card] = KNOWN_BY_NOBODY;
   round.zones[zoneId] = cards;
-  for (const card of cards) round.knownBy[card] = KNOWN_BY_NOBODY;
   emitEvent(round, { kind: 'shuffle', zoneId });
 }
