@@ -79,14 +79,14 @@ describe.each(Object.keys(SAMPLES).map((route, index) => [route, index]))('%s', 
   test('refuses a malformed request with a code, and changes nothing', () =>
     assertProperty(createMalformedRequests, expectRefusal));
 
+  test('accepts an extreme value or refuses it cleanly', () =>
+    assertProperty(createExtremeRequests, (outcome) => {
+      if (outcome.status >= 300) expectRefusal(outcome);
+    }));
+
   test('accepts the sample that the other requests derive from', async () => {
     const { status, text, sample } = await sendRequest((valid) => toRawRequest(route, valid));
 
     expect(`${status} ${text}`).toMatch(new RegExp(`^${sample.expectedStatus ?? '20[04]'} `));
   });
-
-  test('accepts an extreme value or refuses it cleanly', () =>
-    assertProperty(createExtremeRequests, (outcome) => {
-      if (outcome.status >= 300) expectRefusal(outcome);
-    }));
 });

@@ -39,6 +39,14 @@ function listFieldChanges({ query, form }: Sample, values: Arbitrary<string>): C
   return changes;
 }
 
+function listParamChanges({ params = [] }: Sample, values: Arbitrary<string>): Change[] {
+  return params.map((_, changedIndex) =>
+    values.map((value) => ({
+      params: params.map((param, index) => (index === changedIndex ? value : param)),
+    })),
+  );
+}
+
 function applyOneChange(request: RawRequest, changes: Change[]): Arbitrary<RawRequest> {
   return fc.oneof(...changes).map((change) => ({
     ...request,
@@ -50,7 +58,7 @@ function applyOneChange(request: RawRequest, changes: Change[]): Arbitrary<RawRe
 /** Generates requests that differ from `sample` in one part, which no route may accept. */
 export function createMalformedRequests(route: string, sample: Sample): Arbitrary<RawRequest> {
   const request = toRawRequest(route, sample);
-  const { caller, params = [], body = {}, form } = sample;
+  const { caller, body = {}, form } = sample;
   const headers = [malformedHeaders];
   if (caller) {
     headers.push(
@@ -62,11 +70,7 @@ export function createMalformedRequests(route: string, sample: Sample): Arbitrar
   const changes: Change[] = [
     fc.record({ headers: fc.oneof(...headers) }),
     ...listFieldChanges(sample, overlongText),
-    ...params.map((_, junkIndex) =>
-      junkUrlText.map((text) => ({
-        params: params.map((param, index) => (index === junkIndex ? text : param)),
-      })),
-    ),
+    ...listParamChanges(sample, junkUrlText),
   ];
   if (request.method !== 'GET') {
     changes.push(
@@ -80,12 +84,15 @@ export function createMalformedRequests(route: string, sample: Sample): Arbitrar
   return applyOneChange(request, changes);
 }
 
-/** Generates requests with one extreme value, which can be valid, as in a free text. */
+/** Generates requests with one extreme value or unknown id, which can be valid, as in a text. */
 export function createExtremeRequests(route: string, sample: Sample): Arbitrary<RawRequest> {
   const headers = fc
     .tuple(fc.constantFrom(...INFORMATIVE_HEADERS), junkHeaderText)
     .map(([name, value]) => ({ [name]: value }));
-  const changes = listFieldChanges(sample, junkUrlText);
+  const changes = [
+    ...listFieldChanges(sample, junkUrlText),
+    ...listParamChanges(sample, fc.uuid()),
+  ];
   if (sample.body) changes.push(fc.record({ body: replaceOneValue(sample.body, createJunkJson) }));
   const headerChange = fc.record({ headers });
   // An accepted write needs a new sample, so the headers, which most routes ignore, come rarely.
