@@ -15,7 +15,7 @@ interface ServiceOptions {
 /** A child process that can be killed and started again on the same port. */
 export class ServiceProcess {
   readonly outputLines: string[] = [];
-  /** Counts the exits that `kill` did not cause. */
+  /** Counts the exits after startup that `kill` did not cause. */
   crashCount = 0;
   private child: ChildProcess | null = null;
 
@@ -31,10 +31,11 @@ export class ServiceProcess {
     const child = spawn(command, commandArguments, { env: variables, cwd: tmpdir() });
     await once(child, 'spawn');
     this.child = child;
-    child.once('exit', () => {
+    let isReady = false;
+    child.once('close', () => {
       if (this.child !== child) return;
       this.child = null;
-      this.crashCount += 1;
+      if (isReady) this.crashCount += 1;
     });
 
     const firstLineIndex = this.outputLines.length;
@@ -46,6 +47,7 @@ export class ServiceProcess {
       if (this.child !== child) throw new Error(`${command} exited at startup:\n${output}`);
       return output.includes(readyText);
     });
+    isReady = true;
   }
 
   /** Sends SIGKILL. */

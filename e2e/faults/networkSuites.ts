@@ -69,21 +69,22 @@ export const networkSuite: Suite = {
       await verifyRecovery(deployment, tables);
     },
 
-    async 'play survives half-open sockets'(deployment) {
-      const tables = await startPlay(deployment);
-
-      for (const proxy of deployment.proxies) proxy.makeConnectionsHalfOpen();
-
-      await waitForDisconnects(tables);
-      await verifyRecovery(deployment, tables);
-    },
-
     async 'a client that stops reading is dropped, and play continues'(deployment) {
       const tables = await startPlay(deployment);
 
       const unreadBytes = await measureUnreadBytes(deployment);
 
       assert.ok(unreadBytes < MAX_UNREAD_BYTES, `The server buffered ${unreadBytes} bytes`);
+      await verifyRecovery(deployment, tables);
+    },
+
+    // Last, since it leaves half-open connections in the pool that all clients' requests share.
+    async 'play survives half-open sockets'(deployment) {
+      const tables = await startPlay(deployment);
+
+      for (const proxy of deployment.proxies) proxy.makeConnectionsHalfOpen();
+
+      await waitForDisconnects(tables);
       await verifyRecovery(deployment, tables);
     },
   },

@@ -103,5 +103,12 @@ export const redisSuite: Suite = {
 
       assert.equal(await countAcceptedEmojis([host]), DEFAULT_EMOJIS_PER_MINUTE);
     },
+
+    async 'a server refuses to start, and names REDIS_URL'(deployment) {
+      const server = deployment.getServer(0);
+      await Promise.all([deployment.redis.kill(), server.kill()]);
+
+      await assert.rejects(server.start(), /Cannot connect to Redis .* set REDIS_URL/);
+    },
   },
 };

@@ -10,9 +10,8 @@ import { raceSuite } from './raceSuite';
 import type { Suite } from './suite';
 import { tableSuite } from './tableSuite';
 
-/** Longest first. They mostly wait for real timeouts, so several run at once. */
-const SUITES = [
-  killSuite,
+/** They mostly wait for real timeouts, so they run at once. */
+const CONCURRENT_SUITES = [
   redisSuite,
   failoverSuite,
   raceSuite,
@@ -21,7 +20,6 @@ const SUITES = [
   postgresSuite,
   accountSuite,
 ];
-const CONCURRENT_SUITE_COUNT = 4;
 const TEST_TIMEOUT_MS = 900_000;
 const LOG_LINE_COUNT = 5;
 const MAX_LOG_LINE_LENGTH = 600;
@@ -81,13 +79,11 @@ async function runSuite({ name, serverCount, tests }: Suite): Promise<void> {
 }
 
 async function runSuites(): Promise<void> {
-  const queue = [...SUITES];
-  const runQueuedSuites = async (): Promise<void> => {
-    for (let suite = queue.shift(); suite; suite = queue.shift()) await runSuite(suite);
-  };
-  await Promise.all(Array.from({ length: CONCURRENT_SUITE_COUNT }, runQueuedSuites));
-  // It saturates the CPU, so it runs alone.
-  await runSuite(reconnectSuite);
+  // The kills take longest. The mass reconnect saturates the CPU, so it waits for the others.
+  await Promise.all([
+    runSuite(killSuite),
+    Promise.all(CONCURRENT_SUITES.map(runSuite)).then(() => runSuite(reconnectSuite)),
+  ]);
 }
 
 /** Leaves no service running, however the run ends. */

@@ -1,5 +1,6 @@
 import { createRange, getGame, getItem } from '@card-table/engine';
 import type { TurnTimeoutSeconds } from '@card-table/protocol';
+import { retryRequest } from '../../apps/mobile/src/api/backoff';
 import type { Deployment } from './Deployment';
 import { SimulatedPlayer } from './SimulatedPlayer';
 import { waitUntil } from './waitUntil';
@@ -34,13 +35,15 @@ async function startTable(deployment: Deployment, options: TableOptions): Promis
 
   const { api } = getItem(players, 0);
   const houseRules = { matchLength: getItem(getGame(GAME_ID).optionValues.matchLength, 0) };
-  const { id, code } = await api.createTable({
-    gameId: GAME_ID,
-    seatCount: SEAT_COUNT,
-    turnTimeoutSeconds,
-    houseRules,
-  });
-  for (const guest of players.slice(1)) await guest.api.joinTable({ code });
+  const { id, code } = await retryRequest(() =>
+    api.createTable({
+      gameId: GAME_ID,
+      seatCount: SEAT_COUNT,
+      turnTimeoutSeconds,
+      houseRules,
+    }),
+  );
+  for (const guest of players.slice(1)) await retryRequest(() => guest.api.joinTable({ code }));
   for (const player of players) player.connect(id);
   await api.getTableApi(id).startMatch({ botLevel: 'easy' });
   return { id, players };

@@ -13,7 +13,6 @@ import { findWaitingPlayer, requireViewerRole, type Viewer, type ViewerRole } fr
  * connection pool, and the clients whose heartbeats then time out would reconnect as well.
  */
 const CONCURRENT_CHANGE_COUNT = 2;
-const CHANGE_WEIGHT = 1;
 /** Ahead of the disconnects, which the reconnects then cancel. */
 const CONNECT_PRIORITY = 1;
 
@@ -53,11 +52,9 @@ export class PresenceService {
   /** Gives the seat back if a bot took it over. Throws unless the viewer is at the table. */
   connect(viewer: Viewer): Promise<ViewerRole> {
     this.pendingDisconnects.delete(getViewerKey(viewer));
-    return this.semaphore.runExclusive(
-      () => this.markConnected(viewer),
-      CHANGE_WEIGHT,
-      CONNECT_PRIORITY,
-    );
+    return this.semaphore.runExclusive(() => this.markConnected(viewer), {
+      priority: CONNECT_PRIORITY,
+    });
   }
 
   /** Changes nothing if the same device connects again before its turn. */
