@@ -5,6 +5,7 @@ import { Server, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { WebSocketServer } from 'ws';
 import type { Clock } from '../clock';
+import { scheduleTimeout } from '../scheduleTimeout';
 import { StartupError } from '../StartupError';
 
 /** Above a proxy's usual 60 s, so that the proxy never reuses a connection that is closing. */
@@ -93,8 +94,8 @@ export async function startListening(server: Server, options: ListenOptions): Pr
 export async function closeHttpServer(server: Server, clock: Clock): Promise<void> {
   // `close` ends only the connections that are idle at that moment.
   const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const cancelTimeout = clock.setTimer(clock.now() + DRAIN_TIMEOUT_MS, () =>
-    Promise.resolve(server.closeAllConnections()),
+  const cancelTimeout = scheduleTimeout(clock, DRAIN_TIMEOUT_MS, () =>
+    server.closeAllConnections(),
   );
   await once(server.close(), 'close');
   clearInterval(idleCheck);

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { scheduleTimeout } from '../scheduleTimeout';
 import type { Services } from '../services';
 
-export const READINESS_TIMEOUT_MS = 2_000;
+const READINESS_TIMEOUT_MS = 2_000;
 
 /** Tells a load balancer whether to send this process requests. Redis does not count. */
 export class Readiness {
@@ -24,9 +25,7 @@ export class Readiness {
   private queryDatabase(): Promise<boolean> {
     const { database, clock } = this.services;
     return new Promise((resolve) => {
-      const cancelTimeout = clock.setTimer(clock.now() + READINESS_TIMEOUT_MS, () =>
-        Promise.resolve(resolve(false)),
-      );
+      const cancelTimeout = scheduleTimeout(clock, READINESS_TIMEOUT_MS, () => resolve(false));
       void sql`select 1`
         .execute(database)
         .then(

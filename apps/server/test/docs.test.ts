@@ -2,8 +2,8 @@ import { CLOSE_CODES, ERROR_STATUSES } from '@card-table/protocol';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createDevServices } from '../dev/devServices';
-import { listRoutes } from '../test/listRoutes';
-import { parseConfig } from './config';
+import { listRoutes } from './listRoutes';
+import { parseConfig } from '../src/config';
 
 const readRepositoryFile = (file) => readFileSync(path.join(__dirname, '../../..', file), 'utf8');
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);

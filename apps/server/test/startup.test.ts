@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { pino } from 'pino';
-import { dropDatabase } from '../../dev/databaseAdmin';
-import { createTestDatabase, startTestServer } from '../../test/testServer';
-import { ExpoNotifier } from '../push/ExpoNotifier';
+import { dropDatabase } from '../dev/databaseAdmin';
+import { createTestDatabase, startTestServer } from './testServer';
+import { ExpoNotifier } from '../src/push/ExpoNotifier';
 
 const SERVER_COUNT = 3;
 
