@@ -2,6 +2,7 @@ import {
   CLOSE_CODES,
   HEARTBEAT_INTERVAL_MS,
   LIVE_PATH,
+  PROTOCOL_VERSION,
   type ClientMessage,
   type ServerMessage,
 } from '@card-table/protocol';
@@ -9,7 +10,7 @@ import { z } from 'zod';
 
 import { getBackoffDelayMs } from './backoff';
 import type { TokenSource } from './guestSession';
-import { subscribeToResume } from './resumeEvents';
+import { recordAcceptance, recordRefusal, requiredUpdate } from './requiredUpdate';
 
 /** How long the server may take to accept a connection or to answer a ping. */
 export const REPLY_TIMEOUT_MS = 5_000;
@@ -35,6 +36,9 @@ export interface LiveSocket {
   close: () => void;
 }
 
+/** Reports when a socket that looks open may be dead. Returns the function that unsubscribes. */
+export type SubscribeToResume = (listener: () => void) => () => void;
+
 type Timeout = ReturnType<typeof setTimeout>;
 
 const serverMessageSchema = z.custom<ServerMessage>();
@@ -44,6 +48,7 @@ export function openLiveSocket(
   serverUrl: string,
   session: TokenSource,
   listener: LiveSocketListener,
+  subscribeToResume: SubscribeToResume,
 ): LiveSocket {
   let socket: WebSocket | null = null;
   // Identifies the current attempt, so that callbacks of an earlier one are ignored.
@@ -72,7 +77,8 @@ export function openLiveSocket(
 
   function reportFailure(): void {
     disconnect();
-    setTimer(reconnect, getBackoffDelayMs(retryCount));
+    // An unsupported version tries again only when the app resumes.
+    if (requiredUpdate.storeUrls === null) setTimer(reconnect, getBackoffDelayMs(retryCount));
     retryCount += 1;
     listener.onDisconnect('lost');
   }
@@ -83,6 +89,8 @@ export function openLiveSocket(
   }
 
   function handleMessage(message: ServerMessage): void {
+    if (message.type === 'error') recordRefusal(message.error);
+    if (message.type === 'authenticated') recordAcceptance();
     // A connection counts as healthy only after a heartbeat, so one that keeps failing backs off.
     if (message.type === 'pong') retryCount = 0;
     if (message.type === 'authenticated' || message.type === 'pong') {
@@ -105,7 +113,7 @@ export function openLiveSocket(
     socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
     setTimer(reportFailure, REPLY_TIMEOUT_MS);
     socket.onopen = () => {
-      if (isCurrent()) send({ type: 'auth', token });
+      if (isCurrent()) send({ type: 'auth', token, protocolVersion: PROTOCOL_VERSION });
     };
     socket.onmessage = ({ data }: MessageEvent<string>) => {
       if (isCurrent()) handleMessage(serverMessageSchema.parse(JSON.parse(data)));

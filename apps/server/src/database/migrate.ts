@@ -11,6 +11,9 @@ import * as addCustomGames from './migrations/009_addCustomGames';
 import * as addHouseRuleSets from './migrations/010_addHouseRuleSets';
 import * as addGameNight from './migrations/011_addGameNight';
 import * as indexHistory from './migrations/012_indexHistory';
+import * as indexExpiredRows from './migrations/013_indexExpiredRows';
+import * as addOnlineUsers from './migrations/014_addOnlineUsers';
+import * as indexStatistics from './migrations/015_indexStatistics';
 import type { Database } from './schema';
 
 /** Applied in key order. A released migration never changes. */
@@ -27,6 +30,9 @@ const MIGRATIONS: Record<string, Migration> = {
   '010_addHouseRuleSets': addHouseRuleSets,
   '011_addGameNight': addGameNight,
   '012_indexHistory': indexHistory,
+  '013_indexExpiredRows': indexExpiredRows,
+  '014_addOnlineUsers': addOnlineUsers,
+  '015_indexStatistics': indexStatistics,
 };
 
 /** Kysely holds an advisory lock meanwhile, so several processes can start together. */
