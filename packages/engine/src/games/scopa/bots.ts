@@ -24,6 +24,8 @@ const PRIMIERA_WEIGHT = 0.03;
 const SWEEP_PROBABILITY = 0.3;
 /** The probability that an opponent captures a card that is laid down. */
 const LOSS_PROBABILITY = 0.5;
+/** A larger hand, as in Scopone, has longer playouts and so gets fewer of them. */
+const FULL_BUDGET_HAND_SIZE = 6;
 const NAPOLA_RANKS = ['A', '2', '3'];
 const HIGHEST_CARD = 'KD';
 
@@ -82,7 +84,9 @@ function getPlayoutMoveLimit(view: ScopaView): number | undefined {
 }
 
 export function chooseHardMove(view: ScopaView, context: BotContext): Generator<Move, Move> {
-  return searchMove(view, context, {
+  const budgetScale = Math.min(1, FULL_BUDGET_HAND_SIZE / getSeatHand(view, view.seatIndex).length);
+  const scaledContext = { ...context, playoutBudget: context.playoutBudget * budgetScale };
+  return searchMove(view, scaledContext, {
     candidates: listCandidates(chooseEasyMove(view), listLegalMoves(view)),
     getPrompt,
     applyMove,
