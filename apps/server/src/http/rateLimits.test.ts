@@ -36,6 +36,12 @@ test('X-Forwarded-For identifies the client behind a trusted proxy', async () =>
   expect(await collectStatuses(ADDRESSES, signInFrom)).toEqual([200, 200, 200]);
 });
 
+test('an X-Forwarded-For that is no address is refused behind a trusted proxy', async () => {
+  await server.restart({ variables: { ...variables, TRUSTED_PROXIES: '127.0.0.1' } });
+
+  expect((await signInFrom('unknown')).body.error.params.field).toBe('X-Forwarded-For');
+});
+
 test('signing in again does not count as guest creation', async () => {
   const deviceId = createRandomValue();
 

@@ -116,7 +116,10 @@ export const TABLE_SAMPLES: Samples = {
     const { host, tableId } = await startMatch(server);
     const move = chooseEasyMove(await host.getState());
     if (!move) throw new Error(`No prompt waits for the host of tableId ${tableId}`);
-    return { caller: host, params: [tableId], body: await host.createMoveRequest(move) };
+    // Hearts ignores these details and stores them, so their extreme values reach the database.
+    const details = { choice: 'left', bidValue: 1, meldIndex: 0, slotIndex: 0 };
+    const body = await host.createMoveRequest({ ...move, ...details });
+    return { caller: host, params: [tableId], body };
   },
   'GET /matches/:id': createFinishedMatchSample,
   'GET /matches/:id/reward': createFinishedMatchSample,
