@@ -38,11 +38,27 @@ export async function listPastMatches(
 ): Promise<HistoryResponse> {
   const rows = await database
     .selectFrom('match_results as results')
-    .innerJoin('matches', 'matches.id', 'results.match_id')
-    .innerJoin('match_seats as seats', (join) =>
-      join
-        .onRef('seats.match_id', '=', 'matches.id')
-        .onRef('seats.user_id', '=', 'results.user_id'),
+    // The limit keeps this a look-up for each result, so that the scan ends with the page.
+    .innerJoinLateral(
+      (row) =>
+        row
+          .selectFrom('matches')
+          .select(['id', 'game_id', 'custom_game_name', 'scores', 'ended_at', 'status'])
+          .whereRef('id', '=', 'results.match_id')
+          .limit(1)
+          .as('matches'),
+      (join) => join.onTrue(),
+    )
+    .innerJoinLateral(
+      (row) =>
+        row
+          .selectFrom('match_seats')
+          .select('seat_index')
+          .whereRef('match_id', '=', 'results.match_id')
+          .whereRef('user_id', '=', 'results.user_id')
+          .limit(1)
+          .as('seats'),
+      (join) => join.onTrue(),
     )
     .select(['matches.id', 'matches.game_id', 'matches.custom_game_name', 'matches.scores'])
     .select(['matches.ended_at', 'results.outcome', 'results.score', 'seats.seat_index'])
