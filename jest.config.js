@@ -40,6 +40,8 @@ const createAppProject = (platform, testPathIgnorePatterns) => ({
 module.exports = {
   // The default leaves a core idle, which is half of a small machine.
   maxWorkers: '100%',
+  // A worker keeps the modules of the files that it has run, and slows down as its heap grows.
+  workerIdleMemoryLimit: '768MB',
   projects: [
     createAppProject('ios', []),
     createAppProject('android', ['\\.ios\\.test\\.']),

@@ -10,7 +10,7 @@ async function chooseControl(page: Page): Promise<Locator> {
   const handCards = page.getByTestId(/^hand-card-/);
   const liftedCards = page.locator('[aria-selected="true"]');
 
-  if (await page.getByText(/^Choose 3 cards/).isVisible()) {
+  if (await page.getByText(/^Choose 3 cards for/).isVisible()) {
     const liftedCount = await handCards.and(liftedCards).count();
     if (liftedCount === PASSED_CARD_COUNT) return page.getByTestId('move-button-0');
     return handCards.and(page.locator(':not([aria-selected="true"])'));

@@ -11,6 +11,7 @@ declare global {
 // The first test of a file also loads the app's modules, which is slow with a cold cache.
 const TEST_TIMEOUT_MS = 180_000;
 const QUERY_TIMEOUT_MS = 15_000;
+const STACK_FRAME_LIMIT = 12;
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 jest.mock('react-native-worklets', () =>
@@ -26,6 +27,9 @@ jest.mock('expo-audio', () => ({
 
 // jest-expo's fetch and WebSocket are stubs that cannot reach a server.
 Object.assign(globalThis, nodeNetworking);
+
+// React captures a stack for each element that it creates, and jest's limit is 100 frames.
+Error.stackTraceLimit = STACK_FRAME_LIMIT;
 
 Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 jest.setTimeout(TEST_TIMEOUT_MS);

@@ -47,11 +47,14 @@ test('a rename does not restore a deleted set', async () => {
   expect(await listSets(client)).toEqual([]);
 });
 
-test.each(['PATCH', 'DELETE'])('%s leaves the set of another user unchanged', async (method) => {
+test.each([
+  ['PATCH', { name: 'Mine' }],
+  ['DELETE', {}],
+])('%s leaves the set of another user unchanged', async (method, body) => {
   const { client, set } = await signInWithSet();
   const otherClient = await server.signIn();
 
-  await otherClient.requestBody(method, `${PATH}/${set.id}`, { name: 'Mine' });
+  await otherClient.requestBody(method, `${PATH}/${set.id}`, body);
 
   expect(await listSets(client)).toEqual([set]);
 });
