@@ -3,7 +3,13 @@ import type { Components } from '../components';
 import { ApiError } from '../http/ApiError';
 import type { Unsubscribe } from '../pubSub';
 import type { Viewer } from '../tables/viewer';
-import { getRevocationChannel, getSessionRoom, getTableRoom, getUserRoom } from './rooms';
+import {
+  getHandChannel,
+  getRevocationChannel,
+  getSessionRoom,
+  getTableRoom,
+  getUserRoom,
+} from './rooms';
 
 /** A socket's subscription to at most one table room, which also marks the seat connected. */
 export class TableSubscription {
@@ -23,7 +29,7 @@ export class TableSubscription {
     const { pubSub } = this.components;
     const { userId, sessionId } = this.identity;
     return [
-      // The user may hold a seat on another device, whose hand must not reach a display.
+      // A display is seen by the whole room, so it gets none of its user's invites and notices.
       pubSub.subscribe(getUserRoom(userId), (event) => {
         if (!this.isDisplay) this.forwardEvent(event);
       }),
@@ -55,7 +61,7 @@ export class TableSubscription {
       }
       throw error;
     }
-    this.leaveRoom = pubSub.subscribe(getTableRoom(tableId), this.forwardEvent);
+    this.leaveRoom = this.joinTableRoom(tableId);
     // The client fetches the state next, and must receive every event that is newer than it.
     await pubSub.flush();
   }
@@ -96,6 +102,15 @@ export class TableSubscription {
     const { detail: error } = new ApiError('notMember');
     const message: ServerMessage = { type: 'subscribe-error', tableId, error };
     this.forwardEvent(JSON.stringify(message));
+  }
+
+  /** A display's user may hold a seat on another device, whose hand must not reach the display. */
+  private joinTableRoom(tableId: string): Unsubscribe {
+    const handChannels = this.isDisplay ? [] : [getHandChannel(this.identity.userId)];
+    const unsubscribers = [getTableRoom(tableId), ...handChannels].map((channel) =>
+      this.components.pubSub.subscribe(channel, this.forwardEvent),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
   private revoke(tableId: string): void {

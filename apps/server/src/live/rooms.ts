@@ -9,6 +9,11 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
+/** The part of a user's room that only a socket at the table joins, and never a display's. */
+export function getHandChannel(userId: string): string {
+  return `${getUserRoom(userId)}:hand`;
+}
+
 export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
@@ -39,7 +44,8 @@ export function publishToTable(pubSub: PubSub, tableId: string, event: TableRoom
 }
 
 export function publishToUser(pubSub: PubSub, userId: string, event: UserRoomEvent): void {
-  pubSub.publish(getUserRoom(userId), JSON.stringify(event));
+  const channel = event.type === 'hand' ? getHandChannel(userId) : getUserRoom(userId);
+  pubSub.publish(channel, JSON.stringify(event));
 }
 
 export function publishToSession(pubSub: PubSub, sessionId: string, event: SessionRoomEvent): void {

@@ -128,6 +128,20 @@ describe("a display on the host's own account", () => {
     expect([display.socket.listMessages('hand'), hand.zones]).toEqual([[], {}]);
   });
 
+  test('receives no hand before it has subscribed again', async () => {
+    const { host, display } = await startMatchWithOwnDisplay();
+    const socket = await display.openSocket();
+
+    await playUntil(server.clock, [host], (view) => view.seq >= 4);
+
+    await server.receiveEvents();
+    await socket.ping();
+    expect([host.socket.listMessages('hand').length > 1, socket.listMessages('hand')]).toEqual([
+      true,
+      [],
+    ]);
+  });
+
   test("leaves without giving up the host's seat", async () => {
     const { host, display } = await startMatchWithOwnDisplay();
 

@@ -72,7 +72,7 @@ export function TableMenu(props: TableMenuProps): ReactNode {
         />
       </Panel>
       <Panel>
-        {pause && (
+        {pause && view.phase !== 'finished' && (
           <ListRow icon={Pause} label={t('table.menu.pause')} onPress={closeBefore(pause)} />
         )}
         {showVisitors && (
