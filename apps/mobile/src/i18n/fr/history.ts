@@ -1,0 +1,30 @@
+export const history = {
+  title: 'Historique',
+  description: 'Revoyez une partie, cartes sur table',
+  sources: { online: 'En ligne', solo: 'Solo' },
+  outcomes: { win: 'Victoire', draw: 'Égalité', loss: 'Défaite', forfeit: 'Abandon' },
+  openReplay: 'Revoir la partie : {{name}}, {{outcome}}, {{date}}',
+  deletedPlayer: 'Ancien joueur',
+  empty: {
+    online: 'Pas encore de partie en ligne',
+    solo: 'Pas encore de partie en solo',
+    message: 'Terminez une partie pour la revoir ici, avec toutes les mains visibles.',
+    action: 'Choisir un jeu',
+  },
+  replay: {
+    title: 'Replay',
+    open: 'Revoir la partie',
+    position: 'Position dans la partie',
+    step: '{{index, number}} / {{total, number}}',
+    play: 'Lecture',
+    pause: 'Pause',
+    previousMove: 'Coup précédent',
+    nextMove: 'Coup suivant',
+    previousRound: 'Début de la manche',
+    nextRound: 'Manche suivante',
+    unavailable: {
+      title: 'Ce replay n’est pas disponible',
+      message: 'La partie a été jouée avec une autre version du jeu, ou n’est plus conservée.',
+    },
+  },
+};

@@ -1,0 +1,66 @@
+export const invites = {
+  inviteFriends: 'Inviter des amis',
+  invite: 'Inviter',
+  inviteLabel: 'Inviter {{name}}',
+  invited: 'Envoyé',
+  seated: 'À table',
+  sent: 'Invitation envoyée à {{name}}',
+  openTable: 'Ouvrir la table',
+  pickGame: 'Choisissez un jeu',
+  pickGameFor: '{{name}} recevra une invitation à votre nouvelle table',
+  tableFull: 'Toutes les places sont prises. Libérez-en une pour inviter un ami.',
+  received: '{{name}} vous invite à jouer : {{game}}',
+  unknownGame: 'un nouveau jeu',
+  signIn: {
+    title: 'Invitez vos amis d’un geste',
+    message: 'Connectez-vous pour envoyer et recevoir des invitations. Vous gardez votre place.',
+  },
+  noFriends: {
+    title: 'Pas encore d’amis à inviter',
+    message:
+      'Partagez le lien pour cette fois, puis touchez un joueur de la table pour l’ajouter à vos amis.',
+  },
+  inbox: {
+    title: 'Messages',
+    unreadLabel_one: 'Messages, 1 nouvelle invitation',
+    unreadLabel_other: 'Messages, {{count}} nouvelles invitations',
+    earlier: 'Plus anciens',
+    pastCaption: '{{game}} · {{status}} · {{age}}',
+    new: 'Nouveau',
+    invitesYou: 'vous invite à jouer',
+    join: 'Rejoindre',
+    joinLabel: 'Rejoindre {{name}} : {{game}}',
+    dismiss: 'Ignorer',
+    dismissLabel: 'Ignorer l’invitation envoyée par {{name}}',
+    statuses: { full: 'Table complète', started: 'Partie commencée', closed: 'Table fermée' },
+    empty: {
+      title: 'Pas encore d’invitation',
+      message: 'Quand un ami vous invite à sa table, vous le voyez ici.',
+      action: 'Voir mes amis',
+    },
+    signIn: {
+      title: 'Vos invitations arrivent ici',
+      message: 'Connectez-vous et ajoutez des amis pour qu’ils vous invitent à leurs tables.',
+    },
+  },
+  age: {
+    now: 'À l’instant',
+    minutes: 'Il y a {{count}} min',
+    hours: 'Il y a {{count}} h',
+    days_one: 'Il y a 1 jour',
+    days_other: 'Il y a {{count}} jours',
+  },
+  notifications: {
+    channelName: 'Invitations à une table',
+    undetermined: {
+      title: 'Ne ratez aucune partie',
+      message: 'Recevez une notification quand un ami vous invite.',
+      action: 'Activer',
+    },
+    denied: {
+      title: 'Notifications désactivées',
+      message: 'Les invitations arrivent quand même ici.',
+      action: 'Réglages',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+export const join = {
+  title: 'Rejoindre une table',
+  heading: 'Vous avez un code ?',
+  instructions: 'Saisissez les six caractères affichés sur l’écran de l’hôte, ou collez son lien.',
+  codeLabel: 'Code de la table',
+  invalidCode: 'Un code de table ne contient jamais 0, O, 1 ni I.',
+  paste: 'Coller',
+  noCodeInClipboard: 'Aucun code ni lien de table à coller.',
+  submit: 'Rejoindre la table',
+  returnToGame: 'Reprendre votre partie',
+  scan: 'Scanner le QR code',
+  scanHint: 'Visez l’écran de votre hôte.',
+  cameraDenied: {
+    title: 'Appareil photo non autorisé',
+    message: 'Saisissez le code, ou autorisez l’appareil photo dans les réglages pour scanner.',
+    openSettings: 'Ouvrir les réglages',
+  },
+  scanner: {
+    pinchHint: 'Pincez pour zoomer',
+    unknownCode: 'Ce n’est pas un code Card Table.',
+    unavailable: 'L’appareil photo n’a pas démarré. Saisissez plutôt le code.',
+    zoomIn: 'Zoom avant',
+    zoomOut: 'Zoom arrière',
+    typeCode: 'Saisir le code',
+  },
+};

@@ -1,0 +1,25 @@
+export const quickMatch = {
+  title: 'Partie rapide',
+  tileSubtitle: 'En ligne',
+  pickGame: 'Ou choisissez un jeu',
+  anyGame: {
+    title: 'N’importe quel jeu gratuit',
+    message: 'Le plus rapide pour jouer',
+    action: 'Trouver une table',
+    likelyGame: 'Tout jeu gratuit · sans doute {{game}}',
+  },
+  inMatch: {
+    title: 'Vous avez une partie en cours',
+    message: 'Terminez-la ou quittez-la avant d’en chercher une autre.',
+  },
+  searching: 'Recherche de joueurs',
+  botCountdown: 'Des bots complètent la table dans {{count}} s',
+  starting: 'Vous prenez place…',
+  joining: 'Entrée dans la file…',
+  paused: 'Recherche en pause',
+  resumes: 'Elle reprendra à votre retour en ligne.',
+  failed: 'Aucune table trouvée',
+  tip: 'En attendant',
+  cancel: 'Annuler la recherche',
+  cancelledTooLate: 'Votre partie a commencé juste avant l’annulation.',
+};

@@ -1,0 +1,83 @@
+export const shop = {
+  title: 'Boutique',
+  segments: { label: 'Rayons de la boutique', store: 'Offres', collection: 'Collection' },
+  access: { free: 'Gratuit', premium: 'Premium', locked: 'Verrouillé' },
+  pass: {
+    name: 'Pass Card Table',
+    tagline: 'Tous les jeux, tous les modèles, les plus grandes tables.',
+    see: 'Voir le Pass',
+    seatNote: 'Au-delà de {{count}} joueurs, il faut le Pass.',
+    benefits: {
+      games_one: 'Le jeu premium',
+      games_other: 'Les {{count}} jeux premium',
+      community: 'Tous les jeux de la communauté',
+      cosmetics: 'Tous les dos, faces et tapis',
+      seats: 'Des tables jusqu’à {{count}} joueurs',
+      statistics: 'Vos statistiques, jeu par jeu',
+    },
+    monthlyPrice: '{{price}} par mois',
+    subscribe: 'S’abonner pour {{price}}/mois',
+    terms: {
+      apple:
+        'Renouvelé chaque mois pour {{price}}, débités sur votre compte Apple, sauf résiliation au moins un jour avant.',
+      google:
+        'Renouvelé chaque mois pour {{price}}, débités via Google Play, jusqu’à résiliation dans Google Play.',
+    },
+    active: 'Actif',
+    renewsOn: 'Renouvellement le {{date}}',
+    endsOn: 'Prend fin le {{date}}',
+    manage: 'Gérer l’abonnement',
+    manageFailed: 'Gérez votre abonnement dans les réglages du store où vous l’avez souscrit.',
+  },
+  games: {
+    title: 'Jeux premium',
+    subtitle: 'Un seul achat, et le jeu est à vous. Vos amis vous rejoignent gratuitement.',
+    owned: 'Acheté',
+    included: 'Dans le Pass',
+    tileLabel: '{{name}}, {{offer}}',
+  },
+  offer: {
+    label: '{{game}} : comment débloquer ce jeu',
+    game: '{{game}} uniquement',
+    gameDetail: 'Un seul paiement, pour toujours',
+    passDetail: 'Tous les jeux, modèles et grandes tables',
+    passIncludes: 'Le Pass comprend',
+    perMonth: 'par mois',
+    buy: 'Acheter pour {{price}}',
+    confirm: 'Finaliser le déblocage',
+    gameTerms: 'Vos amis vous rejoignent gratuitement.',
+    owned: 'Ce jeu est à vous : ouvrez une table, jouez en solo ou personnalisez-le.',
+    included: 'Votre Pass comprend ce jeu. Achetez-le pour le garder après la fin du Pass.',
+    play: 'Jouer · {{game}}',
+    unavailable: 'Indisponible',
+    loading: 'Chargement des prix',
+  },
+  purchased: { pass: 'Votre Pass est actif. Bon jeu !', game: '{{game}} : le jeu est à vous.' },
+  notices: {
+    pending: {
+      title: 'En attente d’approbation',
+      message: 'Le déblocage sera automatique dès que le store aura confirmé le paiement.',
+    },
+    cancelled: { title: 'Achat annulé', message: 'Rien ne vous a été facturé.' },
+    failed: {
+      title: 'L’achat a échoué',
+      message: 'Vérifiez votre moyen de paiement et réessayez.',
+    },
+    unconfirmed: {
+      title: 'Payé, mais pas encore débloqué',
+      message:
+        'Nous n’avons pas pu confirmer l’achat pour l’instant. Il ne vous sera pas facturé deux fois.',
+    },
+    offline: { title: 'Pas de connexion', message: 'Vos achats restent utilisables.' },
+    down: { title: 'Le store est indisponible', message: 'Vos achats restent utilisables.' },
+  },
+  restore: {
+    short: 'Restaurer',
+    label: 'Restaurer les achats',
+    done_one: '1 achat restauré.',
+    done_other: '{{count}} achats restaurés.',
+    nothing: 'Aucun achat à restaurer.',
+    failed: 'Vos achats n’ont pas pu être restaurés. Réessayez plus tard.',
+  },
+  links: { terms: 'Conditions d’utilisation', privacy: 'Confidentialité' },
+};
