@@ -2,17 +2,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { ApiProvider } from './api';
-import { i18n, initializeI18n } from './i18n';
+import { i18n } from './i18n';
+import { applyLanguage, startLanguageSync } from './i18n/languageSync';
 import { ServicesContext, type Services } from './services';
 import { persistedStores } from './state/persistedStores';
+import { settingsStore } from './state/settings';
 import { showToast } from './ui';
 
-function reportStorageError(): void {
-  showToast({ message: i18n.t('common.saveFailed'), tone: 'danger' });
-}
-
 async function initializeApp(services: Services): Promise<void> {
-  await initializeI18n(services.getPreferredLanguages());
+  const reportStorageError = (): void => {
+    // No language is set yet when reading the settings fails.
+    applyLanguage(services);
+    showToast({ message: i18n.t('common.saveFailed'), tone: 'danger' });
+  };
+
+  await settingsStore.hydrate(services.storage, reportStorageError);
+  applyLanguage(services);
   await Promise.all(
     persistedStores.map((store) => store.hydrate(services.storage, reportStorageError)),
   );
@@ -32,6 +37,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
       setIsInitialized(true);
     });
   }, [services]);
+
+  useEffect(
+    () => (isInitialized ? startLanguageSync(services) : undefined),
+    [isInitialized, services],
+  );
 
   if (!isInitialized) return null;
 

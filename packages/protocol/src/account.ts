@@ -1,8 +1,6 @@
 import type { BotSpeed } from '@card-table/engine';
 
-export const LANGUAGES = ['en', 'fr', 'it', 'es', 'de'] as const;
-export type Language = (typeof LANGUAGES)[number];
-export const DEFAULT_LANGUAGE: Language = 'en';
+import type { Language, LanguageSetting } from './language';
 
 export const REDUCED_MOTION_MODES = ['system', 'on', 'off'] as const;
 
@@ -29,6 +27,8 @@ export interface Account {
 }
 
 export interface Settings {
+  language: LanguageSetting;
+  music: boolean;
   sounds: boolean;
   vibration: boolean;
   fourColorDeck: boolean;

@@ -12,6 +12,7 @@ export * from './history';
 export type * from './http';
 export * from './houseRuleSets';
 export * from './invites';
+export * from './language';
 export * from './leaderboards';
 export * from './limits';
 export * from './live';

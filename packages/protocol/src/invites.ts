@@ -1,3 +1,4 @@
+import type { Language } from './language';
 import type { Notice } from './moderation';
 import type { Player } from './table';
 
@@ -42,6 +43,8 @@ export interface InviteReference {
 /** `POST /me/push-token` */
 export interface PushTokenRequest {
   token: string;
+  /** Becomes the language of the account's notifications. */
+  language?: Language;
 }
 
 export interface InviteEvent extends Pick<

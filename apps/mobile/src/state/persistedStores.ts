@@ -7,14 +7,13 @@ import { entitlementsStore } from './entitlements';
 import { libraryStore, workingCopiesStore } from './myGames';
 import { profileStore } from './profile';
 import { progressStore } from './progress';
-import { settingsStore } from './settings';
 import { setupsStore } from './setups';
 import { soloHistoryStore } from './soloHistory';
 import { soloStore } from './soloMatch';
 import { testMatchStore, testRecordsStore } from './testMatches';
 import { writeQueueStore } from './writeQueue';
 
-/** The stores that are hydrated before the first screen renders. */
+/** Hydrated after the settings, which hold the language, and before the first screen renders. */
 export const persistedStores: PersistedStore<object>[] = [
   accountStore,
   handSortsStore,
@@ -25,7 +24,6 @@ export const persistedStores: PersistedStore<object>[] = [
   collectionStore,
   profileStore,
   progressStore,
-  settingsStore,
   setupsStore,
   soloHistoryStore,
   soloStore,

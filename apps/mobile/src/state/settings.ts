@@ -1,5 +1,5 @@
 import { BOT_SPEEDS } from '@card-table/engine';
-import { REDUCED_MOTION_MODES, type Settings } from '@card-table/protocol';
+import { LANGUAGE_SETTINGS, REDUCED_MOTION_MODES, type Settings } from '@card-table/protocol';
 import { z } from 'zod';
 
 import { accountState } from './account';
@@ -8,6 +8,9 @@ import { enqueueUserChange } from './writeQueue';
 
 // Each field has a default, so that adding a setting keeps the stored ones.
 const settingsSchema = z.object({
+  language: z.enum(LANGUAGE_SETTINGS).default('system'),
+  // Several phones in one room would each play the loop at their own offset.
+  music: z.boolean().default(false),
   sounds: z.boolean().default(true),
   vibration: z.boolean().default(true),
   fourColorDeck: z.boolean().default(false),

@@ -12,6 +12,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './Mat';
 export * from './Panel';
+export * from './RadioGroup';
 export * from './Screen';
 export * from './ScreenFooter';
 export * from './ScreenHeader';

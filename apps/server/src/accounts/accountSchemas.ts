@@ -1,5 +1,6 @@
 import { BOT_SPEEDS } from '@card-table/engine';
 import {
+  LANGUAGE_SETTINGS,
   LANGUAGES,
   parseEmail,
   parseEmailCode,
@@ -17,9 +18,11 @@ function createParsedSchema(parseInput: (input: string) => string | null): Joi.S
     .custom((input: string, helpers) => parseInput(input) ?? helpers.error('any.invalid'));
 }
 
+export const languageSchema = Joi.string().valid(...LANGUAGES);
+
 const emailCodeKeys = {
   email: createParsedSchema(parseEmail),
-  language: Joi.string().valid(...LANGUAGES),
+  language: languageSchema,
 };
 
 export const emailCodeSchema = Joi.object<EmailCodeRequest>(emailCodeKeys);
@@ -40,6 +43,8 @@ export const deletionOptionsSchema = Joi.object<DeletionOptions>({
 });
 
 export const settingsSchema = Joi.object<Settings, true>({
+  language: Joi.string().valid(...LANGUAGE_SETTINGS),
+  music: Joi.boolean(),
   sounds: Joi.boolean(),
   vibration: Joi.boolean(),
   fourColorDeck: Joi.boolean(),

@@ -1,8 +1,7 @@
-import { DEFAULT_LANGUAGE, LANGUAGES, type Language } from '@card-table/protocol';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { applyAccount, clearUserData, syncProfile, useApi } from '../../api';
-import { useServices } from '../../services';
+import { getLanguage } from '../../i18n';
 import { enqueueUserChange, isHouseRuleSetWrite, settings, writeQueue } from '../../state';
 
 export interface SentCode {
@@ -10,20 +9,11 @@ export interface SentCode {
   sentAt: number;
 }
 
-/** Returns the first of the device's languages that the server writes emails in. */
-function useMailLanguage(): Language {
-  const [language = DEFAULT_LANGUAGE] = useServices()
-    .getPreferredLanguages()
-    .flatMap((languageTag) => LANGUAGES.filter((code) => code === languageTag.split('-')[0]));
-  return language;
-}
-
 export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
   const api = useApi();
-  const language = useMailLanguage();
   return useMutation({
     async mutationFn(email: string) {
-      await api.account.requestCode({ email, language });
+      await api.account.requestCode({ email, language: getLanguage() });
       return { email, sentAt: Date.now() };
     },
   });
@@ -32,12 +22,11 @@ export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
 export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const language = useMailLanguage();
   return useMutation({
     async mutationFn(code: string) {
       // A new account keeps the guest's name and avatar.
       await syncProfile(api);
-      const response = await api.account.verifyCode({ email, code, language });
+      const response = await api.account.verifyCode({ email, code, language: getLanguage() });
       applyAccount(response);
       // The account inherits the guest's sets, including those that the server lacks.
       const setWrites = writeQueue.writes.filter(isHouseRuleSetWrite);

@@ -4,14 +4,21 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api';
-import { Button, ConfirmDialog, Sheet, Text, TextField } from '../../ui';
-import { ReportReasons, type ReasonOption } from './ReportReasons';
+import {
+  Button,
+  ConfirmDialog,
+  RadioGroup,
+  Sheet,
+  Text,
+  TextField,
+  type RadioOption,
+} from '../../ui';
 
 interface ReportFormSheetProps<Reason> {
   title: string;
   subtitle: string;
   sentMessage: string;
-  reasons: ReasonOption<Reason>[];
+  reasons: RadioOption<Reason>[];
   sendReport: (report: { reason: Reason; note: string }) => Promise<unknown>;
   onClose: () => void;
 }
@@ -66,7 +73,12 @@ export function ReportFormSheet<Reason extends string>(
       footer={footer}
       onClose={note.trim() === '' ? onClose : () => setIsConfirmingDiscard(true)}
     >
-      <ReportReasons options={reasons} value={reason} onChange={setReason} />
+      <RadioGroup
+        accessibilityLabel={t('friends.report.reason')}
+        options={reasons}
+        value={reason}
+        onChange={setReason}
+      />
       <TextField
         label={t('friends.report.note')}
         value={note}

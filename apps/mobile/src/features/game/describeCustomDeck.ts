@@ -18,8 +18,8 @@ import {
 } from '@card-table/engine';
 import type { TFunction } from 'i18next';
 
-import { getCardName, getSuitName } from '../../ui';
-import { getGroupName, getRankIndex, isSuitedRank } from './cardLabels';
+import { getCardName, getSuitName, isSuitedRank } from '../../ui';
+import { getGroupName, getRankLabel } from './cardLabels';
 
 const LIST_SEPARATOR = ', ';
 
@@ -35,7 +35,7 @@ function describeRanks(t: TFunction, game: Game, rules: Rules): string {
   const isOrdered = game.customization.settings.rankOrder.isAvailable;
   const ranks = rules.rankOrder.filter((rank) => isSuitedRank(rank) || rank === 'JK');
   const names = (isOrdered ? ranks.reverse() : ranks).map((rank) =>
-    getRankIndex(t, rank, game.catalog.deckStyle),
+    getRankLabel(t, rank, game.catalog.deckStyle),
   );
   return t(`customRules.page.${isOrdered ? 'rankOrder' : 'ranks'}`, {
     ranks: names.join(LIST_SEPARATOR),

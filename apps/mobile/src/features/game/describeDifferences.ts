@@ -15,7 +15,7 @@ import type { TFunction } from 'i18next';
 
 import { getSuitName } from '../../ui';
 import { formatNumber } from '../table/text/formatMessage';
-import { capitalizeText, getGroupName, getRankIndex } from './cardLabels';
+import { capitalizeText, getGroupName, getRankLabel } from './cardLabels';
 import { getMatchLengthLabel, getValueLabel, listHouseRules } from './describeHouseRules';
 
 export interface DifferenceLine {
@@ -114,7 +114,7 @@ function describeDifference(context: TextContext, difference: RuleDifference): D
     case 'options':
       return [describeOption(context, difference)];
     case 'rankOrder': {
-      const indexes = value.map((rank) => getRankIndex(t, rank, deckStyle));
+      const indexes = value.map((rank) => getRankLabel(t, rank, deckStyle));
       return [createLine(t, field, indexes.reverse().join(' › '))];
     }
     case 'trump': {

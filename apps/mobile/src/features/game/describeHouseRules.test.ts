@@ -1,11 +1,11 @@
 import { getGame } from '@card-table/engine';
 
-import { i18n, initializeI18n } from '../../i18n';
+import { i18n, setLanguage } from '../../i18n';
 import { listChangedRules } from './describeHouseRules';
 
 const hearts = getGame('hearts');
 
-beforeAll(() => initializeI18n(['en']));
+beforeAll(() => setLanguage('en'));
 
 test('lists only the rules that differ from the default', () => {
   const options = { matchLength: 25, noPassing: true, moonSubtracts: false };

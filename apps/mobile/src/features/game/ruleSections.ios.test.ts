@@ -1,6 +1,6 @@
 import { GAMES, getGame, resolveCustomRules } from '@card-table/engine';
 
-import { getGameText, i18n, initializeI18n } from '../../i18n';
+import { getGameText, i18n, setLanguage } from '../../i18n';
 import { describeMatchLength, listCustomRuleSections } from './ruleSections';
 
 const resolve = (baseGameId, overrides, options = {}) =>
@@ -15,7 +15,7 @@ function writePage(gameId, overrides, options) {
   return sections.map(({ body }) => body).join('\n');
 }
 
-beforeAll(() => initializeI18n(['en']));
+beforeAll(() => setLanguage('en'));
 
 describe.each(GAMES.map((game) => [game.id, game]))('the custom rules of %s', (gameId, game) => {
   test('leave no placeholder or key on the page', () => {

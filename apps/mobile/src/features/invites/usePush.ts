@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { showErrorToast, useApi } from '../../api';
 import { useServices, type PushPermission } from '../../services';
@@ -26,15 +27,16 @@ export function usePushPermission(): PermissionControl {
   return { permission: data, requestPermission: () => mutate() };
 }
 
-/** Sends the device's token at launch and on resume, since it can change. It never prompts. */
+/** Sends the device's token at launch, on resume and on a change of language. It never prompts. */
 export function usePushRegistration(): void {
   const api = useApi();
   const { push } = useServices();
+  const { language } = useTranslation().i18n;
   useQuery({
-    queryKey: ['pushToken'],
+    queryKey: ['pushToken', language],
     queryFn: async () => {
       const token = await push.getToken();
-      await api.request('POST', '/me/push-token', { token });
+      await api.request('POST', '/me/push-token', { token, language });
       return token;
     },
     enabled: usePushPermission().permission === 'granted',

@@ -1,10 +1,10 @@
-import { i18n, initializeI18n } from '../../i18n';
+import { i18n, setLanguage } from '../../i18n';
 import { getRemainingMs } from './playerClock';
 import { describeGoal, formatCountdown, formatTimeLeft } from './progressText';
 
 const HOUR_MS = 3_600_000;
 
-beforeAll(() => initializeI18n(['en']));
+beforeAll(() => setLanguage('en'));
 
 test('the countdown to midnight allows for the hour that daylight saving skips', () => {
   const clock = {

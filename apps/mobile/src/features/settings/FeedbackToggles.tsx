@@ -1,3 +1,4 @@
+import Music from 'lucide-react-native/icons/music';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { useSnapshot } from 'valtio';
 import { settings, updateSettings } from '../../state';
 import { ToggleRow, useFeedback } from '../../ui';
 
-/** The sound and vibration switches. Turning one on plays a sample. */
+/** The music, sound and vibration switches. Turning on either of the last two plays a sample. */
 export function FeedbackToggles(): ReactNode {
   const { t } = useTranslation();
   const current = useSnapshot(settings);
@@ -15,6 +16,12 @@ export function FeedbackToggles(): ReactNode {
 
   return (
     <>
+      <ToggleRow
+        icon={Music}
+        label={t('settings.music')}
+        value={current.music}
+        onChange={(music) => updateSettings({ music })}
+      />
       <ToggleRow
         icon={Volume2}
         label={t('settings.sounds')}

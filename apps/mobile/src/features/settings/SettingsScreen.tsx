@@ -16,6 +16,7 @@ import { StatisticsRow } from '../statistics/StatisticsRow';
 import { BotSpeedChoice } from './BotSpeedChoice';
 import { CardSettings } from './CardSettings';
 import { FeedbackToggles } from './FeedbackToggles';
+import { LanguageRow } from './LanguageRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
             <AccountPanel />
             <Panel>
               <StatisticsRow />
+              <HistoryRow />
             </Panel>
             <ModerationPanel />
             <CardSettings />
@@ -36,6 +38,9 @@ export function SettingsScreen(): ReactNode {
         }
         right={
           <>
+            <Panel>
+              <LanguageRow />
+            </Panel>
             <Panel title={t('settings.feedback')}>
               <FeedbackToggles />
             </Panel>
@@ -51,7 +56,6 @@ export function SettingsScreen(): ReactNode {
               onChange={(reducedMotion) => updateSettings({ reducedMotion })}
             />
             <Panel>
-              <HistoryRow />
               <ListRow
                 icon={Ban}
                 label={t('friends.blocked.title')}

@@ -1,3 +1,8 @@
+import type { Articles } from '../articles';
+
+const beforeConsonant: Articles = { indefinite: 'a ' };
+const beforeVowel: Articles = { indefinite: 'an ' };
+
 export const cards = {
   /** The letters printed in the corner of a card. */
   indexes: { A: 'A', J: 'J', N: 'C', Q: 'Q', K: 'K' },
@@ -18,11 +23,61 @@ export const cards = {
     K: 'king',
     A: 'ace',
     JK: 'joker',
+    EX: 'Excuse',
+  },
+  pluralRanks: {
+    '1': '1s',
+    '2': '2s',
+    '3': '3s',
+    '4': '4s',
+    '5': '5s',
+    '6': '6s',
+    '7': '7s',
+    '8': '8s',
+    '9': '9s',
+    '10': '10s',
+    J: 'jacks',
+    N: 'knights',
+    Q: 'queens',
+    K: 'kings',
+    A: 'aces',
+    JK: 'jokers',
+  },
+  /** By rank. `T` stands for the numbered Tarot trumps. */
+  articles: {
+    '1': beforeConsonant,
+    '2': beforeConsonant,
+    '3': beforeConsonant,
+    '4': beforeConsonant,
+    '5': beforeConsonant,
+    '6': beforeConsonant,
+    '7': beforeConsonant,
+    '8': beforeVowel,
+    '9': beforeConsonant,
+    '10': beforeConsonant,
+    J: beforeConsonant,
+    N: beforeConsonant,
+    Q: beforeConsonant,
+    K: beforeConsonant,
+    A: beforeVowel,
+    JK: beforeConsonant,
+    EX: beforeVowel,
+    T: beforeConsonant,
   },
   suits: { S: 'spades', H: 'hearts', D: 'diamonds', C: 'clubs', T: 'trumps' },
-  latinSuits: { S: 'swords', H: 'cups', D: 'coins', C: 'batons', T: 'trumps' },
-  name: '{{rank}} of {{suit}}',
-  excuse: 'the Excuse',
-  joker: 'joker',
+  latinSuits: { S: 'swords', H: 'cups', D: 'coins', C: 'batons' },
+  names: {
+    S: '{{rank}} of spades',
+    H: '{{rank}} of hearts',
+    D: '{{rank}} of diamonds',
+    C: '{{rank}} of clubs',
+    T: '{{rank}} of trumps',
+  },
+  latinNames: {
+    S: '{{rank}} of swords',
+    H: '{{rank}} of cups',
+    D: '{{rank}} of coins',
+    C: '{{rank}} of batons',
+  },
   hidden: 'face-down card',
 } as const;

@@ -1,72 +1,72 @@
-import { setup } from './setup';
-import { shop } from './shop';
-import { settings } from './settings';
-import { history } from './history';
-import { home } from './home';
-import { gameNight } from './gameNight';
-import { gamePage } from './gamePage';
-import { catalog } from './catalog';
 import { about } from './about';
 import { account } from './account';
 import { cards } from './cards';
+import { catalog } from './catalog';
 import { collection } from './collection';
 import { common } from './common';
 import { community } from './community';
-import { moderation } from './moderation';
 import { customRules } from './customRules';
-import { games } from './games';
-import { messages } from './messages';
-import { table } from './table';
 import { editor } from './editor';
 import { errors } from './errors';
-import { myGames } from './myGames';
-import { ruleDifferences } from './ruleDifferences';
 import { fairness } from './fairness';
 import { friends } from './friends';
+import { gameNight } from './gameNight';
+import { gamePage } from './gamePage';
+import { games } from './games';
+import { history } from './history';
+import { home } from './home';
 import { invites } from './invites';
 import { join } from './join';
 import { lobby } from './lobby';
+import { messages } from './messages';
+import { moderation } from './moderation';
+import { myGames } from './myGames';
 import { profile } from './profile';
 import { progress } from './progress';
 import { quickMatch } from './quickMatch';
 import { leaderboards, statistics } from './rankings';
 import { result } from './result';
+import { ruleDifferences } from './ruleDifferences';
+import { settings } from './settings';
+import { setup } from './setup';
+import { shop } from './shop';
+import { table } from './table';
 import { update } from './update';
 
 export const en = {
+  about,
+  account,
   cards,
+  catalog,
   collection,
   common,
   community,
-  moderation,
   customRules,
-  games,
-  messages,
-  table,
-  setup,
-  shop,
-  settings,
-  history,
-  home,
-  gameNight,
-  gamePage,
-  catalog,
-  about,
-  account,
   editor,
   errors,
-  myGames,
-  ruleDifferences,
   fairness,
   friends,
+  gameNight,
+  gamePage,
+  games,
+  history,
+  home,
   invites,
   join,
+  leaderboards,
   lobby,
+  messages,
+  moderation,
+  myGames,
   profile,
   progress,
   quickMatch,
-  leaderboards,
-  statistics,
   result,
+  ruleDifferences,
+  settings,
+  setup,
+  shop,
+  statistics,
+  table,
   update,
 } as const;

@@ -1,6 +1,8 @@
 export const settings = {
   title: 'Settings',
   feedback: 'Sound and touch',
+  language: { label: 'Language', system: 'Same as the phone' },
+  music: 'Music',
   sounds: 'Sounds',
   vibration: 'Vibration',
   cards: 'Cards',

@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Image } from 'react-native';
 
 import { cardBacks, cardFaces, heritageCardFaces } from '../../../generated';
-import { i18n, initializeI18n } from '../../i18n';
+import { i18n, setLanguage } from '../../i18n';
 import { updateSettings } from '../../state';
 import { getCardName, PlayingCard } from '.';
 
@@ -13,7 +13,7 @@ const getIndex = (text) => screen.getByText(text, { includeHiddenElements: true 
 const getImageSource = () => screen.UNSAFE_getByType(Image).props.source;
 
 beforeEach(async () => {
-  await initializeI18n(['en']);
+  setLanguage('en');
   updateSettings({ fourColorDeck: false, latinSuits: true });
 });
 
@@ -97,7 +97,7 @@ test.each([
   ['ND', 'latin', 'knight of coins'],
   ['T21', 'tarot', '21 of trumps'],
   ['AH', 'tarot', '1 of hearts'],
-  ['EX', 'tarot', 'the Excuse'],
+  ['EX', 'tarot', 'Excuse'],
   ['JK2', 'french', 'joker'],
   [HIDDEN_CARD, 'french', 'face-down card'],
 ] as const)('names %s of a %s deck "%s"', (card, deckStyle, expectedName) => {

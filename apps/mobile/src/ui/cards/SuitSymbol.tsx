@@ -5,7 +5,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import { suitSymbols } from '../../../generated';
 import { cardColors, colors } from '../tokens';
-import { getSuitName } from './cardFace';
+import { getSuitName } from './cardNames';
 import type { SuitDesignId } from './facePalettes';
 import { useSuitSet } from './suitDesign';
 

@@ -2,11 +2,9 @@ import {
   getCopyNumber,
   getRank,
   getSuit,
-  HIDDEN_CARD,
   type Card,
   type DeckStyle,
   type Rank,
-  type Suit,
 } from '@card-table/engine';
 import type { CardFaceId } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
@@ -17,8 +15,7 @@ import {
   midnightCardFaces,
   modernCardFaces,
 } from '../../../generated';
-import { cards } from '../../i18n/en/cards';
-import { settings } from '../../state/settings';
+import { getRankIndex } from './cardNames';
 import { FACE_PALETTES, SUIT_INKS } from './facePalettes';
 import type { SuitSet } from './suitDesign';
 
@@ -29,7 +26,9 @@ const FACE_IMAGES: Record<CardFaceId, typeof cardFaces> = {
   midnight: midnightCardFaces,
 };
 
-export interface CardFace {
+const COURT_RANKS: readonly Rank[] = ['J', 'N', 'Q', 'K'];
+
+interface CardFace {
   image: number;
   /** Empty when the image has a symbol in place of the index. */
   index: string;
@@ -46,16 +45,6 @@ function getFaceImage(faceId: CardFaceId, faceName: string): number {
   return FACE_IMAGES[faceId][faceName];
 }
 
-function getTrumpNumber(rank: string): string {
-  return rank.slice('T'.length);
-}
-
-/** In a Tarot deck the ace is the lowest card of its suit, and is printed and spoken as "1". */
-function getPrintedRank(card: Card, deckStyle: DeckStyle): Rank | '1' {
-  const rank = getRank(card);
-  return rank === 'A' && deckStyle === 'tarot' ? '1' : rank;
-}
-
 export function getCardFace(
   t: TFunction,
   card: Card,
@@ -64,52 +53,28 @@ export function getCardFace(
   faceId: CardFaceId,
 ): CardFace {
   const palette = FACE_PALETTES[faceId];
-  const rank = getPrintedRank(card, deckStyle);
+  const rank = getRank(card);
   const suit = getSuit(card);
+  const index = getRankIndex(t, rank, deckStyle);
 
   if (rank === 'JK') {
     const image = getFaceImage(faceId, getCopyNumber(card) % 2 === 0 ? 'blackJoker' : 'redJoker');
-    return { image, index: '', inkColor: palette.black, paperColor: palette.paper };
+    return { image, index, inkColor: palette.black, paperColor: palette.paper };
   }
   if (suit === 'T' || suit === 'none') {
     return {
       image: getFaceImage(faceId, rank),
-      index: rank === 'EX' ? '' : getTrumpNumber(rank),
+      index,
       inkColor: palette.trump,
       paperColor: palette.trumpPaper,
     };
   }
 
   const designId = suitSet[suit];
-  const hasLetterIndex = isKeyOf(cards.indexes, rank);
-  const isCourt = hasLetterIndex && rank !== 'A';
   return {
-    image: getFaceImage(faceId, designId + (isCourt ? rank : 'Pip')),
-    index: hasLetterIndex ? t(`cards.indexes.${rank}`) : rank,
+    image: getFaceImage(faceId, designId + (COURT_RANKS.includes(rank) ? rank : 'Pip')),
+    index,
     inkColor: palette[SUIT_INKS[designId]],
     paperColor: palette.paper,
   };
-}
-
-/** Returns the plural name of a suit as the player sees it, such as "hearts" or "cups". */
-export function getSuitName(
-  t: TFunction,
-  suit: Suit | 'T',
-  deckStyle: DeckStyle = 'french',
-): string {
-  const isLatin = deckStyle === 'latin' && settings.latinSuits;
-  return isLatin ? t(`cards.latinSuits.${suit}`) : t(`cards.suits.${suit}`);
-}
-
-/** Returns the spoken name of a card, such as "queen of spades". */
-export function getCardName(t: TFunction, card: Card, deckStyle: DeckStyle = 'french'): string {
-  if (card === HIDDEN_CARD) return t('cards.hidden');
-
-  const rank = getPrintedRank(card, deckStyle);
-  const suit = getSuit(card);
-  if (rank === 'EX') return t('cards.excuse');
-  if (suit === 'none') return t('cards.joker');
-
-  const rankName = isKeyOf(cards.ranks, rank) ? t(`cards.ranks.${rank}`) : getTrumpNumber(rank);
-  return t('cards.name', { rank: rankName, suit: getSuitName(t, suit, deckStyle) });
 }

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, Mat, radii, sizes, spacing, SuitSymbol, Text, Touchable } from '../../../ui';
-import { getGroupName, getRankIndex } from '../../game/cardLabels';
+import { getGroupName, getRankLabel } from '../../game/cardLabels';
 import { TableauCard } from './TableauCard';
 
 /** A wider card would have its suit covered by the next row. */
@@ -107,7 +107,7 @@ export function CardTableau(props: CardTableauProps): ReactNode {
           })}
         </View>
         {ranks.map((rank, index) => {
-          const label = <Text variant="bodyStrong">{getRankIndex(t, rank, deckStyle)}</Text>;
+          const label = <Text variant="bodyStrong">{getRankLabel(t, rank, deckStyle)}</Text>;
           const isCovered = index < ranks.length - 1;
           return (
             <View key={rank} style={styles.row}>

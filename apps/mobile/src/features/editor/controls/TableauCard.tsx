@@ -13,7 +13,7 @@ import {
   SuitSymbol,
   Text,
 } from '../../../ui';
-import { getRankIndex } from '../../game/cardLabels';
+import { getRankLabel } from '../../game/cardLabels';
 
 const SYMBOL_SIZE = 14;
 
@@ -42,7 +42,7 @@ export function TableauCard({
       <View aria-hidden style={[styles.outline, shape]}>
         <View style={styles.outlineIndex}>
           <Text variant="bodyStrong" color="textOnMat" numberOfLines={1} allowFontScaling={false}>
-            {getRankIndex(t, getRank(card), deckStyle)}
+            {getRankLabel(t, getRank(card), deckStyle)}
           </Text>
           {suit !== 'none' && (
             <SuitSymbol suit={suit} size={SYMBOL_SIZE} deckStyle={deckStyle} isOnDark />

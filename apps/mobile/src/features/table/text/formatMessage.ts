@@ -1,7 +1,13 @@
-import type { CardSuit, Game, Message, Rank } from '@card-table/engine';
+import { getRank, HIDDEN_CARD, type CardSuit, type Game, type Message } from '@card-table/engine';
 import type { TFunction } from 'i18next';
 
-import { getCardName, getSuitName } from '../../../ui';
+import {
+  getCardName,
+  getPluralRankName,
+  getRankArticles,
+  getRankName,
+  getSuitName,
+} from '../../../ui';
 import type { TablePlayer } from '../tableSession';
 import { getPlayerName } from './playerNames';
 
@@ -36,26 +42,44 @@ function formatSuit({ t, game }: MessageContext, suit: CardSuit | undefined): st
   return suit && suit !== 'none' ? getSuitName(t, suit, game.catalog.deckStyle) : '';
 }
 
-function formatRank(t: TFunction, rank: Rank | undefined): { rank: string; ranks: string } {
-  if (rank === undefined) return { rank: '', ranks: '' };
-  const singular = t(`cards.ranks.${rank}`, { defaultValue: rank });
-  return { rank: singular, ranks: t(`table.pluralRanks.${rank}`, { defaultValue: singular }) };
+function getRankValues({ t, game }: MessageContext, { rank }: Message): object {
+  if (rank === undefined) return {};
+  const { deckStyle } = game.catalog;
+  return {
+    rank: getRankName(t, rank, deckStyle),
+    ranks: getPluralRankName(t, rank, deckStyle),
+    article: getRankArticles(t, rank, deckStyle),
+  };
+}
+
+function getCardValues({ t, game }: MessageContext, { card }: Message): object {
+  if (card === undefined) return {};
+  const { deckStyle } = game.catalog;
+  const name = getCardName(t, card, deckStyle);
+  if (card === HIDDEN_CARD) return { card: name };
+  return { card: name, article: getRankArticles(t, getRank(card), deckStyle) };
+}
+
+/** Selects the variant of a message that addresses the viewer, whose verbs differ. */
+function getViewerVariant(context: MessageContext, message: Message): string | undefined {
+  if (message.seatIndex === context.seatIndex) return 'self';
+  return message.otherSeatIndex === context.seatIndex ? 'otherSelf' : undefined;
 }
 
 function translateCode(context: MessageContext, message: Message, suitIcon: string): string {
   const { t, game } = context;
-  const { code, seatIndex, card, value = 0, total = 0, term } = message;
+  const { code, seatIndex, value = 0, total = 0, term } = message;
   return t([`games.${game.id}.messages.${code}`, `messages.${code}`], {
-    context: seatIndex === context.seatIndex ? 'self' : undefined,
+    context: getViewerVariant(context, message),
     count: message.count,
     replace: {
-      ...formatRank(t, message.rank),
+      ...getRankValues(context, message),
+      ...getCardValues(context, message),
       count: message.count,
       player: formatSeat(context, seatIndex),
       otherPlayer: formatSeat(context, message.otherSeatIndex),
       suit: formatSuit(context, message.suit),
       suitIcon,
-      card: card === undefined ? '' : getCardName(t, card, game.catalog.deckStyle),
       value: formatNumber(value),
       signedValue: formatSignedNumber(value),
       total: formatNumber(total),

@@ -115,7 +115,7 @@ export const president: GameText = {
     skipped: 'Skipped',
     goesOut: 'I’m out!',
     revolutionCall: 'Revolution!',
-    demoted: '{{player}} went out on a {{rank}}: Scum!',
+    demoted: '{{player}} went out on {{article.indefinite}}{{rank}}: Scum!',
     mustLead: 'You lead, so you can’t pass',
     chooseCardsFirst: 'Choose the cards to play first',
     mustPlayHigher: 'That doesn’t beat {{ranks}}',

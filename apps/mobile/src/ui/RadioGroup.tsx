@@ -1,44 +1,47 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { surfaceStyle } from './Panel';
+import { Text } from './Text';
+import { colors, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
 
 /** Gives one column on a phone in portrait, and two in landscape. */
 const MIN_COLUMN_WIDTH = 220;
 
-export interface ReasonOption<Reason> {
-  value: Reason;
+export interface RadioOption<Value> {
+  value: Value;
   label: string;
 }
 
-interface ReportReasonsProps<Reason> {
-  options: ReasonOption<Reason>[];
-  value: Reason | null;
-  onChange: (reason: Reason) => void;
+interface RadioGroupProps<Value> {
+  accessibilityLabel: string;
+  options: RadioOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
 }
 
-export function ReportReasons<Reason extends string>({
+export function RadioGroup<Value extends string>({
+  accessibilityLabel,
   options,
   value,
   onChange,
-}: ReportReasonsProps<Reason>): ReactNode {
-  const { t } = useTranslation();
+}: RadioGroupProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" accessibilityLabel={t('friends.report.reason')} style={styles.group}>
-      {options.map(({ value: reason, label }) => {
-        const isSelected = reason === value;
+    <View role="radiogroup" accessibilityLabel={accessibilityLabel} style={styles.group}>
+      {options.map(({ value: optionValue, label }) => {
+        const isSelected = optionValue === value;
         const Icon = isSelected ? CircleCheck : Circle;
         return (
           <Touchable
-            key={reason}
+            key={optionValue}
             role="radio"
             aria-checked={isSelected}
             accessibilityLabel={label}
             style={styles.row}
-            onPress={() => onChange(reason)}
+            onPress={() => onChange(optionValue)}
           >
             <Icon size={sizes.icon} color={isSelected ? colors.accent : colors.textMuted} />
             <Text variant="bodyStrong" style={styles.label}>
