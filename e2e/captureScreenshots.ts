@@ -1,17 +1,13 @@
 import { readdir } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
-import { ROOT_DIRECTORY } from '../tools/expoCli';
+import { parseCaptureOptions, type CaptureOptions } from './harness/captureOptions';
+import { captureFailure, captureVariants } from './harness/captureVariants';
 import { startHarness, type Client, type ClientOptions, type Harness } from './harness/harness';
 import type { Scene } from './harness/scene';
-import type { ViewportName } from './harness/viewports';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'screenshots');
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
-const DEVICE_SCALE_FACTOR = 2;
-const LAYOUT_SETTLE_MS = 500;
 
 const sceneModuleSchema = z.object({ scenes: z.array(z.custom<Scene>()) });
 
@@ -25,30 +21,19 @@ async function loadScenes(filters: string[]): Promise<Scene[]> {
   return scenes.filter((scene) => filters.some((filter) => scene.name.includes(filter)));
 }
 
-async function captureViewports(
-  client: Client,
-  name: string,
-  viewports: ViewportName[] = ['phone'],
-): Promise<void> {
-  for (const viewportName of viewports) {
-    await client.setViewport(viewportName);
-    await client.page.waitForTimeout(LAYOUT_SETTLE_MS);
-    const outputPath = path.join(OUTPUT_DIRECTORY, `${name}.${viewportName}.png`);
-    await client.page.screenshot({ path: outputPath });
-    console.log(path.relative(ROOT_DIRECTORY, outputPath));
-  }
-  await client.setViewport('phone');
-}
-
 /** Returns the errors of the scene: a failed step, and every uncaught exception of its pages. */
-async function captureScene(harness: Harness, scene: Scene): Promise<unknown[]> {
+async function captureScene(
+  harness: Harness,
+  scene: Scene,
+  options: CaptureOptions,
+): Promise<unknown[]> {
   const clients: Client[] = [];
-  const openClient = async (options?: ClientOptions): Promise<Client> => {
-    const openedClient = await harness.openClient(options);
+  const openClient = async (clientOptions?: ClientOptions): Promise<Client> => {
+    const openedClient = await harness.openClient(clientOptions);
     clients.push(openedClient);
     return openedClient;
   };
-  const client = await openClient({ deviceScaleFactor: DEVICE_SCALE_FACTOR, ...scene });
+  const client = await openClient({ deviceScaleFactor: options.deviceScaleFactor, ...scene });
   const errors: unknown[] = [];
   try {
     await scene.run({
@@ -56,35 +41,36 @@ async function captureScene(harness: Harness, scene: Scene): Promise<unknown[]> 
       serverUrl: harness.serverUrl,
       openClient,
       capture: (stateName, viewports) =>
-        captureViewports(client, `${scene.name}-${stateName}`, viewports),
+        captureVariants(client, `${scene.name}-${stateName}`, options, viewports),
     });
-    await captureViewports(client, scene.name, scene.viewports);
+    await captureVariants(client, scene.name, options, scene.viewports);
   } catch (error) {
     errors.push(error);
-    await captureViewports(client, `${scene.name}-FAILED`);
+    await captureFailure(client, scene.name);
   }
   await Promise.all(clients.map(({ close }) => close()));
   return [...clients.flatMap(({ pageErrors }) => pageErrors), ...errors];
 }
 
-async function captureScreenshots(filters: string[]): Promise<void> {
+async function captureScreenshots(options: CaptureOptions): Promise<void> {
+  const { filters, jobCount } = options;
   const scenes = await loadScenes(filters);
   if (scenes.length === 0) throw new Error(`No scene name contains any of: ${filters.join(', ')}`);
 
   const harness = await startHarness();
   const captureNextScenes = async (): Promise<void> => {
     for (let scene = scenes.shift(); scene; scene = scenes.shift()) {
-      for (const error of await captureScene(harness, scene)) {
+      for (const error of await captureScene(harness, scene, options)) {
         console.error(`Scene ${scene.name} failed:`, error);
         process.exitCode = 1;
       }
     }
   };
   try {
-    await Promise.all(Array.from({ length: availableParallelism() }, captureNextScenes));
+    await Promise.all(Array.from({ length: jobCount }, captureNextScenes));
   } finally {
     await harness.stop();
   }
 }
 
-void captureScreenshots(process.argv.slice(2));
+void captureScreenshots(parseCaptureOptions(process.argv.slice(2)));

@@ -67,7 +67,8 @@ async function openClient(
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const timing = { paceScale, playoutBudgetScale: PLAYOUT_BUDGET_SCALE };
   await context.addInitScript(
-    `globalThis.serviceOverrides = ${JSON.stringify({ serverUrl, timing })};`,
+    `globalThis.serviceOverrides = ${JSON.stringify({ serverUrl, timing })};
+    serviceOverrides.getPreferredLanguages = () => [document.documentElement.lang];`,
   );
 
   const page = await context.newPage();

@@ -5,6 +5,7 @@ import { getRandomBytes } from 'expo-crypto';
 
 import { registerApp } from '../src/registerApp';
 import { REAL_TIMING, type Services } from '../src/services';
+import { createDeviceEmulator, type DeviceEmulator } from './deviceEmulator';
 import { getDevServerUrl } from './devServerUrl';
 import { FakePlatformGames } from './fakePlatformGames';
 import { FakePurchaseService } from './fakePurchases';
@@ -14,7 +15,11 @@ import { fakeSecureStorage } from './fakeSecureStorage';
 declare global {
   /** Set by the browser harness in e2e/ before the bundle runs. */
   var serviceOverrides: Partial<Services> | undefined;
+  /** Called by the browser harness. */
+  var deviceEmulator: DeviceEmulator | undefined;
 }
+
+if (globalThis.serviceOverrides) globalThis.deviceEmulator = createDeviceEmulator();
 
 registerApp({
   serverUrl: getDevServerUrl(),
