@@ -1,0 +1,66 @@
+export const invites = {
+  inviteFriends: 'Invita amici',
+  invite: 'Invita',
+  inviteLabel: 'Invita {{name}}',
+  invited: 'Inviato',
+  seated: 'Al tavolo',
+  sent: 'Invito mandato a {{name}}',
+  openTable: 'Apri il tavolo',
+  pickGame: 'Scegli un gioco',
+  pickGameFor: '{{name}} riceverà un invito al tuo nuovo tavolo',
+  tableFull: 'I posti sono tutti occupati. Liberane uno per invitare un amico.',
+  received: '{{name}} ti invita a giocare a {{game}}',
+  unknownGame: 'un nuovo gioco',
+  signIn: {
+    title: 'Invita gli amici con un tocco',
+    message: 'Accedi per mandare e ricevere inviti al tavolo. Il posto resta tuo.',
+  },
+  noFriends: {
+    title: 'Ancora nessun amico da invitare',
+    message:
+      'Per ora condividi il link, poi tocca un giocatore al tavolo per aggiungerlo agli amici.',
+  },
+  inbox: {
+    title: 'Posta',
+    unreadLabel_one: 'Posta, 1 nuovo invito',
+    unreadLabel_other: 'Posta, {{count}} nuovi inviti',
+    earlier: 'Precedenti',
+    pastCaption: '{{game}} · {{status}} · {{age}}',
+    new: 'Nuovo',
+    invitesYou: 'ti invita a giocare',
+    join: 'Siediti',
+    joinLabel: 'Gioca a {{game}} con {{name}}',
+    dismiss: 'Ignora',
+    dismissLabel: 'Ignora l’invito di {{name}}',
+    statuses: { full: 'Al completo', started: 'Già in corso', closed: 'Tavolo chiuso' },
+    empty: {
+      title: 'Ancora nessun invito',
+      message: 'Quando un amico ti invita a un tavolo, lo vedi qui.',
+      action: 'Vai agli amici',
+    },
+    signIn: {
+      title: 'Qui arrivano i tuoi inviti',
+      message: 'Accedi e aggiungi gli amici, così potranno invitarti ai loro tavoli.',
+    },
+  },
+  age: {
+    now: 'Adesso',
+    minutes: '{{count}} min fa',
+    hours: '{{count}} h fa',
+    days_one: '1 giorno fa',
+    days_other: '{{count}} giorni fa',
+  },
+  notifications: {
+    channelName: 'Inviti al tavolo',
+    undetermined: {
+      title: 'Non perderti una partita',
+      message: 'Ricevi una notifica quando un amico ti invita.',
+      action: 'Attiva',
+    },
+    denied: {
+      title: 'Notifiche disattivate',
+      message: 'Gli inviti arrivano comunque qui.',
+      action: 'Impostazioni',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+export const join = {
+  title: 'Unisciti a un tavolo',
+  heading: 'Hai un codice?',
+  instructions: 'Digita i sei caratteri che vedi sullo schermo dell’host, o incolla il suo link.',
+  codeLabel: 'Codice del tavolo',
+  invalidCode: 'I codici dei tavoli non contengono mai 0, O, 1 o I.',
+  paste: 'Incolla',
+  noCodeInClipboard: 'Non c’è un codice o un link da incollare.',
+  submit: 'Siediti al tavolo',
+  returnToGame: 'Torna alla tua partita',
+  scan: 'Inquadra il QR',
+  scanHint: 'Punta la fotocamera sullo schermo dell’host.',
+  cameraDenied: {
+    title: 'Fotocamera non autorizzata',
+    message: 'Digita il codice, o consenti l’accesso alla fotocamera nelle Impostazioni.',
+    openSettings: 'Apri Impostazioni',
+  },
+  scanner: {
+    pinchHint: 'Usa due dita per lo zoom',
+    unknownCode: 'Non è un codice di Card Table.',
+    unavailable: 'La fotocamera non si è avviata. Digita il codice.',
+    zoomIn: 'Aumenta lo zoom',
+    zoomOut: 'Riduci lo zoom',
+    typeCode: 'Digita il codice',
+  },
+};

@@ -1,0 +1,25 @@
+export const quickMatch = {
+  title: 'Partita rapida',
+  tileSubtitle: 'Trova rivali',
+  pickGame: 'O scegli un gioco',
+  anyGame: {
+    title: 'Qualsiasi gioco gratis',
+    message: 'La via più breve per un tavolo',
+    action: 'Trova un tavolo',
+    likelyGame: 'Un gioco gratis · forse {{game}}',
+  },
+  inMatch: {
+    title: 'Sei ancora in partita',
+    message: 'Finiscila o abbandonala prima di cercarne un’altra.',
+  },
+  searching: 'In cerca di giocatori',
+  botCountdown: 'Tra {{count}} s i posti liberi vanno ai bot',
+  starting: 'Stai prendendo posto…',
+  joining: 'Stai entrando in coda…',
+  paused: 'Ricerca in pausa',
+  resumes: 'Riprende appena sei online.',
+  failed: 'Impossibile trovare un tavolo',
+  tip: 'Mentre aspetti',
+  cancel: 'Annulla la ricerca',
+  cancelledTooLate: 'La partita è iniziata un attimo prima che annullassi.',
+};
