@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { requireNativeModule } from 'expo';
 import Constants from 'expo-constants';
 import { getRandomBytes } from 'expo-crypto';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { z } from 'zod';
 
@@ -22,6 +22,7 @@ registerApp({
   secureStorage: deviceSecureStorage,
   getRandomBytes,
   getPreferredLanguages: () => getLocales().map((locale) => locale.languageCode),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   platformGames:
     Platform.OS === 'ios'
       ? createGameCenterPlatformGames(requireNativeModule('GameCenter'))

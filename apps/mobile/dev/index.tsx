@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { registerApp } from '../src/registerApp';
 import { REAL_TIMING, type Services } from '../src/services';
@@ -28,6 +29,9 @@ registerApp({
   getRandomBytes,
   // Expo Go lacks react-native-localize.
   getPreferredLanguages: () => [Intl.DateTimeFormat().resolvedOptions().locale],
+  // react-native-web always reports a screen reader.
+  isScreenReaderEnabled: () =>
+    Platform.OS === 'web' ? Promise.resolve(false) : AccessibilityInfo.isScreenReaderEnabled(),
   platformGames: new FakePlatformGames(),
   purchases: new FakePurchaseService(AsyncStorage),
   push: new FakePushService(`ExponentPushToken[dev-${Date.now()}]`),

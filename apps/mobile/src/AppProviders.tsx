@@ -6,6 +6,7 @@ import { i18n } from './i18n';
 import { applyLanguage, startLanguageSync } from './i18n/languageSync';
 import { ServicesContext, type Services } from './services';
 import { persistedStores } from './state/persistedStores';
+import { startScreenReaderSync } from './state/screenReader';
 import { settingsStore } from './state/settings';
 import { showToast } from './ui';
 
@@ -42,6 +43,8 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     () => (isInitialized ? startLanguageSync(services) : undefined),
     [isInitialized, services],
   );
+
+  useEffect(() => startScreenReaderSync(services), [services]);
 
   if (!isInitialized) return null;
 

@@ -35,6 +35,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     secureStorage: createMemoryStorage(),
     getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
     getPreferredLanguages: () => ['en'],
+    isScreenReaderEnabled: () => Promise.resolve(false),
     platformGames: new FakePlatformGames(),
     purchases: new FakePurchaseService(storage),
     push: new FakePushService('ExponentPushToken[test]'),

@@ -28,6 +28,8 @@ export interface Services {
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns the device's language tags, most preferred first. */
   getPreferredLanguages: () => string[];
+  /** Resolves to whether VoiceOver or TalkBack is running. */
+  isScreenReaderEnabled: () => Promise<boolean>;
   platformGames: PlatformGames;
   purchases: PurchaseService;
   push: PushService;

@@ -1,7 +1,7 @@
 import { getSeatHand } from '../round/zones';
 import { listSeats } from '../round/seats';
 import { createMatch, type Match, type MatchRecord, type MatchStep } from './match';
-import { playLegalMove } from './playMove';
+import { playMove } from './playMove';
 
 /** An index of a finished match, from which `restoreMatch` reaches any move quickly. */
 export interface Timeline {
@@ -23,8 +23,8 @@ function isVisibleStep(previous: Match, { match, events }: MatchStep): boolean {
   return match.phase === 'playing' && match.prompt?.kind !== 'race';
 }
 
-/** Yields after each move, so that the caller can keep frames short. Throws on an illegal move. */
-export function* buildTimeline(record: MatchRecord): Generator<null, Timeline> {
+/** Yields after each move, so that the caller can keep frames short. Null if a move is illegal. */
+export function* buildTimeline(record: MatchRecord): Generator<null, Timeline | null> {
   let { match } = createMatch(record.config);
   const { round } = match;
   const handSizes = listSeats(round).map((seatIndex) => getSeatHand(round, seatIndex).length);
@@ -33,7 +33,8 @@ export function* buildTimeline(record: MatchRecord): Generator<null, Timeline> {
   const roundStepIndexes = [0];
 
   for (const { seatIndex, move } of record.moves) {
-    const step = playLegalMove(match, seatIndex, move);
+    const step = playMove(match, seatIndex, move);
+    if (!step.isAccepted) return null;
     const isNewRound = step.match.round.roundIndex !== match.round.roundIndex;
     if (isNewRound) roundStepIndexes.push(stepSeqs.length);
     if (isVisibleStep(match, step)) stepSeqs.push(step.match.seq);

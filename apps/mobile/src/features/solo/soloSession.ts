@@ -24,6 +24,7 @@ import { proxy } from 'valtio';
 
 import type { Timing } from '../../services';
 import { settings, type Profile } from '../../state';
+import { screenReader } from '../../state/screenReader';
 import type { SavedMatch } from '../../state/soloMatch';
 import { getOwnCardDesigns } from '../collection/useEquipped';
 import type { SoloActions, TablePlayer, TableSession, TableUpdate } from '../table';
@@ -85,7 +86,7 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     return {
       view: createMatchView(step.match, SOLO_SEAT_INDEX),
       events: redactEvents(step.events, SOLO_SEAT_INDEX),
-      timer: getTimer(step.match, clock, null),
+      timer: screenReader.isEnabled ? null : getTimer(step.match, clock, null),
     };
   }
 
@@ -95,6 +96,8 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     const pacing = { turnTimeoutMs: null, paceScale, botSpeed: settings.botSpeed };
     const plan = planAutomaticMove(match, clock, controls, pacing);
     if (!plan || isPaused) return;
+    // A race would expire before a screen reader has read it out.
+    if (plan.seatIndex === SOLO_SEAT_INDEX && screenReader.isEnabled) return;
     const onMove = (move: Move): void => {
       const rejection = applyMove(plan.seatIndex, move, false);
       if (rejection) throw new Error(`automatic move was rejected with code ${rejection.code}`);

@@ -21,6 +21,7 @@ export const result = {
   behind: 'behind',
   level: 'level at the top',
   wonRounds: '{{wonCount, number}}/{{count}}',
+  wonRoundsLabel_golf: 'holes won',
   wonRoundsLabel: 'rounds won',
   rematch: 'Rematch',
   rematchRequests_one: '{{name}} wants a rematch',

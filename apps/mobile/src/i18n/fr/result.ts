@@ -21,6 +21,7 @@ export const result = {
   behind: 'de retard',
   level: 'ex æquo en tête',
   wonRounds: '{{wonCount, number}}/{{count}}',
+  wonRoundsLabel_golf: 'trous gagnés',
   wonRoundsLabel: 'manches gagnées',
   rematch: 'Revanche',
   rematchRequests_one: '{{name}} veut rejouer',

@@ -2,6 +2,7 @@ import { findMinBy, type Card } from '@card-table/engine';
 import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
+import { useIsScreenReaderEnabled } from '../../../state/screenReader';
 import { useReducedMotion } from '../../../ui';
 import { LAYERS } from '../layers';
 import type { Sprite } from '../layout/createSprites';
@@ -53,6 +54,7 @@ interface CardLayerProps {
 export function CardLayer({ sprites, layout, notice, controller }: CardLayerProps): ReactNode {
   const { game, players } = useMessageContext();
   const { paceScale } = useServices().timing;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isReduced = useReducedMotion();
   const motion = useMemo(() => ({ paceScale, isReduced }), [paceScale, isReduced]);
 
@@ -80,6 +82,7 @@ export function CardLayer({ sprites, layout, notice, controller }: CardLayerProp
       backId={players[sprite.ownerIndex ?? -1]?.backId ?? NEUTRAL_BACK_ID}
       faceId={players[cardPlayers[sprite.card] ?? -1]?.faceId}
       motion={motion}
+      isHiddenFromScreenReader={isScreenReaderEnabled}
       shakeId={notice?.card === sprite.key ? notice.id : null}
       onTap={controller.tapCard}
       onRelease={handleRelease}

@@ -33,6 +33,8 @@ interface CardSpriteProps {
   backId: CardBackId;
   faceId: CardFaceId | undefined;
   motion: Motion;
+  /** `ScreenReaderLayer` then speaks for the card. */
+  isHiddenFromScreenReader: boolean;
   shakeId: number | null;
   onTap: (card: Card) => void;
   onRelease: (card: Card, release: Release) => void;
@@ -65,7 +67,7 @@ function CardSpriteView(props: CardSpriteProps): ReactNode {
 
   const name = getCardName(t, card, deckStyle);
   const corners = { borderRadius: baseWidth * CARD_RADIUS_RATIO };
-  const isSpoken = card !== HIDDEN_CARD && !sprite.isLeaving;
+  const isSpoken = card !== HIDDEN_CARD && !sprite.isLeaving && !props.isHiddenFromScreenReader;
   return (
     <GestureDetector gesture={drag.gesture}>
       <Animated.View

@@ -1,6 +1,7 @@
 import { getRank, HIDDEN_CARD, type CardSuit, type Game, type Message } from '@card-table/engine';
 import type { TFunction } from 'i18next';
 
+import { getLanguage } from '../../../i18n';
 import {
   getCardName,
   getPluralRankName,
@@ -21,13 +22,18 @@ export interface MessageContext {
 /** Marks where the suit's symbol goes: U+FFFC, the object replacement character. */
 export const SUIT_ICON_MARKER = '\uFFFC';
 
+const MIN_GROUPED_NUMBER = 1000;
+
 export function formatSignedNumber(value: number): string {
   return value > 0 ? `+${value}` : formatNumber(value);
 }
 
 /** Uses the minus sign, which lines up with the plus sign and the digits. */
 export function formatNumber(value: number): string {
-  return String(value).replace('-', '−');
+  // Intl is slow on Hermes, and small integers are the same in every language of the app.
+  const isPlain = Number.isInteger(value) && Math.abs(value) < MIN_GROUPED_NUMBER;
+  const text = isPlain ? String(value) : value.toLocaleString(getLanguage());
+  return text.replace('-', '−');
 }
 
 function formatSeat(context: MessageContext, seatIndex: number | undefined): string {
