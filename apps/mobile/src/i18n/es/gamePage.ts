@@ -1,0 +1,22 @@
+export const gamePage = {
+  sections: { label: 'Sobre este juego', overview: 'Resumen', rules: 'Reglas', tips: 'Consejos' },
+  appHandles: 'La app se encarga de',
+  leftToYou: 'Queda en tus manos',
+  createTable: 'Crear mesa',
+  playSolo: 'Jugar a solas',
+  customize: 'Personalizar',
+  custom: {
+    byAuthor: 'De {{author}}',
+    byYou: 'Creado por ti',
+    byAnonymous: 'De un antiguo jugador',
+    notes: 'Notas del autor',
+    appHandles: 'El reparto, los turnos y los puntos, con todos los cambios de arriba',
+    noTips: 'El autor no ha dejado consejos. Juega una partida contra bots y descubre los tuyos.',
+    loadFailed: 'No se pudo cargar este juego',
+    goneTitle: 'Este juego ya no está disponible',
+    goneMessage: 'Lo ha retirado su autor o un moderador.',
+    unsupportedTitle: 'Este juego necesita una versión más reciente',
+    unsupportedMessage: 'Actualiza Card Table para jugarlo.',
+    browse: 'Explorar juegos',
+  },
+};

@@ -1,0 +1,30 @@
+export const history = {
+  title: 'Historial',
+  description: 'Repasa una partida con todas las cartas a la vista',
+  sources: { online: 'En línea', solo: 'A solas' },
+  outcomes: { win: 'Victoria', draw: 'Empate', loss: 'Derrota', forfeit: 'Abandono' },
+  openReplay: 'Ver la repetición de {{name}}, {{outcome}}, {{date}}',
+  deletedPlayer: 'Antiguo jugador',
+  empty: {
+    online: 'Aún no hay partidas en línea',
+    solo: 'Aún no hay partidas a solas',
+    message: 'Termina una partida y podrás verla aquí con todas las cartas a la vista.',
+    action: 'Elegir un juego',
+  },
+  replay: {
+    title: 'Repetición',
+    open: 'Ver la repetición',
+    position: 'Momento de la partida',
+    step: '{{index, number}} / {{total, number}}',
+    play: 'Reproducir',
+    pause: 'Pausar',
+    previousMove: 'Jugada anterior',
+    nextMove: 'Jugada siguiente',
+    previousRound: 'Inicio de la ronda',
+    nextRound: 'Ronda siguiente',
+    unavailable: {
+      title: 'Esta repetición no está disponible',
+      message: 'La partida se jugó con otra versión del juego o ya no está guardada.',
+    },
+  },
+};

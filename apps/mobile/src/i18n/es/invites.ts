@@ -1,0 +1,70 @@
+export const invites = {
+  inviteFriends: 'Invitar amigos',
+  invite: 'Invitar',
+  inviteLabel: 'Invitar a {{name}}',
+  invited: 'Enviada',
+  seated: 'En la mesa',
+  sent: 'Invitación enviada a {{name}}',
+  openTable: 'Abrir mesa',
+  pickGame: 'Elige un juego',
+  pickGameFor: '{{name}} recibirá una invitación a tu nueva mesa',
+  tableFull: 'No quedan asientos. Libera uno para invitar a alguien.',
+  received: '{{name}} te invita a jugar a {{game}}',
+  unknownGame: 'un juego nuevo',
+  signIn: {
+    title: 'Invita a tus amigos con un toque',
+    message: 'Inicia sesión para enviar y recibir invitaciones. Conservas tu asiento.',
+  },
+  noFriends: {
+    title: 'Aún no tienes a quién invitar',
+    message:
+      'Por ahora, comparte el enlace. Luego toca a un jugador de la mesa para añadirlo a tus amigos.',
+  },
+  inbox: {
+    title: 'Buzón',
+    unreadLabel_one: 'Buzón, 1 invitación nueva',
+    unreadLabel_other: 'Buzón, {{count}} invitaciones nuevas',
+    earlier: 'Anteriores',
+    pastCaption: '{{game}} · {{status}} · {{age}}',
+    new: 'Nuevo',
+    invitesYou: 'te invita a jugar',
+    join: 'Unirse',
+    joinLabel: 'Jugar a {{game}} con {{name}}',
+    dismiss: 'Descartar',
+    dismissLabel: 'Descartar la invitación de {{name}}',
+    statuses: {
+      full: 'Mesa llena',
+      started: 'Ya ha empezado',
+      closed: 'Mesa cerrada',
+    },
+    empty: {
+      title: 'Aún no hay invitaciones',
+      message: 'Cuando un amigo te invite a una mesa, lo verás aquí.',
+      action: 'Ir a Amigos',
+    },
+    signIn: {
+      title: 'Tus invitaciones llegan aquí',
+      message: 'Inicia sesión y añade amigos para que puedan invitarte a sus mesas.',
+    },
+  },
+  age: {
+    now: 'Ahora mismo',
+    minutes: 'Hace {{count}} min',
+    hours: 'Hace {{count}} h',
+    days_one: 'Hace 1 día',
+    days_other: 'Hace {{count}} días',
+  },
+  notifications: {
+    channelName: 'Invitaciones a mesas',
+    undetermined: {
+      title: 'No te pierdas ni una partida',
+      message: 'Recibe un aviso cuando un amigo te invite.',
+      action: 'Activar',
+    },
+    denied: {
+      title: 'Notificaciones desactivadas',
+      message: 'Las invitaciones siguen llegando a este buzón.',
+      action: 'Ajustes',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+export const join = {
+  title: 'Unirse a una mesa',
+  heading: '¿Tienes un código?',
+  instructions: 'Escribe los seis caracteres de la pantalla del anfitrión o pega su enlace.',
+  codeLabel: 'Código de la mesa',
+  invalidCode: 'Los códigos de mesa nunca llevan 0, O, 1 ni I.',
+  paste: 'Pegar',
+  noCodeInClipboard: 'No hay ningún código ni enlace de mesa que pegar.',
+  submit: 'Unirse a la mesa',
+  returnToGame: 'Volver a tu partida',
+  scan: 'Escanear código QR',
+  scanHint: 'Apunta con la cámara a la pantalla del anfitrión.',
+  cameraDenied: {
+    title: 'Sin acceso a la cámara',
+    message: 'Escribe el código, o permite el uso de la cámara en Ajustes para escanearlo.',
+    openSettings: 'Abrir Ajustes',
+  },
+  scanner: {
+    pinchHint: 'Pellizca para hacer zoom',
+    unknownCode: 'Ese código no es de Card Table.',
+    unavailable: 'No se pudo iniciar la cámara. Escribe el código.',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    typeCode: 'Escribir el código',
+  },
+};

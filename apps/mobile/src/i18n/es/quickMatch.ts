@@ -1,0 +1,25 @@
+export const quickMatch = {
+  title: 'Partida rápida',
+  tileSubtitle: 'Busca rivales',
+  pickGame: 'O elige un juego',
+  anyGame: {
+    title: 'Cualquier juego gratis',
+    message: 'La forma más rápida de jugar',
+    action: 'Buscar mesa',
+    likelyGame: 'Cualquiera gratis · quizá {{game}}',
+  },
+  inMatch: {
+    title: 'Sigues en una partida',
+    message: 'Termínala o abandónala antes de buscar otra.',
+  },
+  searching: 'Buscando jugadores',
+  botCountdown: 'Los bots completarán la mesa en {{count}} s',
+  starting: 'Tomando asiento…',
+  joining: 'Entrando en la cola…',
+  paused: 'Búsqueda en pausa',
+  resumes: 'Seguirá cuando tengas conexión.',
+  failed: 'No se pudo encontrar mesa',
+  tip: 'Mientras esperas',
+  cancel: 'Cancelar búsqueda',
+  cancelledTooLate: 'Tu partida empezó justo antes de que cancelaras.',
+};
