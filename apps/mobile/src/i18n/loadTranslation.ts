@@ -12,7 +12,7 @@ export function loadTranslation(language: Language): Translation {
     case 'fr':
       return require('./en').en;
     case 'it':
-      return require('./en').en;
+      return require('./it').it;
     case 'es':
       return require('./en').en;
     case 'de':
