@@ -92,7 +92,7 @@ export const moderation = {
     success: 'Il nome {{name}} è stato sostituito',
   },
   reject: {
-    subtitle: 'L’autore leggerà il motivo e potrà inviarlo di nuovo.',
+    subtitle: 'L’autore leggerà il motivo e potrà riproporre il gioco.',
     field: 'Motivo',
     submit: 'Invia il rifiuto',
     suggestions: {

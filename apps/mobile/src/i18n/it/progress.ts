@@ -159,7 +159,7 @@ export const progress = {
     capot: { name: 'Cappotto', goal: 'Fai tutte le prese di una mano a Belote o a Coinche.' },
     petitAuBout: {
       name: 'Petit au bout',
-      goal: 'A Tarocchi, vinci l’ultima presa con dentro il Bagatto.',
+      goal: 'Ai Tarocchi, vinci l’ultima presa con dentro il Bagatto.',
     },
     president: { name: 'Capo di Stato', goal: 'Diventa Presidente {{target, number}} volte.' },
     kems: { name: 'Segno d’intesa', goal: 'Azzecca {{target, number}} chiamate a Kems.' },

@@ -22,6 +22,7 @@ export const result = {
   behind: 'di distacco',
   level: 'pari in testa',
   wonRounds: '{{wonCount, number}}/{{count}}',
+  wonRoundsLabel_golf: 'buche vinte',
   wonRoundsLabel: 'mani vinte',
   rematch: 'Rivincita',
   rematchRequests_one: '{{name}} vuole la rivincita',

@@ -11,7 +11,7 @@ export const cheat: GameText = {
     },
     {
       title: 'La dichiarazione',
-      body: 'Al tuo turno metti sul mucchio da una a quattro carte coperte e ne dichiari il valore. Il primo dichiara assi, il secondo dei due, e così via fino ai re, poi si ricomincia. Non si può passare, ma si può mentire.',
+      body: 'Al tuo turno metti sul mucchio da una a quattro carte coperte e ne dichiari il valore. Il primo dichiara gli assi, il secondo i 2, e così via fino ai re, poi si ricomincia. Non si può passare, ma si può mentire.',
     },
     {
       title: '«Dubito!»',

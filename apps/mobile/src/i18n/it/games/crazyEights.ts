@@ -110,7 +110,7 @@ export const crazyEights: GameText = {
     wildRank: 'Matte: {{article.definitePlural}}{{ranks}}',
     playsClockwise: 'Senso orario',
     playsCounterClockwise: 'Senso antiorario',
-    matchSuitOrRank: 'Gioca {{suit}} o {{ranks}}',
+    matchSuitOrRank: 'Gioca {{suit}} o {{article.indefinite}}{{rank}}',
     matchNamedSuit: 'Gioca {{suit}} o una matta',
     stackOrDraw: 'Rispondi con {{article.indefinite}}{{rank}} o pesca {{value}}',
     noMatchDraw: 'Niente da giocare: pesca',

@@ -54,7 +54,7 @@ export const cribbage: GameText = {
   ],
   leftToYou: ['Cosa mettere nel crib', 'Tendere trappole nel gioco, ed evitarle'],
   tips: [
-    'Nel tuo crib metti cinque, coppie e carte vicine. In quello avversario carte lontane, come un re e un 9.',
+    'Nel tuo crib metti i 5, le coppie e le carte vicine. In quello avversario carte lontane, come un re e un 9.',
     'Apri con una carta sotto il 5: chi viene dopo non potrà fare 15.',
     'Evita di portare il conto a 5 o a 21: quasi un terzo del mazzo vale 10.',
     'Apri con una carta di una coppia. Se l’avversario la accoppia per 2 punti, con la terza ne segni 6.',

@@ -14,7 +14,7 @@ export const durak: GameText = {
     },
     {
       title: 'Attacco e difesa',
-      body: 'Attacca chi siede alla tua sinistra con una carta, o con più carte dello stesso valore. Deve coprirle una per una con una carta più alta dello stesso seme o con una briscola. Una briscola si copre solo con una più alta.',
+      body: 'Attacca chi siede alla tua sinistra con una carta, o con più carte dello stesso valore. Il difensore deve coprirle una per una con una carta più alta dello stesso seme o con una briscola. Una briscola si copre solo con una più alta.',
     },
     {
       title: 'Aggiungere carte',
@@ -33,7 +33,7 @@ export const durak: GameText = {
     play: {
       'trump=variable': 'La carta sotto il mazzo indica la briscola.',
       attack:
-        'Attacca il giocatore successivo con una carta, o con più carte dello stesso valore. Deve coprirle una per una con una carta più alta dello stesso seme o con una briscola.',
+        'Attacca il giocatore successivo con una carta, o con più carte dello stesso valore. Il difensore deve coprirle una per una con una carta più alta dello stesso seme o con una briscola.',
       throwIn:
         'Gli altri possono aggiungere carte di un valore già in tavola, fino a sei in tutto e mai più di quante ne aveva il difensore.',
       'transfer=true':

@@ -117,7 +117,7 @@ export const ginRummy: GameText = {
     bigGinHeadline: '{{player}} ha fatto big gin!',
     bigGinHeadline_self: 'Hai fatto big gin!',
     undercutHeadline: 'Sorpasso di {{player}}!',
-    undercutHeadline_self: 'Hai fatto il sorpasso!',
+    undercutHeadline_self: 'Sorpasso: vinci tu!',
     voidDeal: 'Restano due carte e nessuno bussa: a monte',
     deadwoodItem: 'Resto di {{player}}',
     deadwoodItem_self: 'Il tuo resto',

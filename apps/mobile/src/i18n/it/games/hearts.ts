@@ -21,7 +21,7 @@ export const hearts: GameText = {
       body: 'Apre la carta di fiori più bassa. Se puoi, rispondi al seme; altrimenti gioca ciò che vuoi. Prende la carta più alta del seme di uscita, e chi prende gioca per primo. Non c’è briscola.',
     },
     {
-      title: 'Quando entrano i cuori',
+      title: 'Sbloccare i cuori',
       body: 'Non puoi giocare cuori o la donna di picche nella prima presa, né uscire a cuori prima che ne sia stata giocata una carta, a meno che tu non abbia altro.',
     },
     {

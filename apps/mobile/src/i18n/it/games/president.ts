@@ -47,10 +47,7 @@ export const president: GameText = {
     'Quali carte puoi giocare insieme',
     'Cariche, scambio e punteggio',
   ],
-  leftToYou: [
-    'Contare i due e gli assi ancora in giro',
-    'Scegliere quando passare e quando colpire',
-  ],
+  leftToYou: ['Contare i 2 e gli assi ancora in giro', 'Scegliere quando passare e quando colpire'],
   tips: [
     'Finché puoi, apri con le carte più basse. Un 3 isolato si può giocare solo in apertura.',
     'Tieni un due per la fine. Ti ridà l’apertura proprio quando serve per l’ultima carta bassa.',

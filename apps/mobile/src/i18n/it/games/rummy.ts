@@ -75,7 +75,7 @@ export const rummy: GameText = {
   ],
   tips: [
     'Meglio tenere 6-7 che 6-8. Nel primo caso aspetti due carte, nel secondo una sola.',
-    'Prendi uno scarto solo se completa una combinazione: così fai sapere a tutti cosa cerchi.',
+    'Prendi uno scarto solo se completa una combinazione, perché rivela a tutti cosa cerchi.',
     'Alle combinazioni che tieni in mano nessuno può attaccare, ma calale prima che qualcuno chiuda.',
     'Verso la fine, scarta per prime le figure che non legano.',
   ],

@@ -14,7 +14,7 @@ export const scopa: GameText = {
     },
     {
       title: 'Le prese',
-      body: 'Gioca una carta: prende una carta in tavola dello stesso valore, o più carte che insieme lo raggiungono. L’asso vale 1, il fante 8, il cavallo 9, il re 10. Se c’è la carta uguale, non puoi prendere la somma. Una carta che può prendere deve farlo; altrimenti resta in tavola.',
+      body: 'Gioca una carta: prende una carta in tavola dello stesso valore, o più carte che sommate danno quel valore. L’asso vale 1, il fante 8, il cavallo 9, il re 10. Se c’è la carta uguale, non puoi prendere la somma. Una carta che può prendere deve farlo; altrimenti resta in tavola.',
     },
     {
       title: 'La scopa',
@@ -37,7 +37,7 @@ export const scopa: GameText = {
     play: {
       deal: 'Finite le carte in mano, se ne danno altre finché c’è mazzo. Da quattro giocatori in su si formano due squadre.',
       'fifteen=false':
-        'Gioca una carta: prende una carta in tavola dello stesso valore o, se non c’è, più carte che insieme lo raggiungono.',
+        'Gioca una carta: prende una carta in tavola dello stesso valore o, se non c’è, più carte che sommate danno quel valore.',
       'fifteen=true': 'Gioca una carta: prende le carte in tavola con cui fa 15.',
       capture:
         'Una carta che può prendere deve farlo; altrimenti resta in tavola. Le carte rimaste alla fine vanno a chi ha preso per ultimo.',

@@ -61,7 +61,7 @@ export const tressette: GameText = {
     declarations: {
       label: 'Accuse',
       description:
-        'Si accusa con la prima carta. La napoletana (asso, due e tre di un palo) vale 3 punti; il buongioco di assi, di due o di tre ne vale 3 con tre carte, 4 con quattro.',
+        'Si accusa con la prima carta. La napoletana (asso, 2 e 3 di un palo) vale 3 punti, come il buongioco (tre assi, tre 2 o tre 3), che con quattro carte ne vale 4.',
     },
   },
   presets: {},
