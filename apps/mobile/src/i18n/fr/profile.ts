@@ -19,8 +19,8 @@ export const profile = {
   generatedName: '{{animal}} {{adjective}}',
   // prettier-ignore
   adjectives: [
-    'agile', 'habile', 'rapide', 'espiègle', 'intrépide', 'magique', 'solaire', 'drôle',
-    'aimable', 'tenace', 'stratège', 'cosmique', 'chic', 'héroïque', 'sage', 'zen',
+    'agile', 'habile', 'rapide', 'alerte', 'brave', 'magique', 'solaire', 'drôle',
+    'aimable', 'tenace', 'sympa', 'lunaire', 'chic', 'épique', 'sage', 'zen',
   ],
   animals: {
     fox: 'Renard',
@@ -37,7 +37,7 @@ export const profile = {
     'dog-face': 'Chien',
     'monkey-face': 'Singe',
     hamster: 'Hamster',
-    raccoon: 'Coati',
+    raccoon: 'Raton laveur',
     wolf: 'Loup',
     'pig-face': 'Porcelet',
     octopus: 'Pieuvre',

@@ -1,0 +1,126 @@
+import type { GameText } from '../../gameText';
+
+export const durak: GameText = {
+  name: 'Durak',
+  tagline: 'Attaquez, défendez, rajoutez-en. Le dernier à avoir des cartes est l’idiot.',
+  rules: [
+    {
+      title: 'But du jeu',
+      body: 'Débarrassez-vous de vos cartes une fois la pioche épuisée. Le dernier à en avoir est le durak, l’idiot, et prend un point de pénalité. Si les deux derniers finissent ensemble, la manche est nulle. Le score le plus bas l’emporte.',
+    },
+    {
+      title: 'La distribution',
+      body: 'Le paquet compte 36 cartes, du 6 à l’as. Chacun en reçoit six, et la carte glissée sous la pioche indique l’atout. Le plus petit atout attaque en premier. Aux manches suivantes, le durak distribue, et son voisin de gauche attaque.',
+    },
+    {
+      title: 'Attaque et défense',
+      body: 'Attaquez votre voisin de gauche avec une carte, ou plusieurs de même rang. Il doit battre chacune avec une carte plus forte de la même couleur ou avec un atout. Seul un atout plus fort bat un atout.',
+    },
+    {
+      title: 'En rajouter',
+      body: 'L’attaquant, puis tous les autres, peuvent rajouter des cartes d’un rang déjà présent sur la table. Une attaque compte six cartes au plus, et jamais plus que le défenseur n’en avait au départ.',
+    },
+    {
+      title: 'Fin de l’attaque',
+      body: 'Si vous battez toutes les cartes, elles sont défaussées et c’est à vous d’attaquer. Si vous ne pouvez pas, ou ne voulez pas, les autres peuvent encore en rajouter, puis vous ramassez tout et perdez votre tour d’attaque.',
+    },
+    {
+      title: 'La pioche',
+      body: 'Après chaque attaque, chacun complète sa main à six cartes, l’attaquant en premier et le défenseur en dernier. L’atout retourné est la dernière carte piochée.',
+    },
+  ],
+  customRules: {
+    play: {
+      'trump=variable': 'La carte glissée sous la pioche indique l’atout.',
+      attack:
+        'Attaquez le joueur suivant avec une carte, ou plusieurs de même rang. Il doit battre chacune avec une carte plus forte de la même couleur ou avec un atout.',
+      throwIn:
+        'Les autres peuvent rajouter des cartes d’un rang déjà présent sur la table, jusqu’à six en tout, et jamais plus que le défenseur n’en avait.',
+      'transfer=true':
+        'Avant de battre une carte, le défenseur peut en poser une de même rang et renvoyer l’attaque au suivant.',
+      end: 'Si vous battez toutes les cartes, elles sont défaussées et c’est à vous d’attaquer. Sinon, vous ramassez tout et perdez votre tour. Chacun complète ensuite sa main, tant qu’il reste une pioche.',
+    },
+    scoring: {
+      durak: 'Le dernier à avoir des cartes est le durak, et prend un point de pénalité.',
+    },
+  },
+  appHandles: [
+    'Les cartes qui peuvent battre ou se rajouter',
+    'La limite de six cartes, et qui peut en rajouter',
+    'La pioche jusqu’à six cartes, dans l’ordre',
+  ],
+  leftToYou: ['Retenir les atouts déjà tombés', 'Savoir quand ramasser coûte moins que défendre'],
+  tips: [
+    'Attaquez avec de petites cartes tant qu’il reste une pioche, et gardez vos atouts pour la fin.',
+    'Défendez avec un rang déjà sur la table : personne n’aura rien de nouveau à rajouter.',
+    'En début de manche, mieux vaut parfois ramasser une petite carte que gaspiller un gros atout.',
+    'Réunissez des paires : deux ou trois cartes de même rang font une attaque difficile à repousser.',
+  ],
+  matchLengths: { 1: '1 manche', 3: '3 manches', 5: '5 manches' },
+  options: {
+    transfer: {
+      label: 'Renvoi',
+      description:
+        'Avant de battre une carte, posez-en une de même rang pour renvoyer l’attaque au joueur suivant.',
+    },
+    fullDeck: {
+      label: '52 cartes',
+      description: 'Ajoute les cartes du 2 au 5, pour une manche plus longue.',
+    },
+  },
+  presets: {},
+  messages: {
+    attacker: 'Attaque',
+    defender: 'Défense',
+    safe: 'À l’abri',
+    durak: 'Durak',
+    hasLowestTrump: '{{player}} a le plus petit atout',
+    hasLowestTrump_self: 'Vous avez le plus petit atout',
+    attacks: '{{player}} attaque {{otherPlayer}}',
+    attacks_self: 'Vous attaquez {{otherPlayer}}',
+    attacks_otherSelf: '{{player}} vous attaque',
+    takesCards: '{{player}} ramasse',
+    takesCards_self: 'Vous ramassez',
+    tookCards_one: '{{player}} a ramassé {{count}} carte',
+    tookCards_other: '{{player}} a ramassé {{count}} cartes',
+    tookCards_self_one: 'Vous avez ramassé {{count}} carte',
+    tookCards_self_other: 'Vous avez ramassé {{count}} cartes',
+    beatOff: '{{player}} repousse l’attaque',
+    beatOff_self: 'Vous repoussez l’attaque',
+    attackPlayer: 'Attaquez {{player}}',
+    attack: 'Attaquer',
+    attackWithSet_one: 'Attaquer avec {{article.definite}}{{rank}}',
+    attackWithSet_other: 'Attaquer avec {{term}} {{ranks}}',
+    beatOrTake_one: 'Battez {{article.definite}}{{rank}} ou ramassez',
+    beatOrTake_other: 'Battez les {{count}} cartes ou ramassez',
+    cannotBeat_one: 'Impossible de battre {{article.definite}}{{rank}}',
+    cannotBeat_other: 'Impossible de battre ces cartes',
+    take: 'Ramasser',
+    taking: 'Ramasse',
+    beat: 'Battre',
+    throwCard: 'Rajouter',
+    takeCall: 'Je ramasse',
+    transferWith: 'Renvoyer',
+    transferCall: 'Je renvoie !',
+    throwIn: 'Rajouter un même rang ?',
+    nothingToThrow: 'Vous n’avez rien à rajouter',
+    done: 'Terminé',
+    mustAttack: 'C’est à vous d’attaquer : impossible de passer',
+    chooseCardFirst: 'Choisissez d’abord une carte',
+    rankNotOnTable: 'On ne rajoute qu’un rang déjà sur la table',
+    attackTooLarge_one: 'Le défenseur ne peut plus recevoir qu’une carte',
+    attackTooLarge_other: 'Le défenseur ne peut plus recevoir que {{count}} cartes',
+    needsHigherCard: 'Sur {{article.definite}}{{card}}, il faut monter dans la couleur ou couper',
+    needsHigherInSuit: 'Sur {{article.definite}}{{card}}, il faut monter dans la couleur',
+    needsHigherTrump: 'Seul un atout plus fort bat {{article.definite}}{{card}}',
+    transferTooLate: 'Impossible de renvoyer après avoir battu une carte',
+    transferNeedsRank: 'Il faut {{article.indefinite}}{{rank}} pour renvoyer cette attaque',
+    transferTooLarge: 'Le suivant a trop peu de cartes pour cette attaque',
+    durakItem_one: '{{count}} carte restante',
+    durakItem_other: '{{count}} cartes restantes',
+    drawItem: 'Tout le monde a fini',
+    isDurak: '{{player}} est le durak',
+    isDurak_self: 'Vous êtes le durak',
+    noDurak: 'Manche nulle : pas de durak',
+  },
+};
