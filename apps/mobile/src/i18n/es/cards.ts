@@ -1,7 +1,17 @@
 import type { Articles } from '../articles';
 
-const masculine: Articles = { definite: 'el ', indefinite: 'un ', another: 'otro ' };
-const feminine: Articles = { definite: 'la ', indefinite: 'una ', another: 'otra ' };
+const masculine: Articles = {
+  definite: 'el ',
+  indefinite: 'un ',
+  another: 'otro ',
+  toDefinite: 'al ',
+};
+const feminine: Articles = {
+  definite: 'la ',
+  indefinite: 'una ',
+  another: 'otra ',
+  toDefinite: 'a la ',
+};
 
 export const cards = {
   indexes: { A: 'A', J: 'J', J_latin: 'S', N: 'C', Q: 'Q', K: 'K', K_latin: 'R' },

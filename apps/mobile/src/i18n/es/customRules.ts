@@ -24,7 +24,7 @@ const errors = {
   cribTooLarge:
     'Con {{seatCount, number}} jugadores irían {{cribSize, number}} cartas a la cuna; el máximo es {{max, number}}.',
   kingsRequired:
-    'Con {{seatCount, number}} jugadores, el tomador llama a un rey, así que cada palo necesita el suyo.',
+    'Con {{seatCount, number}} jugadores, el declarante llama a un rey, así que cada palo necesita el suyo.',
   noCompleteSet:
     'En esta baraja no hay {{count}} cartas del mismo valor, así que nadie podría completar su mano.',
   openingUnreachable:

@@ -84,7 +84,7 @@ export const statistics = {
   gameLabel: '{{name}}, {{rate}} de victorias',
   guestNote: 'Inicia sesión para incluir tus partidas a solas',
   guestSolo: {
-    title: 'Para contarlas hace falta una cuenta',
+    title: 'Necesitas una cuenta para verlas',
     message:
       'Inicia sesión y las partidas a solas de este dispositivo se sumarán a tus estadísticas.',
   },

@@ -22,6 +22,7 @@ export const result = {
   level: 'empate en cabeza',
   wonRounds: '{{wonCount, number}}/{{count}}',
   wonRoundsLabel: 'rondas ganadas',
+  wonRoundsLabel_golf: 'hoyos ganados',
   rematch: 'Revancha',
   rematchRequests_one: '{{name}} quiere la revancha',
   rematchRequests_other: '{{count}} jugadores quieren la revancha',

@@ -37,7 +37,7 @@ export const briscola: GameText = {
       tricks:
         'Juega la carta que quieras: nunca es obligatorio asistir al palo. Gana la baza el triunfo más alto o, si no hay, la carta más alta del palo de salida. Quien la gana sale en la siguiente.',
       teams:
-        'Con cuatro jugadores o más se forman dos equipos, sentados alternados. Cuando se acaba el mazo, los compañeros se enseñan las cartas.',
+        'Con cuatro jugadores o más se forman dos equipos, en asientos alternos. Cuando se acaba el mazo, los compañeros se enseñan las cartas.',
     },
     scoring: {
       cards: 'Gana la ronda el bando que reúne más puntos en sus bazas.',

@@ -2,7 +2,7 @@ import type { GameText } from '../../gameText';
 
 export const ginRummy: GameText = {
   name: 'Gin Rummy',
-  tagline: 'Liga tus cartas en secreto y cierra pronto, o aguanta el tipo hasta hacer gin.',
+  tagline: 'Liga tus cartas en secreto y cierra pronto, o aguanta hasta hacer gin.',
   rules: [
     {
       title: 'Objetivo',

@@ -48,7 +48,7 @@ export const kems: GameText = {
     'Decidir quién llegó antes a una carta',
     'Comprobar cada cante y contar los puntos',
   ],
-  leftToYou: ['Vigilar a la vez a tu pareja y las cartas', 'Distinguir una seña de un despiste'],
+  leftToYou: ['Vigilar a la vez a tu pareja y las cartas', 'Distinguir una seña de un señuelo'],
   tips: [
     'Haz al principio algunos gestos sin sentido, para que la seña de verdad no llame la atención.',
     'Cuando se retira una carta, ya nadie puede juntar ese valor. Cambia de plan enseguida.',

@@ -7,11 +7,11 @@ export const tarot: GameText = {
   rules: [
     {
       title: 'Objetivo',
-      body: 'En cada ronda, un jugador, el tomador, intenta reunir suficientes puntos en cartas contra todos los demás. Gana quien tiene más puntos tras la última ronda.',
+      body: 'En cada ronda, un jugador, el declarante, intenta reunir suficientes puntos en cartas contra todos los demás. Gana quien tiene más puntos tras la última ronda.',
     },
     {
       title: 'Las cartas',
-      body: 'El orden de cada palo es rey, reina, caballo, jota y luego del 10 al 1. Además hay 21 triunfos y la Excusa. El 21, el 1 de triunfo (el Petit) y la Excusa son los oudlers. Los oudlers y los reyes valen 4½ puntos; las reinas, 3½; los caballos, 2½; las jotas, 1½, y las demás cartas, ½: 91 en total.',
+      body: 'El orden de cada palo es rey, reina, caballo, jota y luego del 10 al 1. Además hay 21 triunfos y la Excusa. El 21, el 1 de triunfo (el Petit) y la Excusa son los oudlers, o extremos. Los oudlers y los reyes valen 4½ puntos; las reinas, 3½; los caballos, 2½; las jotas, 1½, y las demás cartas, ½: 91 en total.',
     },
     {
       title: 'El reparto',
@@ -27,7 +27,7 @@ export const tarot: GameText = {
     },
     {
       title: 'Cinco jugadores',
-      body: 'Antes de descubrir el perro, el tomador llama a un rey, o a una reina si tiene los cuatro reyes. Quien tenga esa carta es su pareja, y lo guarda en secreto hasta jugarla. Si está en el perro o en la mano del tomador, este juega a solas. La primera salida no puede ser del palo llamado, salvo con la carta llamada.',
+      body: 'Antes de descubrir el perro, el declarante llama a un rey, o a una reina si tiene los cuatro reyes. Quien tenga esa carta es su pareja, y lo guarda en secreto hasta jugarla. Si está en el perro o en la mano del declarante, este juega a solas. La primera salida no puede ser del palo llamado, salvo con la carta llamada.',
     },
     {
       title: 'Las bazas',
@@ -39,11 +39,11 @@ export const tarot: GameText = {
     },
     {
       title: 'Puntuación',
-      body: 'El tomador necesita 56 puntos sin oudlers, 51 con uno, 41 con dos y 36 con los tres. La ronda vale 25 más los puntos que sobren o falten, todo multiplicado por el contrato. Cada defensor le paga eso al tomador, o lo cobra si el contrato no se cumple. Si hay pareja, al tomador le tocan dos partes, y a su pareja, una. El medio punto es para el bando que gana.',
+      body: 'El declarante necesita 56 puntos sin oudlers, 51 con uno, 41 con dos y 36 con los tres. La ronda vale 25 más los puntos que sobren o falten, todo multiplicado por el contrato. Cada defensor le paga eso al declarante, o lo cobra si el contrato no se cumple. Si hay pareja, al declarante le tocan dos partes, y a su pareja, una. El medio punto es para el bando que gana.',
     },
     {
       title: 'Premios',
-      body: 'Petit au bout: ganar la última baza con el Petit en ella vale 10, multiplicado por el contrato. Puñado: justo antes de tu primera carta, muestra 10, 13 o 15 triunfos (13, 15 o 18 con tres jugadores; 8, 10 o 13 con cinco) para añadir 20, 30 o 40 al bando que gane. Capote (el «chelem»): hacer todas las bazas vale 200, o 400 si el tomador lo anunció. Anunciarlo le da la salida, y le cuesta 200 si no lo logra.',
+      body: 'Petit au bout: ganar la última baza con el Petit en ella vale 10, multiplicado por el contrato. Puñado: justo antes de tu primera carta, muestra 10, 13 o 15 triunfos (13, 15 o 18 con tres jugadores; 8, 10 o 13 con cinco) para añadir 20, 30 o 40 al bando que gane. Capote (el «chelem»): hacer todas las bazas vale 200, o 400 si el declarante lo anunció. Anunciarlo le da la salida, y le cuesta 200 si no lo logra.',
     },
   ],
   customRules: {
@@ -53,15 +53,15 @@ export const tarot: GameText = {
       bidding:
         'Cada uno habla una sola vez, para pasar o superar la última puja. Con una Pequeña (× 1) o una Guarda (× 2), tomas el perro y apartas otras tantas cartas, que no sean reyes ni oudlers. Con una Guarda sin (× 4), cuenta para ti sin verlo, y con una Guarda contra (× 6), para la defensa.',
       partner:
-        'Con cinco jugadores, el tomador llama a un rey, y quien lo tiene es su pareja secreta.',
+        'Con cinco jugadores, el declarante llama a un rey, y quien lo tiene es su pareja secreta.',
       tricks:
         'Debes asistir al palo si puedes; si no, debes fallar con un triunfo. Al jugar triunfo, debes superar el más alto de la baza si puedes. La Excusa se juega en cualquier momento: no gana, pero la conservas, salvo en la última baza.',
     },
     scoring: {
       values:
-        'Un oudler vale 4½ puntos, y los demás triunfos, ½. El tomador necesita {{noOudler}} puntos sin oudlers, {{oneOudler}} con uno, {{twoOudlers}} con dos y {{threeOudlers}} con los tres.',
+        'Un oudler vale 4½ puntos, y los demás triunfos, ½. El declarante necesita {{noOudler}} puntos sin oudlers, {{oneOudler}} con uno, {{twoOudlers}} con dos y {{threeOudlers}} con los tres.',
       contract:
-        'La ronda vale 25 más los puntos que sobren o falten, todo multiplicado por el contrato. Cada defensor le paga eso al tomador, o lo cobra si el contrato no se cumple.',
+        'La ronda vale 25 más los puntos que sobren o falten, todo multiplicado por el contrato. Cada defensor le paga eso al declarante, o lo cobra si el contrato no se cumple.',
       bonuses:
         'Ganar la última baza con el Petit en ella vale 10, multiplicado por el contrato. Un puñado de triunfos añade 20, 30 o 40, y un capote, 200, o 400 si se anunció.',
     },
@@ -80,7 +80,7 @@ export const tarot: GameText = {
     'Los oudlers rebajan tu objetivo. Con dos necesitas 15 puntos menos que sin ninguno.',
     'Usa el descarte para quedarte sin un palo y para asegurar las reinas y los caballos que no tengan su rey.',
     'Si tomas, sal de tu palo más largo para que la defensa gaste sus triunfos.',
-    'En defensa, si el tomador ya ha jugado y pierde la baza, cárgala con tus figuras.',
+    'En defensa, si el declarante ya ha jugado y pierde la baza, cárgala con tus figuras.',
     'Juega la Excusa antes de la última baza, o se la llevará el otro bando.',
   ],
   matchLengths: { 2: '2 rondas', 5: '5 rondas', 10: '10 rondas', 20: '20 rondas' },
@@ -99,9 +99,9 @@ export const tarot: GameText = {
     gardeContre: 'Guarda contra',
     bidding: 'Subasta',
     chien: 'Perro',
-    taker: 'Toma',
+    taker: 'Declara',
     partner: 'Pareja',
-    bidQuestion: '¿Tomas?',
+    bidQuestion: '¿Quieres pujar?',
     outbidQuestion: '¿Superas la {{term}}?',
     petiteHint: 'Tomas el perro, × {{count}}',
     gardeHint: 'Tomas el perro, × {{count}}',
@@ -127,8 +127,8 @@ export const tarot: GameText = {
 
     takesChien: '{{player}} toma el perro',
     takesChien_self: 'Tomas el perro',
-    chienForTaker: 'El perro cuenta para el tomador',
-    chienForDefence: 'El perro cuenta para la defensa',
+    chienForTaker: 'El perro es para el declarante',
+    chienForDefence: 'El perro es para la defensa',
     isDiscarding: '{{player}} prepara su descarte',
     isDiscarding_self: 'Preparas tu descarte',
     chooseEcart: 'Elige {{count}} cartas para el descarte',

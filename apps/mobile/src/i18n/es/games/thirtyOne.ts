@@ -95,7 +95,7 @@ export const thirtyOne: GameText = {
     chooseOwnCard: 'Elige qué carta cambiar',
     chooseTableCard: 'Ahora toca la que quieres',
     lastTurn: 'Último turno: cambia o pasa',
-    swapAll: 'Cambio 3',
+    swapAll: 'Las tres',
     swappedAll: '{{player}} cambia las tres',
     swappedAll_self: 'Cambias las tres',
     passed: '{{player}} pasa',
