@@ -14,7 +14,7 @@ export function loadTranslation(language: Language): Translation {
     case 'it':
       return require('./it').it;
     case 'es':
-      return require('./en').en;
+      return require('./es').es;
     case 'de':
       return require('./en').en;
   }
