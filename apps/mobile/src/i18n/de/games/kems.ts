@@ -1,0 +1,115 @@
+import type { GameText } from '../../gameText';
+
+export const kems: GameText = {
+  name: 'Kems',
+  tagline:
+    'Schnapp dir vier Gleiche und gib deinem Partner ein Zeichen, bevor die Gegner es merken.',
+  rules: [
+    {
+      title: 'Ziel',
+      body: 'Ihr spielt in Zweierteams, Partner sitzen sich gegenüber. Einer sammelt vier Karten gleichen Rangs, der andere ruft „Kems!“. Das Team, das zuerst das Punkteziel erreicht, gewinnt. Bei Gleichstand an der Spitze geht es weiter.',
+    },
+    {
+      title: 'Das Zeichen',
+      body: 'Vor jeder Runde wählt dein Team heimlich eine Geste. Sie heißt: „Ich habe vier Gleiche.“ Wählt ihr verschiedene, gilt die spätere. Im Spiel darf jeder jede Geste machen, und der ganze Tisch sieht sie.',
+    },
+    {
+      title: 'Tauschen',
+      body: 'Du hast vier Karten, vier weitere liegen in der Mitte. Alle spielen gleichzeitig: Tippe auf eine Handkarte und dann auf die Karte in der Mitte, die du willst. Greifen zwei nach derselben, bekommt sie, wer schneller ist.',
+    },
+    {
+      title: 'Neue Karten',
+      body: 'Haben alle gepasst oder passiert zehn Sekunden lang nichts, wird die Mitte abgeräumt, und es kommen vier neue Karten. Bis dahin kannst du weiter tauschen, Zeichen geben und rufen. Ist der Talon leer, punktet niemand, und es wird neu gegeben.',
+    },
+    {
+      title: 'Kems',
+      body: 'Ruf „Kems!“, wenn du glaubst, dass dein Partner vier Gleiche hat. Stimmt es, erhält dein Team einen Punkt, sonst jedes andere Team.',
+    },
+    {
+      title: 'Konter-Kems',
+      body: 'Tippe auf „Konter“, wenn du glaubst, dass ein Gegner vier Gleiche hat. Stimmt es bei einem, erhält dein Team einen Punkt, sonst jedes andere Team.',
+    },
+  ],
+  customRules: {
+    play: {
+      goal: 'Ihr spielt in Zweierteams. Einer sammelt eine ganze Hand gleichen Rangs, der andere ruft „Kems!“.',
+      'realLifeSignals=false':
+        'Vor jeder Runde wählt dein Team eine geheime Geste für „Ich hab’s“. Jeder darf jede Geste machen, und der ganze Tisch sieht sie.',
+      swap: 'Vier Karten liegen in der Mitte. Alle spielen gleichzeitig: Tausche jederzeit eine deiner Karten gegen eine davon. Haben alle gepasst, kommen vier neue.',
+      counter: 'Tippe auf „Konter“, wenn du glaubst, dass ein Gegner eine Hand gleichen Rangs hat.',
+    },
+    scoring: {
+      calls: 'Ein richtiger Ruf bringt deinem Team einen Punkt, ein falscher jedem anderen Team.',
+      'doubleKems=true': 'Ein Kems zählt doppelt, wenn ihr es beide habt.',
+    },
+  },
+  appHandles: [
+    'Euer Zeichen geheim halten',
+    'Entscheiden, wer zuerst an der Karte war',
+    'Jeden Ruf prüfen und Punkte zählen',
+  ],
+  leftToYou: ['Partner und Karten zugleich im Blick haben', 'Zeichen von Finten unterscheiden'],
+  tips: [
+    'Mach früh ein paar Gesten ohne Bedeutung, damit die echte nicht auffällt.',
+    'Ist eine Karte abgeräumt, bekommt niemand mehr diesen Rang zusammen. Steig sofort um.',
+    'Achte darauf, was dein Partner nimmt, und überlass ihm alle Karten dieses Rangs.',
+    'Hat ein Gegner drei Gleiche genommen und tauscht nicht mehr, lohnt sich ein Konter.',
+  ],
+  matchLengths: { 1: '1 Runde', 4: 'Bis 4', 7: 'Bis 7' },
+  options: {
+    doubleKems: {
+      label: 'Doppel-Kems',
+      description: 'Ein Kems bringt zwei Punkte, wenn auch der Rufer vier Gleiche hat.',
+    },
+    realLifeSignals: {
+      label: 'Nur echte Zeichen',
+      description: 'Für Runden im selben Raum: keine Gesten in der App. Bots sehen nur die Karten.',
+    },
+  },
+  presets: {},
+  messages: {
+    wink: '😉',
+    snooze: '💤',
+    stare: '👀',
+    thumb: '👍',
+    kiss: '💋',
+    wave: '👋',
+    ownSignal: 'Zeichen {{term}}',
+    choosingSignals: 'Die Teams wählen Zeichen',
+    chooseSignal: 'Wähle euer Zeichen',
+    onlyPartnerKnows: 'Nur {{player}} erfährt es',
+    partnerChose: '{{player}} schlägt {{term}} vor',
+    useSignal: '{{term}} nehmen',
+    chooseSwapCard: 'Tausche eine Karte oder passe',
+    canStillAct: 'Tauschen und Rufen geht noch',
+    tapCenterCard: 'Welche Karte willst du dafür?',
+    signalPartner: 'Vier Gleiche! Zeichen an {{player}}',
+    signalFullHand: 'Alle gleich! Zeichen an {{player}}',
+    makeGesture: 'Zeig {{term}}',
+    kems: 'Kems!',
+    counterKems: 'Konter!',
+    counterButton: 'Konter',
+    passed: 'Gepasst',
+    partnerPassed: 'Partner ✓',
+    lastLayout: 'Das sind die letzten Karten',
+    stockExhausted: 'Talon leer: Es wird neu gegeben',
+    cardTaken: 'Zu langsam: Die Karte ist schon weg',
+    tooManySwaps: 'Tauschen geht erst bei den nächsten vier Karten wieder',
+    tooManyGestures: 'Gesten gehen erst bei den nächsten vier Karten wieder',
+    alreadyPassed: 'Du hast gepasst. Neue Karten gibt es, wenn alle passen',
+    rightKems: '{{player}} ruft Kems!',
+    rightKems_self: 'Du rufst Kems!',
+    rightDoubleKems: '{{player}} ruft Doppel-Kems!',
+    rightDoubleKems_self: 'Du rufst Doppel-Kems!',
+    wrongKems: '{{player}} ruft zu früh Kems',
+    wrongKems_self: 'Du rufst zu früh Kems',
+    rightCounter: '{{player}} erwischt {{otherPlayer}}!',
+    rightCounter_self: 'Du erwischst {{otherPlayer}}!',
+    rightCounter_otherSelf: '{{player}} erwischt dich!',
+    wrongCounter: '{{player}} kontert ins Leere',
+    wrongCounter_self: 'Du konterst ins Leere',
+    kemsItem: 'Kems',
+    counterItem: 'Konter-Kems',
+    wrongCallItem: 'Falscher Ruf',
+  },
+};

@@ -1,0 +1,26 @@
+export const join = {
+  title: 'Tisch beitreten',
+  heading: 'Hast du einen Code?',
+  instructions: 'Gib die sechs Zeichen vom Handy des Gastgebers ein oder füge den Link ein.',
+  codeLabel: 'Tischcode',
+  invalidCode: 'Tischcodes enthalten nie 0, O, 1 oder I.',
+  paste: 'Einfügen',
+  noCodeInClipboard: 'In der Zwischenablage ist kein Tischcode oder Link.',
+  submit: 'Beitreten',
+  returnToGame: 'Zurück zur Partie',
+  scan: 'QR-Code scannen',
+  scanHint: 'Richte die Kamera auf das Handy des Gastgebers.',
+  cameraDenied: {
+    title: 'Kein Zugriff auf die Kamera',
+    message: 'Gib den Code ein oder erlaube die Kamera in den Einstellungen.',
+    openSettings: 'Einstellungen öffnen',
+  },
+  scanner: {
+    pinchHint: 'Mit zwei Fingern zoomen',
+    unknownCode: 'Das ist kein Code von Card Table.',
+    unavailable: 'Die Kamera startet nicht. Gib den Code von Hand ein.',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    typeCode: 'Code eingeben',
+  },
+};

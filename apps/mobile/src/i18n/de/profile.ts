@@ -1,0 +1,48 @@
+export const profile = {
+  title: 'Name und Avatar',
+  subtitle: 'So sehen dich die anderen',
+  editLabel: '{{name}}, Profil bearbeiten',
+  name: 'Name',
+  avatar: 'Avatar',
+  suggestName: 'Namen vorschlagen',
+  errors: {
+    nameTooShort: 'Verwende mindestens {{min, number}} Zeichen.',
+    nameTooLong: 'Verwende höchstens {{max, number}} Zeichen.',
+    nameInvalid:
+      'Verwende mindestens einen Buchstaben oder eine Ziffer und keine unsichtbaren Zeichen.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Name und Avatar bleiben, wie sie sind.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  generatedName: '{{adjective}}-{{animal}}',
+  // prettier-ignore
+  adjectives: [
+    'Glücks', 'Trumpf', 'Turbo', 'Blitz', 'Pik', 'Herz', 'Karo', 'Kreuz',
+    'Joker', 'Königs', 'Zauber', 'Sternen', 'Sonnen', 'Super', 'Disco', 'Meister',
+  ],
+  animals: {
+    fox: 'Fuchs',
+    owl: 'Eule',
+    panda: 'Panda',
+    frog: 'Frosch',
+    koala: 'Koala',
+    lion: 'Löwe',
+    'tiger-face': 'Tiger',
+    penguin: 'Pinguin',
+    'rabbit-face': 'Hase',
+    bear: 'Bär',
+    'cat-face': 'Katze',
+    'dog-face': 'Hund',
+    'monkey-face': 'Äffchen',
+    hamster: 'Hamster',
+    raccoon: 'Waschbär',
+    wolf: 'Wolf',
+    'pig-face': 'Ferkel',
+    octopus: 'Krake',
+    unicorn: 'Einhorn',
+    hedgehog: 'Igel',
+  },
+};

@@ -1,0 +1,25 @@
+export const quickMatch = {
+  title: 'Sofortspiel',
+  tileSubtitle: 'Spieler finden',
+  pickGame: 'Oder wähle ein Spiel',
+  anyGame: {
+    title: 'Beliebiges Gratisspiel',
+    message: 'Der schnellste Weg an den Tisch',
+    action: 'Tisch finden',
+    likelyGame: 'Beliebiges Gratisspiel · wohl {{game}}',
+  },
+  inMatch: {
+    title: 'Du bist noch in einer Partie',
+    message: 'Beende oder verlasse sie, bevor du eine neue suchst.',
+  },
+  searching: 'Mitspieler gesucht',
+  botCountdown: 'In {{count}} s besetzen Bots die freien Plätze',
+  starting: 'Du nimmst Platz …',
+  joining: 'Die Suche startet …',
+  paused: 'Suche pausiert',
+  resumes: 'Sie geht weiter, sobald du online bist.',
+  failed: 'Kein Tisch gefunden',
+  tip: 'Während du wartest',
+  cancel: 'Suche abbrechen',
+  cancelledTooLate: 'Deine Partie hat kurz vor dem Abbruch begonnen.',
+};

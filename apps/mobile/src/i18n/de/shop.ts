@@ -1,0 +1,83 @@
+export const shop = {
+  title: 'Shop',
+  segments: { label: 'Bereiche des Shops', store: 'Angebote', collection: 'Sammlung' },
+  access: { free: 'Gratis', premium: 'Premium', locked: 'Gesperrt' },
+  pass: {
+    name: 'Card Table Pass',
+    tagline: 'Alle Spiele, alle Designs, die größten Tische.',
+    see: 'Zum Pass',
+    seatNote: 'Für Tische mit mehr als {{count}} Spielern brauchst du den Pass.',
+    benefits: {
+      games_one: 'Das Premium-Spiel',
+      games_other: 'Alle {{count}} Premium-Spiele',
+      community: 'Alle Community-Spiele',
+      cosmetics: 'Alle Kartendesigns und Matten',
+      seats: 'Tische für bis zu {{count}} Spieler',
+      statistics: 'Deine Statistik zu jedem Spiel',
+    },
+    monthlyPrice: '{{price}} pro Monat',
+    subscribe: 'Für {{price}}/Monat abonnieren',
+    terms: {
+      apple:
+        'Verlängert sich monatlich für {{price}} und wird über deinen Apple Account abgerechnet, sofern du nicht mindestens einen Tag vorher kündigst.',
+      google:
+        'Verlängert sich monatlich für {{price}} und wird über Google Play abgerechnet, bis du dort kündigst.',
+    },
+    active: 'Aktiv',
+    renewsOn: 'Verlängert sich am {{date}}',
+    endsOn: 'Endet am {{date}}',
+    manage: 'Abo verwalten',
+    manageFailed:
+      'Verwalte dein Abo in den Einstellungen des Stores, in dem du es abgeschlossen hast.',
+  },
+  games: {
+    title: 'Premium-Spiele',
+    subtitle: 'Einmal kaufen und behalten. Freunde spielen an deinem Tisch gratis mit.',
+    owned: 'Gekauft',
+    included: 'Im Pass',
+    tileLabel: '{{name}}, {{offer}}',
+  },
+  offer: {
+    label: 'So schaltest du {{game}} frei',
+    game: 'Nur {{game}}',
+    gameDetail: 'Einmal zahlen und behalten',
+    passDetail: 'Alle Spiele, Designs und große Tische',
+    passIncludes: 'Im Pass enthalten',
+    perMonth: 'pro Monat',
+    buy: 'Für {{price}} kaufen',
+    confirm: 'Jetzt freischalten',
+    gameTerms: 'Freunde spielen an deinem Tisch gratis mit.',
+    owned: 'Das Spiel gehört dir: Eröffne Tische, spiel solo und pass es an.',
+    included: 'Das Spiel ist in deinem Pass enthalten. Kaufst du es, bleibt es dir auch danach.',
+    play: '{{game}} spielen',
+    unavailable: 'Nicht verfügbar',
+    loading: 'Preise werden geladen',
+  },
+  purchased: { pass: 'Dein Pass ist aktiv. Viel Spaß!', game: '{{game}} gehört dir.' },
+  notices: {
+    pending: {
+      title: 'Bestätigung steht aus',
+      message: 'Sobald der Store die Zahlung bestätigt, wird dein Kauf freigeschaltet.',
+    },
+    cancelled: { title: 'Kauf abgebrochen', message: 'Es wurde nichts abgebucht.' },
+    failed: {
+      title: 'Kauf fehlgeschlagen',
+      message: 'Prüfe deine Zahlungsmethode und versuch es noch einmal.',
+    },
+    unconfirmed: {
+      title: 'Bezahlt, aber noch gesperrt',
+      message: 'Wir konnten den Kauf gerade nicht bestätigen. Du zahlst kein zweites Mal.',
+    },
+    offline: { title: 'Keine Verbindung', message: 'Deine Käufe funktionieren weiter.' },
+    down: { title: 'Der Store ist nicht erreichbar', message: 'Deine Käufe funktionieren weiter.' },
+  },
+  restore: {
+    short: 'Käufe laden',
+    label: 'Käufe wiederherstellen',
+    done_one: '1 Kauf wiederhergestellt.',
+    done_other: '{{count}} Käufe wiederhergestellt.',
+    nothing: 'Es gibt nichts wiederherzustellen.',
+    failed: 'Deine Käufe ließen sich nicht wiederherstellen. Versuch es später noch einmal.',
+  },
+  links: { terms: 'Nutzungsbedingungen', privacy: 'Datenschutz' },
+};
