@@ -23,7 +23,10 @@ export const account = {
   },
   benefits: {
     title: 'Avec un compte',
-    friends: { label: 'Jouez entre amis', description: 'Obtenez un code ami et invitez-les' },
+    friends: {
+      label: 'Jouez entre amis',
+      description: 'Obtenez un code ami et lancez des invitations',
+    },
     devices: { label: 'Changez d’appareil', description: 'Votre nom et vos réglages vous suivent' },
     password: {
       label: 'Aucun mot de passe',

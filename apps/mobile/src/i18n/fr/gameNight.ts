@@ -76,7 +76,7 @@ export const gameNight = {
     waitingDetail: 'Aura la prochaine place libre',
     displays: 'Écran de table',
     displayHint:
-      'Posez une tablette au milieu de la pièce. Touchez-y Rejoindre, activez « Servir d’écran de table » et saisissez le code de cette table.',
+      'Posez une tablette au milieu de la pièce. Sur celle-ci, touchez Rejoindre, activez « Servir d’écran de table » et saisissez le code de cette table.',
     displayName: 'Appareil · {{name}}',
     displayOn: 'Affiche la table',
     displayPending: 'Attend l’accord de l’hôte',

@@ -7,7 +7,7 @@ export const home = {
     play: 'Jouer',
   },
   join: { title: 'Rejoindre', subtitle: 'Code ou QR' },
-  solo: { title: 'Solo', subtitle: 'Même hors ligne', pickGame: 'Jouer contre des bots' },
+  solo: { title: 'Solo', subtitle: 'Hors ligne', pickGame: 'Jouer contre des bots' },
   resume: {
     title: 'Reprendre · {{game}}',
     lobby: 'Votre table attend de commencer',

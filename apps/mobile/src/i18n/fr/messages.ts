@@ -52,7 +52,7 @@ export const messages: Record<string, string> = {
   upcardRefused: 'Personne ne prend à {{suit}}',
   upcardSuitOnly: 'À ce tour, on ne peut prendre qu’à {{suit}}',
   upcardSuitRefused: 'Choisissez une autre couleur que {{suit}}',
-  knock: 'Frapper',
+  knock: 'Je frappe',
   knocked: '{{player}} a frappé',
   knocked_self: 'Vous avez frappé',
   lostLife: '{{player}} perd une vie',

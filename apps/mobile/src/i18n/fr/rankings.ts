@@ -1,7 +1,7 @@
 export const leaderboards = {
   title: 'Classements',
   link: 'Découvrez votre rang cette saison',
-  linkRanked: 'Vous êtes n° {{rank, number}} cette saison',
+  linkRanked: 'Vous êtes n° {{rank, number}} cette saison',
   achievements: 'Réalisations Game Center',
   achievementsSignIn: 'Connectez-vous pour y ajouter vos badges',
   achievementsSettings: 'Vous pouvez vous connecter à Game Center dans l’app Réglages.',

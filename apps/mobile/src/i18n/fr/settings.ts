@@ -7,7 +7,7 @@ export const settings = {
   vibration: 'Vibrations',
   cards: 'Cartes',
   fourColorDeck: {
-    label: 'Cartes en quatre teintes',
+    label: 'Jeu à quatre couleurs',
     description: 'Carreaux bleus et trèfles verts',
   },
   latinSuits: {

@@ -17,7 +17,7 @@ export const belote: GameText = {
     },
     {
       title: 'La prise',
-      body: 'Chacun reçoit cinq cartes, puis on en montre une : la retourne. À votre tour, prenez à cette couleur ou passez. Si tout le monde passe, chacun peut prendre à une autre couleur au second tour. Le preneur ramasse la retourne, et on complète les mains à huit cartes. Si personne ne prend aux deux tours, la donne passe au joueur suivant.',
+      body: 'Chacun reçoit cinq cartes, et la suivante est posée face visible : c’est la retourne. À votre tour, prenez à cette couleur ou passez. Si tout le monde passe, chacun peut prendre à une autre couleur au second tour. Le preneur ramasse la retourne, et on complète les mains à huit cartes. Si personne ne prend aux deux tours, la donne passe au joueur suivant.',
     },
     ...BELOTE_CARD_RULES,
     {

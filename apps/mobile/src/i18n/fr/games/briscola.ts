@@ -18,7 +18,7 @@ export const briscola: GameText = {
     },
     {
       title: 'Les plis',
-      body: 'Jouez la carte de votre choix : rien n’oblige à fournir. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur d’entame.',
+      body: 'Jouez la carte de votre choix : rien n’oblige à fournir. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur d’entame.',
     },
     {
       title: 'La pioche',
@@ -36,7 +36,7 @@ export const briscola: GameText = {
       upcard:
         'Après chaque pli, chacun pioche une carte, en commençant par le gagnant. La carte visible sous la pioche part en dernier.',
       tricks:
-        'Jouez la carte de votre choix : rien n’oblige à fournir. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur d’entame. Le gagnant entame le pli suivant.',
+        'Jouez la carte de votre choix : rien n’oblige à fournir. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur d’entame. Le gagnant entame le pli suivant.',
       teams:
         'À quatre ou plus, on forme deux équipes, assises en alternance. Une fois la pioche épuisée, les partenaires se montrent leurs cartes.',
     },

@@ -73,7 +73,7 @@ export const cheat: GameText = {
     claimed_self_one: 'Vous annoncez {{article.indefinite}}{{rank}}',
     claimed_self_other: 'Vous annoncez {{term}} {{ranks}}',
     isClaimTrue: 'Vous croyez {{player}} ?',
-    heldCount_zero: 'Votre main est sans {{ranks}}',
+    heldCount_zero: 'Vous avez zéro {{rank}}',
     heldCount_one: 'Vous avez {{article.indefinite}}{{rank}}',
     heldCount_other: 'Vous avez {{term}} {{ranks}}',
     winsUnlessChallenged: 'C’étaient ses dernières cartes !',

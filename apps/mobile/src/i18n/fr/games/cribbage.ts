@@ -36,7 +36,7 @@ export const cribbage: GameText = {
   ],
   customRules: {
     play: {
-      crib: 'Gardez quatre cartes et écartez le reste dans le crib, une main supplémentaire qui compte pour le donneur. On montre ensuite une carte : la retourne. À quatre, on forme deux équipes.',
+      crib: 'Gardez quatre cartes et écartez le reste dans le crib, une main supplémentaire qui compte pour le donneur. Une carte est ensuite posée face visible : c’est la retourne. À quatre, on forme deux équipes.',
       play: 'Chacun pose une carte à son tour et ajoute sa valeur au total, qui ne peut pas dépasser 31. Si vous ne pouvez pas jouer, dites « Go ».',
     },
     scoring: {
@@ -58,7 +58,7 @@ export const cribbage: GameText = {
     'Mettez dans votre crib des 5, des paires et des cartes qui se suivent. Donnez à l’adversaire des cartes éloignées, comme un roi et un 9.',
     'Entamez d’une carte inférieure à 5 : le suivant ne pourra pas faire 15.',
     'Évitez de porter le total à 5 ou à 21 : près d’un tiers des cartes valent 10.',
-    'Entamez d’une carte que vous avez en double. Si l’adversaire fait la paire pour 2, votre brelan rapporte 6.',
+    'Entamez d’une carte dont vous avez la paire. Si l’adversaire fait la paire pour 2, votre brelan rapporte 6.',
   ],
   matchLengths: { 61: 'En 61', 121: 'En 121' },
   options: {

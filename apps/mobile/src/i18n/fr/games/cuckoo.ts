@@ -22,7 +22,7 @@ export const cuckoo: GameText = {
     },
     {
       title: 'Les vies',
-      body: 'Chacun montre sa carte, et la plus petite perd une vie. En cas d’égalité, tous les ex æquo en perdent une, sauf s’il ne devait plus rester personne. Sans vie, vous êtes hors jeu, et le dernier en lice gagne.',
+      body: 'Chacun montre sa carte, et la plus petite perd une vie. En cas d’égalité, tous les ex æquo en perdent une, sauf s’il ne devait plus rester personne. Qui n’a plus de vie est hors jeu, et le dernier en lice gagne.',
     },
   ],
   customRules: {

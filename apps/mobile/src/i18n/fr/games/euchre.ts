@@ -19,15 +19,15 @@ export const euchre: GameText = {
     },
     {
       title: 'Donneur forcé',
-      body: 'Si la parole revient au donneur au second tour, il doit choisir une couleur. Sans cette règle, il peut passer lui aussi, et la donne passe au joueur suivant.',
+      body: 'Si la parole revient au donneur au second tour, il doit choisir une couleur. Sans cette règle, il peut passer lui aussi, et le joueur suivant distribue.',
     },
     {
       title: 'Jouer en solo',
-      body: 'Le preneur peut jouer en solo. Son partenaire ne joue alors pas la manche.',
+      body: 'Le preneur peut jouer en solo. Son partenaire pose alors ses cartes jusqu’à la manche suivante.',
     },
     {
       title: 'Les plis',
-      body: 'Le premier joueur en jeu à gauche du donneur entame. Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée.',
+      body: 'Le premier joueur en jeu à gauche du donneur entame. Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée.',
     },
     {
       title: 'Les points',
@@ -44,9 +44,10 @@ export const euchre: GameText = {
         'On retourne une carte. À son tour, chacun peut prendre, et le donneur échange alors la retourne contre une de ses cartes.',
       'stickTheDealer=true': 'Si personne d’autre ne prend, le donneur y est forcé.',
       'stickTheDealer=false': 'Si personne ne prend, la donne passe au joueur suivant.',
-      alone: 'Le preneur peut jouer en solo, et son partenaire ne joue alors pas la manche.',
+      alone:
+        'Le preneur peut jouer en solo, et son partenaire pose alors ses cartes jusqu’à la manche suivante.',
       tricks:
-        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
+        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
     },
     scoring: {
       makers:
@@ -65,7 +66,7 @@ export const euchre: GameText = {
     'Quand vous distribuez, écartez une carte seule dans sa couleur pour vous faire une coupe.',
     'Si la retourne est refusée, tentez l’autre couleur de même teinte : l’équipe du donneur manque de ces valets.',
   ],
-  matchLengths: { 3: 'En 3', 5: 'En 5', 10: 'En 10', 15: 'En 15' },
+  matchLengths: { 3: 'En 3 pts', 5: 'En 5 pts', 10: 'En 10 pts', 15: 'En 15 pts' },
   options: {
     stickTheDealer: {
       label: 'Donneur forcé',

@@ -94,7 +94,7 @@ export const ginRummy: GameText = {
     knockOrDiscard: 'Frappez, ou continuez',
     layOffCards: 'Complétez ses combinaisons',
     nothingToLayOff: 'Rien d’utile à ajouter',
-    knockWith: 'Frapper à {{value}}',
+    knockWith: 'Je frappe à {{value}}',
     showHand: 'Étaler votre main',
     layOffAndShow_one: 'Ajouter 1 carte et étaler',
     layOffAndShow_other: 'Ajouter {{count}} cartes et étaler',

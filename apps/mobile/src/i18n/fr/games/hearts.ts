@@ -18,7 +18,7 @@ export const hearts: GameText = {
     },
     {
       title: 'Les plis',
-      body: 'On entame du plus petit trèfle. Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. La plus forte carte de la couleur demandée remporte le pli et prend la main. Il n’y a pas d’atout.',
+      body: 'On entame du plus petit trèfle. Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va à la plus forte carte de la couleur demandée, et le gagnant entame le suivant. Il n’y a pas d’atout.',
     },
     {
       title: 'Ouvrir les cœurs',
@@ -34,7 +34,7 @@ export const hearts: GameText = {
       'noPassing=false':
         'Avant de jouer, chacun passe trois cartes : à gauche à la première manche, puis à droite, puis en face s’il y a quelqu’un, puis pas du tout.',
       tricks:
-        'On entame du plus petit trèfle. Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
+        'On entame du plus petit trèfle. Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
       breaking:
         'Vous ne pouvez pas entamer à cœur tant qu’aucun n’est tombé, sauf si vous n’avez rien d’autre.',
       'queenBreaksHearts=true': 'Jouer la dame de pique ouvre aussi les cœurs.',

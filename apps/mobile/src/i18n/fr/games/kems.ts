@@ -58,7 +58,7 @@ export const kems: GameText = {
     'Regardez ce que ramasse votre partenaire, et laissez-lui les cartes de ce rang.',
     'Un adversaire a pris trois cartes de même rang et n’échange plus ? Cela vaut un contre.',
   ],
-  matchLengths: { 1: '1 manche', 4: 'En 4', 7: 'En 7' },
+  matchLengths: { 1: '1 manche', 4: 'En 4 pts', 7: 'En 7 pts' },
   options: {
     doubleKems: {
       label: 'Double Kems',

@@ -18,7 +18,7 @@ export const ohHell: GameText = {
     },
     {
       title: 'Les plis',
-      body: 'Le joueur à gauche du donneur entame librement. Fournissez si vous le pouvez ; sinon, coupez ou défaussez-vous. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée. L’as est la plus forte carte.',
+      body: 'Le joueur à gauche du donneur entame librement. Fournissez si vous le pouvez ; sinon, coupez ou défaussez-vous. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée. L’as est la plus forte carte.',
     },
     {
       title: 'Les points',
@@ -37,7 +37,7 @@ export const ohHell: GameText = {
       end: 'La partie s’arrête après la dernière main, sauf si un score ou un nombre de manches est fixé : la série recommence alors.',
       'trump=variable': 'Après la donne, on retourne la carte suivante : sa couleur est l’atout.',
       tricks:
-        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
+        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
     },
     scoring: {
       bidding:

@@ -85,7 +85,7 @@ export const president: GameText = {
     scum: 'Trou',
     ownScore_one: 'Vous {{count}} pt',
     ownScore_other: 'Vous {{count}} pts',
-    finishedAt: 'Fini n° {{value}}',
+    finishedAt: 'Fini n° {{value}}',
     reversed: 'Révolution',
     tributePhase: 'L’échange des cartes',
     returnPhase: 'Le Président rend des cartes',

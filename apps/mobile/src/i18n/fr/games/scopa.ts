@@ -59,10 +59,10 @@ export const scopa: GameText = {
   tips: [
     'Laissez un total de 11 ou plus, et personne ne pourra rafler la table.',
     'Les 7 font la primiera, suivis des 6. Prenez-les dès que possible, et évitez de les laisser sur la table.',
-    'Avec une paire en main, posez-en une carte. Elle risque moins d’être prise, et l’autre pourra la reprendre.',
+    'Si vous avez une paire, posez l’une des deux cartes. Elle risque moins d’être prise, et l’autre pourra la reprendre.',
     'À la dernière main, gardez une prise pour la fin : le reste va au dernier à avoir pris.',
   ],
-  matchLengths: { 5: 'En 5', 11: 'En 11', 16: 'En 16', 21: 'En 21' },
+  matchLengths: { 5: 'En 5 pts', 11: 'En 11 pts', 16: 'En 16 pts', 21: 'En 21 pts' },
   options: {
     deal: {
       label: 'Cartes en main',

@@ -33,7 +33,7 @@ export const spades: GameText = {
     play: {
       teams: 'Vous faites équipe avec le joueur d’en face.',
       tricks:
-        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant. Vous ne pouvez pas entamer à l’atout tant qu’aucun n’est tombé, sauf si vous n’avez rien d’autre.',
+        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant. Vous ne pouvez pas entamer à l’atout tant qu’aucun n’est tombé, sauf si vous n’avez rien d’autre.',
     },
     scoring: {
       bidding:

@@ -30,7 +30,7 @@ export const tarot: GameText = {
     },
     {
       title: 'Les plis',
-      body: 'Il faut fournir la couleur demandée et, à défaut, couper. À l’atout, il faut toujours monter si possible, même sur un partenaire. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée.',
+      body: 'Il faut fournir la couleur demandée et, à défaut, couper. À l’atout, il faut toujours monter si possible, même sur un partenaire. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée.',
     },
     {
       title: 'L’Excuse',
@@ -144,7 +144,7 @@ export const tarot: GameText = {
     slamQuestion: 'On commence ?',
     slamHint: 'Le chelem, c’est tous les plis',
     noSlam: 'Sans chelem',
-    announceSlam: 'Chelem annoncé',
+    announceSlam: 'Annoncer le chelem',
     startPlay: 'Jouer',
     slam: 'Chelem',
     slamCall: 'Chelem !',

@@ -3,11 +3,11 @@ import type { GameText } from '../../gameText';
 export const tressette: GameText = {
   name: 'Tressette',
   tagline:
-    'Ni atout ni hasard pour excuse : les 3 règnent, les as paient, et trois mots suffisent entre partenaires.',
+    'Pas d’atout, peu de hasard : les 3 règnent, les as paient, et trois mots suffisent entre partenaires.',
   rules: [
     {
       title: 'But du jeu',
-      body: 'Atteignez le score fixé avant les autres, à la fin d’une manche. À quatre, on forme deux équipes, face à son partenaire ; à deux, on joue en tête-à-tête. Si les deux camps y arrivent, le plus gros score l’emporte, et à égalité on continue.',
+      body: 'Atteignez le score fixé avant les autres, à la fin d’une manche. À quatre, on forme deux équipes, les partenaires face à face ; à deux, on joue en tête-à-tête. Si les deux camps y arrivent, le plus gros score l’emporte, et à égalité on continue.',
     },
     {
       title: 'Les cartes',
@@ -15,7 +15,7 @@ export const tressette: GameText = {
     },
     {
       title: 'Les plis',
-      body: 'Chacun reçoit dix cartes. Le joueur à droite du donneur entame, et l’on joue dans le sens inverse des aiguilles d’une montre. Fournissez si vous le pouvez. La plus forte carte de la couleur demandée remporte le pli et prend la main.',
+      body: 'Chacun reçoit dix cartes. Le joueur à droite du donneur entame, et l’on joue dans le sens inverse des aiguilles d’une montre. Fournissez si vous le pouvez. Le pli va à la plus forte carte de la couleur demandée, et le gagnant entame le suivant.',
     },
     {
       title: 'Les points',
@@ -33,7 +33,7 @@ export const tressette: GameText = {
   customRules: {
     play: {
       tricks:
-        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le plus fort atout remporte le pli ou, sans atout, la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
+        'Fournissez si vous le pouvez ; sinon, jouez ce que vous voulez. Le pli va au plus fort atout ou, à défaut, à la plus forte carte de la couleur demandée. Le gagnant entame le pli suivant.',
       stock:
         'Les cartes non distribuées forment la pioche. Après chaque pli, chacun en tire une, le gagnant d’abord, et la montre.',
       teams:
@@ -56,7 +56,7 @@ export const tressette: GameText = {
     'Quand plus personne n’a de votre longue, même un 4 fait le pli, et les autres doivent y jeter des points.',
     'Le dernier pli vaut autant qu’un as. Gardez-lui une carte maîtresse.',
   ],
-  matchLengths: { 11: 'En 11', 21: 'En 21', 31: 'En 31' },
+  matchLengths: { 11: 'En 11 pts', 21: 'En 21 pts', 31: 'En 31 pts' },
   options: {
     declarations: {
       label: 'Annonces',
