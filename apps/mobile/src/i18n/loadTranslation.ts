@@ -10,7 +10,7 @@ export function loadTranslation(language: Language): Translation {
     case 'en':
       return require('./en').en;
     case 'fr':
-      return require('./en').en;
+      return require('./fr').fr;
     case 'it':
       return require('./it').it;
     case 'es':
