@@ -111,7 +111,10 @@ export function formatMessage(context: MessageContext, message: Message): string
 
 /** Returns the text for a screen reader, with the suit and the cards named. */
 export function formatSpokenMessage(context: MessageContext, message: Message): string {
-  const text = translateCode(context, message, formatSuit(context, message.suit));
+  const suitName = formatSuit(context, message.suit);
+  const drawnText = translateCode(context, message, SUIT_ICON_MARKER);
+  const spokenIcon = drawnText.includes(suitName) ? '' : suitName;
+  const text = drawnText.replace(SUIT_ICON_MARKER, spokenIcon).trim();
   const cardNames = (message.cards ?? []).map((card) =>
     getCardName(context.t, card, context.game.catalog.deckStyle),
   );
