@@ -34,7 +34,7 @@ export const UNDERTRUMP_OPTION: OptionText = {
 };
 
 export const BELOTE_MESSAGES: GameText['messages'] = {
-  mustUndertrump: 'Debes jugar triunfo, aunque sea menor',
+  mustUndertrump: 'Debes fallar, aunque no ganes',
   belote: 'Belote',
   rebelote: 'Rebelote',
   takerNote: 'Toma {{signedValue}}',

@@ -105,7 +105,7 @@ export const coinche: GameText = {
     highestBid: '{{player}} puja {{value}} {{term}}',
     highestBid_self: 'Tu puja: {{value}} {{term}}',
     coincheQuestion: '¿Doblas el capote?',
-    coincheInstruction: 'Duplica lo que está en juego',
+    coincheInstruction: 'Duplica la apuesta',
     surcoincheQuestion: '¡Han doblado! ¿Redoblas?',
     surcoincheInstruction: 'Vuelve a duplicar la apuesta',
     playsContract: '{{player}} juega {{value}} {{term}}',

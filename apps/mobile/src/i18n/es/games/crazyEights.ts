@@ -63,7 +63,7 @@ export const crazyEights: GameText = {
   appHandles: [
     'Mostrarte qué cartas puedes jugar',
     'Cantar «última carta» por ti',
-    'Los castigos, rehacer el mazo y contar los puntos',
+    'Aplicar los castigos, rehacer el mazo y contar los puntos',
   ],
   leftToYou: ['Elegir el momento de soltar un ocho', 'Fijarte en qué palo hace robar a cada uno'],
   tips: [

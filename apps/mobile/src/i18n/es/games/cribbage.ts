@@ -108,7 +108,7 @@ export const cribbage: GameText = {
     pegged: '{{player}} se anota {{value}}: {{term}}',
     pegged_self: 'Te anotas {{value}}: {{term}}',
     showBegins: 'Toca contar las manos',
-    starterCounts: 'La carta de corte también cuenta',
+    starterCounts: 'El corte también cuenta',
     countHand: 'Contar tu mano',
     countCrib: 'Contar tu cuna',
     runningTotal: '{{term}} {{signedValue}}, total {{total}}',

@@ -14,7 +14,7 @@ export const cuckoo: GameText = {
     },
     {
       title: 'Los reyes',
-      body: 'Quien tiene un rey lo muestra y dice «¡Cucú!». No hay cambio: te quedas con tu carta y el turno se salta al del rey.',
+      body: 'Quien tiene un rey lo muestra y dice «¡Cucú!». No hay cambio: te quedas con tu carta y el turno pasa al jugador que sigue al del rey.',
     },
     {
       title: 'El repartidor',

@@ -3,7 +3,7 @@ import type { GameText } from '../../gameText';
 export const president: GameText = {
   name: 'Presidente',
   tagline:
-    'Vacía tu mano antes que nadie y manda en la mesa. Quien acaba último entrega sus mejores cartas.',
+    'Vacía tu mano antes que nadie y manda en la mesa. El último entrega sus mejores cartas.',
   rules: [
     {
       title: 'Objetivo',

@@ -134,7 +134,7 @@ export const rummy: GameText = {
     notMeldsWithJokers: 'Cada grupo o escalera admite un solo comodín',
     openingTooLow: 'Suman {{value}}, y necesitas {{total}} para abrir',
     openingLacksPureRun: 'Para abrir necesitas una escalera sin comodín',
-    mustOpenFirst: 'Primero abre con tus propias combinaciones',
+    mustOpenFirst: 'Primero abre con tus combinaciones',
     mustMeldTakenCard: 'Primero baja o coloca {{article.definite}}{{card}}',
     mustKeepDiscard: 'Guarda una carta para descartar',
     takeOnlyToOpen: 'Solo puedes tomar esa carta para abrir con ella',

@@ -59,7 +59,7 @@ export const spades: GameText = {
     blindNil: {
       label: 'Nulo a ciegas',
       description:
-        'Si pierdes por 100, puedes pedir nulo sin mirar tus cartas, por 200. Luego intercambias dos con tu pareja.',
+        'Si vas 100 puntos por detrás, puedes pedir nulo sin mirar tus cartas, por 200. Luego intercambias dos con tu pareja.',
     },
     nilTricksCountForTeam: {
       label: 'Las bazas del nulo ayudan',

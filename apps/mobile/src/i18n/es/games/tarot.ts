@@ -67,7 +67,7 @@ export const tarot: GameText = {
     },
   },
   appHandles: [
-    'El reparto, el perro y comprobar el descarte',
+    'El reparto, el perro y las reglas del descarte',
     'Las reglas de asistir, de fallar y de la Excusa',
     'Contar los puntos, los premios y la parte de cada uno',
   ],
@@ -108,7 +108,7 @@ export const tarot: GameText = {
     gardeSansHint: 'El perro es tuyo sin verlo, × {{count}}',
     gardeContreHint: 'Cedes el perro, × {{count}}',
     mustOutbid: 'Debes pujar más que una {{term}}',
-    petitSec: '{{player}} tiene el Petit seco. Nuevo reparto',
+    petitSec: 'Petit seco de {{player}}. Nuevo reparto',
     petitSec_self: 'Tienes el Petit seco. Nuevo reparto',
 
     callQuestion: '¿A qué {{rank}} llamas?',

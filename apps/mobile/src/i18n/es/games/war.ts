@@ -34,7 +34,7 @@ export const war: GameText = {
   },
   appHandles: [
     'Repartir y barajar las cartas que ganas',
-    'Las guerras y contar los dos montones',
+    'Resolver las guerras y contar los montones',
     'Sacar las cartas por ti, si quieres',
   ],
   leftToYou: ['La emoción', 'Presumir tras una guerra doble'],
