@@ -101,7 +101,7 @@ export const spades: GameText = {
     bothTeamsMade: 'Beide Teams erfüllen ihre Ansage',
     bothTeamsSet: 'Beide Teams verfehlen ihre Ansage',
     teamSet: '{{player}} und {{otherPlayer}} verfehlen ihre Ansage',
-    teamSet_self: 'Du und {{otherPlayer}} verfehlt eure Ansage',
-    teamSet_otherSelf: 'Du und {{player}} verfehlt eure Ansage',
+    teamSet_self: 'Dein Team verfehlt seine Ansage',
+    teamSet_otherSelf: 'Dein Team verfehlt seine Ansage',
   },
 };
