@@ -6,6 +6,7 @@ export type Store = (typeof STORES)[number];
 
 export const TERMS_PATH = '/terms';
 export const PRIVACY_PATH = '/privacy';
+export const SUPPORT_PATH = '/support';
 
 /** The only auto-renewing subscription. Every other product is non-consumable. */
 export const PASS_PRODUCT_ID = 'pass.monthly';

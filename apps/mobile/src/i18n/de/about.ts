@@ -5,7 +5,17 @@ export const about = {
   version: 'Version {{version}}',
   creditsTitle: 'Credits',
   openFailed: 'Die Seite ließ sich nicht öffnen.',
+  contact: 'Hilfe und Kontakt',
   credits: {
+    original: {
+      label: 'Musik, Töne, Rückseiten und Matten',
+      source: 'Eigens für Card Table gemacht',
+    },
+    translations: {
+      label: 'Übersetzungen',
+      source: 'Von einem KI-Modell erstellt, nicht muttersprachlich geprüft',
+    },
+    wordLists: { label: 'Wortfilter', source: 'LDNOOBW-Listen, angepasst · CC BY 4.0' },
     courts: { label: 'Könige, Damen und Buben', source: 'Adrian Kennard, neu eingefärbt · CC0' },
     illustrations: {
       label: 'Trümpfe, Reiter und Illustrationen',

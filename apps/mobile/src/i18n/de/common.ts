@@ -21,6 +21,10 @@ export const common = {
     title: 'Hier ist nichts',
     message: 'Dieser Link führt in Card Table ins Leere.',
   },
+  matchCrash: {
+    message: 'Am Tisch ist ein Fehler aufgetreten, aber deine Partie ist gespeichert.',
+    retry: 'Zurück zur Partie',
+  },
   crash: {
     title: 'Da ging etwas schief',
     message: 'Auf dieser Seite ist ein Fehler aufgetreten. Öffne sie noch einmal.',

@@ -5,7 +5,14 @@ export const about = {
   version: 'Version {{version}}',
   creditsTitle: 'Credits',
   openFailed: 'That page could not be opened.',
+  contact: 'Help and contact',
   credits: {
+    original: { label: 'Music, sounds, card backs and mats', source: 'Made for Card Table' },
+    translations: {
+      label: 'Translations',
+      source: 'Made by an AI model, not reviewed by native speakers',
+    },
+    wordLists: { label: 'Word filter', source: 'LDNOOBW lists, adapted · CC BY 4.0' },
     courts: { label: 'Kings, queens and jacks', source: 'Adrian Kennard, recoloured · CC0' },
     illustrations: {
       label: 'Trumps, knights and illustrations',

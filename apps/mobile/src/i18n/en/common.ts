@@ -21,6 +21,10 @@ export const common = {
     title: 'Nothing here',
     message: 'This link does not lead anywhere in Card Table.',
   },
+  matchCrash: {
+    message: 'The table ran into a problem, but your match is safe.',
+    retry: 'Back to the match',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen ran into a problem. Try opening it again.',

@@ -5,7 +5,14 @@ export const about = {
   version: 'Versión {{version}}',
   creditsTitle: 'Créditos',
   openFailed: 'No se pudo abrir la página.',
+  contact: 'Ayuda y contacto',
   credits: {
+    original: { label: 'Música, sonidos, reversos y tapetes', source: 'Creados para Card Table' },
+    translations: {
+      label: 'Traducciones',
+      source: 'Hechas por un modelo de IA, sin revisión de hablantes nativos',
+    },
+    wordLists: { label: 'Filtro de palabras', source: 'Listas LDNOOBW, adaptadas · CC BY 4.0' },
     courts: { label: 'Reyes, reinas y jotas', source: 'Adrian Kennard, con otros colores · CC0' },
     illustrations: {
       label: 'Triunfos, caballos e ilustraciones',

@@ -21,6 +21,10 @@ export const common = {
     title: 'Aquí no hay nada',
     message: 'Este enlace no lleva a ningún lugar de Card Table.',
   },
+  matchCrash: {
+    message: 'La mesa ha tenido un problema, pero tu partida está a salvo.',
+    retry: 'Volver a la partida',
+  },
   crash: {
     title: 'Algo ha salido mal',
     message: 'Esta pantalla ha tenido un problema. Intenta abrirla de nuevo.',

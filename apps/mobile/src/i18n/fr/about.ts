@@ -5,7 +5,14 @@ export const about = {
   version: 'Version {{version}}',
   creditsTitle: 'Crédits',
   openFailed: 'Impossible d’ouvrir cette page.',
+  contact: 'Aide et contact',
   credits: {
+    original: { label: 'Musique, sons, dos de cartes et tapis', source: 'Créés pour Card Table' },
+    translations: {
+      label: 'Traductions',
+      source: 'Réalisées par un modèle d’IA, sans relecture par des locuteurs natifs',
+    },
+    wordLists: { label: 'Filtre de mots', source: 'Listes LDNOOBW, adaptées · CC BY 4.0' },
     courts: { label: 'Rois, dames et valets', source: 'Adrian Kennard, couleurs modifiées · CC0' },
     illustrations: {
       label: 'Atouts, cavaliers et illustrations',

@@ -18,6 +18,10 @@ export const common = {
     minutes_other: 'Trop de tentatives. Réessayez dans {{count}} minutes.',
   },
   notFound: { title: 'Page introuvable', message: 'Ce lien ne mène nulle part dans Card Table.' },
+  matchCrash: {
+    message: 'La table n’a pas pu s’afficher, mais votre partie est conservée.',
+    retry: 'Reprendre la partie',
+  },
   crash: {
     title: 'Un problème est survenu',
     message: 'Cet écran n’a pas pu s’afficher. Essayez de le rouvrir.',

@@ -5,7 +5,14 @@ export const about = {
   version: 'Versione {{version}}',
   creditsTitle: 'Crediti',
   openFailed: 'Impossibile aprire la pagina.',
+  contact: 'Aiuto e contatti',
   credits: {
+    original: { label: 'Musica, suoni, dorsi e tappeti', source: 'Creati per Card Table' },
+    translations: {
+      label: 'Traduzioni',
+      source: 'Realizzate da un modello di IA, senza revisione di madrelingua',
+    },
+    wordLists: { label: 'Filtro delle parole', source: 'Elenchi LDNOOBW, adattati · CC BY 4.0' },
     courts: { label: 'Re, donne e fanti', source: 'Adrian Kennard, colori modificati · CC0' },
     illustrations: {
       label: 'Trionfi, cavalli e illustrazioni',

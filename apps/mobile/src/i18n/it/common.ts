@@ -21,6 +21,10 @@ export const common = {
     title: 'Qui non c’è niente',
     message: 'Questo link non porta a nessuna pagina di Card Table.',
   },
+  matchCrash: {
+    message: 'Il tavolo ha avuto un problema, ma la tua partita è al sicuro.',
+    retry: 'Torna alla partita',
+  },
   crash: {
     title: 'Qualcosa è andato storto',
     message: 'Questa schermata ha avuto un problema. Prova a riaprirla.',
