@@ -16,6 +16,6 @@ export function loadTranslation(language: Language): Translation {
     case 'es':
       return require('./es').es;
     case 'de':
-      return require('./en').en;
+      return require('./de').de;
   }
 }
