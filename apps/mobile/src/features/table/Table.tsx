@@ -49,7 +49,8 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const [isEmojiBarOpen, setIsEmojiBarOpen] = useState(false);
   const toggleEmojiBar = useCallback(() => setIsEmojiBarOpen((isOpen) => !isOpen), []);
   const showLastTrick = useCallback(() => setSheetId('lastTrick'), []);
-  useBackHandler(useCallback(() => setSheetId('menu'), []));
+  const showMenu = useCallback(() => setSheetId('menu'), []);
+  useBackHandler(isEmojiBarOpen ? toggleEmojiBar : showMenu);
 
   const { scene, handPositionCount, pendingMove } = state;
   const view = scene.previousView ?? scene.view;

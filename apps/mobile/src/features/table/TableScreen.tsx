@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useScreenAwake } from '../../ui';
 import { Table } from './Table';
 import type { TableSession } from './tableSession';
 import { MessageContextProvider } from './text/MessageText';
@@ -19,6 +20,7 @@ interface TableScreenProps {
 /** Plays any game, solo or online. */
 export function TableScreen({ session, onFinish }: TableScreenProps): ReactNode {
   const { controller, messageContext } = useTableController(session);
+  useScreenAwake();
   return (
     <MessageContextProvider value={messageContext}>
       <Stack.Screen options={SCREEN_OPTIONS} />

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from 'valtio';
 
 import { useServices } from '../../services';
-import { useFeedback, useScreenAwake } from '../../ui';
+import { useFeedback } from '../../ui';
 import { createTableController, type TableController } from './state/tableController';
 import type { PlayableSession } from './tableSession';
 import type { MessageContext } from './text/formatMessage';
 
-/** Follows `session` for as long as the caller is mounted, and keeps the screen awake. */
+/** Follows `session` for as long as the caller is mounted. */
 export function useTableController(session: PlayableSession): {
   controller: TableController;
   messageContext: MessageContext;
 } {
   const { t } = useTranslation();
-  useScreenAwake();
   const feedback = useFeedback();
   const { paceScale } = useServices().timing;
   const [controller] = useState(() => createTableController(session, { feedback, paceScale }));
