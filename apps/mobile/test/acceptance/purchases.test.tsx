@@ -212,5 +212,5 @@ test('the pass links to the terms on the server', async () => {
 
   await userEvent.press(await screen.findByRole('link', { name: 'Terms of use' }));
 
-  expect(openUrl).toHaveBeenCalledWith(`${server.url}/terms`);
+  expect(openUrl).toHaveBeenCalledWith(`${server.url}/terms?language=en`);
 });

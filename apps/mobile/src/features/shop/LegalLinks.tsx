@@ -1,15 +1,14 @@
 import { PRIVACY_PATH, TERMS_PATH } from '@card-table/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { showErrorToast } from '../../api';
-import { useServices } from '../../services';
 import { sizes, spacing, Text, Touchable } from '../../ui';
+import { useOpenWebPage } from '../about/useOpenWebPage';
 
 export function LegalLinks(): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl } = useServices();
+  const { openServerPage } = useOpenWebPage();
   const links = [
     { label: t('shop.links.terms'), path: TERMS_PATH },
     { label: t('shop.links.privacy'), path: PRIVACY_PATH },
@@ -21,7 +20,7 @@ export function LegalLinks(): ReactNode {
           key={path}
           role="link"
           accessibilityLabel={label}
-          onPress={() => void Linking.openURL(serverUrl + path).catch(showErrorToast)}
+          onPress={() => openServerPage(path)}
           style={styles.link}
         >
           <Text variant="caption" color="textSecondary" style={styles.label}>

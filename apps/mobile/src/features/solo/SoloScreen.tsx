@@ -14,7 +14,7 @@ import { SOLO_SEAT_INDEX, getSoloMatchId } from './createSoloMatch';
 import { LocalMatch } from './LocalMatch';
 import { dealSoloMatch } from './useSoloMatch';
 
-function leaveSoloMatch(): void {
+export function leaveSoloMatch(): void {
   saveSoloMatch(null);
   navigateHome();
 }

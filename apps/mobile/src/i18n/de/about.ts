@@ -8,7 +8,7 @@ export const about = {
   contact: 'Hilfe und Kontakt',
   credits: {
     original: {
-      label: 'Musik, Töne, Rückseiten und Matten',
+      label: 'Musik, Töne, Kartenrücken und Matten',
       source: 'Eigens für Card Table gemacht',
     },
     translations: {

@@ -7,7 +7,7 @@ export const about = {
   openFailed: 'No se pudo abrir la página.',
   contact: 'Ayuda y contacto',
   credits: {
-    original: { label: 'Música, sonidos, reversos y tapetes', source: 'Creados para Card Table' },
+    original: { label: 'Música, sonidos, dorsos y tapetes', source: 'Creados para Card Table' },
     translations: {
       label: 'Traducciones',
       source: 'Hechas por un modelo de IA, sin revisión de hablantes nativos',
