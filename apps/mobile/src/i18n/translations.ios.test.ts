@@ -2,7 +2,8 @@ import { LANGUAGES, validateDisplayName } from '@card-table/protocol';
 
 import { loadTranslation } from './loadTranslation';
 
-const VARIANT_SUFFIXES = /(_(self|otherSelf|latin))?(_(zero|one|many|other))?$/;
+const VARIANT_SUFFIXES =
+  /(_(self|otherSelf|latin|belote|coinche|tarot))?(_(zero|one|many|other))?$/;
 const PLACEHOLDER = /{{([\w.]+)(?:, \w+)?}}/g;
 /** A table message is given all of these together, so a translation may use any of them. */
 const PLACEHOLDER_SOURCES = { ranks: 'rank', suitIcon: 'suit', signedValue: 'value' };
