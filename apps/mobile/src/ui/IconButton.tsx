@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, type ColorName } from './tokens';
@@ -17,13 +17,15 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon: Icon,
   variant = 'surface',
   color = 'textPrimary',
   style,
   ...touchableProps
 }: IconButtonProps): ReactNode {
+  // An SVG costs more to render than the rest of the button.
+  const icon = useMemo(() => <Icon size={sizes.icon} color={colors[color]} />, [Icon, color]);
   return (
     <Touchable
       style={[
@@ -34,10 +36,10 @@ export function IconButton({
       ]}
       {...touchableProps}
     >
-      <Icon size={sizes.icon} color={colors[color]} />
+      {icon}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },

@@ -1,5 +1,6 @@
 import type { Card, DeckStyle } from '@card-table/engine';
 import type { CardBackId, CardFaceId } from '@card-table/protocol';
+import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -56,7 +57,7 @@ export const CardFan = memo(function CardFan({
       })}
     </View>
   );
-});
+}, dequal);
 
 const styles = StyleSheet.create({
   fan: { pointerEvents: 'none' },

@@ -5,7 +5,8 @@ import type { TFunction } from 'i18next';
 import type { TablePlayer } from '../tableSession';
 
 function getBotGivenName(t: TFunction, seatIndex: number): string {
-  return getItem(t('table.botNames', { returnObjects: true }), seatIndex);
+  // With `returnObjects`, i18next would translate every name of the list.
+  return t(`table.botNames.${seatIndex}`, { defaultValue: '' });
 }
 
 export function getBotName(t: TFunction, seatIndex: number): string {
