@@ -45,7 +45,7 @@ export interface Tally {
 }
 
 export interface RematchPlan {
-  /** This many waiting players, from the first, get a seat. */
+  /** This many connected waiting players, from the first, get a seat. */
   joiningCount: number;
   /** The seats that a player left and that no waiting player fills. */
   vacatedCount: number;
@@ -57,11 +57,22 @@ export function countSeatedPlayers(seats: readonly Seat[]): number {
   return countWhere(seats, (seat) => seat.player !== null);
 }
 
+export type TableMembers = Pick<TableView, 'seats' | 'waitingPlayers'>;
+
+/** Only these are given seats. The others keep their position in the list until they return. */
+export function listConnectedWaitingPlayers(table: TableMembers): WaitingPlayer[] {
+  return table.waitingPlayers.filter((waitingPlayer) => waitingPlayer.isConnected);
+}
+
+/** Counts the players whom the next match should seat. */
+export function countAvailablePlayers(table: TableMembers): number {
+  return countSeatedPlayers(table.seats) + listConnectedWaitingPlayers(table).length;
+}
+
 /** Waiting players replace bots, and then get new seats as far as `validSeatCounts` allows. */
-export function planRematch(
-  { seats, waitingPlayers }: Pick<TableView, 'seats' | 'waitingPlayers'>,
-  validSeatCounts: readonly number[],
-): RematchPlan {
+export function planRematch(table: TableMembers, validSeatCounts: readonly number[]): RematchPlan {
+  const { seats } = table;
+  const waitingPlayers = listConnectedWaitingPlayers(table);
   const playerCount = countSeatedPlayers(seats);
   const fillableCounts = validSeatCounts.filter(
     (seatCount) => seatCount <= playerCount + waitingPlayers.length,
@@ -86,11 +97,10 @@ export function listFittingSeatCounts(
 
 /** Returns the fitting count that keeps the most of the table, or undefined when none fits. */
 export function suggestSeatCount(
-  table: Pick<TableView, 'seats' | 'waitingPlayers'>,
+  table: TableMembers,
   validSeatCounts: readonly number[],
 ): number | undefined {
-  const playerCount = countSeatedPlayers(table.seats);
-  const preferredCount = Math.max(table.seats.length, playerCount + table.waitingPlayers.length);
+  const preferredCount = Math.max(table.seats.length, countAvailablePlayers(table));
   const fittingCounts = listFittingSeatCounts(table, validSeatCounts);
   return fittingCounts.find((seatCount) => seatCount >= preferredCount) ?? fittingCounts.at(-1);
 }
