@@ -1,4 +1,5 @@
 import type {
+  Account,
   ActiveTableResponse,
   CreateTableRequest,
   CreateTableResponse,
@@ -10,8 +11,13 @@ import type {
 } from '@card-table/protocol';
 
 import { createAccountApi, type AccountApi } from './accountApi';
-import { getErrorCode } from './apiError';
-import { createGuestSession, type SessionServices, type TokenSource } from './guestSession';
+import { ApiError, getErrorCode } from './apiError';
+import {
+  createGuestSession,
+  type DeviceSession,
+  type SessionServices,
+  type TokenSource,
+} from './guestSession';
 import {
   openLiveSocket,
   type LiveSocket,
@@ -22,8 +28,13 @@ import { sendRequest, type ApiRequest } from './sendRequest';
 import { createSharedSocket } from './sharedSocket';
 import { createTableApi, getTableTimeoutMs, type TableApi } from './tableApi';
 
+/** Receives the account of the session that would send a request, or null for a guest. */
+type SessionGuard = (sessionAccount: Account | null) => boolean;
+
 export interface ApiClient {
   request: Requester;
+  /** For one user's data: it rejects with `unauthorized` instead of an attempt that `canSend` refuses. */
+  createGuardedRequester: (canSend: SessionGuard) => Requester;
   account: AccountApi;
   updateProfile: (body: UpdateProfileRequest) => Promise<UserResponse>;
   getActiveTable: () => Promise<ActiveTableResponse>;
@@ -56,6 +67,17 @@ function createRequester(serverUrl: string, session: TokenSource): Requester {
   };
 }
 
+function guardSession(session: DeviceSession, canSend: SessionGuard): TokenSource {
+  return {
+    async getToken() {
+      const token = await session.getToken();
+      if (!canSend(session.getAccount())) throw new ApiError('unauthorized');
+      return token;
+    },
+    discardToken: session.discardToken,
+  };
+}
+
 export function createApiClient(
   services: SessionServices,
   subscribeToResume: SubscribeToResume,
@@ -64,6 +86,8 @@ export function createApiClient(
   const request = createRequester(services.serverUrl, session);
   return {
     request,
+    createGuardedRequester: (canSend) =>
+      createRequester(services.serverUrl, guardSession(session, canSend)),
     account: createAccountApi(services.serverUrl, session, request),
     updateProfile: (body) => request('PATCH', '/me', body),
     getActiveTable: () => request('GET', '/me/table'),

@@ -1,4 +1,4 @@
-import type { GuestSessionRequest, SessionResponse } from '@card-table/protocol';
+import type { Account, GuestSessionRequest, SessionResponse } from '@card-table/protocol';
 
 import type { Services } from '../services';
 import { getErrorCode } from './apiError';
@@ -18,6 +18,8 @@ export interface TokenSource {
 type SendWithNewDeviceId<Result> = (token: string, newDeviceId: string) => Promise<Result>;
 
 export interface DeviceSession extends TokenSource {
+  /** Returns the account of the latest token, or null for a guest. */
+  getAccount: () => Account | null;
   /**
    * Runs a request that revokes the device id, and stores the new one when it succeeds. `getToken`
    * waits meanwhile, since the revoked id would open a new guest.
@@ -36,18 +38,20 @@ async function getDeviceId(services: SessionServices): Promise<string> {
 /** The device id is the credential, so the token is kept in memory only. */
 export function createGuestSession(services: SessionServices): DeviceSession {
   let currentToken: string | null = null;
+  let currentAccount: Account | null = null;
   let pendingToken: Promise<string> | null = null;
   let pendingReplacement: Promise<unknown> = Promise.resolve();
 
   async function requestToken(): Promise<string> {
     try {
       const body: GuestSessionRequest = { deviceId: await getDeviceId(services) };
-      const { token } = await sendRequest<SessionResponse>(services.serverUrl, {
+      const { token, account } = await sendRequest<SessionResponse>(services.serverUrl, {
         method: 'POST',
         path: '/auth/guest',
         body,
       });
       currentToken = token;
+      currentAccount = account;
       return token;
     } finally {
       pendingToken = null;
@@ -73,6 +77,7 @@ export function createGuestSession(services: SessionServices): DeviceSession {
 
   return {
     getToken: () => pendingReplacement.then(getCurrentToken),
+    getAccount: () => currentAccount,
     replaceDeviceId(send) {
       const replacement = pendingReplacement.then(() => runReplacement(send));
       pendingReplacement = replacement.catch(() => undefined);
