@@ -45,7 +45,7 @@ async function getOwnGame(author, { id }) {
   return (await author.requestBody('GET', '/me/games')).games.find((game) => game.id === id);
 }
 
-test('acceptance 10: an approved game appears in the Community tab for other users', async () => {
+test('acceptance check 10: an approved game appears in the Community tab for other users', async () => {
   await submitGame(luca, await createDraft(luca, { name: 'Lucky Sevens' }));
   await launchModeratorApp('/settings');
   await pressButton('Moderation');
