@@ -31,6 +31,10 @@ export function enqueueUserChange(body: QueuedWrite['body']): void {
   enqueueWrite({ method: 'PATCH', path: '/me', body });
 }
 
+export function isWriteQueued(writeId: number): boolean {
+  return writeQueue.writes.some((write) => write.id === writeId);
+}
+
 export function removeWrite(writeId: number): void {
   writeQueue.writes = writeQueue.writes.filter((write) => write.id !== writeId);
 }
