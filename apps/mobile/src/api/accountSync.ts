@@ -15,6 +15,7 @@ import { houseRuleSets } from '../state/houseRuleSets';
 import { clearMyGames } from '../state/myGames';
 import { clearProgress } from '../state/progress';
 import { resetCollection } from '../state/collection';
+import { restoreEdits, retainEdits } from '../state/retainedEdits';
 import { replaceSoloHistoryProfile } from '../state/soloHistory';
 import { clearTestMatches } from '../state/testMatches';
 import { showToast } from '../ui';
@@ -24,6 +25,7 @@ import { startWriteSender } from './writeSender';
 
 export function applyAccount({ user, account, settings: savedSettings }: UserResponse): void {
   accountState.account = account;
+  if (account) restoreEdits(account.friendCode);
   profile.displayName = user.displayName;
   profile.avatarId = user.avatarId;
   Object.assign(settings, savedSettings);
@@ -68,6 +70,7 @@ export function startAccountSync(api: ApiClient, queryClient: QueryClient): () =
     if (response.account) {
       applyAccount(response);
     } else if (account) {
+      retainEdits(account.friendCode);
       resetToGuest(queryClient);
       showToast({ message: i18n.t('account.sessionEnded') });
     }

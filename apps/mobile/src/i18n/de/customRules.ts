@@ -66,6 +66,7 @@ const reasons = {
   scoringUnused: 'Deine Siegbedingung ersetzt diese Wertung.',
   noBidding: 'Wenn die meisten Stiche gewinnen, wird nichts angesagt.',
   noTrump: 'Dein Spiel hat keine Trumpffarbe.',
+  cardsRemoved: 'Dafür braucht es Karten, die du aus dem Deck genommen hast.',
   ranksOverridden: 'Das ergibt sich aus den Karten in deinem Deck.',
 };
 

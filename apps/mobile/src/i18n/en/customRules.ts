@@ -65,6 +65,7 @@ const reasons = {
   scoringUnused: 'Your way to win replaces this scoring.',
   noBidding: 'Nobody bids when the most tricks win.',
   noTrump: 'Your game has no trump suit.',
+  cardsRemoved: 'This needs cards that you took out of the deck.',
   ranksOverridden: 'The cards that you picked for the deck decide this.',
 } as const satisfies Record<UnavailableReason, string>;
 

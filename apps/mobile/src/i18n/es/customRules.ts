@@ -64,6 +64,7 @@ const reasons = {
   scoringUnused: 'Tu forma de ganar sustituye a esta puntuación.',
   noBidding: 'No hay apuestas cuando gana quien hace más bazas.',
   noTrump: 'Tu juego no tiene triunfo.',
+  cardsRemoved: 'Hacen falta cartas que has quitado de la baraja.',
   ranksOverridden: 'Depende de las cartas que has elegido para la baraja.',
 };
 

@@ -64,6 +64,7 @@ const reasons = {
   scoringUnused: 'Votre façon de gagner remplace ce décompte.',
   noBidding: 'Il n’y a pas d’enchères quand seul le nombre de plis compte.',
   noTrump: 'Votre jeu se joue sans atout.',
+  cardsRemoved: 'Les cartes nécessaires ont été retirées du paquet.',
   ranksOverridden: 'Cela dépend des cartes choisies pour le paquet.',
 };
 

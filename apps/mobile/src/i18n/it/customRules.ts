@@ -64,6 +64,7 @@ const reasons = {
   scoringUnused: 'Il tuo modo di vincere sostituisce questo punteggio.',
   noBidding: 'Se vince chi fa più prese, non si dichiara.',
   noTrump: 'Il tuo gioco non ha briscola.',
+  cardsRemoved: 'Servono carte che hai tolto dal mazzo.',
   ranksOverridden: 'Dipende dalle carte che hai scelto per il mazzo.',
 };
 
