@@ -1,5 +1,6 @@
-import type { Game } from '@card-table/engine';
+import type { Game, OptionSelection } from '@card-table/engine';
 import type { HouseRuleSet } from '@card-table/protocol';
+import { useState } from 'react';
 import { deepClone } from 'valtio/utils';
 import { useSnapshot } from 'valtio';
 
@@ -23,21 +24,25 @@ export interface SetupState extends NormalizedSetup, GameSubject {
 }
 
 interface SetupOptions {
-  /** For a table whose players are seated. `seatCounts` lacks it if the house rules forbid it. */
-  fixedSeatCount?: number;
+  /** Replace the remembered house rules until the player changes the form. */
+  initialHouseRules?: OptionSelection;
   /** A custom game based on `game`. It has no house rules, and seat counts of its own. */
   custom?: CustomSubject;
 }
 
 /** Returns the form's choices for `game`, which are remembered across launches. */
-export function useSetup(game: Game, { fixedSeatCount, custom }: SetupOptions = {}): SetupState {
+export function useSetup(game: Game, { initialHouseRules, custom }: SetupOptions = {}): SetupState {
+  const [isEdited, setIsEdited] = useState(false);
   const { byGameId } = useSnapshot(setups);
   const { seatLimit } = useEntitlements();
   const savedSets = useHouseRuleSets(game.id);
   const setupKey = custom?.customGame.id ?? game.id;
-  const { setup, seatCounts } = normalizeSetup(game, byGameId[setupKey], custom?.rules);
+  const savedSetup = byGameId[setupKey];
+  const choices =
+    initialHouseRules && !isEdited ? { ...savedSetup, houseRules: initialHouseRules } : savedSetup;
+  const { setup, seatCounts } = normalizeSetup(game, choices, custom?.rules);
   const appliedSet = savedSets.find((set) => !custom && isSetApplied(game, set, setup.houseRules));
-  const seatCount = fixedSeatCount ?? limitSeatCount(setup.seatCount, seatCounts, seatLimit);
+  const seatCount = limitSeatCount(setup.seatCount, seatCounts, seatLimit);
   return {
     game,
     custom,
@@ -46,7 +51,10 @@ export function useSetup(game: Game, { fixedSeatCount, custom }: SetupOptions = 
     savedSets,
     appliedSet,
     houseRuleSetName: appliedSet?.name,
-    updateSetup: (changes) => saveSetup(setupKey, { ...setup, ...changes }),
+    updateSetup(changes) {
+      saveSetup(setupKey, { ...setup, ...changes });
+      setIsEdited(true);
+    },
   };
 }
 
