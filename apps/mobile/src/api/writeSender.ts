@@ -1,7 +1,7 @@
 import { subscribe } from 'valtio';
 
 import { i18n } from '../i18n';
-import { enqueueWrite, removeWrite, writeQueue, type QueuedWrite } from '../state';
+import { enqueueWrite, isWriteQueued, removeWrite, writeQueue, type QueuedWrite } from '../state';
 import { showToast } from '../ui';
 import type { ApiClient } from './apiClient';
 import { getErrorCode, isTransientError } from './apiError';
@@ -53,7 +53,8 @@ export function startWriteSender(api: ApiClient, onDrained: () => void): () => v
     if (isSending || !write) return;
     clearTimeout(retryTimer);
     isSending = true;
-    api.request(write.method, write.path, write.body).then(
+    const isQueued = (): boolean => isWriteQueued(write.id);
+    api.sendWrite(write, isQueued).then(
       () => {
         isSending = false;
         if (!isStopped) finishWrite(write);
