@@ -6,6 +6,7 @@ import {
   getFace,
   getFixedTrump,
   getItem,
+  getLastItem,
   getRank,
   getSuit,
   groupBy,
@@ -19,16 +20,25 @@ import {
 import type { TFunction } from 'i18next';
 
 import { getCardName, getSuitName, isSuitedRank } from '../../ui';
+import { formatNumber } from '../table/text/formatMessage';
 import { getGroupName, getRankLabel } from './cardLabels';
 
 const LIST_SEPARATOR = ', ';
+
+/** Hermes lacks `Intl.ListFormat`. */
+function formatList(t: TFunction, items: readonly string[]): string {
+  if (items.length < 2) return items.join('');
+  const first = items.slice(0, -1).join(LIST_SEPARATOR);
+  return t('customRules.page.list', { first, last: getLastItem(items) });
+}
 
 function listAllCards(rules: Rules): Card[] {
   return [...new Set(rules.seatCounts.flatMap((seatCount) => getDeck(rules, seatCount)))];
 }
 
 function formatCards(t: TFunction, game: Game, cards: readonly string[]): string {
-  return cards.map((card) => getCardName(t, card, game.catalog.deckStyle)).join(LIST_SEPARATOR);
+  const names = cards.map((card) => getCardName(t, card, game.catalog.deckStyle));
+  return formatList(t, names);
 }
 
 function describeRanks(t: TFunction, game: Game, rules: Rules): string {
@@ -54,17 +64,20 @@ function listValueSentences(t: TFunction, game: Game, rules: Rules): string[] {
   const cards = listAllCards(rules).filter((card) => isSuitedRank(getRank(card)) || isJoker(card));
   const cardKeys = cards.map((card) => findValueKey(rules, card));
   const entries = Object.entries(rules.cardValues).filter(([key]) => cardKeys.includes(key));
-  const values = sortBy(entries, ([, value = 0]) => -value).map(([key, value = 0]) =>
-    t('customRules.page.value', { name: getGroupName(t, key, game.catalog.deckStyle), value }),
-  );
+  const entriesByValue = groupBy(entries, ([, value = 0]) => value);
+  const valueSentences = sortBy([...entriesByValue], ([value]) => -value).map(([value, group]) => {
+    const names = group.map(([key]) => getGroupName(t, key, game.catalog.deckStyle));
+    return t('customRules.page.cardsOfValue', {
+      value: formatNumber(value),
+      cards: formatList(t, names),
+    });
+  });
   const hasOverlap = cards.some((card) => {
     const keys = new Set([getFace(card), getRank(card), getSuit(card)]);
     return entries.filter(([key]) => keys.has(key)).length > 1;
   });
   return [
-    ...(values.length > 0
-      ? [t('customRules.page.values', { values: values.join(LIST_SEPARATOR) })]
-      : []),
+    ...valueSentences,
     ...(cardKeys.includes(undefined) ? [t('customRules.page.otherValues')] : []),
     ...(hasOverlap ? [t('customRules.page.valuePrecedence')] : []),
     ...(declaration.unit === 'thirds' ? [t('customRules.thirdsHint')] : []),
@@ -89,7 +102,7 @@ export function listCardSentences(t: TFunction, game: Game, rules: Rules): strin
   const removedFaces = [...new Set(deck.removedCards.map(getFace))];
   const hasTies = deck.copyCount > 1 && game.catalog.tags.includes('tricks');
   return [
-    t('customRules.page.suits', { count: suits.length, suits: suits.join(LIST_SEPARATOR) }),
+    t('customRules.page.suits', { count: suits.length, suits: formatList(t, suits) }),
     describeRanks(t, game, rules),
     ...(removedFaces.length > 0
       ? [t('customRules.page.removed', { cards: formatCards(t, game, removedFaces) })]
@@ -123,7 +136,8 @@ export function listDealSentences(t: TFunction, game: Game, rules: Rules): strin
   const groups = groupBy(deals, ({ dealSize, deck }) => `${dealSize} ${deck}`);
   const sentences = [...groups.values()].map((group) => {
     const { dealSize, deck } = getItem(group, 0);
-    const seatCounts = group.map(({ seatCount }) => seatCount).join(LIST_SEPARATOR);
+    const countTexts = group.map(({ seatCount }) => formatNumber(seatCount));
+    const seatCounts = formatList(t, countTexts);
     return dealSize === 'all'
       ? t('customRules.page.wholeDeck', { seatCounts, deck })
       : t('customRules.page.hands', { seatCounts, deck, count: dealSize });

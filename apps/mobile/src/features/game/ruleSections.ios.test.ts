@@ -43,7 +43,9 @@ test.each([
     { copyCount: 2 },
     '4 players: everything is dealt, from 2 decks, 104 cards in all.',
   ],
-  ['the card values', 'briscola', { cardValues: { 7: 20 } }, 'Values: 7s 20, aces 11,'],
+  ['the card values', 'briscola', { cardValues: { 7: 20 } }, 'Worth 20: 7s.\nWorth 11: aces.'],
+  ['equal values together', 'briscola', { cardValues: { 7: 11 } }, 'Worth 11: 7s and aces.'],
+  ['a match of one round', 'briscola', { mostTricks: true }, 'One round decides the match.'],
   ['a scaled threshold', 'thirtyOne', { cardValues: { A: 20 } }, 'A hand of 40 ends the round'],
 ])('the page states %s', (_title, gameId, overrides, expectedText) => {
   expect(writePage(gameId, overrides)).toContain(expectedText);

@@ -12,6 +12,9 @@ function listWinningSentences(t: TFunction, rules: Rules): string[] {
   const { targetScore, roundCount, roundGoal, winningScore, initialScore } = rules.winCondition;
   const sentences: string[] = [];
   if (roundGoal) sentences.push(t(`customRules.page.${roundGoal}`));
+  if (roundGoal && targetScore === 1 && roundCount === null) {
+    return [...sentences, t('customRules.page.highest'), t('customRules.page.singleRound')];
+  }
   if (initialScore > 0) sentences.push(t('customRules.page.lives', { count: initialScore }));
   if (targetScore !== null) sentences.push(t('customRules.page.target', { targetScore }));
   if (roundCount !== null) {
@@ -54,7 +57,7 @@ export function listCustomRuleSections(t: TFunction, game: Game, rules: Rules): 
     { title: t('customRules.page.titles.winning'), body: listWinningSentences(t, rules).join(' ') },
     {
       title: t('customRules.page.titles.cards'),
-      body: listCardSentences(t, game, rules).join(' '),
+      body: listCardSentences(t, game, rules).join('\n'),
     },
     {
       title: t('customRules.page.titles.deal'),

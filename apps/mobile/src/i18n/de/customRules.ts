@@ -87,6 +87,7 @@ const page = {
   },
   mostTricks: 'Jeder Stich bringt 1 Punkt, sonst zählt nichts.',
   firstToEmptyHand: 'Wer zuerst alle Karten los ist, gewinnt die Runde und erhält 1 Punkt.',
+  singleRound: 'Eine Runde entscheidet die Partie. Bei Gleichstand geht es weiter.',
   lives_one: 'Alle haben ein Leben.',
   lives_other: 'Alle beginnen mit {{count}} Leben.',
   target:
@@ -102,8 +103,8 @@ const page = {
   rankOrder: 'Von oben nach unten: {{ranks}}.',
   ranks: 'Die Ränge sind {{ranks}}.',
   removed: 'Nicht dabei: {{cards}}.',
-  values: 'Werte: {{values}}.',
-  value: '{{name}} = {{value, number}}',
+  cardsOfValue: 'Wert {{value}}: {{cards}}.',
+  list: '{{first}} und {{last}}',
   valuePrecedence:
     'Der Wert einer einzelnen Karte geht dem ihres Rangs vor, der Wert des Rangs dem der Farbe.',
   otherValues: 'Alle anderen Karten zählen nichts.',

@@ -85,6 +85,7 @@ const page = {
   },
   mostTricks: 'Cada baza que haces vale 1 punto, y no cuenta nada más.',
   firstToEmptyHand: 'Quien primero se queda sin cartas gana la ronda y se anota 1 punto.',
+  singleRound: 'Una sola ronda decide la partida. Si hay empate, se sigue jugando.',
   lives_one: 'Cada jugador tiene una vida.',
   lives_other: 'Cada jugador empieza con {{count}} vidas.',
   target:
@@ -100,8 +101,8 @@ const page = {
   rankOrder: 'De mayor a menor: {{ranks}}.',
   ranks: 'Los valores son {{ranks}}.',
   removed: 'Se juega sin: {{cards}}.',
-  values: 'Puntos: {{values}}.',
-  value: '{{name}} {{value, number}}',
+  cardsOfValue: 'Valor {{value}}: {{cards}}.',
+  list: '{{first}} y {{last}}',
   valuePrecedence:
     'Los puntos de una carta concreta mandan sobre los de su valor, y estos, sobre los de su palo.',
   otherValues: 'Las demás cartas no puntúan.',

@@ -85,6 +85,7 @@ const page = {
   },
   mostTricks: 'Chaque pli remporté vaut 1 point, et rien d’autre ne compte.',
   firstToEmptyHand: 'Le premier à vider sa main gagne la manche et marque 1 point.',
+  singleRound: 'Une seule manche décide de la partie. En cas d’égalité, on continue.',
   lives_one: 'Chacun n’a qu’une vie.',
   lives_other: 'Chacun commence avec {{count}} vies.',
   target:
@@ -100,8 +101,8 @@ const page = {
   rankOrder: 'Du plus fort au plus faible : {{ranks}}.',
   ranks: 'Rangs : {{ranks}}.',
   removed: 'Cartes retirées : {{cards}}.',
-  values: 'Valeurs : {{values}}.',
-  value: '{{name}} = {{value, number}}',
+  cardsOfValue: 'Valeur {{value}} : {{cards}}.',
+  list: '{{first}} et {{last}}',
   valuePrecedence:
     'La valeur d’une carte précise prime sur celle de son rang, et celle du rang sur celle de la couleur.',
   otherValues: 'Les autres cartes ne valent rien.',

@@ -85,6 +85,7 @@ const page = {
   },
   mostTricks: 'Ogni presa vale 1 punto, e non conta nient’altro.',
   firstToEmptyHand: 'Il primo a liberarsi di tutte le carte vince la mano e segna 1 punto.',
+  singleRound: 'Una sola mano decide la partita. In caso di parità si continua.',
   lives_one: 'Ognuno ha una vita.',
   lives_other: 'Ognuno parte con {{count}} vite.',
   target:
@@ -100,8 +101,8 @@ const page = {
   rankOrder: 'Dalla più alta alla più bassa: {{ranks}}.',
   ranks: 'I valori sono {{ranks}}.',
   removed: 'Carte escluse: {{cards}}.',
-  values: 'Punti: {{values}}.',
-  value: '{{name}} = {{value, number}}',
+  cardsOfValue: 'Valore {{value}}: {{cards}}.',
+  list: '{{first}} e {{last}}',
   valuePrecedence:
     'I punti della singola carta prevalgono su quelli del suo valore, e questi su quelli del seme.',
   otherValues: 'Le altre carte non valgono nulla.',
