@@ -1,7 +1,9 @@
 // Plays at the table as a player does: by pressing the controls that the screen shows.
 import {
+  createMatchView,
   createRandom,
   createSeatView,
+  findForcedMove,
   findInteraction,
   getGame,
   listPendingSeats,
@@ -13,7 +15,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listTestIds } from '../../../packages/engine/test/listTestIds';
 import { choosePolicyMove } from '../../../packages/engine/test/simulateMatch';
 import { SOLO_SEAT_INDEX } from '../src/features/solo/createSoloMatch';
-import { isPlayerDecision } from '../src/features/solo/undoHistory';
 import { soloStore, type SavedMatch } from '../src/state/soloMatch';
 import { renderApp, type RenderedApp } from './renderApp';
 import { SOLO_STORAGE_KEY, createStoredValue } from './soloMatch';
@@ -60,8 +61,8 @@ export async function playSoloMatchByTapping(getMatch = getSoloMatch): Promise<v
     const isOnlyPlayerPending = listPendingSeats(match.prompt).every(
       (seat) => seat === SOLO_SEAT_INDEX,
     );
-    const isLastTrick = match.phase === 'playing' && !isPlayerDecision(match);
-    if (!isOnlyPlayerPending || isLastTrick) {
+    const view = createMatchView(match, SOLO_SEAT_INDEX);
+    if (!isOnlyPlayerPending || findForcedMove(getGame(match.config.gameId), view)) {
       await flushUpdates();
       continue;
     }

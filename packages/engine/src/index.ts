@@ -3,6 +3,7 @@ export * from './cards/card';
 export * from './collections/arrays';
 export * from './games/game';
 export * from './games/registry';
+export * from './match/forcedMove';
 export * from './match/match';
 export * from './match/matchView';
 export * from './match/openView';

@@ -6,6 +6,7 @@ import { createRandomValue, showErrorToast, type ApiClient, type TableApi } from
 import type { Services } from '../../services';
 import type { ShuffleEvidence } from '../fairness/VerifyShuffleScreen';
 import type { WitnessRecorder } from '../fairness/witnessRecorder';
+import { cacheDescriptions } from '../table/state/cacheDescriptions';
 import type {
   OnlineActions,
   SeatedPlayer,
@@ -58,7 +59,7 @@ export class RemoteSession implements TableSession {
     private snapshot: TableSnapshot,
     private update: TableUpdate,
   ) {
-    this.game = options.game;
+    this.game = cacheDescriptions(options.game);
     this.customGame = snapshot.table.customGame;
     this.leave = options.leave;
     this.tableApi = options.api.getTableApi(snapshot.table.id);

@@ -36,6 +36,13 @@ function waitForPlayer(session) {
   }).finally(session.pause);
 }
 
+function undoMove(session) {
+  return new Promise((resolve) => {
+    session.subscribeToUpdates(resolve);
+    session.solo.undo();
+  });
+}
+
 describe.each(GAMES.map((game) => [game.id, game]))('in %s', (_id, game) => {
   const saved = findSoloMatch(game, isPlayerPending);
 
@@ -81,14 +88,14 @@ describe('in a round of Hearts', () => {
   });
 
   test('undo marks the match as assisted', async () => {
-    const { solo, getSaved } = openSession({
+    const session = openSession({
       ...(await playUntilNextTurn()).getSaved(),
       isAssisted: false,
     });
 
-    solo.undo();
+    await undoMove(session);
 
-    expect(getSaved().isAssisted).toBe(true);
+    expect(session.getSaved().isAssisted).toBe(true);
   });
 
   test("undo also takes back the bots' replies", async () => {
@@ -103,9 +110,34 @@ describe('in a round of Hearts', () => {
     const storedText = JSON.stringify((await playUntilNextTurn()).getSaved());
     const session = openSession(savedMatchSchema.parse(JSON.parse(storedText)));
 
-    session.solo.undo();
+    await undoMove(session);
 
     expect(session.getSaved().match).toEqual(saved.match);
+  });
+
+  test('undo after a relaunch replays the match in later tasks', async () => {
+    const relaunched = (await playUntilNextTurn()).getSaved();
+    const session = openSession(relaunched);
+
+    const undone = undoMove(session);
+    const seqAfterFirstTask = session.getSaved().match.seq;
+    await undone;
+
+    expect(seqAfterFirstTask).toBe(relaunched.match.seq);
+  });
+
+  test('a move made during the replay for an undo cancels the undo', async () => {
+    const relaunched = (await playUntilNextTurn()).getSaved();
+    const session = openSession(relaunched);
+    const move = await findHint(session);
+    jest.useFakeTimers();
+
+    session.solo.undo();
+    session.submitMove(move, relaunched.match.promptId);
+    jest.runAllTimers();
+    jest.useRealTimers();
+
+    expect(session.getSaved().match.seq).toBe(relaunched.match.seq + 1);
   });
 
   test('undo forgets the cards that the shuffle check saw after the move', async () => {

@@ -1,8 +1,10 @@
 import {
   advanceClock,
+  buildTimeline,
   createMatch,
   createMatchView,
   createSeatView,
+  findForcedMove,
   getAnimationEndTime,
   getGame,
   getTimer,
@@ -18,6 +20,7 @@ import {
   type Move,
   type MoveRejection,
   type SeatControl,
+  type Timeline,
 } from '@card-table/engine';
 import { getDefaultCardBackId } from '@card-table/protocol';
 import { proxy } from 'valtio';
@@ -28,10 +31,12 @@ import { screenReader } from '../../state/screenReader';
 import type { SavedMatch } from '../../state/soloMatch';
 import { getOwnCardDesigns } from '../collection/useEquipped';
 import type { SoloActions, TablePlayer, TableSession, TableUpdate } from '../table';
+import { cacheDescriptions } from '../table/state/cacheDescriptions';
 import { startAutomaticMove } from './automaticPlayer';
 import { startBotSearch } from './botSearch';
 import { SOLO_SEAT_INDEX } from './createSoloMatch';
-import { getUndoSeqs, isPlayerDecision, undoLastDecision } from './undoHistory';
+import { runInSlices } from './runInSlices';
+import { getUndoSeqs, rewindMatch } from './undoHistory';
 
 export interface SoloSession extends TableSession {
   getSaved: () => SavedMatch;
@@ -49,7 +54,7 @@ interface SoloSessionOptions {
   confirmFirstAssistance: (action: () => void) => void;
 }
 
-/** An undo that reaches further back replays the match from its start. */
+/** An undo that reaches further back, or past a relaunch, replays the match in slices. */
 const MAX_CHECKPOINT_COUNT = 30;
 
 function createPlayer(profile: Profile | null, botLevel: BotLevel | null): TablePlayer {
@@ -61,7 +66,7 @@ function createPlayer(profile: Profile | null, botLevel: BotLevel | null): Table
 export function createSoloSession(initial: SavedMatch, options: SoloSessionOptions): SoloSession {
   const { paceScale, playoutBudgetScale } = options.timing;
   const { config } = initial.match;
-  const game = getGame(config.gameId);
+  const game = cacheDescriptions(getGame(config.gameId));
   const controls = listSeats(config).map((index): SeatControl =>
     index === SOLO_SEAT_INDEX ? 'connected' : initial.botLevel,
   );
@@ -79,7 +84,8 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
   let clock = startClock(step.match, Date.now());
   let update = createUpdate();
   let lastActivityAt = Date.now();
-  let cancelAutomaticMove: (() => void) | null = null;
+  /** Cancels the next automatic move, or the replay for an undo. */
+  let cancelPendingTask: (() => void) | null = null;
   let isPaused = true;
 
   function createUpdate(): TableUpdate {
@@ -91,7 +97,7 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
   }
 
   function scheduleAutomaticMove(): void {
-    cancelAutomaticMove?.();
+    cancelPendingTask?.();
     const { match } = step;
     const pacing = { turnTimeoutMs: null, paceScale, botSpeed: settings.botSpeed };
     const plan = planAutomaticMove(match, clock, controls, pacing);
@@ -102,7 +108,7 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
       const rejection = applyMove(plan.seatIndex, move, false);
       if (rejection) throw new Error(`automatic move was rejected with code ${rejection.code}`);
     };
-    cancelAutomaticMove = startAutomaticMove({ match, plan, playoutBudgetScale, onMove });
+    cancelPendingTask = startAutomaticMove({ match, plan, playoutBudgetScale, onMove });
   }
 
   function saveMatch(changed: SavedMatch): void {
@@ -149,6 +155,24 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     return null;
   }
 
+  function undoDecision(): void {
+    const undoSeq = saved.undoSeqs.at(-1);
+    if (undoSeq === undefined) return;
+    checkpoints = checkpoints.filter(({ seq }) => seq <= undoSeq);
+    if (checkpoints.length === 0) {
+      cancelPendingTask?.();
+      const replay = buildTimeline({ config, moves: saved.moves });
+      cancelPendingTask = runInSlices<Timeline>(replay, (timeline) => {
+        checkpoints = timeline.checkpoints;
+        undoDecision();
+      });
+      return;
+    }
+    saveMatch(rewindMatch(saved, undoSeq, checkpoints));
+    step = { match: saved.match, events: [] };
+    restartClock(Date.now());
+  }
+
   const solo: SoloActions = {
     state: undoState,
     confirmAssistance: (action) =>
@@ -158,14 +182,7 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
       const view = createSeatView(step.match.round, SOLO_SEAT_INDEX);
       return startBotSearch({ game, view, level: 'hard', playoutBudgetScale, onMove });
     },
-    undo() {
-      const restored = undoLastDecision(saved, checkpoints);
-      if (!restored) return;
-      checkpoints = checkpoints.filter(({ seq }) => seq < restored.match.seq);
-      step = { match: restored.match, events: [] };
-      saveMatch(restored);
-      restartClock(Date.now());
-    },
+    undo: undoDecision,
   };
 
   return {
@@ -183,7 +200,9 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     },
     submitMove(move, promptId) {
       if (promptId !== step.match.promptId) return Promise.resolve({ code: 'tooLate' });
-      return Promise.resolve(applyMove(SOLO_SEAT_INDEX, move, isPlayerDecision(step.match)));
+      // Undo passes over a move that plays itself.
+      const isDecision = step.match.phase === 'playing' && !findForcedMove(game, update.view);
+      return Promise.resolve(applyMove(SOLO_SEAT_INDEX, move, isDecision));
     },
     loadShuffleEvidence: () =>
       Promise.resolve({ record: { config, moves: saved.moves }, witness: saved.witness }),
@@ -194,7 +213,7 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     },
     pause() {
       isPaused = true;
-      cancelAutomaticMove?.();
+      cancelPendingTask?.();
     },
   };
 }

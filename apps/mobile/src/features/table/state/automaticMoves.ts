@@ -1,7 +1,7 @@
-import { EMPTY_SELECTION, canSeatAct, type Move } from '@card-table/engine';
+import { findForcedMove, type Move } from '@card-table/engine';
 
 import type { PlayableSession } from '../tableSession';
-import type { TableState, TableStore } from './tableState';
+import type { TableStore } from './tableState';
 
 const AUTOMATIC_MOVE_DELAY_MS = 450;
 
@@ -13,22 +13,15 @@ export interface AutomaticMoves {
 
 interface AutomaticMoveOptions {
   paceScale: number;
+  isAnimating: () => boolean;
   submitMove: (move: Move) => void;
-}
-
-function findAutomaticMove({ game }: PlayableSession, state: TableState): Move | undefined {
-  const { phase, prompt, round } = state.scene.view;
-  if (phase !== 'playing' || !canSeatAct(prompt, round.seatIndex)) return undefined;
-  const { automaticMove, forcedMove, buttons = [] } = game.describeTable(round, EMPTY_SELECTION);
-  if (state.isAutomatic && automaticMove) return automaticMove;
-  return buttons.length === 0 ? forcedMove : undefined;
 }
 
 /** Plays the last trick, and every move of a game that the player has set to Auto. */
 export function createAutomaticMoves(
   session: PlayableSession,
   store: TableStore,
-  { paceScale, submitMove }: AutomaticMoveOptions,
+  { paceScale, isAnimating, submitMove }: AutomaticMoveOptions,
 ): AutomaticMoves {
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,7 +32,8 @@ export function createAutomaticMoves(
   function playMove(): void {
     const state = store.state.current;
     const { isOffline, isPaused } = session.state;
-    const move = state.isSettled && !isOffline && !isPaused && findAutomaticMove(session, state);
+    if (isAnimating() || isOffline || isPaused) return;
+    const move = findForcedMove(session.game, state.scene.view, state);
     if (!move) return;
     // The next prompt can arrive over the socket before the reply to the previous move.
     if (state.pendingMove) schedule();

@@ -31,7 +31,10 @@ const REMARK_DURATION_MS = 2600;
 function keepSelection({ scene, selection }: TableState, next: Scene): Selection {
   const hand = getHand(next.view.round);
   const cards = selection.cards.filter((card) => hand.includes(card));
-  if (next.view.promptId === scene.view.promptId) return { ...selection, cards };
+  if (next.view.promptId === scene.view.promptId) {
+    // Descriptions are cached by the identity of the selection.
+    return cards.length === selection.cards.length ? selection : { ...selection, cards };
+  }
   const isRace = scene.view.prompt?.kind === 'race' && next.view.prompt?.kind === 'race';
   return isRace ? { cards, choices: {} } : EMPTY_SELECTION;
 }
@@ -47,8 +50,10 @@ export function createTableController(
   const store = createTableStore(initialUpdate.view, isDealing, initialSort);
   const input = createTableInput(session, store, feedback);
   const { requestHint, clearHint } = createTableHint(session, store);
+  let isAnimating = true;
   const automaticMoves = createAutomaticMoves(session, store, {
     paceScale,
+    isAnimating: () => isAnimating,
     submitMove: input.submitMove,
   });
   const sceneFeedback = createSceneFeedback(feedback);
@@ -72,6 +77,7 @@ export function createTableController(
   function showScene(scene: Scene): void {
     const state = store.state.current;
     const { pendingMove } = state;
+    isAnimating = true;
     const { hand } = game.describeTable(scene.view.round, EMPTY_SELECTION);
     const isNewDeal =
       scene.frame.isDeal ||
@@ -80,7 +86,7 @@ export function createTableController(
     if (pendingMove || scene.view.promptId !== state.scene.view.promptId) clearHint();
     store.update({
       scene,
-      isSettled: false,
+      isSettled: !scene.frame.isDeal && scene.view.phase === 'playing',
       selection: keepSelection(state, scene),
       pendingMove: isPendingMoveShown ? null : pendingMove,
       handOrder: isNewDeal ? [] : state.handOrder,
@@ -95,7 +101,8 @@ export function createTableController(
 
   function start(): () => void {
     const onIdle = (): void => {
-      store.update({ isSettled: true });
+      if (!store.state.current.isSettled) store.update({ isSettled: true });
+      isAnimating = false;
       automaticMoves.schedule();
     };
     const queue = createAnimationQueue({ paceScale, showScene, onIdle });

@@ -21,7 +21,10 @@ export type Remark = { message: Message } | { emojiId: EmojiId };
 /** Everything that the table screen renders from. It is replaced, never mutated. */
 export interface TableState {
   scene: Scene;
-  /** No scene is waiting or still animating. */
+  /**
+   * Neither a deal nor the end of a round is still animating. Nothing on screen waits for any
+   * other scene, so its end changes no state, and renders nothing.
+   */
   isSettled: boolean;
   selection: Selection;
   /** The viewer's move, from its release until the table shows its effect. */
