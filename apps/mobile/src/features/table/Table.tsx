@@ -50,6 +50,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   const toggleEmojiBar = useCallback(() => setIsEmojiBarOpen((isOpen) => !isOpen), []);
   const showLastTrick = useCallback(() => setSheetId('lastTrick'), []);
   const showMenu = useCallback(() => setSheetId('menu'), []);
+  const showScores = useCallback(() => setSheetId('scores'), []);
   useBackHandler(isEmojiBarOpen ? toggleEmojiBar : showMenu);
 
   const { scene, handPositionCount, pendingMove } = state;
@@ -126,11 +127,11 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
             icon={Menu}
             variant="onMat"
             accessibilityLabel={t('table.menu.title')}
-            onPress={() => setSheetId('menu')}
+            onPress={showMenu}
           />
         }
         tools={(regions.isInline || regions.sideCenter) && tools}
-        onShowScores={() => setSheetId('scores')}
+        onShowScores={showScores}
       />
       <Board
         {...{ layout, description, zones, controller }}

@@ -4,7 +4,6 @@ import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useServices } from '../../../services';
 import { useIsScreenReaderEnabled } from '../../../state/screenReader';
 import { useReducedMotion } from '../../../ui';
-import { LAYERS } from '../layers';
 import type { Sprite } from '../layout/createSprites';
 import { containsPoint, getCardRect } from '../layout/geometry';
 import type { TableLayout } from '../layout/layoutTable';
@@ -14,6 +13,7 @@ import type { TableState } from '../state/tableState';
 import { useMessageContext } from '../text/MessageText';
 import { CardSprite } from './CardSprite';
 import { useCardPlayers } from './cardPlayers';
+import { staggerArrivals } from './staggerArrivals';
 import type { Release } from './useCardDrag';
 
 const NEUTRAL_BACK_ID = 'green';
@@ -71,12 +71,10 @@ export function CardLayer({ sprites, layout, notice, controller }: CardLayerProp
     [controller],
   );
 
-  const firstHandIndex = sprites.findIndex((sprite) => sprite.hand !== null);
-  return sprites.map((sprite, index) => (
+  return staggerArrivals(sprites).map((sprite) => (
     <CardSprite
       key={sprite.key}
       sprite={sprite}
-      zIndex={sprite.hand ? LAYERS.handCards + index - firstHandIndex : LAYERS.tableCards + index}
       baseWidth={layout.regions.maxCardWidth}
       deckStyle={game.catalog.deckStyle}
       backId={players[sprite.ownerIndex ?? -1]?.backId ?? NEUTRAL_BACK_ID}

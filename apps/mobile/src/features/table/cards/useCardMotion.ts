@@ -3,15 +3,15 @@ import {
   Easing,
   ReduceMotion,
   useSharedValue,
-  withDelay,
   withTiming,
   type SharedValue,
   type WithTimingConfig,
 } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Sprite } from '../layout/createSprites';
 
-export type Pose = { x: number; y: number; scale: number; rotation: number; opacity: number };
+type Pose = { x: number; y: number; scale: number; rotation: number; opacity: number };
 
 export interface Motion {
   paceScale: number;
@@ -25,11 +25,24 @@ const MAX_REDUCED_DISTANCE = 40;
 
 /** The app's own setting decides on reduced motion, so Reanimated must not apply the system's. */
 export function createTiming(durationMs: number, motion: Motion): WithTimingConfig {
+  'worklet';
   return {
     duration: durationMs * motion.paceScale,
     easing: Easing.out(Easing.cubic),
     reduceMotion: ReduceMotion.Never,
   };
+}
+
+/** A worklet, because reading `pose` on the JavaScript thread would wait for the UI thread. */
+function animatePose(pose: SharedValue<Pose>, destination: Pose, motion: Motion): void {
+  'worklet';
+  const current = pose.get();
+  const isLeaving = destination.opacity === 0;
+  const distance = Math.hypot(current.x - destination.x, current.y - destination.y);
+  const isFading = motion.isReduced && distance > MAX_REDUCED_DISTANCE;
+  const target = isFading && isLeaving ? { ...current, opacity: 0 } : destination;
+  if (isFading && !isLeaving) pose.set({ ...destination, opacity: 0 });
+  pose.set(withTiming(target, createTiming(isLeaving ? LEAVE_MS : TRAVEL_MS, motion)));
 }
 
 /** Returns the sprite's pose, which follows its placement on the UI thread. */
@@ -51,17 +64,8 @@ export function useCardMotion(
   });
 
   useEffect(() => {
-    const current = pose.get();
-    const isFar = Math.hypot(current.x - x, current.y - y) > MAX_REDUCED_DISTANCE;
-    const isFading = motion.isReduced && isFar;
-    const destination = { x, y, scale, rotation, opacity: isLeaving ? 0 : 1 };
-    const target = isFading && isLeaving ? { ...current, opacity: 0 } : destination;
-    if (isFading && !isLeaving) pose.set({ ...destination, opacity: 0 });
-    const animation = withTiming(target, createTiming(isLeaving ? LEAVE_MS : TRAVEL_MS, motion));
-    // Only a card that is still invisible waits for its turn in the deal.
-    const waitMs = current.opacity === 0 && !isFading ? delayMs * motion.paceScale : 0;
-    pose.set(withDelay(waitMs, animation, ReduceMotion.Never));
-  }, [pose, x, y, scale, rotation, isLeaving, delayMs, motion]);
+    scheduleOnUI(animatePose, pose, { x, y, scale, rotation, opacity: isLeaving ? 0 : 1 }, motion);
+  }, [pose, x, y, scale, rotation, isLeaving, motion]);
 
   return pose;
 }
