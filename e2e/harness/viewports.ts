@@ -5,6 +5,8 @@ export const VIEWPORTS = {
   landscape: { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 54, right: 54 } },
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
   smallLandscape: { width: 568, height: 320, insets: { top: 0, bottom: 0, left: 0, right: 0 } },
+  // Not a device: it shows what a small phone scrolls through.
+  smallTall: { width: 320, height: 1400, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20, left: 0, right: 0 } },
   tabletLandscape: { width: 1180, height: 820, insets: { top: 24, bottom: 20, left: 0, right: 0 } },
 };
@@ -17,6 +19,7 @@ export const KEYBOARD_HEIGHTS: Record<ViewportName, number> = {
   landscape: 209,
   small: 253,
   smallLandscape: 193,
+  smallTall: 253,
   tablet: 337,
   tabletLandscape: 422,
 };

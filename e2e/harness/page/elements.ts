@@ -8,7 +8,6 @@ type NativeProps = {
   allowFontScaling?: boolean;
   behavior?: string;
   maxFontSizeMultiplier?: number;
-  minimumFontScale?: number;
 };
 
 type Fiber = { type: unknown; memoizedProps: NativeProps | null; return: Fiber | null };

@@ -1,5 +1,6 @@
 import {
   FIELD_SELECTOR,
+  getNativeProps,
   isTruncated,
   listAncestors,
   listVisibleElements,
@@ -12,6 +13,7 @@ const TOLERANCE = 1.5;
 const MIN_TEXT_LENGTH = 3;
 const MAX_QUOTE_LENGTH = 60;
 const MIN_VISIBLE_FIELD_HEIGHT = 40;
+const MIN_FITTED_FONT_SIZE = 10.5;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 
 function listWordRanges(element: HTMLElement): Range[] {
@@ -58,6 +60,8 @@ function exceedsBox(word: DOMRect, box: DOMRect): boolean {
 
 function findTextDefect(element: HTMLElement): string | undefined {
   if (isTruncated(element)) return 'truncated';
+  const isTiny = parseFloat(getComputedStyle(element).fontSize) < MIN_FITTED_FONT_SIZE;
+  if (isTiny && getNativeProps(element).adjustsFontSizeToFit) return 'too small';
   const wordRanges = listWordRanges(element);
   if (wordRanges.some((range) => range.getClientRects().length > 1)) return 'broken word';
 

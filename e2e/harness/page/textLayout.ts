@@ -7,7 +7,8 @@ import {
   TEXT_SELECTOR,
 } from './elements';
 
-const DEFAULT_MINIMUM_FONT_SCALE = 0.3;
+/** React Native's limit. Its new architecture ignores minimumFontScale. */
+const MIN_FONT_SIZE = 4;
 const FONT_SIZE_STEP = 0.5;
 
 // Yoga's defaults: a text in a row shrinks only if its style says so, and then below its longest word.
@@ -35,10 +36,8 @@ function getScaledMetrics(element: HTMLElement, fontScale: number): TextMetrics 
 }
 
 function shrinkToFit({ element, fontSize }: TextMetrics): void {
-  const { adjustsFontSizeToFit, minimumFontScale } = getNativeProps(element);
-  if (!adjustsFontSizeToFit) return;
-  const minimumSize = fontSize * (minimumFontScale ?? DEFAULT_MINIMUM_FONT_SCALE);
-  for (let size = fontSize; size >= minimumSize && isTruncated(element); size -= FONT_SIZE_STEP) {
+  if (!getNativeProps(element).adjustsFontSizeToFit) return;
+  for (let size = fontSize; size >= MIN_FONT_SIZE && isTruncated(element); size -= FONT_SIZE_STEP) {
     element.style.setProperty('--font-size', `${size}px`);
   }
 }

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
+import { FittedText } from './FittedText';
 import { colors, radii, spacing, type ColorName } from './tokens';
 
 const ICON_SIZE = 12;
@@ -25,20 +25,21 @@ export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps): Reac
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {Icon && <Icon size={ICON_SIZE} color={colors[foreground]} strokeWidth={2.5} />}
-      <Text variant="captionStrong" color={foreground} style={styles.label}>
+      <FittedText maxLineCount={2} variant="captionStrong" color={foreground} style={styles.label}>
         {label}
-      </Text>
+      </FittedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 9,
-    paddingVertical: 3,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   label: { flexShrink: 1, fontSize: 12 },

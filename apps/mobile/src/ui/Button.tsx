@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Text } from './Text';
+import { FittedText } from './FittedText';
 import { colors, radii, sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -69,14 +69,15 @@ export function Button({
       <View style={styles.content}>
         {isLoading && <ActivityIndicator color={colors[labelColor]} />}
         {!isLoading && Icon && <Icon size={ICON_SIZE} color={colors[iconColor ?? labelColor]} />}
-        <Text
+        <FittedText
+          maxLineCount={2}
           variant={size === 'small' ? 'captionStrong' : 'heading'}
           color={labelColor}
           align="center"
           style={styles.label}
         >
           {label}
-        </Text>
+        </FittedText>
         {accessory}
       </View>
     </Touchable>

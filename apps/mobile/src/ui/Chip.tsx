@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
+import { FittedText } from './FittedText';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -22,21 +22,21 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant="captionStrong" color={isSelected ? 'background' : 'textPrimary'}>
+        <FittedText variant="captionStrong" color={isSelected ? 'background' : 'textPrimary'}>
           {label}
-        </Text>
+        </FittedText>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minWidth: sizes.touchTarget,
     alignItems: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 9,
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
   },

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Overlay } from './Overlay';
 import { surfaceStyle } from './Panel';
 import { Text } from './Text';
 import { radii, shadows, spacing } from './tokens';
+import { useWindowLayout } from './useWindowLayout';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -24,35 +26,51 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
+  const confirmButton = (
+    <Button
+      label={props.confirmLabel}
+      variant={props.isDestructive ? 'danger' : 'primary'}
+      isLoading={props.isLoading}
+      onPress={props.onConfirm}
+    />
+  );
+  const cancelButton = (
+    <Button
+      label={props.cancelLabel ?? t('common.cancel')}
+      variant="secondary"
+      onPress={props.onCancel}
+    />
+  );
+
   return (
     <Overlay isVisible={props.isVisible} position="center" onClose={props.onCancel}>
-      <ScrollView
+      <View
         role="alertdialog"
         onAccessibilityEscape={props.onCancel}
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
+        style={[styles.dialog, isShort && styles.wideDialog]}
       >
-        <Text variant="title" role="heading" align="center">
-          {props.title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {props.message}
-        </Text>
-        {props.children}
-        <View style={styles.actions}>
-          <Button
-            label={props.confirmLabel}
-            variant={props.isDestructive ? 'danger' : 'primary'}
-            isLoading={props.isLoading}
-            onPress={props.onConfirm}
-          />
-          <Button
-            label={props.cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={props.onCancel}
-          />
-        </View>
-      </ScrollView>
+        <ScrollView style={styles.scrollView} contentContainerStyle={styles.stack}>
+          <Text variant="title" role="heading" align="center">
+            {props.title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {props.message}
+          </Text>
+          {props.children}
+        </ScrollView>
+        {isShort ? (
+          <ButtonRow>
+            {cancelButton}
+            {confirmButton}
+          </ButtonRow>
+        ) : (
+          <View style={styles.stack}>
+            {confirmButton}
+            {cancelButton}
+          </View>
+        )}
+      </View>
     </Overlay>
   );
 }
@@ -60,13 +78,16 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
 const styles = StyleSheet.create({
   dialog: {
     ...surfaceStyle,
-    flexGrow: 0,
-    width: '88%',
+    flexShrink: 1,
+    width: '90%',
     maxWidth: 360,
     marginBottom: spacing.xl,
+    padding: 20,
+    gap: spacing.lg,
     borderRadius: radii.panel,
     boxShadow: shadows.floating,
   },
-  content: { padding: spacing.xl, gap: spacing.sm },
-  actions: { marginTop: spacing.md, gap: spacing.sm },
+  wideDialog: { maxWidth: 500 },
+  scrollView: { flexGrow: 0 },
+  stack: { gap: spacing.sm },
 });

@@ -3,9 +3,13 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { illustrations } from '../../generated';
 import { Button, type ButtonProps } from './Button';
+import { getSizeClass } from './sizeClass';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useWindowLayout } from './useWindowLayout';
+
+const ILLUSTRATION_SIZES = { landscape: 72, compact: 120, phone: 176, tablet: 176 };
 
 interface EmptyStateProps {
   illustration: keyof typeof illustrations;
@@ -16,18 +20,23 @@ interface EmptyStateProps {
 
 /** Fills the place of content that is empty, unreachable or failed to load. */
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
-  const { isShort } = useWindowLayout();
+  const layout = useWindowLayout();
+  const size = ILLUSTRATION_SIZES[layout.isShort ? 'landscape' : getSizeClass(layout)];
+  const hasIllustration = !useIsKeyboardVisible() || layout.isTablet;
   return (
-    <View style={styles.container}>
-      <Image
-        source={illustrations[illustration]}
-        style={isShort ? styles.smallIllustration : styles.illustration}
-      />
+    <View style={[styles.container, layout.isShort && styles.shortContainer]}>
+      {hasIllustration && (
+        <Image source={illustrations[illustration]} style={{ width: size, height: size }} />
+      )}
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="textSecondary" align="center" style={styles.message}>
+        <Text
+          color="textSecondary"
+          align="center"
+          style={layout.isShort ? styles.wideMessage : styles.message}
+        >
           {message}
         </Text>
       )}
@@ -44,8 +53,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  illustration: { width: 176, height: 176 },
-  smallIllustration: { width: 88, height: 88 },
+  shortContainer: { gap: spacing.xs, paddingVertical: 0 },
   message: { maxWidth: 320 },
-  action: { minWidth: 200, marginTop: spacing.md },
+  wideMessage: { maxWidth: 480 },
+  action: { minWidth: 200, maxWidth: '100%', paddingHorizontal: 20, marginTop: spacing.md },
 });

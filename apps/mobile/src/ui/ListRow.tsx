@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import { colors, sizes, spacing } from './tokens';
@@ -20,9 +21,13 @@ function RowContent({ label, description, icon: Icon, isDestructive }: RowConten
     <>
       {Icon && <Icon size={sizes.icon} color={isDestructive ? colors.danger : colors.accent} />}
       <View style={styles.labels}>
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'textPrimary'}>
+        <FittedText
+          maxLineCount={4}
+          variant="bodyStrong"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+        >
           {label}
-        </Text>
+        </FittedText>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
             {description}
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, gap: 2 },
 });

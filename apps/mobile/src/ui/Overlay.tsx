@@ -12,6 +12,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalToastHost } from './Toast';
 import { colors, spacing } from './tokens';
 
 interface LayerProps {
@@ -75,6 +76,7 @@ function ModalOverlay({ isVisible, ...baseLayer }: LayerProps & { isVisible: boo
             <Layer key={id} {...layer} isCovered={index < layers.length - 1} />
           ))}
         </SetLayerContext>
+        {isVisible && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

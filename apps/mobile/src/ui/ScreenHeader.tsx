@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { sizes, spacing } from './tokens';
+
+/** A longer title would shrink too far on one line. */
+const MAX_SINGLE_LINE_LENGTH = 20;
 
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -43,13 +46,18 @@ export function ScreenHeader({
     <View style={styles.header}>
       <View style={styles.side}>{left}</View>
       <View style={styles.titles}>
-        <Text variant="title" role="heading" align="center" numberOfLines={1}>
+        <FittedText
+          variant="title"
+          role="heading"
+          align="center"
+          maxLineCount={title.length > MAX_SINGLE_LINE_LENGTH ? 2 : 1}
+        >
           {title}
-        </Text>
+        </FittedText>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+          <FittedText variant="caption" color="textMuted" align="center" maxLineCount={2}>
             {subtitle}
-          </Text>
+          </FittedText>
         )}
       </View>
       <View style={styles.side}>{right}</View>

@@ -1,21 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from './tokens';
+import { FittedText } from './FittedText';
+import { getSegmentLayout } from './segmentLayout';
+import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
-/** A generous average for the label font, in points. */
-const CHARACTER_WIDTH = 8;
-
-/** Returns the segments per row: all of them if they fit, otherwise a count that evens the rows. */
-export function getSegmentsPerRow(labels: string[], trackWidth: number, fontScale: number): number {
-  const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
-  const segmentWidth = Math.max(sizes.touchTarget, labelWidth + spacing.md);
-  const fittingCount = Math.max(1, Math.floor(trackWidth / segmentWidth));
-  const rowCount = Math.ceil(labels.length / fittingCount);
-  return Math.ceil(labels.length / rowCount);
-}
+const LABEL_FONT_SIZE = 15;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -40,12 +32,10 @@ export function SegmentedControl<Value>({
   kind = 'choice',
 }: SegmentedControlProps<Value>): ReactNode {
   const isTabs = kind === 'tabs';
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [trackWidth, setTrackWidth] = useState(windowWidth);
+  const { contentWidth, fontScale } = useWindowLayout();
+  const [trackWidth, setTrackWidth] = useState(contentWidth);
   const labels = options.map((option) => option.label);
-  const segmentsPerRow = getSegmentsPerRow(labels, trackWidth, Math.min(fontScale, MAX_FONT_SCALE));
-  // Rounded down, so that a full row never wraps.
-  const segmentPercent = Math.floor(1000 / segmentsPerRow) / 10;
+  const { labelScale, widthPercents } = getSegmentLayout(labels, trackWidth, fontScale);
 
   return (
     <View
@@ -54,7 +44,7 @@ export function SegmentedControl<Value>({
       onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
       style={[styles.track, { backgroundColor: isTabs ? colors.surface : colors.background }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -66,16 +56,19 @@ export function SegmentedControl<Value>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={[styles.segment, { width: `${segmentPercent}%` }]}
+            style={[styles.segment, { width: `${widthPercents[index] ?? 0}%` }]}
           >
             <View style={[styles.fill, isSelected && styles.selected]}>
-              <Text
+              <FittedText
+                maxLineCount={2}
+                allowFontScaling={false}
+                style={{ fontSize: LABEL_FONT_SIZE * labelScale }}
                 variant="bodyStrong"
                 color={isSelected ? 'textPrimary' : 'textMuted'}
                 align="center"
               >
                 {option.label}
-              </Text>
+              </FittedText>
             </View>
           </Touchable>
         );
@@ -87,12 +80,14 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.button },
   segment: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
   fill: {
     flexGrow: 1,
     justifyContent: 'center',
+    padding: 2,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.selected },

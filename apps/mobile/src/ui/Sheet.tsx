@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -11,9 +11,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { CloseButton } from './CloseButton';
+import { FittedText } from './FittedText';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { colors, radii, shadows, sizes, spacing } from './tokens';
+import { useIsKeyboardVisible, useIsTypingInLandscape } from './useIsKeyboardVisible';
 import { useReducedMotion } from './useReducedMotion';
 
 const ENTRY_OFFSET = 160;
@@ -34,6 +37,9 @@ interface SheetProps {
 
 function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTypingInLandscape = useIsTypingInLandscape();
+  const paddingBottom = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.lg);
   const offset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -55,16 +61,16 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, slideStyle]}
+      style={[styles.sheet, { paddingBottom }, slideStyle]}
     >
       <GestureDetector gesture={dragGesture}>
-        <View style={styles.header}>
+        <View style={[styles.header, isTypingInLandscape && styles.hidden]}>
           {onClose && <View style={styles.handle} />}
           <View style={styles.titles}>
-            <Text variant="title" role="heading">
+            <FittedText variant="title" role="heading" maxLineCount={isKeyboardVisible ? 1 : 2}>
               {title}
-            </Text>
-            {subtitle !== undefined && (
+            </FittedText>
+            {subtitle !== undefined && !isKeyboardVisible && (
               <Text variant="caption" color="textMuted">
                 {subtitle}
               </Text>
@@ -73,14 +79,17 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
           {onClose && <CloseButton onPress={onClose} />}
         </View>
       </GestureDetector>
-      <ScrollView
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={[styles.body, isTypingInLandscape && styles.rowBody]}>
+        <FormScrollView
+          style={isTypingInLandscape ? styles.rowScrollView : styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </FormScrollView>
+        {footer && (
+          <View style={isTypingInLandscape ? styles.sideFooter : styles.footer}>{footer}</View>
+        )}
+      </View>
     </Animated.View>
   );
 }
@@ -126,7 +135,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.borderStrong,
   },
   titles: { flex: 1 },
+  hidden: { display: 'none' },
+  body: { flexShrink: 1 },
+  rowBody: { flexDirection: 'row', paddingTop: spacing.sm },
   scrollView: { flexGrow: 0 },
+  rowScrollView: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+  sideFooter: {
+    width: sizes.sideFooterWidth,
+    justifyContent: 'center',
+    paddingRight: spacing.lg,
+    gap: spacing.xs,
+  },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 import { sizes, spacing } from './tokens';
 import { useWindowLayout } from './useWindowLayout';
@@ -37,18 +38,14 @@ export function SplitScreen({
     );
   }
 
-  const scrollProps = {
-    contentContainerStyle: styles.content,
-    keyboardShouldPersistTaps: 'handled',
-  } as const;
   return (
     <Screen {...screenProps} isScrollable={false}>
       <View style={styles.row}>
         <View style={styles.column}>
-          <ScrollView {...scrollProps}>{first}</ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{first}</FormScrollView>
         </View>
         <View style={styles.column}>
-          <ScrollView {...scrollProps}>{second}</ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{second}</FormScrollView>
           {footer}
         </View>
       </View>

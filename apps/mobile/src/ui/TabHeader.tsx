@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
+import { FittedText } from './FittedText';
 import { spacing } from './tokens';
 
 interface TabHeaderProps {
@@ -13,9 +13,9 @@ interface TabHeaderProps {
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text variant="display" role="heading">
+      <FittedText variant="display" role="heading" style={styles.title}>
         {title}
-      </Text>
+      </FittedText>
       <View style={styles.actions}>{children}</View>
     </View>
   );
@@ -27,7 +27,8 @@ const styles = StyleSheet.create({
     minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
   },
+  title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { colors, fonts, MAX_FONT_SCALE, type ColorName } from './tokens';
 
-const variantStyles = StyleSheet.create({
+const VARIANTS = {
   display: { fontFamily: fonts.display, fontSize: 30, lineHeight: 35 },
   title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 26 },
   heading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
@@ -18,10 +18,15 @@ const variantStyles = StyleSheet.create({
     letterSpacing: 0.9,
     textTransform: 'uppercase',
   },
-});
+} as const;
+
+type Variant = keyof typeof VARIANTS;
+
+/** Large type grows less than body text, as it does in the text styles of iOS and Android. */
+const MAX_TITLE_SCALES: Partial<Record<Variant, number>> = { display: 1.1, title: 1.2 };
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variantStyles;
+  variant?: Variant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
   /** Gives every digit the same width, for scores and timers. */
@@ -36,11 +41,14 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
+  const { lineHeight, ...fontStyle } = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
-        variantStyles[variant],
+        fontStyle,
+        // adjustsFontSizeToFit does not shrink a fixed line height along with the font.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
         style,

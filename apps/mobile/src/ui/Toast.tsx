@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { proxy, useSnapshot } from 'valtio';
 import { Button } from './Button';
 import { Text } from './Text';
 import { colors, radii, shadows, sizes, spacing } from './tokens';
+import { useWindowLayout } from './useWindowLayout';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -27,6 +28,11 @@ interface Toast {
 }
 
 const toastState = proxy<{ toast: Toast | null }>({ toast: null });
+const openModals = proxy<{ ids: string[] }>({ ids: [] });
+
+function useTopModalId(): string | undefined {
+  return useSnapshot(openModals, { sync: true }).ids.at(-1);
+}
 
 /** Shows a brief message above every screen, replacing the previous one. */
 export function showToast(toast: Toast): void {
@@ -40,7 +46,7 @@ export function hideToast(): void {
 
 export function ToastHost(): ReactNode {
   const { toast } = useSnapshot(toastState);
-  const insets = useSafeAreaInsets();
+  const topModalId = useTopModalId();
 
   useEffect(() => hideToast, []);
 
@@ -52,12 +58,37 @@ export function ToastHost(): ReactNode {
     };
   }, [toast]);
 
-  if (!toast) return null;
-  const { message, tone = 'neutral', action } = toast;
+  return toast && topModalId === undefined && <ToastView {...toast} />;
+}
+
+/** Shows the toast in the top native modal, which covers `ToastHost`. */
+export function ModalToastHost(): ReactNode {
+  const { toast } = useSnapshot(toastState);
+  const topModalId = useTopModalId();
+  const modalId = useId();
+
+  useEffect(() => {
+    openModals.ids.push(modalId);
+    return () => {
+      openModals.ids = openModals.ids.filter((id) => id !== modalId);
+    };
+  }, [modalId]);
+
+  return toast && topModalId === modalId && <ToastView {...toast} />;
+}
+
+function ToastView({ message, tone = 'neutral', action }: Toast): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { sideMargin } = useWindowLayout(sizes.columnWidth);
   const { Icon, color } = TONES[tone];
 
   return (
-    <View style={[styles.host, { top: Math.max(insets.top, spacing.md) }]}>
+    <View
+      style={[
+        styles.host,
+        { top: Math.max(insets.top, spacing.md), left: sideMargin, right: sideMargin },
+      ]}
+    >
       <Animated.View entering={FadeIn} style={[styles.toast, !action && styles.inert]}>
         <Icon size={sizes.icon} color={color} />
         <Text variant="bodyStrong" style={styles.message}>
@@ -68,6 +99,7 @@ export function ToastHost(): ReactNode {
             label={action.label}
             variant="ghost"
             size="small"
+            style={styles.action}
             onPress={() => {
               hideToast();
               action.onPress();
@@ -82,8 +114,6 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -99,6 +129,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
+  action: { maxWidth: 110, paddingHorizontal: 0, minWidth: sizes.touchTarget },
   inert: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 });

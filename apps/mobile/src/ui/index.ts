@@ -1,6 +1,7 @@
 export * from './Avatar';
 export * from './Badge';
 export * from './Button';
+export * from './ButtonRow';
 export * from './cards';
 export * from './Chip';
 export * from './ChoicePanel';
@@ -8,6 +9,8 @@ export * from './CloseButton';
 export * from './Columns';
 export * from './ConfirmDialog';
 export * from './EmptyState';
+export * from './FittedText';
+export * from './FormScrollView';
 export * from './IconButton';
 export * from './ListRow';
 export * from './Mat';

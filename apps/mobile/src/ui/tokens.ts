@@ -14,7 +14,7 @@ export const colors = {
   textPrimary: '#F6F1E4',
   textSecondary: '#B9CBC3',
   textMuted: '#93ABA2',
-  textOnMat: '#DCE9E2',
+  textOnMat: '#EAF3EE',
 
   accent: '#F0C05A',
   accentLight: '#F7D27C',
@@ -92,6 +92,8 @@ export const sizes = {
   /** Maximum widths of a single column of content and of a whole two-column screen. */
   columnWidth: 560,
   contentWidth: 980,
+  /** A footer stands beside the content while the keyboard is open in landscape. */
+  sideFooterWidth: 180,
 } as const;
 
 export const shadows = {

@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useWindowLayout } from './useWindowLayout';
+
 function subscribeToKeyboard(listener: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', listener),
@@ -11,4 +13,10 @@ function subscribeToKeyboard(listener: () => void): () => void {
 
 export function useIsKeyboardVisible(): boolean {
   return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
+
+/** True on a phone in landscape with the keyboard open, which leaves room for about one field. */
+export function useIsTypingInLandscape(): boolean {
+  const { isShort } = useWindowLayout();
+  return useIsKeyboardVisible() && isShort;
 }

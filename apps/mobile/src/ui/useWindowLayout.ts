@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from './tokens';
+import { MAX_FONT_SCALE, sizes, spacing } from './tokens';
 
 const MIN_TWO_COLUMN_WIDTH = 560;
 const MIN_TABLET_SIDE = 600;
@@ -18,10 +18,12 @@ export interface WindowLayout {
   /** Horizontal padding that clears the safe area and centres the content. */
   sideMargin: number;
   contentWidth: number;
+  /** The factor by which the system's text size enlarges body text. */
+  fontScale: number;
 }
 
 export function useWindowLayout(maxContentWidth: number = sizes.contentWidth): WindowLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const minMargin = Math.max(insets.left, insets.right, isTablet ? spacing.xxl : spacing.lg);
@@ -35,5 +37,6 @@ export function useWindowLayout(maxContentWidth: number = sizes.contentWidth): W
     isTablet,
     sideMargin,
     contentWidth: width - 2 * sideMargin,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
   };
 }

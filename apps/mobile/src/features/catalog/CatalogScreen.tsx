@@ -41,7 +41,7 @@ export function CatalogScreen(): ReactNode {
   );
 
   return (
-    <Screen hasTabBar isScrollable={false} header={header}>
+    <Screen hasTabBar hasFieldInHeader isScrollable={false} header={header}>
       <GameList searchText={query ?? ''} onClearSearch={() => setQuery(null)} />
     </Screen>
   );

@@ -2,11 +2,15 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, Text, Touchable, useWindowLayout } from '../../ui';
+import { colors, FittedText, radii, sizes, spacing, Touchable, useWindowLayout } from '../../ui';
+
+/** Five labels share the width of a phone. iOS shows a label enlarged on a long press. */
+const MAX_LABEL_SCALE = 1.1;
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { isShort, sideMargin } = useWindowLayout(sizes.columnWidth);
-  const padding = { paddingBottom: insets.bottom, paddingHorizontal: sideMargin };
+  // A tab has blank space beside its label, which stands in for the screen's margin.
+  const padding = { paddingBottom: insets.bottom, paddingHorizontal: sideMargin - spacing.md };
 
   return (
     <View role="tablist" style={[styles.bar, padding]}>
@@ -21,6 +25,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             role="tab"
             aria-selected={isSelected}
             accessibilityLabel={options?.tabBarAccessibilityLabel ?? title}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
             onPress={() => navigation.navigate(route.name)}
             style={[styles.tab, isShort ? styles.inlineTab : styles.stackedTab]}
           >
@@ -28,9 +34,14 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               {options?.tabBarIcon?.({ focused: isSelected, color: colors[colorName], size: 24 })}
               {options?.tabBarBadge !== undefined && <View style={styles.badge} />}
             </View>
-            <Text variant="captionStrong" color={colorName} style={styles.label}>
+            <FittedText
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              variant="captionStrong"
+              color={colorName}
+              style={styles.label}
+            >
               {title}
-            </Text>
+            </FittedText>
           </Touchable>
         );
       })}
@@ -46,7 +57,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
   },
   tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  stackedTab: { paddingTop: spacing.sm, paddingBottom: 2, gap: 2 },
+  stackedTab: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: 2,
+    gap: spacing.xs,
+  },
   inlineTab: { flexDirection: 'row', gap: spacing.sm },
   badge: {
     position: 'absolute',
@@ -59,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: colors.tabBar,
     backgroundColor: colors.danger,
   },
-  label: { fontSize: 11 },
+  label: { flexShrink: 1, fontSize: 11 },
 });
