@@ -49,6 +49,7 @@ export class ServerFixture {
     afterEach(async () => {
       await this.database.updateTable('tables').set({ status: 'closed' }).execute();
       await this.database.deleteFrom('seats').execute();
+      await this.database.deleteFrom('waiting_players').execute();
       await this.stopServers();
     });
     afterAll(() => dropDatabase(this.databaseUrl));

@@ -20,7 +20,7 @@ import { publishFriendsChanged } from '../friends/publishFriendsChanged';
 import { ApiError } from '../http/ApiError';
 import type { PubSub } from '../pubSub';
 import { removeMember } from '../tables/seating';
-import { findActiveTable } from '../tables/tableQueries';
+import { findActiveTable, listDisplayTableIds } from '../tables/tableQueries';
 import type { TableStore, TableTransaction } from '../tables/TableStore';
 import { generateGuestProfile } from '../users/profile';
 import { getPlayer, insertGuest, markPlayerSeen } from '../users/userRepository';
@@ -54,7 +54,7 @@ export class AccountService {
 
     const caller = callerToken === undefined ? null : await this.sessions.authenticate(callerToken);
     const code = await this.emailCodes.checkCode({ email, purpose: 'signIn' }, request.code);
-    const session = await this.tables.runTransaction(null, async (transaction) => {
+    const session = await this.runSessionChange(caller?.userId, async (transaction) => {
       const { database, now } = transaction;
       await this.emailCodes.consumeCode(database, code);
       const guestId = caller ? await this.releaseCaller(caller, transaction) : undefined;
@@ -70,14 +70,14 @@ export class AccountService {
     return this.sessions.createResponse(session);
   }
 
-  signOut(sessionId: string): Promise<void> {
-    return this.tables.runTransaction(null, (transaction) =>
+  signOut({ id: sessionId, userId }: Session): Promise<void> {
+    return this.runSessionChange(userId, (transaction) =>
       this.endSessions('id', sessionId, transaction),
     );
   }
 
   deleteUser(userId: string, options: DeletionOptions): Promise<void> {
-    return this.tables.runTransaction(userId, (transaction) =>
+    return this.runSessionChange(userId, (transaction) =>
       this.eraseUser(userId, options, transaction),
     );
   }
@@ -89,12 +89,26 @@ export class AccountService {
     options: DeletionOptions,
   ): Promise<boolean> {
     const checkedCode = await this.emailCodes.checkCode({ email, purpose: 'deletion' }, code);
-    return this.tables.runTransaction(null, async (transaction) => {
+    const userId = await findUserId(this.database, 'email', email);
+    return this.runSessionChange(userId, async (transaction) => {
       await this.emailCodes.consumeCode(transaction.database, checkedCode);
-      const userId = await findUserId(transaction.database, 'email', email);
       if (userId !== undefined) await this.eraseUser(userId, options, transaction);
       return userId !== undefined;
     });
+  }
+
+  /**
+   * Runs a transaction that ends sessions of `userId`, and then publishes the tables that list one
+   * as a display. Locking those tables inside it would break the lock order of users before tables.
+   */
+  private async runSessionChange<Result>(
+    userId: string | undefined,
+    work: (transaction: TableTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    const tableIds = userId === undefined ? [] : await listDisplayTableIds(this.database, userId);
+    const result = await this.tables.runTransaction(userId ?? null, work);
+    for (const tableId of tableIds) await this.tables.republish(tableId);
+    return result;
   }
 
   /** Recognizes the retry of a sign-in whose reply was lost: its device id is the credential. */

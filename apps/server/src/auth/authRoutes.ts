@@ -39,7 +39,7 @@ export function createAuthRoutes({
   });
 
   routes.post('/sign-out', requireSession(sessions), refuseBody, async (context) => {
-    await accounts.signOut(context.var.session.id);
+    await accounts.signOut(context.var.session);
     return context.body(null, 204);
   });
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
+import { acquireAdvisoryLock } from '../advisoryLock';
 import type { Database } from '../database/schema';
 
 export interface Session {
@@ -20,10 +21,8 @@ export function hashDeviceId(deviceId: string): string {
 }
 
 /** Serializes concurrent sign-ins of one device until the transaction ends. */
-export async function lockDevice(transaction: Database, deviceIdHash: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${deviceIdHash}, 0))`.execute(
-    transaction,
-  );
+export function lockDevice(transaction: Database, deviceIdHash: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, deviceIdHash);
 }
 
 export function findActiveSession(

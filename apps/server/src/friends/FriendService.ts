@@ -98,7 +98,11 @@ export class FriendService {
   }
 
   /** Deletes the pair's friendship only in `status`, so that a late cancel never removes a friend. */
-  async remove(userId: string, otherUserId: string, status: FriendshipStatus): Promise<void> {
+  async removeFriendship(
+    userId: string,
+    otherUserId: string,
+    status: FriendshipStatus,
+  ): Promise<void> {
     const { database, pubSub } = this.services;
     const isDeleted = await runWithPairLock(
       database,

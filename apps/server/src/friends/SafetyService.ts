@@ -15,7 +15,7 @@ export class SafetyService {
   ) {}
 
   /** The blocked user sees only what a removal or a declined request would show them. */
-  async block(userId: string, blockedId: string): Promise<void> {
+  async blockPlayer(userId: string, blockedId: string): Promise<void> {
     const { database, clock, pubSub } = this.services;
     await this.requireKnownPlayer(userId, blockedId);
     const changedUserIds = await runWithPairLock(
@@ -32,13 +32,13 @@ export class SafetyService {
     publishFriendsChanged(pubSub, changedUserIds);
   }
 
-  async unblock(userId: string, blockedId: string): Promise<void> {
+  async unblockPlayer(userId: string, blockedId: string): Promise<void> {
     await deleteBlock(this.services.database, userId, blockedId);
     publishFriendsChanged(this.services.pubSub, [userId]);
   }
 
   /** A user has one report per player, which a later one replaces and reopens. */
-  async report(reporterId: string, request: PlayerReportRequest): Promise<void> {
+  async reportPlayer(reporterId: string, request: PlayerReportRequest): Promise<void> {
     await this.reportLimiter.consume(reporterId);
     const player = await this.requireKnownPlayer(reporterId, request.userId);
     const content = {

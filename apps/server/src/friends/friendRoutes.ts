@@ -60,12 +60,20 @@ export function createFriendRoutes({
   });
 
   routes.delete('/requests/:id', async (context) => {
-    await friends.remove(context.var.userId, readId(context, 'friendRequestNotFound'), 'pending');
+    await friends.removeFriendship(
+      context.var.userId,
+      readId(context, 'friendRequestNotFound'),
+      'pending',
+    );
     return context.body(null, 204);
   });
 
   routes.delete('/:id', async (context) => {
-    await friends.remove(context.var.userId, readId(context, 'playerNotFound'), 'accepted');
+    await friends.removeFriendship(
+      context.var.userId,
+      readId(context, 'playerNotFound'),
+      'accepted',
+    );
     return context.body(null, 204);
   });
 
@@ -81,17 +89,17 @@ export function createSafetyRoutes({ database, safety }: Components): Hono<HttpE
   });
 
   routes.post('/blocks', async (context) => {
-    await safety.block(context.var.userId, (await readBody(context, blockSchema)).userId);
+    await safety.blockPlayer(context.var.userId, (await readBody(context, blockSchema)).userId);
     return context.body(null, 204);
   });
 
   routes.delete('/blocks/:id', async (context) => {
-    await safety.unblock(context.var.userId, readId(context, 'playerNotFound'));
+    await safety.unblockPlayer(context.var.userId, readId(context, 'playerNotFound'));
     return context.body(null, 204);
   });
 
   routes.post('/player-reports', async (context) => {
-    await safety.report(context.var.userId, await readBody(context, reportSchema));
+    await safety.reportPlayer(context.var.userId, await readBody(context, reportSchema));
     return context.body(null, 204);
   });
 

@@ -1,5 +1,6 @@
 import type { Friend, FriendshipStatus, Player } from '@card-table/protocol';
 import { sql, type RawBuilder } from 'kysely';
+import { acquireAdvisoryLock } from '../advisoryLock';
 import type { Database } from '../database/schema';
 
 export interface Friendship {
@@ -27,7 +28,7 @@ export function runWithPairLock<Result>(
 ): Promise<Result> {
   const key = [...userIds].sort().join(':');
   return database.transaction().execute(async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, key);
     return work(transaction);
   });
 }

@@ -84,9 +84,9 @@ export class InviteService {
   private async sendPush(recipientId: string, { sender, tableCode }: InviteEvent): Promise<void> {
     const { database, notifier } = this.services;
     for (const { token, language } of await listPushTargets(database, recipientId)) {
-      const text = INVITE_PUSH_TEXT[language];
-      const body = `${sender.displayName} ${text.body}`;
-      await notifier.send({ to: token, title: text.title, body, data: { tableCode } });
+      const { title, getBody } = INVITE_PUSH_TEXT[language];
+      const body = getBody(sender.displayName);
+      await notifier.send({ to: token, title, body, data: { tableCode } });
     }
   }
 }

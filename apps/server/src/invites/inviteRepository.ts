@@ -1,6 +1,7 @@
-import { MAX_INBOX_SIZE, type Invite, type InviteStatus, type Player } from '@card-table/protocol';
+import { MAX_INBOX_SIZE, type Invite, type InviteStatus } from '@card-table/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { PLAYER_JSON } from '../users/userRepository';
 
 export const RESEND_INTERVAL_MS = 60_000;
 export const INVITE_RETENTION_MS = 7 * 24 * 3_600_000;
@@ -26,10 +27,6 @@ const INVITE_STATUS = sql<InviteStatus>`case
     then 'open'
   else 'full'
 end`;
-
-const SENDER = sql<Player>`json_build_object(
-  'id', users.id, 'displayName', display_name, 'avatarId', avatar_id
-)`;
 
 // A block deletes the friendship, so this also excludes blocked senders.
 const IS_FROM_FRIEND = sql<boolean>`exists (
@@ -76,7 +73,7 @@ export function listInvites(
       'is_read as isRead',
       'sent_at as sentAt',
       sql<string | null>`custom_game->>'name'`.as('customGameName'),
-      SENDER.as('sender'),
+      PLAYER_JSON.as('sender'),
       INVITE_STATUS.as('status'),
     ])
     .where('recipient_id', '=', recipientId)

@@ -9,9 +9,9 @@ import {
 import { Semaphore } from 'async-mutex';
 import type { Components } from '../components';
 import { listDueTableIds } from '../matches/moveRepository';
-import { closeTable, SUBSTITUTE_BOT_LEVEL, transferHost } from '../tables/seating';
-import { requirePlayerSeat, type Table, type TableSeat } from '../tables/table';
-import { listAbsentPlayers, listIdleTableIds, type AbsenceScope } from '../tables/tableQueries';
+import { closeTable, setConnected, SUBSTITUTE_BOT_LEVEL, transferHost } from '../tables/seating';
+import { requirePlayerSeat, type Table } from '../tables/table';
+import { listAbsentPlayers, listIdleTableIds, type AbsenceScope } from './sweepQueries';
 
 const PAUSED_TABLE_TIMEOUT_MS = PAUSED_TABLE_TIMEOUT_HOURS * 3_600_000;
 /** Leaves most of the connection pool to requests. */
@@ -38,11 +38,11 @@ async function visitTables(
   await Promise.all(visits);
 }
 
-async function updateAbsentSeats(
+async function updateAbsentPlayers(
   components: Components,
   scope: AbsenceScope,
   timeoutMs: number,
-  updateSeat: (seat: TableSeat, table: Table) => void,
+  updatePlayer: (table: Table, userId: string) => void,
 ): Promise<void> {
   const cutoff = getCutoff(components, timeoutMs);
   if (!cutoff) return;
@@ -51,7 +51,7 @@ async function updateAbsentSeats(
   await visitTables(components, tableIds, (tableId) =>
     components.tables.update(tableId, async (table, { database }) => {
       for (const { userId } of await listAbsentPlayers(database, scope, cutoff, tableId)) {
-        updateSeat(requirePlayerSeat(table, userId), table);
+        updatePlayer(table, userId);
       }
     }),
   );
@@ -95,13 +95,15 @@ export async function runSweeps(components: Components): Promise<void> {
   if (components.uptime.isInterrupted()) return;
   await removeExpiredProcesses(components);
   // Covers the sockets of a process that ended without reporting their close.
-  await updateAbsentSeats(components, 'connected', HEARTBEAT_TIMEOUT_MS, (seat) => {
-    seat.isConnected = false;
+  for (const scope of ['connected', 'waiting'] as const) {
+    await updateAbsentPlayers(components, scope, HEARTBEAT_TIMEOUT_MS, (table, userId) =>
+      setConnected(table, userId, false),
+    );
+  }
+  await updateAbsentPlayers(components, 'inPlay', BOT_TAKEOVER_MS, (table, userId) => {
+    requirePlayerSeat(table, userId).botLevel = SUBSTITUTE_BOT_LEVEL;
   });
-  await updateAbsentSeats(components, 'inPlay', BOT_TAKEOVER_MS, (seat) => {
-    seat.botLevel = SUBSTITUTE_BOT_LEVEL;
-  });
-  await updateAbsentSeats(components, 'hosting', HOST_TRANSFER_MS, (_seat, table) => {
+  await updateAbsentPlayers(components, 'hosting', HOST_TRANSFER_MS, (table) => {
     const connectedSeats = table.seats.filter((seat) => seat.isConnected);
     transferHost(table, connectedSeats);
   });

@@ -4,9 +4,10 @@ import type { Clock } from '../clock';
 import type { Database } from '../database/schema';
 import { updateLastSeenTimes } from '../users/userRepository';
 import type { LoadPosition } from './positionLoader';
-import { findPlayerSeat, requireSeat, type Table } from './table';
+import { seatWaitingPlayers, setConnected } from './seating';
+import { requireSeat } from './table';
 import type { TableStore } from './TableStore';
-import { findWaitingPlayer, requireViewerRole, type Viewer, type ViewerRole } from './viewer';
+import { requireViewerRole, type Viewer, type ViewerRole } from './viewer';
 
 /**
  * When many clients reconnect at once, they wait their turn. Otherwise they would fill the
@@ -18,11 +19,6 @@ const CONNECT_PRIORITY = 1;
 
 function getViewerKey({ sessionId, tableId }: Viewer): string {
   return `${sessionId}:${tableId}`;
-}
-
-function setConnected(table: Table, userId: string, isConnected: boolean): void {
-  const member = findPlayerSeat(table, userId) ?? findWaitingPlayer(table, userId);
-  if (member) member.isConnected = isConnected;
 }
 
 /** Tracks who is at their table. Last-seen times collect in memory until `flush` writes them. */
@@ -49,7 +45,10 @@ export class PresenceService {
     if (lastSeenTimes.size > 0) await updateLastSeenTimes(this.database, lastSeenTimes);
   }
 
-  /** Gives the seat back if a bot took it over. Throws unless the viewer is at the table. */
+  /**
+   * Gives the seat back if a bot took it over, and gives a waiting player a lobby's free seat.
+   * Throws unless the viewer is at the table.
+   */
   connect(viewer: Viewer): Promise<ViewerRole> {
     this.pendingDisconnects.delete(getViewerKey(viewer));
     return this.semaphore.runExclusive(() => this.markConnected(viewer), {
@@ -86,8 +85,9 @@ export class PresenceService {
       if (role.isDisplay) return role;
       setConnected(table, viewer.userId, true);
       if (role.seatIndex !== null) requireSeat(table, role.seatIndex).botLevel = null;
+      if (table.status === 'lobby') seatWaitingPlayers(table);
       this.markSeen(viewer.userId);
-      return role;
+      return requireViewerRole(table, viewer);
     });
   }
 }

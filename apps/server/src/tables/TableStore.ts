@@ -55,7 +55,7 @@ export class TableStore {
         ({ table, original }) => JSON.stringify(table) !== JSON.stringify(original),
       );
       for (const { table, original } of changes) {
-        table.version += 1;
+        table.version = original.version + 1;
         await saveTable(database, table, original);
       }
       return { result, changes };
@@ -74,6 +74,13 @@ export class TableStore {
       const table = await transaction.lockTable(tableId);
       await changeTable(table, transaction);
       return table;
+    });
+  }
+
+  /** Publishes a new version after a change to a row that the table joins, such as a session. */
+  republish(tableId: string): Promise<Table> {
+    return this.update(tableId, (table) => {
+      table.version += 1;
     });
   }
 

@@ -109,13 +109,22 @@ test('a display finds its table again after a relaunch', async () => {
   expect((await display.requestBody('GET', '/me/table')).table.id).toBe(display.tableId);
 });
 
-test('a display that signs in is no longer listed', async () => {
+test.each([
+  ['signs in', (display) => signInWithEmail(display)],
+  ['signs out', (display) => display.request('POST', '/auth/sign-out')],
+  ['deletes its user', (display) => display.request('DELETE', '/me')],
+])('the host receives the next version without a display that %s', async (_title, endSession) => {
   const table = await server.createLobby();
   const { display } = await addDisplay(table);
+  const { version } = await getTable(table.host);
 
-  await signInWithEmail(display);
+  await endSession(display);
 
-  expect((await getTable(table.host)).displays).toEqual([]);
+  await table.host.socket.ping();
+  expect(table.host.socket.listMessages('seat-update').at(-1).table).toMatchObject({
+    version: version + 1,
+    displays: [],
+  });
 });
 
 describe("a display on the host's own account", () => {

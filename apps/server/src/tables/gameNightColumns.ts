@@ -1,15 +1,12 @@
 // Subqueries on a row of `tables`, so that a table is still read in one statement.
 import type { Player, Tally, WaitingPlayer } from '@card-table/protocol';
 import { sql } from 'kysely';
+import { PLAYER_JSON } from '../users/userRepository';
 import type { Display } from './table';
-
-const PLAYER = sql`json_build_object(
-  'id', users.id, 'displayName', display_name, 'avatarId', avatar_id
-)`;
 
 export const WAITING_PLAYERS = sql<WaitingPlayer[]>`to_json(array(
   select json_build_object(
-    'player', ${PLAYER}, 'isConnected', is_connected, 'seatRequest', seat_request,
+    'player', ${PLAYER_JSON}, 'isConnected', is_connected, 'seatRequest', seat_request,
     'hasPlayedMatch', exists (
       select from match_seats where match_id = tables.match_id and user_id = users.id
     )
@@ -20,7 +17,7 @@ export const WAITING_PLAYERS = sql<WaitingPlayer[]>`to_json(array(
 
 export const DISPLAYS = sql<Display[]>`to_json(array(
   select json_build_object(
-    'id', table_displays.id, 'sessionId', session_id, 'owner', ${PLAYER}, 'isApproved', is_approved
+    'id', table_displays.id, 'sessionId', session_id, 'owner', ${PLAYER_JSON}, 'isApproved', is_approved
   )
   from table_displays
   join sessions on sessions.id = session_id
@@ -29,14 +26,14 @@ export const DISPLAYS = sql<Display[]>`to_json(array(
 ))`;
 
 export const REMOVED_PLAYERS = sql<Player[]>`to_json(array(
-  select ${PLAYER} from removed_players join users on users.id = user_id
+  select ${PLAYER_JSON} from removed_players join users on users.id = user_id
   where table_id = tables.id order by display_name
 ))`;
 
 export const TALLY = sql<Tally>`json_build_object(
   'matchCount', (select count(*) from matches where table_id = tables.id and status = 'finished'),
   'entries', array(
-    select json_build_object('player', ${PLAYER}, 'winCount', win_count)
+    select json_build_object('player', ${PLAYER_JSON}, 'winCount', win_count)
     from (
       select user_id, count(*) filter (where outcome = 'win') as win_count
       from matches join match_results on match_results.match_id = matches.id

@@ -1,7 +1,13 @@
-import { MAX_WAITING_PLAYER_COUNT } from '@card-table/protocol';
+import { HEARTBEAT_TIMEOUT_MS, MAX_WAITING_PLAYER_COUNT } from '@card-table/protocol';
 import { signInWithEmail, createEmail } from '../../test/accounts';
 import { blockPlayer } from '../../test/friends';
-import { addWaitingPlayer, getTable, joinAndWait, takeOverSeat } from '../../test/gameNight';
+import {
+  addWaitingPlayer,
+  finishMatch,
+  getTable,
+  joinAndWait,
+  takeOverSeat,
+} from '../../test/gameNight';
 import { isFinished, playUntil } from '../../test/playMatch';
 import { ServerFixture } from '../../test/ServerFixture';
 
@@ -190,6 +196,52 @@ describe('a waiting player', () => {
     }
 
     expect((await joinAndWait(await server.signIn(), code)).body.error.code).toBe('tableFull');
+  });
+});
+
+describe('a disconnected waiting player', () => {
+  /** A bot holds seat 2. */
+  async function finishMatchWithAbsentPlayer() {
+    const table = await finishMatch(server, { gameId: 'briscola', seatCount: 3 });
+    const absentPlayer = await addWaitingPlayer(server, table.code);
+    await server.disconnect(absentPlayer, table.host);
+    return { ...table, absentPlayer };
+  }
+
+  test('is passed over for the next in the list', async () => {
+    const { host, code } = await finishMatchWithAbsentPlayer();
+    const nextPlayer = await addWaitingPlayer(server, code);
+
+    await host.post('rematch');
+
+    expect((await nextPlayer.getState()).seatIndex).toBe(2);
+  });
+
+  test('stays in the list through a rematch', async () => {
+    const { host, absentPlayer } = await finishMatchWithAbsentPlayer();
+
+    const { table } = (await host.post('rematch')).body;
+
+    expect(table.waitingPlayers).toMatchObject([{ player: absentPlayer.user }]);
+  });
+
+  test("takes a lobby's free seat on returning", async () => {
+    const { host, absentPlayer } = await finishMatchWithAbsentPlayer();
+    await host.post('game', { gameId: 'hearts' });
+
+    await absentPlayer.connect();
+
+    expect((await absentPlayer.getState()).seatIndex).toBe(2);
+  });
+
+  test('is noticed even if no process reported the close of their socket', async () => {
+    const { host, code } = await finishMatch(server);
+    await joinAndWait(await server.signIn(), code);
+    await server.database.updateTable('waiting_players').set({ is_connected: true }).execute();
+
+    await server.advanceTime(2 * HEARTBEAT_TIMEOUT_MS);
+
+    expect((await getTable(host)).waitingPlayers).toMatchObject([{ isConnected: false }]);
   });
 });
 

@@ -3,6 +3,7 @@ import { findMinBy, sortBy, type BotLevel } from '@card-table/engine';
 import {
   countMissingPlayers,
   isSeatOccupied,
+  listConnectedWaitingPlayers,
   type Player,
   type WaitingPlayer,
 } from '@card-table/protocol';
@@ -58,13 +59,18 @@ export function seatWaitingPlayer(
   requireSeat(table, seatIndex).isConnected = waitingPlayer.isConnected;
 }
 
-/** Between matches, gives the waiting players the empty and vacated seats, and then the bots'. */
+/** Gives the connected waiting players the empty and vacated seats, and then the bots'. */
 export function seatWaitingPlayers(table: Table): void {
   const freeSeats = table.seats.filter((seat) => seat.player === null);
   for (const seat of sortBy(freeSeats, (seat) => Number(isSeatOccupied(seat) && !seat.isVacated))) {
-    const [waitingPlayer] = table.waitingPlayers;
+    const [waitingPlayer] = listConnectedWaitingPlayers(table);
     if (waitingPlayer) seatWaitingPlayer(table, seat.index, waitingPlayer);
   }
+}
+
+export function setConnected(table: Table, userId: string, isConnected: boolean): void {
+  const member = findPlayerSeat(table, userId) ?? findWaitingPlayer(table, userId);
+  if (member) member.isConnected = isConnected;
 }
 
 /** Shows `player` wherever `userId` sits or waits. */

@@ -9,6 +9,11 @@ export const PLAYER_COLUMNS = [
   'avatar_id as avatarId',
 ] as const;
 
+/** The same columns as one JSON value, for a query that joins `users`. */
+export const PLAYER_JSON = sql<Player>`json_build_object(
+  'id', users.id, 'displayName', display_name, 'avatarId', avatar_id
+)`;
+
 export function insertGuest(database: Database, profile: Profile, now: Date): Promise<Player> {
   return database
     .insertInto('users')
