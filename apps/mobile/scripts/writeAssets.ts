@@ -1,14 +1,16 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { listAppIcons } from './art/appIcons';
 import { listAvatars, listEmojis } from './art/avatars';
 import { listBadges, listLockedBadges } from './art/badges';
 import { listCardBacks } from './art/cardBacks';
 import { listCardFaces, listSuitSymbols } from './art/cardFaces';
 import { listChestImages } from './art/chest';
-import { listAppIcons, listDecorations, listIllustrations } from './art/illustrations';
+import { listDecorations, listIllustrations } from './art/illustrations';
 import { listMatMotifs } from './art/matMotifs';
 import type { Asset } from './asset';
+import { listMusic } from './sounds/music';
 import { listSoundEffects } from './sounds/soundEffects';
 
 function getFileName(asset: Asset): string {
@@ -48,6 +50,7 @@ export async function writeAssets(outputDirectory: string): Promise<void> {
     emojis: listEmojis(),
     illustrations: listIllustrations(),
     matMotifs: listMatMotifs(),
+    music: listMusic(),
     sounds: listSoundEffects(),
     suitSymbols: listSuitSymbols(),
   });

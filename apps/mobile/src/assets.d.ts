@@ -8,3 +8,8 @@ declare module '*.wav' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.mp3' {
+  const assetId: number;
+  export default assetId;
+}

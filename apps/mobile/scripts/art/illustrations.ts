@@ -5,7 +5,6 @@ import { drawShape } from './suits';
 import { createImageAsset, drawGameIcon, type Canvas } from './svg';
 
 const ILLUSTRATION_CANVAS: Canvas = { width: 300, height: 300, scale: 1.8 };
-const APP_ICON_CANVAS: Canvas = { width: 256, height: 256, scale: 4, hasGradient: true };
 const CARD_CENTER = { centerX: 50, centerY: 70, size: 62 };
 
 const ILLUSTRATION_ICONS = {
@@ -53,23 +52,5 @@ export function listDecorations(): Asset[] {
   return [
     createImageAsset('laurel', ILLUSTRATION_CANVAS, laurel),
     createImageAsset('trophy', ILLUSTRATION_CANVAS, trophy),
-  ];
-}
-
-function drawLogo(scale: number): string {
-  return `<g transform="translate(128 124) scale(${scale})">
-    ${drawCard(drawBack(BACK_DESIGNS.black), -16)}
-    ${drawCard(drawShape('hearts', cardColors.red, CARD_CENTER), 12)}</g>`;
-}
-
-export function listAppIcons(): Asset[] {
-  const [centerColor, , edgeColor] = matColors.green;
-  const felt = `<radialGradient id="felt" cy="0.4" r="0.8">
-    <stop stop-color="${centerColor}"/><stop offset="1" stop-color="${edgeColor}"/></radialGradient>
-    <rect width="256" height="256" fill="url(#felt)"/>`;
-  return [
-    createImageAsset('icon', APP_ICON_CANVAS, felt + drawLogo(1.08)),
-    // Android masks an adaptive icon to the central 61% of its width.
-    createImageAsset('foreground', APP_ICON_CANVAS, drawLogo(0.68)),
   ];
 }

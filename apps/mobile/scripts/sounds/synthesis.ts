@@ -8,8 +8,8 @@ export interface Voice {
 }
 
 const CONCERT_A_HERTZ = 440;
-const CONCERT_A_MIDI_NOTE = 69;
-const SEMITONES_PER_OCTAVE = 12;
+const CONCERT_A_OCTAVE = 4;
+const PITCH_CLASSES = ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab', 'A', 'Bb', 'B'];
 const TONE_ATTACK_SECONDS = 0.004;
 /** The envelope ends at e^-7, which is inaudible, so a voice stops without a click. */
 const DECAY_EXPONENT = 7;
@@ -21,21 +21,30 @@ const PARTIALS = [
   { ratio: 4, gain: 0.1 },
 ];
 
+/** `note` is in scientific pitch notation, such as "Bb2". */
+export function getNoteHertz(note: string): number {
+  const pitchIndex = PITCH_CLASSES.indexOf(note.slice(0, -1));
+  if (pitchIndex === -1) throw new Error(`note "${note}" has no pitch class in PITCH_CLASSES`);
+  const semitoneOffset = pitchIndex - PITCH_CLASSES.indexOf('A');
+  const octaveOffset = Number(note.slice(-1)) - CONCERT_A_OCTAVE;
+  return CONCERT_A_HERTZ * 2 ** (octaveOffset + semitoneOffset / PITCH_CLASSES.length);
+}
+
 function getEnvelope(seconds: number, attackSeconds: number, durationSeconds: number): number {
   if (seconds < attackSeconds) return seconds / attackSeconds;
   const progress = (seconds - attackSeconds) / (durationSeconds - attackSeconds);
   return Math.exp(-DECAY_EXPONENT * progress);
 }
 
-interface VoiceOptions {
+export interface VoiceOptions {
   startSeconds?: number;
   durationSeconds: number;
   gain: number;
 }
 
-export function createTone(options: VoiceOptions & { midiNote: number }): Voice {
-  const { startSeconds = 0, durationSeconds, gain, midiNote } = options;
-  const hertz = CONCERT_A_HERTZ * 2 ** ((midiNote - CONCERT_A_MIDI_NOTE) / SEMITONES_PER_OCTAVE);
+export function createTone(options: VoiceOptions & { note: string }): Voice {
+  const { startSeconds = 0, durationSeconds, gain, note } = options;
+  const hertz = getNoteHertz(note);
 
   function getSample(seconds: number): number {
     let sample = 0;
@@ -69,15 +78,19 @@ export function createNoise(
   return { startSeconds, durationSeconds, getSample };
 }
 
-/** Sums `voices` into samples between -1 and 1. */
-export function mixVoices(voices: Voice[]): number[] {
-  const endSeconds = Math.max(...voices.map((voice) => voice.startSeconds + voice.durationSeconds));
-  return Array.from({ length: Math.ceil(endSeconds * SAMPLE_RATE) }, (_, sampleIndex) => {
-    let sample = 0;
-    for (const voice of voices) {
-      const seconds = sampleIndex / SAMPLE_RATE - voice.startSeconds;
-      if (seconds >= 0 && seconds < voice.durationSeconds) sample += voice.getSample(seconds);
+function getEndSeconds(voices: Voice[]): number {
+  return Math.max(...voices.map((voice) => voice.startSeconds + voice.durationSeconds));
+}
+
+/** Sums `voices` into samples between -1 and 1. By default they end with the last voice. */
+export function mixVoices(voices: Voice[], durationSeconds = getEndSeconds(voices)): Float32Array {
+  const samples = new Float32Array(Math.ceil(durationSeconds * SAMPLE_RATE));
+  for (const voice of voices) {
+    const startIndex = Math.round(voice.startSeconds * SAMPLE_RATE);
+    const span = samples.subarray(startIndex, startIndex + voice.durationSeconds * SAMPLE_RATE);
+    for (let index = 0; index < span.length; index += 1) {
+      span[index] = (span[index] ?? 0) + voice.getSample(index / SAMPLE_RATE);
     }
-    return Math.tanh(sample);
-  });
+  }
+  return samples.map(Math.tanh);
 }
