@@ -2,7 +2,8 @@
 import { EMAIL_CODE_LIFETIME_MINUTES, EMAIL_MAX_LENGTH } from '@card-table/protocol';
 import { html } from 'hono/html';
 import type { ApiError } from '../http/ApiError';
-import { renderPage, type Html } from '../links/landingPage';
+import { getLocalizedPath, type PageLocale } from '../pages/pageLocale';
+import { renderPage, type Html } from '../pages/renderPage';
 
 export const DELETION_PATH = '/account/delete';
 export const DELETION_CONFIRMATION_PATH = `${DELETION_PATH}/confirm`;
@@ -11,30 +12,35 @@ const MINUTE_SECONDS = 60;
 
 export type FormFields = Partial<Record<string, string>>;
 
-function getErrorText({ detail: { code, params } }: ApiError): string {
+function getErrorText({ text }: PageLocale, { detail: { code, params } }: ApiError): string {
+  const { errors } = text.deletion;
   switch (code) {
     case 'codeIncorrect':
-      return `That code is not right. Tries left: ${String(params.remainingAttempts)}.`;
+      return errors.formatCodeIncorrect(Number(params.remainingAttempts));
     case 'codeExpired':
-      return 'This code no longer works. Ask for a new one.';
+      return errors.codeExpired;
     case 'rateLimited':
-      return `Too many attempts. Try again in ${Math.ceil(Number(params.retryAfterSeconds) / MINUTE_SECONDS)} min.`;
+      return errors.formatRateLimited(Math.ceil(Number(params.retryAfterSeconds) / MINUTE_SECONDS));
     case 'invalidRequest':
-      return params.field === 'code'
-        ? 'Enter the six digits from the email.'
-        : 'Enter an email address, like you@example.com.';
+      return params.field === 'code' ? errors.invalidCode : errors.invalidEmail;
     default:
-      return 'We could not send the email. Please try again later.';
+      return errors.sendFailed;
   }
 }
 
-function renderError(error: ApiError | undefined): Html | null {
-  return error ? html`<p class="error" role="alert">${getErrorText(error)}</p>` : null;
+function renderError(locale: PageLocale, error: ApiError | undefined): Html | null {
+  return error ? html`<p class="error" role="alert">${getErrorText(locale, error)}</p>` : null;
 }
 
-export function renderEmailForm({ email = '' }: FormFields, error?: ApiError): Html {
-  const form = html`<form id="deletion" method="post" action="${DELETION_PATH}">
-    <label for="email">Your account’s email</label>
+export function renderEmailForm(
+  locale: PageLocale,
+  { email = '' }: FormFields,
+  error?: ApiError,
+): Html {
+  const { deletion } = locale.text;
+  const actionPath = getLocalizedPath(DELETION_PATH, locale.language);
+  const panel = html`<form id="deletion" method="post" action="${actionPath}">
+    <label for="email">${deletion.emailLabel}</label>
     <input
       id="email"
       name="email"
@@ -45,25 +51,28 @@ export function renderEmailForm({ email = '' }: FormFields, error?: ApiError): H
       maxlength="${EMAIL_MAX_LENGTH}"
       required
     />
-    ${renderError(error)}
+    ${renderError(locale, error)}
   </form>`;
-  const actions = html`<button class="button primary" form="deletion">Email me a code</button>
-    <p class="note">You can also do this in the app’s Settings, even as a guest.</p>`;
-  return renderPage(
-    'Delete your account',
-    'This erases your email, profile, friends, game drafts and online match history at once, and cannot be undone.',
-    form,
-    actions,
-  );
+  const body = html`<button class="button primary" form="deletion">${deletion.sendCode}</button>
+    <p class="note">${deletion.inAppHint}</p>`;
+  return renderPage(locale, {
+    title: deletion.title,
+    description: deletion.description,
+    panel,
+    body,
+  });
 }
 
 export function renderCodeForm(
+  locale: PageLocale,
   { email = '', removePublishedGames }: FormFields,
   error?: ApiError,
 ): Html {
-  const form = html`<form id="deletion" method="post" action="${DELETION_CONFIRMATION_PATH}">
+  const { deletion } = locale.text;
+  const actionPath = getLocalizedPath(DELETION_CONFIRMATION_PATH, locale.language);
+  const panel = html`<form id="deletion" method="post" action="${actionPath}">
     <input type="hidden" name="email" value="${email}" />
-    <label for="code">Six-digit code</label>
+    <label for="code">${deletion.codeLabel}</label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
     <label class="option">
       <input
@@ -72,23 +81,19 @@ export function renderCodeForm(
         value="true"
         ${removePublishedGames ? 'checked' : ''}
       />
-      Also remove the games I published. Otherwise they stay up without my name.
+      ${deletion.removeGames}
     </label>
-    ${renderError(error)}
+    ${renderError(locale, error)}
   </form>`;
-  const actions = html`<button class="button danger" form="deletion">Delete for good</button>
-    <a class="button" href="${DELETION_PATH}">Ask for a new code</a>`;
-  return renderPage(
-    'Check your email',
-    `We sent a code to ${email}. It expires in ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
-    form,
-    actions,
-  );
+  const restartPath = getLocalizedPath(DELETION_PATH, locale.language);
+  const body = html`<button class="button danger" form="deletion">${deletion.confirm}</button>
+    <a class="button" href="${restartPath}">${deletion.requestNewCode}</a>`;
+  const description = deletion.formatCodeSent(email, EMAIL_CODE_LIFETIME_MINUTES);
+  return renderPage(locale, { title: deletion.codeTitle, description, panel, body });
 }
 
-export function renderDeletionResult(wasDeleted: boolean): Html {
-  const note = html`<p class="note">You can close this page.</p>`;
-  return wasDeleted
-    ? renderPage('Account deleted', 'Your data is erased. Thank you for playing.', null, note)
-    : renderPage('Nothing to delete', 'There is no account with this email.', null, note);
+export function renderDeletionResult(locale: PageLocale, wasDeleted: boolean): Html {
+  const { deletion } = locale.text;
+  const body = html`<p class="note">${deletion.closeHint}</p>`;
+  return renderPage(locale, { ...(wasDeleted ? deletion.deleted : deletion.noAccount), body });
 }

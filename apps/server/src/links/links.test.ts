@@ -11,10 +11,10 @@ const server = new ServerFixture({
   },
 });
 
-async function readInvitation(displayName) {
+async function readInvitation(displayName, query = '') {
   const host = await server.signIn({ displayName });
   const code = await host.createTable({ gameId: 'hearts' });
-  const response = await fetch(`${server.url}/join/${code.toLowerCase()}`);
+  const response = await fetch(`${server.url}/join/${code.toLowerCase()}${query}`);
   return { code, page: await response.text() };
 }
 
@@ -63,6 +63,49 @@ describe('the landing page', () => {
     const response = await fetch(server.url + fontPath);
 
     expect(response.headers.get('Content-Type')).toBe('font/ttf');
+  });
+});
+
+describe('the language of a page', () => {
+  async function readPage(path, acceptLanguage = 'en') {
+    const headers = { 'Accept-Language': acceptLanguage };
+    return (await fetch(server.url + path, { headers })).text();
+  }
+
+  test.each([
+    ['/join/ZZZZZZ', 'de-CH', 'Tisch nicht gefunden'],
+    ['/account/delete', 'fr', 'Supprimer votre compte'],
+    ['/privacy', 'ca, en;q=0.5, es;q=0.8', 'Política de privacidad'],
+    ['/terms', 'it-IT, en;q=0.9', 'Termini d’uso'],
+    ['/support', 'ja', 'Help and contact'],
+  ])('%s follows Accept-Language "%s"', async (path, acceptLanguage, expectedTitle) => {
+    expect(await readPage(path, acceptLanguage)).toContain(`<h1>${expectedTitle}</h1>`);
+  });
+
+  test('the query parameter overrides Accept-Language', async () => {
+    expect(await readPage('/terms?language=de', 'fr')).toContain('<html lang="de">');
+  });
+
+  test('an unsupported query parameter is ignored', async () => {
+    expect(await readPage('/terms?language=ja', 'fr')).toContain('<html lang="fr">');
+  });
+
+  test('the deletion form passes it to the next step', async () => {
+    const page = await readPage('/account/delete?language=es');
+
+    expect(page).toContain('action="/account/delete?language=es"');
+  });
+
+  test('an invitation names the game in it', async () => {
+    const { page } = await readInvitation('Camille', '?language=es');
+
+    expect(page).toContain('<h1>Camille te invita a jugar: Corazones</h1>');
+  });
+
+  test('a cache is told that it depends on Accept-Language', async () => {
+    const { headers } = await fetch(`${server.url}/privacy`);
+
+    expect(headers.get('Vary')).toContain('Accept-Language');
   });
 });
 

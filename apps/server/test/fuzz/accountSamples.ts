@@ -1,7 +1,7 @@
 import { CARD_BACK_IDS, PASS_ITEM_ID } from '@card-table/protocol';
 import { getUtcDate } from '@card-table/progression';
 import { randomUUID } from 'node:crypto';
-import { FONTS } from '../../src/links/landingStyles';
+import { FONTS } from '../../src/pages/pageStyles';
 import { createEmail, getAccount, readEmailedCode, requestCode } from '../accounts';
 import { createVerifyRequest, grantPass } from '../purchases';
 import { createRandomValue, TestClient } from '../TestClient';
@@ -28,6 +28,7 @@ const PUBLIC_SAMPLES: Samples = {
   'GET /health': createPublicSample(),
   'GET /ready': createPublicSample(),
   'GET /live': createPublicSample({ expectedStatus: 404 }),
+  'GET /support': createPublicSample(),
   'GET /terms': createPublicSample(),
   'GET /privacy': createPublicSample(),
   'GET /.well-known/apple-app-site-association': createPublicSample(),

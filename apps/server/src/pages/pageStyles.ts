@@ -1,4 +1,4 @@
-/** The page's fonts: the path that serves each, and the package file behind it. */
+/** The pages' fonts: the path that serves each, and the package file behind it. */
 export const FONTS = [
   {
     family: 'Fraunces',
@@ -27,7 +27,7 @@ const FONT_FACES = FONTS.map(
 
 export const BACKGROUND_COLOR = '#0C1815';
 
-export const LANDING_STYLES = `
+export const PAGE_STYLES = `
 ${FONT_FACES.join('\n')}
 * { box-sizing: border-box; margin: 0; }
 body {
@@ -75,7 +75,11 @@ input:focus { outline: 2px solid #F0C05A; }
 article { padding: 0 8px; text-align: left; }
 article h2 { margin: 20px 0 6px; font: 600 22px/26px Fraunces, Georgia, serif; }
 article p { color: #B9CBC3; font-size: 15px; overflow-wrap: anywhere; }
-article a { color: #F0C05A; }
+article .button { margin-top: 10px; overflow-wrap: anywhere; }
+.links { display: flex; flex-wrap: wrap; justify-content: center; column-gap: 16px; font-size: 15px; }
+.links a { color: #B9CBC3; line-height: 44px; }
+.links a[aria-current='true'] { color: #F0C05A; font-weight: 800; text-decoration: none; }
+.links + .links { padding-top: 12px; border-top: 1px solid #FFFFFF1F; }
 .stores { display: flex; gap: 12px; }
 .note { color: #B9CBC3; font-size: 15px; line-height: 21px; text-wrap: balance; }
 `;
