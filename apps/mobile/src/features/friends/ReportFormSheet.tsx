@@ -3,16 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api';
-import {
-  Button,
-  ConfirmDialog,
-  RadioGroup,
-  Sheet,
-  Text,
-  TextField,
-  type RadioOption,
-} from '../../ui';
+import { Button, RadioGroup, Sheet, Text, TextField, type RadioOption } from '../../ui';
+import { ReasonFormSheet } from '../moderation/ReasonFormSheet';
 
 interface ReportFormSheetProps<Reason> {
   title: string;
@@ -32,7 +24,6 @@ export function ReportFormSheet<Reason extends string>(
   const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: sendReport });
   const [reason, setReason] = useState<Reason | null>(null);
   const [note, setNote] = useState('');
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   if (isSuccess) {
     return (
@@ -49,29 +40,20 @@ export function ReportFormSheet<Reason extends string>(
     );
   }
 
-  const footer = (
-    <>
-      {error && (
-        <Text variant="caption" color="danger" align="center" role="alert">
-          {getErrorMessage(error)}
-        </Text>
-      )}
-      <Button
-        label={t('friends.report.submit')}
-        isDisabled={reason === null}
-        isLoading={isPending}
-        onPress={() => reason && mutate({ reason, note })}
-      />
-    </>
-  );
-
   return (
-    <Sheet
-      isVisible
+    <ReasonFormSheet
       title={title}
       subtitle={subtitle}
-      footer={footer}
-      onClose={note.trim() === '' ? onClose : () => setIsConfirmingDiscard(true)}
+      submitButton={{
+        label: t('friends.report.submit'),
+        isDisabled: reason === null,
+        isLoading: isPending,
+        onPress: () => reason && mutate({ reason, note }),
+      }}
+      error={error}
+      hasTypedText={note.trim() !== ''}
+      discardQuestion={t('friends.report.discard', { returnObjects: true })}
+      onClose={onClose}
     >
       <RadioGroup
         accessibilityLabel={t('friends.report.reason')}
@@ -86,15 +68,6 @@ export function ReportFormSheet<Reason extends string>(
         returnKeyType="done"
         onChangeText={setNote}
       />
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        isDestructive
-        title={t('friends.report.discard.title')}
-        message={t('friends.report.discard.message')}
-        confirmLabel={t('friends.report.discard.action')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </ReasonFormSheet>
   );
 }

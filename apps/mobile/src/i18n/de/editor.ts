@@ -15,6 +15,7 @@ export const editor = {
   decrease: '{{setting}} verringern',
   steps: {
     label: 'Schritte',
+    edited: 'Anders als im Grundspiel',
     withProblem: '{{step}}, enthält ein Problem',
     deck: { tab: 'Deck', title: 'Bau dein Deck' },
     values: { tab: 'Punkte', title: 'Was zählen die Karten?' },

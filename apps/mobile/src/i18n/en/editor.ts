@@ -15,6 +15,7 @@ export const editor = {
   decrease: 'Decrease {{setting}}',
   steps: {
     label: 'Steps',
+    edited: 'Changed from the base game',
     withProblem: '{{step}}, has a problem',
     deck: { tab: 'Deck', title: 'Build the deck' },
     values: { tab: 'Points', title: 'What are cards worth?' },

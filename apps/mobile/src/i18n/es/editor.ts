@@ -15,6 +15,7 @@ export const editor = {
   decrease: 'Reducir {{setting}}',
   steps: {
     label: 'Pasos',
+    edited: 'Distinto del juego base',
     withProblem: '{{step}}, hay un problema',
     deck: { tab: 'Baraja', title: 'Prepara la baraja' },
     values: { tab: 'Puntos', title: '¿Cuánto vale cada carta?' },

@@ -15,6 +15,7 @@ export const editor = {
   decrease: 'Diminuer : {{setting}}',
   steps: {
     label: 'Étapes',
+    edited: 'Diffère du jeu de base',
     withProblem: '{{step}}, problème à corriger',
     deck: { tab: 'Paquet', title: 'Composez le paquet' },
     values: { tab: 'Points', title: 'Que valent les cartes ?' },

@@ -15,6 +15,7 @@ export const editor = {
   decrease: 'Riduci {{setting}}',
   steps: {
     label: 'Passaggi',
+    edited: 'Diverso dal gioco di base',
     withProblem: '{{step}}, c’è un problema',
     deck: { tab: 'Mazzo', title: 'Componi il mazzo' },
     values: { tab: 'Punti', title: 'Quanto valgono le carte?' },
