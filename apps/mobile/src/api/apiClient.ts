@@ -69,6 +69,13 @@ async function sendWithToken<Result>(
   }
 }
 
+function createRequester(serverUrl: string, session: TokenSource): Requester {
+  return (method, path, body, timeoutMs) =>
+    sendWithToken(session, (token) =>
+      sendRequest(serverUrl, { method, path, body, timeoutMs }, token),
+    );
+}
+
 function guardSession(session: DeviceSession, canSend: SessionGuard): TokenSource {
   return {
     async getToken() {
@@ -85,10 +92,7 @@ export function createApiClient(
   subscribeToResume: SubscribeToResume,
 ): ApiClient {
   const session = createGuestSession(services);
-  const request: Requester = (method, path, body, timeoutMs) =>
-    sendWithToken(session, (token) =>
-      sendRequest(services.serverUrl, { method, path, body, timeoutMs }, token),
-    );
+  const request = createRequester(services.serverUrl, session);
   return {
     request,
     sendWrite: (write, isQueued) =>
