@@ -1,5 +1,6 @@
 // Finds the taps that make a move, so that a hint can show them.
 import type { Card } from '../cards/card';
+import { getItem, groupBy } from '../collections/arrays';
 import type { Game } from '../games/game';
 import type { Move } from '../round/move';
 import type { SeatView } from '../round/round';
@@ -53,6 +54,18 @@ function listOffers(description: TableDescription, selection: Selection): Offer[
     ...buttons.map(({ move }, index): Offer => ({ control: { kind: 'button', index }, move })),
     ...areas.flatMap(listAreaOffers),
   ];
+}
+
+/** Lists each distinct move with `card` that `description` offers while `card` is selected. */
+export function listCardOffers(
+  description: TableDescription,
+  card: Card,
+): { control: Control; move: Move }[] {
+  const offers = listOffers(description, { cards: [card], choices: {} }).flatMap(
+    ({ control, move }) => (move?.cards.includes(card) ? [{ control, move }] : []),
+  );
+  const offersByMove = groupBy(offers, ({ move }) => serializeMove(move));
+  return [...offersByMove.values()].map((equalOffers) => getItem(equalOffers, 0));
 }
 
 function canSelectCards(game: Game, view: SeatView, cards: readonly Card[]): boolean {

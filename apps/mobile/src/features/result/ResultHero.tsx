@@ -1,8 +1,8 @@
 import { getItem, type Game, type MatchView } from '@card-table/engine';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { getSizeClass, spacing, Text, useWindowLayout } from '../../ui';
@@ -56,6 +56,12 @@ export function ResultHero(props: ResultHeroProps): ReactNode {
   const layout = useWindowLayout();
   const outcome = getOutcome(view);
   const winners = listWinners(view, players);
+  const title = getTitle(t, props);
+
+  // The result replaces the table without a navigation, which a screen reader would announce.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <View style={styles.hero}>
@@ -68,7 +74,7 @@ export function ResultHero(props: ResultHeroProps): ReactNode {
         />
       </View>
       <Text variant="display" role="heading" align="center">
-        {getTitle(t, props)}
+        {title}
       </Text>
       <Text color="textSecondary" align="center">
         {getSubtitle(t, props)}

@@ -73,6 +73,7 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
 
   const tiles = (
     <ResultTiles
+      gameId={session.game.id}
       view={view}
       matchId={matchId}
       otherPlayers={session.online?.listOtherPlayers() ?? []}

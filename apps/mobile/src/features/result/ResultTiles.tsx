@@ -11,6 +11,7 @@ import { getOutcome } from './matchOutcome';
 import { StandingTiles } from './StandingTiles';
 
 interface ResultTilesProps {
+  gameId: string;
   view: MatchView;
   matchId?: string;
   otherPlayers: SeatedPlayer[];
@@ -34,7 +35,7 @@ export function ResultTiles(props: ResultTilesProps): ReactNode {
         onSelect={onSelectPlayer}
       />
       {reward && <MatchGoals reward={reward} />}
-      {isFinished && outcome !== 'draw' && <StandingTiles view={view} />}
+      {isFinished && outcome !== 'draw' && <StandingTiles view={view} gameId={props.gameId} />}
     </>
   );
 }

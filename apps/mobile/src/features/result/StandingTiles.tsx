@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, surfaceStyle, Text, type ColorName } from '../../ui';
+import { formatNumber } from '../table/text/formatMessage';
 import { getStanding, type Standing } from './matchOutcome';
 
 interface TileProps {
@@ -31,7 +32,7 @@ function getMarginKey({ rank, margin }: Standing): 'ahead' | 'behind' | 'level' 
 }
 
 /** How the viewer's side did: its rank, its margin and the rounds that it won. */
-export function StandingTiles({ view }: { view: MatchView }): ReactNode {
+export function StandingTiles({ view, gameId }: { view: MatchView; gameId: string }): ReactNode {
   const { t } = useTranslation();
   const standing = getStanding(view);
   const roundCount = view.roundPoints.length;
@@ -43,11 +44,11 @@ export function StandingTiles({ view }: { view: MatchView }): ReactNode {
         label={t('result.rankOf', { count: view.scores.length })}
         color={standing.rank === 1 ? 'accent' : undefined}
       />
-      <Tile value={String(standing.margin)} label={t(`result.${getMarginKey(standing)}`)} />
+      <Tile value={formatNumber(standing.margin)} label={t(`result.${getMarginKey(standing)}`)} />
       {roundCount > 1 && (
         <Tile
           value={t('result.wonRounds', { wonCount: standing.wonRoundCount, count: roundCount })}
-          label={t('result.wonRoundsLabel')}
+          label={t('result.wonRoundsLabel', { context: gameId })}
         />
       )}
     </View>

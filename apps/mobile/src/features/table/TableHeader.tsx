@@ -27,7 +27,7 @@ type MatchFactProps = Pick<RoundData, 'scores' | 'roundIndex'> & {
 /** The scores of two teams, or else the round. */
 function MatchFactView({ scores, roundIndex, roundCount, size }: MatchFactProps): ReactNode {
   const { plain, strong } = FACT_VARIANTS[size];
-  const { t, players, seatIndex } = useMessageContext();
+  const { t, game, players, seatIndex } = useMessageContext();
   if (scores.length === 2 && players.length > 2) {
     return listSides(t, players, { seatIndex, sideCount: 2 }).map(({ sideIndex, name }) => (
       <Text key={sideIndex} {...FACT_TEXT} variant={plain}>
@@ -43,8 +43,8 @@ function MatchFactView({ scores, roundIndex, roundCount, size }: MatchFactProps)
   return (
     <Text {...FACT_TEXT} variant={strong}>
       {roundCount === null
-        ? t('table.round', { count })
-        : t('table.roundOf', { count, roundCount })}
+        ? t('table.round', { count, context: game.id })
+        : t('table.roundOf', { count, roundCount, context: game.id })}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-/** The `zIndex` of each part of the table. Cards add their drawing order to their layer's. */
+/** The `zIndex` of each part of the table. Within a layer, later siblings lie on top. */
 export const LAYERS = {
   seats: 1,
   tableCards: 10,
@@ -6,6 +6,7 @@ export const LAYERS = {
   bubbles: 310,
   controls: 320,
   handCards: 400,
+  spokenElements: 590,
   overlay: 600,
   header: 610,
   overlayAboveHeader: 620,

@@ -29,6 +29,7 @@ interface TargetProps {
   label: string;
   testID: string;
   isHinted: boolean;
+  isHiddenFromScreenReader: boolean;
   controller: TableController;
 }
 
@@ -41,6 +42,7 @@ function Target(props: TargetProps): ReactNode {
     <Touchable
       testID={testID}
       accessibilityLabel={label}
+      aria-hidden={props.isHiddenFromScreenReader}
       hitSlop={Math.max(0, (sizes.touchTarget - rect.width) / 2)}
       onPress={() => controller.submitMove(move)}
       style={[getRectStyle(rect), styles.target]}
@@ -55,12 +57,13 @@ interface AreaMarkingsProps {
   layout: AreaLayout;
   zones: Zones;
   hintedControl: Control | null;
+  isHiddenFromScreenReader: boolean;
   controller: TableController;
 }
 
 /** Everything of an area but its cards: its outline, label, count and touch targets. */
 export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
-  const { layout, zones, hintedControl, controller } = props;
+  const { layout, zones, hintedControl, controller, isHiddenFromScreenReader } = props;
   const context = useMessageContext();
   const { area, rect, cardWidth, cardCount, slots } = layout;
   const { zoneId, label, move } = area;
@@ -68,8 +71,11 @@ export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
   const cardMoves = area.kind === 'stack' ? [] : (area.cardMoves ?? []);
   const showsCount = area.kind === 'stack' && area.showsCount && cardCount > 0;
   const nameCard = (card: string): string => getCardName(t, card, game.catalog.deckStyle);
-  const spokenCards = area.kind === 'stack' ? [] : getCards({ zones }, zoneId).map(nameCard);
-  const spokenName = label ? [formatSpokenMessage(context, label)] : [t('table.pile')];
+  const nameArea = (): string => {
+    const name = label ? formatSpokenMessage(context, label) : t('table.pile');
+    const cards = area.kind === 'stack' ? [] : getCards({ zones }, zoneId);
+    return [name, ...cards.map(nameCard)].join(', ');
+  };
   const countPosition = {
     left: rect.x + cardWidth - COUNT_BADGE_SIZE * 0.75,
     top: getBottom(rect) - COUNT_BADGE_SIZE,
@@ -80,6 +86,7 @@ export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
       {cardCount === 0 && <EmptySlot rect={rect} />}
       {label && (
         <View
+          aria-hidden={isHiddenFromScreenReader}
           style={[
             styles.label,
             { left: getCenter(rect).x - LABEL_WIDTH / 2, top: getBottom(rect) },
@@ -90,8 +97,8 @@ export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
       )}
       {move && (
         <Target
-          {...{ rect, cardWidth, move, controller }}
-          label={[...spokenName, ...spokenCards].join(', ')}
+          {...{ rect, cardWidth, move, controller, isHiddenFromScreenReader }}
+          label={nameArea()}
           testID={`area-${zoneId}`}
           isHinted={dequal(hintedControl, { kind: 'area', zoneId })}
         />
@@ -102,7 +109,7 @@ export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
           cardMove && (
             <Target
               key={index}
-              {...{ cardWidth, controller }}
+              {...{ cardWidth, controller, isHiddenFromScreenReader }}
               rect={getCardRect(placement)}
               move={cardMove}
               label={nameCard(card)}

@@ -2,6 +2,8 @@ import type { Control, TableDescription, Zones } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsScreenReaderEnabled } from '../../../state/screenReader';
+import { ScreenReaderLayer } from '../accessibility/ScreenReaderLayer';
 import { LAYERS } from '../layers';
 import { getCardRect } from '../layout/geometry';
 import { isLargeSeat } from '../layout/layoutSeats';
@@ -27,6 +29,7 @@ export function Board(props: BoardProps): ReactNode {
   const { layout, description, zones, controller, hintedControl = null, onShowLastTrick } = props;
   const { regions, trick, pegboard, lastTrickRect } = layout;
   const { caption, lastTrick } = description;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   return (
     <>
@@ -40,8 +43,10 @@ export function Board(props: BoardProps): ReactNode {
           key={area.area.zoneId}
           layout={area}
           {...{ zones, hintedControl, controller }}
+          isHiddenFromScreenReader={isScreenReaderEnabled}
         />
       ))}
+      {isScreenReaderEnabled && <ScreenReaderLayer layout={layout} controller={controller} />}
       {lastTrick && lastTrickRect && onShowLastTrick && (
         <LastTrickButton
           {...lastTrickRect}

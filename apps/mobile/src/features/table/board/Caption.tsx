@@ -18,7 +18,7 @@ export const pillStyle = {
 /** What just happened. */
 export function Caption({ message, isLarge }: { message: Message; isLarge: boolean }): ReactNode {
   return (
-    <View aria-live="polite" style={styles.pill}>
+    <View style={styles.pill}>
       <MessageText
         message={message}
         variant={isLarge ? 'heading' : 'captionStrong'}

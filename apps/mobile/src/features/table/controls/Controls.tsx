@@ -59,7 +59,7 @@ function SeatRow(props: ControlsProps): ReactNode {
   return (
     <View style={styles.seatRow}>
       <OwnAvatar {...props} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <View style={styles.titleLine}>
           <PromptTitle {...props} variant="heading" />
           {!props.description.question && <OwnNote {...props} isNamed={!isViewerActive(props)} />}
@@ -78,7 +78,7 @@ function InlinePrompt(props: ControlsProps): ReactNode {
   const { caption } = props.description;
   if (!caption && props.activeSeatIndexes.length === 0) return null;
   return (
-    <View aria-live="polite" style={styles.inlinePrompt}>
+    <View style={styles.inlinePrompt}>
       {caption && <MessageText message={caption} variant="caption" align="center" />}
       <View style={styles.inlineLine}>
         <PromptTitle {...props} variant="captionStrong" />

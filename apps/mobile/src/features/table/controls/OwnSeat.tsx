@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text, colors, radii, spacing } from '../../../ui';
 import { Bubble } from '../seats/Bubble';
-import { getDefaultNote, getSeatRemark } from '../seats/Opponents';
+import { getSeatRemark } from '../seats/Opponents';
 import { SeatNote } from '../seats/SeatNote';
+import { getDefaultNote } from '../seats/seatText';
 import { TurnAvatar } from '../seats/TurnAvatar';
 import type { TableState } from '../state/tableState';
 import { useMessageContext } from '../text/MessageText';

@@ -48,6 +48,15 @@ export function getCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
+export function getBoundingRect(rects: readonly Rect[]): Rect {
+  return createRect(
+    Math.min(...rects.map(({ x }) => x)),
+    Math.min(...rects.map(({ y }) => y)),
+    Math.max(...rects.map(getRight)),
+    Math.max(...rects.map(getBottom)),
+  );
+}
+
 export function isFlatRect(rect: Rect): boolean {
   return rect.width > rect.height * 2;
 }

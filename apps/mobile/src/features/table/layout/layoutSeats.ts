@@ -69,6 +69,13 @@ export function getPlateHeight({ hasNote }: SeatSize): number {
   return NAME_HEIGHT + (hasNote ? NOTE_HEIGHT : 0);
 }
 
+/** Returns the bounds of the avatar and the name plate. */
+export function getSeatRect(seat: SeatLayout): Rect {
+  const { x, y, width, avatarSize } = seat;
+  const height = avatarSize + (seat.edge === 'tile' ? 0 : getPlateHeight(seat));
+  return { x: x - width / 2, y: y - avatarSize / 2, width, height };
+}
+
 function getSeatHeight(size: SeatSize): number {
   return size.avatarSize * (ABOVE_CENTER_RATIO + BELOW_CENTER_RATIO) + getPlateHeight(size);
 }

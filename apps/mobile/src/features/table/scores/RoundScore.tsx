@@ -94,14 +94,14 @@ function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): Rea
 
 /** One round's itemized score, and the totals after it. */
 export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
-  const { t, players, seatIndex } = useMessageContext();
+  const { t, game, players, seatIndex } = useMessageContext();
   const sides = listSides(t, players, { seatIndex, sideCount: view.scores.length });
 
   if (isListedBySide(result)) {
     return (
       <View>
         <View style={[styles.sideLine, styles.columnNames]}>
-          <RowLabel>{t('table.scores.roundColumn')}</RowLabel>
+          <RowLabel>{t('table.scores.roundColumn', { context: game.id })}</RowLabel>
           <Text variant="caption" color="textSecondary" align="right" style={styles.number}>
             {t('table.scores.total')}
           </Text>
@@ -118,7 +118,7 @@ export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
     cells: values.map((value) => (value === null ? '' : formatNumber(value))),
   }));
   const roundRow = {
-    label: <Text variant="captionStrong">{t('table.scores.thisRound')}</Text>,
+    label: <Text variant="captionStrong">{t('table.scores.thisRound', { context: game.id })}</Text>,
     cells: result.points.map(formatSignedNumber),
     isStrong: true,
   };

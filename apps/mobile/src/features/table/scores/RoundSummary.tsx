@@ -25,7 +25,7 @@ interface RoundSummaryProps {
 /** The score of the round just played. It is not a modal, so a sheet can open over it. */
 export function RoundSummary(props: RoundSummaryProps): ReactNode {
   const { view, result, regions, bottomInset, onContinue } = props;
-  const { t } = useMessageContext();
+  const { t, game } = useMessageContext();
   const { isShort } = useWindowLayout();
   const coversHeader = isShort && onContinue !== undefined;
   const padding = {
@@ -50,7 +50,7 @@ export function RoundSummary(props: RoundSummaryProps): ReactNode {
         <View style={styles.header}>
           <View style={styles.titles}>
             <Text variant="title" role="heading">
-              {t('table.round', { count: view.roundPoints.length })}
+              {t('table.round', { count: view.roundPoints.length, context: game.id })}
             </Text>
             {result.headline && (
               <MessageText message={result.headline} variant="bodyStrong" color="accent" />

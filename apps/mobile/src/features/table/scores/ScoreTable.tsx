@@ -27,6 +27,11 @@ interface ScoreTableProps {
 const MAX_REGULAR_COLUMN_COUNT = 6.5;
 const AVATAR_SIZE = 26;
 
+/** A row is read as one element, away from the headings, so each number names its side. */
+function getCellLabel(sideName: string, cell = ''): string | undefined {
+  return cell === '' ? undefined : `${sideName} ${cell}`;
+}
+
 export function ScoreTable(props: ScoreTableProps): ReactNode {
   const { sides, rows, total, leadingSideIndexes, labelFlex } = props;
   const isRegularSize = sides.length + labelFlex <= MAX_REGULAR_COLUMN_COUNT;
@@ -41,9 +46,10 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
     return (
       <View key={key} accessible style={[styles.row, isTotal && styles.totalRow]}>
         <View style={labelStyle}>{row.label}</View>
-        {sides.map(({ sideIndex }) => (
+        {sides.map(({ sideIndex, name }) => (
           <Text
             key={sideIndex}
+            aria-label={getCellLabel(name, row.cells[sideIndex])}
             variant={isTotal ? variants.total : rowVariant}
             color={isTotal && leadingSideIndexes.includes(sideIndex) ? 'accent' : 'textPrimary'}
             align="center"

@@ -23,7 +23,7 @@ export function Bubble({ remark, isLarge }: { remark: Remark; isLarge?: boolean 
   }
   const { message } = remark;
   return (
-    <View aria-live="polite" style={styles.bubble}>
+    <View style={styles.bubble}>
       <MessageText
         message={message}
         variant={isLarge ? 'heading' : 'captionStrong'}

@@ -13,11 +13,10 @@ import { isLargeSeat, type SeatLayout } from '../layout/layoutSeats';
 import type { TablePlayer, TurnTimer } from '../tableSession';
 import { getPlayerAvatarId } from '../text/playerNames';
 import { SeatNote } from './SeatNote';
+import { getAbsenceLabel } from './seatText';
 import { TurnAvatar } from './TurnAvatar';
 
 const MAX_FAN_SIZE = 5;
-/** One array for each size, so that the memoized fan renders only when its size changes. */
-const FANS = repeatItem(HIDDEN_CARD, MAX_FAN_SIZE + 1).map((card, size) => repeatItem(card, size));
 // Fractions of the avatar's size.
 const FAN_CARD_RATIO = 0.56;
 const FAN_RISE_RATIO = 0.34;
@@ -32,14 +31,15 @@ export interface OpponentSeatProps {
   isActive: boolean;
   isDealer: boolean;
   timer: TurnTimer | null;
+  isHiddenFromScreenReader: boolean;
 }
 
 /** Marks a player who is disconnected, and the bot that stands in for them. */
 function AbsenceBadge({ player }: { player: TablePlayer }): ReactNode {
   const { t } = useTranslation();
-  if (player.profile === null || (player.isConnected && player.botLevel === null)) return null;
+  const label = getAbsenceLabel(t, player);
+  if (label === undefined) return null;
   const Icon = player.botLevel ? Bot : WifiOff;
-  const label = t(player.botLevel ? 'table.botStandsIn' : 'table.disconnected');
   return (
     <View accessible aria-label={label} style={styles.absence}>
       <Icon size={13} color={colors.onAccent} />
@@ -57,6 +57,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
 
   return (
     <View
+      aria-hidden={props.isHiddenFromScreenReader}
       style={[
         styles.seat,
         position,
@@ -67,7 +68,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
     >
       {showsCards && (
         <CardFan
-          cards={FANS[Math.min(cardCount, MAX_FAN_SIZE)] ?? []}
+          cards={repeatItem(HIDDEN_CARD, Math.min(cardCount, MAX_FAN_SIZE))}
           cardWidth={avatarSize * FAN_CARD_RATIO}
           backId={player.backId}
           stepRatio={0.36}

@@ -1,16 +1,15 @@
 import {
   getItem,
   getSeatHand,
-  getSeatSide,
-  isSpectator,
   type MatchView,
   type TableDescription,
   type Zones,
 } from '@card-table/engine';
-import type { TFunction } from 'i18next';
-import { Fragment, type ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsScreenReaderEnabled } from '../../../state/screenReader';
 import { spacing } from '../../../ui';
 import { LAYERS } from '../layers';
 import { getRight, type Rect } from '../layout/geometry';
@@ -18,28 +17,13 @@ import { NAME_HEIGHT, getPlateHeight, isLargeSeat, type SeatLayout } from '../la
 import type { TableLayout } from '../layout/layoutTable';
 import type { Remark, TableState } from '../state/tableState';
 import type { TurnTimer } from '../tableSession';
-import { formatNumber } from '../text/formatMessage';
 import { useMessageContext } from '../text/MessageText';
 import { getPlayerName } from '../text/playerNames';
 import { Bubble } from './Bubble';
 import { OpponentSeat } from './OpponentSeat';
+import { getDefaultNote } from './seatText';
 
 const BUBBLE_WIDTH = 190;
-
-/** A team's score is in the header, so its seats say which team they are on. */
-export function getDefaultNote(t: TFunction, view: MatchView, seatIndex: number): string {
-  const { round, scores } = view;
-  const sideIndex = getSeatSide(round, seatIndex);
-  const count = getItem(scores, sideIndex);
-  const points = t('table.points', { count, points: formatNumber(count) });
-  const hasScores = round.rules.winCondition.roundCount !== 1;
-  if (scores.length === round.seatCount) return hasScores ? points : '';
-  if (isSpectator(round)) return t('table.team', { count: sideIndex + 1 });
-  const isPartner =
-    seatIndex !== round.seatIndex && sideIndex === getSeatSide(round, round.seatIndex);
-  if (isPartner) return t('table.partner');
-  return scores.length > 2 && hasScores ? points : '';
-}
 
 export function getSeatRemark(
   remarks: TableState['remarks'],
@@ -74,6 +58,21 @@ function getBubbleStyle(seat: SeatLayout, table: Rect, remark: Remark): ViewStyl
   return { left: seat.x - halfWidth, width: 2 * halfWidth, top, alignItems: 'center' };
 }
 
+/** Indexed by seat. Translating is slow, and only a new score or player changes these texts. */
+function useSeatTexts(view: MatchView): { name: string; defaultNote: string }[] {
+  const { t, players } = useMessageContext();
+  const [scoredView, setScoredView] = useState(view);
+  if (!dequal(view.scores, scoredView.scores)) setScoredView(view);
+  return useMemo(
+    () =>
+      players.map((_player, seatIndex) => ({
+        name: getPlayerName(t, players, seatIndex),
+        defaultNote: getDefaultNote(t, scoredView, seatIndex),
+      })),
+    [t, players, scoredView],
+  );
+}
+
 interface OpponentsProps {
   layout: TableLayout;
   view: MatchView;
@@ -86,7 +85,9 @@ interface OpponentsProps {
 
 export function Opponents(props: OpponentsProps): ReactNode {
   const { view, description, zones } = props;
-  const { t, players } = useMessageContext();
+  const { players } = useMessageContext();
+  const seatTexts = useSeatTexts(view);
+  const isHiddenFromScreenReader = useIsScreenReaderEnabled();
 
   return props.layout.opponents.map((seatLayout) => {
     const { seatIndex } = seatLayout;
@@ -98,16 +99,17 @@ export function Opponents(props: OpponentsProps): ReactNode {
         <OpponentSeat
           layout={seatLayout}
           player={getItem(players, seatIndex)}
-          name={getPlayerName(t, players, seatIndex)}
+          {...getItem(seatTexts, seatIndex)}
           seat={seat}
-          defaultNote={getDefaultNote(t, view, seatIndex)}
           cardCount={seat.cardCount ?? getSeatHand({ zones }, seatIndex).length}
           isActive={isActive}
           isDealer={description.showsDealer === true && view.round.dealerIndex === seatIndex}
           timer={isActive ? props.timer : null}
+          isHiddenFromScreenReader={isHiddenFromScreenReader}
         />
         {remark && (
           <View
+            aria-hidden={isHiddenFromScreenReader}
             style={[styles.bubble, getBubbleStyle(seatLayout, props.layout.regions.table, remark)]}
           >
             <View

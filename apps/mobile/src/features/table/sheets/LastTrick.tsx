@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayingCard, Text, getCardName, spacing } from '../../../ui';
+import { joinParts } from '../accessibility/spokenNames';
 import { useMessageContext } from '../text/MessageText';
 import { getPlayerName } from '../text/playerNames';
 
@@ -27,7 +28,11 @@ export function LastTrick({
           <View
             key={card}
             accessible
-            aria-label={`${name}, ${getCardName(t, card, deckStyle)}`}
+            aria-label={joinParts([
+              name,
+              getCardName(t, card, deckStyle),
+              isWinner && t('table.trickWinner'),
+            ])}
             style={styles.play}
           >
             <PlayingCard

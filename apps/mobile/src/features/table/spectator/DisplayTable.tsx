@@ -55,7 +55,7 @@ export function DisplayTable({ session, left, onFinish }: DisplayTableProps): Re
     <MessageContextProvider value={messageContext}>
       <OwnMat testID="display-table" game={session.game} style={styles.table}>
         <SpectatorLayers {...scene} layout={layout} left={left} />
-        <View aria-live="polite" style={[getRectStyle(regions.own), styles.prompt]}>
+        <View style={[getRectStyle(regions.own), styles.prompt]}>
           <Text variant="display" numberOfLines={1}>
             {getPromptTitle(messageContext, scene)}
           </Text>
