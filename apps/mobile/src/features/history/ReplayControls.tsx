@@ -11,7 +11,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
-import { IconButton, Text, colors, radii, sizes, spacing, useWindowLayout } from '../../ui';
+import {
+  IconButton,
+  Text,
+  colors,
+  radii,
+  sizes,
+  spacing,
+  useScreenAwake,
+  useWindowLayout,
+} from '../../ui';
 import type { ReplaySession } from './replaySession';
 
 interface ReplayControlsProps {
@@ -23,6 +32,7 @@ export function ReplayControls({ session, timeline }: ReplayControlsProps): Reac
   const { t } = useTranslation();
   const { isShort } = useWindowLayout();
   const { stepIndex, isPlaying } = useSnapshot(session.playback);
+  useScreenAwake(isPlaying);
   const { stepSeqs, roundStepIndexes } = timeline;
   const lastIndex = stepSeqs.length - 1;
   const roundStartIndex = roundStepIndexes.findLast((index) => index < stepIndex) ?? 0;

@@ -23,15 +23,15 @@ async function readSoloMatch(
   return record && { record, seats };
 }
 
-/** Returns null unless this version's rules accept the whole log. */
-function* tryBuildTimeline(record: MatchRecord): Generator<null, Timeline | null> {
-  const { gameId, rulesVersion } = record.config;
-  if (findGame(gameId)?.rulesVersion !== rulesVersion) return null;
-  try {
-    return yield* buildTimeline(record);
-  } catch {
-    return null;
-  }
+/** Resolves to null unless this version's rules accept the whole log. */
+function loadTimeline(record: MatchRecord): Promise<Timeline | null> {
+  const { gameId, rulesVersion, rules } = record.config;
+  const game = findGame(gameId);
+  const isPlayable = game?.rulesVersion === rulesVersion && game.validateRules(rules).length === 0;
+  if (!isPlayable) return Promise.resolve(null);
+  return new Promise((resolve) => {
+    runInSlices(buildTimeline(record), resolve);
+  });
 }
 
 /** Resolves to null for a match whose log is gone, or that this version cannot play back. */
@@ -45,9 +45,7 @@ export function useReplay(matchId: string): UseQueryResult<Replay | null> {
       ? readSoloMatch(storage, soloMatch)
       : api.getMatchRecord(matchId));
     if (!stored) return null;
-    const timeline = await new Promise<Timeline | null>((resolve) => {
-      runInSlices(tryBuildTimeline(stored.record), resolve);
-    });
+    const timeline = await loadTimeline(stored.record);
     return timeline && { timeline, seats: stored.seats };
   }
 
