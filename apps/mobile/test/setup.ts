@@ -21,7 +21,19 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => ({ play: jest.fn(), seekTo: jest.fn(), duration: 0.2 }),
+  createAudioPlayer: jest.fn(() => ({
+    duration: 0.2,
+    playing: false,
+    play() {
+      this.playing = true;
+    },
+    pause() {
+      this.playing = false;
+    },
+    seekTo: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
   setAudioModeAsync: jest.fn(),
 }));
 

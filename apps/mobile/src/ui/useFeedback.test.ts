@@ -1,4 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
 import { selectionAsync } from 'expo-haptics';
 
 import { updateSettings } from '../state';
@@ -8,13 +9,28 @@ const mockPlayer = { play: jest.fn(), seekTo: jest.fn(), duration: 0 };
 
 jest.mock('expo-haptics');
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => mockPlayer,
+  createAudioPlayer: () => Object.create(mockPlayer),
   setAudioModeAsync: jest.fn(),
 }));
 
 beforeEach(() => {
   jest.clearAllMocks();
   mockPlayer.duration = 0.2;
+});
+
+test('the first sound waits until audio obeys the silent switch and mixes with other apps', async () => {
+  updateSettings({ sounds: true });
+  setAudioModeAsync.mockReturnValueOnce(new Promise(jest.fn()));
+  const { result } = renderHook(useFeedback);
+
+  result.current.playSound('cardPlay');
+  await new Promise(setImmediate);
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: false,
+    interruptionMode: 'mixWithOthers',
+  });
+  expect(mockPlayer.play).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -35,7 +51,7 @@ test('a sound whose file has not loaded is skipped', async () => {
   mockPlayer.duration = 0;
   const { result } = renderHook(useFeedback);
 
-  result.current.playSound('cardPlay');
+  result.current.playSound('deal');
   await new Promise(setImmediate);
 
   expect(mockPlayer.play).not.toHaveBeenCalled();

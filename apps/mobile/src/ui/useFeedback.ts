@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -9,6 +9,7 @@ import {
 import { useEffect } from 'react';
 
 import { sounds } from '../../generated';
+import { configureAudioMode, ignorePlaybackError } from '../services/audioMode';
 import { settings } from '../state/settings';
 
 const HAPTICS = {
@@ -30,26 +31,35 @@ export interface Feedback {
 
 // Keyed by sound id. The players are few and small, so they live as long as the app.
 const players = new Map<string, AudioPlayer>();
+const loadedPlayers = new Set<AudioPlayer>();
 
-async function loadSounds(): Promise<void> {
+function loadSounds(): void {
   if (players.size > 0) return;
   for (const [soundId, source] of Object.entries(sounds)) {
     players.set(soundId, createAudioPlayer(source, { keepAudioSessionActive: true }));
   }
-  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+}
+
+/**
+ * `duration` is 0 until the file has loaded, whereas `isLoaded` is also false on Android after
+ * playback. The result is kept, since on Android each read blocks until the main thread answers.
+ */
+function hasLoaded(player: AudioPlayer): boolean {
+  if (!loadedPlayers.has(player) && player.duration > 0) loadedPlayers.add(player);
+  return loadedPlayers.has(player);
 }
 
 async function restartSound(soundId: SoundId): Promise<void> {
   const player = players.get(soundId);
-  // `duration` is 0 until the file has loaded. `isLoaded` is also false on Android after playback.
-  if (!player || player.duration === 0) return;
+  if (!player || !hasLoaded(player)) return;
+  await configureAudioMode();
   await player.seekTo(0);
   player.play();
 }
 
 const feedback: Feedback = {
   playSound(soundId) {
-    if (settings.sounds) void restartSound(soundId);
+    if (settings.sounds) restartSound(soundId).catch(ignorePlaybackError);
   },
   triggerHaptic(hapticId) {
     if (settings.vibration) void HAPTICS[hapticId]();
@@ -58,8 +68,6 @@ const feedback: Feedback = {
 
 /** Loads the sound effects on first use. The returned functions are stable and obey the settings. */
 export function useFeedback(): Feedback {
-  useEffect(() => {
-    void loadSounds();
-  }, []);
+  useEffect(() => loadSounds(), []);
   return feedback;
 }
