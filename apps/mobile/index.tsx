@@ -9,12 +9,14 @@ import { z } from 'zod';
 import { registerApp } from './src/registerApp';
 import { REAL_TIMING } from './src/services';
 import { devicePurchaseService } from './src/services/devicePurchaseService';
-import { devicePushService } from './src/services/devicePushService';
+import { devicePushService, startChannelNameSync } from './src/services/devicePushService';
 import { deviceSecureStorage } from './src/services/deviceSecureStorage';
 import { createGameCenterPlatformGames } from './src/services/gameCenterPlatformGames';
 import { unavailablePlatformGames } from './src/services/unavailablePlatformGames';
 
 const { serverUrl } = z.object({ serverUrl: z.url() }).parse(Constants.expoConfig?.extra);
+
+startChannelNameSync();
 
 registerApp({
   serverUrl,

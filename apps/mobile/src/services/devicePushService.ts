@@ -6,12 +6,14 @@ import {
   clearLastNotificationResponse,
   getExpoPushTokenAsync,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   requestPermissionsAsync,
   setNotificationChannelAsync,
   type NotificationPermissionsStatus,
   type NotificationResponse,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { i18n } from '../i18n';
 import type { PushPermission, PushService } from './pushService';
@@ -22,6 +24,16 @@ async function createChannel(): Promise<void> {
     name: i18n.t('invites.notifications.channelName'),
     importance: AndroidImportance.HIGH,
   });
+}
+
+async function renameChannel(): Promise<void> {
+  // Creating an existing channel changes its name and keeps the player's choices for it.
+  if (await getNotificationChannelAsync(INVITE_CHANNEL_ID)) await createChannel();
+}
+
+/** Keeps the channel's name, which Android's settings show, in the app's language. */
+export function startChannelNameSync(): void {
+  if (Platform.OS === 'android') i18n.on('languageChanged', () => void renameChannel());
 }
 
 function toPermission({ granted, canAskAgain }: NotificationPermissionsStatus): PushPermission {
