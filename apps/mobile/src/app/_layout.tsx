@@ -6,9 +6,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CollectionSync } from '../features/collection/CollectionSync';
+import { RouteCrashScreen } from '../features/fallback/CrashScreen';
 import { FriendsSync } from '../features/friends/FriendsSync';
 import { LaunchRedirect } from '../features/home/LaunchRedirect';
 import { InviteSync } from '../features/invites/InviteSync';
+import { useBackgroundMusic } from '../features/music/useBackgroundMusic';
 import { ProgressSync } from '../features/progress/ProgressSync';
 import { RankingsSync } from '../features/rankings/RankingsSync';
 import { EntitlementsSync } from '../features/shop/EntitlementsSync';
@@ -17,8 +19,11 @@ import { colors, ToastHost, useAppFonts, useReducedMotion } from '../ui';
 
 export { CrashScreen as ErrorBoundary } from '../features/fallback/CrashScreen';
 
-// A screen opened by a deep link has Home beneath it.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A screen opened by a deep link has Home beneath it.
+  anchor: '(tabs)',
+  screenErrorBoundary: RouteCrashScreen,
+};
 
 const navigationTheme = {
   ...DarkTheme,
@@ -28,6 +33,7 @@ const navigationTheme = {
 export default function RootLayout(): ReactNode {
   const areFontsReady = useAppFonts();
   const isMotionReduced = useReducedMotion();
+  useBackgroundMusic();
 
   useEffect(() => {
     if (areFontsReady) hideSplashScreen();

@@ -1,23 +1,18 @@
 import type { InviteEvent, ServerMessage } from '@card-table/protocol';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
-import { z } from 'zod';
+import type { ReactNode } from 'react';
 
 import { useLiveEvents } from '../../api';
 import { i18n } from '../../i18n';
-import { useServices } from '../../services';
 import { useAccount } from '../../state';
 import { showToast } from '../../ui';
-import { NoticeSync, openInbox } from '../notices/NoticeSync';
+import { NoticeSync } from '../notices/NoticeSync';
 import { getInviteGameName } from './inviteText';
 import { openInvite } from './useAcceptInvite';
 import { refreshInbox } from './useInbox';
 import { usePushRegistration } from './usePush';
 
 const INVITE_TOAST_DURATION_MS = 10_000;
-
-const inviteDataSchema = z.object({ tableCode: z.string() });
-const noticeDataSchema = z.object({ noticeId: z.string() });
 
 // A change of friends can hide invites.
 const REFRESH_MESSAGE_TYPES: ServerMessage['type'][] = [
@@ -35,12 +30,6 @@ function showInviteToast({ sender, tableCode, ...invite }: InviteEvent): void {
   });
 }
 
-function handleNotificationTap(data: unknown): void {
-  const invite = inviteDataSchema.safeParse(data);
-  if (invite.success) openInvite(invite.data.tableCode);
-  else if (noticeDataSchema.safeParse(data).success) openInbox();
-}
-
 function InviteListener(): ReactNode {
   const queryClient = useQueryClient();
   usePushRegistration();
@@ -51,10 +40,8 @@ function InviteListener(): ReactNode {
   return null;
 }
 
-/** Receives invites and notices on every screen: over the socket, and as tapped notifications. */
+/** Receives invites and notices on every screen, over the socket. */
 export function InviteSync(): ReactNode {
-  const { push } = useServices();
-  useEffect(() => push.subscribeToTaps(handleNotificationTap), [push]);
   const account = useAccount();
   return (
     <>
