@@ -1,5 +1,4 @@
 export const collection = {
-  title: 'Sammlung',
   showcase: 'Dein Tisch',
   ownedCount: '{{owned, number}} von {{total, number}} gesammelt',
   typesLabel: 'Art des Designs',

@@ -9,6 +9,7 @@ export const progress = {
   lastTier: 'Höchste Stufe erreicht',
   tierReached: 'Stufe {{tier, number}} erreicht!',
   count: '{{current, number}}/{{target, number}}',
+  spokenCount: '{{current, number}} von {{target, number}}',
   countLabel: '{{name}}, {{current, number}} von {{target, number}}',
   timeLeft: {
     days_one: 'Noch {{count}} Tag',

@@ -66,7 +66,7 @@ export const shop = {
     },
     unconfirmed: {
       title: 'Bezahlt, aber noch gesperrt',
-      message: 'Wir konnten den Kauf gerade nicht bestätigen. Du zahlst kein zweites Mal.',
+      message: 'Wir versuchen es weiter. Du zahlst kein zweites Mal.',
     },
     offline: { title: 'Keine Verbindung', message: 'Deine Käufe funktionieren weiter.' },
     down: { title: 'Der Store ist nicht erreichbar', message: 'Deine Käufe funktionieren weiter.' },

@@ -1,5 +1,4 @@
 export const collection = {
-  title: 'Collection',
   showcase: 'Your table',
   ownedCount: '{{owned, number}} of {{total, number}} collected',
   typesLabel: 'Kind of design',

@@ -9,6 +9,7 @@ export const progress = {
   lastTier: 'Top tier reached',
   tierReached: 'Tier {{tier, number}} reached!',
   count: '{{current, number}}/{{target, number}}',
+  spokenCount: '{{current, number}} of {{target, number}}',
   countLabel: '{{name}}, {{current, number}} of {{target, number}}',
   timeLeft: {
     days_one: '{{count}} day left',

@@ -65,7 +65,7 @@ export const shop = {
     },
     unconfirmed: {
       title: 'Paid, but not unlocked yet',
-      message: 'We could not confirm it just now. You will not be charged again.',
+      message: 'We’ll keep trying. You will not be charged again.',
     },
     offline: { title: 'No connection', message: 'What you own still works.' },
     down: {

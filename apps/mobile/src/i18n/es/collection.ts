@@ -1,5 +1,4 @@
 export const collection = {
-  title: 'Colección',
   showcase: 'Tu mesa',
   ownedCount: 'Tienes {{owned, number}} de {{total, number}}',
   typesLabel: 'Tipo de diseño',

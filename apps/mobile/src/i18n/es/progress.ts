@@ -9,6 +9,7 @@ export const progress = {
   lastTier: 'Nivel máximo',
   tierReached: '¡Subes al nivel {{tier, number}}!',
   count: '{{current, number}}/{{target, number}}',
+  spokenCount: '{{current, number}} de {{target, number}}',
   countLabel: '{{name}}, {{current, number}} de {{target, number}}',
   timeLeft: {
     days_one: 'Queda {{count}} día',

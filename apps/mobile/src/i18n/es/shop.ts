@@ -65,7 +65,7 @@ export const shop = {
     },
     unconfirmed: {
       title: 'Pagado, pero aún sin desbloquear',
-      message: 'No hemos podido confirmarlo ahora. No se te volverá a cobrar.',
+      message: 'Seguimos intentándolo. No se te volverá a cobrar.',
     },
     offline: { title: 'Sin conexión', message: 'Lo que ya tienes sigue funcionando.' },
     down: {

@@ -1,5 +1,4 @@
 export const collection = {
-  title: 'Collection',
   showcase: 'Votre table',
   ownedCount: 'Obtenus : {{owned, number}} sur {{total, number}}',
   typesLabel: 'Type de modèle',

@@ -9,6 +9,7 @@ export const progress = {
   lastTier: 'Dernier palier atteint',
   tierReached: 'Palier {{tier, number}} atteint !',
   count: '{{current, number}}/{{target, number}}',
+  spokenCount: '{{current, number}} sur {{target, number}}',
   countLabel: '{{name}}, {{current, number}} sur {{target, number}}',
   timeLeft: {
     days_one: 'Encore {{count}} jour',

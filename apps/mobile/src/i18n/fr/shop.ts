@@ -65,8 +65,7 @@ export const shop = {
     },
     unconfirmed: {
       title: 'Payé, mais pas encore débloqué',
-      message:
-        'Nous n’avons pas pu confirmer l’achat pour l’instant. Il ne vous sera pas facturé deux fois.',
+      message: 'Nous réessayons automatiquement. Vous ne paierez pas deux fois.',
     },
     offline: { title: 'Pas de connexion', message: 'Vos achats restent utilisables.' },
     down: { title: 'Le store est indisponible', message: 'Vos achats restent utilisables.' },

@@ -1,5 +1,4 @@
 export const collection = {
-  title: 'Collezione',
   showcase: 'Il tuo tavolo',
   ownedCount: 'Ne hai {{owned, number}} su {{total, number}}',
   typesLabel: 'Tipo di stile',

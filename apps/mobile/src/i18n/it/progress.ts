@@ -9,6 +9,7 @@ export const progress = {
   lastTier: 'Livello massimo',
   tierReached: 'Sei al livello {{tier, number}}!',
   count: '{{current, number}}/{{target, number}}',
+  spokenCount: '{{current, number}} su {{target, number}}',
   countLabel: '{{name}}, {{current, number}} su {{target, number}}',
   timeLeft: {
     days_one: 'Ancora {{count}} giorno',

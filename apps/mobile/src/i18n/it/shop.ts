@@ -65,7 +65,7 @@ export const shop = {
     },
     unconfirmed: {
       title: 'Pagato, ma non ancora sbloccato',
-      message: 'Per ora non siamo riusciti a confermarlo. Non ci sarà un secondo addebito.',
+      message: 'Continuiamo a provare. Non ci sarà un secondo addebito.',
     },
     offline: { title: 'Nessuna connessione', message: 'I tuoi acquisti funzionano comunque.' },
     down: { title: 'Lo store non è disponibile', message: 'I tuoi acquisti funzionano comunque.' },
