@@ -100,7 +100,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
   );
   const topSeatCount = layout.opponents.filter((seat) => seat.edge === 'top').length;
   const emojiBarPosition =
-    regions.isInline || regions.sideCenter
+    regions.isInline || regions.isSplit
       ? { right: width - getRight(regions.header), top: getBottom(regions.header) + spacing.sm }
       : {
           right: width - getRight(regions.controls),
@@ -130,7 +130,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
             onPress={showMenu}
           />
         }
-        tools={(regions.isInline || regions.sideCenter) && tools}
+        tools={(regions.isInline || regions.isSplit) && tools}
         onShowScores={showScores}
       />
       <Board
@@ -146,7 +146,7 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
       <Controls
         {...{ regions, state, view, description, activeSeatIndexes, controller }}
         screenHeight={height}
-        tools={!regions.sideCenter && tools}
+        tools={!regions.isSplit && tools}
         onHeightChange={(measured) => setMeasurement({ width, controlsHeight: measured })}
       />
       <CardLayer key={view.dealIndex} {...{ sprites, layout, controller }} notice={state.notice} />

@@ -14,7 +14,7 @@ interface CardSpriteProps extends CardProps {
 }
 
 function AnimatedCard({ sprite, ...cardProps }: CardSpriteProps): ReactNode {
-  const { card, hand, isHighlighted, isDimmed, isLeaving } = sprite;
+  const { card, hand, isHighlighted, isDimmed, isMiniature, isLeaving } = sprite;
   const pose = useCardMotion(sprite, cardProps.baseWidth, cardProps.motion);
   const offset = useSharedValue({ x: 0, y: 0 });
 
@@ -34,7 +34,7 @@ function AnimatedCard({ sprite, ...cardProps }: CardSpriteProps): ReactNode {
   return (
     <CardView
       {...cardProps}
-      {...{ card, hand, isHighlighted, isDimmed, isLeaving, offset, poseStyle }}
+      {...{ card, hand, isHighlighted, isDimmed, isMiniature, isLeaving, offset, poseStyle }}
     />
   );
 }

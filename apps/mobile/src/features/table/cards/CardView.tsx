@@ -15,6 +15,7 @@ import {
   shadows,
 } from '../../../ui';
 import { CountBadge } from '../board/CountBadge';
+import { MiniatureCard } from '../board/MiniatureCard';
 import { LAYERS } from '../layers';
 import type { Sprite } from '../layout/createSprites';
 import { useMessageContext } from '../text/MessageText';
@@ -33,7 +34,9 @@ export interface CardProps extends Pick<CardDragOptions, 'motion' | 'shakeId' | 
 }
 
 interface CardViewProps
-  extends CardProps, Pick<Sprite, 'card' | 'hand' | 'isHighlighted' | 'isDimmed' | 'isLeaving'> {
+  extends
+    CardProps,
+    Pick<Sprite, 'card' | 'hand' | 'isHighlighted' | 'isDimmed' | 'isMiniature' | 'isLeaving'> {
   offset: CardDragOptions['offset'];
   poseStyle: ComponentProps<typeof Animated.View>['style'];
 }
@@ -47,6 +50,7 @@ export const CardView = memo(function CardView(props: CardViewProps): ReactNode 
   const frame = { width, height, left: -width / 2, top: -height / 2 };
   const corners = { borderRadius: baseWidth * CARD_RADIUS_RATIO };
   const name = getCardName(t, card, deckStyle);
+  const Face = props.isMiniature ? MiniatureCard : PlayingCard;
   const isSpoken = card !== HIDDEN_CARD && !props.isLeaving && !props.isHiddenFromScreenReader;
 
   return (
@@ -55,7 +59,7 @@ export const CardView = memo(function CardView(props: CardViewProps): ReactNode 
       {...(isSpoken && !hand && { accessible: true, role: 'img', 'aria-label': name })}
       style={[hand ? styles.handCard : styles.tableCard, frame, props.poseStyle]}
     >
-      <PlayingCard
+      <Face
         card={card}
         width={baseWidth}
         deckStyle={deckStyle}
