@@ -1,4 +1,5 @@
 import {
+  dropUnusedInvalidValues,
   getGame,
   getRuleSettings,
   getSettingDeclarations,
@@ -15,6 +16,7 @@ import {
   type SettingId,
 } from '@card-table/engine';
 import type { CustomGameContent, GameText } from '@card-table/protocol';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../../ui';
@@ -48,8 +50,10 @@ export function useEditor(id: string, initialContent: CustomGameContent): Editor
   const { t } = useTranslation();
   const { triggerHaptic } = useFeedback();
   const myGame = useMyGame(id);
-  const content = (myGame?.workingCopy ?? myGame)?.content ?? initialContent;
-  const customRules = content.rules;
+  const storedContent = (myGame?.workingCopy ?? myGame)?.content ?? initialContent;
+  const storedRules = storedContent.rules;
+  const customRules = useMemo(() => dropUnusedInvalidValues(storedRules), [storedRules]);
+  const content = { ...storedContent, rules: customRules };
   const resolution = resolveCustomRules(customRules);
 
   function setRules(rules: CustomRules): void {

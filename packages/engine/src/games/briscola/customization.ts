@@ -6,9 +6,11 @@ import {
   allow,
   allowCardValues,
   allowDealSizes,
+  refuseOptionWithoutRanks,
   type Customization,
 } from '../../rules/custom/declaration';
 import { removeSpareCards } from '../../rules/custom/removeSpareCards';
+import { SWAP_RANKS } from './legalMoves';
 import { isSingleRound, type BriscolaOptions } from './rules';
 
 export const customization: Customization<BriscolaOptions> = {
@@ -25,4 +27,6 @@ export const customization: Customization<BriscolaOptions> = {
     isSingleRound(rules.options) ? getMeanHandValue(rules, seatCount) : 1 / seatCount,
   completeRules: (rules) => removeSpareCards(rules),
   listErrors: checkCardPoints,
+  getUnavailableOptions: (_overrides, deck) =>
+    refuseOptionWithoutRanks(deck, SWAP_RANKS, 'trumpSwap'),
 };

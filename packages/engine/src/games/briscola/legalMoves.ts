@@ -8,7 +8,7 @@ import { getRankStrength } from '../../rules/rules';
 import { getUpcard, type BriscolaView } from './state';
 
 /** Each of these ranks is swapped for an upcard above it. The first that is lower applies. */
-const SWAP_RANKS: readonly Rank[] = ['7', '2'];
+export const SWAP_RANKS: readonly Rank[] = ['7', '2'];
 
 /** Returns the card of the viewer's hand that the upcard could be swapped for. */
 function findSwapCard(view: BriscolaView): Card | undefined {

@@ -7,8 +7,10 @@ import {
   allowDealSizes,
   allowJokers,
   refuse,
+  refuseOptionWithoutRanks,
   type Customization,
 } from '../../rules/custom/declaration';
+import { CARD_SETS } from './cardSets';
 import type { CrazyEightsOptions } from './rules';
 
 const STARTER_CARD_COUNT = 1;
@@ -25,4 +27,13 @@ export const customization: Customization<CrazyEightsOptions> = {
   countExtraCards: () => STARTER_CARD_COUNT,
   estimateRoundScore: (rules, seatCount) => getMeanHandValue(rules, seatCount) / 2,
   listErrors: checkCardPoints,
+  getUnavailableOptions(_overrides, deck, options) {
+    const { drawTwo, skip, reverse, playAgain } = CARD_SETS[options.cardSet].effectRanks;
+    return {
+      ...refuseOptionWithoutRanks(deck, [drawTwo], 'drawTwo'),
+      ...refuseOptionWithoutRanks(deck, [skip], 'skip'),
+      ...refuseOptionWithoutRanks(deck, [reverse], 'reverse'),
+      ...refuseOptionWithoutRanks(deck, [playAgain], 'playAgain'),
+    };
+  },
 };

@@ -11,7 +11,7 @@ import {
   type Customization,
 } from '../../rules/custom/declaration';
 import { equalizeHands } from '../../rules/custom/removeSpareCards';
-import { PASS_CARD_COUNT } from './state';
+import { PASS_CARD_COUNT, QUEEN_OF_SPADES } from './state';
 import type { HeartsOptions } from './rules';
 
 export const customization: Customization<HeartsOptions> = {
@@ -29,10 +29,13 @@ export const customization: Customization<HeartsOptions> = {
   estimateRoundScore: getMeanHandValue,
   completeRules: equalizeHands,
   listErrors: checkCardPoints,
-  getUnavailableOptions: ({ mostTricks }) =>
-    refuseOptions(mostTricks, 'scoringUnused', [
+  getUnavailableOptions: ({ mostTricks }, { faces }) => ({
+    ...refuseOptions(!faces.includes('JD'), 'cardsRemoved', ['jackOfDiamonds']),
+    ...refuseOptions(!faces.includes(QUEEN_OF_SPADES), 'cardsRemoved', ['queenBreaksHearts']),
+    ...refuseOptions(mostTricks, 'scoringUnused', [
       'jackOfDiamonds',
       'pointsOnFirstTrick',
       'moonSubtracts',
     ]),
+  }),
 };

@@ -42,6 +42,9 @@ export const customization: Customization<RummyOptions> = {
   countExtraCards: () => EXTRA_CARD_COUNT,
   estimateRoundScore: (rules, seatCount) => getMeanHandValue(rules, seatCount) / 2,
   listErrors,
-  getUnavailableOptions: ({ firstToEmptyHand }) =>
-    refuseOptions(firstToEmptyHand, 'scoringUnused', ['penaltyScoring']),
+  getUnavailableOptions: ({ firstToEmptyHand }, { ranks }) => ({
+    ...refuseOptions(firstToEmptyHand, 'scoringUnused', ['penaltyScoring']),
+    // A joker can stand for a removed ace, as long as the rank is in the deck.
+    ...refuseOptions(!ranks.includes('A'), 'cardsRemoved', ['aceHigh']),
+  }),
 };

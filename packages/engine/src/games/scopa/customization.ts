@@ -5,10 +5,13 @@ import {
   allowCardValues,
   allowDealSizes,
   refuse,
+  refuseOptions,
+  refuseOptionWithoutRanks,
   type Customization,
 } from '../../rules/custom/declaration';
 import { removeSpareCards } from '../../rules/custom/removeSpareCards';
 import { ESCOBA_TOTAL, getLayoutSize, type ScopaOptions } from './rules';
+import { scoreNapola } from './scoring';
 
 const TYPICAL_ROUND_SCORE = 2;
 
@@ -26,4 +29,8 @@ export const customization: Customization<ScopaOptions> = {
   countExtraCards: (rules) => getLayoutSize(rules.options),
   estimateRoundScore: () => TYPICAL_ROUND_SCORE,
   completeRules: (rules) => removeSpareCards(rules, getLayoutSize(rules.options)),
+  getUnavailableOptions: (_overrides, deck) => ({
+    ...refuseOptions(scoreNapola(deck, deck.faces) === 0, 'cardsRemoved', ['napola']),
+    ...refuseOptionWithoutRanks(deck, ['A'], 'aceTakesAll'),
+  }),
 };

@@ -31,7 +31,7 @@ function listPrimieraCards(rules: Rules, cards: readonly Card[]): Card[] {
 }
 
 /** Scores the unbroken run of coins from the ace. */
-function scoreNapola(rules: Rules, cards: readonly Card[]): number {
+export function scoreNapola(rules: Pick<Rules, 'rankOrder'>, cards: readonly Card[]): number {
   const coinRanks = filterBySuit(cards, COINS).map(getRank);
   const gapIndex = rules.rankOrder.findIndex((rank) => !coinRanks.includes(rank));
   const runLength = gapIndex === -1 ? rules.rankOrder.length : gapIndex;

@@ -1,3 +1,4 @@
+import { filterByRank } from '../../cards/card';
 import { RANKS_52 } from '../../cards/deck';
 import {
   DEFAULT_SETTINGS,
@@ -5,6 +6,7 @@ import {
   allowCardValues,
   allowJokers,
   refuse,
+  refuseOptions,
   type Customization,
 } from '../../rules/custom/declaration';
 import { getTopValue } from './handValue';
@@ -24,4 +26,8 @@ export const customization: Customization<ThirtyOneOptions> = {
   hasOwnEnding: true,
   countExtraCards: () => HAND_SIZE,
   getThresholds: (rules) => ({ topValue: getTopValue(rules) }),
+  getUnavailableOptions(_overrides, { faces, copyCount }) {
+    const aceCount = filterByRank(faces, 'A').length * copyCount;
+    return refuseOptions(aceCount < HAND_SIZE, 'cardsRemoved', ['threeAces']);
+  },
 };

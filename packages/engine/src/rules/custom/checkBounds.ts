@@ -54,7 +54,7 @@ function getScope(key: string): CardValueScope | null {
   return isFace(key) ? 'face' : null;
 }
 
-function checkCardValues(
+export function checkCardValues(
   field: CustomRulesField,
   cardValues: NonNullable<RuleOverrides['cardValues']>,
   bounds: CardValueBounds,

@@ -1,9 +1,13 @@
 // What a game declares about its customization. The editor renders the settings.
-import { SUITS, type Rank } from '../../cards/card';
+import { SUITS, getRank, type Rank } from '../../cards/card';
 import { RANKS_52, RANKS_LATIN_40 } from '../../cards/deck';
 import { createRange } from '../../collections/arrays';
 import type { GameOptions, Rules } from '../rules';
-import { CUSTOM_RULES_LIMITS as LIMITS, type RuleOverrides } from './customRules';
+import {
+  CUSTOM_RULES_LIMITS as LIMITS,
+  type RuleOverrides,
+  type RuleSettings,
+} from './customRules';
 import type { CustomRulesError } from './customRulesError';
 
 export type UnavailableReason =
@@ -30,7 +34,8 @@ export type UnavailableReason =
   | 'scoringUnused'
   | 'noBidding'
   | 'noTrump'
-  | 'ranksOverridden';
+  | 'ranksOverridden'
+  | 'cardsRemoved';
 
 export interface UnavailableSetting {
   isAvailable: false;
@@ -82,6 +87,12 @@ export interface SettingDeclarations {
 /** By option id, the reason that an option has no effect. */
 export type UnavailableOptions = Partial<Record<string, UnavailableReason>>;
 
+/** The deck under a custom game's overrides. */
+export interface CustomDeck extends Pick<RuleSettings, 'ranks' | 'rankOrder' | 'copyCount'> {
+  /** Each suited card (`QH`) once, whatever `copyCount` is. */
+  faces: string[];
+}
+
 export interface Customization<Options extends GameOptions = GameOptions> {
   settings: SettingDeclarations;
   /** Set where `matchLength` is not the target or the round count, and so remains an option. */
@@ -97,8 +108,12 @@ export interface Customization<Options extends GameOptions = GameOptions> {
    * each round gives one side a point.
    */
   estimateRoundScore?(rules: Rules<Options>, seatCount: number): number;
-  /** Returns the options that have no effect under `overrides`. */
-  getUnavailableOptions?(overrides: RuleOverrides): UnavailableOptions;
+  /** Returns the options that have no effect under `overrides`, which result in `deck`. */
+  getUnavailableOptions?(
+    overrides: RuleOverrides,
+    deck: CustomDeck,
+    options: Options,
+  ): UnavailableOptions;
   /** Set where the deal size follows the deck, unless it has an override. */
   fitDealSize?(deckSize: number, seatCount: number, options: Options): number;
   /** Derives what depends on the edited settings, such as the cards removed for an even deal. */
@@ -125,6 +140,16 @@ export function refuseOptions(
   optionIds: readonly string[],
 ): UnavailableOptions {
   return isRefused ? Object.fromEntries(optionIds.map((optionId) => [optionId, reason])) : {};
+}
+
+/** Refuses `optionId` when `deck` has no card of any of `ranks`. */
+export function refuseOptionWithoutRanks(
+  deck: CustomDeck,
+  ranks: readonly Rank[],
+  optionId: string,
+): UnavailableOptions {
+  const hasRank = deck.faces.some((face) => ranks.includes(getRank(face)));
+  return refuseOptions(!hasRank, 'cardsRemoved', [optionId]);
 }
 
 export function allowSeatRange(min: number, max: number): SettingDeclarations['seatCounts'] {

@@ -15,6 +15,10 @@ export function toCanonicalJson(value: unknown): string {
 }
 
 /** Returns 64 hexadecimal characters that do not depend on the order of keys. */
+export function hashJson(value: unknown): string {
+  return bytesToHex(sha256(utf8ToBytes(toCanonicalJson(value))));
+}
+
 export function hashRules(rules: CustomRules | Rules): string {
-  return bytesToHex(sha256(utf8ToBytes(toCanonicalJson(rules))));
+  return hashJson(rules);
 }

@@ -10,7 +10,8 @@ export type {
   UnavailableReason,
 } from './declaration';
 export { getHandSize, listSpareCards } from './deckMeasures';
-export { hashRules } from './hashRules';
+export { dropUnusedInvalidValues } from './dropUnusedInvalidValues';
+export { hashJson, hashRules } from './hashRules';
 export * from './listDifferences';
 export * from './resolveCustomRules';
 export * from './ruleSettings';

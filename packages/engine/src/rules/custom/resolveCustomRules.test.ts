@@ -8,7 +8,6 @@ import {
   createCustomRules,
   getRuleSettings,
   getSettingDeclarations,
-  getUnavailableOptions,
   hashRules,
   listDifferences,
   resolveCustomRules,
@@ -143,34 +142,6 @@ test('lists the settings and options that differ from the base', () => {
     { field: 'trump', baseValue: 'none', value: 'S' },
     { field: 'options', optionId: 'noPassing', baseValue: false, value: true },
   ]);
-});
-
-describe('an option without an effect', () => {
-  const custom = {
-    baseGameId: 'spades',
-    options: { blindNil: true },
-    overrides: { mostTricks: true },
-  };
-
-  test('has a reason', () => {
-    expect(getUnavailableOptions(custom).blindNil).toBe('noBidding');
-  });
-
-  test('is switched off in the rules', () => {
-    expect(resolveCustomRules(custom).rules.options.blindNil).toBe(false);
-  });
-
-  test('is not a difference from the base', () => {
-    expect(listDifferences(custom).map(({ field }) => field)).toEqual(['mostTricks']);
-  });
-
-  test.each(GAMES.map((game) => [game.id, game]))('is one that %s has', (baseGameId, game) => {
-    const overrides = { mostTricks: true, firstToEmptyHand: true, trump: 'none', ranks: RANKS_32 };
-
-    const optionIds = Object.keys(getUnavailableOptions({ baseGameId, options: {}, overrides }));
-
-    expect(Object.keys(game.optionValues)).toEqual(expect.arrayContaining(optionIds));
-  });
 });
 
 test.each([

@@ -40,7 +40,11 @@ export function getSettingDeclarations(custom: CustomRules): SettingDeclarations
 }
 
 export function getUnavailableOptions(custom: CustomRules): UnavailableOptions {
-  return getGame(custom.baseGameId).customization.getUnavailableOptions?.(custom.overrides) ?? {};
+  const { customization } = getGame(custom.baseGameId);
+  const settings = getRuleSettings(custom);
+  const deck = { ...settings, faces: listDeckFaces(settings) };
+  const { options } = getBaseRules(custom);
+  return customization.getUnavailableOptions?.(custom.overrides, deck, options) ?? {};
 }
 
 export function getDeclaration(declarations: SettingDeclarations, settingId: SettingId): Setting {
