@@ -15,6 +15,7 @@ export function createUnsentDraft(
     baseRevision: null,
     updatedAt: new Date().toISOString(),
     refusal: null,
+    replacedContentHashes: [],
   };
 }
 

@@ -19,11 +19,16 @@ const contentSchema = z.object({
   rules: z.custom<CustomRules>((value) => rulesOutline.safeParse(value).success),
 });
 
-const editSchema = z.object({
+export const editSchema = z.object({
   id: z.string(),
   content: contentSchema,
   baseRevision: z.number().nullable(),
   updatedAt: z.string(),
+});
+
+export const unsentDraftSchema = editSchema.extend({
+  refusal: z.custom<ErrorDetail | null>(),
+  replacedContentHashes: z.array(z.string()).default([]),
 });
 
 /** A game's content as the author changed it, starting from the server's `baseRevision`. */
@@ -38,6 +43,8 @@ export interface GameEdit {
 export interface UnsentDraft extends GameEdit {
   /** Set once the server has refused the draft. It is then sent only on the author's request. */
   refusal: ErrorDetail | null;
+  /** Of the unsent drafts that this one replaced. After a lost reply, the server holds one. */
+  replacedContentHashes: string[];
 }
 
 export interface GameLibrary {
@@ -52,7 +59,7 @@ const librarySchema = z.object({
   serverGames: z
     .array(z.custom<OwnGame>((value) => contentSchema.safeParse(value).success))
     .nullable(),
-  unsentDrafts: z.array(editSchema.extend({ refusal: z.custom<ErrorDetail | null>() })),
+  unsentDrafts: z.array(unsentDraftSchema),
   deletedIds: z.array(z.string()),
 });
 

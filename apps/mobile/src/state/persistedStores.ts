@@ -7,6 +7,7 @@ import { entitlementsStore } from './entitlements';
 import { libraryStore, workingCopiesStore } from './myGames';
 import { profileStore } from './profile';
 import { progressStore } from './progress';
+import { retainedEditsStore } from './retainedEdits';
 import { setupsStore } from './setups';
 import { soloHistoryStore } from './soloHistory';
 import { soloStore } from './soloMatch';
@@ -24,6 +25,7 @@ export const persistedStores: PersistedStore<object>[] = [
   collectionStore,
   profileStore,
   progressStore,
+  retainedEditsStore,
   setupsStore,
   soloHistoryStore,
   soloStore,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createEmail, readEmailedCode, signInWithEmail } from '../../../server/test/accounts';
 import {
@@ -23,6 +24,11 @@ import { playSoloMatchByTapping } from '../tableDriver';
 import { createMemoryStorage, UNREACHABLE_SERVER_URL } from '../testServices';
 
 const online = new OnlineFixture();
+const realFetch = globalThis.fetch;
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
 
 const DRAFT_ID = randomUUID();
 /** Eight cards, so four tricks. */
@@ -55,6 +61,14 @@ async function listOwnGames(client) {
   return (await client.requestBody('GET', '/me/games')).games;
 }
 
+async function signInInApp(email) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  await pressButton('Email me a code');
+  const codeField = await screen.findByLabelText('Sign-in code');
+  fireEvent.changeText(codeField, await readEmailedCode(online.url, email));
+  await screen.findByText(/^Signed in as/);
+}
+
 describe('the editor', () => {
   test('submits a game once its test match has finished', async () => {
     await openOnlineDraft((id) => `/editor?id=${id}&step=finish`);
@@ -75,6 +89,19 @@ describe('the editor', () => {
     fireEvent.press(screen.getByLabelText(/^Extras/));
 
     expect(screen.getByText('Your way to win replaces this scoring.')).toBeOnTheScreen();
+  });
+
+  test('saves a game whose out-of-range card value no longer counts', async () => {
+    await renderApp({ initialUrl: '/editor?base=hearts&step=values' });
+    fireEvent.press(await screen.findByLabelText('All kings'));
+    fireEvent.changeText(await screen.findByDisplayValue('0'), '500');
+    fireEvent.press(screen.getByLabelText('Done'));
+    fireEvent.press(screen.getByLabelText('Win'));
+    fireEvent.press(screen.getByLabelText('Most tricks'));
+
+    fireEvent.press(screen.getByLabelText('Save draft'));
+
+    expect(await screen.findByText('Saved in My games.')).toBeOnTheScreen();
   });
 
   test('says why a setting does not apply to the base', async () => {
@@ -134,6 +161,30 @@ describe('a draft', () => {
     expect(await screen.findByText(/unsaved changes in My games/)).toBeOnTheScreen();
   });
 
+  test('in flight at sign-out does not reach the next guest', async () => {
+    const { app } = await online.launchSignedInApp('/editor?base=hearts&step=text');
+    let releaseSave;
+    const saveDelay = new Promise((resolve) => (releaseSave = resolve));
+    const saveResponses = [];
+    jest.spyOn(globalThis, 'fetch').mockImplementation((url, init) => {
+      if (init.method !== 'POST' || !url.endsWith('/me/games')) return realFetch(url, init);
+      saveResponses.push(saveDelay.then(() => realFetch(url, init)));
+      return saveResponses.at(-1);
+    });
+    await saveName('Night Hearts');
+    router.navigate('/settings');
+
+    await pressButton('Sign out');
+    await screen.findByText('Sign out?');
+    fireEvent.press(screen.getAllByLabelText('Sign out').at(-1));
+    await screen.findByText('Signed out');
+    releaseSave();
+    await Promise.all(saveResponses);
+    await app.relaunch('/my-games');
+
+    expect(await screen.findByText('Invent your own game')).toBeOnTheScreen();
+  });
+
   test('can be hosted by its author', async () => {
     await openOnlineDraft((id) => `/custom/${id}/create`);
 
@@ -141,6 +192,37 @@ describe('a draft', () => {
     await screen.findByLabelText('Share link');
 
     expect(screen.getByRole('heading', { name: 'Lucky Sevens' })).toBeOnTheScreen();
+  });
+});
+
+describe('an unsent draft of a revoked session', () => {
+  let account;
+  let app;
+
+  beforeEach(async () => {
+    account = await online.launchSignedInApp('/about');
+    await reconnect(account.app, '/editor?base=hearts&step=text', UNREACHABLE_SERVER_URL);
+    await saveName('Night Hearts');
+    await account.client.requestBody('POST', '/auth/sign-out');
+    app = await reconnect(account.app, '/sign-in');
+    await waitFor(() => expect(accountState.account).toBeNull());
+  });
+
+  test('reaches the account at its next sign-in', async () => {
+    await signInInApp(account.email);
+
+    const tablet = await signInWithEmail(await TestClient.signIn(online), account.email);
+    await waitFor(async () => {
+      expect(await listOwnGames(tablet)).toMatchObject([{ name: 'Night Hearts' }]);
+    });
+  });
+
+  test('is hidden from another account on the device', async () => {
+    await signInInApp(createEmail());
+
+    await app.relaunch('/my-games');
+
+    expect(await screen.findByText('Invent your own game')).toBeOnTheScreen();
   });
 });
 
@@ -186,7 +268,7 @@ test('the rules page of a community game states its card values', async () => {
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Rules' }));
 
-  expect(screen.getByText(/7s\D+20/)).toBeOnTheScreen();
+  expect(screen.getByText(/Worth 20: 7s/)).toBeOnTheScreen();
 });
 
 describe('a house-rule set', () => {
@@ -211,7 +293,6 @@ describe('a house-rule set', () => {
   test('that is still queued at sign-in reaches the account', async () => {
     const email = createEmail();
     await online.launchApp('/sign-in');
-    const realFetch = globalThis.fetch;
     const fetchSpy = jest
       .spyOn(globalThis, 'fetch')
       .mockImplementation((url, init) =>
@@ -221,11 +302,7 @@ describe('a house-rule set', () => {
       );
     createHouseRuleSet({ id: randomUUID(), gameId: 'hearts', name: 'Sunday', overrides: {} });
 
-    fireEvent.changeText(await screen.findByLabelText('Email'), email);
-    await pressButton('Email me a code');
-    const codeField = await screen.findByLabelText('Sign-in code');
-    fireEvent.changeText(codeField, await readEmailedCode(online.url, email));
-    await screen.findByText(/^Signed in as/);
+    await signInInApp(email);
     fetchSpy.mockRestore();
 
     const tablet = await signInWithEmail(await TestClient.signIn(online), email);

@@ -1,4 +1,5 @@
 // Every change to the player's games on the device. `syncMyGames` then sends what is unsent.
+import { hashJson } from '@card-table/engine';
 import {
   GAME_NAME_MAX_LENGTH,
   isSameContent,
@@ -38,6 +39,18 @@ function isSaved(id: string, content: CustomGameContent): boolean {
   return game !== null && game.status !== 'unsaved' && isSameContent(game.content, content);
 }
 
+function hashContent({ name, notes, tips, rules }: CustomGameContent): string {
+  return hashJson({ name, notes, tips, rules });
+}
+
+function createDraft(id: string, content: CustomGameContent): UnsentDraft {
+  const replacedDraft = findById(getLibrary().unsentDrafts, id);
+  const replacedContentHashes = replacedDraft
+    ? [...replacedDraft.replacedContentHashes, hashContent(replacedDraft.content)]
+    : [];
+  return { ...createEdit(id, content), refusal: null, replacedContentHashes };
+}
+
 function putDraft(draft: UnsentDraft): void {
   updateLibrary({ unsentDrafts: [...excludeId(getLibrary().unsentDrafts, draft.id), draft] });
 }
@@ -58,7 +71,7 @@ export function keepWorkingCopy(id: string, content: CustomGameContent): void {
 /** `content` must be valid. */
 export function saveDraft(id: string, content: CustomGameContent): void {
   const normalized = { ...normalizeGameText(content), rules: content.rules };
-  if (!isSaved(id, normalized)) putDraft({ ...createEdit(id, normalized), refusal: null });
+  if (!isSaved(id, normalized)) putDraft(createDraft(id, normalized));
   discardWorkingCopy(id);
 }
 
@@ -77,21 +90,34 @@ export function confirmDeletion(id: string): void {
 }
 
 export function storeServerGame(game: OwnGame): void {
+  // The game was deleted, or the user signed out, during the request.
+  if (!getMyGame(game.id)) return;
   updateLibrary({ serverGames: [game, ...excludeId(getLibrary().serverGames, game.id)] });
 }
 
-/** Records that the server stored `sentDraft` as `game`, and bases the later edits on it. */
-export function confirmDraft(sentDraft: UnsentDraft, game: OwnGame): void {
-  const draft = findById(getLibrary().unsentDrafts, game.id);
-  // The game was deleted, or the user signed out, during the request.
-  if (!draft) return;
+/** Stores `game`, and bases the draft and the working copy of it on its revision. */
+function rebaseEdits(game: OwnGame): void {
   const rebaseEdit = <Edit extends GameEdit>(edit: Edit): Edit =>
     edit.id === game.id ? { ...edit, baseRevision: game.revision } : edit;
 
   storeServerGame(game);
-  if (draft === sentDraft) removeDraft(game.id);
-  else putDraft(rebaseEdit(draft));
+  updateLibrary({ unsentDrafts: getLibrary().unsentDrafts.map(rebaseEdit) });
   setWorkingCopies(getWorkingCopies().map(rebaseEdit));
+}
+
+/** Records that the server stored `sentDraft` as `game`. */
+export function confirmDraft(sentDraft: UnsentDraft, game: OwnGame): void {
+  const isLatestDraft = getLibrary().unsentDrafts.includes(sentDraft);
+  rebaseEdits(game);
+  if (isLatestDraft) removeDraft(game.id);
+}
+
+/** Bases `draft` on `game` if that is an earlier save of this device. Returns whether it did. */
+export function rebaseOnOwnSave(draft: UnsentDraft, game: OwnGame): boolean {
+  const isOwnSave = draft.replacedContentHashes.includes(hashContent(game));
+  if (!isOwnSave || draft.baseRevision === game.revision) return false;
+  rebaseEdits(game);
+  return true;
 }
 
 /** A null `refusal` has the draft sent again. */
@@ -116,6 +142,6 @@ export function moveDraftToCopy(id: string, copyId: string): void {
   };
 
   removeDraft(id);
-  putDraft({ ...moveEdit(draft), refusal: null });
+  putDraft({ ...moveEdit(draft), refusal: null, replacedContentHashes: [] });
   setWorkingCopies(getWorkingCopies().map((copy) => (copy.id === id ? moveEdit(copy) : copy)));
 }

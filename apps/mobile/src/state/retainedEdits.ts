@@ -1,0 +1,57 @@
+// Changes to an account's games that had not reached the server when its session was revoked.
+import { ref } from 'valtio';
+import { z } from 'zod';
+
+import { createPersistedStore } from './createPersistedStore';
+import {
+  editSchema,
+  getLibrary,
+  getWorkingCopies,
+  setWorkingCopies,
+  unsentDraftSchema,
+  updateLibrary,
+} from './myGames';
+
+const accountEditsSchema = z.object({
+  /** Identifies the account: unlike its email address, it never passes to a later account. */
+  friendCode: z.string(),
+  unsentDrafts: z.array(unsentDraftSchema),
+  deletedIds: z.array(z.string()),
+  workingCopies: z.array(editSchema),
+});
+
+type AccountEdits = z.infer<typeof accountEditsSchema>;
+
+/** No screen reads this store. */
+export const retainedEditsStore = createPersistedStore({
+  key: 'retainedEdits',
+  version: 1,
+  schema: z.object({ accounts: z.array(accountEditsSchema).transform((value) => ref(value)) }),
+  initialState: { accounts: ref<AccountEdits[]>([]) },
+});
+
+/** Copies the unsent and unsaved changes, so that they outlast `clearMyGames`. */
+export function retainEdits(friendCode: string): void {
+  const { unsentDrafts, deletedIds } = getLibrary();
+  const workingCopies = getWorkingCopies();
+  if (unsentDrafts.length + deletedIds.length + workingCopies.length === 0) return;
+  const { state } = retainedEditsStore;
+  state.accounts = ref([
+    ...state.accounts,
+    { friendCode, unsentDrafts, deletedIds, workingCopies },
+  ]);
+}
+
+/** Adds the changes retained for `friendCode` to those that the device has now. */
+export function restoreEdits(friendCode: string): void {
+  const { state } = retainedEditsStore;
+  const edits = state.accounts.find((account) => account.friendCode === friendCode);
+  if (!edits) return;
+  const { unsentDrafts, deletedIds } = getLibrary();
+  updateLibrary({
+    unsentDrafts: [...unsentDrafts, ...edits.unsentDrafts],
+    deletedIds: [...deletedIds, ...edits.deletedIds],
+  });
+  setWorkingCopies([...getWorkingCopies(), ...edits.workingCopies]);
+  state.accounts = ref(state.accounts.filter((account) => account !== edits));
+}
