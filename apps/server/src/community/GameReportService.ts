@@ -5,10 +5,10 @@ import { ApiError } from '../http/ApiError';
 import { insertGameNotice } from '../notices/noticeRepository';
 import type { NoticeSender } from '../notices/NoticeSender';
 import type { Services } from '../services';
-import { countOpenReporters } from './gameReportRepository';
+import { countOpenReporters, insertGameReport } from './gameReportRepository';
 import { hashNetwork } from './hashNetwork';
 
-export interface Reporter {
+interface Reporter {
   userId: string;
   isGuest: boolean;
   address: string;
@@ -35,20 +35,16 @@ export class GameReportService {
       if (live.game.version !== request.version) throw new ApiError('gameStatusChanged');
       if (stored.authorId === reporter.userId) throw new ApiError('ownContent');
 
-      await transaction
-        .insertInto('game_reports')
-        .values({
-          game_id: gameId,
-          version: request.version,
-          reporter_id: reporter.userId,
-          guest_network_hash: networkHash,
-          reason: request.reason,
-          note: request.note ?? '',
-          created_at: now,
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('game_id')
-        .executeTakeFirstOrThrow(() => new ApiError('alreadyReported'));
+      const isFirstReport = await insertGameReport(transaction, {
+        game_id: gameId,
+        version: request.version,
+        reporter_id: reporter.userId,
+        guest_network_hash: networkHash,
+        reason: request.reason,
+        note: request.note ?? '',
+        created_at: now,
+      });
+      if (!isFirstReport) throw new ApiError('alreadyReported');
 
       if ((await countOpenReporters(transaction, gameId)) < HIDING_REPORTER_COUNT) return null;
       await updateVersion(transaction, live.game, { status: 'hidden', hidden_at: now });

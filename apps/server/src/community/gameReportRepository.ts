@@ -1,5 +1,20 @@
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
+import type { GameReportRow } from '../customGames/customGameTables';
 import type { Database } from '../database/schema';
+
+/** Returns false when the reporter has already reported this version. */
+export async function insertGameReport(
+  transaction: Database,
+  report: Insertable<GameReportRow>,
+): Promise<boolean> {
+  const insertedRow = await transaction
+    .insertInto('game_reports')
+    .values(report)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('game_id')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
 
 /** Each account counts once, and guests count once per network. */
 export async function countOpenReporters(database: Database, gameId: string): Promise<number> {

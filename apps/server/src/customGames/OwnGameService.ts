@@ -54,7 +54,7 @@ function isSubmittable({ status }: StoredVersion): boolean {
   return status === 'draft' || status === 'rejected';
 }
 
-async function requireRoomInReview(database: Database, userId: string): Promise<void> {
+async function enforcePendingLimit(database: Database, userId: string): Promise<void> {
   const games = await listGames(database, 'author_id', userId);
   const pendingGames = games.filter((stored) => findWorkingVersion(stored)?.status === 'pending');
   if (pendingGames.length < MAX_PENDING_GAME_COUNT) return;
@@ -108,7 +108,7 @@ export class OwnGameService {
       // The game was not locked during the check.
       if (!hasContent(latest, game)) throw new ApiError('gameStatusChanged');
       if (!isSubmittable(latest)) return;
-      await requireRoomInReview(transaction, userId);
+      await enforcePendingLimit(transaction, userId);
       await updateVersion(transaction, latest.game, {
         status: 'pending',
         reject_reason: null,
@@ -125,8 +125,8 @@ export class OwnGameService {
       const withdrawn = findVersion(stored, version);
       if (!withdrawn || isSubmittable(withdrawn)) return;
       await deleteVersion(transaction, withdrawn.game);
-      if (withdrawn === getLatestVersion(stored))
-        await writeDraft(transaction, stored, withdrawn.game);
+      const isLatest = withdrawn === getLatestVersion(stored);
+      if (isLatest) await writeDraft(transaction, stored, withdrawn.game);
     });
   }
 

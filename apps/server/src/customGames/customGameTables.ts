@@ -42,7 +42,7 @@ export interface GameDefRow {
   hidden_at: Date | null;
 }
 
-interface GameReportRow {
+export interface GameReportRow {
   game_id: string;
   version: number;
   reporter_id: string;

@@ -81,7 +81,7 @@ export class GameModeration {
   ) {}
 
   /** Applies and logs the decision in one transaction, then tells the author. */
-  async decide(
+  async applyDecision(
     { userId: moderatorId, gameId }: GameReference,
     decision: GameDecision,
     request: GameDecisionRequest,

@@ -31,7 +31,11 @@ export class PlayerModeration {
   ) {}
 
   /** `hide` replaces the player's name with a generated one, bars the old one and warns them. */
-  async decide(moderatorId: string, playerId: string, decision: PlayerDecision): Promise<void> {
+  async applyDecision(
+    moderatorId: string,
+    playerId: string,
+    decision: PlayerDecision,
+  ): Promise<void> {
     const { database, clock } = this.services;
     if (playerId === moderatorId) throw new ApiError('ownContent');
 

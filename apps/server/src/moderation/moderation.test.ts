@@ -37,16 +37,24 @@ describe('the moderator role', () => {
     expect(responses.map(({ body }) => body.error.code)).toEqual(Array(5).fill('notModerator'));
   });
 
-  test('is granted and revoked by the command, with immediate effect', async () => {
+  test('is granted by the command, with immediate effect', async () => {
     const email = createEmail();
     const account = await server.signInAccount({}, email);
-    const getStatus = async () => (await account.request('GET', '/moderation/reviews')).status;
 
     await runCommand('grant', ` ${email.toUpperCase()} `);
-    const grantedStatus = await getStatus();
+
+    expect((await account.request('GET', '/moderation/reviews')).status).toBe(200);
+  });
+
+  test('is revoked by the command, with immediate effect', async () => {
+    const email = createEmail();
+    const account = await server.signInAccount({}, email);
+    await runCommand('grant', email);
+    await account.requestBody('GET', '/moderation/reviews');
+
     await runCommand('revoke', email);
 
-    expect([grantedStatus, await getStatus()]).toEqual([200, 403]);
+    expect((await account.request('GET', '/moderation/reviews')).status).toBe(403);
   });
 
   test('is not granted to an address without an account', async () => {
@@ -106,35 +114,52 @@ describe('the review queue', () => {
 });
 
 describe('a decision', () => {
-  test('to reject gives the author the reason, in My games and in the inbox', async () => {
+  async function rejectGame() {
     const { author, game } = await server.createPendingGame();
-
     await sendDecision(server.moderator, game, 'reject', 'Too plain.');
+    return author;
+  }
+
+  async function approveGameOf(author) {
+    const game = await submitGame(author, await createDraft(author));
+    await sendDecision(server.moderator, game, 'approve');
+    await server.receiveEvents();
+  }
+
+  test('to reject gives the author the reason in My games', async () => {
+    const author = await rejectGame();
 
     expect(await listOwnGames(author)).toMatchObject([
       { status: 'rejected', rejectReason: 'Too plain.' },
     ]);
+  });
+
+  test('to reject gives the author the reason in the inbox', async () => {
+    const author = await rejectGame();
+
     expect(await listNotices(author)).toMatchObject([
       { kind: 'gameRejected', name: 'Lucky Sevens', reason: 'Too plain.', isRead: false },
     ]);
   });
 
-  test('reaches the author live and by push', async () => {
+  test('reaches the author as a live event', async () => {
     const author = await server.signInAccount();
-    const token = 'ExponentPushToken[author]';
-    await author.requestBody('POST', '/me/push-token', { token });
     await author.openSocket();
 
-    await sendDecision(
-      server.moderator,
-      await submitGame(author, await createDraft(author)),
-      'approve',
-    );
+    await approveGameOf(author);
 
-    await server.receiveEvents();
     expect(author.socket.listMessages('notice')).toEqual([
       { type: 'notice', kind: 'gameApproved', name: 'Lucky Sevens' },
     ]);
+  });
+
+  test('reaches the author by push', async () => {
+    const author = await server.signInAccount();
+    const token = 'ExponentPushToken[author]';
+    await author.requestBody('POST', '/me/push-token', { token });
+
+    await approveGameOf(author);
+
     expect(notifier.messages).toMatchObject([
       { to: token, title: 'Your game is published', body: 'Lucky Sevens' },
     ]);

@@ -50,18 +50,15 @@ export function createModerationRoutes(components: Components): Hono<HttpEnviron
     const schema = decision === 'reject' ? rejectionSchema : versionReferenceSchema;
     routes.post(`/games/:id/${decision}`, async (context) => {
       const request = await readBody<GameDecisionRequest>(context, schema);
-      await gameModeration.decide(readGameReference(context), decision, request);
+      await gameModeration.applyDecision(readGameReference(context), decision, request);
       return context.body(null, 204);
     });
   }
 
   for (const decision of PLAYER_DECISIONS) {
     routes.post(`/players/:id/${decision}`, refuseBody, async (context) => {
-      await playerModeration.decide(
-        context.var.userId,
-        readId(context, 'playerNotFound'),
-        decision,
-      );
+      const playerId = readId(context, 'playerNotFound');
+      await playerModeration.applyDecision(context.var.userId, playerId, decision);
       return context.body(null, 204);
     });
   }
