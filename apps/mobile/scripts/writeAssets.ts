@@ -26,12 +26,13 @@ async function writeGroup(groupDirectory: string, assets: Asset[]): Promise<void
   );
 }
 
+/** Each asset is a getter, because imports would evaluate some 500 modules at start-up. */
 function formatGroupExport(groupName: string, assets: Asset[]): string {
-  const imports = assets.map(
-    (asset, index) => `import ${groupName}${index} from './${groupName}/${getFileName(asset)}';`,
-  );
-  const entries = assets.map((asset, index) => `  '${asset.name}': ${groupName}${index},`);
-  return [...imports, `export const ${groupName} = {`, ...entries, '};', ''].join('\n');
+  const getters = assets.map((asset) => {
+    const assetPath = `./${groupName}/${getFileName(asset)}`;
+    return `  get '${asset.name}'(): number { return require('${assetPath}'); },`;
+  });
+  return [`export const ${groupName} = {`, ...getters, '};', ''].join('\n');
 }
 
 /** Renders every asset, and an index.ts that exports one object per group. */
