@@ -47,7 +47,7 @@ export const CommunityCard = memo(function CommunityCard({
         style={styles.card}
         onPress={() => router.navigate(`/custom/${game.id}`)}
       >
-        <GameSummary game={game} badges={badges} titleInset={sizes.touchTarget - spacing.lg} />
+        <GameSummary game={game} badges={badges} nameInset={sizes.touchTarget - spacing.lg} />
       </Touchable>
       {!game.isOwn && (
         <View style={styles.report}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel, radii, Skeleton, spacing } from '../../ui';
-import { COVER_SIZE } from './GameSummary';
+import { COVER_SIZE } from '../myGames/CustomGameHeading';
 
 export function GameCardSkeleton(): ReactNode {
   return (

@@ -1,4 +1,4 @@
-import { getGame, resolveCustomRules } from '@card-table/engine';
+import { resolveCustomRules } from '@card-table/engine';
 import type { CustomGame } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -9,12 +9,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { Avatar, colors, radii, spacing, Text } from '../../ui';
-import { GameCover } from '../catalog/GameCover';
 import { Fact } from '../catalog/GameFacts';
 import { formatSeatCounts } from '../catalog/seatCounts';
 import { describeDifferences } from '../game/describeDifferences';
-
-export const COVER_SIZE = { width: 96, height: 68 };
+import { CustomGameHeading, type CustomGameHeadingProps } from '../myGames/CustomGameHeading';
 
 const AVATAR_SIZE = 24;
 const ANONYMOUS_ICON_SIZE = 14;
@@ -54,39 +52,27 @@ function AuthorAvatar({ author }: Pick<CustomGame, 'author'>): ReactNode {
   );
 }
 
-interface GameSummaryProps {
+interface GameSummaryProps extends Pick<CustomGameHeadingProps, 'nameInset' | 'hasChevron'> {
   game: CustomGame;
   badges: ReactNode;
-  /** The width to keep free after the name, for a control that lies over the card. */
-  titleInset?: number;
   hasTeaser?: boolean;
 }
 
 /** A custom game's cover, name, base, author and player range. */
 export function GameSummary(props: GameSummaryProps): ReactNode {
-  const { game, badges, titleInset = 0, hasTeaser = true } = props;
+  const { game, badges, hasTeaser = true, ...headingProps } = props;
   const { t } = useTranslation();
   const { name, author, base, range } = getGameLabels(t, game);
   const teaser = hasTeaser ? getTeaser(t, game) : '';
 
   return (
     <View style={styles.summary}>
-      <View style={styles.row}>
-        <GameCover
-          game={getGame(game.rules.baseGameId)}
-          height={COVER_SIZE.height}
-          style={styles.cover}
-        />
-        <View style={[styles.titles, { marginRight: titleInset }]}>
-          <Text variant="title" style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t('myGames.basedOn', { base })}
-          </Text>
-          <Fact icon={Users} label={t('catalog.playerRange', { range })} />
-        </View>
-      </View>
+      <CustomGameHeading name={name} baseGameId={game.rules.baseGameId} {...headingProps}>
+        <Text variant="caption" color="textMuted">
+          {t('myGames.basedOn', { base })}
+        </Text>
+        <Fact icon={Users} label={t('catalog.playerRange', { range })} />
+      </CustomGameHeading>
       {teaser !== '' && (
         <Text color="textSecondary" numberOfLines={2}>
           {teaser}
@@ -99,12 +85,12 @@ export function GameSummary(props: GameSummaryProps): ReactNode {
             variant="captionStrong"
             color="textSecondary"
             numberOfLines={1}
-            style={styles.titles}
+            style={styles.authorName}
           >
             {author}
           </Text>
         </View>
-        {badges}
+        <View style={styles.facts}>{badges}</View>
       </View>
     </View>
   );
@@ -112,14 +98,17 @@ export function GameSummary(props: GameSummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: 'space-between', gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  cover: { width: COVER_SIZE.width, borderRadius: radii.control },
-  titles: { flex: 1, gap: 2 },
-  name: { fontSize: 18, lineHeight: 22 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  authorName: { flexShrink: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+  },
   author: {
     flexGrow: 1,
-    flexBasis: 80,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -6,6 +6,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-nativ
 import { Button, colors, SkeletonGroup, spacing, Text, useWindowLayout } from '../../ui';
 import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, StaleBanner } from '../friends/ListStates';
+import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
 import { GameCardSkeleton } from './GameCardSkeleton';
 import type { PagedQuery } from './usePagedQuery';
 
@@ -61,9 +62,9 @@ function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
 /** A list of cards with paging, pull to refresh and its loading, failed and stale states. */
 export function PagedList<Entry>(props: PagedListProps<Entry>): ReactNode {
   const { query, getKey, renderEntry, emptyState, header } = props;
-  const { sideMargin, isWide } = useWindowLayout();
+  const { sideMargin } = useWindowLayout();
+  const { columnCount } = useCustomGameLayout();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const columnCount = isWide ? 2 : 1;
   const { data: entries, error } = query;
   const refetch = (): void => void query.refetch();
 

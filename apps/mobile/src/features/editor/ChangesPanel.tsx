@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,8 @@ import { Button, ConfirmDialog, Panel, Sheet } from '../../ui';
 import { describeDifferences } from '../game/describeDifferences';
 import { RuleDifferences } from '../game/RuleDifferences';
 import { discardWorkingCopy } from '../myGames/libraryActions';
+import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
+import { formatNumber } from '../table/text/formatMessage';
 import type { Editor } from './useEditor';
 
 function DiscardButton({ editor }: { editor: Editor }): ReactNode {
@@ -54,13 +57,17 @@ export function ChangesPanel({ editor }: { editor: Editor }): ReactNode {
 /** Counts the changes from the base game, and lists them in a sheet. */
 export function ChangesButton({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useCustomGameLayout();
   const [isOpen, setIsOpen] = useState(false);
   const count = describeDifferences(t, editor.content.rules).length;
+  const countLabel = t('editor.preview.changeCount', { count });
 
   return (
     <>
       <Button
-        label={t('editor.preview.changeCount', { count })}
+        label={isCompact ? formatNumber(count) : countLabel}
+        accessibilityLabel={countLabel}
+        icon={isCompact ? ListChecks : undefined}
         variant="secondary"
         size="small"
         onPress={() => setIsOpen(true)}

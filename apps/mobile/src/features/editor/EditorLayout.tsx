@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Screen, spacing, useIsKeyboardVisible, useWindowLayout } from '../../ui';
+import { FormScrollView, Screen, spacing, useIsKeyboardVisible, useWindowLayout } from '../../ui';
 import type { StepId } from './editorSteps';
-import { StepScrollView } from './StepScrollView';
 
-/** In a lower window, the preview scrolls away with the step. */
+/** In a lower window, the preview follows the step's controls. */
 const MIN_PINNED_PREVIEW_HEIGHT = 740;
 
 interface EditorLayoutProps {
   header: ReactNode;
   stepBar: ReactNode;
+  /** Fills the height that the layout gives it. */
   preview: ReactNode;
   /** Shown under the preview on a tablet. */
   changes: ReactNode;
@@ -19,33 +19,52 @@ interface EditorLayoutProps {
   children: ReactNode;
 }
 
-/** While the keyboard is open, the parts around the step give it their room. */
+function TabletSideColumn({ preview, changes }: EditorLayoutProps): ReactNode {
+  return (
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.scrollContent}>
+      <View style={styles.tabletPreview}>{preview}</View>
+      {changes}
+    </ScrollView>
+  );
+}
+
+function PhoneSideColumn({ stepBar, preview, footer }: EditorLayoutProps): ReactNode {
+  return (
+    <View style={styles.phoneSideColumn}>
+      {stepBar}
+      {preview}
+      {footer}
+    </View>
+  );
+}
+
+/** While the keyboard is open, a phone shows the step alone. */
 export function EditorLayout(props: EditorLayoutProps): ReactNode {
-  const { header, stepBar, preview, changes, footer, stepId, children } = props;
+  const { header, stepBar, preview, footer, stepId, children } = props;
   const { isWide, isTablet, height } = useWindowLayout();
   const isTyping = useIsKeyboardVisible();
   const isSplitPhone = isWide && !isTablet;
+  const hasBars = !isSplitPhone && !isTyping;
   const isPreviewPinned = height >= MIN_PINNED_PREVIEW_HEIGHT;
+  const portraitPreview = !isWide && !isTyping && (
+    <View style={styles.phonePreview}>{preview}</View>
+  );
 
   return (
-    <Screen header={header} footer={!isSplitPhone && !isTyping && footer} isScrollable={false}>
-      {!isSplitPhone && !isTyping && stepBar}
-      {!isWide && isPreviewPinned && !isTyping && preview}
+    <Screen header={header} footer={hasBars && footer} isScrollable={false}>
+      {hasBars && stepBar}
+      {isPreviewPinned && portraitPreview}
       <View style={styles.columns}>
-        {isWide && (
-          <View style={styles.sideColumn}>
-            <ScrollView contentContainerStyle={styles.sideContent}>
-              {isSplitPhone && stepBar}
-              {preview}
-              {isTablet && changes}
-            </ScrollView>
-            {isSplitPhone && !isTyping && footer}
-          </View>
-        )}
-        <StepScrollView key={stepId} hasFields={stepId !== 'values'}>
-          {!isWide && !isPreviewPinned && preview}
+        {isTablet && <TabletSideColumn {...props} />}
+        {isSplitPhone && !isTyping && <PhoneSideColumn {...props} />}
+        <FormScrollView
+          key={stepId}
+          style={isTyping ? styles.fill : styles.scrollView}
+          contentContainerStyle={styles.scrollContent}
+        >
           {children}
-        </StepScrollView>
+          {!isPreviewPinned && portraitPreview}
+        </FormScrollView>
       </View>
     </Screen>
   );
@@ -53,6 +72,11 @@ export function EditorLayout(props: EditorLayoutProps): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  sideColumn: { flex: 1, gap: spacing.sm },
-  sideContent: { gap: spacing.md },
+  phoneSideColumn: { width: '42%', gap: spacing.sm },
+  phonePreview: { height: 140 },
+  tabletPreview: { height: 220 },
+  fill: { flex: 1 },
+  // It extends under the screen's bottom padding, where the footer fades the content out.
+  scrollView: { flex: 1, marginBottom: -spacing.lg },
+  scrollContent: { gap: spacing.md, paddingBottom: spacing.xl },
 });

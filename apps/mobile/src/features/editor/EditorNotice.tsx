@@ -9,8 +9,9 @@ import { StatusNote } from '../myGames/StatusNote';
 export function EditorNotice({ myGame }: { myGame: MyGame | null }): ReactNode {
   const { t } = useTranslation();
   const reason = myGame?.serverGame?.rejectReason;
-  if (reason)
+  if (reason) {
     return <StatusNote icon={Info} isProblem text={t('myGames.notes.rejected', { reason })} />;
+  }
   if (myGame?.status !== 'pending' && myGame?.status !== 'published') return null;
   return <StatusNote icon={Info} text={t(`editor.notices.${myGame.status}`)} />;
 }

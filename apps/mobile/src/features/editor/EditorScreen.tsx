@@ -1,25 +1,12 @@
 import type { CustomGameContent } from '@card-table/protocol';
-import Check from 'lucide-react-native/icons/check';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { getGameText } from '../../i18n';
-import {
-  Button,
-  IconButton,
-  navigateBack,
-  ScreenHeader,
-  showToast,
-  sizes,
-  spacing,
-  Text,
-  useFeedback,
-  useWindowLayout,
-} from '../../ui';
+import { FittedText, showToast, sizes, spacing, useFeedback, useWindowLayout } from '../../ui';
 import { saveDraft } from '../myGames/libraryActions';
 import { ChangesButton, ChangesPanel } from './ChangesPanel';
+import { EditorHeader } from './EditorHeader';
 import { EditorLayout } from './EditorLayout';
 import { EditorNotice } from './EditorNotice';
 import type { StepId } from './editorSteps';
@@ -28,7 +15,9 @@ import { DealPreview } from './preview/DealPreview';
 import { StepBar } from './StepBar';
 import { StepButtons } from './StepButtons';
 import { StepContent } from './StepContent';
-import { useEditor, type Editor } from './useEditor';
+import { useEditor } from './useEditor';
+import { useEditorAnnouncements } from './useEditorAnnouncements';
+import { useSubmitGame } from './useSubmitGame';
 
 interface EditorScreenProps {
   id: string;
@@ -37,52 +26,20 @@ interface EditorScreenProps {
   initialStepId: StepId;
 }
 
-function EditorHeader({ editor, onSave }: { editor: Editor; onSave: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { isSaved, content, game } = editor;
-
-  function leaveEditor(): void {
-    if (editor.myGame?.workingCopy) showToast({ message: t('editor.keptToast') });
-    navigateBack();
-  }
-
-  return (
-    <ScreenHeader
-      left={
-        <IconButton
-          icon={ChevronLeft}
-          accessibilityLabel={t('common.back')}
-          onPress={leaveEditor}
-        />
-      }
-      title={content.name.trim() || t('editor.untitled')}
-      subtitle={t('myGames.basedOn', { base: getGameText(game.id).name })}
-      right={
-        <Button
-          label={isSaved ? t('editor.saved') : t('common.save')}
-          accessibilityLabel={isSaved ? t('editor.saved') : t('editor.saveDraft')}
-          variant="secondary"
-          size="small"
-          icon={isSaved ? Check : undefined}
-          iconColor="success"
-          isDisabled={isSaved}
-          onPress={onSave}
-        />
-      }
-    />
-  );
-}
-
 export function EditorScreen({ id, initialContent, initialStepId }: EditorScreenProps): ReactNode {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
   const { triggerHaptic } = useFeedback();
   const editor = useEditor(id, initialContent);
   const [stepId, setStepId] = useState(initialStepId);
+  // Held here, since a rotation remounts the footer.
+  const submission = useSubmitGame(id, editor.content.rules);
   const isFinish = stepId === 'finish';
+  useEditorAnnouncements(editor);
 
   function showStep(nextStepId: StepId): void {
     Keyboard.dismiss();
+    if (submission.isError) submission.reset();
     setStepId(nextStepId);
   }
 
@@ -112,7 +69,7 @@ export function EditorScreen({ id, initialContent, initialStepId }: EditorScreen
       changes={<ChangesPanel editor={editor} />}
       footer={
         isFinish ? (
-          <FinishActions editor={editor} trySave={trySave} />
+          <FinishActions editor={editor} submission={submission} trySave={trySave} />
         ) : (
           <StepButtons stepId={stepId} onShowStep={showStep} />
         )
@@ -120,9 +77,9 @@ export function EditorScreen({ id, initialContent, initialStepId }: EditorScreen
       stepId={stepId}
     >
       <View style={styles.titleRow}>
-        <Text variant="title" role="heading" style={styles.title}>
+        <FittedText variant="title" role="heading" maxLineCount={2} style={styles.title}>
           {t(`editor.steps.${stepId}.title`)}
-        </Text>
+        </FittedText>
         {!isTablet && !isFinish && <ChangesButton editor={editor} />}
       </View>
       {stepId === initialStepId && <EditorNotice myGame={editor.myGame} />}

@@ -1,17 +1,52 @@
 import { listDifferences } from '@card-table/engine';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, Text, Touchable } from '../../ui';
+import { colors, radii, sizes, spacing, Text, Touchable, useReducedMotion } from '../../ui';
 import { FIELD_STEP_IDS, STEP_ICONS, STEP_IDS, type StepId } from './editorSteps';
 import type { Editor } from './useEditor';
 
 const ICON_SIZE = 18;
 const DISC_SIZE = 34;
 const DOT_SIZE = 11;
-/** The steps that stay in view before the current one, where the bar has to scroll. */
-const LEADING_STEP_COUNT = 2;
+
+interface StepTabProps {
+  stepId: StepId;
+  isCurrent: boolean;
+  isEdited: boolean;
+  hasProblem: boolean;
+  onPress: () => void;
+}
+
+function StepTab({ stepId, isCurrent, isEdited, hasProblem, onPress }: StepTabProps): ReactNode {
+  const { t } = useTranslation();
+  const Icon = STEP_ICONS[stepId];
+  const step = t(`editor.steps.${stepId}.tab`);
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isCurrent}
+      accessibilityLabel={hasProblem ? t('editor.steps.withProblem', { step }) : step}
+      accessibilityHint={isEdited ? t('editor.steps.edited') : undefined}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.disc, isCurrent && styles.currentDisc]}>
+        <Icon size={ICON_SIZE} color={isCurrent ? colors.background : colors.textSecondary} />
+        {(hasProblem || isEdited) && <View style={[styles.dot, hasProblem && styles.problemDot]} />}
+      </View>
+      <Text
+        variant="captionStrong"
+        color={isCurrent ? 'textPrimary' : 'textMuted'}
+        style={styles.label}
+      >
+        {step}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface StepBarProps {
   editor: Editor;
@@ -22,13 +57,17 @@ interface StepBarProps {
 /** The steps as tabs. A gold dot marks one with a change, and a red dot one with a problem. */
 export function StepBar({ editor, stepId: currentId, onShowStep }: StepBarProps): ReactNode {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const [tabsWidth, setTabsWidth] = useState(0);
   const editedIds = listDifferences(editor.content.rules).map(({ field }) => FIELD_STEP_IDS[field]);
 
   useEffect(() => {
-    const hiddenCount = Math.max(0, STEP_IDS.indexOf(currentId) - LEADING_STEP_COUNT);
-    scrollViewRef.current?.scrollTo({ x: hiddenCount * sizes.touchTarget });
-  }, [currentId]);
+    const tabCenter = ((STEP_IDS.indexOf(currentId) + 0.5) * tabsWidth) / STEP_IDS.length;
+    const offset = Math.max(0, Math.min(tabCenter - barWidth / 2, tabsWidth - barWidth));
+    scrollViewRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  }, [currentId, barWidth, tabsWidth, isMotionReduced]);
 
   return (
     <ScrollView
@@ -37,40 +76,21 @@ export function StepBar({ editor, stepId: currentId, onShowStep }: StepBarProps)
       role="tablist"
       accessibilityLabel={t('editor.steps.label')}
       showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={(width) => setTabsWidth(width)}
       style={styles.bar}
       contentContainerStyle={styles.tabs}
     >
-      {STEP_IDS.map((stepId) => {
-        const Icon = STEP_ICONS[stepId];
-        const step = t(`editor.steps.${stepId}.tab`);
-        const isCurrent = stepId === currentId;
-        const hasProblem = editor.problems.some((problem) => problem.stepId === stepId);
-        return (
-          <Touchable
-            key={stepId}
-            role="tab"
-            aria-selected={isCurrent}
-            accessibilityLabel={hasProblem ? t('editor.steps.withProblem', { step }) : step}
-            onPress={() => onShowStep(stepId)}
-            style={styles.tab}
-          >
-            <View style={[styles.disc, isCurrent && styles.currentDisc]}>
-              <Icon size={ICON_SIZE} color={isCurrent ? colors.background : colors.textSecondary} />
-              {(hasProblem || editedIds.includes(stepId)) && (
-                <View style={[styles.dot, hasProblem && styles.problemDot]} />
-              )}
-            </View>
-            <Text
-              variant="captionStrong"
-              color={isCurrent ? 'textPrimary' : 'textMuted'}
-              style={styles.label}
-            >
-              {step}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {STEP_IDS.map((stepId) => (
+        <StepTab
+          key={stepId}
+          stepId={stepId}
+          isCurrent={stepId === currentId}
+          isEdited={editedIds.includes(stepId)}
+          hasProblem={editor.problems.some((problem) => problem.stepId === stepId)}
+          onPress={() => onShowStep(stepId)}
+        />
+      ))}
     </ScrollView>
   );
 }
@@ -100,5 +120,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   problemDot: { backgroundColor: colors.danger },
-  label: { fontSize: 11 },
+  label: { fontSize: 11, paddingHorizontal: spacing.xs },
 });

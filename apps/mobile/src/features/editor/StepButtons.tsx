@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, radii, sizes, spacing } from '../../ui';
+import { Button, IconButton, radii, sizes, spacing, useWindowLayout } from '../../ui';
 import { STEP_IDS, type StepId } from './editorSteps';
 
 interface StepButtonsProps {
@@ -13,6 +13,7 @@ interface StepButtonsProps {
 
 export function StepButtons({ stepId, onShowStep }: StepButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
   const previousId = STEP_IDS[STEP_IDS.indexOf(stepId) - 1];
   const nextId = STEP_IDS[STEP_IDS.indexOf(stepId) + 1];
 
@@ -23,12 +24,13 @@ export function StepButtons({ stepId, onShowStep }: StepButtonsProps): ReactNode
           icon={ArrowLeft}
           accessibilityLabel={t('editor.previous')}
           onPress={() => onShowStep(previousId)}
-          style={styles.previous}
+          style={!isShort && styles.previous}
         />
       )}
       {nextId && (
         <Button
           label={t('editor.next', { step: t(`editor.steps.${nextId}.tab`) })}
+          size={isShort ? 'small' : 'regular'}
           onPress={() => onShowStep(nextId)}
           style={styles.next}
         />

@@ -14,20 +14,19 @@ import { formatRulesError } from './listProblems';
 
 const rulesErrorsSchema = z.array(z.custom<CustomRulesError>());
 
+export type Submission = UseMutationResult<OwnGame, Error, TestMatch>;
+
 /** Explains a refusal, with the server's own numbers when it refused the rules. */
 export function getSubmitErrorMessage(t: TFunction, error: Error): string {
-  const errors = error instanceof ApiError && rulesErrorsSchema.safeParse(error.params.errors).data;
-  const isRulesError = getErrorCode(error) === 'invalidCustomRules';
-  return isRulesError && errors && errors[0]
-    ? formatRulesError(t, errors[0])
-    : getErrorMessage(error);
+  if (!(error instanceof ApiError) || error.code !== 'invalidCustomRules') {
+    return getErrorMessage(error);
+  }
+  const [rulesError] = rulesErrorsSchema.safeParse(error.params.errors).data ?? [];
+  return rulesError ? formatRulesError(t, rulesError) : getErrorMessage(error);
 }
 
 /** Sends the saved draft of game `id` for review, with a finished test match of its `rules`. */
-export function useSubmitGame(
-  id: string,
-  rules: CustomRules,
-): UseMutationResult<OwnGame, Error, TestMatch> {
+export function useSubmitGame(id: string, rules: CustomRules): Submission {
   const api = useApi();
   const flushDraft = useFlushDraft();
   return useMutation({

@@ -5,9 +5,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing, type ButtonProps } from '../../ui';
+import { Button, ButtonRow, type ButtonProps } from '../../ui';
+import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
 
 const BUTTON_STYLES = {
   approve: { icon: Check, variant: 'primary' },
@@ -21,7 +21,7 @@ interface DecisionButtonsProps<Decision> extends Pick<ButtonProps, 'size'> {
   decisions: readonly Decision[];
   /** Of the game or the player. */
   name: string;
-  pendingDecision: Decision | null;
+  pendingDecision: GameDecision | null;
   onPress: (decision: Decision) => void;
 }
 
@@ -30,6 +30,7 @@ export function DecisionButtons<Decision extends GameDecision>(
 ): ReactNode {
   const { decisions, name, pendingDecision, size, onPress } = props;
   const { t } = useTranslation();
+  const { isCompact } = useCustomGameLayout();
 
   function getTexts(decision: GameDecision): Pick<ButtonProps, 'label' | 'accessibilityLabel'> {
     return {
@@ -39,24 +40,19 @@ export function DecisionButtons<Decision extends GameDecision>(
   }
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       {decisions.map((decision) => (
         <Button
           key={decision}
-          {...BUTTON_STYLES[decision]}
+          variant={BUTTON_STYLES[decision].variant}
+          icon={isCompact ? undefined : BUTTON_STYLES[decision].icon}
           {...getTexts(decision)}
           size={size}
           isLoading={decision === pendingDecision}
           isDisabled={pendingDecision !== null && decision !== pendingDecision}
-          style={styles.button}
           onPress={() => onPress(decision)}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

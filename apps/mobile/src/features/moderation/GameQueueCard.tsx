@@ -1,17 +1,13 @@
 import type { ModeratedGame } from '@card-table/protocol';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, colors, Panel, sizes, spacing, Touchable } from '../../ui';
-import { Fact } from '../catalog/GameFacts';
-import { COVER_SIZE, GameSummary, getGameLabels } from '../community/GameSummary';
-import { formatAge } from '../invites/inviteText';
-import { ReportList } from './ReportList';
+import { Panel, spacing, Touchable } from '../../ui';
+import { GameSummary, getGameLabels } from '../community/GameSummary';
+import { GameReports } from './GameReports';
+import { QueueBadges } from './QueueBadges';
 import { useGameDecisions } from './useGameDecisions';
 
 /** The game's page lists more. */
@@ -20,35 +16,6 @@ const CARD_REPORT_COUNT = 3;
 interface EntryProps {
   entry: ModeratedGame;
   now: number;
-}
-
-export function StatusBadges({ entry, now }: EntryProps): ReactNode {
-  const { t } = useTranslation();
-  switch (entry.status) {
-    case 'pending':
-      return (
-        <>
-          <Fact icon={Clock} label={formatAge(entry.submittedAt, now)} />
-          {entry.isUpdate && <Badge label={t('moderation.statuses.update')} tone="accent" />}
-        </>
-      );
-    case 'published':
-      return <Badge label={t('moderation.statuses.published')} tone="success" />;
-    case 'hidden':
-      return <Badge label={t('moderation.statuses.hidden')} tone="danger" icon={EyeOff} />;
-  }
-}
-
-export function GameReports({
-  entry,
-  now,
-  maxCount,
-}: EntryProps & { maxCount?: number }): ReactNode {
-  const { t } = useTranslation();
-  const reports = entry.reports
-    .slice(0, maxCount)
-    .map((report) => ({ ...report, label: t(`community.report.reasons.${report.reason}`) }));
-  return <ReportList reports={reports} reportCount={entry.reportCount} now={now} />;
 }
 
 function CardDecisions({ entry }: Pick<EntryProps, 'entry'>): ReactNode {
@@ -71,14 +38,7 @@ export function GameQueueCard({ entry, now }: EntryProps): ReactNode {
         accessibilityLabel={t('community.cardLabel', { ...getGameLabels(t, game) })}
         onPress={() => router.navigate(`/moderation/${game.id}?version=${game.version}`)}
       >
-        <GameSummary
-          game={game}
-          badges={<StatusBadges entry={entry} now={now} />}
-          titleInset={sizes.icon}
-        />
-        <View style={styles.chevron}>
-          <ChevronRight size={sizes.icon} color={colors.textMuted} />
-        </View>
+        <GameSummary game={game} badges={<QueueBadges entry={entry} now={now} />} hasChevron />
       </Touchable>
       <GameReports entry={entry} now={now} maxCount={CARD_REPORT_COUNT} />
       {/* The list recycles this card, and the key keeps a prompt from passing to another game. */}
@@ -89,5 +49,4 @@ export function GameQueueCard({ entry, now }: EntryProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
-  chevron: { position: 'absolute', right: 0, height: COVER_SIZE.height, justifyContent: 'center' },
 });

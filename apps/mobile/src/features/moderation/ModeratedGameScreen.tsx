@@ -25,9 +25,10 @@ import { useStartTestMatch } from '../editor/useTestMatch';
 import { GameLoadError, GamePageSkeleton, GameUnavailable } from '../game/GamePageStates';
 import { IconLine } from '../game/IconLine';
 import { RuleDifferences } from '../game/RuleDifferences';
-import { GameReports, StatusBadges } from './GameQueueCard';
+import { GameReports } from './GameReports';
 import { useModeratedGame } from './moderationQueries';
 import { ModeratorGate } from './ModeratorGate';
+import { QueueBadges } from './QueueBadges';
 import { useGameDecisions } from './useGameDecisions';
 
 function AuthorText({ notes, tips }: CustomGame): ReactNode {
@@ -74,7 +75,7 @@ function GameReview({ entry, now, onDecided }: GameReviewProps): ReactNode {
               <GameSummary
                 game={game}
                 hasTeaser={false}
-                badges={<StatusBadges entry={entry} now={now} />}
+                badges={<QueueBadges entry={entry} now={now} />}
               />
               <Button
                 label={t('moderation.game.testPlay')}

@@ -14,18 +14,16 @@ function PlayerDecisions({ player, isOwn }: Pick<ReportedPlayer, 'player' | 'isO
   const { t } = useTranslation();
   const name = player.displayName;
   const [isConfirming, setIsConfirming] = useState(false);
-  const [sentDecision, setSentDecision] = useState<PlayerDecision | null>(null);
-  const { mutate, isPending } = useDecision();
+  const { mutate, isPending, variables } = useDecision();
 
   function sendDecision(decision: PlayerDecision): void {
     setIsConfirming(false);
-    setSentDecision(decision);
     const successMessage =
       decision === 'hide'
         ? t('moderation.hidePlayer.success', { name })
         : t('moderation.decisions.dismiss.success', { name });
     mutate(
-      { path: `players/${player.id}/${decision}`, successMessage },
+      { subjectPath: `players/${player.id}`, decision, successMessage },
       { onError: showErrorToast },
     );
   }
@@ -44,7 +42,7 @@ function PlayerDecisions({ player, isOwn }: Pick<ReportedPlayer, 'player' | 'isO
         decisions={PLAYER_DECISIONS}
         name={name}
         size="small"
-        pendingDecision={isPending ? sentDecision : null}
+        pendingDecision={isPending ? variables.decision : null}
         onPress={(decision) =>
           decision === 'hide' ? setIsConfirming(true) : sendDecision(decision)
         }

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../api';
-import { Button, Chip, ConfirmDialog, Sheet, spacing, Text, TextField } from '../../ui';
+import { Chip, spacing, TextField } from '../../ui';
+import { ReasonFormSheet } from './ReasonFormSheet';
 
 const REASON_LINE_COUNT = 3;
 
@@ -25,7 +25,6 @@ export function RejectSheet({
 }: RejectSheetProps): ReactNode {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const suggestions = Object.values(t('moderation.reject.suggestions', { returnObjects: true }));
   const isBlank = normalizeParagraphs(reason) === '';
   const hasTypedText = !isBlank && suggestions.every(({ text }) => text !== reason);
@@ -38,32 +37,27 @@ export function RejectSheet({
     }
   }
 
-  const footer = (
-    <>
-      {error && (
-        <Text variant="caption" color="danger" align="center" role="alert">
-          {getErrorMessage(error)}
-        </Text>
-      )}
-      <Button
-        label={t('moderation.reject.submit')}
-        variant="danger"
-        isDisabled={isBlank}
-        isLoading={isPending}
-        onPress={() => onReject(reason)}
-      />
-    </>
-  );
-
   return (
-    <Sheet
-      isVisible
+    <ReasonFormSheet
       title={t('moderation.decisions.reject.accessibilityLabel', { name })}
       subtitle={t('moderation.reject.subtitle')}
-      footer={footer}
-      onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
+      submitButton={{
+        label: t('moderation.reject.submit'),
+        variant: 'danger',
+        isDisabled: isBlank,
+        isLoading: isPending,
+        onPress: () => onReject(reason),
+      }}
+      error={error}
+      hasTypedText={hasTypedText}
+      discardQuestion={t('moderation.reject.discard', { returnObjects: true })}
+      onClose={onClose}
     >
-      <View role="radiogroup" style={styles.suggestions}>
+      <View
+        role="radiogroup"
+        accessibilityLabel={t('moderation.reject.field')}
+        style={styles.suggestions}
+      >
         {suggestions.map(({ label, text }) => (
           <Chip
             key={label}
@@ -80,16 +74,7 @@ export function RejectSheet({
         maxLength={REJECT_REASON_MAX_LENGTH}
         onChangeText={setReason}
       />
-      <ConfirmDialog
-        isVisible={isConfirmingDiscard}
-        isDestructive
-        title={t('moderation.reject.discard.title')}
-        message={t('moderation.reject.discard.message')}
-        confirmLabel={t('friends.report.discard.action')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </ReasonFormSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ModeratedGame, Page, ReportedPlayer } from '@card-table/protocol';
+import type { GameDecision, ModeratedGame, Page, ReportedPlayer } from '@card-table/protocol';
 import {
   useMutation,
   useQuery,
@@ -41,9 +41,10 @@ export function useModeratedGame(id: string, version: number): UseQueryResult<Mo
   });
 }
 
-export interface DecisionRequest {
-  /** Under /moderation. */
-  path: string;
+interface DecisionRequest {
+  /** The path of the game or the player, under /moderation. */
+  subjectPath: string;
+  decision: GameDecision;
   body?: object;
   successMessage: string;
 }
@@ -58,7 +59,8 @@ export function useDecision(
     queryClient.invalidateQueries({ queryKey: [QUERY_NAME] });
 
   return useMutation({
-    mutationFn: ({ path, body }) => api.request('POST', `/moderation/${path}`, body),
+    mutationFn: ({ subjectPath, decision, body }) =>
+      api.request('POST', `/moderation/${subjectPath}/${decision}`, body),
     onSuccess: (_response, { successMessage }) => {
       showToast({ message: successMessage, tone: 'success' });
       onDecided?.();

@@ -32,16 +32,19 @@ export function useGameDecisions(
   const { t } = useTranslation();
   const { id, version, name } = entry.game;
   const [openPrompt, setOpenPrompt] = useState<'reject' | 'hide' | null>(null);
-  const [sentDecision, setSentDecision] = useState<GameDecision | null>(null);
-  const { mutate, reset, isPending, error } = useDecision(() => {
+  const { mutate, reset, isPending, error, variables } = useDecision(() => {
     setOpenPrompt(null);
     onDecided?.();
   });
 
   function sendDecision(decision: GameDecision, reason?: string): void {
-    setSentDecision(decision);
     const successMessage = t(`moderation.decisions.${decision}.success`, { name });
-    const request = { path: `games/${id}/${decision}`, body: { version, reason }, successMessage };
+    const request = {
+      subjectPath: `games/${id}`,
+      decision,
+      body: { version, reason },
+      successMessage,
+    };
     // The sheet of a rejection stays open, and shows the error beside the reason.
     if (decision === 'reject') {
       mutate(request);
@@ -66,7 +69,7 @@ export function useGameDecisions(
       decisions={listDecisions(entry)}
       name={name}
       size={size}
-      pendingDecision={isPending ? sentDecision : null}
+      pendingDecision={isPending ? variables.decision : null}
       onPress={startDecision}
     />
   );

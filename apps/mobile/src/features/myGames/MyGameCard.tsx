@@ -1,6 +1,4 @@
-import { getGame } from '@card-table/engine';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -8,27 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import {
-  Button,
-  colors,
-  ConfirmDialog,
-  IconButton,
-  Panel,
-  radii,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-} from '../../ui';
-import { GameCover } from '../catalog/GameCover';
+import { Button, ConfirmDialog, IconButton, Panel, spacing, Text, Touchable } from '../../ui';
+import { CustomGameHeading } from './CustomGameHeading';
 import { GameNotes } from './GameNotes';
 import { deleteGame } from './libraryActions';
 import type { MyGame } from './myGame';
 import { StatusBadge } from './StatusBadge';
 import { findWithdrawableVersion, WithdrawButton } from './WithdrawButton';
-
-const COVER_HEIGHT = 72;
-const COVER_WIDTH = 96;
 
 function CardActions({ myGame, name }: { myGame: MyGame; name: string }): ReactNode {
   const { t } = useTranslation();
@@ -89,9 +73,9 @@ export function MyGameCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { id, content, status, serverGame } = myGame;
-  const game = getGame(content.rules.baseGameId);
+  const { baseGameId } = content.rules;
   const name = content.name.trim() || t('editor.untitled');
-  const base = getGameText(game.id).name;
+  const base = getGameText(baseGameId).name;
   const version = serverGame?.version ?? 1;
   const path = status === 'unsaved' ? `/editor?id=${id}` : `/custom/${id}`;
 
@@ -102,19 +86,16 @@ export function MyGameCard({
         onPress={() => router.navigate(path)}
         style={styles.summary}
       >
-        <GameCover game={game} height={COVER_HEIGHT} style={styles.cover} />
-        <View style={styles.labels}>
-          <Text variant="title" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
+        <CustomGameHeading name={name} baseGameId={baseGameId} hasChevron>
           <Text variant="caption" color="textMuted">
             {version > 1
               ? t('myGames.basedOnWithVersion', { base, version })
               : t('myGames.basedOn', { base })}
           </Text>
-          <StatusBadge status={status} />
-        </View>
-        <ChevronRight size={sizes.icon} color={colors.textMuted} />
+          <View style={styles.status}>
+            <StatusBadge status={status} />
+          </View>
+        </CustomGameHeading>
       </Touchable>
       <GameNotes myGame={myGame} isOffline={isOffline} />
       <CardActions myGame={myGame} name={name} />
@@ -123,15 +104,8 @@ export function MyGameCard({
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.xs,
-  },
-  cover: { width: COVER_WIDTH, borderRadius: radii.control },
-  labels: { flex: 1, alignItems: 'flex-start', gap: 3 },
-  name: { fontSize: 19, lineHeight: 23 },
+  summary: { marginBottom: spacing.xs },
+  status: { alignItems: 'flex-start' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,12 +16,12 @@ import {
   Skeleton,
   SkeletonGroup,
   spacing,
-  useWindowLayout,
 } from '../../ui';
 import { GamePickerSheet } from '../catalog/GamePickerSheet';
 import { listMyGames, type MyGame } from './myGame';
 import { MyGameCard } from './MyGameCard';
 import { StatusNote } from './StatusNote';
+import { useCustomGameLayout } from './useCustomGameLayout';
 import { useLibrary, useMyGamesSync, useWorkingCopies } from './useMyGames';
 
 const SKELETON_COUNT = 3;
@@ -38,11 +38,11 @@ function ListSkeleton(): ReactNode {
 }
 
 function GameCards({ games, isOffline }: { games: MyGame[]; isOffline: boolean }): ReactNode {
-  const { isWide } = useWindowLayout();
+  const { columnCount } = useCustomGameLayout();
   const cards = games.map((myGame) => (
     <MyGameCard key={myGame.id} myGame={myGame} isOffline={isOffline} />
   ));
-  if (!isWide) return cards;
+  if (columnCount === 1) return cards;
   return (
     <Columns
       left={cards.filter((_card, index) => index % 2 === 0)}

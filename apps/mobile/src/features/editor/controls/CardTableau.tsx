@@ -89,7 +89,7 @@ export function CardTableau(props: CardTableauProps): ReactNode {
       >
         <View
           aria-hidden
-          style={[styles.pill, onPress && styles.pressable, !isInDeck && styles.out]}
+          style={[styles.pill, onPress && styles.pressable, !isInDeck && styles.removed]}
         >
           {label}
         </View>
@@ -107,7 +107,11 @@ export function CardTableau(props: CardTableauProps): ReactNode {
           })}
         </View>
         {ranks.map((rank, index) => {
-          const label = <Text variant="bodyStrong">{getRankLabel(t, rank, deckStyle)}</Text>;
+          const label = (
+            <Text variant="bodyStrong" allowFontScaling={false}>
+              {getRankLabel(t, rank, deckStyle)}
+            </Text>
+          );
           const isCovered = index < ranks.length - 1;
           return (
             <View key={rank} style={styles.row}>
@@ -144,5 +148,10 @@ const styles = StyleSheet.create({
   header: { height: sizes.touchTarget, padding: spacing.xs },
   pill: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   pressable: { backgroundColor: colors.tintDark },
-  out: { opacity: 0.45 },
+  removed: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textMuted,
+    backgroundColor: colors.surface,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, Text, Touchable } from '../../../ui';
+import { useCustomGameLayout } from '../../myGames/useCustomGameLayout';
 
 export interface ChoiceTile<Value> {
   value: Value;
@@ -18,6 +19,8 @@ interface ChoiceTilesProps<Value> {
 
 /** Mutually exclusive choices, each with a picture. */
 export function ChoiceTiles<Value>(props: ChoiceTilesProps<Value>): ReactNode {
+  const { isCompact } = useCustomGameLayout();
+
   function renderTile({ value, label, picture }: ChoiceTile<Value>): ReactNode {
     const isSelected = value === props.value;
     return (
@@ -27,7 +30,7 @@ export function ChoiceTiles<Value>(props: ChoiceTilesProps<Value>): ReactNode {
         aria-checked={isSelected}
         accessibilityLabel={label}
         onPress={() => props.onChange(value)}
-        style={[styles.tile, isSelected && styles.selected]}
+        style={[styles.tile, isCompact && styles.wideTile, isSelected && styles.selected]}
       >
         <View aria-hidden>{picture}</View>
         <Text
@@ -61,11 +64,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
-    paddingHorizontal: 2,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 1.5,
     borderColor: 'transparent',
     backgroundColor: colors.raised,
   },
+  wideTile: { minWidth: '45%' },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 });

@@ -4,17 +4,26 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, fonts, IconButton, MAX_FONT_SCALE, radii, sizes } from '../../../ui';
-import { formatNumber } from '../../table/text/formatMessage';
-import { parseNumber } from './parseNumber';
+import {
+  colors,
+  fonts,
+  IconButton,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  useWindowLayout,
+} from '../../../ui';
+import { formatEditableNumber, parseNumber } from './numberText';
 
 const MAX_INPUT_LENGTH = 6;
 /** A field with a higher `max` is wider. */
 const MAX_NARROW_VALUE = 40;
+const NARROW_INPUT_WIDTH = 44;
+const WIDE_INPUT_WIDTH = 68;
 /** On iOS, only this keyboard has a minus sign. */
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-interface StepperProps {
+export interface StepperProps {
   label: string;
   value: number;
   /** The buttons stay within these bounds. A typed number is passed on, for the rules to judge. */
@@ -25,11 +34,14 @@ interface StepperProps {
 /** A number that the player steps through or types. */
 export function Stepper({ label, value, bounds, onChange }: StepperProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowLayout();
   const { min, max, step = 1 } = bounds;
   const [typedText, setTypedText] = useState<string | null>(null);
   // Reset can change the value while the field has the focus.
   const isTypedTextCurrent = typedText !== null && (parseNumber(typedText) ?? value) === value;
   const isPlainInteger = min >= 0 && Number.isInteger(step);
+  const valueText = formatEditableNumber(value);
+  const inputWidth = max > MAX_NARROW_VALUE ? WIDE_INPUT_WIDTH : NARROW_INPUT_WIDTH;
 
   function changeText(text: string): void {
     setTypedText(text);
@@ -47,13 +59,13 @@ export function Stepper({ label, value, bounds, onChange }: StepperProps): React
       <IconButton
         icon={Minus}
         accessibilityLabel={t('editor.decrease', { setting: label })}
+        aria-valuetext={valueText}
         disabled={value <= min}
         onPress={() => stepTo((Math.ceil(value / step) - 1) * step)}
-        style={value <= min && styles.disabled}
       />
       <TextInput
         accessibilityLabel={label}
-        value={isTypedTextCurrent ? typedText : formatNumber(value)}
+        value={isTypedTextCurrent ? typedText : valueText}
         keyboardType={isPlainInteger ? 'number-pad' : SIGNED_KEYBOARD}
         keyboardAppearance="dark"
         returnKeyType="done"
@@ -64,14 +76,14 @@ export function Stepper({ label, value, bounds, onChange }: StepperProps): React
         selectionColor={colors.accent}
         onChangeText={changeText}
         onBlur={() => setTypedText(null)}
-        style={[styles.input, max > MAX_NARROW_VALUE && styles.wideInput]}
+        style={[styles.input, { width: inputWidth * Math.max(1, fontScale) }]}
       />
       <IconButton
         icon={Plus}
         accessibilityLabel={t('editor.increase', { setting: label })}
+        aria-valuetext={valueText}
         disabled={value >= max}
         onPress={() => stepTo((Math.floor(value / step) + 1) * step)}
-        style={value >= max && styles.disabled}
       />
     </View>
   );
@@ -85,7 +97,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   input: {
-    width: 52,
     height: sizes.touchTarget,
     padding: 0,
     color: colors.textPrimary,
@@ -95,6 +106,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  wideInput: { width: 76 },
-  disabled: { opacity: 0.35 },
 });

@@ -6,22 +6,27 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   colors,
+  FittedText,
   Mat,
   radii,
   sizes,
   spacing,
-  Text,
   Touchable,
   useFeedback,
-  useWindowLayout,
 } from '../../../ui';
 import type { StepId } from '../editorSteps';
+import type { Problem } from '../listProblems';
 import type { Editor } from '../useEditor';
 import { createSampleDeal } from './createSampleDeal';
 import { SampleTable } from './SampleTable';
 
-const PHONE_SIZES = { height: 140, cardWidth: 48 };
-const TABLET_SIZES = { height: 220, cardWidth: 68 };
+const MAX_CARD_WIDTH = 68;
+/** The width of a card in the hand, as a fraction of the preview's height. */
+const CARD_WIDTH_RATIO = 0.34;
+/** A lower area stays empty. */
+const MIN_HEIGHT = 84;
+/** A lower preview omits the message of a problem. */
+const MIN_MESSAGE_HEIGHT = 130;
 
 interface RedealButtonProps {
   game: Game;
@@ -61,39 +66,66 @@ function RedealButton({ game, isFull, cardWidth, ...props }: RedealButtonProps):
   );
 }
 
+interface ProblemButtonProps {
+  problem: Problem;
+  hasMessage: boolean;
+  onShowStep: (stepId: StepId) => void;
+}
+
+function ProblemButton({ problem, hasMessage, onShowStep }: ProblemButtonProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      accessibilityLabel={t('editor.preview.showProblem')}
+      accessibilityHint={problem.message}
+      onPress={() => onShowStep(problem.stepId)}
+      style={[styles.fill, styles.problem]}
+    >
+      <View style={styles.problemTitle}>
+        <CircleAlert size={sizes.icon} color={colors.danger} />
+        <FittedText variant="heading" style={styles.problemLabel}>
+          {t('editor.preview.invalid')}
+        </FittedText>
+      </View>
+      {hasMessage && (
+        <FittedText variant="caption" color="textOnMat" align="center" maxLineCount={4}>
+          {problem.message}
+        </FittedText>
+      )}
+    </Touchable>
+  );
+}
+
 interface DealPreviewProps {
   editor: Editor;
   onShowStep: (stepId: StepId) => void;
 }
 
-/** A sample deal under the edited rules, or the problem that prevents one. */
+/** A sample deal under the edited rules, or the problem that prevents one. It fills its parent. */
 export function DealPreview({ editor, onShowStep }: DealPreviewProps): ReactNode {
-  const { t } = useTranslation();
-  const { height, cardWidth } = useWindowLayout().isTablet ? TABLET_SIZES : PHONE_SIZES;
+  const [height, setHeight] = useState(0);
   const { game, rules, content } = editor;
   const [problem] = editor.problems;
   const isFull = isSettingEdited(content.rules, 'maxSeatCount');
+  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.round(height * CARD_WIDTH_RATIO));
 
   return (
-    <Mat matId={game.catalog.mat} style={[styles.mat, { height }]}>
-      {rules && <RedealButton game={game} rules={rules} isFull={isFull} cardWidth={cardWidth} />}
-      {!rules && problem && (
-        <Touchable
-          accessibilityLabel={t('editor.preview.showProblem')}
-          accessibilityHint={problem.message}
-          onPress={() => onShowStep(problem.stepId)}
-          style={[styles.fill, styles.problem]}
-        >
-          <View style={styles.problemTitle}>
-            <CircleAlert size={sizes.icon} color={colors.danger} />
-            <Text variant="heading">{t('editor.preview.invalid')}</Text>
-          </View>
-          <Text variant="caption" color="textOnMat" align="center" numberOfLines={3}>
-            {problem.message}
-          </Text>
-        </Touchable>
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.fill}>
+      {height >= MIN_HEIGHT && (
+        <Mat matId={game.catalog.mat} style={[styles.fill, styles.mat]}>
+          {rules && (
+            <RedealButton game={game} rules={rules} isFull={isFull} cardWidth={cardWidth} />
+          )}
+          {!rules && problem && (
+            <ProblemButton
+              problem={problem}
+              hasMessage={height >= MIN_MESSAGE_HEIGHT}
+              onShowStep={onShowStep}
+            />
+          )}
+        </Mat>
       )}
-    </Mat>
+    </View>
   );
 }
 
@@ -104,8 +136,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.scrim,
   },
   problemTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  problemLabel: { flexShrink: 1 },
 });

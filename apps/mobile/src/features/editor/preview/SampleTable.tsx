@@ -10,6 +10,7 @@ import {
   Avatar,
   CardFan,
   colors,
+  FittedText,
   PlayingCard,
   radii,
   spacing,
@@ -116,11 +117,16 @@ export function SampleTable(props: SampleTableProps): ReactNode {
           />
         )}
         {trump && (
-          <View style={styles.facts}>
+          <View style={[styles.facts, styles.shrinkable]}>
             <SuitSymbol suit={trump} size={ICON_SIZE} deckStyle={deckStyle} isOnDark />
-            <Text variant="captionStrong" color="accent" allowFontScaling={false}>
+            <FittedText
+              variant="captionStrong"
+              color="accent"
+              allowFontScaling={false}
+              style={styles.shrinkable}
+            >
               {t('editor.order.trump')}
-            </Text>
+            </FittedText>
           </View>
         )}
       </View>
@@ -142,6 +148,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.tintDark,
   },
+  shrinkable: { flexShrink: 1 },
   handCard: { position: 'absolute' },
   count: {
     position: 'absolute',

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGameText } from '../../../i18n';
-import { colors, ListRow, ToggleRow } from '../../../ui';
+import { colors, ToggleRow } from '../../../ui';
 import { ChoiceTiles } from '../controls/ChoiceTiles';
 import { Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
-import { Stepper } from '../controls/Stepper';
+import { StepperRow } from '../controls/StepperRow';
 import type { Editor } from '../useEditor';
 import { PlayersPanel } from './PlayersPanel';
 
@@ -31,7 +31,6 @@ function DealSizeFields({ editor }: { editor: Editor }): ReactNode {
   const declaration = editor.declarations.dealSize;
   if (!declaration.isAvailable) return <UnavailableNote reason={declaration.reason} />;
 
-  const label = t('ruleDifferences.labels.dealSize');
   const deckSize = listDeckFaces(settings).length * settings.copyCount;
   const evenDealSize = Math.floor(deckSize / Math.max(1, settings.maxSeatCount));
   const fittingDealSize = Math.min(declaration.max, Math.max(declaration.min, evenDealSize));
@@ -46,16 +45,11 @@ function DealSizeFields({ editor }: { editor: Editor }): ReactNode {
         />
       )}
       {settings.dealSize !== 'all' && (
-        <ListRow
-          label={label}
-          accessory={
-            <Stepper
-              label={label}
-              value={settings.dealSize}
-              bounds={declaration}
-              onChange={(value) => setSetting('dealSize', value)}
-            />
-          }
+        <StepperRow
+          label={t('ruleDifferences.labels.dealSize')}
+          value={settings.dealSize}
+          bounds={declaration}
+          onChange={(value) => setSetting('dealSize', value)}
         />
       )}
       {isDealSizeVariable(editor) && (

@@ -10,7 +10,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFan, getCardName, spacing, Text } from '../../../ui';
+import { CardFan, FittedText, getCardName, spacing } from '../../../ui';
+import { useCustomGameLayout } from '../../myGames/useCustomGameLayout';
 import { CardTableau } from '../controls/CardTableau';
 import { Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
@@ -34,24 +35,28 @@ function listPictureCards(settingId: CountRowProps['settingId'], count: number):
 
 function CountRow({ editor, settingId }: CountRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useCustomGameLayout();
   const declaration = editor.declarations[settingId];
   const count = editor.settings[settingId];
   const label = t(`editor.deck.${settingId}`);
-  if (!declaration.isAvailable)
+  if (!declaration.isAvailable) {
     return <UnavailableNote label={label} reason={declaration.reason} />;
+  }
 
   return (
     <View style={styles.row}>
-      <View style={[styles.picture, count === 0 && styles.absent]}>
-        <CardFan
-          cards={listPictureCards(settingId, count)}
-          cardWidth={PICTURE_CARD_WIDTH}
-          stepRatio={0.22}
-        />
-      </View>
-      <Text variant="bodyStrong" style={styles.label}>
+      {!isCompact && (
+        <View style={[styles.picture, count === 0 && styles.absent]}>
+          <CardFan
+            cards={listPictureCards(settingId, count)}
+            cardWidth={PICTURE_CARD_WIDTH}
+            stepRatio={0.22}
+          />
+        </View>
+      )}
+      <FittedText variant="bodyStrong" style={styles.label}>
         {label}
-      </Text>
+      </FittedText>
       <Stepper
         label={label}
         value={count}

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, ListRow, radii, sizes, spacing, Text } from '../../../ui';
+import { colors, radii, sizes, spacing, Text } from '../../../ui';
 import { UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
-import { Stepper } from '../controls/Stepper';
+import { StepperRow } from '../controls/StepperRow';
 import type { Editor } from '../useEditor';
 
 const SETTING_IDS = ['minSeatCount', 'maxSeatCount'] as const;
@@ -41,18 +41,15 @@ function SeatCountFields({
           );
         })}
       </View>
-      {SETTING_IDS.map((settingId) => {
-        const label = t(`ruleDifferences.labels.${settingId}`);
-        const stepper = (
-          <Stepper
-            label={label}
-            value={editor.settings[settingId]}
-            bounds={bounds}
-            onChange={(value) => editor.setSetting(settingId, value)}
-          />
-        );
-        return <ListRow key={settingId} label={label} accessory={stepper} />;
-      })}
+      {SETTING_IDS.map((settingId) => (
+        <StepperRow
+          key={settingId}
+          label={t(`ruleDifferences.labels.${settingId}`)}
+          value={editor.settings[settingId]}
+          bounds={bounds}
+          onChange={(value) => editor.setSetting(settingId, value)}
+        />
+      ))}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { excludeItems, type Rank } from '@card-table/engine';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import {
@@ -32,6 +32,15 @@ export function RankOrderPicker({ editor }: { editor: Editor }): ReactNode {
   const { deckStyle, mat } = editor.game.catalog;
   const [suit = 'S'] = editor.settings.suits;
   const descendingRanks = [...editor.settings.rankOrder].reverse();
+  const hint = liftedRank === null ? t('editor.order.hint') : t('editor.order.liftedHint');
+
+  function describePosition(rank: Rank, index: number): string {
+    return t('editor.order.cardLabel', {
+      cards: getGroupName(t, rank, deckStyle),
+      position: index + 1,
+      total: descendingRanks.length,
+    });
+  }
 
   function pressRank(rank: Rank, index: number): void {
     setLiftedRank(liftedRank === null ? rank : null);
@@ -42,21 +51,19 @@ export function RankOrderPicker({ editor }: { editor: Editor }): ReactNode {
     const ranks = excludeItems(descendingRanks, [liftedRank]);
     ranks.splice(index, 0, liftedRank);
     editor.setSetting('rankOrder', ranks.reverse());
+    AccessibilityInfo.announceForAccessibility(describePosition(liftedRank, index));
   }
 
   return (
     <>
-      <Hint>{liftedRank === null ? t('editor.order.hint') : t('editor.order.liftedHint')}</Hint>
+      <Hint>{hint}</Hint>
       <Mat matId={mat} style={styles.mat}>
         {descendingRanks.map((rank, index) => (
           <Animated.View key={rank} layout={isMotionReduced ? undefined : MOVE_TRANSITION}>
             <Touchable
               aria-selected={rank === liftedRank}
-              accessibilityLabel={t('editor.order.cardLabel', {
-                cards: getGroupName(t, rank, deckStyle),
-                position: index + 1,
-                total: descendingRanks.length,
-              })}
+              accessibilityLabel={describePosition(rank, index)}
+              accessibilityHint={hint}
               onPress={() => pressRank(rank, index)}
               style={styles.slot}
             >
@@ -67,7 +74,7 @@ export function RankOrderPicker({ editor }: { editor: Editor }): ReactNode {
                   deckStyle={deckStyle}
                 />
               </View>
-              <Text variant="captionStrong" color={index === 0 ? 'accent' : 'textOnMat'} isTabular>
+              <Text variant="captionStrong" color="textOnMat" isTabular>
                 {index + 1}
               </Text>
             </Touchable>

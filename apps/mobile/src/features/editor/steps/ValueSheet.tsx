@@ -3,12 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, CardFan, Chip, ListRow, Mat, radii, Sheet, spacing } from '../../../ui';
+import {
+  Button,
+  CardFan,
+  Chip,
+  Mat,
+  radii,
+  Sheet,
+  spacing,
+  useIsKeyboardVisible,
+  useWindowLayout,
+} from '../../../ui';
 import { capitalizeText, getGroupName } from '../../game/cardLabels';
 import { formatNumber } from '../../table/text/formatMessage';
 import { createValueLookup, listCardsOfKey, setCardValue } from '../cardValueEdits';
 import { FieldErrors } from '../controls/Notes';
-import { Stepper } from '../controls/Stepper';
+import { StepperRow } from '../controls/StepperRow';
 import type { Editor } from '../useEditor';
 
 const COMMON_VALUES = [0, 1, 5, 10, 20, 50];
@@ -25,6 +35,9 @@ interface ValueSheetProps {
 
 export function ValueSheet({ editor, valueKey, bounds, onClose }: ValueSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
+  const isTyping = useIsKeyboardVisible();
+  const hasPicture = !isShort && !isTyping;
   const { deckStyle, mat } = editor.game.catalog;
   const customRules = editor.content.rules;
   const cards = listCardsOfKey(customRules, valueKey);
@@ -41,20 +54,17 @@ export function ValueSheet({ editor, valueKey, bounds, onClose }: ValueSheetProp
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <Mat matId={mat} style={styles.mat}>
-        <CardFan
-          cards={cards.slice(-MAX_FAN_CARD_COUNT)}
-          cardWidth={CARD_WIDTH}
-          deckStyle={deckStyle}
-          stepDegrees={6}
-        />
-      </Mat>
-      <ListRow
-        label={label}
-        accessory={
-          <Stepper label={label} value={getItem(values, 0)} bounds={bounds} onChange={setValue} />
-        }
-      />
+      {hasPicture && (
+        <Mat matId={mat} style={styles.mat}>
+          <CardFan
+            cards={cards.slice(-MAX_FAN_CARD_COUNT)}
+            cardWidth={CARD_WIDTH}
+            deckStyle={deckStyle}
+            stepDegrees={6}
+          />
+        </Mat>
+      )}
+      <StepperRow label={label} value={getItem(values, 0)} bounds={bounds} onChange={setValue} />
       <FieldErrors problems={editor.problems} fields={['cardValues']} />
       <View role="radiogroup" accessibilityLabel={label} style={styles.chips}>
         {commonValues.map((commonValue) => (

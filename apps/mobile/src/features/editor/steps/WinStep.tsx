@@ -41,8 +41,9 @@ function LimitField({ editor, settingId, description }: LimitFieldProps): ReactN
   const declaration = editor.declarations[settingId];
   const value = editor.settings[settingId];
   const label = t(`editor.win.${settingId}.label`);
-  if (!declaration.isAvailable)
+  if (!declaration.isAvailable) {
     return <UnavailableNote label={label} reason={declaration.reason} />;
+  }
 
   const baseValue = getInheritedSetting(editor.content.rules, settingId);
   const initialValue = Math.min(declaration.max, baseValue ?? INITIAL_LIMITS[settingId]);
@@ -75,8 +76,9 @@ function GoalField({ editor, goal }: { editor: Editor; goal: RoundGoal }): React
   const { t } = useTranslation();
   const declaration = editor.declarations[goal];
   const label = t(`ruleDifferences.labels.${goal}`);
-  if (!declaration.isAvailable)
+  if (!declaration.isAvailable) {
     return <UnavailableNote label={label} reason={declaration.reason} />;
+  }
   return (
     <ToggleRow
       icon={GOAL_ICONS[goal]}
