@@ -43,7 +43,9 @@ async function captureScene(
       capture: (stateName, viewports) =>
         captureVariants(client, `${scene.name}-${stateName}`, options, viewports),
     });
-    await captureVariants(client, scene.name, options, scene.viewports);
+    if (scene.viewports?.length !== 0) {
+      await captureVariants(client, scene.name, options, scene.viewports);
+    }
   } catch (error) {
     errors.push(error);
     await captureFailure(client, scene.name);
