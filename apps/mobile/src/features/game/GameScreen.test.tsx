@@ -1,5 +1,7 @@
 import { getGame } from '@card-table/engine';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { createDraftStorage, createUnsentDraft } from '../../../test/myGames';
 import { renderApp } from '../../../test/renderApp';
@@ -81,6 +83,24 @@ describe('Customize (acceptance check 9)', () => {
     await app.relaunch('/editor?base=hearts&step=deal');
 
     expect(await screen.findByLabelText('Cards each')).toHaveDisplayValue('10');
+  });
+
+  test("the system's back action says that the work is kept", async () => {
+    await enterExcessiveDealSize();
+
+    act(() => router.back());
+
+    expect(await screen.findByText('Your changes are kept in My games.')).toBeOnTheScreen();
+  });
+
+  test('a screen reader announces a problem', async () => {
+    await openEditorStep('Name');
+
+    fireEvent.changeText(screen.getByDisplayValue('My Hearts'), 'Hi');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Use at least 3 characters.',
+    );
   });
 
   test('Submit is disabled before a test match', async () => {
