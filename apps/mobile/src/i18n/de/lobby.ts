@@ -4,7 +4,7 @@ export const lobby = {
   customSubtitle: 'Variante von {{base}} · {{timer}}',
   timer: '{{seconds, number}} s pro Zug',
   noTimer: 'Ohne Zeitlimit',
-  opening: 'Der Tisch wird eröffnet',
+  opening: 'Tisch wird geladen',
   qrCode: 'QR-Code für diesen Tisch',
   tableCode: 'Tischcode {{code}}',
   shareLink: 'Link teilen',

@@ -42,6 +42,7 @@ export const setup = {
     delete: 'Regeln löschen',
     deleteTitle: '„{{name}}“ löschen?',
     deleteMessage: 'Diese Regeln werden von all deinen Geräten entfernt.',
+    discardMessage: 'Der eingegebene Name wird nicht gespeichert.',
     deleteConfirm: 'Löschen',
   },
   openTable: 'Tisch eröffnen',

@@ -41,6 +41,7 @@ export const setup = {
     delete: 'Delete these rules',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'These rules will be removed from all your devices.',
+    discardMessage: 'The name you typed won’t be saved.',
     deleteConfirm: 'Delete',
   },
   openTable: 'Open table',

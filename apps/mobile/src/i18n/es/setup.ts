@@ -42,6 +42,7 @@ export const setup = {
     delete: 'Eliminar estas reglas',
     deleteTitle: '¿Eliminar «{{name}}»?',
     deleteMessage: 'Estas reglas se borrarán de todos tus dispositivos.',
+    discardMessage: 'El nombre que has escrito no se guardará.',
     deleteConfirm: 'Eliminar',
   },
   openTable: 'Abrir mesa',

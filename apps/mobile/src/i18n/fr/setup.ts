@@ -42,6 +42,7 @@ export const setup = {
     delete: 'Supprimer ces règles',
     deleteTitle: 'Supprimer « {{name}} » ?',
     deleteMessage: 'Ces règles seront supprimées de tous vos appareils.',
+    discardMessage: 'Le nom saisi ne sera pas enregistré.',
     deleteConfirm: 'Supprimer',
   },
   openTable: 'Ouvrir la table',

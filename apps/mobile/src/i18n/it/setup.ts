@@ -42,6 +42,7 @@ export const setup = {
     delete: 'Elimina queste regole',
     deleteTitle: 'Eliminare «{{name}}»?',
     deleteMessage: 'Queste regole saranno rimosse da tutti i tuoi dispositivi.',
+    discardMessage: 'Il nome che hai scritto non verrà salvato.',
     deleteConfirm: 'Elimina',
   },
   openTable: 'Apri il tavolo',
