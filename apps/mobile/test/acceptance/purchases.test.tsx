@@ -130,6 +130,18 @@ describe('a purchase', () => {
     expect(await screen.findByRole('button', { name: 'Deal the cards' })).toBeOnTheScreen();
   });
 
+  test('of the pass that is approved later no longer says that it is waiting', async () => {
+    const app = await launchWithStore('/shop/spades', 'pending');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Card Table Pass' }));
+    await pressButton(SUBSCRIBE);
+    await screen.findByText('Waiting for approval');
+
+    await app.services.purchases.approvePurchase('pass.monthly');
+
+    await screen.findByText('In your pass');
+    expect(screen.queryByText('Waiting for approval')).not.toBeOnTheScreen();
+  });
+
   async function buyWhileOffline() {
     const app = await server.launchApp('/shop/spades');
     await screen.findByRole('button', { name: BUY });
@@ -146,6 +158,12 @@ describe('a purchase', () => {
     await pressButton('Finish unlocking');
 
     expect(await screen.findByText('Spades is yours.')).toBeOnTheScreen();
+  });
+
+  test('that did not reach the server is granted by a retry, without a tap', async () => {
+    await buyWhileOffline();
+
+    expect(await screen.findByText('Owned')).toBeOnTheScreen();
   });
 
   test('that did not reach the server is granted at the next launch', async () => {

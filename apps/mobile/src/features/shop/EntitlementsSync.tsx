@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { getErrorCode, type ApiErrorCode } from '../../api';
 import { entitlementsState } from '../../state/entitlements';
 import { deliverTransaction } from './purchaseFlow';
+import { startReceiptRetries } from './receiptRetries';
 import { useEntitlements } from './useEntitlements';
 import { useEntitlementsQuery } from './useEntitlementsQuery';
 import { usePurchaseContext } from './usePurchaseContext';
@@ -11,12 +12,15 @@ const ACCESS_REFUSALS: ApiErrorCode[] = ['gameLocked', 'passRequired'];
 
 /**
  * Refreshes the cached entitlements. As an active query, it runs at launch, on resume and when the
- * user changes. It also runs when the pass expires and when the server refuses a table.
+ * user changes. It also runs when the pass expires, when the server refuses a table, and on a timer
+ * while a receipt is unverified.
  */
 export function EntitlementsSync(): ReactNode {
   const context = usePurchaseContext();
   const { hasPass } = useEntitlements();
   const { refetch } = useEntitlementsQuery();
+
+  useEffect(() => startReceiptRetries(() => void refetch({ cancelRefetch: false })), [refetch]);
 
   useEffect(() => {
     if (!hasPass && entitlementsState.pass) void refetch({ cancelRefetch: false });
@@ -34,7 +38,7 @@ export function EntitlementsSync(): ReactNode {
   useEffect(
     () =>
       context.purchases.subscribeToTransactions((transaction) => {
-        // A failure leaves the transaction unfinished, for the next refresh.
+        // A failure leaves the transaction unfinished, and schedules a retry.
         deliverTransaction(context, transaction, false).catch(() => undefined);
       }),
     [context],

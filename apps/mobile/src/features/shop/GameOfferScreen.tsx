@@ -29,11 +29,11 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
   const { t } = useTranslation();
   const prices = usePrices();
   const purchase = usePurchase(onUnlocked);
-  const { entitlements, hasPass } = useEntitlements();
+  const { hasItem, hasPass } = useEntitlements();
   const [isPassSelected, setIsPassSelected] = useState(false);
   const { isTablet } = useWindowLayout();
   const { name } = getGameText(game.id);
-  const isOwned = entitlements.gameIds.includes(game.id);
+  const isOwned = hasItem(game.id);
   const itemId = isPassSelected && !hasPass ? PASS_ITEM_ID : game.id;
 
   function handleRestored(itemIds: string[]): void {

@@ -20,13 +20,13 @@ const PRICE_SKELETON = { width: 52, height: 23, borderRadius: radii.pill };
 export function StoreSection(): ReactNode {
   const { t } = useTranslation();
   const prices = usePrices();
-  const { entitlements, hasPass } = useEntitlements();
+  const { hasItem, hasPass } = useEntitlements();
   const { tileWidth } = useTileGrid();
   const games = useCatalogGames().filter(({ game }) => game.catalog.tier === 'premium');
 
   /** Returns null while the price loads. */
   function describeOffer({ id }: Game): ComponentProps<typeof Badge> | null {
-    if (entitlements.gameIds.includes(id)) {
+    if (hasItem(id)) {
       return { label: t('shop.games.owned'), tone: 'success', icon: Check };
     }
     if (hasPass) return { label: t('shop.games.included'), tone: 'accent', icon: Crown };

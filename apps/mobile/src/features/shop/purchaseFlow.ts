@@ -10,6 +10,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getErrorCode, type ApiClient, type ApiErrorCode } from '../../api';
 import type { PurchaseService, StoreTransaction } from '../../services';
 import { setEntitlements } from '../../state/entitlements';
+import { cancelReceiptRetry, scheduleReceiptRetry } from './receiptRetries';
 
 export const ENTITLEMENTS_QUERY_KEY = ['entitlements'];
 
@@ -19,7 +20,7 @@ export interface PurchaseContext {
   queryClient: QueryClient;
 }
 
-/** `unconfirmed` is paid, and is sent to the server again at each launch and resume. */
+/** `unconfirmed` is paid, and is sent again on a timer, and at each launch and resume. */
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unconfirmed' | 'failed';
 
 /** The server knows the transaction, and sending it again would change nothing. */
@@ -36,6 +37,7 @@ async function verifyTransaction(
     .request<Entitlements>('POST', '/entitlements/verify', body)
     .catch((error: unknown) => {
       if (FINAL_REFUSALS.includes(getErrorCode(error))) return null;
+      scheduleReceiptRetry();
       throw error;
     });
   // If this fails, the store delivers the transaction again.
@@ -57,18 +59,28 @@ export async function deliverTransaction(
   return true;
 }
 
-/** Verifies the unfinished transactions first. Those that fail wait for the next call. */
+/** One failing transaction does not hold up the others, unless the server did not answer. */
+async function verifyUnfinishedTransactions(context: PurchaseContext): Promise<void> {
+  const transactions = await context.purchases.listUnfinished().catch(() => null);
+  if (transactions === null) return;
+  let hasFailed = false;
+  for (const transaction of transactions) {
+    try {
+      await verifyTransaction(context, transaction, false);
+    } catch (error) {
+      // The server may be recording the receipt still, and would answer without it.
+      if (getErrorCode(error) === 'offline') throw error;
+      hasFailed = true;
+    }
+  }
+  if (!hasFailed) cancelReceiptRetry();
+}
+
 export async function syncEntitlements(
   context: PurchaseContext,
   signal: AbortSignal,
 ): Promise<Entitlements> {
-  const transactions = await context.purchases.listUnfinished().catch(() => []);
-  for (const transaction of transactions) {
-    await verifyTransaction(context, transaction, false).catch((error: unknown) => {
-      // The server may be recording the receipt still, and would answer without it.
-      if (getErrorCode(error) === 'offline') throw error;
-    });
-  }
+  await verifyUnfinishedTransactions(context);
   const entitlements = await context.api.request<Entitlements>('GET', '/entitlements');
   if (!signal.aborted) setEntitlements(entitlements);
   return entitlements;

@@ -2,6 +2,7 @@ import {
   findLockReason,
   getSeatLimit,
   hasPass,
+  PASS_ITEM_ID,
   type AccessRequest,
   type Entitlements,
   type LockReason,
@@ -24,15 +25,16 @@ function subscribeToPassExpiry(listener: () => void): () => void {
   function scheduleCheck(): void {
     clearTimeout(timer);
     const remainingMs = (entitlementsState.pass?.expiresAt ?? 0) - Date.now();
-    if (remainingMs > 0) timer = setTimeout(check, Math.min(remainingMs, MAX_EXPIRY_DELAY_MS));
+    if (remainingMs > 0)
+      timer = setTimeout(checkExpiry, Math.min(remainingMs, MAX_EXPIRY_DELAY_MS));
   }
 
-  function check(): void {
+  function checkExpiry(): void {
     scheduleCheck();
     listener();
   }
 
-  const unsubscribe = subscribe(entitlementsState, check);
+  const unsubscribe = subscribe(entitlementsState, checkExpiry);
   scheduleCheck();
   return () => {
     clearTimeout(timer);
@@ -45,6 +47,8 @@ export interface Access {
   entitlements: Entitlements;
   hasPass: boolean;
   seatLimit: number;
+  /** A game that only the pass includes is not held. */
+  hasItem: (itemId: string) => boolean;
   getLockReason: (request: AccessRequest) => LockReason | null;
 }
 
@@ -59,6 +63,7 @@ export function useEntitlements(): Access {
     entitlements,
     hasPass: isActive,
     seatLimit: getSeatLimit(entitlements, checkTime),
+    hasItem: (itemId) => (itemId === PASS_ITEM_ID ? isActive : gameIds.includes(itemId)),
     getLockReason: (request) => findLockReason(entitlements, request, checkTime),
   };
 }

@@ -5,6 +5,7 @@ import { getErrorCode, getErrorMessage } from '../../api';
 import { getGameText, i18n } from '../../i18n';
 import { showToast } from '../../ui';
 import { confirmItem, purchaseItem, restorePurchases, type PurchaseOutcome } from './purchaseFlow';
+import { useEntitlements } from './useEntitlements';
 import { usePurchaseContext } from './usePurchaseContext';
 
 /** The store shows one sheet at a time, so purchases and Restore share a key. */
@@ -26,7 +27,7 @@ export interface PurchaseAction {
   /** After an `unconfirmed` outcome, retries that item instead, with no new payment. */
   buy: (itemId: string) => void;
   isBuying: boolean;
-  /** Of the latest purchase. */
+  /** Of the latest purchase, until a retry or an approval delivers its item. */
   outcome: PurchaseOutcome | undefined;
 }
 
@@ -34,6 +35,7 @@ export interface PurchaseAction {
 export function usePurchase(onPurchased?: () => void): PurchaseAction {
   const context = usePurchaseContext();
   const isStoreBusy = useIsStoreBusy();
+  const { hasItem } = useEntitlements();
   const { mutate, isPending, data, variables } = useMutation({
     mutationKey: STORE_MUTATION_KEY,
     mutationFn: ({ itemId, isPaid }: { itemId: string; isPaid: boolean }) =>
@@ -43,19 +45,21 @@ export function usePurchase(onPurchased?: () => void): PurchaseAction {
     },
   });
 
+  const isDelivered = variables !== undefined && hasItem(variables.itemId);
+  const latestOutcome = isDelivered ? undefined : data;
+
   function handleOutcome(outcome: PurchaseOutcome): void {
     if (outcome === 'purchased') onPurchased?.();
   }
 
   function buy(itemId: string): void {
     if (isStoreBusy) return;
-    const request =
-      data === 'unconfirmed' ? { ...variables, isPaid: true } : { itemId, isPaid: false };
-    mutate(request, { onSuccess: handleOutcome });
+    const isPaid = data === 'unconfirmed' && !isDelivered;
+    mutate({ itemId: isPaid ? variables.itemId : itemId, isPaid }, { onSuccess: handleOutcome });
   }
 
   const isConfirming = isPending && variables.isPaid;
-  return { buy, isBuying: isPending, outcome: isConfirming ? 'unconfirmed' : data };
+  return { buy, isBuying: isPending, outcome: isConfirming ? 'unconfirmed' : latestOutcome };
 }
 
 function showRestoreToast(itemIds: string[]): void {
