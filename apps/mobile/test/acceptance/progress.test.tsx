@@ -41,7 +41,7 @@ function waitForServerProgress(client, expectedProgress) {
 }
 
 describe('the daily chest', () => {
-  test('once opened today, is disabled and shows a countdown, also after a relaunch', async () => {
+  test('acceptance check 11: once opened today, is disabled and shows a countdown, also after a relaunch', async () => {
     const app = await renderApp();
     await pressButton(READY_CHEST);
     await pressButton('Collect');
@@ -112,18 +112,32 @@ describe('End of game', () => {
   });
 });
 
-test("signing in adds a guest's history to the account's own", async () => {
-  const email = createEmail();
-  const yesterday = addDays(getToday(), -1);
-  const [accountMatch, history] = [createTestMatch(yesterday), createHistory(yesterday, 3, 9)];
-  const account = await signInWithEmail(await TestClient.signIn(server), email);
-  await syncEvents(account, [accountMatch]);
-  await launchWithHistory(history, { serverUrl: server.url, initialUrl: '/sign-in' });
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  await pressButton('Email me a code');
-  const codeField = await screen.findByLabelText('Sign-in code');
+describe('signing in', () => {
+  async function signInWithHistory(email, events) {
+    await launchWithHistory(events, { serverUrl: server.url, initialUrl: '/sign-in' });
+    fireEvent.changeText(await screen.findByLabelText('Email'), email);
+    await pressButton('Email me a code');
+    const codeField = await screen.findByLabelText('Sign-in code');
+    fireEvent.changeText(codeField, await readEmailedCode(server.url, email));
+  }
 
-  fireEvent.changeText(codeField, await readEmailedCode(server.url, email));
+  test("adds a guest's history to the account's own", async () => {
+    const email = createEmail();
+    const yesterday = addDays(getToday(), -1);
+    const [accountMatch, history] = [createTestMatch(yesterday), createHistory(yesterday, 3, 9)];
+    await syncEvents(await signInWithEmail(await TestClient.signIn(server), email), [accountMatch]);
 
-  await waitFor(() => expect(getProgress().xp).toBe(applyEvents([accountMatch, ...history]).xp));
+    await signInWithHistory(email, history);
+
+    await waitFor(() => expect(getProgress().xp).toBe(applyEvents([accountMatch, ...history]).xp));
+  });
+
+  test('syncs the event that is queued behind a malformed one', async () => {
+    const yesterday = addDays(getToday(), -1);
+    const malformedMatch = createTestMatch(yesterday, { matchId: 'not an id' });
+
+    await signInWithHistory(createEmail(), [malformedMatch, createTestMatch(yesterday)]);
+
+    await waitFor(() => expect(getProgress().counters.matches).toBe(1));
+  });
 });

@@ -100,6 +100,38 @@ describe('for an account', () => {
     expect(listSentEvents()).toEqual(HISTORY.slice(25));
   });
 
+  test('discards only the event that the server names as malformed', async () => {
+    const { request, listSentEvents, sync } = await openDevice(HISTORY, ACCOUNT);
+    request.mockRejectedValueOnce(new ApiError('invalidRequest', { field: 'events.12.tally.xp' }));
+
+    await sync();
+
+    expect(listSentEvents().slice(25)).toEqual([...HISTORY.slice(0, 12), ...HISTORY.slice(13)]);
+  });
+
+  test('keeps a batch whose refusal names no event', async () => {
+    const { request, listSentEvents, sync } = await openDevice(HISTORY, ACCOUNT);
+    request.mockRejectedValueOnce(new ApiError('invalidRequest', { field: 'timeZone' }));
+    await expect(sync()).rejects.toThrow('invalidRequest');
+    request.mockClear();
+
+    await sync();
+
+    expect(listSentEvents()).toEqual(HISTORY);
+  });
+
+  test('does not send the rest of a refused batch after sign-out', async () => {
+    const { request, sync } = await openDevice(HISTORY, ACCOUNT);
+    request.mockImplementationOnce(async () => {
+      clearProgress();
+      throw new ApiError('invalidRequest', { field: 'events.0.date' });
+    });
+
+    await sync().catch(() => undefined);
+
+    expect(request).toHaveBeenCalledTimes(1);
+  });
+
   test('sends an event that is recorded during a request', async () => {
     const { request, listSentEvents, sync } = await openDevice([], ACCOUNT);
     request.mockImplementationOnce(async () => {

@@ -1,13 +1,22 @@
-import type { MatchRewardResponse, SyncRequest, SyncResponse } from '@card-table/progression';
+import { excludeItems } from '@card-table/engine';
+import type {
+  ActivityEvent,
+  MatchRewardResponse,
+  SyncRequest,
+  SyncResponse,
+} from '@card-table/progression';
 
 import type { ApiClient } from '../../api/apiClient';
-import { getErrorCode } from '../../api/apiError';
+import { ApiError, getErrorCode } from '../../api/apiError';
 import type { KeyValueStorage } from '../../services';
 import { accountState } from '../../state';
 import { getProgressData, updateProgressData } from '../../state/progress';
 import { isQueueEmpty, readNextBatch, removeObsoletePages, writeFullPages } from './eventQueue';
 import { readDeviceClock, readPlayerClock } from './playerClock';
 import { recordOnlineMatch, untrackOnlineMatch } from './recordActivity';
+
+/** The `field` of an `invalidRequest` that names one event, such as `events.3.date`. */
+const EVENT_FIELD_PATTERN = /^events\.(\d+)/;
 
 export interface SyncDependencies {
   api: Pick<ApiClient, 'request'>;
@@ -39,13 +48,34 @@ function applyResponse({ progress, timeZone, serverTime }: SyncResponse): void {
   readPlayerClock();
 }
 
+function findMalformedEvent(events: ActivityEvent[], error: unknown): ActivityEvent | undefined {
+  if (!(error instanceof ApiError) || error.code !== 'invalidRequest') return undefined;
+  const match = EVENT_FIELD_PATTERN.exec(String(error.params.field));
+  return match ? events[Number(match[1])] : undefined;
+}
+
+/** Discards each event that the server names as malformed, since it would block the queue. */
+async function postEvents(
+  api: SyncDependencies['api'],
+  events: ActivityEvent[],
+  isCurrent: IsCurrent,
+): Promise<SyncResponse> {
+  const request: SyncRequest = { timeZone: readDeviceClock().timeZone, events };
+  try {
+    return await api.request<SyncResponse>('POST', '/me/progress', request);
+  } catch (error) {
+    const malformedEvent = findMalformedEvent(events, error);
+    if (!malformedEvent || !isCurrent()) throw error;
+    return postEvents(api, excludeItems(events, [malformedEvent]), isCurrent);
+  }
+}
+
 /** The server's progress replaces the device's only when it includes every queued event. */
 async function sendEvents({ api, storage }: SyncDependencies, isCurrent: IsCurrent): Promise<void> {
   while (isCurrent()) {
     const batch = await readNextBatch(storage);
     if (!isCurrent()) return;
-    const request: SyncRequest = { timeZone: readDeviceClock().timeZone, events: batch.events };
-    const response = await api.request<SyncResponse>('POST', '/me/progress', request);
+    const response = await postEvents(api, batch.events, isCurrent);
     if (!isCurrent()) return;
     batch.remove();
     if (isQueueEmpty(getProgressData())) {
