@@ -20,6 +20,7 @@ import {
 import { VerifyShuffleScreen } from '../fairness/VerifyShuffleScreen';
 import { PlayerSheet } from '../friends/PlayerSheet';
 import { ReplayButton } from '../history/ReplayButton';
+import { XpBadge } from '../progress/XpBadge';
 import { ScoreSheet, type TableSession } from '../table';
 import { useBackHandler } from '../table/useBackHandler';
 import { getOutcome, isVictory } from './matchOutcome';
@@ -98,6 +99,7 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
               durationMs={durationMs}
             />
             {isLandscape && tiles}
+            {!isLandscape && getSizeClass(layout) === 'compact' && <XpBadge matchId={matchId} />}
           </>
         }
         second={
