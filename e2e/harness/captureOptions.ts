@@ -21,6 +21,7 @@ export type CaptureOptions = {
   /** Replaces the viewports of every capture. */
   viewports: ViewportName[] | undefined;
   includesKeyboard: boolean;
+  checksAccessibility: boolean;
   savesOnlyDefects: boolean;
   deviceScaleFactor: number;
   jobCount: number;
@@ -35,6 +36,7 @@ export function parseCaptureOptions(args: string[]): CaptureOptions {
       'font-scale': { type: 'string', default: '1' },
       viewports: { type: 'string' },
       keyboard: { type: 'boolean', default: false },
+      accessibility: { type: 'boolean', default: false },
       'only-defects': { type: 'boolean', default: false },
       'device-scale': { type: 'string', default: '2' },
       jobs: { type: 'string', default: String(availableParallelism()) },
@@ -46,6 +48,7 @@ export function parseCaptureOptions(args: string[]): CaptureOptions {
     fontScales: parseList(values['font-scale'], positiveNumberSchema),
     viewports: values.viewports ? parseList(values.viewports, viewportSchema) : undefined,
     includesKeyboard: values.keyboard,
+    checksAccessibility: values.accessibility,
     savesOnlyDefects: values['only-defects'],
     deviceScaleFactor: positiveNumberSchema.parse(values['device-scale']),
     jobCount: positiveNumberSchema.int().parse(values.jobs),

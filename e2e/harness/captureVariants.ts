@@ -7,6 +7,7 @@ import type { Client } from './harness';
 import { KEYBOARD_HEIGHTS, type ViewportName } from './viewports';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const HIDDEN_TEXT_STYLE = '* { -webkit-text-fill-color: transparent !important; }';
 
 const { outputFiles: pageScripts } = buildSync({
   entryPoints: [path.join(__dirname, 'page/index.ts')],
@@ -45,6 +46,15 @@ function getFileName(name: string, variant: Variant): string {
   return `${parts.join('.')}.png`;
 }
 
+async function listAccessibilityDefects(page: Page): Promise<string[]> {
+  const withText = await page.screenshot({ scale: 'css' });
+  const withoutText = await page.screenshot({ scale: 'css', style: HIDDEN_TEXT_STYLE });
+  return page.evaluate((screenshots) => captureTools.listAccessibilityDefects(screenshots), {
+    withText: withText.toString('base64'),
+    withoutText: withoutText.toString('base64'),
+  });
+}
+
 async function captureVariant(
   { page, setViewport }: Client,
   name: string,
@@ -56,6 +66,7 @@ async function captureVariant(
     await captureTools.applyDeviceState(state);
     return captureTools.listLayoutDefects(state.keyboardHeight);
   }, variant);
+  if (options.checksAccessibility) defects.push(...(await listAccessibilityDefects(page)));
   if (options.savesOnlyDefects && defects.length === 0) return;
 
   const outputPath = path.join(OUTPUT_DIRECTORY, getFileName(name, variant));

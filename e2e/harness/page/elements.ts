@@ -7,6 +7,7 @@ type NativeProps = {
   adjustsFontSizeToFit?: boolean;
   allowFontScaling?: boolean;
   behavior?: string;
+  hitSlop?: number | Partial<Record<'left' | 'right' | 'top' | 'bottom', number>>;
   maxFontSizeMultiplier?: number;
 };
 

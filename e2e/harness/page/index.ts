@@ -1,4 +1,5 @@
 // The files of this directory run in the page. captureVariants.ts bundles and injects them.
+import { listAccessibilityDefects } from './accessibilityDefects';
 import { findField, hideKeyboard, showKeyboard } from './keyboard';
 import { listLayoutDefects } from './layoutDefects';
 import { resetTexts, scaleTexts } from './textLayout';
@@ -50,6 +51,7 @@ function resetDeviceState(): void {
 const tools = {
   applyDeviceState,
   resetDeviceState,
+  listAccessibilityDefects,
   listLayoutDefects,
   hasField: (): boolean => findField() !== undefined,
 };

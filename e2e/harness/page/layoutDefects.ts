@@ -89,6 +89,7 @@ function isPlaceholderTruncated(input: HTMLInputElement): boolean {
 }
 
 function isFieldCovered(field: HTMLElement, keyboardHeight: number): boolean {
+  if (!field.checkVisibility({ opacityProperty: true })) return true;
   const elements = [field, ...listAncestors(field).filter(isScrollView)];
   const boxes = elements.map((element) => element.getBoundingClientRect());
   const top = Math.max(0, ...boxes.map((box) => box.top));
@@ -96,16 +97,20 @@ function isFieldCovered(field: HTMLElement, keyboardHeight: number): boolean {
   return bottom - top + TOLERANCE < Math.min(field.offsetHeight, MIN_VISIBLE_FIELD_HEIGHT);
 }
 
-function formatDefect(kind: string, text: string | null): string {
+export function listCheckedTexts(): HTMLElement[] {
+  return listVisibleElements(TEXT_SELECTOR)
+    .filter((element) => element.textContent.length >= MIN_TEXT_LENGTH)
+    .filter((element) => element.checkVisibility({ opacityProperty: true }));
+}
+
+export function formatDefect(kind: string, text: string | null): string {
   return `${kind}: ${JSON.stringify(text?.slice(0, MAX_QUOTE_LENGTH))}`;
 }
 
 /** Describes each defect of the active screen, including the parts that are scrolled out of view. */
 export function listLayoutDefects(keyboardHeight: number): string[] {
   const defects = new Set<string>();
-  for (const element of listVisibleElements(TEXT_SELECTOR)) {
-    if (element.textContent.length < MIN_TEXT_LENGTH) continue;
-    if (!element.checkVisibility({ opacityProperty: true })) continue;
+  for (const element of listCheckedTexts()) {
     const kind = findTextDefect(element);
     if (kind) defects.add(formatDefect(kind, element.textContent));
   }

@@ -1,32 +1,57 @@
+import { blendColors, getContrast, MIN_TEXT_CONTRAST, parseColor } from '../../test/contrast';
 import { FACE_PALETTES, SUIT_INKS } from './cards/facePalettes';
 import { colors, matColors, matMotifInks } from './tokens';
 
-const MIN_TEXT_CONTRAST = 4.5;
+const MENU_GROUNDS = ['background', 'tabBar', 'surface', 'raised'];
+const MENU_TEXTS = ['textPrimary', 'textSecondary', 'textMuted', 'accent', 'success', 'danger'];
 
-function parseColor(color) {
-  return color.match(/\w\w/g).map((channel) => parseInt(channel, 16) / 255);
+/** `layers` lists colours from the top one down to an opaque one. */
+function getMinContrast(textNames, layers) {
+  const background = layers.map(parseColor).reduceRight((bottom, top) => blendColors(top, bottom));
+  return Math.min(...textNames.map((name) => getContrast(parseColor(colors[name]), background)));
 }
 
-/** Relative luminance, as WCAG 2 defines it. */
-function getLuminance(channels) {
-  const [red, green, blue] = channels.map((value) =>
-    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-  );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
+test.each(MENU_GROUNDS)('every text colour of the menus is legible on %s', (ground) => {
+  expect(getMinContrast(MENU_TEXTS, [colors[ground]])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
 
-function getContrast(first, second) {
-  const luminances = [first, second].map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
+test.each([
+  ['textPrimary', 'selected'],
+  ['background', 'textPrimary'],
+  ['onAccent', 'accentDark'],
+  ['accent', 'accentTint'],
+  ['textSecondary', 'accentTint'],
+  ['success', 'successTint'],
+  ['danger', 'dangerTint'],
+])('%s is legible on a control filled with %s in a panel', (text, fill) => {
+  const contrast = getMinContrast([text], [colors[fill], colors.surface]);
+
+  expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
+test.each(Object.keys(matColors))('plain text is legible at the centre of the %s mat', (matId) => {
+  const contrast = getMinContrast(['textPrimary', 'textOnMat'], [matColors[matId][0]]);
+
+  expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
+test.each(Object.keys(matColors))(
+  'tinted text is legible on a dark fill on the %s mat',
+  (matId) => {
+    const contrast = getMinContrast(
+      ['textSecondary', 'accent'],
+      [colors.tintDark, matColors[matId][0]],
+    );
+
+    expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  },
+);
 
 test.each(Object.entries(matMotifInks))(
   'text is legible on the lightest part of the %s mat',
   (matId, { color, opacity }) => {
     const center = parseColor(matColors[matId][0]);
-    const motif = parseColor(color).map(
-      (value, index) => value * opacity + center[index] * (1 - opacity),
-    );
+    const motif = blendColors({ ...parseColor(color), alpha: opacity }, center);
 
     const contrasts = [colors.textOnMat, colors.textSecondary, colors.accent].flatMap((text) =>
       [center, motif].map((background) => getContrast(parseColor(text), background)),
