@@ -1,3 +1,6 @@
+import { GAMES } from '@card-table/engine';
+import { createPurchaseStorage } from '../../apps/mobile/test/purchases';
+import { pressButton } from '../harness/onlineSteps';
 import type { Scene } from '../harness/scene';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
@@ -65,6 +68,33 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'setup-forms',
+    storage: { ...storage, ...createPurchaseStorage() },
+    run: async ({ page, capture }) => {
+      for (const { id } of GAMES) {
+        await page.goto(`/games/${id}/create`);
+        await page.getByRole('button', { name: 'Open table' }).waitFor();
+        await capture(id, ['smallTall']);
+      }
+    },
+  },
+  {
+    name: 'menu-saved-rules',
+    path: '/games/hearts/create',
+    storage,
+    run: async ({ page, capture }) => {
+      await page.getByRole('radio', { name: 'Omnibus' }).click();
+      await pressButton(page, 'Save these rules');
+      await pressButton(page, 'Save');
+      await capture('unnamed');
+      await page.getByRole('textbox', { name: 'Name' }).fill('Sunday rules');
+      await pressButton(page, 'Save');
+      await page.getByText('Your saved rules').scrollIntoViewIfNeeded();
+      await capture('list');
+      await pressButton(page, 'Edit Sunday rules');
+    },
+  },
+  {
     name: 'menu-solo-setup',
     path: '/games/war/solo',
     storage,
@@ -87,7 +117,12 @@ export const scenes: Scene[] = [
     path: '/settings',
     storage,
     viewports: ALL_VIEWPORTS,
-    run: ({ page }) => page.getByRole('switch', { name: 'Four-colour deck' }).click(),
+    run: async ({ page, capture }) => {
+      await pressButton(page, 'Language');
+      await capture('language');
+      await pressButton(page, 'Close');
+      await page.getByRole('switch', { name: 'Four-colour deck' }).click();
+    },
   },
   {
     name: 'menu-about',

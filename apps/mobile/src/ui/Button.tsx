@@ -12,7 +12,7 @@ const ICON_SIZE = 18;
 const VARIANTS = {
   primary: { backgroundColor: colors.accent, labelColor: 'onAccent' },
   secondary: { backgroundColor: colors.raised, labelColor: 'textPrimary' },
-  onMat: { backgroundColor: colors.tintLight, labelColor: 'textPrimary' },
+  onMat: { backgroundColor: colors.tintDark, labelColor: 'textPrimary' },
   danger: { backgroundColor: colors.dangerTint, labelColor: 'danger' },
   ghost: { backgroundColor: 'transparent', labelColor: 'accent' },
 } satisfies Record<string, { backgroundColor: string; labelColor: ColorName }>;
@@ -20,11 +20,18 @@ const VARIANTS = {
 // Translucent, so that it suits both a mat and the menu background.
 const DISABLED = { backgroundColor: 'rgba(160, 200, 185, 0.14)', labelColor: 'textMuted' } as const;
 
+const LABEL_VARIANTS = {
+  regular: 'heading',
+  compact: 'bodyStrong',
+  small: 'captionStrong',
+} as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  size?: 'regular' | 'small';
+  /** `compact` has the regular shape and a smaller label, for buttons that share a row. */
+  size?: keyof typeof LABEL_VARIANTS;
   icon?: LucideIcon;
   iconColor?: ColorName;
   /** Rendered after the label, such as a suit symbol. */
@@ -57,7 +64,13 @@ export function Button({
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[styles.button, styles[size], { backgroundColor }, style]}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor },
+        variant === 'onMat' && styles.outlined,
+        style,
+      ]}
       {...touchableProps}
     >
       {variant === 'primary' && !isDisabled && (
@@ -71,7 +84,7 @@ export function Button({
         {!isLoading && Icon && <Icon size={ICON_SIZE} color={colors[iconColor ?? labelColor]} />}
         <FittedText
           maxLineCount={2}
-          variant={size === 'small' ? 'captionStrong' : 'heading'}
+          variant={LABEL_VARIANTS[size]}
           color={labelColor}
           align="center"
           style={styles.label}
@@ -91,7 +104,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     paddingHorizontal: spacing.md,
   },
+  compact: {
+    minHeight: sizes.buttonHeight,
+    borderRadius: radii.button,
+    paddingHorizontal: spacing.sm,
+  },
   small: { minHeight: sizes.touchTarget, borderRadius: radii.pill, paddingHorizontal: spacing.lg },
+  outlined: { borderWidth: 1, borderColor: colors.borderOnMat },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { spacing } from './tokens';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useWindowLayout } from './useWindowLayout';
 
-const ILLUSTRATION_SIZES = { landscape: 72, compact: 120, phone: 176, tablet: 176 };
+const ILLUSTRATION_SIZES = { compact: 112, phone: 176, tablet: 176 };
 
 interface EmptyStateProps {
   illustration: keyof typeof illustrations;
@@ -21,26 +21,25 @@ interface EmptyStateProps {
 /** Fills the place of content that is empty, unreachable or failed to load. */
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   const layout = useWindowLayout();
-  const size = ILLUSTRATION_SIZES[layout.isShort ? 'landscape' : getSizeClass(layout)];
+  const size = ILLUSTRATION_SIZES[getSizeClass(layout)];
   const hasIllustration = !useIsKeyboardVisible() || layout.isTablet;
+
   return (
-    <View style={[styles.container, layout.isShort && styles.shortContainer]}>
+    <View style={[styles.container, layout.isShort && styles.row]}>
       {hasIllustration && (
         <Image source={illustrations[illustration]} style={{ width: size, height: size }} />
       )}
-      <Text variant="title" role="heading" align="center">
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text
-          color="textSecondary"
-          align="center"
-          style={layout.isShort ? styles.wideMessage : styles.message}
-        >
-          {message}
+      <View style={[styles.content, layout.isShort && styles.shortContent]}>
+        <Text variant="title" role="heading" align="center">
+          {title}
         </Text>
-      )}
-      {action && <Button {...action} style={styles.action} />}
+        {message !== undefined && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+        {action && <Button {...action} style={styles.action} />}
+      </View>
     </View>
   );
 }
@@ -53,8 +52,15 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  shortContainer: { gap: spacing.xs, paddingVertical: 0 },
-  message: { maxWidth: 320 },
-  wideMessage: { maxWidth: 480 },
+  // The illustration stands beside the text, or wraps above it in a narrow column.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.xl,
+    paddingVertical: 0,
+  },
+  content: { width: 320, maxWidth: '100%', alignItems: 'center', gap: spacing.sm },
+  shortContent: { width: 360, gap: 2 },
   action: { minWidth: 200, maxWidth: '100%', paddingHorizontal: 20, marginTop: spacing.md },
 });

@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BACKGROUND_FADE, sizes, spacing } from './tokens';
+import { FooterFade } from './FooterFade';
+import { sizes, spacing } from './tokens';
 import { useIsKeyboardVisible, useIsTypingInLandscape } from './useIsKeyboardVisible';
 import { useWindowLayout } from './useWindowLayout';
 
@@ -19,7 +19,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <View style={[styles.footer, placement, { paddingBottom }]}>
-      {!isBesideContent && <LinearGradient colors={BACKGROUND_FADE} style={styles.fade} />}
+      {!isBesideContent && <FooterFade />}
       {children}
     </View>
   );
@@ -28,12 +28,4 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   footer: { paddingTop: spacing.xs, gap: spacing.sm },
   sideFooter: { width: sizes.sideFooterWidth, justifyContent: 'flex-end' },
-  fade: {
-    position: 'absolute',
-    top: -spacing.lg,
-    left: 0,
-    right: 0,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
 });

@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { CloseButton } from './CloseButton';
 import { FittedText } from './FittedText';
+import { FooterFade } from './FooterFade';
 import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -82,12 +83,15 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetProps):
       <View style={[styles.body, isTypingInLandscape && styles.rowBody]}>
         <FormScrollView
           style={isTypingInLandscape ? styles.rowScrollView : styles.scrollView}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
         >
           {children}
         </FormScrollView>
         {footer && (
-          <View style={isTypingInLandscape ? styles.sideFooter : styles.footer}>{footer}</View>
+          <View style={isTypingInLandscape ? styles.sideFooter : styles.footer}>
+            {!isTypingInLandscape && <FooterFade color={colors.tabBar} />}
+            {footer}
+          </View>
         )}
       </View>
     </Animated.View>
@@ -141,7 +145,8 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
   rowScrollView: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+  aboveFooter: { paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   sideFooter: {
     width: sizes.sideFooterWidth,
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FooterFade } from './FooterFade';
 import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 import { sizes, spacing } from './tokens';
@@ -45,8 +46,13 @@ export function SplitScreen({
           <FormScrollView contentContainerStyle={styles.content}>{first}</FormScrollView>
         </View>
         <View style={styles.column}>
-          <FormScrollView contentContainerStyle={styles.content}>{second}</FormScrollView>
-          {footer}
+          <FormScrollView contentContainerStyle={[styles.content, styles.aboveFooter]}>
+            {second}
+          </FormScrollView>
+          <View style={styles.footer}>
+            <FooterFade />
+            {footer}
+          </View>
         </View>
       </View>
     </Screen>
@@ -55,6 +61,8 @@ export function SplitScreen({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  column: { flex: 1, gap: spacing.sm },
+  column: { flex: 1 },
+  aboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.xs, gap: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md },
 });

@@ -10,6 +10,7 @@ export * from './Columns';
 export * from './ConfirmDialog';
 export * from './EmptyState';
 export * from './FittedText';
+export * from './FooterFade';
 export * from './FormScrollView';
 export * from './IconButton';
 export * from './ListRow';

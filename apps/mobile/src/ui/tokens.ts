@@ -6,6 +6,7 @@ export const colors = {
   selected: '#2B433A',
   border: 'rgba(255, 255, 255, 0.07)',
   borderStrong: 'rgba(255, 255, 255, 0.16)',
+  borderOnMat: 'rgba(255, 255, 255, 0.28)',
   scrim: 'rgba(3, 9, 7, 0.72)',
   /** Fills for controls that lie on a mat or a cover. */
   tintDark: 'rgba(0, 0, 0, 0.3)',
@@ -30,8 +31,10 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
-/** Starts from the background colour at zero alpha, because "transparent" is black on iOS. */
-export const BACKGROUND_FADE = [`${colors.background}00`, colors.background] as const;
+/** Starts from `hexColor` at zero alpha, because "transparent" is black on iOS. */
+export function getFadeColors(hexColor: string): [string, string] {
+  return [`${hexColor}00`, hexColor];
+}
 
 export const cardColors = {
   paper: '#FFFDF6',

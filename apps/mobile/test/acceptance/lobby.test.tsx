@@ -3,7 +3,7 @@ import { Camera, CameraView } from 'expo-camera';
 import * as Clipboard from 'expo-clipboard';
 import * as KeepAwake from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { Modal, Share } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -100,6 +100,16 @@ describe('Join', () => {
     await scanQrCode(`https://cardtable.example/join/${code}`);
 
     expect(await screen.findByText('2 of 2 seats')).toBeOnTheScreen();
+  });
+
+  test('returns from the scanner to the code field', async () => {
+    await openScanner(true);
+    await screen.findByTestId('camera');
+
+    if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    else await pressButton('Close');
+
+    expect(await screen.findByLabelText('Table code')).toBeOnTheScreen();
   });
 
   test('keeps scanning after a QR code that names no table', async () => {

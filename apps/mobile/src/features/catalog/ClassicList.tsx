@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
   // Cancels the screen's padding, so that tiles scroll right up to the tab bar.
   list: { flex: 1, marginTop: -TILE_GAP / 2, marginBottom: -spacing.lg },
   chips: { gap: spacing.sm },
-  cell: { padding: TILE_GAP / 2 },
+  // A row, so that the tile stretches to the height of its neighbours.
+  cell: { flexGrow: 1, flexDirection: 'row', padding: TILE_GAP / 2 },
 });

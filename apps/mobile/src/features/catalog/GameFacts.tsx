@@ -13,7 +13,7 @@ export function Fact({ icon: Icon, label }: { icon: LucideIcon; label: string })
   return (
     <View style={styles.fact}>
       <Icon size={14} color={colors.textMuted} />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -34,5 +34,6 @@ export function GameFacts({ game }: { game: Game }): ReactNode {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, Sheet, sizes, spacing, Text, Touchable } from '../../ui';
+import { colors, FittedText, Sheet, sizes, spacing, Touchable } from '../../ui';
 import { useEntitlements } from '../shop/useEntitlements';
 import { GameThumbnail } from './GameCover';
 import { GameFacts } from './GameFacts';
@@ -41,7 +41,9 @@ export function GamePickerSheet({ onSelect, ...sheetProps }: GamePickerSheetProp
         >
           <GameThumbnail game={game} />
           <View style={styles.labels}>
-            <Text variant="heading">{name}</Text>
+            <FittedText variant="heading" maxLineCount={2}>
+              {name}
+            </FittedText>
             <GameFacts game={game} />
           </View>
           {getLockReason({ game }) ? (

@@ -4,7 +4,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, surfaceStyle, Text, Touchable, useWindowLayout } from '../../ui';
+import {
+  colors,
+  FittedText,
+  radii,
+  spacing,
+  surfaceStyle,
+  Touchable,
+  useWindowLayout,
+} from '../../ui';
 import { AccessBadge, useAccessLevel } from '../shop/AccessBadge';
 import type { NamedGame } from './filterGames';
 import { GameCover } from './GameCover';
@@ -15,6 +23,8 @@ export const TILE_GAP = spacing.md;
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_TILE_WIDTH = { phone: 160, tablet: 220 };
+/** At the regular text size. A narrower tile shows its badge on the cover. */
+const MIN_INLINE_BADGE_WIDTH = 165;
 const COVER_ASPECT_RATIO = 1.62;
 
 /** Rounds down, so that a full row never wraps. */
@@ -46,18 +56,20 @@ export function GameTileFrame({
   badge,
   ...touchableProps
 }: GameTileFrameProps): ReactNode {
+  const isBadgeInline = width >= MIN_INLINE_BADGE_WIDTH * useWindowLayout().fontScale;
   return (
     <Touchable {...touchableProps} style={[styles.tile, { width }]}>
       <GameCover game={game} height={Math.round(width / COVER_ASPECT_RATIO)} />
       <View style={styles.body}>
-        <Text variant="title" numberOfLines={2} style={styles.name}>
+        <FittedText variant="title" maxLineCount={2} style={styles.name}>
           {name}
-        </Text>
+        </FittedText>
         <View style={styles.facts}>
           <Fact icon={Users} label={formatSeatCounts(game.defaultRules.seatCounts)} />
-          {badge}
+          {isBadgeInline && badge}
         </View>
       </View>
+      {!isBadgeInline && <View style={styles.coverBadge}>{badge}</View>}
     </Touchable>
   );
 }
@@ -86,8 +98,22 @@ export const GameTile = memo(function GameTile({
 
 const styles = StyleSheet.create({
   tile: { ...surfaceStyle, overflow: 'hidden' },
-  body: { padding: spacing.md, paddingTop: 10, gap: 2 },
-  name: { fontSize: 18, lineHeight: 24 },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    padding: spacing.md,
+    paddingTop: 10,
+    gap: spacing.xs,
+  },
+  name: { fontSize: 18 },
+  coverBadge: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    maxWidth: '92%',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,6 +14,8 @@ test.each([
   ['AMERICAINE', ['hearts']],
   ['américaine', ['hearts']],
   [' trente et un ', ['war']],
+  ['hearts', ['hearts']],
+  ['w', []],
   ['(.*', []],
   ['', ['hearts', 'war']],
 ])('the query "%s" finds %j', (query, expectedIds) => {

@@ -2,6 +2,7 @@ import type { Game } from '@card-table/engine';
 import { normalizeSearchText, parseSearchQuery } from '@card-table/protocol';
 
 const BIG_GROUP_SEAT_COUNT = 6;
+const MIN_ID_QUERY_LENGTH = 3;
 
 export const FILTER_IDS = ['all', 'twoPlayers', 'bigGroups', 'tricks', 'quick'] as const;
 export type FilterId = (typeof FILTER_IDS)[number];
@@ -19,11 +20,19 @@ const FILTERS: Record<FilterId, (game: Game) => boolean> = {
   quick: (game) => game.catalog.tags.includes('quick'),
 };
 
+/** A game's id spells its English name, which players also know in other languages. */
+function matchesQuery({ game, name }: NamedGame, normalizedQuery: string): boolean {
+  if (normalizeSearchText(name).includes(normalizedQuery)) return true;
+  return (
+    normalizedQuery.length >= MIN_ID_QUERY_LENGTH &&
+    normalizeSearchText(game.id).startsWith(normalizedQuery)
+  );
+}
+
 export function filterGames(games: NamedGame[], filterId: FilterId, query: string): NamedGame[] {
   const normalizedQuery = parseSearchQuery(query);
   if (normalizedQuery === null) return [];
   return games.filter(
-    ({ game, name }) =>
-      FILTERS[filterId](game) && normalizeSearchText(name).includes(normalizedQuery),
+    (namedGame) => FILTERS[filterId](namedGame.game) && matchesQuery(namedGame, normalizedQuery),
   );
 }

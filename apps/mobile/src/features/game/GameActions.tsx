@@ -28,6 +28,7 @@ export function GameActions(subject: GameSubject): ReactNode {
   const createButton = (
     <Button
       label={t('gamePage.createTable')}
+      size={isRow ? 'compact' : 'regular'}
       icon={isLocked && !isRow ? Lock : undefined}
       onPress={() => openPath(`${getSubjectPath(subject)}/create`)}
       style={isRow && styles.wideAction}
@@ -37,6 +38,7 @@ export function GameActions(subject: GameSubject): ReactNode {
     <Button
       label={t('gamePage.playSolo')}
       variant="secondary"
+      size="compact"
       icon={isRow ? undefined : Bot}
       onPress={() => openPath(`${getSubjectPath(subject)}/solo`)}
       style={isRow ? styles.wideAction : styles.halfAction}
@@ -68,6 +70,7 @@ export function GameActions(subject: GameSubject): ReactNode {
           <Button
             label={editLabel}
             variant="secondary"
+            size="compact"
             icon={Pencil}
             onPress={openEditor}
             style={styles.halfAction}

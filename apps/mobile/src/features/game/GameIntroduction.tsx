@@ -77,5 +77,11 @@ const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
   tagline: { marginTop: spacing.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  byline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
 });

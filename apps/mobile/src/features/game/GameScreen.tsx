@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   BackButton,
   colors,
+  FooterFade,
   ScreenFooter,
   ScreenHeader,
   sizes,
@@ -19,10 +20,10 @@ import { GameSections } from './GameSections';
 import { getSubjectName, type GameSubject } from './gameSubject';
 
 const MAX_CARD_WIDTH = 130;
-const SPLIT_CARD_WIDTH = 68;
 // The banner's card width, as fractions of the window.
 const CARD_WIDTH_PER_WINDOW_WIDTH = 0.225;
 const CARD_WIDTH_PER_WINDOW_HEIGHT = 0.115;
+const SPLIT_CARD_WIDTH_PER_WINDOW_WIDTH = 0.078;
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
 function ReportAction({ custom }: GameSubject): ReactNode {
@@ -83,7 +84,7 @@ function StackedLayout(subject: GameSubject): ReactNode {
 /** For a phone in landscape: the cover and the actions beside the text. */
 function SplitLayout(subject: GameSubject): ReactNode {
   const insets = useSafeAreaInsets();
-  const { sideMargin } = useWindowLayout();
+  const { width, sideMargin } = useWindowLayout();
   const paddingTop = Math.max(insets.top, spacing.lg);
   const paddingBottom = Math.max(insets.bottom, spacing.md);
   const leftMargins = { paddingLeft: sideMargin, paddingRight: spacing.lg };
@@ -98,14 +99,16 @@ function SplitLayout(subject: GameSubject): ReactNode {
         <ScrollView>
           <GameBanner
             game={subject.game}
-            cardWidth={SPLIT_CARD_WIDTH}
-            paddingTop={sizes.touchTarget}
+            cardWidth={width * SPLIT_CARD_WIDTH_PER_WINDOW_WIDTH}
+            paddingTop={paddingTop + spacing.md}
+            paddingLeft={sideMargin}
           />
           <View style={[styles.content, leftMargins]}>
             <GameIntroduction {...subject} />
           </View>
         </ScrollView>
         <View style={[leftMargins, { paddingBottom }]}>
+          <FooterFade />
           <GameActions {...subject} />
         </View>
       </View>

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { colors, radii, spacing, Text } from '../../ui';
+import { colors, radii, spacing, Text, useWindowLayout } from '../../ui';
 import { describeDifferences, type DifferenceLine } from './describeDifferences';
 import { IconLine } from './IconLine';
 
@@ -46,6 +46,12 @@ const FIELD_ICONS: Record<DifferenceLine['field'], LucideIcon> = {
 function DifferenceRow({ field, label, value, baseValue }: DifferenceLine): ReactNode {
   const { t } = useTranslation();
   const Icon = FIELD_ICONS[field];
+  const { isNarrow } = useWindowLayout();
+  const baseValueText = baseValue !== undefined && (
+    <Text variant="caption" color="textMuted" style={!isNarrow && styles.baseValue}>
+      {t('ruleDifferences.baseValue', { value: baseValue })}
+    </Text>
+  );
   return (
     <View accessible style={styles.row}>
       <View style={styles.tile}>
@@ -56,12 +62,9 @@ function DifferenceRow({ field, label, value, baseValue }: DifferenceLine): Reac
           {label}
         </Text>
         <Text variant="bodyStrong">{value}</Text>
+        {isNarrow && baseValueText}
       </View>
-      {baseValue !== undefined && (
-        <Text variant="caption" color="textMuted" align="right" style={styles.baseValue}>
-          {t('ruleDifferences.baseValue', { value: baseValue })}
-        </Text>
-      )}
+      {!isNarrow && baseValueText}
     </View>
   );
 }
@@ -97,5 +100,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   labels: { flex: 1 },
-  baseValue: { maxWidth: '35%' },
+  baseValue: { maxWidth: '35%', textAlign: 'right' },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { colors, FittedText, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
 import type { ResumeTarget } from './useResumeTargets';
 
@@ -22,7 +22,9 @@ export function ContinueCard({ game, name, status, path }: ResumeTarget): ReactN
     >
       <GameThumbnail game={game} />
       <View style={styles.labels}>
-        <Text variant="heading">{title}</Text>
+        <FittedText variant="heading" maxLineCount={2}>
+          {title}
+        </FittedText>
         <Text variant="caption" color="accent">
           {subtitle}
         </Text>
@@ -42,5 +44,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentTint,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, gap: 2 },
 });

@@ -34,7 +34,7 @@ export function GameShelf(): ReactNode {
   return (
     <View style={styles.shelf}>
       <View style={styles.header}>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" style={styles.title}>
           {t('home.shelf.title')}
         </Text>
         <Button
@@ -64,6 +64,7 @@ export function GameShelf(): ReactNode {
 const styles = StyleSheet.create({
   shelf: { marginTop: -spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   link: { paddingRight: spacing.xs },
 });

@@ -20,11 +20,23 @@ import { GameShelf } from './GameShelf';
 import { Hero } from './Hero';
 import { useResumeTargets } from './useResumeTargets';
 
+const MIN_COLUMN_WIDTH = 340;
+/** At the regular text size. Below it, the three action tiles are stacked. */
+const MIN_TILE_ROW_WIDTH = 250;
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isWide, isTablet, contentWidth } = useWindowLayout();
+  const { isWide, isTablet, contentWidth, fontScale } = useWindowLayout();
   const targets = useResumeTargets();
   const [isPickingSoloGame, setIsPickingSoloGame] = useState(false);
+
+  // The sections wrap into columns, so that a rotation remounts none and closes no dialog.
+  const halfWidth = Math.floor((contentWidth - spacing.md) / 2);
+  const hasColumns = isWide && halfWidth >= MIN_COLUMN_WIDTH;
+  const tilesWidth = hasColumns ? halfWidth : contentWidth;
+  const heroWidth = isTablet ? contentWidth : tilesWidth;
+  const questsWidth = isTablet ? tilesWidth : contentWidth;
+  const areTilesStacked = tilesWidth < MIN_TILE_ROW_WIDTH * fontScale;
 
   const header = (
     <View style={styles.header}>
@@ -41,20 +53,23 @@ export function HomeScreen(): ReactNode {
   );
 
   const tiles = (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, !areTilesStacked && styles.row]}>
       <ActionTile
+        isRow={areTilesStacked}
         icon={ScanLine}
         title={t('home.join.title')}
         subtitle={t('home.join.subtitle')}
         onPress={() => router.navigate('/join')}
       />
       <ActionTile
+        isRow={areTilesStacked}
         icon={Zap}
         title={t('quickMatch.title')}
         subtitle={t('quickMatch.tileSubtitle')}
         onPress={() => router.navigate('/quick-match')}
       />
       <ActionTile
+        isRow={areTilesStacked}
         icon={Bot}
         title={t('home.solo.title')}
         subtitle={t('home.solo.subtitle')}
@@ -62,11 +77,6 @@ export function HomeScreen(): ReactNode {
       />
     </View>
   );
-  // The sections wrap into columns, so that a rotation remounts none and closes no dialog.
-  const halfWidth = Math.floor((contentWidth - spacing.md) / 2);
-  const heroWidth = isWide && !isTablet ? halfWidth : contentWidth;
-  const tilesWidth = isWide ? halfWidth : contentWidth;
-  const questsWidth = isTablet ? halfWidth : contentWidth;
 
   return (
     <Screen hasTabBar header={header}>
@@ -76,7 +86,7 @@ export function HomeScreen(): ReactNode {
       ))}
       <View style={styles.sections}>
         <View style={{ width: heroWidth }}>
-          <Hero width={heroWidth} />
+          <Hero width={heroWidth} isBanner={isWide && !isTablet && !hasColumns} />
         </View>
         <View style={[styles.tileRows, { width: tilesWidth }]}>
           {tiles}
@@ -107,5 +117,6 @@ const styles = StyleSheet.create({
   headerActions: { flexDirection: 'row', gap: spacing.sm },
   sections: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tileRows: { gap: spacing.md },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
 });

@@ -1,10 +1,18 @@
 import { parseTableCode } from '@card-table/protocol';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, showToast, spacing, Text, useWindowLayout } from '../../ui';
+import {
+  Button,
+  getSizeClass,
+  showToast,
+  spacing,
+  Text,
+  useIsKeyboardVisible,
+  useWindowLayout,
+} from '../../ui';
 import { readClipboard } from '../lobby/clipboard';
 import { MatError } from '../lobby/MatError';
 import { MatPanel } from '../lobby/MatPanel';
@@ -19,7 +27,16 @@ interface CodePanelProps {
 
 export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useWindowLayout();
+  const layout = useWindowLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = getSizeClass(layout) === 'compact';
+  const hasError = errorMessage !== null;
+  const hasTitles = !isCompact || !(isKeyboardVisible || hasError);
+
+  // In landscape, the keyboard would cover the error.
+  useEffect(() => {
+    if (hasError && layout.isShort) Keyboard.dismiss();
+  }, [hasError, layout.isShort]);
 
   async function pasteCode(): Promise<void> {
     const pastedCode = parseTableCode(await readClipboard());
@@ -28,24 +45,19 @@ export function CodePanel({ code, errorMessage, onChange, onSubmit }: CodePanelP
   }
 
   return (
-    <MatPanel style={styles.panel}>
-      <View style={styles.titles}>
-        <Text variant="display" role="heading" align="center">
-          {t('join.heading')}
-        </Text>
-        {!(isShort && errorMessage !== null) && (
-          <Text color="textOnMat" align="center">
+    <MatPanel style={!isCompact && styles.panel}>
+      {hasTitles && (
+        <View style={styles.titles}>
+          <Text variant={isCompact ? 'title' : 'display'} role="heading" align="center">
+            {t('join.heading')}
+          </Text>
+          <Text variant={isCompact ? 'caption' : 'body'} color="textOnMat" align="center">
             {t('join.instructions')}
           </Text>
-        )}
-      </View>
-      <CodeField
-        code={code}
-        isInvalid={errorMessage !== null}
-        onChange={onChange}
-        onSubmit={onSubmit}
-      />
-      {errorMessage !== null && <MatError message={errorMessage} />}
+        </View>
+      )}
+      <CodeField code={code} isInvalid={hasError} onChange={onChange} onSubmit={onSubmit} />
+      {hasError && <MatError message={errorMessage} />}
       <Button
         label={t('join.paste')}
         variant="onMat"

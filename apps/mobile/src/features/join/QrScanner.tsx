@@ -12,6 +12,7 @@ import {
   Button,
   CloseButton,
   colors,
+  FittedText,
   IconButton,
   radii,
   Screen,
@@ -20,6 +21,7 @@ import {
   Text,
   useWindowLayout,
 } from '../../ui';
+import { useBackHandler } from '../table/useBackHandler';
 import { Viewfinder } from './Viewfinder';
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -27,8 +29,8 @@ const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 const ZOOM_STEP = 0.15;
 const VIEWFINDER_RATIO = 0.62;
 const MAX_VIEWFINDER_SIZE = 320;
-/** What the header, the zoom row and the margins leave to the viewfinder in landscape. */
-const SHORT_VIEWFINDER_SIZE = 160;
+/** The height of the header, the hint, the zoom row and the margins in landscape. */
+const SHORT_CONTROLS_HEIGHT = 220;
 
 interface QrScannerProps {
   onScan: (code: string) => void;
@@ -38,10 +40,11 @@ interface QrScannerProps {
 
 export function QrScanner({ onScan, onUnavailable, onClose }: QrScannerProps): ReactNode {
   const { t } = useTranslation();
-  const { width, isShort } = useWindowLayout();
+  const { width, height, isShort } = useWindowLayout();
   const [zoom, setZoom] = useState(0);
   const [isCodeUnknown, setIsCodeUnknown] = useState(false);
   const hasScanned = useRef(false);
+  useBackHandler(onClose);
 
   function changeZoom(stepCount: number): void {
     setZoom((currentZoom) => Math.min(1, Math.max(0, currentZoom + stepCount * ZOOM_STEP)));
@@ -93,7 +96,7 @@ export function QrScanner({ onScan, onUnavailable, onClose }: QrScannerProps): R
               {t(isCodeUnknown ? 'join.scanner.unknownCode' : 'join.scanHint')}
             </Text>
           </View>
-          <Viewfinder size={isShort ? SHORT_VIEWFINDER_SIZE : viewfinderSize} />
+          <Viewfinder size={isShort ? height - SHORT_CONTROLS_HEIGHT : viewfinderSize} />
           <View style={styles.pill}>
             <IconButton
               icon={ZoomOut}
@@ -101,7 +104,14 @@ export function QrScanner({ onScan, onUnavailable, onClose }: QrScannerProps): R
               accessibilityLabel={t('join.scanner.zoomOut')}
               onPress={() => changeZoom(-1)}
             />
-            <Text variant="captionStrong">{t('join.scanner.pinchHint')}</Text>
+            <FittedText
+              variant="captionStrong"
+              align="center"
+              maxLineCount={2}
+              style={styles.zoomHint}
+            >
+              {t('join.scanner.pinchHint')}
+            </FittedText>
             <IconButton
               icon={ZoomIn}
               variant="plain"
@@ -126,12 +136,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.panel,
     backgroundColor: colors.scrim,
   },
+  zoomHint: { flexShrink: 1 },
   hint: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

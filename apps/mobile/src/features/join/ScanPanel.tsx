@@ -4,7 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { Button, colors, Panel, spacing, Text } from '../../ui';
+import {
+  Button,
+  ButtonRow,
+  colors,
+  getSizeClass,
+  Panel,
+  spacing,
+  Text,
+  useWindowLayout,
+} from '../../ui';
 import { Viewfinder } from './Viewfinder';
 
 const VIEWFINDER_SIZE = 96;
@@ -18,16 +27,19 @@ interface ScanPanelProps {
 /** Offers the scanner, or points to the system settings when the camera is denied. */
 export function ScanPanel({ isCameraDenied, onScan }: ScanPanelProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = getSizeClass(useWindowLayout()) === 'compact';
   const Icon = isCameraDenied ? CameraOff : QrCode;
 
   return (
     <Panel style={styles.panel}>
-      <View aria-hidden style={styles.illustration}>
-        <Viewfinder size={VIEWFINDER_SIZE} />
-        <View style={styles.icon}>
-          <Icon size={ICON_SIZE} color={colors.textPrimary} strokeWidth={1.5} />
+      {!isCompact && (
+        <View aria-hidden style={styles.illustration}>
+          <Viewfinder size={VIEWFINDER_SIZE} />
+          <View style={styles.icon}>
+            <Icon size={ICON_SIZE} color={colors.textPrimary} strokeWidth={1.5} />
+          </View>
         </View>
-      </View>
+      )}
       {isCameraDenied && (
         <Text variant="heading" role="alert" align="center">
           {t('join.cameraDenied.title')}
@@ -36,17 +48,21 @@ export function ScanPanel({ isCameraDenied, onScan }: ScanPanelProps): ReactNode
       <Text color="textSecondary" align="center">
         {t(isCameraDenied ? 'join.cameraDenied.message' : 'join.scanHint')}
       </Text>
-      <View style={styles.actions}>
+      <ButtonRow>
         {isCameraDenied && (
           <Button
             label={t('join.cameraDenied.openSettings')}
             variant="secondary"
-            style={styles.action}
             onPress={() => void Linking.openSettings()}
           />
         )}
-        <Button label={t('join.scan')} variant="secondary" style={styles.action} onPress={onScan} />
-      </View>
+        <Button
+          label={t('join.scan')}
+          variant="secondary"
+          icon={isCompact ? QrCode : undefined}
+          onPress={onScan}
+        />
+      </ButtonRow>
     </Panel>
   );
 }
@@ -55,6 +71,4 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, gap: spacing.md },
   illustration: { alignSelf: 'center' },
   icon: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
 });

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing, Text } from '../../ui';
+import { Button, spacing, useWindowLayout } from '../../ui';
 import { getTableGameName, type BotOffer, type Lobby } from './lobby';
 import { getStartStatus, type StartStatus } from './startStatus';
+import { StatusLine } from './StatusLine';
 
 function describeStartStatus(t: TFunction, status: StartStatus, gameName: string): string {
   switch (status.kind) {
@@ -31,6 +32,8 @@ export function HostActions({ lobby, onOfferBots }: HostActionsProps): ReactNode
   const { t } = useTranslation();
   const status = getStartStatus(lobby.table, lobby.rules.seatCounts);
   const statusText = describeStartStatus(t, status, getTableGameName(lobby.table));
+  const hasEmptySeat = !lobby.table.seats.every(isSeatOccupied);
+  const size = useWindowLayout().isNarrow && hasEmptySeat ? 'compact' : 'regular';
 
   function startMatch(): void {
     if (status.kind === 'needsBots') onOfferBots('start');
@@ -39,14 +42,13 @@ export function HostActions({ lobby, onOfferBots }: HostActionsProps): ReactNode
 
   return (
     <>
-      <Text variant="caption" color="textMuted" align="center" aria-live="polite">
-        {statusText}
-      </Text>
+      <StatusLine text={statusText} />
       <View style={styles.buttons}>
-        {!lobby.table.seats.every(isSeatOccupied) && (
+        {hasEmptySeat && (
           <Button
             label={t('lobby.fillWithBots')}
             variant="secondary"
+            size={size}
             isDisabled={lobby.isBusy}
             style={styles.button}
             onPress={() => onOfferBots('fill')}
@@ -54,6 +56,7 @@ export function HostActions({ lobby, onOfferBots }: HostActionsProps): ReactNode
         )}
         <Button
           label={t('lobby.start')}
+          size={size}
           isDisabled={status.kind === 'belowMinimum' || lobby.isBusy}
           style={styles.button}
           onPress={startMatch}

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,15 +30,15 @@ export function JoinQrCode({ joinUrl, size }: { joinUrl: string; size: number })
   );
 }
 
+/** The spaces make a screen reader spell the code. */
+export function getCodeLabel(t: TFunction, code: string): string {
+  return t('lobby.tableCode', { code: code.split('').join(' ') });
+}
+
 export function TableCode({ code, isLarge }: { code: string; isLarge?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      // The spaces make a screen reader spell the code.
-      accessibilityLabel={t('lobby.tableCode', { code: code.split('').join(' ') })}
-    >
+    <View accessible role="img" accessibilityLabel={getCodeLabel(t, code)}>
       <CodeBoxes code={code} isLarge={isLarge} />
     </View>
   );

@@ -10,7 +10,7 @@ export function OfflineBanner(): ReactNode {
   return (
     <View style={styles.banner}>
       <WifiOff size={sizes.icon} color={colors.danger} />
-      <Text variant="bodyStrong" role="alert" style={styles.label}>
+      <Text variant="captionStrong" role="alert" style={styles.label}>
         {t('lobby.offline.reconnecting')}
       </Text>
       <ActivityIndicator color={colors.danger} />
@@ -23,7 +23,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button,
     backgroundColor: colors.dangerTint,
   },

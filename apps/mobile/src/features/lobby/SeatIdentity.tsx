@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, colors, radii, sizes, Text } from '../../ui';
+import { Avatar, colors, FittedText, radii, sizes } from '../../ui';
 import { getSeatName, type Lobby, type TableControls } from './lobby';
 
 const AVATAR_SIZE = 40;
@@ -37,16 +37,16 @@ export function SeatIdentity({ lobby, seat }: { lobby: Lobby; seat: Seat }): Rea
         </View>
       )}
       <View style={styles.labels}>
-        <Text
+        <FittedText
           variant="bodyStrong"
           color={isOccupied ? 'textPrimary' : 'textMuted'}
-          numberOfLines={2}
+          maxLineCount={2}
         >
           {seat.index === lobby.ownSeat.index ? t('lobby.seat.own', { name }) : name}
-        </Text>
-        <Text variant="caption" color="textMuted">
+        </FittedText>
+        <FittedText variant="caption" color="textMuted">
           {seat.player?.id === lobby.table.hostId ? t('lobby.seat.host', { position }) : position}
-        </Text>
+        </FittedText>
       </View>
     </>
   );
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.textMuted,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, gap: 2 },
 });
 
 export const seatRowStyle = {

@@ -1,54 +1,60 @@
 import { getSideCount } from '@card-table/engine';
 import { isSeatOccupied, type Seat } from '@card-table/protocol';
-import Check from 'lucide-react-native/icons/check';
+import Bot from 'lucide-react-native/icons/bot';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, colors, Panel, sizes, spacing, Text, Touchable } from '../../ui';
+import {
+  Button,
+  colors,
+  IconButton,
+  Panel,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../ui';
 import { getSeatName, type Lobby } from './lobby';
 import { SeatIdentity, seatRowStyle } from './SeatIdentity';
-import { isSeatReady } from './startStatus';
+import { getSeatStatus, SeatStatus } from './SeatStatus';
 
 interface SeatProps {
   lobby: Lobby;
   seat: Seat;
 }
 
-function SeatStatus({ lobby, seat }: SeatProps): ReactNode {
+function AddBotButton({ lobby, seat }: SeatProps): ReactNode {
   const { t } = useTranslation();
-  const isOwnSeat = seat.index === lobby.ownSeat.index;
-  if (seat.player && !seat.isConnected && !isOwnSeat) {
-    return <Badge tone="danger" icon={WifiOff} label={t('lobby.seat.offline')} />;
-  }
-  if (isSeatReady(seat, lobby.table.hostId)) {
-    return <Badge tone="success" icon={Check} label={t('lobby.seat.ready')} />;
+  const { isNarrow } = useWindowLayout();
+  const label = t('lobby.seat.addBot');
+  const botLevel = lobby.table.seats.find((other) => other.botLevel)?.botLevel ?? 'easy';
+  const addBot = (): void => lobby.send((api) => api.addBots({ botLevel, seatIndex: seat.index }));
+
+  if (isNarrow) {
+    return (
+      <IconButton icon={Bot} accessibilityLabel={label} disabled={lobby.isBusy} onPress={addBot} />
+    );
   }
   return (
-    <Text variant="caption" color="textMuted">
-      {t('lobby.seat.notReady')}
-    </Text>
+    <Button
+      label={label}
+      variant="secondary"
+      size="small"
+      isDisabled={lobby.isBusy}
+      onPress={addBot}
+    />
   );
 }
 
 function EmptySeatRow({ lobby, seat }: SeatProps): ReactNode {
-  const { t } = useTranslation();
-  const botLevel = lobby.table.seats.find((other) => other.botLevel)?.botLevel ?? 'easy';
   return (
     <View style={seatRowStyle}>
       <SeatIdentity lobby={lobby} seat={seat} />
-      {lobby.isHost && (
-        <Button
-          label={t('lobby.seat.addBot')}
-          variant="secondary"
-          size="small"
-          isDisabled={lobby.isBusy}
-          onPress={() => lobby.send((api) => api.addBots({ botLevel, seatIndex: seat.index }))}
-        />
-      )}
+      {lobby.isHost && <AddBotButton lobby={lobby} seat={seat} />}
     </View>
   );
 }
@@ -57,20 +63,20 @@ function SeatRow({ lobby, seat, onPress }: SeatProps & { onPress: () => void }):
   const { t } = useTranslation();
   if (!isSeatOccupied(seat)) return <EmptySeatRow lobby={lobby} seat={seat} />;
 
+  const status = getSeatStatus(lobby, seat);
   const content = (
     <>
       <SeatIdentity lobby={lobby} seat={seat} />
-      <SeatStatus lobby={lobby} seat={seat} />
+      <SeatStatus status={status} />
     </>
   );
   const isOtherPlayer = seat.player !== null && seat.index !== lobby.ownSeat.index;
   if (!lobby.isHost && !isOtherPlayer) return <View style={seatRowStyle}>{content}</View>;
 
-  const readiness = isSeatReady(seat, lobby.table.hostId) ? 'ready' : 'notReady';
   return (
     <Touchable
       accessibilityLabel={t('lobby.seat.options', { name: getSeatName(t, seat) })}
-      aria-valuetext={t(`lobby.seat.${readiness}`)}
+      aria-valuetext={t(`lobby.seat.${status}`)}
       style={seatRowStyle}
       onPress={onPress}
     >

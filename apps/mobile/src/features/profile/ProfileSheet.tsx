@@ -18,20 +18,20 @@ export function ProfileSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [name, setName] = useState(profile.displayName);
   const [avatarId, setAvatarId] = useState(profile.avatarId);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const errorCode = validateDisplayName(name);
+  const errorMessage =
+    isSubmitted && errorCode !== null ? t(`profile.errors.${errorCode}`, NAME_LIMITS) : undefined;
 
   function changeName(newName: string): void {
     setName(newName);
-    setErrorMessage(undefined);
+    setIsSubmitted(false);
   }
 
   function saveProfile(): void {
-    const errorCode = validateDisplayName(name);
-    if (errorCode !== null) {
-      setErrorMessage(t(`profile.errors.${errorCode}`, NAME_LIMITS));
-      return;
-    }
+    setIsSubmitted(true);
+    if (errorCode !== null) return;
     updateProfile({ displayName: normalizeDisplayName(name), avatarId });
     onClose();
   }

@@ -12,7 +12,7 @@ import { getSeatPosition } from '../setup/SeatPreview';
 import { CountdownRing } from './CountdownRing';
 
 const SIZES = {
-  compact: { diameter: 160, seatSize: 44, cardWidth: 40 },
+  compact: { diameter: 148, seatSize: 44, cardWidth: 40 },
   phone: { diameter: 248, seatSize: 60, cardWidth: 64 },
   tablet: { diameter: 360, seatSize: 88, cardWidth: 96 },
 };

@@ -29,22 +29,30 @@ export function SetSheet(props: SetSheetProps): ReactNode {
   const { game, initialName = '', onDelete, onClose } = props;
   const { t } = useTranslation();
   const [input, setInput] = useState(initialName);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const name = normalizeDisplayName(input);
+  const isTaken = props.otherSets.some((set) => set.name.toLowerCase() === name.toLowerCase());
+  const errorCode = isTaken ? 'nameTaken' : validateName(name, HOUSE_RULE_SET_NAME_LIMITS);
+  const errorMessage =
+    isSubmitted && errorCode !== null
+      ? t(`setup.savedSets.errors.${errorCode}`, HOUSE_RULE_SET_NAME_LIMITS)
+      : undefined;
 
   function changeInput(text: string): void {
     setInput(text);
-    setErrorMessage(undefined);
+    setIsSubmitted(false);
+  }
+
+  function requestClose(): void {
+    if (input === initialName) onClose();
+    else setIsConfirmingDiscard(true);
   }
 
   function saveName(): void {
-    const name = normalizeDisplayName(input);
-    const isTaken = props.otherSets.some((set) => set.name.toLowerCase() === name.toLowerCase());
-    const errorCode = isTaken ? 'nameTaken' : validateName(name, HOUSE_RULE_SET_NAME_LIMITS);
-    if (errorCode !== null) {
-      setErrorMessage(t(`setup.savedSets.errors.${errorCode}`, HOUSE_RULE_SET_NAME_LIMITS));
-      return;
-    }
+    setIsSubmitted(true);
+    if (errorCode !== null) return;
     onClose();
     props.onSave(name);
   }
@@ -54,7 +62,7 @@ export function SetSheet(props: SetSheetProps): ReactNode {
       isVisible
       title={props.title}
       subtitle={getGameText(game.id).name}
-      onClose={onClose}
+      onClose={requestClose}
       footer={<Button label={t('common.save')} onPress={saveName} />}
     >
       <TextField
@@ -89,6 +97,16 @@ export function SetSheet(props: SetSheetProps): ReactNode {
           />
         </>
       )}
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        isDestructive
+        title={t('profile.discard.title')}
+        message={t('setup.savedSets.discardMessage')}
+        confirmLabel={t('profile.discard.confirm')}
+        cancelLabel={t('profile.discard.cancel')}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
     </Sheet>
   );
 }

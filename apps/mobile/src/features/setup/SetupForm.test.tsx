@@ -68,3 +68,13 @@ test('a house-rule set saved offline applies to a solo match after a relaunch', 
 
   expect(screen.getByRole('switch', { name: 'No passing' })).toBeChecked();
 });
+
+test('asks before discarding the name typed for a set', async () => {
+  await renderApp({ initialUrl: CREATE_URL });
+  fireEvent.press(await screen.findByRole('button', { name: 'Save these rules' }));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Sunday');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('The name you typed won’t be saved.')).toBeOnTheScreen();
+});
