@@ -1,21 +1,22 @@
 // The depth-first search over the choices of disjoint melds in a hand of at most 31 cards.
 import { getFace, isJoker, type Card } from '../cards/card';
 import { excludeItems, getItem } from '../collections/arrays';
-import type { Meld } from './melds';
+import { MIN_MELD_SIZE, type Meld } from './melds';
 
 export interface Arrangement {
   melds: Meld[];
   deadwood: readonly Card[];
 }
 
-/**
- * Returns whether to search the extensions of `arrangement`. `unmeldableCards` are the natural
- * cards that stay deadwood in all of them.
- */
-export type ArrangementVisitor = (
-  arrangement: Arrangement,
-  unmeldableCards: readonly Card[],
-) => boolean;
+interface ArrangementVisitor {
+  /** Returns whether to search the extensions of `arrangement`. */
+  visit: (arrangement: Arrangement) => boolean;
+  /**
+   * Called before each extension of `arrangement`. Returns whether to search the remaining ones,
+   * in all of which the natural cards `unmeldableCards` stay deadwood.
+   */
+  canImprove?: (arrangement: Arrangement, unmeldableCards: readonly Card[]) => boolean;
+}
 
 /** Each mask has one bit for each index of the hand. */
 interface Candidate {
@@ -39,6 +40,10 @@ function createMask(
   );
 }
 
+function selectCards(cards: readonly Card[], mask: number): Card[] {
+  return mask === 0 ? [] : cards.filter((_card, index) => (mask & (1 << index)) !== 0);
+}
+
 function listCandidates(cards: readonly Card[], melds: readonly Meld[]): Candidate[] {
   const faces = cards.map(getFace);
   const copyMasks = faces.map((face, index) =>
@@ -58,6 +63,27 @@ function listCandidates(cards: readonly Card[], melds: readonly Meld[]): Candida
   });
 }
 
+/** Lists the candidates after `index` that can be melded together with that one. */
+function listLaterCandidates(
+  candidates: readonly Candidate[],
+  index: number,
+  hasJoker: boolean,
+): Candidate[] {
+  const { naturalMask } = getItem(candidates, index);
+  return candidates
+    .slice(index + 1)
+    .filter((other) => (other.naturalMask & naturalMask) === 0 && (hasJoker || !other.needsJoker));
+}
+
+/** Returns, for each index, the cards of the candidates from that index on. */
+function listMeldableMasks(candidates: readonly Candidate[]): number[] {
+  const masks = candidates.map(({ naturalMask }) => naturalMask);
+  for (let index = masks.length - 2; index >= 0; index -= 1) {
+    masks[index] = getItem(masks, index) | getItem(masks, index + 1);
+  }
+  return masks;
+}
+
 function addMeld({ melds, deadwood }: Arrangement, { meld, needsJoker }: Candidate): Arrangement {
   const joker = needsJoker ? deadwood.find(isJoker) : undefined;
   const cards = joker ? meld.cards.map((card) => (isJoker(card) ? joker : card)) : meld.cards;
@@ -68,35 +94,34 @@ function addMeld({ melds, deadwood }: Arrangement, { meld, needsJoker }: Candida
 export function searchArrangements(
   cards: readonly Card[],
   melds: readonly Meld[],
-  visit: ArrangementVisitor,
+  { visit, canImprove }: ArrangementVisitor,
 ): void {
-  let visitCount = 0;
+  let visitCount = 1;
 
-  function search(
+  function extendArrangement(
     arrangement: Arrangement,
     freeMask: number,
     candidates: readonly Candidate[],
   ): void {
-    visitCount += 1;
-    const meldableMask = candidates.reduce((mask, { naturalMask }) => mask | naturalMask, 0);
-    const unmeldableMask = freeMask & ~meldableMask;
-    const unmeldableCards = cards.filter((_card, index) => (unmeldableMask & (1 << index)) !== 0);
-    if (!visit(arrangement, unmeldableCards)) return;
-
-    candidates.forEach((candidate, index) => {
-      if (visitCount >= MAX_VISIT_COUNT || (candidate.earlierCopyMask & freeMask) !== 0) return;
+    const meldableMasks = listMeldableMasks(candidates);
+    for (let index = 0; index < candidates.length && visitCount < MAX_VISIT_COUNT; index += 1) {
+      const candidate = getItem(candidates, index);
+      if ((candidate.earlierCopyMask & freeMask) !== 0) continue;
+      const unmeldableMask = freeMask & ~getItem(meldableMasks, index);
+      if (canImprove && !canImprove(arrangement, selectCards(cards, unmeldableMask))) return;
       const extended = addMeld(arrangement, candidate);
-      const hasJoker = extended.deadwood.some(isJoker);
-      const remainingCandidates = candidates.filter(
-        (other, otherIndex) =>
-          otherIndex > index &&
-          (other.naturalMask & candidate.naturalMask) === 0 &&
-          (hasJoker || !other.needsJoker),
+      visitCount += 1;
+      if (!visit(extended) || extended.deadwood.length < MIN_MELD_SIZE) continue;
+      const laterCandidates = listLaterCandidates(
+        candidates,
+        index,
+        extended.deadwood.some(isJoker),
       );
-      search(extended, freeMask & ~candidate.naturalMask, remainingCandidates);
-    });
+      extendArrangement(extended, freeMask & ~candidate.naturalMask, laterCandidates);
+    }
   }
 
   const naturalMask = createMask(cards, (card) => !isJoker(card));
-  search({ melds: [], deadwood: cards }, naturalMask, listCandidates(cards, melds));
+  const unmelded = { melds: [], deadwood: cards };
+  if (visit(unmelded)) extendArrangement(unmelded, naturalMask, listCandidates(cards, melds));
 }

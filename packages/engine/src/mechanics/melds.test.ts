@@ -1,7 +1,7 @@
 import { parseCards } from '../../test/createTestRound';
 import { RANKS_52_ACE_LOW } from '../cards/deck';
 import { listExtensions, planLayOffs } from './layOffs';
-import { listArrangements } from './meldArrangement';
+import { findCheapestArrangement, listArrangements } from './meldArrangement';
 import { listCompleteMelds } from './melds';
 
 const ACE_LOW = RANKS_52_ACE_LOW;
@@ -67,6 +67,24 @@ describe('an arrangement', () => {
     const { melds } = listArrangements(ACE_LOW, parseCards('2H 2S 9D 9C JK1 JK2')).at(-1);
 
     expect(formatMelds(melds)).toEqual(['2H 2S JK1', '9D 9C JK2']);
+  });
+});
+
+describe('the cheapest arrangement', () => {
+  const arrangeCards = (text) => findCheapestArrangement(ACE_LOW, parseCards(text), () => 1);
+
+  test('splits a run to give each joker a meld', () => {
+    const { melds } = arrangeCards('JK1 JK2 JK3 2S 3S 4S 5S 6S 7S');
+
+    expect(melds.map(({ cards }) => cards.length)).toEqual([3, 3, 3]);
+  });
+
+  test('leaves the jokers that outnumber the possible melds', () => {
+    expect(arrangeCards('JK1 JK2 JK3 2S 3S 4S 5S 6S').deadwood).toEqual(['JK3']);
+  });
+
+  test('keeps a long run whole', () => {
+    expect(formatMelds(arrangeCards('2S 3S 4S 5S 6S 7S').melds)).toEqual(['2S 3S 4S 5S 6S 7S']);
   });
 });
 

@@ -9,7 +9,7 @@ import {
 } from '../../mechanics/meldArrangement';
 import { listDiscardableCards } from '../../mechanics/meldTurn';
 import { getHand } from '../../round/zones';
-import { sumCardValues } from '../../rules/rules';
+import { getCardValue, sumCardValues } from '../../rules/rules';
 import { listLayOffTargets, type GinData, type GinView } from './state';
 
 /** Returns the viewer's deadwood once `discardedCards` have left its hand. */
@@ -20,7 +20,16 @@ export function getDeadwoodAfter(view: GinView, discardedCards: readonly Card[])
 /** Returns the legal discard that leaves the least deadwood. */
 export function findBestDiscard(view: GinView): Card {
   const cards = listDiscardableCards(getHand(view), view.state.takenCard);
-  return findMinBy(cards, (card) => getDeadwoodAfter(view, [card]));
+  const handDeadwood = getDeadwoodAfter(view, []);
+  let minDeadwood = Infinity;
+  return findMinBy(cards, (card) => {
+    // A discard lowers the deadwood by at most its own value, which spares most searches.
+    const lowerBound = Math.max(0, handDeadwood - getCardValue(view.rules, card));
+    if (lowerBound >= minDeadwood) return Infinity;
+    const deadwood = getDeadwoodAfter(view, [card]);
+    minDeadwood = Math.min(minDeadwood, deadwood);
+    return deadwood;
+  });
 }
 
 /** Returns the value of the `deadwood` that no lay-off takes. */

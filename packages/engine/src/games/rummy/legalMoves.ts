@@ -56,15 +56,20 @@ export function findLargestMeldMove(view: RummyView): Move | null {
     keptJokerCount - keptNaturalCount * hand.length;
   let bestMelds: Meld[] = [];
   let bestScore = -Infinity;
-  searchArrangements(hand, listPromisingMelds(view, hand), (arrangement, unmeldableCards) => {
-    const keptJokerCount = countWhere(arrangement.deadwood, isJoker);
-    const score = rate(keptJokerCount, arrangement.deadwood.length - keptJokerCount);
-    if (score > bestScore && canLayArrangement(view, arrangement)) {
-      bestMelds = arrangement.melds;
-      bestScore = score;
-    }
-    if (requiredCard !== null && unmeldableCards.includes(requiredCard)) return false;
-    return rate(keptJokerCount, unmeldableCards.length) > bestScore;
+  searchArrangements(hand, listPromisingMelds(view, hand), {
+    visit(arrangement) {
+      const keptJokerCount = countWhere(arrangement.deadwood, isJoker);
+      const score = rate(keptJokerCount, arrangement.deadwood.length - keptJokerCount);
+      if (score > bestScore && canLayArrangement(view, arrangement)) {
+        bestMelds = arrangement.melds;
+        bestScore = score;
+      }
+      return rate(keptJokerCount, 0) > bestScore;
+    },
+    canImprove({ deadwood }, unmeldableCards) {
+      if (requiredCard !== null && unmeldableCards.includes(requiredCard)) return false;
+      return rate(countWhere(deadwood, isJoker), unmeldableCards.length) > bestScore;
+    },
   });
   return bestMelds.length > 0 ? createMeldMove(listMeldCards(bestMelds)) : null;
 }
