@@ -3,7 +3,7 @@ import { getRank, getSuit, type Card } from '../../cards/card';
 import { createRange, getItem, listCombinations, sortBy, sumBy } from '../../collections/arrays';
 import { isSingleRank, listRankSets } from '../../mechanics/rankSets';
 import { getCardValue, getRankStrength, sumCardValues, type Rules } from '../../rules/rules';
-import { MAX_COUNT, MAX_CRIB_SIZE } from './rules';
+import { MAX_COUNT } from './rules';
 
 type CombinationKind =
   'fifteen' | 'pair' | 'run' | 'flush' | 'nobs' | 'heels' | 'thirtyOne' | 'go' | 'lastCard';
@@ -21,10 +21,15 @@ const HEELS_POINTS = 2;
 const NOBS_POINTS = 1;
 const MIN_RUN_LENGTH = 3;
 
-/** For each card count, every subset of the indexes, smallest first. */
-const INDEX_SUBSETS = createRange(MAX_CRIB_SIZE + 2).map((cardCount) =>
-  createRange(cardCount).flatMap((index) => listCombinations(createRange(cardCount), index + 1)),
-);
+const indexSubsetsByCardCount: number[][][] = [];
+
+/** Lists every subset of the indexes, smallest first. Each list is built on first use. */
+function listIndexSubsets(cardCount: number): number[][] {
+  indexSubsetsByCardCount[cardCount] ??= createRange(cardCount).flatMap((index) =>
+    listCombinations(createRange(cardCount), index + 1),
+  );
+  return indexSubsetsByCardCount[cardCount];
+}
 
 function isSequence(strengths: readonly number[]): boolean {
   const span = Math.max(...strengths) - Math.min(...strengths) + 1;
@@ -52,7 +57,7 @@ function sumItems(values: readonly number[], indexes: readonly number[]): number
 
 function listFifteens(rules: Rules, cards: readonly Card[]): Combination[] {
   const values = cards.map((card) => getCardValue(rules, card));
-  return getItem(INDEX_SUBSETS, cards.length)
+  return listIndexSubsets(cards.length)
     .filter((indexes) => sumItems(values, indexes) === FIFTEEN)
     .map((indexes) => createFifteen(indexes.map((index) => getItem(cards, index))));
 }
