@@ -3,7 +3,7 @@ import { applyEvents, createHistory, createTestMatch } from '../test/events';
 import { applyEvent } from './applyEvent';
 import { getChestStreak } from './chest';
 import { CHEST_COSMETICS } from './cosmetics';
-import { createProgress, getSeasonXp, pruneProgress } from './progress';
+import { createProgress, getSeasonXp, listOpenChallenges, pruneProgress } from './progress';
 
 // Friday's challenges: shoot the moon, and take 120 tricks. The third quest: finish 8 games.
 const FRIDAY = '2030-01-11';
@@ -81,6 +81,12 @@ describe('a challenge', () => {
     expect(applyEvents(createMatches(1, MOON_SHOT)).xp).toBe(180);
   });
 
+  test('is no longer open once it is completed', () => {
+    const challenges = listOpenChallenges(applyEvents(createMatches(1, MOON_SHOT)), FRIDAY);
+
+    expect(challenges.map(({ period }) => period)).toEqual(['weekend']);
+  });
+
   test('pays once', () => {
     expect(applyEvents(createMatches(2, MOON_SHOT)).xp).toBe(210);
   });
@@ -134,7 +140,7 @@ describe('a quest', () => {
 });
 
 describe('the chest', () => {
-  test.each([FRIDAY, '2030-01-10'])('once opened on Friday, stays shut on %s', (date) => {
+  test.each([FRIDAY, '2030-01-10'])('once opened on Friday, cannot be opened on %s', (date) => {
     expect(getResult([createChest(FRIDAY)], createChest(date)).reason).toBe('chestAlreadyOpened');
   });
 

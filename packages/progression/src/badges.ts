@@ -87,6 +87,11 @@ export function getBadgeCount(counters: Counters, badgeId: BadgeId): number {
   return Math.min(counters[counterId] ?? 0, target);
 }
 
+/** Returns the badge that reaching season tier `tier` awards, if any. */
+export function findTierBadgeId(tier: number): BadgeId | undefined {
+  return BADGE_IDS.find((id) => BADGES[id].counterId === 'bestTier' && BADGES[id].target === tier);
+}
+
 export function listEarnedBadgeIds(counters: Counters): BadgeId[] {
   return BADGE_IDS.filter((badgeId) => getBadgeCount(counters, badgeId) === BADGES[badgeId].target);
 }

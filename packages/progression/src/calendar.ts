@@ -1,3 +1,5 @@
+import { createRange } from '@card-table/engine';
+
 /** A calendar day in some time zone, as `YYYY-MM-DD`. Such strings sort in date order. */
 export type LocalDate = string;
 
@@ -41,6 +43,14 @@ export function getWeekNumber(date: LocalDate): number {
 
 export function getWeekStart(date: LocalDate): LocalDate {
   return getUtcDate((getWeekNumber(date) * DAYS_PER_WEEK + FIRST_MONDAY_DAY_NUMBER) * DAY_MS);
+}
+
+/** Lists the Mondays of the `weekCount` weeks that end with the week of `date`, oldest first. */
+export function listWeekStarts(date: LocalDate, weekCount: number): LocalDate[] {
+  const lastStartDate = getWeekStart(date);
+  return createRange(weekCount).map((index) =>
+    addDays(lastStartDate, (index + 1 - weekCount) * DAYS_PER_WEEK),
+  );
 }
 
 // Constructing a formatter costs about a hundred times more than using one.

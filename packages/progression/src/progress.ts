@@ -2,7 +2,7 @@ import type { CosmeticId } from '@card-table/protocol';
 import type { BadgeId } from './badges';
 import { addDays, type LocalDate } from './calendar';
 import type { Counters } from './metrics';
-import { listReachableQuests, type Quest } from './quests';
+import { isChallenge, listActiveQuests, listReachableQuests, type Quest } from './quests';
 import { getSeason } from './seasons';
 
 export interface QuestState {
@@ -71,6 +71,13 @@ export function getQuestState(progress: Progress, quest: Quest): QuestState {
 export function isQuestClaimable(progress: Progress, quest: Quest): boolean {
   const { count, isClaimed } = getQuestState(progress, quest);
   return count >= quest.goal.target && !isClaimed;
+}
+
+/** Lists the challenges that run on `date` and are not completed, the daily one first. */
+export function listOpenChallenges(progress: Progress, date: LocalDate): Quest[] {
+  return listActiveQuests(date).filter(
+    (quest) => isChallenge(quest) && !getQuestState(progress, quest).isClaimed,
+  );
 }
 
 /** Lists the dates that a phone keeps. Tomorrow and yesterday are a change of time zone away. */

@@ -26,7 +26,7 @@ const ENTRY_COLUMNS = [
 /** The order of the index `rankings_order`. */
 const RANK_ORDER = sql`points desc, reached_at, user_id`;
 
-function matchBoard({ key, userIds }: Board): RawBuilder<boolean> {
+function createBoardFilter({ key, userIds }: Board): RawBuilder<boolean> {
   return userIds ? sql`board_key = ${key} and user_id = any(${userIds})` : sql`board_key = ${key}`;
 }
 
@@ -46,7 +46,7 @@ export async function loadPage(
   const pageUserIds = database
     .selectFrom('rankings')
     .select('user_id')
-    .where(matchBoard(board))
+    .where(createBoardFilter(board))
     .orderBy(RANK_ORDER)
     .offset(offset)
     .limit(LEADERBOARD_PAGE_SIZE + 1);
@@ -73,7 +73,7 @@ export async function findEntry(
 ): Promise<LeaderboardEntry | null> {
   // Two counts, because each is one range of the index and a single `or` is not.
   const countRows = (condition: RawBuilder<boolean>): RawBuilder<number> =>
-    sql`(select count(*)::integer from rankings where ${matchBoard(board)} and ${condition})`;
+    sql`(select count(*)::integer from rankings where ${createBoardFilter(board)} and ${condition})`;
   const higherCount = countRows(sql`points > own.points`);
   const earlierCount = countRows(
     sql`points = own.points and (reached_at, user_id) < (own.reached_at, own.user_id)`,

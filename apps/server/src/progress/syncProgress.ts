@@ -11,6 +11,7 @@ import {
   pruneProgress,
   type ActivityEvent,
   type LocalDate,
+  type Progress,
   type RejectionReason,
   type SyncRequest,
   type SyncResponse,
@@ -48,59 +49,91 @@ function canChangeTimeZone(current: TimeZoneSetting, timeZone: string, now: numb
   return isDue && timeZone !== current.timeZone;
 }
 
-function findInvalidity(event: ActivityEvent, latestDate: LocalDate): RejectionReason | null {
+/** Locks the account's progress, and adopts `deviceTimeZone` if the zone may change at `now`. */
+async function updateTimeZone(
+  transaction: Database,
+  userId: string,
+  deviceTimeZone: string,
+  now: number,
+): Promise<{ timeZone: string; previousTimeZone: string }> {
+  const setting = await lockProgress(transaction, userId);
+  const previousTimeZone = setting.timeZone;
+  if (!canChangeTimeZone(setting, deviceTimeZone, now)) {
+    return { timeZone: previousTimeZone, previousTimeZone };
+  }
+  await saveTimeZone(transaction, userId, { timeZone: deviceTimeZone, changedAt: new Date(now) });
+  return { timeZone: deviceTimeZone, previousTimeZone };
+}
+
+function validateEvent(event: ActivityEvent, latestDate: LocalDate): RejectionReason | null {
   if (event.date > latestDate) return 'futureDate';
   if (event.date < addDays(latestDate, -MAX_EVENT_AGE_DAYS)) return 'expired';
   if (event.kind === 'matchFinished' && !findGame(event.gameId)) return 'unknownGame';
   return null;
 }
 
+interface BatchResult extends Pick<SyncResponse, 'progress' | 'rejections'> {
+  appliedEvents: ProcessedEvent[];
+}
+
+function applyBatch(
+  previous: Progress,
+  events: ActivityEvent[],
+  storedIds: string[],
+  latestDate: LocalDate,
+): BatchResult {
+  const usedIds = new Set(storedIds);
+  const batch: BatchResult = { progress: previous, rejections: [], appliedEvents: [] };
+  for (const event of events) {
+    const eventId = getEventId(event);
+    const reason = usedIds.has(eventId) ? 'duplicate' : validateEvent(event, latestDate);
+    if (reason) {
+      batch.rejections.push({ eventId, reason });
+      continue;
+    }
+    const { progress, result } = applyEvent(batch.progress, event);
+    if (!result.isApplied) {
+      batch.rejections.push({ eventId, reason: result.reason });
+      continue;
+    }
+    usedIds.add(eventId);
+    batch.progress = progress;
+    batch.appliedEvents.push({ event, result });
+  }
+  return batch;
+}
+
 /** Applies a device's events to the account, each id once, and returns the current progress. */
 export async function syncProgress(
   transaction: Database,
   userId: string,
-  request: SyncRequest,
+  { events, timeZone: deviceTimeZone }: SyncRequest,
   now: number,
 ): Promise<SyncResponse> {
   await lockUser(transaction, userId);
-  const setting = await lockProgress(transaction, userId);
-  const isZoneChanging = canChangeTimeZone(setting, request.timeZone, now);
-  const timeZone = isZoneChanging ? request.timeZone : setting.timeZone;
-  if (isZoneChanging)
-    await saveTimeZone(transaction, userId, { timeZone, changedAt: new Date(now) });
+  const { timeZone, previousTimeZone } = await updateTimeZone(
+    transaction,
+    userId,
+    deviceTimeZone,
+    now,
+  );
 
   const today = getLocalDate(now, timeZone);
   // Events queued before a move to the west are dated in the previous zone.
-  const previousZoneToday = getLocalDate(now, setting.timeZone);
+  const previousZoneToday = getLocalDate(now, previousTimeZone);
   const latestDate = today > previousZoneToday ? today : previousZoneToday;
 
-  const validEvents = request.events.filter((event) => !findInvalidity(event, latestDate));
+  const validEvents = events.filter((event) => validateEvent(event, latestDate) === null);
   const dates = [...listCurrentDates(today), ...validEvents.map((event) => event.date)];
-  const usedIds = new Set(
-    await listStoredEventIds(transaction, userId, validEvents.map(getEventId)),
-  );
+  const storedIds = await listStoredEventIds(transaction, userId, validEvents.map(getEventId));
   const previous = await loadProgress(transaction, userId, dates);
 
-  let progress = previous;
-  const appliedEvents: ProcessedEvent[] = [];
-  const rejections: SyncResponse['rejections'] = [];
-  for (const event of request.events) {
-    const eventId = getEventId(event);
-    const reason = usedIds.has(eventId) ? 'duplicate' : findInvalidity(event, latestDate);
-    if (reason) {
-      rejections.push({ eventId, reason });
-      continue;
-    }
-    const step = applyEvent(progress, event);
-    if (!step.result.isApplied) {
-      rejections.push({ eventId, reason: step.result.reason });
-      continue;
-    }
-    progress = step.progress;
-    usedIds.add(eventId);
-    appliedEvents.push({ event, result: step.result });
-  }
-
+  const { progress, rejections, appliedEvents } = applyBatch(
+    previous,
+    events,
+    storedIds,
+    latestDate,
+  );
   await insertEvents(transaction, userId, appliedEvents, now);
   await saveProgress(transaction, { userId, dates, previous, next: progress });
   return { progress: pruneProgress(progress, today), timeZone, serverTime: now, rejections };

@@ -1,10 +1,8 @@
-import { createRange, sortBy } from '@card-table/engine';
+import { sortBy } from '@card-table/engine';
 import {
-  addDays,
-  DAYS_PER_WEEK,
   getDayStartTime,
   getLocalDate,
-  getWeekStart,
+  listWeekStarts,
   type LocalDate,
 } from '@card-table/progression';
 import {
@@ -28,14 +26,10 @@ interface Week {
 }
 
 function listWeeks(now: number, timeZone: string): Week[] {
-  const currentStartDate = getWeekStart(getLocalDate(now, timeZone));
-  return createRange(STATISTICS_WEEK_COUNT).map((index) => {
-    const startDate = addDays(
-      currentStartDate,
-      (index + 1 - STATISTICS_WEEK_COUNT) * DAYS_PER_WEEK,
-    );
-    return { startDate, startTime: getDayStartTime(startDate, timeZone) };
-  });
+  return listWeekStarts(getLocalDate(now, timeZone), STATISTICS_WEEK_COUNT).map((startDate) => ({
+    startDate,
+    startTime: getDayStartTime(startDate, timeZone),
+  }));
 }
 
 function countMatches(matches: PlayedMatch[]): MatchCounts {
