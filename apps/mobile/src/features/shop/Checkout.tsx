@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
 import { Button, spacing, Text, type ButtonProps } from '../../ui';
 import { LegalLinks } from './LegalLinks';
-import { StoreNotice } from './StoreNotice';
+import { OutcomeNotice } from './StoreNotice';
 import type { StorePrices } from './usePrices';
 import type { PurchaseAction } from './usePurchase';
 
@@ -36,7 +36,7 @@ export function Checkout({ itemId, prices, purchase, variant }: CheckoutProps): 
   const buyLabel = t(isPass ? 'shop.pass.subscribe' : 'shop.offer.buy', { price });
   return (
     <View style={styles.checkout}>
-      {outcome !== undefined && outcome !== 'purchased' && <StoreNotice kind={outcome} />}
+      {outcome !== undefined && outcome !== 'purchased' && <OutcomeNotice outcome={outcome} />}
       <Button
         label={outcome === 'unconfirmed' ? t('shop.offer.confirm') : buyLabel}
         variant={variant}

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Button, ListRow, Panel, spacing, SplitScreen, useWindowLayout } from '../../ui';
+import { Button, ListRow, Panel, spacing, useWindowLayout } from '../../ui';
 import { Checkout } from './Checkout';
 import { GameOfferCover } from './GameOfferCover';
 import { OfferOption } from './OfferOption';
 import { PassBenefits } from './PassBenefits';
-import { PurchaseHeader } from './PurchaseHeader';
+import { PurchaseLayout } from './PurchaseLayout';
 import { AvailabilityNotice } from './StoreNotice';
 import { useEntitlements } from './useEntitlements';
 import { usePrices } from './usePrices';
@@ -36,10 +36,6 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
   const isOwned = hasItem(game.id);
   const itemId = isPassSelected && !hasPass ? PASS_ITEM_ID : game.id;
 
-  function handleRestored(itemIds: string[]): void {
-    if (itemIds.includes(game.id) || itemIds.includes(PASS_ITEM_ID)) onUnlocked?.();
-  }
-
   const options = (
     <View role="radiogroup" aria-label={t('shop.offer.label', { game: name })} style={styles.list}>
       <OfferOption
@@ -53,7 +49,7 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
         title={t('shop.pass.name')}
         detail={t('shop.offer.passDetail')}
         price={prices.getPrice(PASS_ITEM_ID)}
-        period={t('shop.offer.perMonth')}
+        isMonthly
         isSelected={isPassSelected}
         onPress={() => setIsPassSelected(true)}
       />
@@ -81,11 +77,12 @@ export function GameOfferScreen({ game, onUnlocked }: GameOfferScreenProps): Rea
   );
 
   return (
-    <SplitScreen
-      header={<PurchaseHeader onRestored={handleRestored} />}
-      first={<GameOfferCover game={game} />}
-      second={isOwned || hasPass ? status : options}
-      footer={
+    <PurchaseLayout
+      itemIds={[game.id, PASS_ITEM_ID]}
+      onUnlocked={onUnlocked}
+      cover={<GameOfferCover game={game} />}
+      offer={isOwned || hasPass ? status : options}
+      checkout={
         <>
           {(isOwned || hasPass) && playButton}
           {!isOwned && <AvailabilityNotice prices={prices} />}

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Panel, spacing, Text } from '../../ui';
+import { FittedText, Panel, spacing } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
 
-/** The premium games that the pass includes, six to a row on a tablet. */
+const COLUMN_COUNT = 4;
+
+/** The premium games that the pass includes. */
 export function IncludedGames(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -16,9 +18,15 @@ export function IncludedGames(): ReactNode {
         {PREMIUM_GAMES.map((game) => (
           <View key={game.id} style={styles.game}>
             <GameThumbnail game={game} />
-            <Text variant="caption" color="textSecondary" align="center">
+            <FittedText
+              maxLineCount={2}
+              style={styles.name}
+              variant="caption"
+              color="textSecondary"
+              align="center"
+            >
               {getGameText(game.id).name}
-            </Text>
+            </FittedText>
           </View>
         ))}
       </View>
@@ -30,8 +38,8 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    rowGap: spacing.sm,
   },
-  game: { gap: spacing.xs },
+  game: { width: `${100 / COLUMN_COUNT}%`, alignItems: 'center', gap: spacing.xs },
+  name: { alignSelf: 'stretch' },
 });

@@ -33,13 +33,18 @@ export function LegalLinks(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The touch targets overlap the surrounding gaps.
-  links: { flexDirection: 'row', justifyContent: 'center', marginVertical: -spacing.md },
+  // The touch targets overlap the surrounding gaps, and each other when they wrap.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    marginVertical: -spacing.sm,
+  },
   link: {
-    flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    marginVertical: -spacing.xs,
   },
   label: { textDecorationLine: 'underline' },
 });

@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
@@ -9,7 +10,7 @@ interface OfferOptionProps {
   title: string;
   detail: string;
   price: string | undefined;
-  period?: string;
+  isMonthly?: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -18,10 +19,12 @@ export function OfferOption({
   title,
   detail,
   price,
-  period,
+  isMonthly = false,
   isSelected,
   onPress,
 }: OfferOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const spokenPrice = isMonthly && price ? t('shop.pass.monthlyPrice', { price }) : price;
   const Icon = isSelected ? CircleCheck : Circle;
   return (
     <Touchable
@@ -29,7 +32,7 @@ export function OfferOption({
       aria-checked={isSelected}
       accessibilityLabel={title}
       accessibilityHint={detail}
-      aria-valuetext={price}
+      aria-valuetext={spokenPrice}
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
@@ -45,9 +48,9 @@ export function OfferOption({
           <Text variant="heading" color={isSelected ? 'accent' : 'textPrimary'}>
             {price}
           </Text>
-          {period !== undefined && (
+          {isMonthly && (
             <Text variant="caption" color="textSecondary">
-              {period}
+              {t('shop.offer.perMonth')}
             </Text>
           )}
         </View>

@@ -2,13 +2,13 @@ import { PASS_ITEM_ID } from '@card-table/protocol';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Panel, SplitScreen, useWindowLayout } from '../../ui';
+import { Panel, useWindowLayout } from '../../ui';
 import { Checkout } from './Checkout';
 import { IncludedGames } from './IncludedGames';
 import { PassEmblem, PassSurface } from './PassArt';
 import { PassBenefits } from './PassBenefits';
 import { PassStatus } from './PassStatus';
-import { PurchaseHeader } from './PurchaseHeader';
+import { PurchaseLayout } from './PurchaseLayout';
 import { AvailabilityNotice } from './StoreNotice';
 import { useCoverCardWidth } from './useCoverCardWidth';
 import { useEntitlements } from './useEntitlements';
@@ -22,19 +22,16 @@ export function PassScreen({ onUnlocked }: { onUnlocked?: () => void }): ReactNo
   const cardWidth = useCoverCardWidth();
   const { isShort, isTablet } = useWindowLayout();
 
-  function handleRestored(itemIds: string[]): void {
-    if (itemIds.includes(PASS_ITEM_ID)) onUnlocked?.();
-  }
-
   return (
-    <SplitScreen
-      header={<PurchaseHeader onRestored={handleRestored} />}
-      first={
+    <PurchaseLayout
+      itemIds={[PASS_ITEM_ID]}
+      onUnlocked={onUnlocked}
+      cover={
         <PassSurface style={styles.cover}>
           <PassEmblem cardWidth={cardWidth} />
         </PassSurface>
       }
-      second={
+      offer={
         isShort ? (
           <PassBenefits />
         ) : (
@@ -46,7 +43,7 @@ export function PassScreen({ onUnlocked }: { onUnlocked?: () => void }): ReactNo
           </>
         )
       }
-      footer={
+      checkout={
         pass ? (
           <PassStatus pass={pass} />
         ) : (
