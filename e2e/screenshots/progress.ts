@@ -89,11 +89,14 @@ export const scenes: Scene[] = [
   {
     name: 'progress-chest-cosmetic',
     storage: createStorage(findCosmeticHistory()),
-    viewports: ['phone', 'small', 'landscape'],
-    run: async ({ page }) => {
+    run: async ({ page, capture }) => {
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await openOnFriday(page, '/');
       await pressButton(page, READY_CHEST);
+      await capture('found', ['phone', 'small', 'landscape']);
+      await pressButton(page, /^New (mat|card)/);
+      await capture('sheet');
+      await pressButton(page, 'Equip');
     },
   },
   {

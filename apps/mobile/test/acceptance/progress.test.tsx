@@ -83,6 +83,20 @@ test('claiming a quest adds its XP', async () => {
   expect(await screen.findByText(`${expectedXp} XP in all`, { hidden: true })).toBeOnTheScreen();
 });
 
+test('a reward on the season track opens its own design', async () => {
+  await renderApp({ initialUrl: '/progress' });
+
+  await pressButton('Tier 8, Walnut');
+
+  expect(await screen.findByText('Reach tier 8 in a season')).toBeOnTheScreen();
+});
+
+test('a count is spoken in words', async () => {
+  await renderApp({ initialUrl: '/progress' });
+
+  expect(await screen.findByLabelText('0 of 32')).toHaveTextContent('0/32');
+});
+
 describe('End of game', () => {
   test('of a solo match shows its new badges', async () => {
     await openSoloMatch(findAlmostWonMatch(25));
@@ -90,6 +104,17 @@ describe('End of game', () => {
     await pressButton('See the result');
 
     expect(await screen.findByText('First win')).toBeOnTheScreen();
+  });
+
+  test('lets the player equip a new card back', async () => {
+    await openSoloMatch(findAlmostWonMatch(25));
+    await pressButton('See the result');
+    await pressButton('New card back');
+
+    await pressButton('Equip');
+
+    const tile = await screen.findByRole('button', { name: 'Equipped' });
+    expect(tile).toHaveAccessibilityValue({ text: 'Harlequin' });
   });
 
   test("of a guest's online match shows the XP that the device counted", async () => {

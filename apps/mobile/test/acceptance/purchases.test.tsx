@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { playPendingMoves } from '../../../server/test/playMatch';
 import { getEntitlements, grantGame } from '../../../server/test/purchases';
@@ -119,6 +119,17 @@ describe('a purchase', () => {
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText('Locked')).toBeOnTheScreen();
+  });
+
+  test('that fails is announced to a screen reader', async () => {
+    await launchWithStore('/shop/spades', 'failed');
+
+    await pressButton(BUY);
+
+    await screen.findByText('The purchase failed');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'The purchase failed',
+    );
   });
 
   test('that is approved later unlocks the screen that was waiting', async () => {

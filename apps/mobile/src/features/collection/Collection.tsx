@@ -1,4 +1,5 @@
-import { COSMETICS, type Cosmetic } from '@card-table/progression';
+import { sortBy } from '@card-table/engine';
+import { COSMETICS, isCosmeticOwned, type Cosmetic } from '@card-table/progression';
 import { COSMETIC_TYPES, type CosmeticType } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { CosmeticSheet } from './CosmeticSheet';
 import { getCosmeticStatus } from './cosmeticStatus';
 import { CosmeticTile } from './CosmeticTile';
 import { Showcase } from './Showcase';
-import { useCosmeticAccess, useDesigns } from './useEquipped';
+import { useCosmeticAccess, useDesigns } from './useDesigns';
 
 const TILE_GAP = spacing.sm;
 /** On a phone and on a tablet. */
@@ -27,7 +28,7 @@ function useTileWidth(type: CosmeticType): number {
   return Math.floor((contentWidth + TILE_GAP) / columnCount) - TILE_GAP;
 }
 
-/** Every back, face design and mat. It works offline, and its parent scrolls it. */
+/** Every back, face design and mat, the owned ones first. Its parent scrolls it. */
 export function Collection(): ReactNode {
   const { t } = useTranslation();
   const [type, setType] = useState<CosmeticType>('back');
@@ -36,6 +37,10 @@ export function Collection(): ReactNode {
   const designs = useDesigns();
   const access = useCosmeticAccess();
   const tileWidth = useTileWidth(type);
+  const cosmetics = sortBy(
+    COSMETICS.filter((cosmetic) => cosmetic.type === type),
+    (cosmetic) => (isCosmeticOwned(cosmetic, access.earnedIds) ? 0 : 1),
+  );
 
   return (
     <>
@@ -56,7 +61,7 @@ export function Collection(): ReactNode {
         </Text>
       </View>
       <View style={styles.row}>
-        {COSMETICS.filter((cosmetic) => cosmetic.type === type).map((cosmetic) => (
+        {cosmetics.map((cosmetic) => (
           <CosmeticTile
             key={cosmetic.id}
             cosmetic={cosmetic}

@@ -1,4 +1,5 @@
 import { isCosmeticOwned, type Cosmetic } from '@card-table/progression';
+import type { EquippedCosmetics } from '@card-table/protocol';
 import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { getCosmeticStatus, type CosmeticStatus } from './cosmeticStatus';
 import { getCosmeticName } from './cosmeticText';
 import { LargePreview } from './LargePreview';
 import { SourcePanel } from './SourcePanel';
-import { useCosmeticAccess, useDesigns } from './useEquipped';
+import { useCosmeticAccess, useDesigns } from './useDesigns';
 
 interface CosmeticSheetProps {
   cosmetic: Cosmetic;
@@ -25,23 +26,33 @@ function ActionButton({
   onClose,
 }: CosmeticSheetProps & { status: CosmeticStatus }): ReactNode {
   const { t } = useTranslation();
-  const closeThen = (action: () => void) => (): void => {
+
+  function handleUnlock(): void {
     onClose();
-    action();
-  };
+    openShop();
+  }
+
+  function handleEquip(changes: Partial<EquippedCosmetics>): void {
+    onClose();
+    equipCosmetics(changes);
+  }
 
   if (status === 'locked') {
-    return (
-      <Button icon={Crown} label={t('collection.unlock')} onPress={closeThen(() => openShop())} />
-    );
+    return <Button icon={Crown} label={t('collection.unlock')} onPress={handleUnlock} />;
   }
   if (status !== 'equipped') {
-    const equip = closeThen(() => equipCosmetics({ [type]: designId }));
-    return <Button label={t('collection.equip')} onPress={equip} />;
+    return (
+      <Button label={t('collection.equip')} onPress={() => handleEquip({ [type]: designId })} />
+    );
   }
   if (type === 'mat') {
-    const unequip = closeThen(() => equipCosmetics({ mat: null }));
-    return <Button variant="secondary" label={t('collection.unequip')} onPress={unequip} />;
+    return (
+      <Button
+        variant="secondary"
+        label={t('collection.unequip')}
+        onPress={() => handleEquip({ mat: null })}
+      />
+    );
   }
   return (
     <Button

@@ -1,4 +1,4 @@
-import type { Cosmetic } from '@card-table/progression';
+import type { Cosmetic, Rarity } from '@card-table/progression';
 import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
@@ -7,16 +7,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { colors, FittedText, radii, spacing, surfaceStyle, Touchable } from '../../ui';
 import { CosmeticPreview } from './CosmeticPreview';
-import { RARITY_COLORS, type CosmeticStatus } from './cosmeticStatus';
+import type { CosmeticStatus } from './cosmeticStatus';
 import { getCosmeticName } from './cosmeticText';
-import { RarityLabel } from './RarityLabel';
 
 const MARK_SIZE = 24;
 const MARK_ICON_SIZE = 14;
 /** Hexadecimal alpha of the rarity's glow at the top of the tile. */
 const GLOW_ALPHA = '38';
+
+const RARITY_COLORS: Record<Rarity, string> = {
+  common: colors.textSecondary,
+  rare: '#7FB2F5',
+  epic: '#CDA3F7',
+  legendary: colors.accent,
+};
 
 const MARKS = {
   equipped: { Icon: Check, color: colors.onAccent, backgroundColor: colors.success },
@@ -36,12 +42,13 @@ export function CosmeticTile({ cosmetic, status, width, onPress }: CosmeticTileP
   const { t } = useTranslation();
   const { rarity, source } = cosmetic;
   const name = getCosmeticName(t, cosmetic);
+  const rarityText = t(`collection.rarities.${rarity}`);
   const statusText = t(`collection.statuses.${status}`);
   const sourceText =
     source.kind === 'tier'
       ? t('collection.sources.tier.short', { tier: source.tier })
       : t(`collection.sources.${source.kind}.short`);
-  const glowColor = RARITY_COLORS[rarity];
+  const rarityColor = RARITY_COLORS[rarity];
   const mark = MARKS[status];
   const isUnearned = status === 'locked' || status === 'pass';
 
@@ -49,7 +56,7 @@ export function CosmeticTile({ cosmetic, status, width, onPress }: CosmeticTileP
     <Touchable
       accessibilityLabel={t('collection.tileLabel', {
         name,
-        rarity: t(`collection.rarities.${rarity}`),
+        rarity: rarityText,
         status: statusText,
       })}
       onPress={onPress}
@@ -57,23 +64,26 @@ export function CosmeticTile({ cosmetic, status, width, onPress }: CosmeticTileP
     >
       {rarity !== 'common' && (
         <LinearGradient
-          colors={[glowColor + GLOW_ALPHA, `${glowColor}00`]}
+          colors={[rarityColor + GLOW_ALPHA, `${rarityColor}00`]}
           style={StyleSheet.absoluteFill}
         />
       )}
       <CosmeticPreview cosmeticId={cosmetic.id} size={width - 2 * spacing.sm} />
       <View style={styles.labels}>
-        <Text variant="captionStrong" align="center">
+        <FittedText maxLineCount={2} variant="captionStrong" align="center">
           {name}
-        </Text>
-        <RarityLabel rarity={rarity} />
-        <Text
+        </FittedText>
+        <FittedText variant="captionStrong" align="center" style={{ color: rarityColor }}>
+          {rarityText}
+        </FittedText>
+        <FittedText
+          maxLineCount={2}
           variant="caption"
           align="center"
           color={status === 'equipped' ? 'success' : 'textMuted'}
         >
           {isUnearned ? sourceText : statusText}
-        </Text>
+        </FittedText>
       </View>
       {mark && (
         <View style={[styles.mark, { backgroundColor: mark.backgroundColor }]}>
@@ -94,7 +104,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   equipped: { borderColor: colors.success },
-  labels: { alignItems: 'center', paddingHorizontal: spacing.xs },
+  labels: { alignSelf: 'stretch', gap: 1, paddingHorizontal: spacing.xs },
   mark: {
     position: 'absolute',
     top: spacing.xs,

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { CARD_ASPECT_RATIO, CardFan, sizes, spacing, useWindowLayout } from '../../ui';
 import { MatPanel } from '../lobby/MatPanel';
 import { TablePreview } from './TablePreview';
-import { useDesigns, type Designs } from './useEquipped';
+import { useDesigns, type Designs } from './useDesigns';
 
 const BACKS = repeatItem(HIDDEN_CARD, 3);
 const FACES = ['T21', 'AS', '10D', 'JC', 'QH'];

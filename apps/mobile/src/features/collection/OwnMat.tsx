@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { Mat } from '../../ui';
-import { useDesigns } from './useEquipped';
+import { useDesigns } from './useDesigns';
 
 /** The viewer's equipped mat, or else the mat of `game`. */
 export function OwnMat({ game, ...viewProps }: ViewProps & { game: Game }): ReactNode {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, Text, useWindowLayout } from '../../ui';
 import { MatPanel } from '../lobby/MatPanel';
 import { TablePreview } from './TablePreview';
-import { useCosmeticAccess, useDesigns } from './useEquipped';
+import { useCosmeticAccess, useDesigns } from './useDesigns';
 
 const CARD_WIDTH_RATIO = 0.2;
 const MAX_CARD_WIDTH = 112;

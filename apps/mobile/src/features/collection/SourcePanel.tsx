@@ -11,13 +11,15 @@ import {
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Gift from 'lucide-react-native/icons/gift';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Badge, ListRow, Panel } from '../../ui';
+import { colors, ListRow, Panel, sizes } from '../../ui';
 import { ProgressBar } from '../progress/ProgressBar';
 import { usePlayerClock } from '../progress/playerClock';
 import { useProgress } from '../progress/useProgress';
@@ -75,10 +77,14 @@ interface SourcePanelProps {
 export function SourcePanel({ source, isOwned }: SourcePanelProps): ReactNode {
   const { t } = useTranslation();
   const { fraction, ...row } = describeSource(t, source, useProgress(), usePlayerClock().today);
-  const ownedBadge = <Badge tone="success" label={t('collection.statuses.owned')} />;
+  const ownedMark = (
+    <View accessible role="img" aria-label={t('collection.statuses.owned')}>
+      <CircleCheck size={sizes.icon} color={colors.success} />
+    </View>
+  );
   return (
     <Panel>
-      <ListRow {...row} accessory={isOwned && ownedBadge} />
+      <ListRow {...row} accessory={isOwned && ownedMark} />
       {!isOwned && fraction !== undefined && <ProgressBar fraction={fraction} />}
     </Panel>
   );

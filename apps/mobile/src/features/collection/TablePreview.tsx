@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardFan, spacing } from '../../ui';
-import type { Designs } from './useEquipped';
+import type { Designs } from './useDesigns';
 
 const BACKS = repeatItem(HIDDEN_CARD, 2);
 const FACES = ['10D', 'KS', 'QH'];
@@ -16,7 +16,7 @@ interface TablePreviewProps {
 /** A fan of backs beside a fan of faces, about four card widths wide. */
 export function TablePreview({ designs, cardWidth }: TablePreviewProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <View aria-hidden style={styles.row}>
       <CardFan cards={BACKS} backId={designs.back} cardWidth={cardWidth} stepRatio={0.36} />
       <CardFan cards={FACES} faceId={designs.face} cardWidth={cardWidth} stepRatio={0.48} />
     </View>

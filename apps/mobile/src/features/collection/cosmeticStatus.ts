@@ -1,21 +1,8 @@
-import {
-  isCosmeticOwned,
-  type Cosmetic,
-  type CosmeticAccess,
-  type Rarity,
-} from '@card-table/progression';
+import { isCosmeticOwned, type Cosmetic, type CosmeticAccess } from '@card-table/progression';
 
-import { colors } from '../../ui';
-import type { Designs } from './useEquipped';
+import type { Designs } from './useDesigns';
 
 export type CosmeticStatus = 'equipped' | 'owned' | 'pass' | 'locked';
-
-export const RARITY_COLORS: Record<Rarity, string> = {
-  common: colors.textSecondary,
-  rare: '#7FB2F5',
-  epic: '#CDA3F7',
-  legendary: colors.accent,
-};
 
 export function getCosmeticStatus(
   cosmetic: Cosmetic,

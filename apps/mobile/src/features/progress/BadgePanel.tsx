@@ -1,16 +1,18 @@
 import { excludeItems } from '@card-table/engine';
-import { BADGE_IDS, BADGES, getBadgeCount, type BadgeId } from '@card-table/progression';
+import { BADGE_IDS, type BadgeId } from '@card-table/progression';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { badges, lockedBadges } from '../../../generated';
-import { Panel, spacing, Text, Touchable, useWindowLayout } from '../../ui';
+import { FittedText, Panel, spacing, Touchable, useWindowLayout } from '../../ui';
 import { BadgeSheet } from './BadgeSheet';
+import { CountText } from './CountText';
 import { ProgressBar } from './ProgressBar';
+import { useBadgeStatus } from './useBadgeStatus';
 import { useProgress } from './useProgress';
 
 const MIN_CELL_WIDTH = 84;
+const MIN_COLUMN_COUNT = 3;
 const MAX_COLUMN_COUNT = 8;
 
 interface BadgeCellProps {
@@ -21,11 +23,8 @@ interface BadgeCellProps {
 
 function BadgeCell({ badgeId, columnCount, onPress }: BadgeCellProps): ReactNode {
   const { t } = useTranslation();
-  const { badgeIds, counters } = useProgress();
+  const { count, target, isEarned, image } = useBadgeStatus(badgeId);
   const name = t(`progress.badges.${badgeId}.name`);
-  const { target } = BADGES[badgeId];
-  const count = getBadgeCount(counters, badgeId);
-  const isEarned = badgeIds.includes(badgeId);
 
   return (
     <Touchable
@@ -38,17 +37,18 @@ function BadgeCell({ badgeId, columnCount, onPress }: BadgeCellProps): ReactNode
       style={[styles.cell, { width: `${100 / columnCount}%` }]}
     >
       <View>
-        <Image source={(isEarned ? badges : lockedBadges)[badgeId]} style={styles.picture} />
+        <Image source={image} style={styles.picture} />
         {!isEarned && count > 0 && <ProgressBar fraction={count / target} style={styles.bar} />}
       </View>
-      <Text
+      <FittedText
+        maxLineCount={3}
         variant="caption"
         color={isEarned ? 'textPrimary' : 'textMuted'}
         align="center"
         style={styles.name}
       >
         {name}
-      </Text>
+      </FittedText>
     </Touchable>
   );
 }
@@ -56,20 +56,17 @@ function BadgeCell({ badgeId, columnCount, onPress }: BadgeCellProps): ReactNode
 /** Every badge, the earned ones first. */
 export function BadgePanel(): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth } = useWindowLayout();
+  const { contentWidth, fontScale } = useWindowLayout();
   const progress = useProgress();
   const [selectedId, setSelectedId] = useState<BadgeId | null>(null);
   const earnedIds = BADGE_IDS.filter((badgeId) => progress.badgeIds.includes(badgeId));
-  const columnCount = Math.min(Math.floor(contentWidth / MIN_CELL_WIDTH), MAX_COLUMN_COUNT);
+  const fittingCount = Math.floor(contentWidth / (MIN_CELL_WIDTH * fontScale));
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.min(fittingCount, MAX_COLUMN_COUNT));
 
   return (
     <Panel
       title={t('progress.badges.title')}
-      accessory={
-        <Text variant="caption" color="textMuted" isTabular>
-          {t('progress.count', { current: earnedIds.length, target: BADGE_IDS.length })}
-        </Text>
-      }
+      accessory={<CountText count={earnedIds.length} target={BADGE_IDS.length} />}
     >
       <View style={styles.grid}>
         {[...earnedIds, ...excludeItems(BADGE_IDS, earnedIds)].map((badgeId) => (
@@ -93,8 +90,8 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.sm,
   },
-  cell: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2 },
+  cell: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 3 },
   picture: { width: 64, height: 64 },
   bar: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: -5, height: 4 },
-  name: { fontSize: 12, lineHeight: 15 },
+  name: { fontSize: 12 },
 });

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { CountText } from './CountText';
 import { getRemainingMs, usePlayerClock } from './playerClock';
 import { ProgressBar } from './ProgressBar';
 import { describeGoal, formatTimeLeft } from './progressText';
@@ -19,6 +20,9 @@ const THEMES = {
   daily: { gradient: ['#4E2A6E', '#2B1B45'], textColor: '#DFC9F5', Watermark: Moon },
   weekend: { gradient: ['#84382C', '#471C26'], textColor: '#FAD5C4', Watermark: Sun },
 } as const;
+
+/** The longest word of any goal then still fits Home's card on the narrowest phone. */
+const MAX_GOAL_FONT_SCALE = 1.1;
 
 /** Leads to the game that the challenge needs, or to the catalog when any game counts. */
 export function ChallengeCard({ challenge }: { challenge: Quest }): ReactNode {
@@ -44,11 +48,13 @@ export function ChallengeCard({ challenge }: { challenge: Quest }): ReactNode {
   };
   const counts = { current: count, target: goal.target };
   const label = t('progress.challenge.label', text);
-  const isUnderway = count > 0 && !isDone;
+  const isInProgress = count > 0 && !isDone;
 
   return (
     <Touchable
-      accessibilityLabel={isUnderway ? t('progress.countLabel', { name: label, ...counts }) : label}
+      accessibilityLabel={
+        isInProgress ? t('progress.countLabel', { name: label, ...counts }) : label
+      }
       onPress={() => router.navigate(goal.gameId === null ? '/catalog' : `/games/${goal.gameId}`)}
       style={styles.card}
     >
@@ -64,15 +70,18 @@ export function ChallengeCard({ challenge }: { challenge: Quest }): ReactNode {
       <Text variant="overline" style={secondaryStyle}>
         {text.period}
       </Text>
-      <Text variant="title" style={styles.goal}>
+      <Text variant="title" maxFontSizeMultiplier={MAX_GOAL_FONT_SCALE} style={styles.goal}>
         {text.goal}
       </Text>
-      {isUnderway && (
+      {isInProgress && (
         <View style={styles.row}>
           <ProgressBar fraction={count / goal.target} color={textColor} style={styles.flexible} />
-          <Text variant="captionStrong" isTabular style={secondaryStyle}>
-            {t('progress.count', counts)}
-          </Text>
+          <CountText
+            count={count}
+            target={goal.target}
+            variant="captionStrong"
+            style={secondaryStyle}
+          />
         </View>
       )}
       <View style={styles.row}>

@@ -7,6 +7,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { chestImages } from '../../../generated';
 import {
   colors,
+  FittedText,
   RadialBackground,
   spacing,
   surfaceStyle,
@@ -52,9 +53,14 @@ export function ChestTile(): ReactNode {
       >
         {isReady && <RadialBackground colors={READY_GLOW} centerY={32} radius={70} />}
         <Image source={chestImages.closed} style={[styles.chest, !isReady && styles.dimmed]} />
-        <Text variant="bodyStrong" color={isReady ? 'textPrimary' : 'textSecondary'} align="center">
+        <FittedText
+          maxLineCount={2}
+          variant="bodyStrong"
+          color={isReady ? 'textPrimary' : 'textSecondary'}
+          align="center"
+        >
           {t('progress.chest.title')}
-        </Text>
+        </FittedText>
         <View style={styles.status}>
           {!isReady && <Clock size={13} color={colors.textMuted} />}
           <Text
@@ -85,7 +91,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     paddingBottom: spacing.md,
   },
   readyTile: { borderColor: colors.accentBorder },

@@ -1,9 +1,4 @@
-import {
-  getDailyChallenge,
-  getQuestState,
-  isChallenge,
-  listActiveQuests,
-} from '@card-table/progression';
+import { getDailyChallenge, listOpenChallenges } from '@card-table/progression';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,9 +12,7 @@ import { useProgress } from './useProgress';
 export function DailyTiles(): ReactNode {
   const progress = useProgress();
   const { today } = usePlayerClock();
-  const openChallenge = listActiveQuests(today)
-    .filter(isChallenge)
-    .find((challenge) => !getQuestState(progress, challenge).isClaimed);
+  const [openChallenge] = listOpenChallenges(progress, today);
 
   return (
     <View style={styles.row}>

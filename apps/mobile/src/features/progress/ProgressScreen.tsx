@@ -2,7 +2,7 @@ import { getDailyChallenge, getWeekendChallenge } from '@card-table/progression'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../state';
 import { useProgressData } from '../../state/progress';
@@ -14,6 +14,7 @@ import {
   radii,
   Screen,
   Skeleton,
+  SkeletonGroup,
   spacing,
   TabHeader,
   Text,
@@ -43,13 +44,12 @@ function GuestPanel(): ReactNode {
 }
 
 function ProgressSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible accessibilityLabel={t('common.loading')} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={272} borderRadius={radii.panel} />
       <Columns left={<Skeleton height={96} />} right={<Skeleton height={96} />} />
       <Skeleton height={172} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

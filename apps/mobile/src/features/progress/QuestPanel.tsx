@@ -39,7 +39,7 @@ export function QuestPanel(): ReactNode {
   const { triggerHaptic } = useFeedback();
   const progress = useProgress();
   const clock = usePlayerClock();
-  const [celebration, setCelebration] = useState<{ quest: Quest; reward: Reward } | null>(null);
+  const [claim, setClaim] = useState<{ quest: Quest; reward: Reward } | null>(null);
 
   const quests = listWeeklyQuests(clock.today);
   const unclaimedQuests = listPreviousQuests(clock.today).filter((quest) =>
@@ -51,7 +51,7 @@ export function QuestPanel(): ReactNode {
     if (!result.isApplied) return;
     const { reward } = result;
     if (hasUnlocks(reward) || hasReachedTier(reward)) {
-      setCelebration({ quest, reward });
+      setClaim({ quest, reward });
       return;
     }
     triggerHaptic('win');
@@ -77,16 +77,16 @@ export function QuestPanel(): ReactNode {
           <QuestStatus quest={quest} onClaim={() => handleClaim(quest)} />
         </QuestRow>
       ))}
-      {celebration && (
+      {claim && (
         <RewardDialog
           isRevealed
           title={t('progress.quests.complete')}
-          subtitle={describeGoal(t, celebration.quest.goal)}
-          reward={celebration.reward}
+          subtitle={describeGoal(t, claim.quest.goal)}
+          reward={claim.reward}
           renderPicture={(size) => (
             <Image source={decorations.trophy} style={{ width: size, height: size }} />
           )}
-          onClose={() => setCelebration(null)}
+          onClose={() => setClaim(null)}
         />
       )}
     </Panel>
@@ -95,6 +95,6 @@ export function QuestPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'space-between', gap: 0, paddingBottom: 6 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

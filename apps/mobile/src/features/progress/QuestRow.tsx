@@ -3,9 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, Text } from '../../ui';
+import { colors, sizes, spacing, Text, useWindowLayout } from '../../ui';
+import { CountText } from './CountText';
 import { ProgressBar } from './ProgressBar';
 import { describeGoal } from './progressText';
+
+/** At the default text size. With less room for the goal, its status wraps to a line of its own. */
+const MIN_GOAL_WIDTH = 132;
 
 interface QuestRowProps {
   goal: Goal;
@@ -16,9 +20,10 @@ interface QuestRowProps {
 
 export function QuestRow({ goal, note, children }: QuestRowProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowLayout();
   return (
     <View style={styles.row}>
-      <View style={styles.labels}>
+      <View accessible style={[styles.labels, { flexBasis: MIN_GOAL_WIDTH * fontScale }]}>
         <Text>{describeGoal(t, goal)}</Text>
         {note !== undefined && (
           <Text variant="caption" color="textMuted">
@@ -38,19 +43,16 @@ interface QuestCountProps {
 }
 
 export function QuestCount({ count, previousCount = count, target }: QuestCountProps): ReactNode {
-  const { t } = useTranslation();
   return (
-    <>
+    <View style={styles.status}>
       <ProgressBar
         fraction={count / target}
         initialFraction={previousCount / target}
         color={colors.success}
         style={styles.bar}
       />
-      <Text variant="caption" color="textMuted" align="right" isTabular style={styles.count}>
-        {t('progress.count', { current: count, target })}
-      </Text>
-    </>
+      <CountText count={count} target={target} align="right" style={styles.count} />
+    </View>
   );
 }
 
@@ -58,10 +60,21 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  // On a shared line, the goal takes nine tenths of the spare width.
+  labels: { flexGrow: 9, paddingVertical: spacing.xs },
+  status: {
+    flexGrow: 1,
+    flexBasis: 112,
+    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
   },
-  labels: { flex: 1, paddingVertical: spacing.xs },
-  bar: { width: '18%' },
-  count: { minWidth: 48 },
+  bar: { flex: 1 },
+  count: { minWidth: 44 },
 });

@@ -61,7 +61,7 @@ function SymbolSprite({ suit, x, y, size, distance, burst }: SymbolSpriteProps):
   );
 }
 
-/** Rays and suit symbols that burst from the centre of the parent. With reduced motion, they are still. */
+/** Rays and suit symbols that spread from the parent's centre. Reduced motion makes them static. */
 export function RewardBurst({ size }: { size: number }): ReactNode {
   const burst = useSharedValue(useReducedMotion() ? 1 : 0);
   const raysStyle = useAnimatedStyle(() => ({

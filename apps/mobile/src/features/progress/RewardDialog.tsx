@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import {
   Button,
   colors,
+  getSizeClass,
   RadialBackground,
   radii,
   spacing,
@@ -21,27 +22,26 @@ import { Unlocks } from './Unlocks';
 
 const GLOW = ['#4A3D17', '#222416', colors.tabBar];
 const REVEAL_TIMING = { duration: 400 };
-const MAX_PICTURE_SIZE = 200;
-/** Fraction of the window's shorter side. */
-const PICTURE_SIZE_RATIO = 0.5;
+const PICTURE_SIZES = { compact: 136, phone: 196, tablet: 220 };
 
 interface RewardDialogProps {
   title: string;
   subtitle: string;
   reward: Reward;
-  /** False while the picture is still building up to the reward. */
+  /** False while the picture's opening animation runs. */
   isRevealed: boolean;
   renderPicture: (size: number) => ReactNode;
   onClose: () => void;
 }
 
-/** Celebrates a reward that has already been recorded, so closing it early loses nothing. */
+/** Shows a reward that has already been recorded, so closing it early loses nothing. */
 export function RewardDialog(props: RewardDialogProps): ReactNode {
   const { title, subtitle, reward, isRevealed, renderPicture, onClose } = props;
   const { t } = useTranslation();
-  const { width, height, isShort } = useWindowLayout();
+  const layout = useWindowLayout();
+  const { isShort } = layout;
   const { playSound, triggerHaptic } = useFeedback();
-  const size = Math.min(Math.min(width, height) * PICTURE_SIZE_RATIO, MAX_PICTURE_SIZE);
+  const size = PICTURE_SIZES[getSizeClass(layout)];
   const xpText = t('progress.xpGained', { xp: reward.xp });
   const opacity = useSharedValue(0);
   const revealStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -64,19 +64,23 @@ export function RewardDialog(props: RewardDialogProps): ReactNode {
         <Animated.View style={[styles.card, revealStyle]}>
           <RadialBackground colors={GLOW} centerY={30} radius={70} />
         </Animated.View>
-        <ScrollView contentContainerStyle={[styles.content, isShort && styles.row]}>
-          <View style={[styles.stage, isShort && styles.column]}>
-            {isRevealed && <RewardBurst size={size} />}
-            {renderPicture(size)}
-          </View>
-          <Animated.View
-            aria-hidden={!isRevealed}
-            style={[
-              styles.details,
-              isShort && styles.column,
-              !isRevealed && styles.inert,
-              revealStyle,
-            ]}
+        <View style={[styles.picture, isShort && styles.sidePicture]}>
+          {isRevealed && <RewardBurst size={size} />}
+          {renderPicture(size)}
+        </View>
+        <Animated.View
+          aria-hidden={!isRevealed}
+          style={[
+            styles.details,
+            isShort && styles.sideDetails,
+            !isRevealed && styles.inert,
+            revealStyle,
+          ]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
           >
             <View>
               <Text variant="overline" color="textSecondary" role="heading" align="center">
@@ -91,9 +95,9 @@ export function RewardDialog(props: RewardDialogProps): ReactNode {
             </View>
             <TierGain key={String(isRevealed)} reward={reward} />
             <Unlocks reward={reward} />
-            <Button label={t('progress.collect')} onPress={onClose} />
-          </Animated.View>
-        </ScrollView>
+          </ScrollView>
+          <Button label={t('progress.collect')} onPress={onClose} />
+        </Animated.View>
       </View>
     </Overlay>
   );
@@ -116,12 +120,13 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.tabBar,
   },
-  wideDialog: { maxWidth: 640 },
-  content: { padding: spacing.xl, gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.lg },
-  column: { flex: 1 },
-  stage: { alignItems: 'center', marginTop: spacing.lg },
-  details: { gap: spacing.md },
+  wideDialog: { maxWidth: 640, flexDirection: 'row', marginBottom: spacing.md },
+  picture: { alignItems: 'center', paddingTop: spacing.xxl },
+  sidePicture: { width: '42%', justifyContent: 'center', paddingTop: spacing.lg },
+  details: { flexShrink: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  sideDetails: { flex: 1, justifyContent: 'center', paddingTop: spacing.md },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md },
   inert: { pointerEvents: 'none' },
   xp: { fontSize: 40, lineHeight: 48 },
 });

@@ -21,7 +21,7 @@ export function TierGain({ reward }: { reward: Reward }): ReactNode {
     <View style={styles.stack}>
       <Text
         variant={isNewTier ? 'captionStrong' : 'caption'}
-        color={isNewTier ? 'success' : 'textMuted'}
+        color={isNewTier ? 'success' : 'textSecondary'}
       >
         {isNewTier ? t('progress.tierReached', { tier: status.tier }) : describeNextTier(t, status)}
       </Text>

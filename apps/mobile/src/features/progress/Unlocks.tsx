@@ -1,45 +1,28 @@
-import { BADGE_IDS, COSMETICS, type Cosmetic, type Reward } from '@card-table/progression';
-import type { ReactNode } from 'react';
+import { BADGE_IDS, COSMETICS, type BadgeId, type Reward } from '@card-table/progression';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { badges } from '../../../generated';
-import { colors, spacing, surfaceStyle, Text } from '../../ui';
-import { CosmeticPreview } from '../collection/CosmeticPreview';
-import { getCosmeticName } from '../collection/cosmeticText';
+import { spacing } from '../../ui';
+import { BadgeSheet } from './BadgeSheet';
+import { CosmeticUnlock } from './CosmeticUnlock';
+import { UNLOCK_PICTURE_SIZE, UnlockTile } from './UnlockTile';
 
-const PICTURE_SIZE = 48;
-
-interface UnlockTileProps {
-  picture: ReactNode;
-  kind: string;
-  name: string;
-}
-
-function UnlockTile({ picture, kind, name }: UnlockTileProps): ReactNode {
-  return (
-    <View accessible style={styles.tile}>
-      {picture}
-      <View style={styles.labels}>
-        <Text variant="caption" color="accent">
-          {kind}
-        </Text>
-        <Text variant="bodyStrong">{name}</Text>
-      </View>
-    </View>
-  );
-}
-
-export function CosmeticUnlock({
-  cosmetic,
-  kind,
-}: {
-  cosmetic: Cosmetic;
-  kind: string;
-}): ReactNode {
+function BadgeUnlock({ badgeId }: { badgeId: BadgeId }): ReactNode {
   const { t } = useTranslation();
-  const picture = <CosmeticPreview cosmeticId={cosmetic.id} size={PICTURE_SIZE} />;
-  return <UnlockTile picture={picture} kind={kind} name={getCosmeticName(t, cosmetic)} />;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <UnlockTile
+        picture={<Image source={badges[badgeId]} style={styles.picture} />}
+        caption={t('progress.unlocks.badge')}
+        name={t(`progress.badges.${badgeId}.name`)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <BadgeSheet badgeId={badgeId} onClose={() => setIsOpen(false)} />}
+    </>
+  );
 }
 
 export function hasUnlocks(reward: Reward): boolean {
@@ -53,18 +36,13 @@ export function Unlocks({ reward }: { reward: Reward }): ReactNode {
   return (
     <View style={styles.grid}>
       {BADGE_IDS.filter((badgeId) => reward.badgeIds.includes(badgeId)).map((badgeId) => (
-        <UnlockTile
-          key={badgeId}
-          picture={<Image source={badges[badgeId]} style={styles.picture} />}
-          kind={t('progress.unlocks.badge')}
-          name={t(`progress.badges.${badgeId}.name`)}
-        />
+        <BadgeUnlock key={badgeId} badgeId={badgeId} />
       ))}
       {COSMETICS.filter(({ id }) => reward.cosmeticIds.includes(id)).map((cosmetic) => (
         <CosmeticUnlock
           key={cosmetic.id}
           cosmetic={cosmetic}
-          kind={t(`progress.unlocks.${cosmetic.type}`)}
+          caption={t(`progress.unlocks.${cosmetic.type}`)}
         />
       ))}
     </View>
@@ -73,17 +51,5 @@ export function Unlocks({ reward }: { reward: Reward }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: {
-    ...surfaceStyle,
-    flexGrow: 1,
-    flexBasis: 160,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    borderColor: colors.accentBorder,
-    backgroundColor: '#272B1B',
-  },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
-  labels: { flex: 1 },
+  picture: { width: UNLOCK_PICTURE_SIZE, height: UNLOCK_PICTURE_SIZE },
 });

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, spacing, surfaceStyle, Text } from '../../ui';
+import { Skeleton, SkeletonGroup, spacing, surfaceStyle, Text } from '../../ui';
 import { requestSync, useSyncErrorCode } from './syncState';
 import { TierGain } from './TierGain';
 
@@ -27,11 +27,11 @@ function PendingContent(): ReactNode {
     );
   }
   return (
-    <View accessibilityLabel={t('common.loading')} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={22} width="60%" />
       <Skeleton height={13} width="80%" />
       <Skeleton height={6} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,10 +1,5 @@
 import type { MatchConfig } from '@card-table/engine';
-import {
-  getQuestState,
-  hasCustomRules,
-  isChallenge,
-  listActiveQuests,
-} from '@card-table/progression';
+import { hasCustomRules, listOpenChallenges } from '@card-table/progression';
 
 import { readPlayerClock } from './playerClock';
 import { getProgress } from './useProgress';
@@ -12,8 +7,7 @@ import { getProgress } from './useProgress';
 /** Returns whether a match with `config` could count toward a challenge that is still open. */
 export function canAdvanceChallenge(config: MatchConfig): boolean {
   if (hasCustomRules(config)) return false;
-  return listActiveQuests(readPlayerClock().today)
-    .filter(isChallenge)
-    .filter(({ goal }) => goal.gameId === null || goal.gameId === config.gameId)
-    .some((challenge) => !getQuestState(getProgress(), challenge).isClaimed);
+  return listOpenChallenges(getProgress(), readPlayerClock().today).some(
+    ({ goal }) => goal.gameId === null || goal.gameId === config.gameId,
+  );
 }

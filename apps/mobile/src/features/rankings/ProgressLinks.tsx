@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Medal from 'lucide-react-native/icons/medal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ListRow, Panel } from '../../ui';
 import { HistoryRow } from '../history/HistoryRow';
@@ -14,7 +15,7 @@ export function ProgressLinks(): ReactNode {
   const rank = useOwnRank(GLOBAL_SEASON_BOARD).data?.entry?.rank;
 
   return (
-    <Panel>
+    <Panel style={styles.panel}>
       <ListRow
         icon={Medal}
         label={t('leaderboards.title')}
@@ -29,3 +30,5 @@ export function ProgressLinks(): ReactNode {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ panel: { flexGrow: 1 } });
