@@ -77,6 +77,7 @@ const leaderboardScene: Scene = {
     await page.goto('/leaderboards');
     await page.getByRole('progressbar').waitFor();
     await capture('loading');
+    await page.route(`${serverUrl}/leaderboards/**`, (route) => route.abort());
     await page.getByText('Could not load this list').waitFor();
     await capture('error');
     await page.unroute(`${serverUrl}/leaderboards/**`);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Avatar, colors, radii, spacing, Text } from '../../ui';
+import { Avatar, colors, FittedText, radii, spacing, Text, useWindowLayout } from '../../ui';
 
 const AVATAR_SIZE = 38;
 
@@ -25,12 +25,15 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, isOwn, style }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const { rank, player, points, matchCount, winCount } = entry;
+  const { rank, player, points, winCount } = entry;
+  const { isNarrow } = useWindowLayout();
+  const wins = t('leaderboards.winCount', { count: winCount });
   return (
     <View
       accessible
       aria-label={getEntryLabel(t, entry, isOwn)}
-      style={[styles.row, isOwn && styles.own, style]}
+      accessibilityHint={wins}
+      style={[styles.row, isNarrow && styles.narrowRow, isOwn && styles.own, style]}
     >
       <Text
         variant="bodyStrong"
@@ -46,9 +49,9 @@ export function EntryRow({ entry, isOwn, style }: EntryRowProps): ReactNode {
         <Text variant="bodyStrong" numberOfLines={1}>
           {getEntryName(t, entry, isOwn)}
         </Text>
-        <Text variant="caption" color={isOwn ? 'textSecondary' : 'textMuted'} numberOfLines={1}>
-          {t('leaderboards.record', { winCount, matchCount })}
-        </Text>
+        <FittedText variant="caption" color={isOwn ? 'textSecondary' : 'textMuted'}>
+          {wins}
+        </FittedText>
       </View>
       <Text variant="heading" color={isOwn ? 'accent' : 'textPrimary'} isTabular>
         {t('leaderboards.points', { points })}
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
+  narrowRow: { gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.md },
   own: { backgroundColor: colors.accentTint },
   rank: { minWidth: spacing.xl },
   labels: { flex: 1 },

@@ -1,10 +1,11 @@
 import type { LeaderboardScope } from '@card-table/protocol';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, colors, EmptyState, spacing, useWindowLayout } from '../../ui';
+import { Button, colors, EmptyState, spacing, useWindowLayout, type ButtonProps } from '../../ui';
 import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, PlayerListSkeleton, StaleBanner } from '../friends/ListStates';
 import { EntryRow } from './EntryRow';
@@ -15,6 +16,17 @@ import { useLeaderboard, useOwnRank, type BoardSelection } from './useLeaderboar
 /** In a shorter window, the podium would leave no room for the list. */
 const MIN_PODIUM_WINDOW_HEIGHT = 640;
 
+/** Leads to where a board of `scope` gains players. */
+function getBoardAction(
+  t: TFunction,
+  scope: LeaderboardScope,
+): Pick<ButtonProps, 'label' | 'onPress'> {
+  return {
+    label: t(`leaderboards.empty.${scope}.action`),
+    onPress: () => router.navigate(scope === 'friends' ? '/friends' : '/quick-match'),
+  };
+}
+
 function EmptyBoard({ scope }: { scope: LeaderboardScope }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -22,10 +34,7 @@ function EmptyBoard({ scope }: { scope: LeaderboardScope }): ReactNode {
       illustration={scope === 'friends' ? 'friends' : 'table'}
       title={t(`leaderboards.empty.${scope}.title`)}
       message={t(`leaderboards.empty.${scope}.message`)}
-      action={{
-        label: t(`leaderboards.empty.${scope}.action`),
-        onPress: () => router.navigate(scope === 'friends' ? '/friends' : '/quick-match'),
-      }}
+      action={getBoardAction(t, scope)}
     />
   );
 }
@@ -58,7 +67,7 @@ export function Leaderboard(selection: BoardSelection): ReactNode {
     );
   }
 
-  const footer = pages.isFetchNextPageError ? (
+  const nextPageStatus = pages.isFetchNextPageError ? (
     <Button
       variant="ghost"
       size="small"
@@ -81,7 +90,7 @@ export function Leaderboard(selection: BoardSelection): ReactNode {
       <View style={styles.list}>
         <ShrinkableList
           testID="leaderboard"
-          data={hasPodium && entries.length > PODIUM_SIZE ? entries.slice(PODIUM_SIZE) : entries}
+          data={hasPodium ? entries.slice(PODIUM_SIZE) : entries}
           extraData={ownId}
           keyExtractor={({ player }) => player.id}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -91,7 +100,14 @@ export function Leaderboard(selection: BoardSelection): ReactNode {
           onEndReached={pages.isFetchNextPageError ? undefined : loadNextPage}
           onEndReachedThreshold={1}
           ListHeaderComponent={hasPodium ? <Podium entries={entries} ownId={ownId} /> : null}
-          ListFooterComponent={<>{footer}</>}
+          ListFooterComponent={
+            <>
+              {nextPageStatus}
+              {entries.length <= PODIUM_SIZE && (
+                <Button variant="ghost" {...getBoardAction(t, selection.scope)} />
+              )}
+            </>
+          }
           renderItem={({ item }) => (
             <EntryRow entry={item} isOwn={item.player.id === ownId} style={styles.row} />
           )}

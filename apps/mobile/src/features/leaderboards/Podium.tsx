@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, colors, Laurel, radii, spacing, Text } from '../../ui';
+import { Avatar, colors, FittedText, Laurel, radii, spacing, Text } from '../../ui';
 import { MatPanel } from '../lobby/MatPanel';
 import { getEntryLabel, getEntryName } from './EntryRow';
 
@@ -20,12 +20,12 @@ export const PODIUM_SIZE = STEPS.length;
 const AVATAR_SIZE = 52;
 const LAUREL_SIZE = 92;
 
-function Occupant({ entry, isOwn }: { entry: LeaderboardEntry; isOwn: boolean }): ReactNode {
+function PodiumEntry({ entry, isOwn }: { entry: LeaderboardEntry; isOwn: boolean }): ReactNode {
   const { t } = useTranslation();
   const isFirst = entry.rank === 1;
   return (
-    <View accessible aria-label={getEntryLabel(t, entry, isOwn)} style={styles.occupant}>
-      <View style={isFirst ? styles.wreath : styles.avatar}>
+    <View accessible aria-label={getEntryLabel(t, entry, isOwn)}>
+      <View style={isFirst ? styles.laurel : styles.avatar}>
         {isFirst && (
           <View style={StyleSheet.absoluteFill}>
             <Laurel size={LAUREL_SIZE} />
@@ -33,12 +33,12 @@ function Occupant({ entry, isOwn }: { entry: LeaderboardEntry; isOwn: boolean })
         )}
         <Avatar avatarId={entry.player.avatarId} size={AVATAR_SIZE} />
       </View>
-      <Text variant="bodyStrong" align="center" numberOfLines={2}>
+      <Text variant="bodyStrong" align="center" numberOfLines={1}>
         {getEntryName(t, entry, isOwn)}
       </Text>
-      <Text variant="caption" align="center" isTabular>
+      <FittedText variant="caption" align="center" isTabular>
         {t('leaderboards.pointCount', { count: entry.points })}
-      </Text>
+      </FittedText>
     </View>
   );
 }
@@ -57,7 +57,7 @@ export function Podium({ entries, ownId }: PodiumProps): ReactNode {
         const entry = entries[rank - 1];
         return (
           <View key={rank} style={styles.column}>
-            {entry && <Occupant entry={entry} isOwn={entry.player.id === ownId} />}
+            {entry && <PodiumEntry entry={entry} isOwn={entry.player.id === ownId} />}
             <LinearGradient aria-hidden colors={fill} style={[styles.step, { minHeight: height }]}>
               <Text variant="title" color="onAccent">
                 {t('leaderboards.rank', { rank })}
@@ -77,13 +77,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingBottom: 0,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     marginBottom: spacing.sm,
   },
   column: { flex: 1, gap: spacing.sm },
-  occupant: { alignItems: 'center' },
-  avatar: { marginBottom: spacing.xs },
-  wreath: {
+  avatar: { alignSelf: 'center', marginBottom: spacing.xs },
+  laurel: {
+    alignSelf: 'center',
     width: LAUREL_SIZE,
     height: LAUREL_SIZE,
     alignItems: 'center',

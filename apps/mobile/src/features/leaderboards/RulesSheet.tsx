@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Panel, Sheet, spacing, Text } from '../../ui';
+import { FittedText, Panel, Sheet, spacing, Text } from '../../ui';
 import { IconLine } from '../game/IconLine';
 
 const OUTCOMES = ['win', 'draw', 'loss'] as const;
@@ -27,12 +27,12 @@ export function RulesSheet(props: { isVisible: boolean; onClose: () => void }): 
       <View style={styles.outcomes}>
         {OUTCOMES.map((outcome) => (
           <Panel key={outcome} style={styles.outcome}>
-            <Text variant="display" color="accent">
+            <Text variant="display" color="accent" align="center">
               {t('leaderboards.rules.gain', { points: RANKING_POINTS[outcome] })}
             </Text>
-            <Text variant="captionStrong" color="textSecondary">
+            <FittedText variant="captionStrong" color="textSecondary" align="center">
               {t(`leaderboards.rules.outcomes.${outcome}`)}
-            </Text>
+            </FittedText>
           </Panel>
         ))}
       </View>
@@ -48,5 +48,5 @@ export function RulesSheet(props: { isVisible: boolean; onClose: () => void }): 
 
 const styles = StyleSheet.create({
   outcomes: { flexDirection: 'row', gap: spacing.sm },
-  outcome: { flex: 1, alignItems: 'center', gap: 0 },
+  outcome: { flex: 1, gap: 0, paddingHorizontal: spacing.xs },
 });

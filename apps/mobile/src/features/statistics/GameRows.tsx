@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { Panel, Sheet, spacing, Text, Touchable } from '../../ui';
-import { ProgressBar } from '../progress/ProgressBar';
 import { GameThumbnail } from '../catalog/GameCover';
+import { ProgressBar } from '../progress/ProgressBar';
 import { SummaryPanel } from './SummaryPanel';
 import { WeeksChart } from './WeeksChart';
 import { formatRate, getWinRate } from './winRate';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { colors, spacing, Text } from '../../ui';
+import { colors, FittedText, spacing, Text, useWindowLayout } from '../../ui';
 import { MatPanel } from '../lobby/MatPanel';
 import { formatRate, getWinRate } from './winRate';
 
@@ -20,6 +20,9 @@ const RING = {
   fill: 'none',
   strokeWidth: RING_WIDTH,
 };
+
+/** Two figures, at the default text size. With less room beside the ring, they wrap below it. */
+const MIN_PAIR_WIDTH = 140;
 
 function WinRateRing({ rate }: { rate: number }): ReactNode {
   const { t } = useTranslation();
@@ -40,12 +43,12 @@ function WinRateRing({ rate }: { rate: number }): ReactNode {
           )}
         </Svg>
       </View>
-      <Text variant="display" maxFontSizeMultiplier={1}>
+      <FittedText variant="display" align="center" allowFontScaling={false}>
         {value}
-      </Text>
-      <Text variant="caption" maxFontSizeMultiplier={1}>
+      </FittedText>
+      <FittedText maxLineCount={2} variant="caption" align="center" allowFontScaling={false}>
         {label}
-      </Text>
+      </FittedText>
     </View>
   );
 }
@@ -59,34 +62,55 @@ function Figure({ label, count }: { label: string; count: number }): ReactNode {
       aria-label={t('statistics.figureLabel', { label, value })}
       style={styles.figure}
     >
-      <Text variant="title" isTabular>
+      <Text variant="title" align="center" isTabular>
         {value}
       </Text>
-      <Text variant="caption">{label}</Text>
+      <FittedText maxLineCount={2} variant="caption" align="center">
+        {label}
+      </FittedText>
     </View>
   );
 }
 
 export function SummaryPanel({ summary }: { summary: MatchSummary }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowLayout();
+  const pairStyle = { flexBasis: MIN_PAIR_WIDTH * fontScale };
   return (
     <MatPanel style={styles.panel}>
       <WinRateRing rate={getWinRate(summary)} />
-      <View style={styles.figures}>
-        <Figure label={t('statistics.played')} count={summary.matchCount} />
-        <Figure label={t('statistics.won')} count={summary.winCount} />
-        <Figure label={t('statistics.currentStreak')} count={summary.currentStreak} />
-        <Figure label={t('statistics.bestStreak')} count={summary.bestStreak} />
+      <View style={[styles.figures, pairStyle]}>
+        <View style={[styles.pair, pairStyle]}>
+          <Figure label={t('statistics.played')} count={summary.matchCount} />
+          <Figure label={t('statistics.won')} count={summary.winCount} />
+        </View>
+        <View style={[styles.pair, pairStyle]}>
+          <Figure label={t('statistics.currentStreak')} count={summary.currentStreak} />
+          <Figure label={t('statistics.bestStreak')} count={summary.bestStreak} />
+        </View>
       </View>
     </MatPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  panel: {
+    flexGrow: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   // An SVG circle starts at three o'clock.
   arcs: { ...StyleSheet.absoluteFill, transform: [{ rotate: '-90deg' }] },
-  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  figure: { width: '50%', paddingLeft: spacing.xs },
+  figures: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
+  figure: { flex: 1 },
 });
