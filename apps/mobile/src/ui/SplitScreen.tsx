@@ -49,10 +49,12 @@ export function SplitScreen({
           <FormScrollView contentContainerStyle={[styles.content, styles.aboveFooter]}>
             {second}
           </FormScrollView>
-          <View style={styles.footer}>
-            <FooterFade />
-            {footer}
-          </View>
+          {footer && (
+            <View style={styles.footer}>
+              <FooterFade />
+              {footer}
+            </View>
+          )}
         </View>
       </View>
     </Screen>

@@ -5,18 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
-import {
-  Button,
-  colors,
-  EmptyState,
-  Panel,
-  radii,
-  sizes,
-  Skeleton,
-  SkeletonGroup,
-  spacing,
-  Text,
-} from '../../ui';
+import { EmptyState, Panel, radii, sizes, Skeleton, SkeletonGroup, spacing } from '../../ui';
+import { Banner } from '../banner/Banner';
 
 const SKELETON_ROW_COUNT = 4;
 
@@ -58,23 +48,10 @@ export function LoadError({ error, onRetry }: { error: unknown; onRetry: () => v
 /** Precedes a cached list that could not be refreshed. */
 export function StaleBanner({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <View style={[styles.row, styles.banner]}>
-      <CloudOff size={sizes.icon} color={colors.danger} />
-      <Text variant="captionStrong" role="alert" style={styles.lines}>
-        {t('friends.stale')}
-      </Text>
-      <Button label={t('common.retry')} variant="ghost" size="small" onPress={onRetry} />
-    </View>
-  );
+  return <Banner icon={CloudOff} tone="danger" message={t('friends.stale')} onRetry={onRetry} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },
-  banner: {
-    paddingLeft: spacing.md,
-    borderRadius: radii.button,
-    backgroundColor: colors.dangerTint,
-  },
 });

@@ -29,7 +29,7 @@ import type { Timing } from '../../services';
 import { settings, type Profile } from '../../state';
 import { screenReader } from '../../state/screenReader';
 import type { SavedMatch } from '../../state/soloMatch';
-import { getOwnCardDesigns } from '../collection/useEquipped';
+import { getOwnCardDesigns } from '../collection/useDesigns';
 import type { SoloActions, TablePlayer, TableSession, TableUpdate } from '../table';
 import { cacheDescriptions } from '../table/state/cacheDescriptions';
 import { startAutomaticMove } from './automaticPlayer';
