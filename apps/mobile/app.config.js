@@ -1,10 +1,16 @@
+const { BLOCKED_PERMISSIONS } = require('./config/blockedPermissions');
+const { readBuildSettings } = require('./config/buildSettings');
+const { PRIVACY_MANIFEST } = require('./config/privacyManifest');
+const englishLocale = require('./locales/en.json');
+
 const APPLICATION_ID = 'app.cardtable.mobile';
 const BACKGROUND_COLOR = '#0C1815';
+const FELT_COLOR = '#21795A';
+const LANGUAGES = ['en', 'fr', 'it', 'es', 'de'];
 
-// Invitation links point at the server, which also serves the domain association files.
-const { origin: serverUrl, hostname: linkHost } = new URL(
-  process.env.EXPO_PUBLIC_SERVER_URL || 'https://cardtable.example',
-);
+const { serverUrl, linkHost, projectId, googleServicesFile } = readBuildSettings(process.env);
+
+const getIconPath = (name) => `./generated/appIcons/${name}.png`;
 
 const withoutMicrophone = { microphonePermission: false, recordAudioAndroid: false };
 
@@ -18,26 +24,28 @@ module.exports = {
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
-  icon: './generated/appIcons/icon.png',
+  primaryColor: FELT_COLOR,
+  icon: getIconPath('icon'),
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, `./locales/${language}.json`]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    icon: { light: getIconPath('icon'), dark: getIconPath('dark'), tinted: getIconPath('tinted') },
     entitlements: { 'com.apple.developer.game-center': true },
     associatedDomains: [`applinks:${linkHost}`],
     config: { usesNonExemptEncryption: false },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   android: {
     package: APPLICATION_ID,
-    // Firebase's configuration, which push needs on Android.
-    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
-    // The project template declares these, but the app uses no shared storage.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    googleServicesFile,
+    blockedPermissions: BLOCKED_PERMISSIONS,
     adaptiveIcon: {
-      foregroundImage: './generated/appIcons/foreground.png',
-      backgroundColor: '#14533F',
+      foregroundImage: getIconPath('foreground'),
+      backgroundImage: getIconPath('background'),
+      monochromeImage: getIconPath('monochrome'),
     },
     intentFilters: [
       {
@@ -49,26 +57,28 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    ['react-native-localize', { locales: LANGUAGES }],
     'expo-iap',
-    ['expo-notifications', { icon: './generated/appIcons/foreground.png', color: '#21795A' }],
+    ['expo-notifications', { icon: getIconPath('notification'), color: FELT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-audio', { ...withoutMicrophone, enableBackgroundPlayback: false }],
     [
       'expo-camera',
       {
         ...withoutMicrophone,
-        cameraPermission: 'Card Table uses the camera to scan the QR code of a table.',
+        cameraPermission: englishLocale.ios.NSCameraUsageDescription,
       },
     ],
     [
       'expo-splash-screen',
       {
-        image: './generated/appIcons/foreground.png',
-        imageWidth: 240,
+        image: getIconPath('splash'),
+        // Android crops the splash image to a circle of 192 dp.
+        imageWidth: 188,
         backgroundColor: BACKGROUND_COLOR,
       },
     ],
   ],
-  extra: { serverUrl, eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { serverUrl, eas: { projectId } },
 };

@@ -1,0 +1,30 @@
+const PLACEHOLDER_SERVER_URL = 'https://cardtable.example';
+
+function assertReleaseSettings(serverUrl, environment) {
+  if (serverUrl.protocol !== 'https:' || serverUrl.origin === PLACEHOLDER_SERVER_URL) {
+    throw new Error(
+      `A release build needs the server's https URL in EXPO_PUBLIC_SERVER_URL, not ${serverUrl.origin}`,
+    );
+  }
+  if (!environment.EAS_PROJECT_ID) throw new Error('A release build needs EAS_PROJECT_ID');
+  // EAS_BUILD_PLATFORM and secret files exist only on the build machine.
+  if (environment.EAS_BUILD_PLATFORM === 'android' && !environment.GOOGLE_SERVICES_JSON) {
+    throw new Error('An Android release build needs GOOGLE_SERVICES_JSON');
+  }
+}
+
+/** Throws if IS_RELEASE_BUILD, which eas.json sets, is "true" and a setting is missing. */
+function readBuildSettings(environment) {
+  const serverUrl = new URL(environment.EXPO_PUBLIC_SERVER_URL || PLACEHOLDER_SERVER_URL);
+  if (environment.IS_RELEASE_BUILD === 'true') assertReleaseSettings(serverUrl, environment);
+  return {
+    serverUrl: serverUrl.origin,
+    // Invitation links point at the server, which also serves the domain association files.
+    linkHost: serverUrl.hostname,
+    projectId: environment.EAS_PROJECT_ID,
+    // Firebase's configuration, which push needs on Android.
+    googleServicesFile: environment.GOOGLE_SERVICES_JSON,
+  };
+}
+
+module.exports = { readBuildSettings };
