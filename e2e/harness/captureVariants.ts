@@ -24,7 +24,7 @@ type Variant = {
 
 async function injectCaptureTools(page: Page): Promise<void> {
   if (await page.evaluate(() => 'captureTools' in globalThis)) return;
-  for (const { text } of pageScripts) await page.addScriptTag({ content: text });
+  for (const { text } of pageScripts) await page.evaluate(text);
 }
 
 function listVariants(
