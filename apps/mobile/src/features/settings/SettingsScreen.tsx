@@ -11,7 +11,7 @@ import { ChoicePanel, Columns, ListRow, Panel, Screen, ScreenHeader } from '../.
 import { AccountPanel } from '../account/AccountPanel';
 import { DeletionRow } from '../account/DeletionRow';
 import { HistoryRow } from '../history/HistoryRow';
-import { ModerationPanel } from '../moderation/ModeratorGate';
+import { ModerationPanel } from '../moderation/ModerationPanel';
 import { StatisticsRow } from '../statistics/StatisticsRow';
 import { BotSpeedChoice } from './BotSpeedChoice';
 import { CardSettings } from './CardSettings';
