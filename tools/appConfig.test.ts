@@ -3,11 +3,10 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import appConfig from '../apps/mobile/app.config';
 import { readBuildSettings } from '../apps/mobile/config/buildSettings';
-import easConfig from '../apps/mobile/eas.json';
 import { MOBILE_DIRECTORY } from './expoCli';
 
 const RELEASE_ENVIRONMENT = {
-  ...easConfig.build[easConfig.build.production.extends].env,
+  EAS_BUILD: 'true',
   EAS_BUILD_PLATFORM: 'android',
   EAS_PROJECT_ID: 'project-id',
   EXPO_PUBLIC_SERVER_URL: 'https://play.example.com',

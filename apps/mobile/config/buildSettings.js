@@ -7,16 +7,18 @@ function assertReleaseSettings(serverUrl, environment) {
     );
   }
   if (!environment.EAS_PROJECT_ID) throw new Error('A release build needs EAS_PROJECT_ID');
-  // EAS_BUILD_PLATFORM and secret files exist only on the build machine.
   if (environment.EAS_BUILD_PLATFORM === 'android' && !environment.GOOGLE_SERVICES_JSON) {
     throw new Error('An Android release build needs GOOGLE_SERVICES_JSON');
   }
 }
 
-/** Throws if IS_RELEASE_BUILD, which eas.json sets, is "true" and a setting is missing. */
+/**
+ * Throws on an EAS build machine if a setting is missing. It cannot throw earlier, because EAS CLI
+ * reads the project id from the config before it fetches the project's variables.
+ */
 function readBuildSettings(environment) {
   const serverUrl = new URL(environment.EXPO_PUBLIC_SERVER_URL || PLACEHOLDER_SERVER_URL);
-  if (environment.IS_RELEASE_BUILD === 'true') assertReleaseSettings(serverUrl, environment);
+  if (environment.EAS_BUILD === 'true') assertReleaseSettings(serverUrl, environment);
   return {
     serverUrl: serverUrl.origin,
     // Invitation links point at the server, which also serves the domain association files.
