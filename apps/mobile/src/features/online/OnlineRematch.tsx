@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing } from '../../ui';
+import { Button, spacing, useWindowLayout } from '../../ui';
 import { RematchRoster } from '../gameNight/RematchRoster';
 import { VacatedSeatsSheet } from '../gameNight/VacatedSeatsSheet';
 import type { Lobby } from '../lobby/lobby';
@@ -17,6 +17,7 @@ export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
   const { table, rules, ownSeat, isHost, isOffline, isBusy, send, showCover } = lobby;
   const { t } = useTranslation();
   const { seatLimit } = useEntitlements();
+  const { isNarrow } = useWindowLayout();
   const [isChoosingSeats, setIsChoosingSeats] = useState(false);
   if (isOffline) return <OfflineBanner />;
 
@@ -42,8 +43,9 @@ export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
           <Button
             label={t('gameNight.changeGame.title')}
             variant="secondary"
-            icon={Layers}
-            style={styles.button}
+            size={isNarrow ? 'compact' : 'regular'}
+            icon={isNarrow ? undefined : Layers}
+            style={isNarrow ? styles.narrowButton : styles.button}
             onPress={() => showCover('changeGame')}
           />
         )}
@@ -69,5 +71,6 @@ export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flex: 1 },
+  narrowButton: { width: '40%' },
 });
