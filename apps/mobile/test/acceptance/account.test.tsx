@@ -2,7 +2,7 @@ import { PROTOCOL_VERSION_HEADER } from '@card-table/protocol';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { router } from 'expo-router';
-import { Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import {
   createEmail,
@@ -34,6 +34,17 @@ function interceptWrites(respond) {
     .mockImplementation((url, init) =>
       init.method === 'PATCH' ? respond() : realFetch(url, init),
     );
+}
+
+/** Holds the app's next PATCH request back until the returned function is called. */
+function delayNextWrite() {
+  let releaseWrite;
+  const delays = [new Promise((resolve) => (releaseWrite = resolve))];
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+    if (init.method === 'PATCH') await delays.shift();
+    return realFetch(url, init);
+  });
+  return releaseWrite;
 }
 
 const failToConnect = () => Promise.reject(new TypeError('Network request failed'));
@@ -129,6 +140,22 @@ describe('signing in', () => {
     });
   });
 
+  test("keeps an existing account's name when the guest's new name is in flight", async () => {
+    const { email, client } = await createAccount();
+    await server.launchApp('/sign-in');
+    const code = await requestCodeInApp(email);
+    const releaseWrite = delayNextWrite();
+    updateProfile({ displayName: 'Inès' });
+    enterCode(code);
+    await screen.findByText(/^Signed in as/);
+
+    releaseWrite();
+
+    // The device's settings are queued behind the name.
+    await waitForSavedUser(client, { settings: { sounds: true } });
+    expect((await client.requestBody('GET', '/me')).user.displayName).toBe('Camille');
+  });
+
   test('from the lobby keeps the seat', async () => {
     const { email } = await createAccount();
     const { host, code } = await server.hostTable({ gameId: 'war' });
@@ -147,10 +174,23 @@ describe('signing in', () => {
     const email = createEmail();
     const getPreferredLanguages = () => ['ja-JP', 'fr-CA'];
     await renderApp({ serverUrl: server.url, initialUrl: '/sign-in', getPreferredLanguages });
+    fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
 
+    await pressButton('Recevoir un code');
+
+    await screen.findByLabelText('Code de connexion');
+    expect((await listDeliveries(server.url, email))[0].subject).toContain('code de connexion');
+  });
+
+  test('goes back from the code to the typed email', async () => {
+    const email = createEmail();
+    await server.launchApp('/sign-in');
     await requestCodeInApp(email);
 
-    expect((await listDeliveries(server.url, email))[0].subject).toContain('code de connexion');
+    if (Platform.OS === 'android') DeviceEventEmitter.emit('hardwareBackPress');
+    else await pressButton('Back');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
   });
 
   test('counts down the tries after an incorrect code', async () => {

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import {
   approveLatestDisplay,
@@ -62,6 +63,19 @@ test("a latecomer whom the host lets in holds the bot's hand", async () => {
   expect(cards.sort()).toEqual(hand.map((card) => `hand-card-${card}`).sort());
 });
 
+test('a latecomer goes back from watching to the waiting room', async () => {
+  const { host, code } = await server.hostTable(BRISCOLA);
+  await startWithBots(host);
+  await server.launchApp(`/join/${code}`);
+  await pressButton('Watch while you wait');
+  await screen.findByTestId('display-table');
+
+  if (Platform.OS === 'android') DeviceEventEmitter.emit('hardwareBackPress');
+  else await pressButton('Stop watching');
+
+  expect(await screen.findByText('The game is under way')).toBeOnTheScreen();
+});
+
 test('Verify shuffle tells a latecomer that only the cut could not be checked', async () => {
   const { host, appSeat } = await takeOverBot();
   await playToEnd([host, appSeat]);
@@ -116,6 +130,7 @@ test("a latecomer's request replaces the toast of their arrival", async () => {
   await screen.findByTestId('table');
   const latecomer = await TestClient.signIn(server, { displayName: 'Ines' });
   await joinAndWait(latecomer, code);
+  await latecomer.connect();
   await screen.findByText('Ines is waiting to play');
 
   await latecomer.post('seat-request', { seatIndex: 0 });
@@ -144,6 +159,18 @@ test("a change of game shows the new game in the table's lobby", async () => {
 
   await screen.findByText('Hearts needs one more player');
   expect((await getTable(appSeat)).gameId).toBe('hearts');
+});
+
+test("a change to the table's own game starts from the table's rules", async () => {
+  const rules = { houseRules: { noPassing: true }, houseRuleSetName: 'Sunday rules' };
+  const { appSeat } = await inheritTable({ gameId: 'hearts', ...rules });
+  await pressButton('Change game');
+  await pressButton('Hearts');
+
+  await pressButton('Play Hearts');
+
+  await screen.findByRole('button', { name: 'Start game' });
+  expect(await getTable(appSeat)).toMatchObject(rules);
 });
 
 test('a new host who lacks the premium game is led to the Shop at the start', async () => {

@@ -191,7 +191,9 @@ describe('the notification permission', () => {
     await waitFor(() => {
       expect(fetchSpy).toHaveBeenCalledWith(
         `${server.url}/me/push-token`,
-        expect.objectContaining({ body: JSON.stringify({ token: app.services.push.token }) }),
+        expect.objectContaining({
+          body: JSON.stringify({ token: app.services.push.token, language: 'en' }),
+        }),
       );
     });
   });

@@ -3,13 +3,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { useApi } from '../../api';
 import { useAccount, writeQueue } from '../../state';
 import { useProgressData } from '../../state/progress';
-import { Button, ListRow, Panel, spacing, Text } from '../../ui';
+import { Button, colors, Panel, sizes, spacing, Text } from '../../ui';
 import { useLibrary, useWorkingCopies } from '../myGames/useMyGames';
 import { ProfileButton } from '../profile/ProfileButton';
 import { isQueueEmpty } from '../progress/eventQueue';
@@ -28,14 +28,21 @@ function SignedInPanel({ email }: { email: string }): ReactNode {
   const text = t('account.signOut', { returnObjects: true });
   const syncedMessage = hasUnsavedGames ? text.unsavedGamesMessage : text.message;
   const message = hasUnsentChanges ? text.unsyncedMessage : syncedMessage;
+  const SyncIcon = hasUnsentChanges ? CloudUpload : CloudCheck;
 
   return (
     <Panel title={t('account.title')}>
-      <ListRow
-        icon={hasUnsentChanges ? CloudUpload : CloudCheck}
-        label={email}
-        description={t(hasUnsentChanges ? 'account.sync.pending' : 'account.sync.saved')}
-      />
+      <View accessible style={styles.status}>
+        <SyncIcon size={sizes.icon} color={colors.accent} />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t(hasUnsentChanges ? 'account.sync.pending' : 'account.sync.saved')}
+          </Text>
+        </View>
+      </View>
       <EndSessionRow
         icon={LogOut}
         text={{ ...text, message, confirm: text.label }}
@@ -68,4 +75,13 @@ export function AccountPanel(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ offer: { marginVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  offer: { marginVertical: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  labels: { flex: 1, gap: 2 },
+});

@@ -1,17 +1,19 @@
 import { EMAIL_CODE_LENGTH, parseEmailCode } from '@card-table/protocol';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { getErrorCode } from '../../api';
 import { profile } from '../../state';
-import { Button, navigateBack, ScreenHeader, showToast, SplitScreen, Text } from '../../ui';
+import { Button, IconButton, navigateBack, showToast } from '../../ui';
 import { readClipboard } from '../lobby/clipboard';
 import { CodeInput } from '../lobby/CodeInput';
+import { useBackHandler } from '../table/useBackHandler';
 import { ResendPanel } from './ResendPanel';
 import { SignInError } from './SignInError';
-import { SignInPanel } from './SignInPanel';
+import { SignInLayout } from './SignInLayout';
 import { useCountdown } from './useCountdown';
 import { useRequestCode, useVerifyCode, type SentCode } from './useSignIn';
 
@@ -42,6 +44,7 @@ export function CodeStep({ sentCode, onCodeSent, onChangeEmail }: CodeStepProps)
   const resending = useRequestCode();
   const remainingSeconds = useCountdown(sentCode.sentAt, RESEND_DELAY_SECONDS);
   const error = resending.error ?? verification.error;
+  useBackHandler(onChangeEmail);
 
   function submitCode(completeCode: string): void {
     resending.reset();
@@ -53,6 +56,7 @@ export function CodeStep({ sentCode, onCodeSent, onChangeEmail }: CodeStepProps)
       },
       onError(verificationError) {
         if (isCodeRefused(verificationError)) setCode('');
+        else Keyboard.dismiss();
       },
     });
   }
@@ -80,39 +84,41 @@ export function CodeStep({ sentCode, onCodeSent, onChangeEmail }: CodeStepProps)
     });
   }
 
-  const instructions = (
-    <>
-      {`${t('account.code.instructions')}\n`}
-      <Text variant="bodyStrong">{sentCode.email}</Text>
-    </>
-  );
-
   return (
-    <SplitScreen
-      header={<ScreenHeader title={t('account.signIn.title')} />}
-      first={
-        <SignInPanel heading={t('account.code.heading')} instructions={instructions}>
-          <CodeInput
-            accessibilityLabel={t('account.code.label')}
-            value={code}
-            isInvalid={isCodeRefused(error)}
-            onChangeText={(text) => changeCode(readCodeInput(text, code))}
-            autoFocus
-            autoComplete="one-time-code"
-            inputMode="numeric"
-          />
-          {error && <SignInError error={error} />}
-          <Button
-            label={t('account.code.paste')}
-            variant="onMat"
-            size="small"
-            icon={ClipboardPaste}
-            style={styles.paste}
-            onPress={() => void pasteCode()}
-          />
-        </SignInPanel>
+    <SignInLayout
+      backButton={
+        <IconButton
+          icon={ChevronLeft}
+          accessibilityLabel={t('common.back')}
+          onPress={onChangeEmail}
+        />
       }
-      second={
+      heading={t('account.code.heading')}
+      instructions={t('account.code.instructions')}
+      email={sentCode.email}
+      field={
+        <CodeInput
+          accessibilityLabel={t('account.code.label')}
+          value={code}
+          isInvalid={isCodeRefused(error)}
+          onChangeText={(text) => changeCode(readCodeInput(text, code))}
+          autoFocus
+          autoComplete="one-time-code"
+          inputMode="numeric"
+        />
+      }
+      error={error && <SignInError error={error} />}
+      fieldAction={
+        <Button
+          label={t('account.code.paste')}
+          variant="onMat"
+          size="small"
+          icon={ClipboardPaste}
+          style={styles.paste}
+          onPress={() => void pasteCode()}
+        />
+      }
+      help={
         <ResendPanel
           remainingSeconds={remainingSeconds}
           isSending={resending.isPending}

@@ -5,19 +5,12 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import {
-  Button,
-  ListRow,
-  navigateBack,
-  Panel,
-  ScreenHeader,
-  SplitScreen,
-  TextField,
-} from '../../ui';
+import { Button, ListRow, navigateBack, Panel, TextField, useWindowLayout } from '../../ui';
 import { MatError } from '../lobby/MatError';
 import { isSignInUnavailable, SignInError } from './SignInError';
-import { SignInPanel } from './SignInPanel';
+import { SignInLayout } from './SignInLayout';
 import { useRequestCode, type SentCode } from './useSignIn';
 
 const BENEFITS = [
@@ -34,6 +27,7 @@ interface EmailStepProps {
 
 export function EmailStep({ text, onChangeText, onCodeSent }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow, isTablet } = useWindowLayout();
   const [isInvalid, setIsInvalid] = useState(false);
   const { mutate, isPending, error, reset } = useRequestCode();
 
@@ -46,36 +40,37 @@ export function EmailStep({ text, onChangeText, onCodeSent }: EmailStepProps): R
   function submitEmail(): void {
     const email = parseEmail(text);
     setIsInvalid(email === null);
-    if (email !== null && !isPending) mutate(email, { onSuccess: onCodeSent });
+    if (email === null || isPending) return;
+    mutate(email, { onSuccess: onCodeSent, onError: () => Keyboard.dismiss() });
+  }
+
+  function renderError(): ReactNode {
+    if (isInvalid) return <MatError message={t('account.signIn.invalidEmail')} />;
+    return error && <SignInError error={error} />;
   }
 
   return (
-    <SplitScreen
-      header={<ScreenHeader title={t('account.signIn.title')} />}
-      first={
-        <SignInPanel
-          heading={t('account.signIn.heading')}
-          instructions={t('account.signIn.instructions')}
-        >
-          <TextField
-            label={t('account.signIn.email')}
-            isLabelHidden
-            icon={Mail}
-            placeholder={t('account.signIn.emailPlaceholder')}
-            value={text}
-            onChangeText={changeText}
-            onSubmitEditing={submitEmail}
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="send"
-          />
-          {isInvalid && <MatError message={t('account.signIn.invalidEmail')} />}
-          {error && <SignInError error={error} />}
-        </SignInPanel>
+    <SignInLayout
+      heading={t('account.signIn.heading')}
+      instructions={t('account.signIn.instructions')}
+      field={
+        <TextField
+          label={t('account.signIn.email')}
+          isLabelHidden
+          icon={isNarrow && !isTablet ? undefined : Mail}
+          placeholder={t('account.signIn.emailPlaceholder')}
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={submitEmail}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+        />
       }
-      second={
+      error={renderError()}
+      help={
         <Panel title={t('account.benefits.title')}>
           {BENEFITS.map(({ id, icon }) => (
             <ListRow

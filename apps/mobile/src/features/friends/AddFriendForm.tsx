@@ -13,19 +13,20 @@ import { useFriendsMutation } from './useFriendsMutation';
 
 export function AddFriendForm(): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending } = useFriendsMutation();
+  const { mutate, isPending, error, reset } = useFriendsMutation();
   const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [inputError, setInputError] = useState<'invalidCode' | 'noCodeInClipboard' | null>(null);
 
   function changeText(input: string): void {
     const code = parseFriendCode(input);
     setText(code === null ? input : formatFriendCode(code));
-    setErrorMessage(undefined);
+    setInputError(null);
+    if (error) reset();
   }
 
   async function pasteCode(): Promise<void> {
     const code = parseFriendCode(await readClipboard());
-    if (code === null) setErrorMessage(t('friends.add.noCodeInClipboard'));
+    if (code === null) setInputError('noCodeInClipboard');
     else changeText(code);
   }
 
@@ -39,19 +40,17 @@ export function AddFriendForm(): ReactNode {
     });
   }
 
-  function handleError(error: unknown): void {
+  function getFieldError(): string | undefined {
+    if (inputError) return t(`friends.add.${inputError}`, { length: FRIEND_CODE_LENGTH });
+    if (!error) return undefined;
     const isUnknownCode = getErrorCode(error) === 'playerNotFound';
-    setErrorMessage(isUnknownCode ? t('friends.add.unknownCode') : getErrorMessage(error));
+    return isUnknownCode ? t('friends.add.unknownCode') : getErrorMessage(error);
   }
 
   function submit(): void {
     const code = parseFriendCode(text);
-    if (code === null) {
-      setErrorMessage(t('friends.add.invalidCode', { length: FRIEND_CODE_LENGTH }));
-    } else if (!isPending) {
-      setErrorMessage(undefined);
-      mutate((api) => sendRequest(api, code), { onError: handleError });
-    }
+    setInputError(code === null ? 'invalidCode' : null);
+    if (code !== null && !isPending) mutate((api) => sendRequest(api, code));
   }
 
   return (
@@ -60,7 +59,7 @@ export function AddFriendForm(): ReactNode {
       placeholder={t('friends.add.placeholder')}
       icon={UserPlus}
       value={text}
-      errorMessage={errorMessage}
+      errorMessage={getFieldError()}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

@@ -1,10 +1,12 @@
 import type { Player } from '@card-table/protocol';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Panel, Screen, ScreenHeader, sizes, Text } from '../../ui';
+import { EmptyState, Panel, Screen, ScreenHeader, sizes, Text } from '../../ui';
 import { LoadError, PlayerListSkeleton, StaleBanner } from './ListStates';
 import { PlayerRow } from './PlayerRow';
+import { RowButton } from './RowButton';
 import { useBlockedPlayers } from './useFriends';
 import { useRowMutation } from './useFriendsMutation';
 
@@ -12,11 +14,10 @@ function UnblockButton({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation();
   const { send, isPending } = useRowMutation();
   return (
-    <Button
+    <RowButton
       label={t('friends.actions.unblock')}
       accessibilityLabel={t('friends.blocked.unblock', { name: player.displayName })}
-      variant="secondary"
-      size="small"
+      icon={LockOpen}
       isLoading={isPending}
       onPress={() => send((api) => api.unblockPlayer(player.id))}
     />

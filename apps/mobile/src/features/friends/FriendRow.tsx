@@ -2,7 +2,7 @@ import type { Friend } from '@card-table/protocol';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../ui';
+import { Text, useWindowLayout } from '../../ui';
 import { PlayerRow, type PlayerRowProps } from './PlayerRow';
 
 interface FriendRowProps extends Pick<PlayerRowProps, 'action' | 'onPress'> {
@@ -25,18 +25,21 @@ export function FriendRow({
   const status = isStatusKnown ? t(isOnline ? 'friends.online' : 'friends.offline') : undefined;
   const { winCount, lossCount } = friend.headToHead;
   const recordLabel = t('friends.record.label', { winCount, lossCount });
+  const score = t('friends.record.score', { winCount, lossCount });
+  const isScoreInCaption = useWindowLayout().isNarrow && hasRecord;
 
   return (
     <PlayerRow
       player={friend}
       isOnline={isOnline}
-      caption={status}
+      caption={isScoreInCaption ? [status, score].filter(Boolean).join(' · ') : status}
       captionColor={isOnline ? 'success' : 'textMuted'}
       accessibilityLabel={[friend.displayName, status, recordLabel].filter(Boolean).join(', ')}
       detail={
-        hasRecord && (
+        hasRecord &&
+        !isScoreInCaption && (
           <Text variant="heading" color={winCount > lossCount ? 'accent' : 'textSecondary'}>
-            {t('friends.record.score', { winCount, lossCount })}
+            {score}
           </Text>
         )
       }

@@ -4,7 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../state';
-import { Columns, IconButton, Screen, TabHeader, useIsKeyboardVisible } from '../../ui';
+import {
+  Columns,
+  IconButton,
+  Screen,
+  TabHeader,
+  useIsKeyboardVisible,
+  useWindowLayout,
+} from '../../ui';
 import { SignInPrompt } from '../account/SignInPrompt';
 import { AddFriendForm } from './AddFriendForm';
 import { FriendSections } from './FriendSections';
@@ -14,6 +21,7 @@ export function FriendsScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isTablet } = useWindowLayout();
 
   const header = (
     <TabHeader title={t('friends.title')}>
@@ -32,7 +40,7 @@ export function FriendsScreen(): ReactNode {
           left={
             <>
               {/* On a small phone, the panel would push the field under the keyboard. */}
-              {!isKeyboardVisible && <OwnCodePanel friendCode={account.friendCode} />}
+              {(isTablet || !isKeyboardVisible) && <OwnCodePanel friendCode={account.friendCode} />}
               <AddFriendForm />
             </>
           }

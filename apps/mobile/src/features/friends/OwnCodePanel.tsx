@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, colors, fonts, radii, spacing, Text } from '../../ui';
+import { Button, ButtonRow, colors, fonts, radii, spacing, Text, useWindowLayout } from '../../ui';
 import { copyCode } from '../lobby/clipboard';
 import { MatPanel } from '../lobby/MatPanel';
 import { shareText } from '../lobby/shareText';
@@ -13,6 +13,7 @@ import { shareText } from '../lobby/shareText';
 export function OwnCodePanel({ friendCode }: { friendCode: string }): ReactNode {
   const { t } = useTranslation();
   const code = formatFriendCode(friendCode);
+  const hasIcons = !useWindowLayout().isNarrow;
 
   return (
     <MatPanel style={styles.panel}>
@@ -32,22 +33,22 @@ export function OwnCodePanel({ friendCode }: { friendCode: string }): ReactNode 
           </Text>
         </View>
       </View>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label={t('friends.ownCode.share')}
           variant="onMat"
-          icon={ShareIcon}
-          style={styles.action}
+          icon={hasIcons ? ShareIcon : undefined}
+          size="compact"
           onPress={() => void shareText(t('friends.ownCode.shareMessage', { code }))}
         />
         <Button
           label={t('friends.ownCode.copy')}
           variant="onMat"
-          icon={Copy}
-          style={styles.action}
+          icon={hasIcons ? Copy : undefined}
+          size="compact"
           onPress={() => void copyCode(code)}
         />
-      </View>
+      </ButtonRow>
     </MatPanel>
   );
 }
@@ -61,6 +62,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tintDark,
   },
   code: { fontFamily: fonts.extraBold, fontSize: 26, lineHeight: 36, letterSpacing: 3 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1, minHeight: 46 },
 });

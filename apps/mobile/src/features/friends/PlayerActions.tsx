@@ -19,7 +19,7 @@ interface PlayerActionsProps {
   onCloseSheets: () => void;
 }
 
-/** Befriends, reports or blocks a player. A toast would lie under the sheet, so errors are inline. */
+/** Befriends, reports or blocks a player. */
 export function PlayerActions({ player, onCloseSheets }: PlayerActionsProps): ReactNode {
   const { t } = useTranslation();
   const relationship = useRelationship(player.id);

@@ -37,7 +37,7 @@ export function PlayerRow({
         {isOnline && <View style={styles.statusDot} />}
       </View>
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={player.displayName.includes(' ') ? 2 : 1}>
           {player.displayName}
         </Text>
         {caption !== undefined && (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { Avatar, spacing, surfaceStyle, Text, Touchable, useWindowLayout } from '../../ui';
 import type { SeatedPlayer } from '../table/tableSession';
 import { describeStreak } from './describeStreak';
 import { useRelationship, type Relationship } from './relationship';
@@ -63,6 +63,7 @@ interface PlayerTileProps {
 
 function PlayerTile({ player, isOpponent, onPress }: PlayerTileProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowLayout();
   const relationship = useRelationship(player.id);
   const opposingFriend = isOpponent && relationship.type === 'friend' ? relationship.friend : null;
   const status = opposingFriend
@@ -72,7 +73,7 @@ function PlayerTile({ player, isOpponent, onPress }: PlayerTileProps): ReactNode
   return (
     <Touchable
       accessibilityLabel={`${player.displayName}, ${status}`}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
       onPress={onPress}
     >
       {opposingFriend ? (
@@ -121,7 +122,6 @@ const styles = StyleSheet.create({
   tile: {
     ...surfaceStyle,
     flexGrow: 1,
-    flexBasis: MIN_TILE_WIDTH,
     justifyContent: 'center',
     padding: spacing.md,
   },

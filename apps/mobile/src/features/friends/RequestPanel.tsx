@@ -3,17 +3,18 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, colors, IconButton, Panel, sizes } from '../../ui';
+import { colors, IconButton, Panel } from '../../ui';
 import { PlayerRow } from './PlayerRow';
+import { RowButton, RowSpinner } from './RowButton';
 import { useRowMutation } from './useFriendsMutation';
 
 function IncomingActions({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation();
   const { send, isPending } = useRowMutation();
   const name = player.displayName;
-  if (isPending) return <ActivityIndicator color={colors.accent} style={styles.spinner} />;
+  if (isPending) return <RowSpinner />;
 
   return (
     <>
@@ -38,11 +39,10 @@ function CancelButton({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation();
   const { send, isPending } = useRowMutation();
   return (
-    <Button
+    <RowButton
       label={t('common.cancel')}
+      icon={X}
       accessibilityLabel={t('friends.requests.cancel', { name: player.displayName })}
-      variant="secondary"
-      size="small"
       isLoading={isPending}
       onPress={() => send((api) => api.deleteRequest(player.id))}
     />
@@ -80,5 +80,4 @@ const styles = StyleSheet.create({
   incoming: { gap: 2, borderColor: colors.accentBorder },
   outgoing: { gap: 2 },
   accept: { backgroundColor: colors.success },
-  spinner: { width: sizes.touchTarget },
 });

@@ -1,4 +1,4 @@
-import { countSeatedPlayers } from '@card-table/protocol';
+import { countAvailablePlayers } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,7 @@ export function ChangeGameScreen({ controls }: { controls: TableControls }): Rea
   const goBack = (): void => (subject ? setSubject(null) : showCover(null));
   useBackHandler(goBack);
   const listProps = { table, onSelect: setSubject };
-  const playerCount = countSeatedPlayers(table.seats) + table.waitingPlayers.length;
+  const playerCount = countAvailablePlayers(table);
 
   return (
     <Cover cover={subject && <NextGameSetup {...{ controls, subject }} onBack={goBack} />}>

@@ -18,7 +18,7 @@ interface DisplayFrameProps {
 /** The display between matches: the game's name over two halves, side by side in landscape. */
 export function DisplayFrame({ controls, left, first, second }: DisplayFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height, isTablet } = useWindowLayout();
+  const { width, height, isTablet, isShort } = useWindowLayout();
   const isLandscape = width > height;
   const halfStyle = [styles.half, isLandscape && styles.column, isTablet && styles.tabletHalf];
 
@@ -45,7 +45,7 @@ export function DisplayFrame({ controls, left, first, second }: DisplayFrameProp
   return (
     <MatScreen game={controls.game} header={header}>
       {controls.isOffline && <OfflineBanner />}
-      <View style={[styles.halves, isLandscape && styles.row]}>
+      <View style={[styles.halves, isLandscape && styles.row, isShort && styles.shortRow]}>
         <View style={halfStyle}>{first}</View>
         <View style={halfStyle}>{second}</View>
       </View>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   halves: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center' },
+  shortRow: { alignItems: 'flex-start' },
   half: { gap: spacing.md },
   tabletHalf: { gap: spacing.xl },
   column: { flex: 1 },

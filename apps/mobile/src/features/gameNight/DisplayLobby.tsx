@@ -13,10 +13,10 @@ import { SeatGrid } from './SeatGrid';
 import { TallyPanel } from './TallyPanel';
 
 const SIZES = {
-  compact: { qrCode: 108, avatar: 44 },
-  phone: { qrCode: 180, avatar: 56 },
-  tablet: { qrCode: 320, avatar: 84 },
-};
+  compact: { qrCode: 108, avatar: 44, titleVariant: 'bodyStrong' },
+  phone: { qrCode: 180, avatar: 56, titleVariant: 'title' },
+  tablet: { qrCode: 320, avatar: 84, titleVariant: 'display' },
+} as const;
 
 interface DisplayLobbyProps {
   controls: TableControls;
@@ -27,13 +27,13 @@ export function DisplayLobby({ controls, left }: DisplayLobbyProps): ReactNode {
   const { t } = useTranslation();
   const layout = useWindowLayout();
   const { table, joinUrl } = controls;
-  const { qrCode, avatar } = SIZES[getSizeClass(layout)];
+  const { qrCode, avatar, titleVariant } = SIZES[getSizeClass(layout)];
 
   const invitation = (
     <>
       <JoinQrCode joinUrl={joinUrl} size={qrCode} />
       <View style={styles.texts}>
-        <Text variant={layout.isTablet ? 'display' : 'title'} align="center">
+        <Text variant={titleVariant} align="center">
           {t('gameNight.display.scanToJoin')}
         </Text>
         {!layout.isShort && (

@@ -13,8 +13,8 @@ import { PagedList } from '../community/PagedList';
 import type { GameSubject } from '../game/gameSubject';
 import { findMyGame, listMyGames, type MyGame } from '../myGames/myGame';
 import { useLibrary, useMyGamesSync } from '../myGames/useMyGames';
-import { getGameFit, type GameFit } from './gameFit';
-import { GameOption, getSubjectSeatCounts, isCurrentGame, type GameListProps } from './GameOption';
+import { getGameFit, getSubjectSeatCounts, isCurrentGame, type GameFit } from './gameFit';
+import { GameOption, type GameListProps } from './GameOption';
 
 const SEARCH_DELAY_MS = 250;
 const CELL_PADDING = spacing.xs;

@@ -11,19 +11,11 @@ import { GameThumbnail } from '../catalog/GameCover';
 import { formatSeatCounts } from '../catalog/seatCounts';
 import { getAccessRequest, getSubjectName, type GameSubject } from '../game/gameSubject';
 import { runIfUnlocked, useEntitlements } from '../shop';
-import { getGameFit, type GameFit } from './gameFit';
+import { getGameFit, getSubjectSeatCounts, isCurrentGame, type GameFit } from './gameFit';
 
 export interface GameListProps {
   table: TableView;
   onSelect: (subject: GameSubject) => void;
-}
-
-export function getSubjectSeatCounts({ game, custom }: GameSubject): number[] {
-  return (custom?.rules ?? game.defaultRules).seatCounts;
-}
-
-export function isCurrentGame(table: TableView, { game, custom }: GameSubject): boolean {
-  return table.gameId === game.id && table.customGame?.id === custom?.customGame.id;
 }
 
 function describeFit(t: TFunction, fit: GameFit, seatCounts: number[]): string {

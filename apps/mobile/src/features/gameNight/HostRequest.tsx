@@ -9,7 +9,7 @@ import { Avatar, Button, colors, hideToast, radii, shadows, sizes, spacing, Text
 import type { TableControls } from '../lobby/lobby';
 import { findPendingRequest, type PendingRequest } from './pendingRequests';
 
-const AVATAR_SIZE = 44;
+const AVATAR_SIZE = 40;
 const MAX_CARD_WIDTH = 400;
 
 function RequestCard({
@@ -38,7 +38,7 @@ function RequestCard({
           <Avatar avatarId={avatarId} size={AVATAR_SIZE} />
         )}
         <View style={styles.texts}>
-          <Text variant="heading">{title}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {detail}
           </Text>
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   texts: { flex: 1, gap: 2 },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,12 +23,13 @@ import { RuleDifferences } from '../game/RuleDifferences';
 import type { TableControls } from '../lobby/lobby';
 import { OfflineBanner } from '../lobby/OfflineBanner';
 import { useFlushDraft } from '../myGames/useMyGames';
-import { limitSeatCount } from '../setup/normalizeSetup';
+import { isPresetApplied, limitSeatCount } from '../setup/normalizeSetup';
 import { SeatCountPanel } from '../setup/SeatCountPanel';
 import { SetupFields } from '../setup/SetupFields';
 import { TurnTimerChoice } from '../setup/TurnTimerChoice';
 import { useSetup } from '../setup/useSetup';
 import { useEntitlements } from '../shop';
+import { isCurrentGame } from './gameFit';
 
 const COVER_HEIGHTS = { phone: 132, tablet: 320 };
 
@@ -41,28 +42,37 @@ interface NextGameSetupProps {
 /** The setup form for a table whose players are already seated. */
 export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps): ReactNode {
   const { t } = useTranslation();
-  const { table, isOffline, isBusy, send, showCover } = controls;
+  const { table, rules, isOffline, isBusy, send, showCover } = controls;
   const { game, custom } = subject;
   const { seatLimit } = useEntitlements();
   const { isShort, isTablet } = useWindowLayout();
   const flushDraft = useFlushDraft();
   const [chosenCount, setChosenCount] = useState<number>();
   const [turnTimeoutSeconds, setTurnTimeoutSeconds] = useState(table.turnTimeoutSeconds);
-  const savedState = useSetup(game, { custom });
+  const isTableGame = isCurrentGame(table, subject);
+  const initialHouseRules = isTableGame ? table.houseRules : undefined;
+  const formState = useSetup(game, { custom, initialHouseRules });
 
-  const fittingCounts = listFittingSeatCounts(table, savedState.seatCounts);
+  const fittingCounts = listFittingSeatCounts(table, formState.seatCounts);
   const preferredCount =
     fittingCounts.find((count) => count === chosenCount) ??
     suggestSeatCount(table, fittingCounts) ??
     countSeatedPlayers(table.seats);
   const seatCount = limitSeatCount(preferredCount, fittingCounts, seatLimit);
-  const state = { ...savedState, setup: { ...savedState.setup, seatCount } };
+  const state = { ...formState, setup: { ...formState.setup, seatCount } };
   const name = getSubjectName(subject);
+
+  /** The table's rules keep their name, also when an earlier host saved the set. */
+  function getHouseRuleSetName(): string | undefined {
+    const keepsRules = isTableGame && isPresetApplied(game, rules.options, state.setup.houseRules);
+    if (keepsRules && table.houseRuleSetName !== null) return table.houseRuleSetName;
+    return state.houseRuleSetName;
+  }
 
   function changeGame(): void {
     const rulesChoice = custom
       ? { customGameId: custom.customGame.id }
-      : { houseRules: state.setup.houseRules, houseRuleSetName: state.houseRuleSetName };
+      : { houseRules: state.setup.houseRules, houseRuleSetName: getHouseRuleSetName() };
     send(async (api) => {
       if (custom) await flushDraft(custom.customGame.id);
       const request = { gameId: game.id, seatCount, turnTimeoutSeconds, ...rulesChoice };

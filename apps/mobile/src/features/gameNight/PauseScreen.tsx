@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -77,28 +77,30 @@ export function PauseScreen({ controls, seatIndex, left }: PauseScreenProps): Re
   );
 
   return (
-    <MatScreen game={game} header={header}>
-      <View style={[styles.content, layout.isShort && styles.shortContent]}>
+    <MatScreen game={game} header={header} isScrollable={false}>
+      <ScrollView contentContainerStyle={[styles.content, layout.isShort && styles.row]}>
         {!layout.isShort && (
           <View style={[styles.emblem, { width: emblem, height: emblem }]}>
             <Pause size={emblem * ICON_RATIO} color={colors.accent} fill={colors.accent} />
           </View>
         )}
-        <View style={styles.texts}>
+        <View style={[styles.texts, layout.isShort && styles.column]}>
           <Text variant="display" role="heading" align="center">
             {t('gameNight.pause.title')}
           </Text>
           <Text variant="heading" align="center" role="alert">
             {describePause(t, table, seatIndex)}
           </Text>
-          <Text color="textOnMat" align="center">
+          <Text variant={layout.isShort ? 'caption' : 'body'} color="textOnMat" align="center">
             {seatIndex === null
               ? t('gameNight.pause.displayHint')
               : t('gameNight.pause.message', { count: PAUSED_TABLE_TIMEOUT_HOURS })}
           </Text>
         </View>
-        <SeatGrid seats={table.seats} avatarSize={avatar} />
-      </View>
+        <View style={layout.isShort ? styles.column : styles.seats}>
+          <SeatGrid seats={table.seats} avatarSize={avatar} />
+        </View>
+      </ScrollView>
       <View style={styles.footer}>
         {isOffline && <OfflineBanner />}
         {seatIndex !== null && !isOffline && (
@@ -118,7 +120,9 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   shortcuts: { flexDirection: 'row', gap: spacing.sm },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
-  shortContent: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1, paddingHorizontal: 0 },
+  seats: { alignSelf: 'stretch' },
   emblem: {
     alignItems: 'center',
     justifyContent: 'center',

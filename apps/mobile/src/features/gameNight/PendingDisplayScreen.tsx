@@ -4,9 +4,11 @@ import { useSnapshot } from 'valtio';
 
 import { profile } from '../../state';
 import { Button, EmptyState, Screen, useScreenAwake } from '../../ui';
+import { useBackHandler } from '../table/useBackHandler';
 
 export function PendingDisplayScreen({ onCancel }: { onCancel: () => void }): ReactNode {
   useScreenAwake();
+  useBackHandler(onCancel);
   const { t } = useTranslation();
   const { displayName } = useSnapshot(profile);
   return (

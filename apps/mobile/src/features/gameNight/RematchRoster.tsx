@@ -1,4 +1,8 @@
-import type { RematchPlan, TableView } from '@card-table/protocol';
+import {
+  listConnectedWaitingPlayers,
+  type RematchPlan,
+  type TableView,
+} from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +12,9 @@ import { spacing, Text } from '../../ui';
 import { getHostName, type Lobby } from '../lobby/lobby';
 import { PlayerToken } from './PlayerToken';
 
-const AVATAR_SIZE = 30;
+const AVATAR_SIZE = 28;
+/** The roster is in a fixed footer, where larger text would cover the score sheet. */
+const MAX_TEXT_SCALE = 1.1;
 
 function describeAcceptance(t: TFunction, { table, ownSeat, isHost }: Lobby): string | null {
   if (!isHost && ownSeat.isReady) return t('lobby.waitingForHost', { name: getHostName(table) });
@@ -20,7 +26,7 @@ function describeAcceptance(t: TFunction, { table, ownSeat, isHost }: Lobby): st
 }
 
 function describeSeatChanges(t: TFunction, table: TableView, plan: RematchPlan): string | null {
-  const name = table.waitingPlayers[0]?.player.displayName;
+  const name = listConnectedWaitingPlayers(table)[0]?.player.displayName;
   if (name !== undefined && plan.joiningCount > 0) {
     return t('gameNight.rematch.joining', { count: plan.joiningCount, name });
   }
@@ -41,31 +47,37 @@ export function RematchRoster({ lobby, plan }: { lobby: Lobby; plan: RematchPlan
 
   return (
     <View style={styles.roster}>
-      {guests.map(({ id, displayName: name, avatarId, isReady }) => (
-        <View
-          key={id}
-          accessible
-          role="img"
-          accessibilityLabel={t(`gameNight.rematch.${isReady ? 'accepted' : 'undecided'}`, {
-            name,
-          })}
-        >
-          <PlayerToken
-            avatarId={avatarId}
-            size={AVATAR_SIZE}
-            mark={isReady ? 'ready' : null}
-            isDimmed={!isReady}
-          />
-        </View>
-      ))}
+      <View style={styles.avatars}>
+        {guests.map(({ id, displayName: name, avatarId, isReady }) => (
+          <View
+            key={id}
+            accessible
+            role="img"
+            accessibilityLabel={t(`gameNight.rematch.${isReady ? 'accepted' : 'undecided'}`, {
+              name,
+            })}
+          >
+            <PlayerToken
+              avatarId={avatarId}
+              size={AVATAR_SIZE}
+              mark={isReady ? 'ready' : null}
+              isDimmed={!isReady}
+            />
+          </View>
+        ))}
+      </View>
       <View aria-live="polite" style={styles.texts}>
         {guests.length > 0 && (
-          <Text variant="captionStrong" color={acceptance === null ? 'textSecondary' : 'success'}>
+          <Text
+            variant="captionStrong"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            color={acceptance === null ? 'textSecondary' : 'success'}
+          >
             {acceptance ?? t('gameNight.rematch.invitation')}
           </Text>
         )}
         {seatChanges !== null && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE} color="textMuted">
             {seatChanges}
           </Text>
         )}
@@ -77,11 +89,11 @@ export function RematchRoster({ lobby, plan }: { lobby: Lobby; plan: RematchPlan
 const styles = StyleSheet.create({
   roster: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  avatars: { maxWidth: '55%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   texts: { flexShrink: 1, paddingLeft: spacing.xs },
 });

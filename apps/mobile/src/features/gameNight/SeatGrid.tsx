@@ -9,8 +9,12 @@ import { getSeatName } from '../lobby/lobby';
 import { getBotName } from '../table';
 import { PlayerToken, type PlayerMark } from './PlayerToken';
 
-const CELL_WIDTH_RATIO = 1.55;
+const MAX_COLUMN_COUNT = 5;
+/** Of the avatar's size. */
+const MAX_CELL_WIDTH_RATIO = 1.75;
 const LARGE_AVATAR_SIZE = 72;
+/** A cell is as wide at every text size. */
+const MAX_LABEL_SCALE = 1.1;
 
 interface SeatGridProps {
   seats: Seat[];
@@ -19,23 +23,23 @@ interface SeatGridProps {
   getCaption?: (seat: Seat) => string;
 }
 
-function SeatCell({
-  seat,
-  avatarSize,
-  isReady,
-  getCaption,
-}: SeatGridProps & { seat: Seat }): ReactNode {
+function SeatCell(props: SeatGridProps & { seat: Seat; columnCount: number }): ReactNode {
+  const { seat, columnCount, avatarSize, isReady, getCaption } = props;
   const { t } = useTranslation();
   const isOccupied = isSeatOccupied(seat);
   const isAway = seat.player !== null && !seat.isConnected;
   const name = isOccupied && !seat.player ? getBotName(t, seat.index) : getSeatName(t, seat);
+  const caption = getCaption?.(seat);
   const readyMark: PlayerMark | null = isReady?.(seat) ? 'ready' : null;
+  const spokenParts = isAway
+    ? [t('gameNight.pause.away', { name }), caption]
+    : [name, caption, readyMark && t('lobby.seat.ready')];
 
   return (
     <View
       accessible
-      accessibilityLabel={isAway ? t('gameNight.pause.away', { name }) : name}
-      style={[styles.cell, { width: avatarSize * CELL_WIDTH_RATIO }]}
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
     >
       {isOccupied ? (
         <PlayerToken
@@ -53,33 +57,49 @@ function SeatCell({
         variant={avatarSize >= LARGE_AVATAR_SIZE ? 'heading' : 'captionStrong'}
         color={isOccupied ? 'textPrimary' : 'textOnMat'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={seat.player ? 1 : 2}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.name}
       >
         {name}
       </Text>
-      {getCaption && (
-        <Text variant="caption" color="textOnMat">
-          {getCaption(seat)}
+      {caption !== undefined && (
+        <Text
+          variant="caption"
+          color="textOnMat"
+          align="center"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {caption}
         </Text>
       )}
     </View>
   );
 }
 
-/** Everyone at the table, as avatars on a mat. */
+/** Everyone at the table, as avatars on a mat, in rows of equal length. */
 export function SeatGrid(props: SeatGridProps): ReactNode {
+  const { seats, avatarSize } = props;
+  const rowCount = Math.ceil(seats.length / MAX_COLUMN_COUNT);
+  const columnCount = Math.ceil(seats.length / rowCount);
   return (
-    <View style={styles.grid}>
-      {props.seats.map((seat) => (
-        <SeatCell key={seat.index} {...props} seat={seat} />
+    <View style={[styles.grid, { maxWidth: columnCount * avatarSize * MAX_CELL_WIDTH_RATIO }]}>
+      {seats.map((seat) => (
+        <SeatCell key={seat.index} {...props} seat={seat} columnCount={columnCount} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.md },
+  grid: {
+    width: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: spacing.md,
+  },
   cell: { alignItems: 'center', paddingHorizontal: 2 },
   name: { marginTop: spacing.xs },
   emptySeat: {

@@ -1,44 +1,19 @@
 // Who is at the table without a seat. The host can remove them, or let them back in.
-import type { Player } from '@card-table/protocol';
+import type { TableDisplay } from '@card-table/protocol';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Button, ConfirmDialog, Panel, Text } from '../../ui';
+import { ConfirmDialog, Panel, Text } from '../../ui';
+import { PlayerRow } from '../friends/PlayerRow';
+import { RowButton } from '../friends/RowButton';
 import type { TableControls } from '../lobby/lobby';
-import { seatRowStyle } from '../lobby/SeatIdentity';
 import type { TableRequest } from '../lobby/useTableRequest';
-
-const AVATAR_SIZE = 40;
 
 interface PanelProps {
   controls: TableControls;
-}
-
-interface VisitorRowProps {
-  player: Player;
-  name?: string;
-  detail?: string;
-  children: ReactNode;
-}
-
-function VisitorRow({ player, name, detail, children }: VisitorRowProps): ReactNode {
-  return (
-    <View style={seatRowStyle}>
-      <Avatar avatarId={player.avatarId} size={AVATAR_SIZE} />
-      <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {name ?? player.displayName}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </View>
-      {children}
-    </View>
-  );
 }
 
 interface RemoveButtonProps extends PanelProps {
@@ -53,11 +28,10 @@ function RemoveButton({ controls, name, message, request }: RemoveButtonProps): 
   if (!controls.isHost) return null;
   return (
     <>
-      <Button
+      <RowButton
         label={t('gameNight.visitors.remove')}
+        icon={X}
         accessibilityLabel={t('gameNight.visitors.removeLabel', { name })}
-        variant="secondary"
-        size="small"
         isDisabled={controls.isBusy}
         onPress={() => setIsConfirming(true)}
       />
@@ -84,59 +58,68 @@ export function WaitingPlayersPanel({ controls }: PanelProps): ReactNode {
   return (
     <Panel title={t('gameNight.visitors.waiting')}>
       {waitingPlayers.map(({ player, isConnected }) => (
-        <VisitorRow
+        <PlayerRow
           key={player.id}
           player={player}
-          detail={t(isConnected ? 'gameNight.visitors.waitingDetail' : 'lobby.seat.offline')}
-        >
-          <RemoveButton
-            controls={controls}
-            name={player.displayName}
-            message={t('gameNight.visitors.removePlayerMessage')}
-            request={(api) => api.removeWaitingPlayer(player.id)}
-          />
-        </VisitorRow>
+          caption={t(isConnected ? 'gameNight.visitors.waitingDetail' : 'lobby.seat.offline')}
+          action={
+            <RemoveButton
+              controls={controls}
+              name={player.displayName}
+              message={t('gameNight.visitors.removePlayerMessage')}
+              request={(api) => api.removeWaitingPlayer(player.id)}
+            />
+          }
+        />
       ))}
     </Panel>
+  );
+}
+
+function DisplayRow({ controls, display }: PanelProps & { display: TableDisplay }): ReactNode {
+  const { t } = useTranslation();
+  const { id, owner, isApproved } = display;
+  const name = t('gameNight.visitors.displayName', { name: owner.displayName });
+  // This row is also in a sheet, which covers the host's request card.
+  const action =
+    controls.isHost && !isApproved ? (
+      <RowButton
+        label={t('gameNight.request.allow')}
+        icon={Check}
+        accessibilityLabel={t('gameNight.visitors.allowLabel', { name })}
+        isDisabled={controls.isBusy}
+        onPress={() => controls.send((api) => api.approveDisplay(id))}
+      />
+    ) : (
+      <RemoveButton
+        controls={controls}
+        name={name}
+        message={t('gameNight.visitors.removeDisplayMessage')}
+        request={(api) => api.removeDisplay(id)}
+      />
+    );
+
+  return (
+    <PlayerRow
+      player={{ ...owner, displayName: name }}
+      caption={t(`gameNight.visitors.${isApproved ? 'displayOn' : 'displayPending'}`)}
+      action={action}
+    />
   );
 }
 
 /** Explains how to add a display while the table has none. */
 export function DisplaysPanel({ controls }: PanelProps): ReactNode {
   const { t } = useTranslation();
-  const { table, isHost, isBusy, send } = controls;
-  const { displays } = table;
+  const { displays } = controls.table;
   return (
     <Panel title={t('gameNight.visitors.displays')}>
       {displays.length === 0 && (
         <Text color="textSecondary">{t('gameNight.visitors.displayHint')}</Text>
       )}
-      {displays.map(({ id, owner, isApproved }) => {
-        const name = t('gameNight.visitors.displayName', { name: owner.displayName });
-        const detail = t(`gameNight.visitors.${isApproved ? 'displayOn' : 'displayPending'}`);
-        return (
-          <VisitorRow key={id} player={owner} name={name} detail={detail}>
-            {/* This panel is also in a sheet, which covers the host's request card. */}
-            {isHost && !isApproved ? (
-              <Button
-                label={t('gameNight.request.allow')}
-                accessibilityLabel={t('gameNight.visitors.allowLabel', { name })}
-                variant="secondary"
-                size="small"
-                isDisabled={isBusy}
-                onPress={() => send((api) => api.approveDisplay(id))}
-              />
-            ) : (
-              <RemoveButton
-                controls={controls}
-                name={name}
-                message={t('gameNight.visitors.removeDisplayMessage')}
-                request={(api) => api.removeDisplay(id)}
-              />
-            )}
-          </VisitorRow>
-        );
-      })}
+      {displays.map((display) => (
+        <DisplayRow key={display.id} controls={controls} display={display} />
+      ))}
     </Panel>
   );
 }
@@ -148,21 +131,22 @@ export function RemovedPlayersPanel({ controls }: PanelProps): ReactNode {
   return (
     <Panel title={t('gameNight.visitors.removed')}>
       {table.removedPlayers.map((player) => (
-        <VisitorRow key={player.id} player={player}>
-          <Button
-            label={t('gameNight.visitors.readmit')}
-            accessibilityLabel={t('gameNight.visitors.readmitLabel', { name: player.displayName })}
-            variant="secondary"
-            size="small"
-            isDisabled={isBusy}
-            onPress={() => send((api) => api.readmitPlayer(player.id))}
-          />
-        </VisitorRow>
+        <PlayerRow
+          key={player.id}
+          player={player}
+          action={
+            <RowButton
+              label={t('gameNight.visitors.readmit')}
+              icon={Undo2}
+              accessibilityLabel={t('gameNight.visitors.readmitLabel', {
+                name: player.displayName,
+              })}
+              isDisabled={isBusy}
+              onPress={() => send((api) => api.readmitPlayer(player.id))}
+            />
+          }
+        />
       ))}
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  labels: { flex: 1 },
-});

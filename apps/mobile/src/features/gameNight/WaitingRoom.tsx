@@ -43,6 +43,7 @@ export function WaitingRoom(props: WaitingRoomProps): ReactNode {
   const { game, table, isOffline, isBusy, send, leave } = controls;
   const { t } = useTranslation();
   const layout = useWindowLayout();
+  const sizeClass = getSizeClass(layout);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
 
   const { seatRequest, hasPlayedMatch } = waitingPlayer;
@@ -53,6 +54,8 @@ export function WaitingRoom(props: WaitingRoomProps): ReactNode {
   const canAsk = isInPlay && seatRequest === null && !hasPlayedMatch;
   const botSeats = canAsk ? table.seats.filter((seat) => seat.player === null) : [];
   const chosenSeat = botSeats.find((seat) => seat.index === chosenIndex) ?? botSeats[0];
+  // On a small phone the grid would push the choice of a seat under the footer.
+  const hasSeatGrid = sizeClass !== 'compact' || layout.isShort || !chosenSeat;
   const requestSeat = (seatIndex: number | null): void =>
     send((api) => api.requestTakeover({ seatIndex }));
 
@@ -70,8 +73,7 @@ export function WaitingRoom(props: WaitingRoomProps): ReactNode {
     />
   );
   const status = (
-    <MatPanel matId={game.catalog.mat} style={styles.status}>
-      <SeatGrid seats={table.seats} avatarSize={AVATAR_SIZES[getSizeClass(layout)]} />
+    <MatPanel matId={game.catalog.mat} style={sizeClass !== 'compact' && styles.status}>
       <View aria-live="polite" style={styles.texts}>
         <Text variant="title" role="heading" align="center">
           {title}
@@ -85,7 +87,8 @@ export function WaitingRoom(props: WaitingRoomProps): ReactNode {
           </Text>
         )}
       </View>
-      {isPending && <ActivityIndicator color={colors.accent} />}
+      {isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {hasSeatGrid && <SeatGrid seats={table.seats} avatarSize={AVATAR_SIZES[sizeClass]} />}
     </MatPanel>
   );
   const details = (

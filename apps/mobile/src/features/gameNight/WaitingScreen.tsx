@@ -3,9 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, useScreenAwake } from '../../ui';
+import { IconButton, navigateBack, useScreenAwake } from '../../ui';
 import type { TableControls } from '../lobby/lobby';
 import type { WatchedSession } from '../table';
+import { useBackHandler } from '../table/useBackHandler';
 import { WaitingRoom } from './WaitingRoom';
 import { WatchedMatch } from './WatchedMatch';
 
@@ -23,6 +24,7 @@ export function WaitingScreen(props: WaitingScreenProps): ReactNode {
   const { t } = useTranslation();
   const [isWatching, setIsWatching] = useState(false);
   const stopWatching = useCallback(() => setIsWatching(false), []);
+  useBackHandler(isWatching ? stopWatching : navigateBack);
 
   if (!isWatching || !session)
     return <WaitingRoom {...props} onWatch={() => setIsWatching(true)} />;

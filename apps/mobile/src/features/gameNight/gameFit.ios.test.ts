@@ -9,11 +9,11 @@ test.each([
   [3, 1, [4], { kind: 'fits' }],
   [4, 2, [3, 4, 5], { kind: 'leavesWaiting', count: 1 }],
 ])(
-  '%i seated and %i waiting players, with seat counts %j, give %j',
+  '%i seated and %i connected waiting players, with seat counts %j, give %j',
   (seatedCount, waitingCount, seatCounts, expectedFit) => {
     const table = {
       seats: [...repeatItem({ player: {} }, seatedCount), { player: null, botLevel: 'easy' }],
-      waitingPlayers: repeatItem({}, waitingCount),
+      waitingPlayers: [...repeatItem({ isConnected: true }, waitingCount), { isConnected: false }],
     };
 
     expect(getGameFit(table, seatCounts)).toEqual(expectedFit);

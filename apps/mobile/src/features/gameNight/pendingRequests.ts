@@ -1,4 +1,4 @@
-import type { AvatarId, TableView } from '@card-table/protocol';
+import { listConnectedWaitingPlayers, type AvatarId, type TableView } from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 
 import type { TableControls } from '../lobby/lobby';
@@ -16,8 +16,9 @@ export interface PendingRequest {
 }
 
 function listTakeoverRequests(t: TFunction, table: TableView): PendingRequest[] {
-  return table.waitingPlayers.flatMap(({ player: { id, avatarId, displayName }, seatRequest }) => {
+  return listConnectedWaitingPlayers(table).flatMap(({ player, seatRequest }) => {
     if (seatRequest?.status !== 'pending') return [];
+    const { id, avatarId, displayName } = player;
     return {
       id,
       avatarId,

@@ -1,4 +1,9 @@
-import { FREE_SEAT_LIMIT, planRematch, type WaitingPlayer } from '@card-table/protocol';
+import {
+  FREE_SEAT_LIMIT,
+  listConnectedWaitingPlayers,
+  planRematch,
+  type WaitingPlayer,
+} from '@card-table/protocol';
 import type { TFunction } from 'i18next';
 
 import { getHostName, type TableControls } from '../lobby/lobby';
@@ -7,7 +12,13 @@ function hasNextSeat({ table, rules }: TableControls, { player }: WaitingPlayer)
   if (table.status === 'lobby') return false;
   // Only the host's device knows whether the table may grow beyond the free limit.
   const seatCounts = rules.seatCounts.filter((count) => count <= FREE_SEAT_LIMIT);
-  const joiningPlayers = table.waitingPlayers.slice(0, planRematch(table, seatCounts).joiningCount);
+  // The viewer counts as connected before their socket has subscribed, or the message would flicker.
+  const waitingPlayers = table.waitingPlayers.map((other) =>
+    other.player.id === player.id ? { ...other, isConnected: true } : other,
+  );
+  const members = { seats: table.seats, waitingPlayers };
+  const { joiningCount } = planRematch(members, seatCounts);
+  const joiningPlayers = listConnectedWaitingPlayers(members).slice(0, joiningCount);
   return joiningPlayers.some((joining) => joining.player.id === player.id);
 }
 

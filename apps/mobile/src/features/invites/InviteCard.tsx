@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Button, colors, Panel, sizes, spacing, Text } from '../../ui';
+import { Avatar, Badge, Button, ButtonRow, colors, Panel, sizes, spacing, Text } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
 import { formatAge, getInviteGameName } from './inviteText';
 import { useDeleteInboxItem } from './useInbox';
@@ -15,12 +15,15 @@ interface InviteCardProps {
   invite: Invite;
   now: number;
   isNew: boolean;
+  /** Gives the card the screen's one gold button. */
+  isPrimary: boolean;
   isJoining: boolean;
   onJoin: () => void;
 }
 
 /** An invite to a table that has a seat for the player. */
-export function InviteCard({ invite, now, isNew, isJoining, onJoin }: InviteCardProps): ReactNode {
+export function InviteCard(props: InviteCardProps): ReactNode {
+  const { invite, now, isNew, isPrimary, isJoining, onJoin } = props;
   const { t } = useTranslation();
   const { deleteItem, isPending } = useDeleteInboxItem(invite.id);
   const game = findGame(invite.gameId);
@@ -49,7 +52,7 @@ export function InviteCard({ invite, now, isNew, isJoining, onJoin }: InviteCard
           <Text variant="title">{names.game}</Text>
         </View>
       </View>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label={t('invites.inbox.dismiss')}
           accessibilityLabel={t('invites.inbox.dismissLabel', names)}
@@ -61,12 +64,12 @@ export function InviteCard({ invite, now, isNew, isJoining, onJoin }: InviteCard
         <Button
           label={t(invite.status === 'joined' ? 'invites.openTable' : 'invites.inbox.join')}
           accessibilityLabel={t('invites.inbox.joinLabel', names)}
+          variant={isPrimary ? 'primary' : 'secondary'}
           size="small"
           isLoading={isJoining}
-          style={styles.flexible}
           onPress={onJoin}
         />
-      </View>
+      </ButtonRow>
     </Panel>
   );
 }
@@ -75,6 +78,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   newCard: { borderColor: colors.accentBorder },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actions: { flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
 });

@@ -1,11 +1,13 @@
 import type { Player } from '@card-table/protocol';
 import { useMutation } from '@tanstack/react-query';
+import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, showErrorToast, useApi } from '../../api';
-import { Button, showToast } from '../../ui';
+import { showToast } from '../../ui';
 import { GamePickerSheet } from '../catalog/GamePickerSheet';
+import { RowButton } from '../friends/RowButton';
 import { openTable } from '../lobby';
 import { sendInvite } from './sendInvite';
 
@@ -43,11 +45,10 @@ export function InviteFriendButton({ friend }: { friend: Player }): ReactNode {
 
   return (
     <>
-      <Button
+      <RowButton
         label={t('invites.invite')}
         accessibilityLabel={t('invites.inviteLabel', { name })}
-        variant="secondary"
-        size="small"
+        icon={Send}
         isLoading={isPending}
         onPress={() => mutate(inviteToActiveTable)}
       />

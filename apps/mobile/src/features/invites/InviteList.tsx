@@ -47,12 +47,13 @@ export function InviteList({
 
   return (
     <>
-      {currentInvites.map((invite) => (
+      {currentInvites.map((invite, index) => (
         <InviteCard
           key={invite.id}
           invite={invite}
           now={now}
           isNew={newIds.includes(invite.id)}
+          isPrimary={index === 0}
           isJoining={invite.tableCode === pendingTableCode}
           onJoin={() => onJoin(invite.tableCode)}
         />

@@ -16,7 +16,6 @@ interface LobbyInviteRowProps {
   isStatusKnown: boolean;
 }
 
-/** Shows its error inline, because the sheet covers toasts. */
 export function LobbyInviteRow({ friend, table, isStatusKnown }: LobbyInviteRowProps): ReactNode {
   const { t } = useTranslation();
   const api = useApi();
@@ -32,6 +31,7 @@ export function LobbyInviteRow({ friend, table, isStatusKnown }: LobbyInviteRowP
       <Button
         label={t('invites.invite')}
         accessibilityLabel={t('invites.inviteLabel', { name: friend.displayName })}
+        variant="secondary"
         size="small"
         isDisabled={table.seats.every(isSeatOccupied)}
         isLoading={isPending}

@@ -4,53 +4,44 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Panel } from '../../ui';
+import { Button, ListRow, Panel, useWindowLayout } from '../../ui';
 import { usePushPermission } from './usePush';
 
-/** Explains the permission before the system asks for it. After a refusal it shows nothing. */
-export function NotificationPrompt(): ReactNode {
+const ICONS = { undetermined: BellRing, denied: BellOff };
+
+interface PermissionPanelProps {
+  permission: keyof typeof ICONS;
+  onPress: () => void;
+}
+
+function PermissionPanel({ permission, onPress }: PermissionPanelProps): ReactNode {
   const { t } = useTranslation();
-  const { permission, requestPermission } = usePushPermission();
-  if (permission !== 'undetermined') return null;
+  const { isNarrow } = useWindowLayout();
+  const text = t(`invites.notifications.${permission}`, { returnObjects: true });
+  const button = <Button label={text.action} variant="secondary" size="small" onPress={onPress} />;
 
   return (
     <Panel>
       <ListRow
-        icon={BellRing}
-        label={t('invites.notifications.undetermined.title')}
-        description={t('invites.notifications.undetermined.message')}
-        accessory={
-          <Button
-            label={t('invites.notifications.undetermined.action')}
-            variant="secondary"
-            size="small"
-            onPress={requestPermission}
-          />
-        }
+        icon={ICONS[permission]}
+        label={text.title}
+        description={text.message}
+        accessory={!isNarrow && button}
       />
+      {isNarrow && button}
     </Panel>
   );
 }
 
-export function NotificationsOffNotice(): ReactNode {
-  const { t } = useTranslation();
-  if (usePushPermission().permission !== 'denied') return null;
+/** Explains the permission before the system asks for it. After a refusal it shows nothing. */
+export function NotificationPrompt(): ReactNode {
+  const { permission, requestPermission } = usePushPermission();
+  if (permission !== 'undetermined') return null;
+  return <PermissionPanel permission={permission} onPress={requestPermission} />;
+}
 
-  return (
-    <Panel>
-      <ListRow
-        icon={BellOff}
-        label={t('invites.notifications.denied.title')}
-        description={t('invites.notifications.denied.message')}
-        accessory={
-          <Button
-            label={t('invites.notifications.denied.action')}
-            variant="secondary"
-            size="small"
-            onPress={() => void openSettings()}
-          />
-        }
-      />
-    </Panel>
-  );
+export function NotificationsOffNotice(): ReactNode {
+  const { permission } = usePushPermission();
+  if (permission !== 'denied') return null;
+  return <PermissionPanel permission={permission} onPress={() => void openSettings()} />;
 }

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, colors, Panel, radii, sizes, spacing, Text } from '../../ui';
+import { Badge, Button, ButtonRow, colors, Panel, radii, sizes, spacing, Text } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
 import { formatAge } from '../invites/inviteText';
 import { useDeleteInboxItem } from '../invites/useInbox';
@@ -74,7 +74,7 @@ export function NoticeCard({ notice, now, isNew }: NoticeCardProps): ReactNode {
           <Text>{reason}</Text>
         </View>
       )}
-      <View style={styles.heading}>
+      <ButtonRow>
         <Button
           label={t('invites.inbox.dismiss')}
           accessibilityLabel={t('community.notices.dismissLabel', { name })}
@@ -87,10 +87,9 @@ export function NoticeCard({ notice, now, isNew }: NoticeCardProps): ReactNode {
           label={t(`community.notices.${kind}.action`)}
           variant="secondary"
           size="small"
-          style={styles.flexible}
           onPress={() => router.navigate(getActionPath(notice))}
         />
-      </View>
+      </ButtonRow>
     </Panel>
   );
 }
