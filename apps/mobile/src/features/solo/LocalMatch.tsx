@@ -30,12 +30,14 @@ export function LocalMatch(props: LocalMatchProps): ReactNode {
   const { t } = useTranslation();
   const { timing } = useServices();
   const [assistance, setAssistance] = useState<{ action: () => void } | null>(null);
+  const [sessionError, setSessionError] = useState<Error | null>(null);
   const [session] = useState(() =>
     createSoloSession(props.saved, {
       profile: { ...profile },
       timing,
       save: props.save,
       leave: props.leave,
+      onError: (cause) => setSessionError(new Error('An automatic move failed', { cause })),
       confirmFirstAssistance: (action) =>
         props.isChallengeAtStake?.() ? setAssistance({ action }) : action(),
     }),
@@ -55,6 +57,9 @@ export function LocalMatch(props: LocalMatchProps): ReactNode {
       };
     }, [session]),
   );
+
+  // An error boundary catches only what is thrown during a render.
+  if (sessionError) throw sessionError;
 
   if (isFinished) {
     return (

@@ -7,17 +7,23 @@ interface AutomaticMoveRequest {
   plan: AutomaticMove;
   playoutBudgetScale: number;
   onMove: (move: Move) => void;
+  /** Receives what the search or `onMove` throws. */
+  onError: (error: unknown) => void;
 }
 
 /** Chooses the planned move, and delivers it no earlier than it is due. Returns its cancellation. */
 export function startAutomaticMove(request: AutomaticMoveRequest): () => void {
-  const { match, plan, playoutBudgetScale, onMove } = request;
+  const { match, plan, playoutBudgetScale, onMove, onError } = request;
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
   function deliverWhenDue(move: Move): void {
     timeout = setTimeout(() => {
-      if (Date.now() < plan.dueAt) deliverWhenDue(move);
-      else onMove(move);
+      try {
+        if (Date.now() < plan.dueAt) deliverWhenDue(move);
+        else onMove(move);
+      } catch (error) {
+        onError(error);
+      }
     }, plan.dueAt - Date.now());
   }
 
@@ -31,6 +37,7 @@ export function startAutomaticMove(request: AutomaticMoveRequest): () => void {
     level: plan.source,
     playoutBudgetScale,
     onMove: deliverWhenDue,
+    onError,
   });
   return () => {
     cancelSearch();

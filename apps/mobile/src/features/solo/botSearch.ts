@@ -12,6 +12,7 @@ export interface BotSearchRequest {
   level: BotLevel;
   playoutBudgetScale: number;
   onMove: (move: Move) => void;
+  onError?: (error: unknown) => void;
 }
 
 function* limitSearchTime(search: Generator<Move, Move>): Generator<null, Move> {
@@ -24,8 +25,8 @@ function* limitSearchTime(search: Generator<Move, Move>): Generator<null, Move> 
 
 /** Chooses a move in slices, and calls `onMove` from a later task. Returns its cancellation. */
 export function startBotSearch(request: BotSearchRequest): () => void {
-  const { game, view, level, playoutBudgetScale, onMove } = request;
+  const { game, view, level, playoutBudgetScale, onMove, onError } = request;
   const botSeed = Math.floor(Math.random() * UINT32_RANGE);
   const search = chooseBotMove(game, view, { level, botSeed, playoutBudgetScale });
-  return runInSlices(limitSearchTime(search), onMove);
+  return runInSlices(limitSearchTime(search), onMove, onError);
 }

@@ -7,15 +7,25 @@ const MAX_STEP_MS = 4;
 export function runInSlices<Result>(
   task: Generator<unknown, Result>,
   onDone: (result: Result) => void,
+  onError?: (error: unknown) => void,
 ): () => void {
-  let timeout = setTimeout(runSlice);
+  let timeout = setTimeout(runGuardedSlice);
+
+  function runGuardedSlice(): void {
+    try {
+      runSlice();
+    } catch (error) {
+      if (!onError) throw error;
+      onError(error);
+    }
+  }
 
   function runSlice(): void {
     const lastStepAt = performance.now() + MAX_SLICE_MS - MAX_STEP_MS;
     let step = task.next();
     while (!step.done && performance.now() < lastStepAt) step = task.next();
     if (step.done) onDone(step.value);
-    else timeout = setTimeout(runSlice);
+    else timeout = setTimeout(runGuardedSlice);
   }
 
   return () => clearTimeout(timeout);

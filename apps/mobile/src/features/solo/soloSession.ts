@@ -50,6 +50,8 @@ interface SoloSessionOptions {
   timing: Timing;
   save: (saved: SavedMatch) => void;
   leave: () => void;
+  /** Receives an automatic move's error. Uncaught, it would end the app again at each launch. */
+  onError: (error: unknown) => void;
   /** Runs the match's first hint or undo, if the player agrees to what it costs. */
   confirmFirstAssistance: (action: () => void) => void;
 }
@@ -108,7 +110,8 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
       const rejection = applyMove(plan.seatIndex, move, false);
       if (rejection) throw new Error(`automatic move was rejected with code ${rejection.code}`);
     };
-    cancelPendingTask = startAutomaticMove({ match, plan, playoutBudgetScale, onMove });
+    const { onError } = options;
+    cancelPendingTask = startAutomaticMove({ match, plan, playoutBudgetScale, onMove, onError });
   }
 
   function saveMatch(changed: SavedMatch): void {
