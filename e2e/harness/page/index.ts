@@ -33,7 +33,8 @@ async function waitForLayout(): Promise<void> {
 
 async function applyDeviceState(state: DeviceState): Promise<void> {
   hideKeyboard();
-  notifyApp(state);
+  // The server's pages and emails do not run the app.
+  if ('deviceEmulator' in globalThis) notifyApp(state);
   for (let passIndex = 0; passIndex < LAYOUT_PASS_COUNT; passIndex += 1) {
     scaleTexts(state.fontScale);
     if (state.keyboardHeight > 0) showKeyboard(state.keyboardHeight);
