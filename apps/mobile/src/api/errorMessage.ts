@@ -1,12 +1,12 @@
 import { i18n } from '../i18n';
-import { errors } from '../i18n/en/errors';
+import type { errors } from '../i18n/en/errors';
 import { showToast } from '../ui';
 import { ApiError, getErrorCode } from './apiError';
 
 const MINUTE_SECONDS = 60;
 
 function hasOwnMessage(code: string): code is keyof typeof errors {
-  return code in errors;
+  return i18n.exists(`errors.${code}`);
 }
 
 function getRetryAfterMessage(seconds: number): string {
