@@ -1,5 +1,4 @@
-import { createRange, getGame, type CustomRules } from '@card-table/engine';
-import { MAX_HOUSE_RULE_SETS_PER_GAME, type HouseRuleSet } from '@card-table/protocol';
+import { getGame, type CustomRules } from '@card-table/engine';
 import { randomUUID } from 'node:crypto';
 import type { Page, Route } from 'playwright-core';
 import {
@@ -12,7 +11,6 @@ import { createStoredValue, findSoloMatch } from '../../apps/mobile/test/soloMat
 import { SHORT_RULES } from '../../apps/server/test/customGames';
 import { createProfileStorage, pressButton } from '../harness/onlineSteps';
 import type { Scene } from '../harness/scene';
-import { STATIC_PATH } from '../harness/soloSteps';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');
@@ -23,15 +21,6 @@ const DOUBLE_HEARTS: CustomRules = {
   options: { noPassing: true },
   overrides: { copyCount: 2, trump: 'S', cardValues: { '7': 5 }, targetScore: 150 },
 };
-
-function createFullSetList(): HouseRuleSet[] {
-  return createRange(MAX_HOUSE_RULE_SETS_PER_GAME).map((index) => ({
-    id: randomUUID(),
-    gameId: 'hearts',
-    name: `Club night ${index + 1}`,
-    overrides: { noPassing: true },
-  }));
-}
 
 function showStep(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
@@ -76,7 +65,16 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Add a tip');
       await capture('7-name');
       await page.getByRole('button', { name: /changes$/ }).click();
-      await capture('changes');
+      await page.getByText('Changes from Hearts').waitFor();
+    },
+  },
+  {
+    name: 'editor-discard',
+    path: '/editor?base=hearts',
+    storage,
+    run: async ({ page }) => {
+      await pressButton(page, 'Increase Jokers');
+      await pressButton(page, '1 change');
       await pressButton(page, 'Discard changes');
       await page.getByText('Discard your changes?').waitFor();
     },
@@ -120,9 +118,11 @@ export const scenes: Scene[] = [
   },
   {
     name: 'editor-unused-options',
-    path: '/editor?base=hearts&step=win',
+    path: '/editor?base=hearts',
     storage,
     run: async ({ page }) => {
+      await toggleCards(page, 'queen of spades');
+      await showStep(page, 'Win');
       await page.getByRole('switch', { name: 'Most tricks' }).click();
       await showStep(page, 'Extras');
     },
@@ -182,45 +182,6 @@ export const scenes: Scene[] = [
       await page.unroute('**/submit');
       await pressButton(page, 'Submit for review');
       await page.getByText('In review', { exact: true }).waitFor();
-    },
-  },
-  {
-    name: 'editor-house-rules',
-    path: '/games/hearts/create',
-    storage,
-    run: async ({ page, capture }) => {
-      for (const [rule, name] of [
-        ['No passing', 'Chez Mamie'],
-        ['Jack of diamonds', 'Sunday rules'],
-      ]) {
-        await page.getByRole('switch', { name: rule }).click();
-        await pressButton(page, 'Save these rules');
-        await page.getByLabel('Name', { exact: true }).fill(`${name}`);
-        await capture('naming');
-        await pressButton(page, 'Save');
-      }
-      await page.getByText('Your saved rules').scrollIntoViewIfNeeded();
-      await capture('saved', ALL_VIEWPORTS);
-      await pressButton(page, 'Edit Chez Mamie');
-      await page.getByLabel('Name', { exact: true }).fill('sunday rules');
-      await pressButton(page, 'Save');
-      await capture('name-taken');
-      await pressButton(page, 'Delete these rules');
-      await capture('delete');
-      await pressButton(page, 'Cancel');
-      await pressButton(page, 'Close');
-      await pressButton(page, 'Open table');
-      await page.getByText(/^Sunday rules ·/).waitFor();
-    },
-  },
-  {
-    name: 'editor-set-limit',
-    path: STATIC_PATH,
-    storage: { ...storage, houseRuleSets: { version: 1, value: { sets: createFullSetList() } } },
-    run: async ({ page }) => {
-      await page.route('**/me/house-rule-sets', (route) => route.abort());
-      await page.goto('/games/hearts/create');
-      await page.getByText(/Delete one to save another/).scrollIntoViewIfNeeded();
     },
   },
 ];

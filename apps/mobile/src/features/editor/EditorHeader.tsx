@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Save from 'lucide-react-native/icons/save';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { Button, IconButton, ScreenHeader, useWindowLayout } from '../../ui';
@@ -27,6 +28,7 @@ function SaveButton({ editor: { isSaved }, onSave }: EditorHeaderProps): ReactNo
         accessibilityLabel={accessibilityLabel}
         disabled={isSaved}
         onPress={onSave}
+        style={styles.iconButton}
       />
     );
   }
@@ -54,3 +56,8 @@ export function EditorHeader({ editor, onSave }: EditorHeaderProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The check mark of the disabled button is a status, so it is not dimmed.
+  iconButton: { opacity: 1 },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FormScrollView, Screen, spacing, useIsKeyboardVisible, useWindowLayout } from '../../ui';
+import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
 import type { StepId } from './editorSteps';
 
 /** In a lower window, the preview follows the step's controls. */
@@ -29,11 +30,14 @@ function TabletSideColumn({ preview, changes }: EditorLayoutProps): ReactNode {
 }
 
 function PhoneSideColumn({ stepBar, preview, footer }: EditorLayoutProps): ReactNode {
+  const { isCompact } = useCustomGameLayout();
   return (
-    <View style={styles.phoneSideColumn}>
-      {stepBar}
-      {preview}
-      {footer}
+    <View style={isCompact ? styles.compactSideColumn : styles.phoneSideColumn}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.phoneSideContent}>
+        {stepBar}
+        {preview}
+        {footer}
+      </ScrollView>
     </View>
   );
 }
@@ -72,7 +76,9 @@ export function EditorLayout(props: EditorLayoutProps): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  phoneSideColumn: { width: '42%', gap: spacing.sm },
+  phoneSideColumn: { flex: 1 },
+  compactSideColumn: { width: '42%' },
+  phoneSideContent: { flexGrow: 1, gap: spacing.sm },
   phonePreview: { height: 140 },
   tabletPreview: { height: 220 },
   fill: { flex: 1 },

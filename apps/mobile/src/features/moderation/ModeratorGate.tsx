@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../state';
-import { EmptyState, ListRow, Panel, Screen, ScreenHeader } from '../../ui';
+import { EmptyState, Screen, ScreenHeader } from '../../ui';
 
-function useIsModerator(): boolean {
+export function useIsModerator(): boolean {
   return useAccount()?.role === 'moderator';
 }
 
@@ -23,21 +22,5 @@ export function ModeratorGate({ children }: { children: ReactNode }): ReactNode 
         action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
       />
     </Screen>
-  );
-}
-
-/** The entry in Settings. */
-export function ModerationPanel(): ReactNode {
-  const { t } = useTranslation();
-  if (!useIsModerator()) return null;
-  return (
-    <Panel>
-      <ListRow
-        icon={ShieldCheck}
-        label={t('moderation.title')}
-        description={t('moderation.entry')}
-        onPress={() => router.navigate('/moderation')}
-      />
-    </Panel>
   );
 }

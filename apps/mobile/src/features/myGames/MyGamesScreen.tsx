@@ -2,7 +2,7 @@ import { createRange } from '@card-table/engine';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,41 +13,36 @@ import {
   EmptyState,
   Screen,
   ScreenHeader,
-  Skeleton,
   SkeletonGroup,
   spacing,
 } from '../../ui';
 import { GamePickerSheet } from '../catalog/GamePickerSheet';
-import { listMyGames, type MyGame } from './myGame';
+import { GameCardSkeleton } from '../community/GameCardSkeleton';
+import { listMyGames } from './myGame';
 import { MyGameCard } from './MyGameCard';
 import { StatusNote } from './StatusNote';
 import { useCustomGameLayout } from './useCustomGameLayout';
 import { useLibrary, useMyGamesSync, useWorkingCopies } from './useMyGames';
 
-const SKELETON_COUNT = 3;
-const SKELETON_HEIGHT = 156;
+const SKELETON_COUNT = 4;
 
-function ListSkeleton(): ReactNode {
-  return (
-    <SkeletonGroup style={styles.list}>
-      {createRange(SKELETON_COUNT).map((index) => (
-        <Skeleton key={index} height={SKELETON_HEIGHT} />
-      ))}
-    </SkeletonGroup>
-  );
-}
-
-function GameCards({ games, isOffline }: { games: MyGame[]; isOffline: boolean }): ReactNode {
+function CardColumns({ cards }: { cards: ReactElement[] }): ReactNode {
   const { columnCount } = useCustomGameLayout();
-  const cards = games.map((myGame) => (
-    <MyGameCard key={myGame.id} myGame={myGame} isOffline={isOffline} />
-  ));
   if (columnCount === 1) return cards;
   return (
     <Columns
       left={cards.filter((_card, index) => index % 2 === 0)}
       right={cards.filter((_card, index) => index % 2 === 1)}
     />
+  );
+}
+
+function ListSkeleton(): ReactNode {
+  const cards = createRange(SKELETON_COUNT).map((index) => <GameCardSkeleton key={index} />);
+  return (
+    <SkeletonGroup style={styles.list}>
+      <CardColumns cards={cards} />
+    </SkeletonGroup>
   );
 }
 
@@ -62,10 +57,13 @@ function GameList(): ReactNode {
   );
 
   if (games.length > 0) {
+    const cards = games.map((myGame) => (
+      <MyGameCard key={myGame.id} myGame={myGame} isOffline={error !== null} />
+    ));
     return (
       <>
         {staleNote}
-        <GameCards games={games} isOffline={error !== null} />
+        <CardColumns cards={cards} />
       </>
     );
   }

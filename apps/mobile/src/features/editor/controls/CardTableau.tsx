@@ -11,14 +11,25 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, Mat, radii, sizes, spacing, SuitSymbol, Text, Touchable } from '../../../ui';
+import {
+  colors,
+  Mat,
+  radii,
+  sizes,
+  spacing,
+  SuitSymbol,
+  Text,
+  Touchable,
+  type TouchableProps,
+} from '../../../ui';
 import { getGroupName, getRankLabel } from '../../game/cardLabels';
 import { TableauCard } from './TableauCard';
 
 /** A wider card would have its suit covered by the next row. */
 const MAX_CARD_WIDTH = 62;
 const COLUMN_GAP = 6;
-/** Stands in until the first layout. */
+const SUIT_SIZE = 20;
+/** Used until the first layout event. */
 const TYPICAL_WIDTH = 320;
 
 interface CardTableauProps {
@@ -37,6 +48,13 @@ interface CardTableauProps {
   onPressSuit?: (suit: Suit) => void;
 }
 
+function getControlProps(
+  role: CardTableauProps['role'],
+  isInDeck: boolean,
+): Partial<TouchableProps> {
+  return role === 'checkbox' ? { role, 'aria-checked': isInDeck } : { role, disabled: !isInDeck };
+}
+
 /** The deck as overlapping cards: a column for each suit, and a row for each rank. */
 export function CardTableau(props: CardTableauProps): ReactNode {
   const { game, ranks, suits, deckCards, role, onPressRank, onPressSuit } = props;
@@ -52,10 +70,8 @@ export function CardTableau(props: CardTableauProps): ReactNode {
     return (
       <Touchable
         key={card}
-        role={role}
-        aria-checked={role === 'checkbox' ? isInDeck : undefined}
+        {...getControlProps(role, isInDeck)}
         accessibilityLabel={props.getLabel(card)}
-        disabled={role === 'button' && !isInDeck}
         onPress={() => props.onPressCard(card)}
         style={isCovered && styles.coveredCard}
       >
@@ -70,22 +86,16 @@ export function CardTableau(props: CardTableauProps): ReactNode {
     );
   }
 
-  function renderHeader(
-    key: Rank | Suit,
-    size: number,
-    label: ReactNode,
-    onPress?: () => void,
-  ): ReactNode {
+  function renderGroupButton(key: Rank | Suit, label: ReactNode, onPress?: () => void): ReactNode {
     const isInDeck = deckCards.some((card) => getRank(card) === key || getSuit(card) === key);
+    const controlProps = getControlProps(role, isInDeck);
     return (
       <Touchable
-        key={key}
-        role={role}
-        aria-checked={role === 'checkbox' ? isInDeck : undefined}
+        {...controlProps}
         accessibilityLabel={t('editor.deck.allOf', { cards: getGroupName(t, key, deckStyle) })}
-        disabled={!onPress || (role === 'button' && !isInDeck)}
+        disabled={!onPress || controlProps.disabled}
         onPress={onPress}
-        style={[styles.header, { width: size }]}
+        style={styles.groupButton}
       >
         <View
           aria-hidden
@@ -97,34 +107,37 @@ export function CardTableau(props: CardTableauProps): ReactNode {
     );
   }
 
+  function renderSuitHeader(suit: Suit): ReactNode {
+    const symbol = <SuitSymbol suit={suit} size={SUIT_SIZE} deckStyle={deckStyle} isOnDark />;
+    return (
+      <View key={suit} style={{ width: cardWidth }}>
+        {renderGroupButton(suit, symbol, onPressSuit && (() => onPressSuit(suit)))}
+      </View>
+    );
+  }
+
+  function renderRankRow(rank: Rank, index: number): ReactNode {
+    const isCovered = index < ranks.length - 1;
+    const label = (
+      <Text variant="bodyStrong" allowFontScaling={false}>
+        {getRankLabel(t, rank, deckStyle)}
+      </Text>
+    );
+    return (
+      <View key={rank} style={styles.row}>
+        <View style={styles.rankHeader}>
+          {renderGroupButton(rank, label, onPressRank && (() => onPressRank(rank)))}
+        </View>
+        {suits.map((suit) => renderCard(rank + suit, isCovered))}
+      </View>
+    );
+  }
+
   return (
     <Mat matId={mat} style={styles.mat}>
       <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.rows}>
-        <View style={[styles.row, styles.suitRow]}>
-          {suits.map((suit) => {
-            const symbol = <SuitSymbol suit={suit} size={20} deckStyle={deckStyle} isOnDark />;
-            return renderHeader(suit, cardWidth, symbol, onPressSuit && (() => onPressSuit(suit)));
-          })}
-        </View>
-        {ranks.map((rank, index) => {
-          const label = (
-            <Text variant="bodyStrong" allowFontScaling={false}>
-              {getRankLabel(t, rank, deckStyle)}
-            </Text>
-          );
-          const isCovered = index < ranks.length - 1;
-          return (
-            <View key={rank} style={styles.row}>
-              {renderHeader(
-                rank,
-                sizes.touchTarget,
-                label,
-                onPressRank && (() => onPressRank(rank)),
-              )}
-              {suits.map((suit) => renderCard(rank + suit, isCovered))}
-            </View>
-          );
-        })}
+        <View style={[styles.row, styles.suitRow]}>{suits.map(renderSuitHeader)}</View>
+        {ranks.map(renderRankRow)}
       </View>
       {joker !== undefined && <View style={styles.rows}>{renderCard(joker, false)}</View>}
     </Mat>
@@ -145,7 +158,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: COLUMN_GAP },
   suitRow: { paddingLeft: sizes.touchTarget + COLUMN_GAP, marginBottom: spacing.xs },
   coveredCard: { height: sizes.touchTarget },
-  header: { height: sizes.touchTarget, padding: spacing.xs },
+  rankHeader: { width: sizes.touchTarget },
+  groupButton: { height: sizes.touchTarget, padding: spacing.xs },
   pill: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   pressable: { backgroundColor: colors.tintDark },
   removed: {

@@ -1,4 +1,5 @@
 import type { UnavailableReason } from '@card-table/engine';
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
@@ -29,14 +30,17 @@ export function FieldErrors({ problems, fields }: FieldErrorsProps): ReactNode {
 interface UnavailableNoteProps {
   /** The setting's name, where no panel title gives it. */
   label?: string;
+  /** Aligns the note with neighbouring rows that have an icon. */
+  icon?: LucideIcon;
   reason: UnavailableReason;
 }
 
 /** Says why the base game does not offer a setting. */
-export function UnavailableNote({ label, reason }: UnavailableNoteProps): ReactNode {
+export function UnavailableNote({ label, icon: Icon, reason }: UnavailableNoteProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible style={[styles.note, styles.unavailable]}>
+      {Icon && <Icon size={sizes.icon} color={colors.textMuted} />}
       <View style={styles.text}>
         {label !== undefined && (
           <Text variant="bodyStrong" color="textMuted">
@@ -63,6 +67,6 @@ export function Hint({ children }: { children: string }): ReactNode {
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   error: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.dangerTint },
-  unavailable: { minHeight: sizes.touchTarget },
+  unavailable: { minHeight: sizes.touchTarget, gap: spacing.md, paddingVertical: spacing.xs },
   text: { flex: 1 },
 });

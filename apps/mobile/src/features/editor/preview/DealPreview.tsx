@@ -112,7 +112,7 @@ export function DealPreview({ editor, onShowStep }: DealPreviewProps): ReactNode
   return (
     <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.fill}>
       {height >= MIN_HEIGHT && (
-        <Mat matId={game.catalog.mat} style={[styles.fill, styles.mat]}>
+        <Mat matId={game.catalog.mat} style={[StyleSheet.absoluteFill, styles.mat]}>
           {rules && (
             <RedealButton game={game} rules={rules} isFull={isFull} cardWidth={cardWidth} />
           )}

@@ -42,7 +42,9 @@ function LimitField({ editor, settingId, description }: LimitFieldProps): ReactN
   const value = editor.settings[settingId];
   const label = t(`editor.win.${settingId}.label`);
   if (!declaration.isAvailable) {
-    return <UnavailableNote label={label} reason={declaration.reason} />;
+    return (
+      <UnavailableNote label={label} icon={LIMIT_ICONS[settingId]} reason={declaration.reason} />
+    );
   }
 
   const baseValue = getInheritedSetting(editor.content.rules, settingId);
@@ -77,7 +79,7 @@ function GoalField({ editor, goal }: { editor: Editor; goal: RoundGoal }): React
   const declaration = editor.declarations[goal];
   const label = t(`ruleDifferences.labels.${goal}`);
   if (!declaration.isAvailable) {
-    return <UnavailableNote label={label} reason={declaration.reason} />;
+    return <UnavailableNote label={label} icon={GOAL_ICONS[goal]} reason={declaration.reason} />;
   }
   return (
     <ToggleRow
