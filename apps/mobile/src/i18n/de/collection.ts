@@ -18,7 +18,7 @@ export const collection = {
   },
   equip: 'Verwenden',
   unequip: 'Matte des Spiels nutzen',
-  unlock: 'Mit dem Pass freischalten',
+  unlock: 'Mit Pass freischalten',
   passNote: 'Der Pass schaltet alle Kartenrücken, Kartenbilder und Matten frei.',
   passOnly: 'Gehört dir, solange du den Pass hast. Erspielst du es, bleibt es für immer.',
   sources: {

@@ -93,6 +93,6 @@ export const statistics = {
     title: 'Dein Spiel in Zahlen',
     message: 'Der Pass zeigt dir Siegquote, Serien und Form in jedem Spiel, auch rückwirkend.',
     example: 'Beispiel',
-    action: 'Mit dem Pass freischalten',
+    action: 'Mit Pass freischalten',
   },
 };
