@@ -1,6 +1,6 @@
 import { PASS_MOVE, canSeatAct, listPendingSeats } from '@card-table/engine';
 import Menu from 'lucide-react-native/icons/menu';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -80,7 +80,9 @@ export function Table({ session, controller, onFinish }: TableProps): ReactNode 
 
   const activeSeatIndexes = isPromptShown(state) ? listPendingSeats(view.prompt) : [];
   const awaitsContinue = view.phase === 'finished' || activeSeatIndexes.includes(seatIndex);
-  const isRoundShown = state.isSettled && awaitsContinue && !pendingMove;
+  const isRoundOver = state.isSettled && awaitsContinue && !pendingMove && view.lastResult !== null;
+  // The summary takes as long to render as the table, so it gets a task of its own.
+  const isRoundShown = useDeferredValue(isRoundOver) && isRoundOver;
   // A match that reaches the move cap ends in the middle of a round, which has no summary.
   const isCutShort = state.isSettled && view.phase === 'finished' && !view.lastResult;
   useEffect(() => {

@@ -1,10 +1,11 @@
+import { HIDDEN_CARD } from '@card-table/engine';
 import { dequal } from 'dequal/lite';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Sprite } from '../layout/createSprites';
 import { CardView, type CardProps } from './CardView';
-import { useCardMotion } from './useCardMotion';
+import { LEAVE_MS, useCardMotion } from './useCardMotion';
 
 /** A card fades during this share of its way, and is opaque for the rest. */
 const FADE_SHARE = 0.25;
@@ -39,15 +40,28 @@ function AnimatedCard({ sprite, ...cardProps }: CardSpriteProps): ReactNode {
   );
 }
 
-/** Mounts a new card only after its delay, which spreads the work of a deal over its frames. */
-function DelayedCard(props: CardSpriteProps): ReactNode {
-  const [delayMs, setDelayMs] = useState(props.sprite.delayMs * props.motion.paceScale);
+/** Returns whether the first `timeoutMs` has passed since the mount. Null never passes. */
+function useHasElapsed(timeoutMs: number | null): boolean {
+  const [remainingMs, setRemainingMs] = useState(timeoutMs);
   useEffect(() => {
-    if (delayMs === 0) return;
-    const timeout = setTimeout(() => setDelayMs(0), delayMs);
+    if (!remainingMs) return;
+    const timeout = setTimeout(() => setRemainingMs(0), remainingMs);
     return () => clearTimeout(timeout);
-  }, [delayMs]);
-  return delayMs === 0 && <AnimatedCard {...props} />;
+  }, [remainingMs]);
+  return remainingMs === 0;
+}
+
+/**
+ * Spreads the work of a deal over its frames: a new card is mounted only after its delay, and one
+ * that flies out of sight is unmounted when it has faded.
+ */
+function DelayedCard(props: CardSpriteProps): ReactNode {
+  const { card, delayMs, isLeaving } = props.sprite;
+  const { paceScale } = props.motion;
+  const isTransient = card === HIDDEN_CARD && isLeaving && delayMs > 0;
+  const hasStarted = useHasElapsed(delayMs * paceScale);
+  const hasFaded = useHasElapsed(isTransient ? (delayMs + LEAVE_MS) * paceScale : null);
+  return hasStarted && !hasFaded && <AnimatedCard {...props} />;
 }
 
 // Sprites are recreated for every scene, so they are compared by value.

@@ -49,9 +49,9 @@ export const CardView = memo(function CardView(props: CardViewProps): ReactNode 
   // Centred on the table's origin, so that the pose is the position of the card's centre.
   const frame = { width, height, left: -width / 2, top: -height / 2 };
   const corners = { borderRadius: baseWidth * CARD_RADIUS_RATIO };
-  const name = getCardName(t, card, deckStyle);
   const Face = props.isMiniature ? MiniatureCard : PlayingCard;
   const isSpoken = card !== HIDDEN_CARD && !props.isLeaving && !props.isHiddenFromScreenReader;
+  const name = isSpoken ? getCardName(t, card, deckStyle) : '';
 
   return (
     <Animated.View

@@ -1,6 +1,6 @@
 import type { Card } from '@card-table/engine';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useCardDrag, type CardDragOptions } from './useCardDrag';
@@ -15,18 +15,27 @@ interface HandCardButtonProps extends CardDragOptions {
 export function HandCardButton(props: HandCardButtonProps): ReactNode {
   const { card, onTap } = props;
   const { gesture, hasDragged } = useCardDrag(props);
+  // Each render of a GestureDetector sends its callbacks to the UI thread again.
+  const dragArea = useMemo(
+    () => (
+      <GestureDetector gesture={gesture}>
+        <View style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+    ),
+    [gesture],
+  );
   return (
-    <GestureDetector gesture={gesture}>
-      <Pressable
-        testID={`hand-card-${card}`}
-        role="button"
-        aria-label={props.label}
-        aria-selected={props.isSelected}
-        style={StyleSheet.absoluteFill}
-        onPress={() => {
-          if (!hasDragged.get()) onTap(card);
-        }}
-      />
-    </GestureDetector>
+    <Pressable
+      testID={`hand-card-${card}`}
+      role="button"
+      aria-label={props.label}
+      aria-selected={props.isSelected}
+      style={StyleSheet.absoluteFill}
+      onPress={() => {
+        if (!hasDragged.get()) onTap(card);
+      }}
+    >
+      {dragArea}
+    </Pressable>
   );
 }

@@ -19,7 +19,7 @@ export interface Motion {
 }
 
 const TRAVEL_MS = 200;
-const LEAVE_MS = 250;
+export const LEAVE_MS = 250;
 /** With reduced motion, a card that moves further than this fades in where it lands. */
 const MAX_REDUCED_DISTANCE = 40;
 
