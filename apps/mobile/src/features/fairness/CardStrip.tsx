@@ -27,8 +27,7 @@ export function CardStrip({ label, cards, comparedCards, deckStyle }: CardStripP
     <View
       accessible
       role="img"
-      accessibilityLabel={label}
-      accessibilityHint={cardNames.join(', ')}
+      accessibilityLabel={[label, ...cardNames].join(', ')}
       style={styles.strip}
     >
       <Text variant="caption" color="textSecondary">

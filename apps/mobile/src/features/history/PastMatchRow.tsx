@@ -6,7 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Badge, CardFan, Mat, Text, Touchable, colors, radii, sizes, spacing } from '../../ui';
+import {
+  Badge,
+  CardFan,
+  Mat,
+  Text,
+  Touchable,
+  colors,
+  radii,
+  sizes,
+  spacing,
+  useWindowLayout,
+} from '../../ui';
 import { getPlayerName } from '../table';
 import { formatNumber } from '../table/text/formatMessage';
 import { listPastPlayers } from './pastPlayers';
@@ -40,6 +51,16 @@ export function PastMatchRow({ match }: { match: PastMatch }): ReactNode {
   const otherNames = players
     .map((_player, seatIndex) => getPlayerName(t, players, seatIndex))
     .filter((_name, seatIndex) => seatIndex !== match.seatIndex);
+  const { isNarrow: hasNarrowColumns, isWide } = useWindowLayout();
+  const isNarrow = hasNarrowColumns && !isWide;
+  const result = (
+    <View style={isNarrow ? styles.resultLine : styles.result}>
+      <Badge label={outcome} tone={OUTCOME_TONES[match.outcome]} />
+      <Text variant="captionStrong" color="textSecondary">
+        {formatScores(match)}
+      </Text>
+    </View>
+  );
 
   return (
     <Touchable
@@ -66,13 +87,9 @@ export function PastMatchRow({ match }: { match: PastMatch }): ReactNode {
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {date}
         </Text>
+        {isNarrow && result}
       </View>
-      <View style={styles.result}>
-        <Badge label={outcome} tone={OUTCOME_TONES[match.outcome]} />
-        <Text variant="captionStrong" color="textSecondary">
-          {formatScores(match)}
-        </Text>
-      </View>
+      {!isNarrow && result}
       <CirclePlay size={sizes.icon} color={colors.accent} />
     </Touchable>
   );
@@ -99,5 +116,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   texts: { flex: 1 },
+  resultLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   result: { alignItems: 'center', gap: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { useSnapshot } from 'valtio';
 
 import {
   Button,
+  ButtonRow,
   colors,
   getSizeClass,
   Panel,
@@ -32,6 +33,8 @@ const NEUTRAL_GLOW = ['#1C4535', '#12281F', colors.background];
 
 /** Each ends within a row, which shows that more rounds follow. */
 const MAX_ROWS_HEIGHTS = { compact: 102, phone: 131, tablet: 360 };
+
+const MIN_FULL_FOOTER_SIDE = 360;
 
 interface ResultScreenProps {
   session: TableSession;
@@ -81,6 +84,28 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
       onSelectPlayer={setSelectedPlayer}
     />
   );
+  // A small screen scrolls these with the scores, which a fixed footer would hide.
+  const hasFooterRoom = Math.min(layout.width, layout.height) >= MIN_FULL_FOOTER_SIDE;
+  const buttonSize = layout.isNarrow ? 'compact' : 'regular';
+  const secondaryActions = (
+    <ButtonRow>
+      <Button
+        label={t('fairness.title')}
+        variant="secondary"
+        size={buttonSize}
+        icon={ShieldCheck}
+        iconColor="success"
+        onPress={() => setIsVerifying(true)}
+      />
+      <Button
+        label={t('result.leave')}
+        variant="secondary"
+        size={buttonSize}
+        icon={LogOut}
+        onPress={session.leave}
+      />
+    </ButtonRow>
+  );
   return (
     <>
       <SplitScreen
@@ -114,28 +139,13 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
             </Panel>
             {panel}
             {!isLandscape && tiles}
+            {!hasFooterRoom && secondaryActions}
           </>
         }
         footer={
           <>
             {rematchAction}
-            <View style={styles.buttons}>
-              <Button
-                label={t('fairness.title')}
-                variant="secondary"
-                icon={ShieldCheck}
-                iconColor="success"
-                style={styles.button}
-                onPress={() => setIsVerifying(true)}
-              />
-              <Button
-                label={t('result.leave')}
-                variant="secondary"
-                icon={LogOut}
-                style={styles.button}
-                onPress={session.leave}
-              />
-            </View>
+            {hasFooterRoom && secondaryActions}
           </>
         }
       />
@@ -150,6 +160,4 @@ const styles = StyleSheet.create({
   topHalf: { ...StyleSheet.absoluteFill, bottom: '50%' },
   leftHalf: { ...StyleSheet.absoluteFill, right: '42%' },
   fullHeightPanel: { flexGrow: 1, justifyContent: 'center' },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });

@@ -11,6 +11,7 @@ import type { AreaLayout } from '../layout/layoutFlow';
 import type { TableController } from '../state/tableController';
 import { formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, useMessageContext } from '../text/MessageText';
+import { MAT_FONT_SCALE } from '../text/textScale';
 import { COUNT_BADGE_SIZE, CountBadge } from './CountBadge';
 
 const LABEL_WIDTH = 140;
@@ -92,7 +93,13 @@ export function AreaMarkings(props: AreaMarkingsProps): ReactNode {
             { left: getCenter(rect).x - LABEL_WIDTH / 2, top: getBottom(rect) },
           ]}
         >
-          <MessageText message={label} variant="caption" color="textOnMat" numberOfLines={1} />
+          <MessageText
+            message={label}
+            variant="caption"
+            color="textOnMat"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAT_FONT_SCALE}
+          />
         </View>
       )}
       {move && (

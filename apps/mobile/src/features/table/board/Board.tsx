@@ -27,7 +27,7 @@ interface BoardProps {
 /** What is drawn on the mat, under and around the cards. */
 export function Board(props: BoardProps): ReactNode {
   const { layout, description, zones, controller, hintedControl = null, onShowLastTrick } = props;
-  const { regions, trick, pegboard, lastTrickRect } = layout;
+  const { regions, trick, pegboard, lastTrickRect, captionRect } = layout;
   const { caption, lastTrick } = description;
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
@@ -37,7 +37,7 @@ export function Board(props: BoardProps): ReactNode {
       {trick?.ownPlacement && trick.slots.length > 0 && (
         <EmptySlot rect={getCardRect(trick.ownPlacement)} />
       )}
-      {pegboard && <Pegboard {...pegboard} />}
+      {pegboard?.rect && <Pegboard area={pegboard.area} rect={pegboard.rect} />}
       {layout.areas.map((area) => (
         <AreaMarkings
           key={area.area.zoneId}
@@ -54,11 +54,11 @@ export function Board(props: BoardProps): ReactNode {
           onPress={onShowLastTrick}
         />
       )}
-      {caption && !regions.isInline && !regions.sideCenter && (
+      {caption && captionRect && (
         <View
           style={[
             styles.caption,
-            { left: regions.controls.x, width: regions.controls.width, top: layout.captionTop },
+            { left: captionRect.x, width: captionRect.width, top: captionRect.y },
           ]}
         >
           <Caption message={caption} isLarge={isLargeSeat(regions)} />

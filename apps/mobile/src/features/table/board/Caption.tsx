@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../../ui';
 import { MessageText } from '../text/MessageText';
+import { MAT_FONT_SCALE } from '../text/textScale';
 
 export const pillStyle = {
   flexDirection: 'row',
@@ -24,6 +25,8 @@ export function Caption({ message, isLarge }: { message: Message; isLarge: boole
         variant={isLarge ? 'heading' : 'captionStrong'}
         align="center"
         numberOfLines={2}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAT_FONT_SCALE}
       />
     </View>
   );

@@ -2,9 +2,10 @@ import { HIDDEN_CARD } from '@card-table/engine';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardFan, Text, Touchable, spacing } from '../../../ui';
+import { CardFan, FittedText, Touchable, spacing } from '../../../ui';
 import { getRectStyle, type Rect } from '../layout/geometry';
 import { useMessageContext } from '../text/MessageText';
+import { MAT_FONT_SCALE } from '../text/textScale';
 
 const CARDS = [HIDDEN_CARD, HIDDEN_CARD];
 const CARD_WIDTH = 30;
@@ -31,9 +32,9 @@ export const LastTrickButton = memo(function LastTrickButton(
         stepRatio={0.12}
         stepDegrees={10}
       />
-      <Text variant="caption" color="textOnMat" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <FittedText variant="caption" color="textOnMat" maxFontSizeMultiplier={MAT_FONT_SCALE}>
         {t('table.lastTrick')}
-      </Text>
+      </FittedText>
     </Touchable>
   );
 });

@@ -1,20 +1,19 @@
-import type { Message } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, colors, radii, shadows, spacing } from '../../../ui';
-import { pillStyle } from '../board/Caption';
 import { LAYERS } from '../layers';
-import { getBottom } from '../layout/geometry';
+import { getBottom, getRectStyle } from '../layout/geometry';
 import type { Regions } from '../layout/regions';
+import { getSplitPickerRect } from '../layout/splitRegions';
 import type { TableController } from '../state/tableController';
 import { getHintedControl } from '../state/tableHint';
-import { MessageText, useMessageContext } from '../text/MessageText';
+import { useMessageContext } from '../text/MessageText';
 import { MoveButtons } from './MoveButtons';
 import { Notice } from './Notice';
-import { OwnAvatar, OwnBubble, OwnNote, isViewerActive, type OwnSeatProps } from './OwnSeat';
+import { OwnAvatar, OwnBubble, OwnNote, type OwnSeatProps } from './OwnSeat';
 import { PickerRow } from './PickerRow';
-import { PromptDetail, PromptTitle } from './PromptText';
+import { InlinePrompt, SeatPrompt } from './Prompt';
 
 /** Up to this avatar size the screen is small, and the controls save height. */
 const MAX_COMPACT_AVATAR_SIZE = 40;
@@ -42,56 +41,10 @@ function AutomaticToggle({ state, description, controller }: ControlsProps): Rea
   );
 }
 
-/** A hint replaces the game's instruction with the tap that is left to make. */
-function getInstruction({ state, description }: ControlsProps): Message | undefined {
-  const control = getHintedControl(state);
-  if (control === null) return description.instruction;
-  return control.kind === 'handCard'
-    ? { code: 'hintCard', card: control.card }
-    : { code: 'hintControl' };
-}
-
-/** Upright: the viewer's avatar beside the prompt. */
-function SeatRow(props: ControlsProps): ReactNode {
-  const { caption } = props.description;
-  // Beside grids, the table has no room for the caption.
-  const detail = getInstruction(props) ?? (props.regions.sideCenter ? caption : undefined);
-  return (
-    <View style={styles.seatRow}>
-      <OwnAvatar {...props} />
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <PromptTitle {...props} variant="heading" />
-          {!props.description.question && <OwnNote {...props} isNamed={!isViewerActive(props)} />}
-        </View>
-        <PromptDetail message={detail} />
-      </View>
-      <OwnBubble {...props} />
-      <AutomaticToggle {...props} />
-      {props.tools}
-    </View>
-  );
-}
-
-/** On its side: what just happened above what to do, since the table has no room for a caption. */
-function InlinePrompt(props: ControlsProps): ReactNode {
-  const { caption } = props.description;
-  if (!caption && props.activeSeatIndexes.length === 0) return null;
-  return (
-    <View style={styles.inlinePrompt}>
-      {caption && <MessageText message={caption} variant="caption" align="center" />}
-      <View style={styles.inlineLine}>
-        <PromptTitle {...props} variant="captionStrong" />
-        <PromptDetail message={getInstruction(props)} />
-      </View>
-    </View>
-  );
-}
-
 /** The viewer's seat and decision: whose turn it is, what to do, and the buttons to do it with. */
 export function Controls(props: ControlsProps): ReactNode {
   const { regions, state, description, controller, screenHeight } = props;
-  const { controls, isInline, isDocked } = regions;
+  const { controls, isInline, isDocked, isSplit } = regions;
   const { question, pickers = [], buttons = [] } = description;
   const isCompact = regions.avatarSize <= MAX_COMPACT_AVATAR_SIZE;
   const isOnPanel = !isInline && (question !== undefined || pickers.length > 0);
@@ -102,7 +55,7 @@ export function Controls(props: ControlsProps): ReactNode {
   ));
   const buttonRow = buttons.length > 0 && (
     <MoveButtons
-      {...{ buttons, controller, isCompact, isOnPanel }}
+      {...{ buttons, controller, isSplit, isCompact, isOnPanel }}
       isInline={isOneLine}
       hintedControl={getHintedControl(state)}
     />
@@ -121,11 +74,21 @@ export function Controls(props: ControlsProps): ReactNode {
     <>
       <View
         onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
-        style={[styles.controls, position, isOnPanel && styles.panel]}
+        style={[
+          styles.controls,
+          position,
+          isCompact && styles.compact,
+          isOnPanel && [styles.panel, isCompact && styles.compactPanel],
+        ]}
       >
-        {!isInline && <SeatRow {...props} />}
+        {!isInline && (
+          <SeatPrompt {...props} isCompact={isCompact}>
+            <AutomaticToggle {...props} />
+            {props.tools}
+          </SeatPrompt>
+        )}
         {isDocked && <InlinePrompt {...props} />}
-        {pickerRows}
+        {isSplit ? pickerRows.slice(1) : pickerRows}
         {isOneLine ? (
           <View style={styles.inlineRow}>
             <InlinePrompt {...props} />
@@ -143,6 +106,11 @@ export function Controls(props: ControlsProps): ReactNode {
           />
         )}
       </View>
+      {isSplit && pickers.length > 0 && (
+        <View style={[getRectStyle(getSplitPickerRect(regions)), styles.controls]}>
+          {pickerRows[0]}
+        </View>
+      )}
       {isInline && (
         <View style={[styles.inlineSeat, seatPosition]}>
           <OwnBubble {...props} />
@@ -169,32 +137,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
     boxShadow: shadows.floating,
   },
-  seatRow: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.xs,
-  },
-  texts: { flex: 1, paddingLeft: spacing.xs, gap: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
+  compact: { gap: 6 },
+  compactPanel: { padding: spacing.sm, paddingTop: 6, borderRadius: radii.tile },
   inlineRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-  },
-  inlinePrompt: { ...pillStyle, flexDirection: 'column' },
-  inlineLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
   },
   inlineSeat: {
     position: 'absolute',

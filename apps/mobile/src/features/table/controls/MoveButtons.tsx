@@ -3,10 +3,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
+import { Touchable, colors, radii, sizes, spacing, type TextProps } from '../../../ui';
 import type { TableController } from '../state/tableController';
 import { formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+import { getControlsFontScale } from '../text/textScale';
 import { HintRing } from './HintRing';
 
 /** From this many buttons in a row, the labels are set smaller. */
@@ -17,18 +18,23 @@ interface MoveButtonsProps {
   controller: TableController;
   hintedControl: Control | null;
   isInline: boolean;
+  isSplit: boolean;
   isCompact: boolean;
   isOnPanel: boolean;
+}
+
+function getLabelVariant({ buttons, isSplit, isCompact }: MoveButtonsProps): TextProps['variant'] {
+  if (isSplit && buttons.length > 1) return 'captionStrong';
+  return isCompact || buttons.length >= SMALL_LABEL_BUTTON_COUNT ? 'bodyStrong' : 'heading';
 }
 
 /** The game's buttons. One whose move is illegal looks disabled, and a tap states the reason. */
 export function MoveButtons(props: MoveButtonsProps): ReactNode {
   const { buttons, controller, hintedControl, isInline, isCompact, isOnPanel } = props;
   const context = useMessageContext();
-  const hasSmallLabels = isCompact || buttons.length >= SMALL_LABEL_BUTTON_COUNT;
 
   return (
-    <View style={[styles.row, !isInline && styles.wrapping]}>
+    <View style={[styles.row, !isInline && styles.wrapping, isCompact && styles.compactRow]}>
       {buttons.map(({ label, move, isPrimary }, index) => {
         const isLegal = controller.validateMove(move) === null;
         const isGold = isPrimary === true && isLegal;
@@ -53,12 +59,13 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
                 style={StyleSheet.absoluteFill}
               />
             )}
-            <View style={styles.content}>
+            <View style={[styles.content, props.isSplit && styles.splitContent]}>
               <MessageText
                 message={label}
-                variant={hasSmallLabels ? 'bodyStrong' : 'heading'}
+                variant={getLabelVariant(props)}
                 color={isGold ? 'onAccent' : idleColor}
                 align="center"
+                maxFontSizeMultiplier={getControlsFontScale(isCompact)}
                 isOnLight={isGold}
               />
               {label.cards && (
@@ -78,7 +85,9 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
+  compactRow: { gap: 6 },
   button: {
+    maxWidth: '100%',
     minWidth: sizes.buttonHeight,
     minHeight: sizes.buttonHeight,
     justifyContent: 'center',
@@ -86,8 +95,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     overflow: 'hidden',
   },
-  compact: { minHeight: sizes.touchTarget },
+  compact: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 6,
+  },
   inline: { paddingHorizontal: 14 },
+  splitContent: { gap: spacing.xs },
   illegal: { opacity: 0.7 },
   content: {
     flexDirection: 'row',

@@ -13,6 +13,7 @@ import { useMessageContext } from '../text/MessageText';
 import { getPlayerAvatarId } from '../text/playerNames';
 
 const AVATAR_SIZE = 42;
+const SMALL_AVATAR_SIZE = 32;
 
 /** What the parts of the viewer's seat are drawn from. */
 export interface OwnSeatProps {
@@ -26,13 +27,13 @@ export function isViewerActive({ view, activeSeatIndexes }: OwnSeatProps): boole
   return activeSeatIndexes.length > 0 && canSeatAct(view.prompt, view.round.seatIndex);
 }
 
-export function OwnAvatar(props: OwnSeatProps): ReactNode {
+export function OwnAvatar(props: OwnSeatProps & { isSmall?: boolean }): ReactNode {
   const { players, seatIndex } = useMessageContext();
   const isActive = isViewerActive(props);
   return (
     <TurnAvatar
       avatarId={getPlayerAvatarId(getItem(players, seatIndex))}
-      size={AVATAR_SIZE}
+      size={props.isSmall ? SMALL_AVATAR_SIZE : AVATAR_SIZE}
       isActive={isActive}
       isDealer={
         props.description.showsDealer === true && props.view.round.dealerIndex === seatIndex

@@ -6,6 +6,7 @@ import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
 import type { TableController } from '../state/tableController';
 import { formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+import { MAT_FONT_SCALE } from '../text/textScale';
 
 /** Up to this many choices share the whole width of their line. */
 const MAX_STRETCHED_CHOICE_COUNT = 6;
@@ -28,7 +29,7 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
   );
   const wrappedWidth = isSingleLine
     ? null
-    : ({ flexBasis: `${100 / lineLength - GAP_PERCENT}%` } as const);
+    : ({ minWidth: `${100 / lineLength - GAP_PERCENT}%` } as const);
   const choices = picker.choices.map(({ value, label }) => {
     const isSelected = value === picker.selectedValue;
     return (
@@ -49,6 +50,7 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
           message={label}
           variant="bodyStrong"
           color={isSelected ? 'background' : 'textPrimary'}
+          maxFontSizeMultiplier={MAT_FONT_SCALE}
           isOnLight={isSelected}
         />
         {label.cards && (
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.raised,
   },

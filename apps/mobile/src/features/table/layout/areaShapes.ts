@@ -16,6 +16,8 @@ export const OVERLAP_STEP_RATIO = 0.42;
 const GAP_RATIO = 0.08;
 /** How far a crosswise card shows beside its stack. */
 const BOTTOM_CARD_RATIO = 0.75;
+/** The printed index of a narrower card is under 12 points. */
+const MIN_PRINTED_CARD_WIDTH = 32;
 const SPREAD_ROTATION = 5;
 /** The cards just under the top of a stack, from the nearest to the deepest. */
 const FACE_DOWN_LAYERS = [
@@ -94,12 +96,13 @@ function shapeSpread(
   const wrappedCount = Math.ceil(cards.length / Math.ceil(cards.length / fittingCount));
   const columnCount = area.columnCount ?? (area.kind === 'meld' ? cards.length : wrappedCount);
   const rowCount = Math.ceil(cards.length / columnCount);
+  const isMiniature = area.kind !== 'meld' && width < MIN_PRINTED_CARD_WIDTH;
   const slots = cards.map((_card, index) => {
     const rowIndex = Math.floor(index / columnCount);
     const rowLength = Math.min(columnCount, cards.length - rowIndex * columnCount);
     const x = width / 2 + ((index % columnCount) + (columnCount - rowLength) / 2) * step;
     const y = (CARD_HEIGHT_RATIO * width) / 2 + rowIndex * rowStep;
-    return createSlot(area, cards, index, { x, y, width, rotation: 0 });
+    return { ...createSlot(area, cards, index, { x, y, width, rotation: 0 }), isMiniature };
   });
   return {
     width: width + (columnCount - 1) * step,

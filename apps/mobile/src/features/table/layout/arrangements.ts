@@ -1,5 +1,6 @@
 // Chooses where the seats and the shared areas go, from the kinds of area that a game describes.
 import {
+  countWhere,
   getZoneOwner,
   type PegboardArea,
   type SpreadArea,
@@ -32,12 +33,16 @@ export interface Arrangement {
   /** Where the trick goes, and cards whose zone is not shown. */
   center: Rect;
   lastTrickRect?: Rect;
-  pegboard?: { area: PegboardArea; rect: Rect };
+  /** Its `rect` is null where only the header and the seats have room for its scores. */
+  pegboard?: { area: PegboardArea; rect: Rect | null };
   /** Shared areas that found no room, and join the viewer's own. */
   overflowAreas?: ZoneArea[];
 }
 
 export const CAPTION_HEIGHT = 30;
+export const TWO_LINE_CAPTION_HEIGHT = 48;
+const MIN_ONE_LINE_CAPTION_WIDTH = 240;
+const MIN_LAST_TRICK_WIDTH = 96;
 const MIN_LABELLED_OVERFLOW_WIDTH = 340;
 const PEG_LANE_HEIGHT = 20;
 const PEGBOARD_PADDING = 12;
@@ -49,8 +54,8 @@ const CORNER_CARD_RATIO = 0.62;
 const STACK_STRIP_RATIO = 1.35;
 const MIN_GRID_CARD_RATIO = 0.42;
 
-function reserveCaption({ isInline }: Regions, rect: Rect): Rect {
-  return isInline ? rect : { ...rect, height: Math.max(0, rect.height - CAPTION_HEIGHT) };
+function reserveCaption({ isInline, isSplit }: Regions, rect: Rect, captionHeight: number): Rect {
+  return isInline || isSplit ? rect : { ...rect, height: Math.max(0, rect.height - captionHeight) };
 }
 
 function seatOpponents(input: ArrangementInput, cornerHeight: number): Arrangement {
@@ -60,7 +65,12 @@ function seatOpponents(input: ArrangementInput, cornerHeight: number): Arrangeme
     controlsTop: input.controlsTop,
     cornerHeight,
   });
-  return { opponents, center: reserveCaption(input.regions, center), areas: [] };
+  // Several seats on each side reach down beside the caption.
+  const isCaptionNarrow =
+    center.width < MIN_ONE_LINE_CAPTION_WIDTH &&
+    countWhere(opponents, ({ edge }) => edge === 'left') > 1;
+  const captionHeight = isCaptionNarrow ? TWO_LINE_CAPTION_HEIGHT : CAPTION_HEIGHT;
+  return { opponents, center: reserveCaption(input.regions, center, captionHeight), areas: [] };
 }
 
 /** The trick in the middle, with the stock in one bottom corner and the last trick in the other. */
@@ -70,13 +80,16 @@ function arrangeTrick(input: ArrangementInput): Arrangement {
   const [width, height] = [CORNER_WIDTH_RATIO * maxCardWidth, CORNER_HEIGHT_RATIO * maxCardWidth];
   const { opponents, center } = seatOpponents(input, isInline ? 0 : height + spacing.sm);
   const bounds = isInline ? center : table;
-  const y = isInline ? center.y + (center.height - height) / 2 : input.controlsTop - height;
+  const bottom = Math.min(input.controlsTop, getBottom(regions.controls));
+  const y = isInline ? center.y + (center.height - height) / 2 : bottom - height;
 
   const stacks = areas.filter((area) => area.kind === 'stack');
   const spreads = areas.filter((area) => area.kind !== 'stack');
   const stackRect = { x: bounds.x + spacing.xs, y, width, height };
   // Inline, the corners lie at both ends of the centre.
-  const inset = isInline && !regions.isDocked ? width : 0;
+  const inlineInset = isInline && !regions.isDocked ? width : 0;
+  const inset = regions.isSplit ? Math.max(0, table.x + width - center.x) : inlineInset;
+  const lastTrickWidth = Math.max(height, MIN_LAST_TRICK_WIDTH);
   return {
     opponents,
     center: { ...center, x: center.x + inset, width: center.width - 2 * inset },
@@ -84,7 +97,7 @@ function arrangeTrick(input: ArrangementInput): Arrangement {
       ...layoutFlow(stacks, zones, stackRect, CORNER_CARD_RATIO * maxCardWidth),
       ...layoutFlow(spreads, zones, center, maxCardWidth),
     ],
-    lastTrickRect: { x: getRight(bounds) - height, y, width: height, height },
+    lastTrickRect: { x: getRight(bounds) - lastTrickWidth, y, width: lastTrickWidth, height },
   };
 }
 
@@ -93,8 +106,9 @@ function arrangeFlow(input: ArrangementInput): Arrangement {
   const { regions, description, areas, zones } = input;
   const { opponents, center } = seatOpponents(input, 0);
   const area = description.areas.find((candidate) => candidate.kind === 'pegboard');
-  if (!area) {
-    return { opponents, center, areas: layoutFlow(areas, zones, center, regions.maxCardWidth) };
+  if (!area || regions.isSplit) {
+    const layouts = layoutFlow(areas, zones, center, regions.maxCardWidth);
+    return { opponents, center, areas: layouts, pegboard: area && { area, rect: null } };
   }
   const height = area.scores.length * PEG_LANE_HEIGHT + PEGBOARD_PADDING;
   const rect = regions.isInline
@@ -131,11 +145,15 @@ function arrangeSideGrids(input: ArrangementInput, grids: SpreadArea[], center: 
 function arrangeGrids(input: ArrangementInput, grids: SpreadArea[]): Arrangement {
   const { regions, zones } = input;
   const { table, maxCardWidth } = regions;
-  const bounds = reserveCaption(regions, { ...table, height: input.controlsTop - table.y });
+  const bounds = reserveCaption(
+    regions,
+    { ...table, height: input.controlsTop - table.y },
+    CAPTION_HEIGHT,
+  );
   const upperHeight = bounds.height - STACK_STRIP_RATIO * maxCardWidth;
   const upper = layoutGrids(grids, zones, { ...bounds, height: upperHeight }, maxCardWidth);
 
-  const hasOwnCardRoom = regions.own.height >= maxCardWidth;
+  const hasOwnCardRoom = !regions.isSplit && regions.own.height >= maxCardWidth;
   if (hasOwnCardRoom && upper.cardWidth < MIN_GRID_CARD_RATIO * maxCardWidth) {
     const { opponents, areas } = layoutGrids(grids, zones, bounds, maxCardWidth);
     // On a narrow screen, labels would push the stacks and the viewer's grid onto two lines.

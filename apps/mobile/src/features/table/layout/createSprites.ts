@@ -27,6 +27,8 @@ export interface Sprite {
   isLeaving: boolean;
   isHighlighted: boolean;
   isDimmed: boolean;
+  /** Drawn as a `MiniatureCard`. */
+  isMiniature: boolean;
   /** The seat whose card back it shows; null for the neutral back. */
   ownerIndex: number | null;
   /** The zone that the card leaves in this frame, if it moves. */
@@ -86,6 +88,7 @@ function createSlotSprite(input: SpriteInput, slot: CardSlot): Sprite {
     isLeaving: false,
     isHighlighted: isOutlined ?? false,
     isDimmed: slot.isDimmed ?? false,
+    isMiniature: slot.isMiniature ?? false,
     ownerIndex: getZoneOwner(slot.zoneId),
     sourceZoneId: arrival?.from ?? null,
     hand: null,

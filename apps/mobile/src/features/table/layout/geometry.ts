@@ -25,6 +25,7 @@ export interface CardSlot {
   isFaceDown?: boolean;
   isHighlighted?: boolean;
   isDimmed?: boolean;
+  isMiniature?: boolean;
 }
 
 // All ratios in the layout are fractions of a card's width.

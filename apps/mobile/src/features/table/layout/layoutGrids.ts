@@ -17,6 +17,7 @@ import type { SeatLayout } from './layoutSeats';
 export const TILE_AVATAR_SIZE = 22;
 export const MIN_NOTE_TILE_WIDTH = 120;
 const NAME_LINE_HEIGHT = TILE_AVATAR_SIZE + spacing.sm;
+const TILE_GAP = 8;
 /** Opponents' cards stay smaller than the viewer's. */
 const MAX_WIDTH_SCALE = 0.62;
 
@@ -42,7 +43,7 @@ export function layoutGrids(
   const getCardWidth = (columnCount: number): number =>
     Math.min(
       maxCardWidth * MAX_WIDTH_SCALE,
-      (rect.width / columnCount - spacing.md) / unitWidth,
+      (rect.width / columnCount - TILE_GAP) / unitWidth,
       (rect.height / countRows(columnCount) - NAME_LINE_HEIGHT - spacing.xs) / unitHeight,
     );
   const columnCounts = createRange(grids.length).map((index) => grids.length - index);

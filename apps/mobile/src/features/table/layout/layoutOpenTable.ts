@@ -199,6 +199,6 @@ export function layoutOpenTable(input: OpenTableInput): OpenTableLayout {
     ],
     trick: null,
     hand: [],
-    captionTop: getBottom(table) + spacing.xs,
+    captionRect: { ...table, y: getBottom(table) + 1, height: CAPTION_HEIGHT },
   };
 }

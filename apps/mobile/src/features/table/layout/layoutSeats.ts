@@ -45,12 +45,15 @@ export const INLINE_HEADER_WIDTH = 184;
 const MIN_AVATAR_SIZE = 28;
 const MIN_LARGE_AVATAR_SIZE = 72;
 const MIN_SIDE_WIDTH = 74;
+const MIN_REGULAR_PLATE_WIDTH = 80;
 const INLINE_SIDE_WIDTH = 88;
 export const NAME_HEIGHT = 22;
 const BUBBLE_HEIGHT = 30;
 /** A centre at least this tall leaves room above it for the top seats' bubbles. */
 const MIN_TALL_CENTER_HEIGHT = 220;
-const NOTE_HEIGHT = 15;
+const NOTE_HEIGHT = 18;
+/** A lower table cannot stack three seats under the top row. */
+const MIN_TALL_TABLE_HEIGHT = 290;
 // Fractions of the avatar's size.
 const ABOVE_CENTER_RATIO = 0.86;
 const BELOW_CENTER_RATIO = 0.5;
@@ -63,6 +66,16 @@ type SeatSize = Pick<SeatLayout, 'avatarSize' | 'hasNote'>;
 /** Seats are this large on a display, whose text is read from across a table. */
 export function isLargeSeat({ avatarSize }: Pick<SeatLayout, 'avatarSize'>): boolean {
   return avatarSize >= MIN_LARGE_AVATAR_SIZE;
+}
+
+/** A narrow seat sets its name and note smaller. */
+export function isNarrowSeat({ edge, width, avatarSize }: SeatLayout): boolean {
+  return width - (edge === 'tile' ? avatarSize : 0) < MIN_REGULAR_PLATE_WIDTH;
+}
+
+/** The smallest side seats stand so close that a fan would cover the name above it. */
+export function hasFanRoom({ edge, avatarSize }: SeatLayout): boolean {
+  return edge === 'top' || avatarSize > MIN_AVATAR_SIZE;
 }
 
 export function getPlateHeight({ hasNote }: SeatSize): number {
@@ -153,7 +166,7 @@ export interface SeatingNeeds {
 export function layoutSeats(regions: Regions, needs: SeatingNeeds): Seating {
   const { table, isInline, header } = regions;
   const { opponentCount, controlsTop } = needs;
-  const isWide = table.width > table.height * 1.5;
+  const isWide = table.width > table.height * 1.5 || table.height < MIN_TALL_TABLE_HEIGHT;
   const isTopRowOnly = needs.hasWideCenter && opponentCount <= MAX_TOP_ROW_COUNT;
   const sideCounts = isWide ? WIDE_SIDE_COUNTS : TALL_SIDE_COUNTS;
   const sideCount = isTopRowOnly ? 0 : getItem(sideCounts, opponentCount);

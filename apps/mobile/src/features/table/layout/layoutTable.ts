@@ -11,16 +11,17 @@ import {
   type Zones,
 } from '@card-table/engine';
 
-import { spacing } from '../../../ui/tokens';
 import type { ZoneArea } from './areaShapes';
 import { arrangeTable, type Arrangement } from './arrangements';
-import { getBottom, getCardRect, getCenter, type Point, type Rect } from './geometry';
-import { layoutFlow, LABEL_HEIGHT, type AreaLayout } from './layoutFlow';
+import { getBottom, getCenter, type Point, type Rect } from './geometry';
+import { layoutCaption } from './layoutCaption';
+import { layoutFlow, type AreaLayout } from './layoutFlow';
 import { layoutHand, type HandSlot } from './layoutHand';
 import { layoutBottomSeat, type SeatLayout } from './layoutSeats';
 import { layoutTrick, type TrickLayout } from './layoutTrick';
 import { computeRegions, type RegionNeeds, type Regions, type Viewport } from './regions';
 import { computeDisplayRegions } from './spectatorRegions';
+import { computeSplitRegions, getSplitPickerRect, needsSplitRegions } from './splitRegions';
 
 export interface TableLayoutInput {
   viewport: Viewport;
@@ -43,7 +44,7 @@ export interface TableLayout extends Pick<Arrangement, 'center' | 'lastTrickRect
   areas: AreaLayout[];
   trick: TrickLayout | null;
   hand: HandSlot[];
-  captionTop: number;
+  captionRect: Rect | null;
 }
 
 /** A game whose hand never exceeds this keeps the viewer's own zones where a hand would be. */
@@ -70,23 +71,24 @@ function hasPickerAndCenterCards({ description, zones }: TableLayoutInput): bool
   return hasCenterCards && (description.pickers ?? []).length > 0;
 }
 
-/** The caption follows the lowest card in the centre. */
-function getCaptionTop(
-  center: Rect,
-  areas: readonly AreaLayout[],
-  trick: TrickLayout | null,
-): number {
-  const ownRect = trick?.ownPlacement && getCardRect(trick.ownPlacement);
-  const bottoms = [
-    ...areas.map(({ area, rect }) => getBottom(rect) + (area.label ? LABEL_HEIGHT : 0)),
-    ...(trick?.slots ?? []).map((slot) => getBottom(getCardRect(slot.placement))),
-    ownRect ? getBottom(ownRect) : getCenter(center).y,
-  ];
-  return Math.min(getBottom(center) + spacing.xs, Math.max(...bottoms) + spacing.md);
+function computePlayerRegions(input: TableLayoutInput, ownAreas: readonly ZoneArea[]): Regions {
+  const { viewport, handPositionCount } = input;
+  const needs = {
+    ownContent: getOwnContent(ownAreas),
+    handPositionCount,
+    hasPickerAndCenterCards: hasPickerAndCenterCards(input),
+  };
+  return needsSplitRegions(viewport, needs)
+    ? computeSplitRegions(viewport, needs)
+    : computeRegions(viewport, needs);
+}
+
+function getSplitTableBottom(regions: Regions, { pickers = [] }: TableDescription): number {
+  return pickers.length > 0 ? getSplitPickerRect(regions).y : getBottom(regions.table);
 }
 
 export function layoutTable(input: TableLayoutInput): TableLayout {
-  const { description, zones, handPositionCount } = input;
+  const { description, zones } = input;
   const isDisplay = isSpectator(input);
   const seatIndex = isDisplay ? 0 : input.seatIndex;
   const seatCount = description.seats.length;
@@ -97,14 +99,11 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
   const hasBottomSeat = isDisplay && !isEverySeatTiled;
   const regions = isDisplay
     ? computeDisplayRegions(input.viewport, hasBottomSeat)
-    : computeRegions(input.viewport, {
-        ownContent: getOwnContent(ownAreas),
-        handPositionCount,
-        hasPickerAndCenterCards: hasPickerAndCenterCards(input),
-      });
+    : computePlayerRegions(input, ownAreas);
   const controlsHeight = regions.isDocked
     ? 0
     : Math.max(input.controlsHeight, regions.controlsHeight);
+  const controlsTop = getBottom(regions.controls) - controlsHeight;
   const opponentIndexes = isEverySeatTiled
     ? createRange(seatCount)
     : createRange(seatCount - 1).map((step) => (seatIndex + step + 1) % seatCount);
@@ -115,7 +114,7 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
     areas: zoneAreas.filter((area) => !ownAreas.includes(area)),
     zones,
     opponentIndexes,
-    controlsTop: getBottom(regions.controls) - controlsHeight,
+    controlsTop: regions.isSplit ? getSplitTableBottom(regions, description) : controlsTop,
   });
   const { center, overflowAreas = [] } = arrangement;
   const opponents = arrangement.opponents.map((seat, step) => ({
@@ -156,6 +155,6 @@ export function layoutTable(input: TableLayoutInput): TableLayout {
     areas: [...arrangement.areas, ...ownLayouts],
     trick: trick ?? null,
     hand: layoutHand(description.hand, input.selectedCards, regions.own, regions),
-    captionTop: getCaptionTop(center, arrangement.areas, trick ?? null),
+    captionRect: layoutCaption(regions, arrangement, trick ?? null, controlsTop),
   };
 }

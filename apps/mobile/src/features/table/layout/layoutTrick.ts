@@ -2,6 +2,7 @@
 import {
   createRange,
   getCards,
+  getItem,
   getPlayedZone,
   sortBy,
   type Card,
@@ -40,6 +41,8 @@ export const MAX_RING_SEAT_COUNT = 7;
 const RING_ROTATION = 7;
 const ROTATED_WIDTH_RATIO = 1.15;
 const ARCH_HEIGHT = 0.3;
+/** A ring of narrower cards gives way to an arch of wider ones. */
+const MIN_RING_CARD_WIDTH = 38;
 /** Far enough apart for the piles of a war. */
 const FLAT_PAIR_OFFSETS = [
   { x: 1.2, y: 0 },
@@ -75,8 +78,7 @@ function listArchOffsets(seatCount: number): Point[] {
   return [{ x, y: ARCH_HEIGHT }, ...opponentOffsets];
 }
 
-function listRingPlacements({ seats, rect, maxCardWidth }: TrickInput): Placement[] {
-  const offsets = isFlatRect(rect) ? listArchOffsets(seats.length) : listRingOffsets(seats.length);
+function fitOffsets({ seats, rect, maxCardWidth }: TrickInput, offsets: Point[]): Placement[] {
   const halfWidth = Math.max(...offsets.map(({ x }) => x));
   const ys = offsets.map(({ y }) => y);
   const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
@@ -92,6 +94,14 @@ function listRingPlacements({ seats, rect, maxCardWidth }: TrickInput): Placemen
     width,
     rotation: seats.length === 2 ? 0 : (x / halfWidth) * RING_ROTATION,
   }));
+}
+
+function listRingPlacements(input: TrickInput): Placement[] {
+  const arch = fitOffsets(input, listArchOffsets(input.seats.length));
+  if (isFlatRect(input.rect)) return arch;
+  const ring = fitOffsets(input, listRingOffsets(input.seats.length));
+  const minWidth = Math.min(MIN_RING_CARD_WIDTH, getItem(arch, 0).width);
+  return getItem(ring, 0).width < minWidth ? arch : ring;
 }
 
 function listSeatPlacements({ seats, rect, maxCardWidth }: TrickInput): Placement[] {

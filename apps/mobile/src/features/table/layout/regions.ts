@@ -20,6 +20,8 @@ export interface Regions extends DeviceSizing {
   isInline: boolean;
   /** Inline controls that are tall stand to the right of the centre instead of under it. */
   isDocked: boolean;
+  /** The controls stand in a column to the right of the table, and their tools in the header. */
+  isSplit: boolean;
   header: Rect;
   /** The seats and the centre. */
   table: Rect;
@@ -57,7 +59,7 @@ export const SIZINGS = {
     visibleHeightRatio: 1.15,
     rowStepRatio: 0.78,
     avatarSize: 36,
-    controlsHeight: 108,
+    controlsHeight: 114,
   },
   short: {
     maxCardWidth: 76,
@@ -73,12 +75,10 @@ const INLINE_HAND_MARGIN = 78;
 /** The room beside inline controls for the side seats. */
 const INLINE_CONTROLS_MARGIN = 92;
 const DOCKED_CONTROLS_WIDTH = 320;
-const HAND_MARGIN = 15;
+export const HAND_MARGIN = 15;
 const MAX_HAND_WIDTH = 760;
 /** The height of the viewer's own zones, in card widths: a stack with a label, or a grid. */
-const OWN_HEIGHT_RATIOS = { stacks: 1.75, grid: 2.15 };
-/** The share of a short screen's width that the opponents' grids take. */
-const GRID_COLUMN_SHARE = 0.58;
+export const OWN_HEIGHT_RATIOS = { stacks: 1.75, grid: 2.15 };
 
 export interface RegionNeeds {
   ownContent: 'hand' | 'stacks' | 'grid';
@@ -106,33 +106,11 @@ export function getHeaderRect(safe: Rect): Rect {
   return centerColumn({ ...safe, height: sizes.touchTarget }, spacing.md, Infinity);
 }
 
-/** Puts the opponents' grids on the left, and everything of the viewer's on the right. */
-function splitForGrids(safe: Rect, header: Rect, sizing: DeviceSizing): Regions {
-  const top = getBottom(header) + spacing.xs;
-  const splitX = safe.x + safe.width * GRID_COLUMN_SHARE;
-  const createColumnRect = (y: number, bottom: number): Rect =>
-    createRect(splitX + spacing.md, y, getRight(header), bottom);
-  const ownTop = getBottom(safe) - sizing.maxCardWidth * OWN_HEIGHT_RATIOS.stacks;
-  const controlsTop = ownTop - SIZINGS.small.controlsHeight;
-  return {
-    ...sizing,
-    controlsHeight: SIZINGS.small.controlsHeight,
-    isInline: false,
-    isDocked: false,
-    header,
-    table: createRect(header.x, top, splitX, getBottom(safe)),
-    sideCenter: createColumnRect(top, controlsTop),
-    controls: createColumnRect(controlsTop, ownTop - spacing.xs),
-    own: createColumnRect(ownTop, getBottom(safe)),
-  };
-}
-
 export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions {
   const sizing = getSizing(viewport);
   const isInline = sizing === SIZINGS.short;
   const safe = getSafeRect(viewport);
   const header = getHeaderRect(safe);
-  if (isInline && needs.ownContent === 'grid') return splitForGrids(safe, header, sizing);
 
   const ownColumn = centerColumn(safe, isInline ? INLINE_HAND_MARGIN : HAND_MARGIN, MAX_HAND_WIDTH);
   const hasHand = needs.ownContent === 'hand';
@@ -151,9 +129,10 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
   const controlsTop = own.y - liftHeight - sizing.controlsHeight;
   const controlsRow = { ...safe, y: controlsTop, height: sizing.controlsHeight };
   const isDocked = isInline && needs.hasPickerAndCenterCards;
+  const uprightMargin = sizing === SIZINGS.small ? spacing.sm : spacing.lg;
   const controlsColumn = isInline
     ? centerColumn(controlsRow, INLINE_CONTROLS_MARGIN, Infinity)
-    : centerColumn(controlsRow, spacing.lg, sizes.columnWidth);
+    : centerColumn(controlsRow, uprightMargin, sizes.columnWidth);
   const dockedX = getRight(controlsColumn) - DOCKED_CONTROLS_WIDTH;
   const controls = isDocked
     ? { ...controlsColumn, x: dockedX, width: DOCKED_CONTROLS_WIDTH }
@@ -161,5 +140,6 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
   const tableTop = isInline ? header.y : getBottom(header) + spacing.xs;
   const tableRow = createRect(safe.x, tableTop, getRight(safe), controlsTop);
   const table = centerColumn(tableRow, spacing.xs, sizes.contentWidth);
-  return { ...sizing, isInline, isDocked, header, table, controls, own, sideCenter: null };
+  const flags = { isInline, isDocked, isSplit: false, sideCenter: null };
+  return { ...sizing, ...flags, header, table, controls, own };
 }

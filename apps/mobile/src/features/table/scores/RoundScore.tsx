@@ -12,11 +12,15 @@ import { Avatar, Text, spacing } from '../../../ui';
 import { formatNumber, formatSignedNumber } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
 import { listSides, type Side } from '../text/playerNames';
+import { MAT_FONT_SCALE } from '../text/textScale';
 import { RowLabel, listLeaders } from './ScoreSheet';
 import { ScoreTable } from './ScoreTable';
+import { ScrollingRows } from './ScrollingRows';
 
 const MAX_COLUMN_COUNT = 5;
 const LABEL_FLEX = 2.1;
+const AVATAR_SIZE = 28;
+const NUMBER_WIDTH = 44;
 
 /** Sides get a line each where columns would not fit, or would be mostly blank. */
 function isListedBySide({ items, points }: RoundResult): boolean {
@@ -42,6 +46,7 @@ function ItemLabel({ label, isStrong }: { label: Message; isStrong?: boolean }):
         message={label}
         variant={isStrong ? 'bodyStrong' : 'caption'}
         color={isStrong ? 'textPrimary' : 'textSecondary'}
+        maxFontSizeMultiplier={MAT_FONT_SCALE}
         style={styles.itemText}
       />
       {label.cards && <SmallCards cards={label.cards} deckStyle={game.catalog.deckStyle} />}
@@ -53,20 +58,38 @@ function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): Rea
   const { sideIndex, name, avatarIds } = side;
   const items = result.items.filter((item) => item.values[sideIndex] !== null);
   // A lone line about the side's own cards names the side already.
-  const isNamedByItem = items.length === 1 && items[0]?.label.seatIndex === sideIndex;
+  const ownItem = items.length === 1 && items[0]?.label.seatIndex === sideIndex && items[0];
   return (
-    <View accessible style={styles.sideLine}>
-      <Avatar avatarId={avatarIds[0] ?? 'robot'} size={28} />
-      <View style={styles.sideDetails}>
-        {!isNamedByItem && (
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </Text>
-        )}
-        {items.map(({ label, values }, index) => (
+    <View accessible style={styles.side}>
+      <View style={styles.sideLine}>
+        <Avatar avatarId={avatarIds[0] ?? 'robot'} size={AVATAR_SIZE} />
+        <View style={styles.itemLabel}>
+          {ownItem ? (
+            <ItemLabel label={ownItem.label} isStrong />
+          ) : (
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {name}
+            </Text>
+          )}
+        </View>
+        <Text isTabular align="right" style={styles.number}>
+          {formatSignedNumber(result.points[sideIndex] ?? 0)}
+        </Text>
+        <Text
+          variant="heading"
+          color={listLeaders(view).includes(sideIndex) ? 'accent' : 'textPrimary'}
+          isTabular
+          align="right"
+          style={styles.number}
+        >
+          {formatNumber(view.scores[sideIndex] ?? 0)}
+        </Text>
+      </View>
+      {!ownItem &&
+        items.map(({ label, values }, index) => (
           <View key={index} style={styles.item}>
             <View style={styles.itemLabel}>
-              <ItemLabel label={label} isStrong={isNamedByItem} />
+              <ItemLabel label={label} />
             </View>
             {items.length > 1 && (
               <View style={styles.itemValue}>
@@ -75,19 +98,6 @@ function SideLine({ view, result, side }: RoundScoreProps & { side: Side }): Rea
             )}
           </View>
         ))}
-      </View>
-      <Text isTabular align="right" style={styles.number}>
-        {formatSignedNumber(result.points[sideIndex] ?? 0)}
-      </Text>
-      <Text
-        variant="heading"
-        color={listLeaders(view).includes(sideIndex) ? 'accent' : 'textPrimary'}
-        isTabular
-        align="right"
-        style={styles.number}
-      >
-        {formatNumber(view.scores[sideIndex] ?? 0)}
-      </Text>
     </View>
   );
 }
@@ -99,17 +109,19 @@ export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
 
   if (isListedBySide(result)) {
     return (
-      <View>
+      <>
         <View style={[styles.sideLine, styles.columnNames]}>
           <RowLabel>{t('table.scores.roundColumn', { context: game.id })}</RowLabel>
           <Text variant="caption" color="textSecondary" align="right" style={styles.number}>
             {t('table.scores.total')}
           </Text>
         </View>
-        {sides.map((side) => (
-          <SideLine key={side.sideIndex} view={view} result={result} side={side} />
-        ))}
-      </View>
+        <ScrollingRows>
+          {sides.map((side) => (
+            <SideLine key={side.sideIndex} view={view} result={result} side={side} />
+          ))}
+        </ScrollingRows>
+      </>
     );
   }
 
@@ -120,12 +132,12 @@ export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
   const roundRow = {
     label: <Text variant="captionStrong">{t('table.scores.thisRound', { context: game.id })}</Text>,
     cells: result.points.map(formatSignedNumber),
-    isStrong: true,
   };
   return (
     <ScoreTable
       sides={sides}
-      rows={[...itemRows, roundRow]}
+      rows={itemRows}
+      subtotal={roundRow}
       total={{
         label: <RowLabel>{t('table.scores.total')}</RowLabel>,
         cells: view.scores.map(formatNumber),
@@ -137,15 +149,16 @@ export function RoundScore({ view, result }: RoundScoreProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sideLine: {
+  side: { gap: 2, paddingVertical: spacing.xs },
+  sideLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  columnNames: { justifyContent: 'flex-end' },
+  item: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
+    gap: spacing.xs,
+    paddingLeft: AVATAR_SIZE + spacing.sm,
+    paddingRight: NUMBER_WIDTH + spacing.sm,
   },
-  columnNames: { justifyContent: 'flex-end' },
-  sideDetails: { flex: 1, gap: 2 },
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   itemLabel: {
     flex: 1,
     flexDirection: 'row',
@@ -155,5 +168,5 @@ const styles = StyleSheet.create({
   },
   itemText: { flexGrow: 1 },
   itemValue: { minWidth: 24, alignItems: 'flex-end' },
-  number: { minWidth: 44 },
+  number: { minWidth: NUMBER_WIDTH },
 });

@@ -1,6 +1,6 @@
 import type { MatchView, MoveRejection, RoundResult } from '@card-table/engine';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button, Text, colors, radii, shadows, sizes, spacing, useWindowLayout } from '../../../ui';
@@ -9,6 +9,10 @@ import { getBottom } from '../layout/geometry';
 import type { Regions } from '../layout/regions';
 import { MessageText, useMessageContext } from '../text/MessageText';
 import { RoundScore } from './RoundScore';
+
+/** On a lower screen, a long summary may cover the header. */
+const MIN_ROOMY_HEIGHT = 700;
+const WIDE_PANEL_WIDTH = 680;
 
 interface RoundSummaryProps {
   view: MatchView;
@@ -26,19 +30,26 @@ interface RoundSummaryProps {
 export function RoundSummary(props: RoundSummaryProps): ReactNode {
   const { view, result, regions, bottomInset, onContinue } = props;
   const { t, game } = useMessageContext();
-  const { isShort } = useWindowLayout();
-  const coversHeader = isShort && onContinue !== undefined;
+  const { isShort, height } = useWindowLayout();
+  const coversHeader = height < MIN_ROOMY_HEIGHT && onContinue !== undefined;
   const padding = {
-    paddingTop: coversHeader ? spacing.sm : getBottom(regions.header) + spacing.sm,
+    paddingTop: coversHeader ? regions.header.y : getBottom(regions.header) + spacing.sm,
     paddingBottom: Math.max(bottomInset, spacing.md),
   };
-  const button = onContinue && (
-    <Button
-      testID="continue-button"
-      label={t(view.phase === 'finished' ? 'table.summary.showResult' : 'table.summary.continue')}
-      size={isShort ? 'small' : 'regular'}
-      onPress={onContinue}
-    />
+  const maxHeight = height - padding.paddingTop - padding.paddingBottom - 2 * spacing.lg;
+  const footer = (
+    <>
+      {props.rejection && (
+        <MessageText message={props.rejection} variant="bodyStrong" color="danger" />
+      )}
+      {onContinue && (
+        <Button
+          testID="continue-button"
+          label={t(`table.summary.${view.phase === 'finished' ? 'showResult' : 'continue'}`)}
+          onPress={onContinue}
+        />
+      )}
+    </>
   );
 
   return (
@@ -46,8 +57,8 @@ export function RoundSummary(props: RoundSummaryProps): ReactNode {
       entering={FadeIn}
       style={[styles.scrim, padding, coversHeader && styles.aboveHeader]}
     >
-      <View style={styles.panel}>
-        <View style={styles.header}>
+      <View style={[styles.panel, isShort && styles.widePanel]}>
+        <View style={isShort && styles.sideColumn}>
           <View style={styles.titles}>
             <Text variant="title" role="heading">
               {t('table.round', { count: view.roundPoints.length, context: game.id })}
@@ -56,15 +67,12 @@ export function RoundSummary(props: RoundSummaryProps): ReactNode {
               <MessageText message={result.headline} variant="bodyStrong" color="accent" />
             )}
           </View>
-          {isShort && button}
+          {isShort && footer}
         </View>
-        <ScrollView style={styles.scrollView}>
+        <View style={isShort ? [styles.scoreColumn, { maxHeight }] : styles.score}>
           <RoundScore view={view} result={result} />
-        </ScrollView>
-        {props.rejection && (
-          <MessageText message={props.rejection} variant="bodyStrong" color="danger" />
-        )}
-        {!isShort && button}
+        </View>
+        {!isShort && footer}
       </View>
     </Animated.View>
   );
@@ -89,10 +97,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.tabBar,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
-  scrollView: { flexGrow: 0 },
+  widePanel: { maxWidth: WIDE_PANEL_WIDTH, flexDirection: 'row', gap: spacing.lg },
+  sideColumn: { flex: 1, justifyContent: 'space-between', gap: spacing.md },
+  scoreColumn: { flex: 2 },
+  score: { flexShrink: 1 },
+  titles: { gap: 2 },
 });

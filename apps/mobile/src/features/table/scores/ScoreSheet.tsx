@@ -2,7 +2,7 @@ import { listLeadingSides, type MatchView } from '@card-table/engine';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../../ui';
+import { FittedText, Text } from '../../../ui';
 import type { TablePlayer } from '../tableSession';
 import { formatNumber } from '../text/formatMessage';
 import { listSides } from '../text/playerNames';
@@ -43,7 +43,11 @@ export function ScoreSheet({ view, players, maxRowsHeight }: ScoreSheetProps): R
         cells: points.map(formatNumber),
       }))}
       total={{
-        label: <RowLabel>{t('table.scores.total')}</RowLabel>,
+        label: (
+          <FittedText variant="caption" color="textSecondary">
+            {t('table.scores.total')}
+          </FittedText>
+        ),
         cells: scores.map(formatNumber),
       }}
       leadingSideIndexes={listLeaders(view)}

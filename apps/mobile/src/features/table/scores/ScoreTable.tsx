@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text, colors, spacing } from '../../../ui';
+import { Avatar, Text, colors, spacing, useWindowLayout } from '../../../ui';
 import type { Side } from '../text/playerNames';
 import { ScrollingRows } from './ScrollingRows';
 
@@ -9,12 +9,13 @@ export interface ScoreRow {
   label: ReactNode;
   /** Indexed by side. */
   cells: string[];
-  isStrong?: boolean;
 }
 
 interface ScoreTableProps {
   sides: Side[];
   rows: ScoreRow[];
+  /** Stays in view above the total while the rows scroll. */
+  subtotal?: ScoreRow;
   total: ScoreRow;
   leadingSideIndexes: readonly number[];
   /** The label column's share of the width, where each side's is 1. */
@@ -23,8 +24,10 @@ interface ScoreTableProps {
   maxRowsHeight?: number;
 }
 
-/** With more columns than this, labels included, the names and the numbers are set smaller. */
-const MAX_REGULAR_COLUMN_COUNT = 6.5;
+// Widths of a side's column at the default text size.
+const MIN_REGULAR_COLUMN_WIDTH = 40;
+const MIN_FULL_NAME_WIDTH = 52;
+const MIN_LABEL_WIDTH = 42;
 const AVATAR_SIZE = 26;
 
 /** A row is read as one element, away from the headings, so each number names its side. */
@@ -33,16 +36,20 @@ function getCellLabel(sideName: string, cell = ''): string | undefined {
 }
 
 export function ScoreTable(props: ScoreTableProps): ReactNode {
-  const { sides, rows, total, leadingSideIndexes, labelFlex } = props;
-  const isRegularSize = sides.length + labelFlex <= MAX_REGULAR_COLUMN_COUNT;
+  const { sides, rows, subtotal, total, leadingSideIndexes, labelFlex } = props;
+  const { contentWidth, fontScale } = useWindowLayout();
+  const [width, setWidth] = useState(contentWidth);
+  const labelWidth = Math.max(MIN_LABEL_WIDTH, (width * labelFlex) / (sides.length + labelFlex));
+  const columnWidth = (width - labelWidth) / sides.length / fontScale;
+  const isRegularSize = columnWidth >= MIN_REGULAR_COLUMN_WIDTH;
   const variants = isRegularSize
     ? ({ regular: 'body', strong: 'bodyStrong', total: 'heading' } as const)
     : ({ regular: 'caption', strong: 'captionStrong', total: 'captionStrong' } as const);
-  const labelStyle = [styles.label, { flex: labelFlex }];
+  const labelStyle = [styles.label, { width: labelWidth }];
 
-  const renderRow = (row: ScoreRow, key: number): ReactNode => {
+  const renderRow = (row: ScoreRow, key?: number): ReactNode => {
     const isTotal = row === total;
-    const rowVariant = row.isStrong ? variants.strong : variants.regular;
+    const rowVariant = row === subtotal ? variants.strong : variants.regular;
     return (
       <View key={key} accessible style={[styles.row, isTotal && styles.totalRow]}>
         <View style={labelStyle}>{row.label}</View>
@@ -56,6 +63,7 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
             isTabular
             numberOfLines={1}
             adjustsFontSizeToFit
+            allowFontScaling={isRegularSize}
             style={styles.cell}
           >
             {row.cells[sideIndex]}
@@ -66,7 +74,7 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
   };
 
   return (
-    <View>
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.table}>
       <View style={styles.row}>
         <View style={labelStyle} />
         {sides.map(({ sideIndex, name, shortName, avatarIds }) => (
@@ -85,20 +93,23 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
               variant="caption"
               color="textSecondary"
               numberOfLines={1}
+              allowFontScaling={isRegularSize}
               style={!isRegularSize && styles.tinyName}
             >
-              {isRegularSize ? name : shortName}
+              {columnWidth >= MIN_FULL_NAME_WIDTH ? name : shortName}
             </Text>
           </View>
         ))}
       </View>
       <ScrollingRows maxHeight={props.maxRowsHeight}>{rows.map(renderRow)}</ScrollingRows>
-      {renderRow(total, rows.length)}
+      {subtotal && renderRow(subtotal)}
+      {renderRow(total)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  table: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
   totalRow: {
     marginTop: spacing.xs,
@@ -107,9 +118,9 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
   },
   label: { alignItems: 'flex-start', gap: 2 },
-  cell: { flex: 1 },
+  cell: { flex: 1, marginHorizontal: 1 },
   heading: { flex: 1, alignItems: 'center', gap: 2, overflow: 'hidden' },
   avatars: { flexDirection: 'row' },
   overlapping: { marginLeft: -spacing.sm },
-  tinyName: { fontSize: 10 },
+  tinyName: { fontSize: 11 },
 });

@@ -4,27 +4,30 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors } from '../../../ui';
 
-const FADE_HEIGHT = 20;
+const FADE_HEIGHT = 28;
 const FADE_COLORS = [`${colors.surface}00`, colors.surface] as const;
+/** Two measurements of the same height can differ by this much. */
+const ROUNDING_TOLERANCE = 1;
 
 interface ScrollingRowsProps {
-  /** Without it, the rows take the height that they need. */
+  /** Without it, the rows take the height that their parent leaves them. */
   maxHeight?: number;
   children: ReactNode;
 }
 
-/** Rows on a panel that scroll beyond `maxHeight`, and then fade out at the bottom. */
+/** Rows on a panel that scroll where they do not fit, and then fade out at the bottom. */
 export function ScrollingRows({ maxHeight, children }: ScrollingRowsProps): ReactNode {
   const [rowsHeight, setRowsHeight] = useState(0);
-  if (maxHeight === undefined) return children;
-
-  const isOverflowing = rowsHeight > maxHeight;
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const isOverflowing = rowsHeight > visibleHeight + ROUNDING_TOLERANCE;
   return (
-    <View>
+    <View style={styles.container}>
       <ScrollView
         nestedScrollEnabled
+        persistentScrollbar
         scrollEnabled={isOverflowing}
-        style={{ maxHeight }}
+        onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+        style={{ flexGrow: 0, maxHeight }}
         contentContainerStyle={isOverflowing && styles.content}
       >
         <View onLayout={(event) => setRowsHeight(event.nativeEvent.layout.height)}>{children}</View>
@@ -35,6 +38,7 @@ export function ScrollingRows({ maxHeight, children }: ScrollingRowsProps): Reac
 }
 
 const styles = StyleSheet.create({
+  container: { flexShrink: 1 },
   content: { paddingBottom: FADE_HEIGHT / 2 },
   fade: {
     position: 'absolute',

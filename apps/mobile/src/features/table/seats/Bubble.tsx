@@ -4,11 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Emoji, colors, radii, shadows, spacing } from '../../../ui';
 import type { Remark } from '../state/tableState';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
+import { MAT_FONT_SCALE } from '../text/textScale';
+import { NARROW_SEAT_TEXT } from './SeatNote';
 
 const EMOJI_SIZE = 30;
 
+interface BubbleProps {
+  remark: Remark;
+  isLarge?: boolean;
+  isNarrow?: boolean;
+}
+
 /** What a seat says: a bid, a call or an emoji. */
-export function Bubble({ remark, isLarge }: { remark: Remark; isLarge?: boolean }): ReactNode {
+export function Bubble({ remark, isLarge, isNarrow }: BubbleProps): ReactNode {
   const { t, game } = useMessageContext();
   if ('emojiId' in remark) {
     return (
@@ -23,13 +31,15 @@ export function Bubble({ remark, isLarge }: { remark: Remark; isLarge?: boolean 
   }
   const { message } = remark;
   return (
-    <View style={styles.bubble}>
+    <View style={[styles.bubble, isNarrow && styles.narrow]}>
       <MessageText
         message={message}
         variant={isLarge ? 'heading' : 'captionStrong'}
         color="background"
         align="center"
+        maxFontSizeMultiplier={MAT_FONT_SCALE}
         isOnLight
+        {...(isNarrow && NARROW_SEAT_TEXT)}
       />
       {message.cards && <SmallCards cards={message.cards} deckStyle={game.catalog.deckStyle} />}
     </View>
@@ -46,5 +56,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textPrimary,
     boxShadow: shadows.card,
   },
+  narrow: { paddingHorizontal: 5, paddingVertical: 2 },
   emoji: { paddingHorizontal: 5, paddingVertical: 5, borderRadius: radii.tile },
 });

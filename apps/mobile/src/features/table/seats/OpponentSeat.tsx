@@ -9,10 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { CardFan, Text, colors, radii, spacing } from '../../../ui';
 import { COUNT_BADGE_SIZE, CountBadge } from '../board/CountBadge';
 import { LAYERS } from '../layers';
-import { isLargeSeat, type SeatLayout } from '../layout/layoutSeats';
+import { hasFanRoom, isLargeSeat, isNarrowSeat, type SeatLayout } from '../layout/layoutSeats';
 import type { TablePlayer, TurnTimer } from '../tableSession';
 import { getPlayerAvatarId } from '../text/playerNames';
-import { SeatNote } from './SeatNote';
+import { NARROW_SEAT_TEXT, SeatNote } from './SeatNote';
 import { getAbsenceLabel } from './seatText';
 import { TurnAvatar } from './TurnAvatar';
 
@@ -25,6 +25,7 @@ export interface OpponentSeatProps {
   layout: SeatLayout;
   player: TablePlayer;
   name: string;
+  shortName: string;
   seat: SeatDescription;
   defaultNote: string;
   cardCount: number;
@@ -53,6 +54,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
   const { x, y, width, avatarSize } = layout;
   const isTile = layout.edge === 'tile';
   const position = { left: x - width / 2, top: y - avatarSize / 2, width };
+  const isNarrow = isNarrowSeat(layout);
   const showsCards = !isTile && cardCount > 0;
 
   return (
@@ -66,7 +68,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
         seat.isOut && styles.out,
       ]}
     >
-      {showsCards && (
+      {showsCards && hasFanRoom(layout) && (
         <CardFan
           cards={repeatItem(HIDDEN_CARD, Math.min(cardCount, MAX_FAN_SIZE))}
           cardWidth={avatarSize * FAN_CARD_RATIO}
@@ -94,17 +96,20 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
       >
         <AbsenceBadge player={player} />
       </View>
-      <View style={isTile ? styles.tilePlate : styles.plate}>
+      <View style={isTile ? styles.tilePlate : [styles.plate, isNarrow && styles.narrowPlate]}>
         <Text
           variant={isLargeSeat(layout) ? 'heading' : 'captionStrong'}
           color={isActive ? 'accent' : 'textPrimary'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
           style={styles.name}
+          {...(isNarrow && NARROW_SEAT_TEXT)}
         >
-          {name}
+          {isTile && isNarrow ? props.shortName : name}
         </Text>
-        {layout.hasNote && <SeatNote seat={seat} defaultText={props.defaultNote} />}
+        {layout.hasNote && (
+          <SeatNote seat={seat} defaultText={props.defaultNote} isNarrow={isNarrow} />
+        )}
       </View>
     </View>
   );
@@ -139,6 +144,7 @@ const styles = StyleSheet.create({
     borderRadius: 9,
     backgroundColor: colors.tintDark,
   },
+  narrowPlate: { paddingHorizontal: spacing.xs },
   tilePlate: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import {
   getItem,
   getSeatHand,
+  isSpectator,
   type MatchView,
   type TableDescription,
   type Zones,
@@ -13,12 +14,18 @@ import { useIsScreenReaderEnabled } from '../../../state/screenReader';
 import { spacing } from '../../../ui';
 import { LAYERS } from '../layers';
 import { getRight, type Rect } from '../layout/geometry';
-import { NAME_HEIGHT, getPlateHeight, isLargeSeat, type SeatLayout } from '../layout/layoutSeats';
+import {
+  NAME_HEIGHT,
+  getPlateHeight,
+  isLargeSeat,
+  isNarrowSeat,
+  type SeatLayout,
+} from '../layout/layoutSeats';
 import type { TableLayout } from '../layout/layoutTable';
 import type { Remark, TableState } from '../state/tableState';
 import type { TurnTimer } from '../tableSession';
 import { useMessageContext } from '../text/MessageText';
-import { getPlayerName } from '../text/playerNames';
+import { getPlayerName, getShortPlayerName } from '../text/playerNames';
 import { Bubble } from './Bubble';
 import { OpponentSeat } from './OpponentSeat';
 import { getDefaultNote } from './seatText';
@@ -59,7 +66,7 @@ function getBubbleStyle(seat: SeatLayout, table: Rect, remark: Remark): ViewStyl
 }
 
 /** Indexed by seat. Translating is slow, and only a new score or player changes these texts. */
-function useSeatTexts(view: MatchView): { name: string; defaultNote: string }[] {
+function useSeatTexts(view: MatchView): { name: string; shortName: string; defaultNote: string }[] {
   const { t, players } = useMessageContext();
   const [scoredView, setScoredView] = useState(view);
   if (!dequal(view.scores, scoredView.scores)) setScoredView(view);
@@ -67,6 +74,7 @@ function useSeatTexts(view: MatchView): { name: string; defaultNote: string }[] 
     () =>
       players.map((_player, seatIndex) => ({
         name: getPlayerName(t, players, seatIndex),
+        shortName: getShortPlayerName(t, players, seatIndex),
         defaultNote: getDefaultNote(t, scoredView, seatIndex),
       })),
     [t, players, scoredView],
@@ -87,6 +95,8 @@ export function Opponents(props: OpponentsProps): ReactNode {
   const { view, description, zones } = props;
   const { players } = useMessageContext();
   const seatTexts = useSeatTexts(view);
+  // A race has one timer, which the viewer's ring shows. Starting nine more takes over a frame.
+  const timer = view.prompt?.kind === 'race' && !isSpectator(view.round) ? null : props.timer;
   const isHiddenFromScreenReader = useIsScreenReaderEnabled();
 
   return props.layout.opponents.map((seatLayout) => {
@@ -104,7 +114,7 @@ export function Opponents(props: OpponentsProps): ReactNode {
           cardCount={seat.cardCount ?? getSeatHand({ zones }, seatIndex).length}
           isActive={isActive}
           isDealer={description.showsDealer === true && view.round.dealerIndex === seatIndex}
-          timer={isActive ? props.timer : null}
+          timer={isActive ? timer : null}
           isHiddenFromScreenReader={isHiddenFromScreenReader}
         />
         {remark && (
@@ -118,7 +128,11 @@ export function Opponents(props: OpponentsProps): ReactNode {
                 !seatLayout.bubbleCorner && { minWidth: seatLayout.width },
               ]}
             >
-              <Bubble remark={remark} isLarge={isLargeSeat(seatLayout)} />
+              <Bubble
+                remark={remark}
+                isLarge={isLargeSeat(seatLayout)}
+                isNarrow={isNarrowSeat(seatLayout)}
+              />
             </View>
           </View>
         )}

@@ -1,6 +1,7 @@
 import { createRange, type SeatDescription } from '@card-table/engine';
+import { dequal } from 'dequal/lite';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,31 +16,44 @@ const NOTE_TEXT = {
   maxFontSizeMultiplier: 1.1,
 } as const;
 
+export const NARROW_SEAT_TEXT = {
+  allowFontScaling: false,
+  style: { flexShrink: 1, maxWidth: '100%', fontSize: 11 },
+} as const;
+
 interface SeatNoteProps {
   seat: SeatDescription;
   /** Shown when the game gives neither a note nor lives. */
   defaultText: string;
+  isNarrow?: boolean;
 }
 
-/** A seat's standing: the game's note, its lives, or its score. */
-export function SeatNote({ seat, defaultText }: SeatNoteProps): ReactNode {
+const Life = memo(function Life(): ReactNode {
+  return <Heart size={HEART_SIZE} color={colors.danger} fill={colors.danger} />;
+});
+
+function SeatNoteView({ seat, defaultText, isNarrow }: SeatNoteProps): ReactNode {
   const { t } = useTranslation();
   const { note, lifeCount = 0 } = seat;
+  const textProps = { ...NOTE_TEXT, ...(isNarrow && NARROW_SEAT_TEXT) };
   if (!note && lifeCount === 0)
-    return defaultText !== '' && <Text {...NOTE_TEXT}>{defaultText}</Text>;
+    return defaultText !== '' && <Text {...textProps}>{defaultText}</Text>;
   return (
     <View style={styles.line}>
       {lifeCount > 0 && (
         <View accessible aria-label={t('table.lives', { count: lifeCount })} style={styles.hearts}>
           {createRange(lifeCount).map((index) => (
-            <Heart key={index} size={HEART_SIZE} color={colors.danger} fill={colors.danger} />
+            <Life key={index} />
           ))}
         </View>
       )}
-      {note && <MessageText message={note} {...NOTE_TEXT} />}
+      {note && <MessageText message={note} adjustsFontSizeToFit {...textProps} />}
     </View>
   );
 }
+
+/** A seat's standing: the game's note, its lives, or its score. */
+export const SeatNote = memo(SeatNoteView, dequal);
 
 const styles = StyleSheet.create({
   line: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },

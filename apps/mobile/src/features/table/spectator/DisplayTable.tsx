@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../services';
-import { Text } from '../../../ui';
+import { Text, useWindowLayout } from '../../../ui';
 import { OwnMat } from '../../collection/OwnMat';
 import { getPromptTitle } from '../controls/PromptText';
 import { getRectStyle } from '../layout/geometry';
@@ -30,6 +30,7 @@ interface DisplayTableProps {
 /** The public table, large, with every seat around it. */
 export function DisplayTable({ session, left, onFinish }: DisplayTableProps): ReactNode {
   const viewport = useViewport();
+  const { isShort } = useWindowLayout();
   const { paceScale } = useServices().timing;
   const scene = useSpectatorScene(session, describeSpectatorTable);
   const { state, view, description, zones, messageContext } = scene;
@@ -56,7 +57,7 @@ export function DisplayTable({ session, left, onFinish }: DisplayTableProps): Re
       <OwnMat testID="display-table" game={session.game} style={styles.table}>
         <SpectatorLayers {...scene} layout={layout} left={left} />
         <View style={[getRectStyle(regions.own), styles.prompt]}>
-          <Text variant="display" numberOfLines={1}>
+          <Text variant={isShort ? 'title' : 'display'} numberOfLines={1} adjustsFontSizeToFit>
             {getPromptTitle(messageContext, scene)}
           </Text>
         </View>

@@ -55,7 +55,7 @@ function MessageTextView({ message, isOnLight, style, ...textProps }: MessageTex
   const { suit } = message;
   if (after === undefined || suit === undefined || suit === 'none') {
     return (
-      <Text style={[styles.text, LONE_EMOJI.test(before) && styles.emoji, style]} {...textProps}>
+      <Text style={[styles.text, style, LONE_EMOJI.test(before) && styles.emoji]} {...textProps}>
         {before}
       </Text>
     );

@@ -21,6 +21,15 @@ export function getPlayerName(
   return players[seatIndex]?.profile?.displayName ?? getBotName(t, seatIndex);
 }
 
+/** For a narrow space, beside an avatar that already shows whether the player is a bot. */
+export function getShortPlayerName(
+  t: TFunction,
+  players: readonly TablePlayer[],
+  seatIndex: number,
+): string {
+  return players[seatIndex]?.profile?.displayName ?? getBotGivenName(t, seatIndex);
+}
+
 export function getPlayerAvatarId(player: TablePlayer): AvatarId | 'robot' {
   return player.profile?.avatarId ?? 'robot';
 }
