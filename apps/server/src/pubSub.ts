@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { ChannelListeners } from './ChannelListeners';
 
 export type Unsubscribe = () => void;
 
@@ -11,6 +11,8 @@ export interface PubSub {
   close(): Promise<void>;
   publish(channel: string, message: string): void;
   subscribe(channel: string, listener: (message: string) => void): Unsubscribe;
+  /** False only when no process has a listener for `channel`. */
+  mayHaveListeners(channel: string): boolean;
   /** Resolves once the calls so far have taken effect for all processes, or have failed. */
   flush(): Promise<void>;
   /** `listener` runs when delivery resumes after a period in which messages were lost. */
@@ -20,17 +22,16 @@ export interface PubSub {
 }
 
 export function createInProcessPubSub(): PubSub {
-  const emitter = new EventEmitter().setMaxListeners(0);
+  const listeners = new ChannelListeners();
   return {
     start: () => Promise.resolve(),
     close: () => Promise.resolve(),
-    publish(channel, message) {
-      emitter.emit(channel, message);
-    },
+    publish: (channel, message) => listeners.emit(channel, message),
     subscribe(channel, listener) {
-      emitter.on(channel, listener);
-      return () => emitter.off(channel, listener);
+      listeners.add(channel, listener);
+      return () => listeners.remove(channel, listener);
     },
+    mayHaveListeners: (channel) => listeners.has(channel),
     flush: () => Promise.resolve(),
     onReconnect: () => undefined,
     isConnected: () => true,

@@ -125,14 +125,17 @@ export class TestClient {
     return response;
   }
 
-  async openSocket(): Promise<TestSocket> {
+  async openSocket(protocolVersion?: number): Promise<TestSocket> {
     this.latestSocket = await TestSocket.open(this.server.url);
-    await this.socket.request({ type: 'auth', token: this.token }, 'authenticated');
+    await this.socket.request(
+      { type: 'auth', token: this.token, protocolVersion },
+      'authenticated',
+    );
     return this.socket;
   }
 
-  async connect(): Promise<void> {
-    await (await this.openSocket()).subscribe(this.tableId);
+  async connect(protocolVersion?: number): Promise<void> {
+    await (await this.openSocket(protocolVersion)).subscribe(this.tableId);
   }
 
   getState(): Promise<TableStateResponse> {

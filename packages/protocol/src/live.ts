@@ -1,10 +1,10 @@
-import type { TableEvent, PrivateView } from '@card-table/engine';
+import type { PrivateView, TableEvent, ViewPatch } from '@card-table/engine';
 import type { EmojiId } from './cosmetics';
 import type { ErrorDetail } from './errors';
 import type { FriendsChangedEvent, FriendStatusEvent } from './friends';
 import type { InviteEvent } from './invites';
 import type { NoticeEvent } from './moderation';
-import type { PublicMatchState } from './match';
+import type { PublicMatchState, TurnTimer } from './match';
 import type { QuickMatchEvent } from './quickMatch';
 import type { TableView } from './table';
 
@@ -49,6 +49,13 @@ export interface StateEvent extends PublicMatchState {
   tableId: string;
 }
 
+/** A `move` and its `state` in one, with only what differs from the view of the previous `seq`. */
+export interface PatchEvent extends Omit<MoveEvent, 'type'> {
+  type: 'patch';
+  patch: ViewPatch;
+  timer: TurnTimer | null;
+}
+
 export interface EmojiEvent {
   type: 'emoji';
   tableId: string;
@@ -57,8 +64,8 @@ export interface EmojiEvent {
 }
 
 /**
- * Precedes the `move` of its `seq`. Without one, the seat keeps its previous `hand` and sees only
- * the public events of that move.
+ * Precedes the `move` or `patch` of its `seq`. Without one, the seat keeps its previous `hand` and
+ * sees only the public events of that move.
  */
 export interface HandEvent {
   type: 'hand';
@@ -91,7 +98,8 @@ export interface TablePosition {
   seq: number | null;
 }
 
-export type TableRoomEvent = SeatUpdateEvent | MoveEvent | StateEvent | EmojiEvent;
+export type TableRoomEvent = SeatUpdateEvent | EmojiEvent;
+export type ViewEvent = MoveEvent | StateEvent | PatchEvent;
 export type SessionRoomEvent = DisplayApprovedEvent | UnseatedEvent;
 export type UserRoomEvent =
   | HandEvent
@@ -104,6 +112,7 @@ export type UserRoomEvent =
 
 export type ServerMessage =
   | TableRoomEvent
+  | ViewEvent
   | UserRoomEvent
   | SessionRoomEvent
   | { type: 'authenticated'; userId: string }

@@ -1,5 +1,8 @@
 /** Increment with each app release that a later server may have to tell from the ones before. */
-export const PROTOCOL_VERSION = 2;
+export const PROTOCOL_VERSION = 3;
+
+/** From this version on, a socket receives `patch` events. */
+export const PATCH_PROTOCOL_VERSION = 3;
 
 /** The version of an app that sends none. */
 export const DEFAULT_PROTOCOL_VERSION = 1;

@@ -7,6 +7,7 @@ import type { WebSocketServer } from 'ws';
 import type { Clock } from '../clock';
 import { scheduleTimeout } from '../scheduleTimeout';
 import { StartupError } from '../StartupError';
+import { batchRequests } from './batchRequests';
 
 /** Above a proxy's usual 60 s, so that the proxy never reuses a connection that is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
@@ -61,7 +62,10 @@ export function createHttpServer(fetch: FetchCallback, socketServer: WebSocketSe
   // `createAdaptorServer` does not pass an `errorHandler` on to its own listener.
   const handleRequest = getRequestListener(fetch, { errorHandler: createAdaptorErrorResponse });
   server.removeAllListeners('request');
-  server.on('request', (request, response) => void handleRequest(request, response));
+  server.on(
+    'request',
+    batchRequests((request, response) => void handleRequest(request, response)),
+  );
   server.on('clientError', refuseUnparsedRequest);
   server.on('checkExpectation', (_request, response) => {
     response.writeHead(REFUSAL_STATUS, JSON_HEADERS).end(REFUSAL_BODY);

@@ -1,7 +1,9 @@
 import {
   CLOSE_CODES,
+  DEFAULT_PROTOCOL_VERSION,
   HEARTBEAT_TIMEOUT_MS,
   MAX_SOCKETS_PER_USER,
+  PATCH_PROTOCOL_VERSION,
   type ClientMessage,
   type ErrorCode,
   type ServerMessage,
@@ -16,7 +18,7 @@ import { requireSupportedVersion } from '../http/protocolVersion';
 import type { Unsubscribe } from '../pubSub';
 import type { LiveSocket } from './LiveSocket';
 import { parseClientMessage } from './parseClientMessage';
-import { getDeviceChannel, getSessionEndChannel } from './rooms';
+import { getDeviceChannel, getSessionEndChannel, type ViewFormat } from './rooms';
 import { TableSubscription } from './TableSubscription';
 
 const CLOSE_GOING_AWAY = 1001;
@@ -108,8 +110,9 @@ export class LiveConnection {
     const { subscription } = this;
     if (!subscription) {
       if (message.type !== 'auth') throw new ApiError('unauthorized');
-      requireSupportedVersion(this.components.config, message.protocolVersion);
-      return this.authenticate(message.token);
+      const { token, protocolVersion = DEFAULT_PROTOCOL_VERSION } = message;
+      requireSupportedVersion(this.components.config, protocolVersion);
+      return this.authenticate(token, protocolVersion < PATCH_PROTOCOL_VERSION ? 'whole' : 'patch');
     }
     switch (message.type) {
       case 'auth':
@@ -124,7 +127,7 @@ export class LiveConnection {
     }
   }
 
-  private async authenticate(token: string): Promise<void> {
+  private async authenticate(token: string, viewFormat: ViewFormat): Promise<void> {
     const { sessions, pubSub, onlineStatus, liveConnections } = this.components;
     const session = await sessions.authenticate(token);
     // A socket that its client has given up on must not replace the client's next one.
@@ -137,6 +140,7 @@ export class LiveConnection {
     const subscription = new TableSubscription(
       this.components,
       { userId, sessionId },
+      viewFormat,
       forwardEvent,
     );
     this.subscription = subscription;

@@ -9,6 +9,8 @@ import {
   getSessionRoom,
   getTableRoom,
   getUserRoom,
+  getViewChannel,
+  type ViewFormat,
 } from './rooms';
 
 /** A socket's subscription to at most one table room, which also marks the seat connected. */
@@ -21,6 +23,7 @@ export class TableSubscription {
   constructor(
     private readonly components: Components,
     private readonly identity: Omit<Viewer, 'tableId'>,
+    private readonly viewFormat: ViewFormat,
     private readonly forwardEvent: (event: string) => void,
   ) {}
 
@@ -107,7 +110,8 @@ export class TableSubscription {
   /** A display's user may hold a seat on another device, whose hand must not reach the display. */
   private joinTableRoom(tableId: string): Unsubscribe {
     const handChannels = this.isDisplay ? [] : [getHandChannel(this.identity.userId)];
-    const unsubscribers = [getTableRoom(tableId), ...handChannels].map((channel) =>
+    const publicChannels = [getTableRoom(tableId), getViewChannel(tableId, this.viewFormat)];
+    const unsubscribers = [...handChannels, ...publicChannels].map((channel) =>
       this.components.pubSub.subscribe(channel, this.forwardEvent),
     );
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,8 +1,21 @@
-import type { SessionRoomEvent, TableRoomEvent, UserRoomEvent } from '@card-table/protocol';
+import type {
+  SessionRoomEvent,
+  TableRoomEvent,
+  UserRoomEvent,
+  ViewEvent,
+} from '@card-table/protocol';
 import type { PubSub } from '../pubSub';
 
 export function getTableRoom(tableId: string): string {
   return `table:${tableId}`;
+}
+
+/** How a socket receives the public view after a move: whole, or as what has changed. */
+export type ViewFormat = 'whole' | 'patch';
+
+/** The part of a table's room that carries its moves in `format`. */
+export function getViewChannel(tableId: string, format: ViewFormat): string {
+  return `${getTableRoom(tableId)}:${format}`;
 }
 
 export function getUserRoom(userId: string): string {
@@ -41,6 +54,12 @@ export function getSessionEndChannel(sessionId: string): string {
 
 export function publishToTable(pubSub: PubSub, tableId: string, event: TableRoomEvent): void {
   pubSub.publish(getTableRoom(tableId), JSON.stringify(event));
+}
+
+/** Serializes `events` only if a socket may be subscribed in the format of `viewChannel`. */
+export function publishView(pubSub: PubSub, viewChannel: string, events: ViewEvent[]): void {
+  if (!pubSub.mayHaveListeners(viewChannel)) return;
+  for (const event of events) pubSub.publish(viewChannel, JSON.stringify(event));
 }
 
 export function publishToUser(pubSub: PubSub, userId: string, event: UserRoomEvent): void {

@@ -143,8 +143,8 @@ export class MatchCache {
       details,
       events: step.events,
       clock: progress.clock,
-      due_at: nextMove && new Date(nextMove.dueAt),
-      created_at: new Date(progress.savedAt),
+      due_at: nextMove?.dueAt ?? null,
+      created_at: progress.savedAt,
     };
   }
 }

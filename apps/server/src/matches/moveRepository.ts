@@ -3,8 +3,11 @@ import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Database, MoveRow } from '../database/schema';
 
-export interface NewMove extends MoveRow {
+/** Times are in milliseconds since the Unix epoch, which serialize much faster than a `Date`. */
+export interface NewMove extends Omit<MoveRow, 'due_at' | 'created_at'> {
   table_id: string;
+  due_at: number | null;
+  created_at: number;
 }
 
 /** Resolves to false when the move conflicts and was not stored. */
@@ -32,11 +35,11 @@ export async function insertMoves(
     )
     select
       batch.match_id, seq, seat_index, move_id, source, action, cards, details, events, clock,
-      due_at, table_version, batch.created_at
+      to_timestamp(due_at / 1000), table_version, to_timestamp(batch.created_at / 1000)
     from json_to_recordset(${JSON.stringify(moves)}) as batch (
       table_id uuid, match_id uuid, seq integer, seat_index integer, move_id text, source text,
-      action text, cards text[], details json, events json, clock json, due_at timestamptz,
-      table_version integer, created_at timestamptz
+      action text, cards text[], details json, events json, clock json, due_at float8,
+      table_version integer, created_at float8
     )
     where table_version = (select version from tables where id = batch.table_id)
     -- Two processes whose batches have matches in common would otherwise deadlock.

@@ -1,4 +1,5 @@
-import { createPlayMove, getGame, getHand, PASS_MOVE } from '@card-table/engine';
+import { applyViewPatch, createPlayMove, getGame, getHand, PASS_MOVE } from '@card-table/engine';
+import { PATCH_PROTOCOL_VERSION } from '@card-table/protocol';
 import {
   chooseEasyMove,
   isFinished,
@@ -22,6 +23,29 @@ test('a move reaches the table as hand, move and state, in that order', async ()
   await server.receiveEvents();
   const events = host.socket.messages.filter((message) => message.seq === 1);
   expect(events.map((event) => event.type)).toEqual(['hand', 'move', 'state']);
+});
+
+test('a move reaches a socket of protocol version 3 as hand and patch', async () => {
+  const { host } = await server.startMatch({ gameId: 'hearts' });
+  await host.connect(3);
+
+  await playPendingMoves([host]);
+
+  await server.receiveEvents();
+  const events = host.socket.messages.filter((message) => message.seq === 1);
+  expect(events.map((event) => event.type)).toEqual(['hand', 'patch']);
+});
+
+test('a patch leads from the previous view to the one that a fetch returns', async () => {
+  const { host } = await server.startMatch({ gameId: 'hearts' });
+  await host.connect(PATCH_PROTOCOL_VERSION);
+  const { view } = await host.getMatch();
+
+  await playPendingMoves([host]);
+
+  await server.receiveEvents();
+  const [{ patch }] = host.socket.listMessages('patch');
+  expect(applyViewPatch(view, patch)).toEqual((await host.getMatch()).view);
 });
 
 test('a repeated move is applied once', async () => {

@@ -1,4 +1,4 @@
-import { playMove } from '@card-table/engine';
+import { getSeatView, playMove } from '@card-table/engine';
 import type { MoveRequest } from '@card-table/protocol';
 import { ApiError } from '../http/ApiError';
 import { findPlayerSeat, requirePlayerSeat } from '../tables/table';
@@ -25,7 +25,8 @@ function validatePlayerMove(
   if (matchId !== progress.matchId || promptId !== progress.match.promptId) {
     return new ApiError('stalePrompt', { promptId: progress.match.promptId });
   }
-  const outcome = playMove(progress.match, seat.index, move);
+  const view = getSeatView(cache.publisher.getViews(progress.match), seat.index);
+  const outcome = playMove(progress.match, seat.index, move, view);
   if (!outcome.isAccepted) return new ApiError('illegalMove', { reason: outcome.rejection });
   const seatIndex = seat.index;
   return { table, previous: progress, step: outcome, seatIndex, move, moveId, source: 'player' };

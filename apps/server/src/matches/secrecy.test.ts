@@ -1,4 +1,5 @@
 import { createRange, deriveShuffleKey, GAMES } from '@card-table/engine';
+import { PATCH_PROTOCOL_VERSION } from '@card-table/protocol';
 import { findLeakedCards } from '../../test/findLeakedCards';
 import { addWaitingPlayer, approveLatestDisplay, requestDisplay } from '../../test/gameNight';
 import { isFinished, playPendingMoves, playUntil } from '../../test/playMatch';
@@ -25,6 +26,8 @@ const listPayloads = (client) => [...client.socket.messages, ...client.responses
 async function recordMatch(gameId, maxMoveCount) {
   const table = await server.createLobby({ gameId, botLevel: 'easy' });
   const { host, guest } = table;
+  // The guest receives patches, and the viewers whole views.
+  await guest.connect(PATCH_PROTOCOL_VERSION);
   await host.post('start');
   const viewers = await addViewers(table);
   await host.sendNonce();

@@ -1,7 +1,7 @@
 import type { ChainableCommander, Redis } from 'ioredis';
 import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
+import { ChannelListeners } from '../ChannelListeners';
 import type { PubSub, Unsubscribe } from '../pubSub';
 import { connectToRedis } from './redisClient';
 
@@ -19,7 +19,7 @@ async function ignoreFailure(command: Promise<unknown>): Promise<void> {
 export class RedisPubSub implements PubSub {
   /** Prefixes each message, so that this process can skip its own. */
   private readonly publisherId = randomUUID();
-  private readonly emitter = new EventEmitter().setMaxListeners(0);
+  private readonly listeners = new ChannelListeners();
   private readonly reconnectListeners: (() => void)[] = [];
   private readonly subscriber: Redis;
   private batch: ChainableCommander | null = null;
@@ -35,7 +35,7 @@ export class RedisPubSub implements PubSub {
     this.subscriber = publisher.duplicate();
     this.subscriber.on('message', (channel: string, payload: string) => {
       if (payload.startsWith(this.publisherId)) return;
-      this.emitter.emit(channel, payload.slice(this.publisherId.length));
+      this.listeners.emit(channel, payload.slice(this.publisherId.length));
     });
   }
 
@@ -61,19 +61,23 @@ export class RedisPubSub implements PubSub {
     if (this.publisher.status === 'ready') {
       this.getBatch().publish(channel, this.publisherId + message);
     }
-    this.emitter.emit(channel, message);
+    this.listeners.emit(channel, message);
   }
 
   subscribe(channel: string, listener: (message: string) => void): Unsubscribe {
-    this.emitter.on(channel, listener);
-    if (this.emitter.listenerCount(channel) === 1) {
+    if (!this.listeners.has(channel)) {
       this.lastSubscribe = ignoreFailure(this.subscriber.subscribe(channel));
     }
+    this.listeners.add(channel, listener);
     return () => {
-      this.emitter.off(channel, listener);
-      if (this.emitter.listenerCount(channel) > 0) return;
+      this.listeners.remove(channel, listener);
+      if (this.listeners.has(channel)) return;
       void ignoreFailure(this.subscriber.unsubscribe(channel));
     };
+  }
+
+  mayHaveListeners(): boolean {
+    return true;
   }
 
   async flush(): Promise<void> {
@@ -110,7 +114,7 @@ export class RedisPubSub implements PubSub {
   }
 
   private subscribeToAllChannels(): Promise<void> {
-    const channels = [PROCESSES_CHANNEL, ...this.emitter.eventNames().map(String)];
+    const channels = [PROCESSES_CHANNEL, ...this.listeners.listChannels()];
     // An array, since this many arguments could overflow the stack.
     this.lastSubscribe = ignoreFailure(this.subscriber.call('subscribe', channels));
     return this.lastSubscribe;

@@ -5,6 +5,6 @@ import type { Viewer } from './viewer';
 
 /** Returns the table and the user of a `/tables/:id` request. Membership is not checked yet. */
 export function readCaller(context: Context<HttpEnvironment>): Viewer {
-  const { id: sessionId, userId } = context.var.session;
+  const { id: sessionId, userId } = context.get('session');
   return { tableId: readId(context, 'tableNotFound'), userId, sessionId };
 }

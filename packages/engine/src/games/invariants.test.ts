@@ -1,4 +1,5 @@
 // One suite for every game at every seat count. Filter it with `-t`, for example `-t '^hearts '`.
+import { dequal } from 'dequal/lite';
 import { findInteraction } from '../table/findInteraction';
 import { permuteHiddenCards } from '../../test/permuteHiddenCards';
 import { createTestConfig, getShortestLength, simulateMatch } from '../../test/simulateMatch';
@@ -6,9 +7,11 @@ import { chooseBotMove, finishSearch } from '../bots/bot';
 import { HIDDEN_CARD, RANKS, SUITS, isCard } from '../cards/card';
 import { createRange, repeatItem } from '../collections/arrays';
 import { createMatch } from '../match/match';
-import { createMatchView } from '../match/matchView';
+import { createMatchView, createPublicView } from '../match/matchView';
 import { MAX_MOVE_COUNT, playMove } from '../match/playMove';
 import { replayMatch } from '../match/replayMatch';
+import { createSeatViews, getSeatView, updateSeatViews } from '../match/seatViews';
+import { applyViewPatch, createViewPatch } from '../match/viewPatch';
 import { createRandom, pickRandomItem, shuffleItems } from '../random/random';
 import { redactEvents } from '../round/events';
 import { createFrames } from '../round/frames';
@@ -25,6 +28,7 @@ const SAMPLE_COUNT = 24;
 const RANDOM_STEP_COUNT = 250;
 
 const listCards = (zones) => Object.values(zones).flat();
+const cloneAsJson = (value) => JSON.parse(JSON.stringify(value));
 const listCardCodes = (value) => JSON.stringify(value).split('"').filter(isCard);
 const countZones = (zones) =>
   Object.fromEntries(
@@ -113,15 +117,14 @@ function describeInvariants(game, setup) {
   test('replays to the same state from the stored record', () => {
     const moves = easySteps.map(({ seatIndex, move }) => ({ seatIndex, move }));
 
-    const replayedMatch = replayMatch(JSON.parse(JSON.stringify({ config, moves })));
+    const replayedMatch = replayMatch(cloneAsJson({ config, moves }));
 
     expect(replayedMatch).toEqual(easySteps.at(-1).match);
   });
 
   test('continues alike from a snapshot stored as JSON', () => {
     const restoredMatches = sampledSteps.map(
-      ({ previous, seatIndex, move }) =>
-        playMove(JSON.parse(JSON.stringify(previous)), seatIndex, move).match,
+      ({ previous, seatIndex, move }) => playMove(cloneAsJson(previous), seatIndex, move).match,
     );
 
     expect(restoredMatches).toEqual(sampledSteps.map((step) => step.match));
@@ -191,6 +194,35 @@ function describeInvariants(game, setup) {
     });
 
     expect(framedCounts).toEqual(sampledSteps.map((step) => countZones(step.match.round.zones)));
+  });
+
+  test('updates the views of every seat to what a fresh redaction gives', () => {
+    let views = createSeatViews(easySteps[0].previous);
+
+    const wrongSteps = easySteps.filter((step) => {
+      views = updateSeatViews(views, step);
+      return !dequal(views, createSeatViews(step.match));
+    });
+
+    expect(wrongSteps.map((step) => step.move)).toEqual([]);
+  });
+
+  test("assembles a seat's view from its public and private parts", () => {
+    const views = sampledSteps.map((s) => getSeatView(createSeatViews(s.previous), s.seatIndex));
+
+    expect(views).toEqual(listViews(sampledSteps));
+  });
+
+  test('patches each public view to the next, through JSON', () => {
+    const wrongSteps = allSteps.slice(-2 * RANDOM_STEP_COUNT).filter(({ previous, match }) => {
+      const [view, nextView] = [createPublicView(previous), createPublicView(match)];
+      const patch = cloneAsJson(createViewPatch(view, nextView));
+      return (
+        patch !== null && !dequal(applyViewPatch(cloneAsJson(view), patch), cloneAsJson(nextView))
+      );
+    });
+
+    expect(wrongSteps.map((step) => step.move)).toEqual([]);
   });
 
   test('names no card in public state or events before everyone has seen it', () => {

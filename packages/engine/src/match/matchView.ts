@@ -6,7 +6,7 @@ import { SPECTATOR_SEAT_INDEX, type Zones } from '../round/zones';
 import type { Rules } from '../rules/rules';
 import type { Match } from './match';
 
-interface MatchStatus extends Pick<
+export interface MatchStatus extends Pick<
   Match,
   'seq' | 'phase' | 'prompt' | 'promptId' | 'scores' | 'winningSideIndexes'
 > {
@@ -34,7 +34,10 @@ export interface MatchView extends MatchStatus {
   round: SeatView;
 }
 
-export function createPublicView(match: Match): PublicMatchView {
+export function createPublicView(
+  match: Match,
+  publicZones: Zones = redactZones(match.round, null),
+): PublicMatchView {
   const { seq, phase, prompt, promptId, scores, winningSideIndexes, results, round } = match;
   const isRoundScored = results.length > round.roundIndex;
   return {
@@ -52,7 +55,7 @@ export function createPublicView(match: Match): PublicMatchView {
       dealerIndex: round.dealerIndex,
       roundIndex: round.roundIndex,
       scores: round.scores,
-      zones: redactZones(round, null),
+      zones: publicZones,
       state: round.state,
     },
   };

@@ -65,9 +65,14 @@ function getRaceRevision(match: Match): number | undefined {
 }
 
 /** Validates `move`, and returns the match that follows it. `match` is left unchanged. */
-export function playMove(match: Match, seatIndex: number, move: Move): MoveOutcome {
+export function playMove(
+  match: Match,
+  seatIndex: number,
+  move: Move,
+  view: SeatView = createSeatView(match.round, seatIndex),
+): MoveOutcome {
   const game = getGame(match.config.gameId);
-  const rejection = validateMatchMove(game, match, createSeatView(match.round, seatIndex), move);
+  const rejection = validateMatchMove(game, match, view, move);
   if (rejection) return { isAccepted: false, rejection };
 
   const step =

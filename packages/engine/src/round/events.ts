@@ -82,6 +82,16 @@ export function redactEvents(events: readonly RoundEvent[], viewer: Viewer): Tab
   });
 }
 
+/** Lists the zones in which `events` changed the cards, or who knows them. A deal changes all. */
+export function listChangedZones(events: readonly RoundEvent[]): ZoneId[] {
+  const zoneIds = new Set<ZoneId>();
+  for (const event of events) {
+    if (event.kind === 'shuffle') zoneIds.add(event.zoneId);
+    if (event.kind === 'secretTransfer') zoneIds.add(event.transfer.from).add(event.transfer.to);
+  }
+  return [...zoneIds];
+}
+
 /** Whether `events` show `seatIndex` a card that the public events hide. */
 export function hasPrivateEvents(events: readonly RoundEvent[], seatIndex: number): boolean {
   return events.some(

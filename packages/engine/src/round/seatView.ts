@@ -25,18 +25,44 @@ export function redactZones(round: Round, viewer: Viewer): Zones {
   return zones;
 }
 
-/** Returns the zones that `seatIndex` sees differently from `publicZones`, each in full. */
+/** Equals `redactZones(round, null)`, when only `changedZoneIds` differ from `previousZones`. */
+export function updatePublicZones(
+  round: Round,
+  previousZones: Zones,
+  changedZoneIds: readonly ZoneId[],
+): Zones {
+  const zones: Zones = {};
+  for (const zoneId in round.zones) {
+    const isChanged = changedZoneIds.includes(zoneId);
+    const cards = isChanged ? redactZone(round, zoneId, null) : previousZones[zoneId];
+    if (cards && cards.length > 0) zones[zoneId] = cards;
+  }
+  return zones;
+}
+
+/** Returns a zone in full if `seatIndex` sees it differently from `publicZones`. */
+export function getPrivateZone(
+  round: Round,
+  zoneId: ZoneId,
+  seatIndex: number,
+  publicZones: Zones,
+): Card[] | undefined {
+  const publicCards = publicZones[zoneId];
+  if (!publicCards) return undefined;
+  const hasPrivateCards =
+    publicCards.includes(HIDDEN_CARD) &&
+    getCards(round, zoneId).some((card) => isKnownPrivately(round.knownBy[card], seatIndex));
+  // The holder also sees the order of a hand whose cards are all public.
+  if (!hasPrivateCards && getHandHolder(zoneId) !== seatIndex) return undefined;
+  const cards = redactZone(round, zoneId, seatIndex);
+  return cards.some((card, index) => card !== publicCards[index]) ? cards : undefined;
+}
+
 export function getPrivateZones(round: Round, seatIndex: number, publicZones: Zones): Zones {
   const zones: Zones = {};
   for (const zoneId in publicZones) {
-    const publicCards = publicZones[zoneId] ?? [];
-    const hasPrivateCards =
-      publicCards.includes(HIDDEN_CARD) &&
-      getCards(round, zoneId).some((card) => isKnownPrivately(round.knownBy[card], seatIndex));
-    // The holder also sees the order of a hand whose cards are all public.
-    if (!hasPrivateCards && getHandHolder(zoneId) !== seatIndex) continue;
-    const cards = redactZone(round, zoneId, seatIndex);
-    if (cards.some((card, index) => card !== publicCards[index])) zones[zoneId] = cards;
+    const cards = getPrivateZone(round, zoneId, seatIndex, publicZones);
+    if (cards) zones[zoneId] = cards;
   }
   return zones;
 }
@@ -45,6 +71,7 @@ export function getPrivateZones(round: Round, seatIndex: number, publicZones: Zo
 export function createSeatView<State, Options extends GameOptions, PrivateState>(
   round: Round<State, Options, PrivateState>,
   seatIndex: number,
+  zones: Zones = redactZones(round, seatIndex),
 ): SeatView<State, Options, PrivateState> {
   return {
     rules: round.rules,
@@ -52,7 +79,7 @@ export function createSeatView<State, Options extends GameOptions, PrivateState>
     dealerIndex: round.dealerIndex,
     roundIndex: round.roundIndex,
     scores: round.scores,
-    zones: redactZones(round, seatIndex),
+    zones,
     state: round.state,
     privateStates: round.privateStates.map((state, index) => (index === seatIndex ? state : null)),
     seatIndex,

@@ -39,8 +39,12 @@ export function replaceZoneOwner(zoneId: ZoneId, seatIndex: number): ZoneId {
   return zoneId.replace(/\d+$/, String(seatIndex));
 }
 
+const HOLDERS_BY_HAND_ZONE = new Map(
+  createRange(SPECTATOR_SEAT_INDEX + 1).map((seatIndex) => [getHandZone(seatIndex), seatIndex]),
+);
+
 export function getHandHolder(zoneId: ZoneId): number | null {
-  return zoneId.startsWith('hand:') ? getZoneOwner(zoneId) : null;
+  return HOLDERS_BY_HAND_ZONE.get(zoneId) ?? null;
 }
 
 export function getCards(table: { zones: Zones }, zoneId: ZoneId): readonly Card[] {

@@ -10,7 +10,15 @@ const table = {
   match: { id: matchId },
 };
 
-const createSnapshot = (seq) => ({ table, userId: 'user', seatIndex: 0, match: { matchId, seq } });
+const view = { promptId: 1, round: { zones: { stock: ['?'] }, state: {} } };
+const patch = { status: { promptId: 2 }, zones: { stock: [], discard: ['QS'] }, state: {} };
+
+const createSnapshot = (seq) => ({
+  table,
+  userId: 'user',
+  seatIndex: 0,
+  match: { matchId, seq, view },
+});
 const flushPromises = () => new Promise(setImmediate);
 
 function connect() {
@@ -83,6 +91,25 @@ test('keeps the hand when a move has no hand event', async () => {
   deliverMove(5);
 
   expect(listener.onUpdate.mock.lastCall[0].snapshot.match).toMatchObject({ seq: 5, hand });
+});
+
+test('applies a patch to the view of the previous move', async () => {
+  const { deliver, listener } = await connectAtSeq3();
+
+  deliver({ type: 'patch', tableId, matchId, seq: 4, events: [], patch });
+
+  expect(listener.onUpdate.mock.lastCall[0].snapshot.match.view).toEqual({
+    promptId: 2,
+    round: { zones: { discard: ['QS'] }, state: {} },
+  });
+});
+
+test('fetches the state instead of applying a patch after a gap', async () => {
+  const { getState, deliver, listSeqs } = await connectAtSeq3();
+
+  deliver({ type: 'patch', tableId, matchId, seq: 5, events: [], patch });
+
+  expect([getState.mock.calls.length, listSeqs()]).toEqual([2, [3]]);
 });
 
 test('fetches the state after a gap in the moves', async () => {

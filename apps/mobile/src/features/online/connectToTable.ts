@@ -1,13 +1,15 @@
-import type { EmojiEvent, ServerMessage, StateEvent, TableView } from '@card-table/protocol';
+import type { EmojiEvent, ServerMessage, TableView } from '@card-table/protocol';
 
 // The fault tests run this module under Node, where the index of api/ does not load.
 import type { ApiClient } from '../../api/apiClient';
 import { getErrorCode, type ApiErrorCode } from '../../api/apiError';
 import {
+  applyPatchEvent,
   applyStateEvent,
   applyTableView,
   isSnapshotBehind,
   isTakeover,
+  type EventOutcome,
   type PendingEvents,
   type TableSnapshot,
   type SnapshotUpdate,
@@ -126,8 +128,7 @@ export function connectToTable(
     if (isSubscribed) void fetchState();
   }
 
-  function handleStateEvent(currentSnapshot: TableSnapshot, event: StateEvent): void {
-    const outcome = applyStateEvent(currentSnapshot, event, pendingEvents);
+  function handleOutcome(outcome: EventOutcome): void {
     if (outcome === 'gap') refetch();
     else if (outcome !== 'duplicate') publish(outcome);
   }
@@ -163,7 +164,10 @@ export function connectToTable(
         pendingEvents.move = message;
         return;
       case 'state':
-        handleStateEvent(snapshot, message);
+        handleOutcome(applyStateEvent(snapshot, message, pendingEvents));
+        return;
+      case 'patch':
+        handleOutcome(applyPatchEvent(snapshot, message, pendingEvents));
         return;
       case 'pong':
         if (message.position && isSnapshotBehind(snapshot, message.position)) refetch();

@@ -1,9 +1,10 @@
-import type { TableEvent } from '@card-table/engine';
+import { applyViewPatch, type TableEvent } from '@card-table/engine';
 import {
   EMPTY_HAND,
   type HandEvent,
   type MoveEvent,
-  type StateEvent,
+  type PatchEvent,
+  type PublicMatchState,
   type TablePosition,
   type TableView,
   type ViewerStateResponse,
@@ -23,6 +24,9 @@ export interface PendingEvents {
   hand?: HandEvent;
   move?: MoveEvent;
 }
+
+/** After a `gap`, fetch the state. */
+export type EventOutcome = SnapshotUpdate | 'duplicate' | 'gap';
 
 const SEQ_BEFORE_DEAL = -1;
 
@@ -48,12 +52,12 @@ export function isTakeover(previous: TableSnapshot, next: TableSnapshot): boolea
   return previous.seatIndex === null && next.seatIndex !== null && next.match !== null;
 }
 
-/** Applies a `state` event together with its `hand` and `move`. After a `gap`, fetch the state. */
+/** Applies a `state` event together with its `hand` and `move`. */
 export function applyStateEvent(
   snapshot: TableSnapshot,
-  { matchId, seq, view, timer }: StateEvent,
+  { matchId, seq, view, timer }: PublicMatchState,
   pending: PendingEvents,
-): SnapshotUpdate | 'duplicate' | 'gap' {
+): EventOutcome {
   if (matchId !== snapshot.table.match?.id) return 'gap';
   if (seq <= getSeq(snapshot)) return 'duplicate';
 
@@ -67,6 +71,17 @@ export function applyStateEvent(
   const privateView = hand?.hand ?? snapshot.match?.hand ?? EMPTY_HAND;
   const match = { matchId, seq, view, timer, hand: privateView };
   return { snapshot: { ...snapshot, match }, events: hand?.events ?? move.events };
+}
+
+/** Applies a `patch` event as the `move` and the `state` that it stands for. */
+export function applyPatchEvent(
+  snapshot: TableSnapshot,
+  event: PatchEvent,
+  { hand }: PendingEvents,
+): EventOutcome {
+  if (!snapshot.match) return 'gap';
+  const view = applyViewPatch(snapshot.match.view, event.patch);
+  return applyStateEvent(snapshot, { ...event, view }, { hand, move: { ...event, type: 'move' } });
 }
 
 export function isSnapshotBehind(snapshot: TableSnapshot, position: TablePosition): boolean {
