@@ -68,6 +68,16 @@ describe('collection', () => {
     expect(await screen.findByLabelText('Black Tie, Common, Equipped')).toBeOnTheScreen();
   });
 
+  test('an earned design is listed first', async () => {
+    const win = createTestMatch('2030-01-11', { outcome: 'win' });
+    const storage = createMemoryStorage(createProgressStorage([win]));
+
+    await renderApp({ initialUrl: COLLECTION_URL, storage });
+
+    const [firstTile] = await screen.findAllByLabelText(/, (Collected|Locked)$/);
+    expect(firstTile).toHaveAccessibleName('Harlequin, Common, Collected');
+  });
+
   test('a locked design leads to the pass', async () => {
     const app = await renderApp({ initialUrl: COLLECTION_URL });
     await pressButton('Gold Foil, Legendary, Locked');

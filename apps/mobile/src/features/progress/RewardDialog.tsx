@@ -93,8 +93,8 @@ export function RewardDialog(props: RewardDialogProps): ReactNode {
                 {subtitle}
               </Text>
             </View>
-            <TierGain key={String(isRevealed)} reward={reward} />
             <Unlocks reward={reward} />
+            <TierGain key={String(isRevealed)} reward={reward} />
           </ScrollView>
           <Button label={t('progress.collect')} onPress={onClose} />
         </Animated.View>
@@ -121,8 +121,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
   },
   wideDialog: { maxWidth: 640, flexDirection: 'row', marginBottom: spacing.md },
-  picture: { alignItems: 'center', paddingTop: spacing.xxl },
-  sidePicture: { width: '42%', justifyContent: 'center', paddingTop: spacing.lg },
+  picture: { alignItems: 'center', marginTop: spacing.xxl },
+  sidePicture: { width: '42%', justifyContent: 'center', marginTop: spacing.lg },
   details: { flexShrink: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   sideDetails: { flex: 1, justifyContent: 'center', paddingTop: spacing.md },
   scrollView: { flexGrow: 0 },

@@ -6,7 +6,7 @@ import { colors, radii, spacing, Text } from '../../ui';
 import { useMatchResult } from './useMatchResult';
 
 /**
- * The match's XP in its parent's top right corner, for a window in which `XpTile` is scrolled out
+ * The match's XP in the screen's top right corner, for a window in which `XpTile` is scrolled out
  * of view. A screen reader reads the tile instead.
  */
 export function XpBadge({ matchId }: { matchId?: string }): ReactNode {
@@ -15,7 +15,7 @@ export function XpBadge({ matchId }: { matchId?: string }): ReactNode {
   if (result === 'pending' || !result?.isApplied) return null;
   return (
     <View aria-hidden style={styles.badge}>
-      <Text variant="bodyStrong" color="accent" allowFontScaling={false}>
+      <Text variant="captionStrong" color="accent" allowFontScaling={false}>
         {t('progress.xpGained', { xp: result.reward.xp })}
       </Text>
     </View>
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    right: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { colors, sizes, spacing, surfaceStyle, Text, Touchable, useWindowLayout } from '../../ui';
 
 interface OfferOptionProps {
   title: string;
@@ -24,6 +24,8 @@ export function OfferOption({
   onPress,
 }: OfferOptionProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
+  const titleVariant = isNarrow ? 'bodyStrong' : 'heading';
   const spokenPrice = isMonthly && price ? t('shop.pass.monthlyPrice', { price }) : price;
   const Icon = isSelected ? CircleCheck : Circle;
   return (
@@ -34,18 +36,18 @@ export function OfferOption({
       accessibilityHint={detail}
       aria-valuetext={spokenPrice}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isNarrow && styles.narrowOption, isSelected && styles.selected]}
     >
       <Icon size={sizes.icon} color={isSelected ? colors.accent : colors.textMuted} />
       <View style={styles.labels}>
-        <Text variant="heading">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         <Text variant="caption" color="textSecondary">
           {detail}
         </Text>
       </View>
       {price !== undefined && (
         <View style={styles.price}>
-          <Text variant="heading" color={isSelected ? 'accent' : 'textPrimary'}>
+          <Text variant={titleVariant} color={isSelected ? 'accent' : 'textPrimary'}>
             {price}
           </Text>
           {isMonthly && (
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: 14,
   },
+  narrowOption: { gap: spacing.sm, padding: 10 },
   selected: { borderColor: colors.accent, backgroundColor: colors.raised },
   labels: { flex: 1, gap: 2 },
   price: { alignItems: 'flex-end' },

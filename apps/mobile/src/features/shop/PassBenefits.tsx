@@ -9,12 +9,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, Text } from '../../ui';
+import { colors, radii, sizes, spacing, Text, useWindowLayout } from '../../ui';
 
-const ICON_WELL_SIZE = 28;
+const ICON_CIRCLE_SIZE = 28;
 
 export function PassBenefits(): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const benefits = [
     { Icon: Spade, label: t('shop.pass.benefits.games', { count: PREMIUM_GAMES.length }) },
     { Icon: Globe, label: t('shop.pass.benefits.community') },
@@ -26,10 +27,12 @@ export function PassBenefits(): ReactNode {
     <View style={styles.list}>
       {benefits.map(({ Icon, label }) => (
         <View key={label} style={styles.row}>
-          <View style={styles.iconWell}>
+          <View style={styles.iconCircle}>
             <Icon size={sizes.smallIcon} color={colors.accent} />
           </View>
-          <Text style={styles.label}>{label}</Text>
+          <Text variant={isNarrow ? 'caption' : 'body'} style={styles.label}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>
@@ -39,9 +42,9 @@ export function PassBenefits(): ReactNode {
 const styles = StyleSheet.create({
   list: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  iconWell: {
-    width: ICON_WELL_SIZE,
-    height: ICON_WELL_SIZE,
+  iconCircle: {
+    width: ICON_CIRCLE_SIZE,
+    height: ICON_CIRCLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
