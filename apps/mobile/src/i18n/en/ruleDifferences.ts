@@ -21,6 +21,6 @@ export const ruleDifferences = {
   worth_one: 'Worth {{value}} point',
   worth_other: 'Worth {{value}} points',
   trumps: { none: 'No trump', variable: 'Set by the game' },
-  directions: { clockwise: 'Clockwise', counterClockwise: 'Anticlockwise' },
+  directions: { clockwise: 'Clockwise', counterClockwise: 'Counter-clockwise' },
   wholeDeck: 'Whole deck',
 } as const;
