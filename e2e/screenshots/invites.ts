@@ -103,7 +103,11 @@ export const scenes: Scene[] = [
       await page.getByText('Earlier').waitFor();
       await capture('list', ALL_VIEWPORTS);
 
-      await luca.post('leave');
+      // A refresh of the inbox would remove the button if the table closed before the tap.
+      await page.route(`${inboxUrl}/accept`, async (route) => {
+        await luca.post('leave');
+        await route.continue();
+      });
       await pressButton(page, 'Join Hearts with Luca');
       await page.getByText(/^Hearts · Table closed/).waitFor();
       await capture('closed');

@@ -2,7 +2,13 @@ import { countAvailablePlayers } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CloseButton, Screen, ScreenHeader, SegmentedControl } from '../../ui';
+import {
+  CloseButton,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+  useIsTypingInLandscape,
+} from '../../ui';
 import type { GameSubject } from '../game/gameSubject';
 import type { TableControls } from '../lobby/lobby';
 import { useBackHandler } from '../table/useBackHandler';
@@ -16,6 +22,7 @@ const SOURCES = ['classic', 'mine', 'community'] as const;
 export function ChangeGameScreen({ controls }: { controls: TableControls }): ReactNode {
   const { t } = useTranslation();
   const { table, showCover } = controls;
+  const isTypingInLandscape = useIsTypingInLandscape();
   const [source, setSource] = useState<(typeof SOURCES)[number]>('classic');
   const [subject, setSubject] = useState<GameSubject | null>(null);
   const goBack = (): void => (subject ? setSubject(null) : showCover(null));
@@ -35,16 +42,18 @@ export function ChangeGameScreen({ controls }: { controls: TableControls }): Rea
           />
         }
       >
-        <SegmentedControl
-          kind="tabs"
-          accessibilityLabel={t('gameNight.changeGame.title')}
-          options={SOURCES.map((value) => ({
-            value,
-            label: t(`gameNight.changeGame.sources.${value}`),
-          }))}
-          value={source}
-          onChange={setSource}
-        />
+        {!isTypingInLandscape && (
+          <SegmentedControl
+            kind="tabs"
+            accessibilityLabel={t('gameNight.changeGame.title')}
+            options={SOURCES.map((value) => ({
+              value,
+              label: t(`gameNight.changeGame.sources.${value}`),
+            }))}
+            value={source}
+            onChange={setSource}
+          />
+        )}
         {source === 'classic' && <ClassicGameList {...listProps} />}
         {source === 'mine' && (
           <OwnGameList {...listProps} onShowClassics={() => setSource('classic')} />

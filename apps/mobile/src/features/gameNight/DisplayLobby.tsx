@@ -18,6 +18,9 @@ const SIZES = {
   tablet: { qrCode: 320, avatar: 84, titleVariant: 'display' },
 } as const;
 
+/** Leaves a tablet in portrait room for a second row of seats and the tally. */
+const MAX_STACKED_QR_SIZE = 220;
+
 interface DisplayLobbyProps {
   controls: TableControls;
   left: ReactNode;
@@ -28,10 +31,13 @@ export function DisplayLobby({ controls, left }: DisplayLobbyProps): ReactNode {
   const layout = useWindowLayout();
   const { table, joinUrl } = controls;
   const { qrCode, avatar, titleVariant } = SIZES[getSizeClass(layout)];
+  const isPortrait = layout.height >= layout.width;
+  const hasTally = table.tally.matchCount > 0;
+  const qrSize = isPortrait && hasTally ? Math.min(qrCode, MAX_STACKED_QR_SIZE) : qrCode;
 
   const invitation = (
     <>
-      <JoinQrCode joinUrl={joinUrl} size={qrCode} />
+      <JoinQrCode joinUrl={joinUrl} size={qrSize} />
       <View style={styles.texts}>
         <Text variant={titleVariant} align="center">
           {t('gameNight.display.scanToJoin')}

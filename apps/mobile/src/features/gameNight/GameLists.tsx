@@ -33,7 +33,8 @@ function SubjectList({
   subjects,
   ...props
 }: GameListProps & { subjects: GameSubject[] }): ReactNode {
-  const { isWide } = useWindowLayout();
+  const { isWide, isTablet, isNarrow } = useWindowLayout();
+  const hasTwoColumns = isTablet || (isWide && !isNarrow);
   const sortedSubjects = sortBy(subjects, (subject) =>
     isCurrentGame(props.table, subject)
       ? -1
@@ -44,7 +45,7 @@ function SubjectList({
       {sortedSubjects.map((subject) => (
         <View
           key={subject.custom?.customGame.id ?? subject.game.id}
-          style={[styles.cell, { width: isWide ? '50%' : '100%' }]}
+          style={[styles.cell, { width: hasTwoColumns ? '50%' : '100%' }]}
         >
           <GameOption {...props} subject={subject} />
         </View>
@@ -86,8 +87,8 @@ export function CommunityGameList(props: GameListProps): ReactNode {
   return (
     <>
       <TextField
-        label={t('gameNight.changeGame.search')}
-        placeholder={t('gameNight.changeGame.search')}
+        label={t('community.search')}
+        placeholder={t('catalog.search')}
         isLabelHidden
         icon={Search}
         value={searchText}

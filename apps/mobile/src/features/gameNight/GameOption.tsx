@@ -43,11 +43,13 @@ export function GameOption(props: GameListProps & { subject: GameSubject }): Rea
   const isLocked = getLockReason(accessRequest) !== null;
   const Icon = isLocked ? Lock : ChevronRight;
   const detail = describeFit(t, fit, seatCounts);
+  const currentLabel = isCurrentGame(table, subject) && t('gameNight.changeGame.current');
+  const lockedLabel = isLocked && !isRuledOut && t('shop.access.locked');
 
   return (
     <Touchable
       accessibilityLabel={name}
-      accessibilityHint={isLocked && !isRuledOut ? t('shop.access.locked') : detail}
+      accessibilityHint={[currentLabel, lockedLabel, detail].filter(Boolean).join(', ')}
       disabled={isRuledOut}
       style={styles.option}
       onPress={() => runIfUnlocked(accessRequest, () => onSelect(subject))}
@@ -60,9 +62,7 @@ export function GameOption(props: GameListProps & { subject: GameSubject }): Rea
           <Text variant="heading" color={isRuledOut ? 'textMuted' : 'textPrimary'}>
             {name}
           </Text>
-          {isCurrentGame(table, subject) && (
-            <Badge tone="success" label={t('gameNight.changeGame.current')} />
-          )}
+          {currentLabel && <Badge tone="success" label={currentLabel} />}
         </View>
         <Text variant="caption" color="textMuted">
           {detail}

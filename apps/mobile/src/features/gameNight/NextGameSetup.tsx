@@ -9,6 +9,7 @@ import {
   Button,
   colors,
   Columns,
+  getSizeClass,
   IconButton,
   Panel,
   radii,
@@ -45,7 +46,7 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
   const { table, rules, isOffline, isBusy, send, showCover } = controls;
   const { game, custom } = subject;
   const { seatLimit } = useEntitlements();
-  const { isShort, isTablet } = useWindowLayout();
+  const layout = useWindowLayout();
   const flushDraft = useFlushDraft();
   const [chosenCount, setChosenCount] = useState<number>();
   const [turnTimeoutSeconds, setTurnTimeoutSeconds] = useState(table.turnTimeoutSeconds);
@@ -89,9 +90,11 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
     <OfflineBanner />
   ) : (
     <>
-      <Text variant="caption" color="textMuted" align="center">
-        {t('gameNight.changeGame.keepsTable')}
-      </Text>
+      {!layout.isShort && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('gameNight.changeGame.keepsTable')}
+        </Text>
+      )}
       <Button
         label={t('gameNight.changeGame.confirm', { game: name })}
         isDisabled={fittingCounts.length === 0}
@@ -103,11 +106,13 @@ export function NextGameSetup({ controls, subject, onBack }: NextGameSetupProps)
 
   return (
     <Screen header={<ScreenHeader title={name} left={backButton} />} footer={footer}>
-      {isTablet && <GameCover game={game} height={COVER_HEIGHTS.tablet} style={styles.cover} />}
+      {layout.isTablet && (
+        <GameCover game={game} height={COVER_HEIGHTS.tablet} style={styles.cover} />
+      )}
       <Columns
         left={
           <>
-            {!isTablet && !isShort && (
+            {getSizeClass(layout) === 'phone' && (
               <GameCover game={game} height={COVER_HEIGHTS.phone} style={styles.cover} />
             )}
             {fittingCounts.length > 0 && (
