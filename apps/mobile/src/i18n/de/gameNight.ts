@@ -15,7 +15,6 @@ export const gameNight = {
     leavesWaiting_other: '{{count}} Spieler müssten weiter warten',
     keepsTable: 'Plätze und Code bleiben, wie sie sind.',
     confirm: '{{game}} spielen',
-    search: 'Community-Spiele suchen',
     noOwnGames: {
       title: 'Noch keine eigenen Spiele',
       message: 'Was du im Editor speicherst, könnt ihr an diesem Tisch spielen.',

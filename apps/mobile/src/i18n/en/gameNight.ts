@@ -15,7 +15,6 @@ export const gameNight = {
     leavesWaiting_other: '{{count}} players would keep waiting',
     keepsTable: 'Everyone keeps their seat and the code.',
     confirm: 'Play {{game}}',
-    search: 'Search community games',
     noOwnGames: {
       title: 'No games of your own yet',
       message: 'Games that you save in the editor can be played at this table.',

@@ -15,7 +15,6 @@ export const gameNight = {
     leavesWaiting_other: '{{count}} jugadores seguirían esperando',
     keepsTable: 'Los asientos y el código no cambian.',
     confirm: 'Jugar a {{game}}',
-    search: 'Buscar en la comunidad',
     noOwnGames: {
       title: 'Aún no tienes juegos propios',
       message: 'Los juegos que guardes en el editor se podrán jugar en esta mesa.',

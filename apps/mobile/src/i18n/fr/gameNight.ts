@@ -15,7 +15,6 @@ export const gameNight = {
     leavesWaiting_other: '{{count}} joueurs resteraient en attente',
     keepsTable: 'Les places et le code ne changent pas.',
     confirm: 'Jouer · {{game}}',
-    search: 'Chercher dans la communauté',
     noOwnGames: {
       title: 'Vous n’avez pas encore créé de jeu',
       message: 'Les jeux enregistrés dans l’éditeur peuvent se jouer à cette table.',

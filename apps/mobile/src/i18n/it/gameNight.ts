@@ -15,7 +15,6 @@ export const gameNight = {
     leavesWaiting_other: '{{count}} giocatori resterebbero in attesa',
     keepsTable: 'I posti e il codice restano gli stessi.',
     confirm: 'Gioca a {{game}}',
-    search: 'Cerca nella community',
     noOwnGames: {
       title: 'Non hai ancora giochi tuoi',
       message: 'A questo tavolo puoi portare i giochi che salvi nell’editor.',
