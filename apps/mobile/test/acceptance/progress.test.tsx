@@ -1,6 +1,6 @@
 import { createRange } from '@card-table/engine';
 import { addDays, getLocalDate } from '@card-table/progression';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   applyEvents,
@@ -45,11 +45,15 @@ describe('the daily chest', () => {
     const app = await renderApp();
     await pressButton(READY_CHEST);
     await pressButton('Collect');
-
     await app.relaunch();
-
     const name = /^Daily chest, opens again in (\d+ h )?\d+ min$/;
-    expect(await screen.findByRole('button', { name })).toBeDisabled();
+    const chest = await screen.findByRole('button', { name });
+
+    await userEvent.press(chest);
+
+    expect(chest).toBeDisabled();
+    expect(chest).toHaveTextContent(/\d+ min/);
+    expect(screen.queryByRole('button', { name: 'Collect' })).toBeNull();
   });
 
   test('is ready again on the next day', async () => {

@@ -3,7 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
-import { createDraftStorage, createUnsentDraft } from '../../../test/myGames';
+import {
+  createDraftStorage,
+  createTestRecordStorage,
+  createUnsentDraft,
+} from '../../../test/myGames';
 import { renderApp } from '../../../test/renderApp';
 import { createStoredValue, findSoloMatch, SOLO_STORAGE_KEY } from '../../../test/soloMatch';
 import { getSoloMatch } from '../../../test/tableDriver';
@@ -101,6 +105,16 @@ describe('Customize (acceptance check 9)', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Use at least 3 characters.',
     );
+  });
+
+  test('Submit is enabled after a finished test match', async () => {
+    const rules = { baseGameId: 'briscola', options: {}, overrides: { cardValues: { 7: 20 } } };
+    const draftStorage = createDraftStorage(createUnsentDraft('draft', { rules }));
+    const storage = createMemoryStorage({ ...draftStorage, ...createTestRecordStorage(rules) });
+
+    await renderApp({ initialUrl: '/editor?id=draft&step=finish', storage });
+
+    expect(await screen.findByLabelText('Submit for review')).toBeEnabled();
   });
 
   test('Submit is disabled before a test match', async () => {
