@@ -1,5 +1,5 @@
 /**
- * The articles that agree with a rank's name, keyed by form. A language defines the forms that its
- * messages use, as `{{article.definite}}{{card}}`. Each value ends in its space or apostrophe.
+ * The articles and case endings that agree with a rank's name, keyed by form. A language defines the
+ * forms that its messages use, as `{{article.definite}}{{card}}`, so an article includes its space.
  */
 export type Articles = Record<string, string>;

@@ -18,7 +18,9 @@ export function applyLanguage(services: Services): void {
  */
 export function startLanguageSync(services: Services): () => void {
   const onChange = (): void => applyLanguage(services);
-  const unsubscribeFromSetting = subscribeKey(settings, 'language', onChange);
+  // The setting and the text then change in one render.
+  const isSynchronous = true;
+  const unsubscribeFromSetting = subscribeKey(settings, 'language', onChange, isSynchronous);
   const appStateSubscription = AppState.addEventListener('change', onChange);
 
   return () => {

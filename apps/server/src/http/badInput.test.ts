@@ -1,36 +1,20 @@
 import { ERROR_STATUSES } from '@card-table/protocol';
 import fc from 'fast-check';
-import { ACCOUNT_SAMPLES } from '../../test/fuzz/accountSamples';
-import { COMMUNITY_SAMPLES } from '../../test/fuzz/communitySamples';
+import { SAMPLES } from '../../test/fuzz/allSamples';
 import { createDigestReader } from '../../test/fuzz/databaseDigest';
 import { FUZZ_PARAMETERS } from '../../test/fuzz/junk';
 import { createExtremeRequests, createMalformedRequests } from '../../test/fuzz/mutations';
 import { sendRawRequest, toRawRequest } from '../../test/fuzz/rawRequest';
-import { SOCIAL_SAMPLES } from '../../test/fuzz/socialSamples';
-import { TABLE_SAMPLES } from '../../test/fuzz/tableSamples';
-import { createInProcessRulesPool } from '../../test/inProcessRulesPool';
+import { startFuzzServer } from '../../test/fuzz/startFuzzServer';
 import { listRoutes } from '../../test/listRoutes';
-import { ManualClock } from '../../test/ManualClock';
-import { startTestServer } from '../../test/testServer';
 
-const SAMPLES = { ...ACCOUNT_SAMPLES, ...TABLE_SAMPLES, ...SOCIAL_SAMPLES, ...COMMUNITY_SAMPLES };
-
-const clock = new ManualClock();
 let server;
 let readDigest;
 
 jest.setTimeout(600_000);
 
 beforeAll(async () => {
-  server = await startTestServer({
-    services: { clock, rulesPool: createInProcessRulesPool() },
-    variables: {
-      TRUSTED_PROXIES: '127.0.0.1',
-      RECEIPTS_PER_HOUR: '1000000',
-      APPLE_TEAM_ID: 'ABCDE12345',
-      ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
-    },
-  });
+  server = await startFuzzServer();
   readDigest = await createDigestReader(server.services.database);
 });
 
@@ -47,7 +31,7 @@ describe.each(Object.keys(SAMPLES).map((route, index) => [route, index]))('%s', 
 
   async function sendRequest(createRequest) {
     scenario ??= {
-      sample: await SAMPLES[route]({ url: server.url, clock }),
+      sample: await SAMPLES[route](server),
       digest: await readDigest(),
     };
     const { sample, digest } = scenario;

@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { mockAppState } from '../../../test/appState';
 import { renderApp } from '../../../test/renderApp';
 import { createMemoryStorage } from '../../../test/testServices';
 
+const setAppState = mockAppState();
+
 test.each([
+  ['switch', 'Music', true],
   ['switch', 'Sounds', false],
   ['switch', 'Vibration', false],
   ['switch', 'Four-colour deck', true],
@@ -37,6 +41,61 @@ test('says so when a change cannot be saved', async () => {
   expect(
     await screen.findByText('Your changes could not be saved on this device.'),
   ).toBeOnTheScreen();
+});
+
+async function selectLanguage(name) {
+  fireEvent.press(await screen.findByRole('button', { name: 'Language' }));
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+test.each([
+  ['fr-CA', 'Réglages'],
+  ['it-CH', 'Impostazioni'],
+  ['es-MX', 'Ajustes'],
+  ['de-AT', 'Einstellungen'],
+])('a device in %s shows "%s"', async (languageTag, expectedTitle) => {
+  await renderApp({ initialUrl: '/settings', getPreferredLanguages: () => ['ja', languageTag] });
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('a selected language applies to the screens that are already open', async () => {
+  await renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+
+  await selectLanguage('Français');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Retour' }));
+  expect(await screen.findByRole('button', { name: 'Jouer' })).toBeOnTheScreen();
+});
+
+test("a selected language overrides the device's after a relaunch", async () => {
+  const app = await renderApp({ initialUrl: '/settings' });
+  await selectLanguage('Deutsch');
+  await screen.findByRole('heading', { name: 'Einstellungen' });
+
+  await app.relaunch('/settings');
+
+  expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+});
+
+test("follows a change of the device's language on the return to the foreground", async () => {
+  const getPreferredLanguages = jest.fn(() => ['en']);
+  await renderApp({ initialUrl: '/settings', getPreferredLanguages });
+  getPreferredLanguages.mockReturnValue(['es']);
+
+  setAppState('active');
+
+  expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+});
+
+test('keeps the settings that 1.1.0 stored, which lack the language and the music', async () => {
+  const storage = createMemoryStorage();
+  await storage.setItem('settings', '{"version":1,"value":{"sounds":false,"botSpeed":"fast"}}');
+
+  await renderApp({ initialUrl: '/settings', storage });
+
+  expect(await screen.findByRole('switch', { name: 'Sounds' })).not.toBeChecked();
 });
 
 test('leads to the credits', async () => {

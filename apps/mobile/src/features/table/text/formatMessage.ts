@@ -25,7 +25,7 @@ export const SUIT_ICON_MARKER = '\uFFFC';
 const MIN_GROUPED_NUMBER = 1000;
 
 export function formatSignedNumber(value: number): string {
-  return value > 0 ? `+${value}` : formatNumber(value);
+  return value > 0 ? `+${formatNumber(value)}` : formatNumber(value);
 }
 
 /** Uses the minus sign, which lines up with the plus sign and the digits. */
