@@ -109,8 +109,8 @@ export const table = {
         message: 'Ein Bot übernimmt deinen Platz, und die Partie zählt als Niederlage.',
       },
       solo: {
-        label: 'Partie abbrechen',
-        title: 'Partie abbrechen?',
+        label: 'Partie beenden',
+        title: 'Partie beenden?',
         message: 'Du kannst sie danach nicht fortsetzen.',
       },
     },
