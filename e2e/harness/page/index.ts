@@ -17,6 +17,8 @@ declare const deviceEmulator: {
 };
 
 function notifyApp({ language, fontScale, keyboardHeight }: DeviceState): void {
+  // The server's pages and emails do not run the app.
+  if (!('deviceEmulator' in globalThis)) return;
   if (language !== document.documentElement.lang) {
     document.documentElement.lang = language;
     // Emits an AppState change, on which the app calls getPreferredLanguages again.
@@ -33,8 +35,7 @@ async function waitForLayout(): Promise<void> {
 
 async function applyDeviceState(state: DeviceState): Promise<void> {
   hideKeyboard();
-  // The server's pages and emails do not run the app.
-  if ('deviceEmulator' in globalThis) notifyApp(state);
+  notifyApp(state);
   for (let passIndex = 0; passIndex < LAYOUT_PASS_COUNT; passIndex += 1) {
     scaleTexts(state.fontScale);
     if (state.keyboardHeight > 0) showKeyboard(state.keyboardHeight);
