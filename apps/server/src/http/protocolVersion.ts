@@ -14,7 +14,7 @@ export function requireSupportedVersion(config: Config, version = DEFAULT_PROTOC
 }
 
 /** `header` is the value of `PROTOCOL_VERSION_HEADER`. */
-export function requireProtocolVersion(config: Config, header: string | undefined): void {
+function requireProtocolVersion(config: Config, header: string | undefined): void {
   if (header !== undefined && !VERSION_PATTERN.test(header)) {
     const reason = `"${PROTOCOL_VERSION_HEADER}" must be an integer`;
     throw new ApiError('invalidRequest', { field: PROTOCOL_VERSION_HEADER, reason });

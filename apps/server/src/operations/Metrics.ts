@@ -27,11 +27,11 @@ export class Metrics {
   readonly middleware: MiddlewareHandler = async (context, next) => {
     const startedAt = performance.now();
     await next();
-    this.recordRequest(context.req.method, routePath(context, -1), context.res.status, startedAt);
+    const labels = {
+      method: context.req.method,
+      route: routePath(context, -1),
+      status: context.res.status,
+    };
+    this.requestDuration.observe(labels, (performance.now() - startedAt) / 1000);
   };
-
-  /** `route` is a pattern, never a path. `startedAt` is a value of `performance.now()`. */
-  recordRequest(method: string, route: string, status: number, startedAt: number): void {
-    this.requestDuration.observe({ method, route, status }, (performance.now() - startedAt) / 1000);
-  }
 }

@@ -3,7 +3,10 @@ import { createRange, getItem } from '../collections/arrays';
 
 export const MAX_SEAT_COUNT = 10;
 
-/** The `seatIndex` of a viewer without a seat. Its zones are empty, and it knows only public cards. */
+/**
+ * The `seatIndex` of a viewer without a seat. Its zones are empty, and it knows only public cards.
+ * @alias
+ */
 export const SPECTATOR_SEAT_INDEX = MAX_SEAT_COUNT;
 
 /** Names an ordered list of cards. `name:seatIndex` belongs to that seat; any other is shared. */
