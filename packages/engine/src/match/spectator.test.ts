@@ -17,6 +17,12 @@ function finishTimeline(record) {
   return step.value;
 }
 
+test('a record with an illegal move has no timeline', () => {
+  const moves = [{ seatIndex: 0, move: { action: 'play', cards: ['JK1'] } }];
+
+  expect(finishTimeline({ config: createTestConfig(GAMES[0]), moves })).toBeNull();
+});
+
 const sortHands = (round) => listSeats(round).map((seat) => [...getSeatHand(round, seat)].sort());
 
 describe.each(GAMES.map((game) => [game.id, game]))('%s', (_id, game) => {

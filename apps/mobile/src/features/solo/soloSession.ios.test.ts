@@ -7,6 +7,7 @@ import {
 } from '@card-table/engine';
 
 import { findSoloMatch } from '../../../test/soloMatch';
+import { screenReader } from '../../state/screenReader';
 import { savedMatchSchema } from '../../state/soloMatch';
 import { createSoloSession } from './soloSession';
 
@@ -42,6 +43,32 @@ function undoMove(session) {
     session.solo.undo();
   });
 }
+
+describe('a race that only the player has not answered', () => {
+  const isLastInRace = ({ prompt }) =>
+    prompt.kind === 'race' && listPendingSeats(prompt).join() === '0';
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => {
+    screenReader.isEnabled = false;
+    jest.useRealTimers();
+  });
+
+  test.each([
+    ['expires', false],
+    ['waits while a screen reader runs', true],
+  ])('%s', (_title, isScreenReaderEnabled) => {
+    screenReader.isEnabled = isScreenReaderEnabled;
+    const saved = findSoloMatch(getGame('cheat'), isLastInRace);
+    const session = openSession(saved);
+
+    session.resume();
+    jest.advanceTimersByTime(6000);
+    session.pause();
+
+    expect(session.getSaved().match.seq === saved.match.seq).toBe(isScreenReaderEnabled);
+  });
+});
 
 describe.each(GAMES.map((game) => [game.id, game]))('in %s', (_id, game) => {
   const saved = findSoloMatch(game, isPlayerPending);
