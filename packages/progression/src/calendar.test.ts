@@ -1,4 +1,11 @@
-import { addDays, getDayStartTime, getLocalDate, getWeekStart, isLocalDate } from './calendar';
+import {
+  addDays,
+  getDayStartTime,
+  getLocalDate,
+  getWeekStart,
+  isLocalDate,
+  listWeekStarts,
+} from './calendar';
 
 const HOUR_MS = 3_600_000;
 
@@ -51,4 +58,8 @@ test.each([
 
 test.each(['2027-02-30', '2027-1-1', '2027-01-01T00:00Z', 'today'])('%s is not a date', (text) => {
   expect(isLocalDate(text)).toBe(false);
+});
+
+test('listWeekStarts ends with the Monday before a Sunday', () => {
+  expect(listWeekStarts('2027-01-10', 3)).toEqual(['2026-12-21', '2026-12-28', '2027-01-04']);
 });

@@ -12,12 +12,12 @@ import { getLocalDate } from './calendar';
 import { MAX_ROUND_COUNT, type MatchEvent, type Opposition } from './events';
 import { tallyRounds } from './tallyRounds';
 
-export interface FinishedMatch extends Pick<Match, 'results' | 'scores' | 'winningSideIndexes'> {
+interface FinishedMatch extends Pick<Match, 'results' | 'scores' | 'winningSideIndexes'> {
   config: Pick<MatchConfig, 'gameId' | 'rules'>;
 }
 
 /** Who played a match, and how. */
-export interface Participation extends Pick<
+interface Participation extends Pick<
   MatchEvent,
   'matchId' | 'finishedAt' | 'isOnline' | 'isAssisted'
 > {

@@ -19,7 +19,7 @@ export type RoundMetric = (typeof ROUND_METRICS)[number];
 
 /** What a finished match counts for as a whole, once or not at all. */
 export const MATCH_METRICS = ['matches', 'wins', 'hardWins', 'socialMatches'] as const;
-export type MatchMetric = (typeof MATCH_METRICS)[number];
+type MatchMetric = (typeof MATCH_METRICS)[number];
 
 /** What quests and challenges count. */
 export type Metric = RoundMetric | MatchMetric;

@@ -5,7 +5,7 @@ import type { Counters } from './metrics';
 import { isChallenge, listActiveQuests, listReachableQuests, type Quest } from './quests';
 import { getSeason } from './seasons';
 
-export interface QuestState {
+interface QuestState {
   /** At most the goal's target. */
   count: number;
   isClaimed: boolean;
@@ -17,7 +17,7 @@ export interface DayUsage {
   customMatchCount: number;
 }
 
-export interface ChestState {
+interface ChestState {
   lastOpenedDate: LocalDate;
   /** The number of consecutive days that end with `lastOpenedDate`. */
   streak: number;

@@ -34,7 +34,7 @@ export async function loadEntitlements(
   };
 }
 
-export interface TableAccessRequest {
+interface TableAccessRequest {
   userId: string;
   /** For a custom game, its base game. */
   game: Game;

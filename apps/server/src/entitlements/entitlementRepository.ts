@@ -4,7 +4,7 @@ import type { StorePurchase } from './purchaseVerifier';
 
 const NOTIFICATION_RETENTION_MS = 30 * 24 * 3_600_000;
 
-export interface TransactionKey {
+interface TransactionKey {
   store: Store;
   transactionId: string;
 }

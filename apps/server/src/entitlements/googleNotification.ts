@@ -53,7 +53,7 @@ function parseNotification(body: unknown): StoreNotification | null {
   return { id, transactionId: change.purchaseToken, productId };
 }
 
-export interface PushOptions {
+interface PushOptions {
   /** The push endpoint's URL, which is Pub/Sub's default audience. */
   audience: string;
   pushAccountEmail: string;

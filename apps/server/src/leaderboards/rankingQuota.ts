@@ -3,7 +3,7 @@ import { MAX_RANKED_MATCHES_PER_DAY, MAX_RANKED_MATCHES_PER_OPPONENT } from '@ca
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 
-export interface RankingQuota {
+interface RankingQuota {
   matchCount: number;
   opponentIds: string[];
 }

@@ -111,7 +111,7 @@ export async function loadProgress(
 }
 
 /** Progress is immutable, so an entry has changed exactly when it is another object. */
-export interface ProgressUpdate {
+interface ProgressUpdate {
   userId: string;
   dates: LocalDate[];
   previous: Progress;

@@ -10,7 +10,7 @@ import {
   type ProgressData,
 } from '../../state/progress';
 
-export interface EventBatch {
+interface EventBatch {
   events: ActivityEvent[];
   /** Takes the batch out of the queue. */
   remove: () => void;

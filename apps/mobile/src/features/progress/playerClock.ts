@@ -7,7 +7,7 @@ import { getProgressData, useProgressData, type ProgressData } from '../../state
 
 export const MINUTE_MS = 60_000;
 
-export interface PlayerClock {
+interface PlayerClock {
   now: number;
   timeZone: string;
   today: LocalDate;

@@ -8,7 +8,7 @@ import { Badge } from '../../ui';
 import { useEntitlements } from './useEntitlements';
 
 /** `premium` is a paid game that the player can host. */
-export type AccessLevel = 'free' | 'premium' | 'locked';
+type AccessLevel = 'free' | 'premium' | 'locked';
 
 const BADGE_STYLES = {
   free: { tone: 'success' },

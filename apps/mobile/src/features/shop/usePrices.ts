@@ -8,7 +8,7 @@ import { usePurchaseContext } from './usePurchaseContext';
 
 const PRICES_QUERY_KEY = ['prices'];
 
-export type StoreStatus = 'loading' | 'ready' | 'offline' | 'down';
+type StoreStatus = 'loading' | 'ready' | 'offline' | 'down';
 
 export interface StorePrices {
   status: StoreStatus;

@@ -74,7 +74,7 @@ function showRestoreError(error: unknown): void {
   showToast({ message, tone: 'danger' });
 }
 
-export interface RestoreAction {
+interface RestoreAction {
   restore: () => void;
   isRestoring: boolean;
 }
