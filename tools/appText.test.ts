@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@card-table/protocol';
-import { loadTranslation } from '../../mobile/src/i18n/loadTranslation';
-import { PAGE_TEXT } from '../src/pages/pageLocale';
-import { containsProfanity } from '../src/users/wordFilter';
+import { loadTranslation } from '../apps/mobile/src/i18n/loadTranslation';
+import { PAGE_TEXT } from '../apps/server/src/pages/pageLocale';
+import { containsProfanity } from '../apps/server/src/users/wordFilter';
 
 const listStrings = (value) =>
   typeof value === 'string' ? [value] : Object.values(value).flatMap(listStrings);
