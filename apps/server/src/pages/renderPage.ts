@@ -15,22 +15,20 @@ interface PageContent extends Notice {
 
 const RED = '#C62F2A';
 const BLACK = '#1B2230';
+// Aces, because the index of a court card depends on the language.
 const FAN_CARDS = [
   {
-    rank: 'Q',
     angle: -17,
     color: RED,
     suitPath: 'M50 2Q66 29 88 50 66 71 50 98 34 71 12 50 34 29 50 2z',
   },
   {
-    rank: 'K',
     angle: 0,
     color: BLACK,
     suitPath:
       'M50 3C66 24 94 38 94 59c0 12-9 20-20 20-8 0-15-4-20-11 1 12 5 20 13 28H33c8-8 12-16 13-28-5 7-12 11-20 11C15 79 6 71 6 59 6 38 34 24 50 3z',
   },
   {
-    rank: 'A',
     angle: 17,
     color: RED,
     suitPath:
@@ -40,10 +38,10 @@ const FAN_CARDS = [
 
 function renderCardFan(): Html {
   const cards = FAN_CARDS.map(
-    ({ rank, angle, color, suitPath }) =>
+    ({ angle, color, suitPath }) =>
       html`<g transform="rotate(${angle} 110 190) translate(70 2)" fill="${color}">
         <rect width="80" height="112" rx="8" />
-        <text x="16" y="27" text-anchor="middle">${rank}</text>
+        <text x="16" y="27" text-anchor="middle">A</text>
         <path d="${suitPath}" transform="translate(7 32) scale(.18)" />
         <path d="${suitPath}" transform="translate(29 60) scale(.44)" />
       </g>`,
