@@ -20,7 +20,8 @@ const ILLUSTRATION_SIZE = 56;
 export function UpdateCard(): ReactNode {
   const { t } = useTranslation();
   const update = useRequiredUpdate();
-  const isCompact = getSizeClass(useWindowLayout()) === 'compact';
+  const layout = useWindowLayout();
+  const isCompact = getSizeClass(layout) === 'compact' || layout.fontScale > 1;
   if (update === null) return null;
 
   return (
