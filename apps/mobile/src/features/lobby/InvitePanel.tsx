@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   compactPanel: { padding: spacing.md },
   copyButton: { position: 'absolute', top: spacing.md, right: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1, gap: spacing.sm },
+  column: { flex: 1, justifyContent: 'center', gap: spacing.sm },
   codeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1, minHeight: 46 },
+  action: { flexGrow: 1, flexShrink: 1, minHeight: 46, maxHeight: 72 },
 });
