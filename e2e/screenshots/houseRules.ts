@@ -43,6 +43,7 @@ export const scenes: Scene[] = [
       await capture('delete');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Close');
+      await pressButton(page, 'Discard');
       await pressButton(page, 'Open table');
       await page.getByText(/^Sunday rules ·/).waitFor();
     },

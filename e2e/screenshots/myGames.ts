@@ -14,7 +14,7 @@ import {
   submitGame,
 } from '../../apps/server/test/customGames';
 import { TestClient } from '../../apps/server/test/TestClient';
-import { signIn } from '../harness/accountSteps';
+import { LUCA, signIn } from '../harness/accountSteps';
 import { createProfileStorage, pressButton } from '../harness/onlineSteps';
 import type { Scene } from '../harness/scene';
 import { STATIC_PATH } from '../harness/soloSteps';
@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
       await page.getByText('Your games could not be loaded').waitFor();
       await capture('offline');
       await page.unroute('**/me/games');
-      await pressButton(page, 'Retry');
+      await page.reload();
       await page.getByText('Invent your own game').waitFor();
       await capture('none');
       await pressButton(page, 'New game');
@@ -137,7 +137,7 @@ export const scenes: Scene[] = [
     storage,
     run: async ({ page, serverUrl, capture }) => {
       const server = { url: serverUrl };
-      const author = await TestClient.signIn(server, { displayName: 'Luca', avatarId: 'owl' });
+      const author = await TestClient.signIn(server, LUCA);
       const { id } = await publishGame(author, await signInModerator(server), {
         name: 'Spades Are Trouble',
         notes: 'Two decks, spades are trumps, and every seven stings. Best with five.',
@@ -151,7 +151,7 @@ export const scenes: Scene[] = [
       await page.getByText('This game could not be loaded').waitFor();
       await capture('offline');
       await page.unroute('**/community/games/*');
-      await pressButton(page, 'Retry');
+      await page.reload();
       await page.getByText('By Luca').waitFor();
       await capture('overview', ALL_VIEWPORTS);
       await page.getByRole('tab', { name: 'Rules' }).click();

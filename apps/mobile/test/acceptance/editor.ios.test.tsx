@@ -14,6 +14,7 @@ import {
   submitGame,
 } from '../../../server/test/customGames';
 import { TestClient } from '../../../server/test/TestClient';
+import { DEVICE_ID_KEY } from '../../src/api/guestSession';
 import { accountState } from '../../src/state';
 import { createHouseRuleSet, HOUSE_RULE_SETS_PATH } from '../../src/state/houseRuleSets';
 import { testMatchStore } from '../../src/state/testMatches';
@@ -179,10 +180,12 @@ describe('a draft', () => {
     fireEvent.press(screen.getAllByLabelText('Sign out').at(-1));
     await screen.findByText('Signed out');
     releaseSave();
+    const deviceId = await app.services.secureStorage.getItem(DEVICE_ID_KEY);
+    await saveResponses[0];
+    const guest = await TestClient.signIn(online, { deviceId });
     await Promise.all(saveResponses);
-    await app.relaunch('/my-games');
 
-    expect(await screen.findByText('Invent your own game')).toBeOnTheScreen();
+    expect(await listOwnGames(guest)).toEqual([]);
   });
 
   test('can be hosted by its author', async () => {

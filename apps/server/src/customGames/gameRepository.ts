@@ -3,6 +3,7 @@ import { sql, type Updateable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/ApiError';
+import { PLAYER_JSON } from '../users/userRepository';
 import type { GameDefRow } from './customGameTables';
 import { requireCustomRules } from './requireCustomRules';
 import { findWorkingVersion, WORKING_STATUSES, type StoredGame } from './storedGame';
@@ -24,7 +25,7 @@ export const CUSTOM_GAME = sql<CustomGame>`json_build_object(
   'tips', game_defs.tips,
   'rules', game_defs.rules,
   'author', (
-    select json_build_object('id', users.id, 'displayName', display_name, 'avatarId', avatar_id)
+    select ${PLAYER_JSON}
     from custom_games join users on users.id = author_id
     where custom_games.id = game_defs.game_id
   )

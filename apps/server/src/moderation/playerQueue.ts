@@ -2,6 +2,7 @@ import { QUEUE_PAGE_SIZE, type Page, type ReportedPlayer } from '@card-table/pro
 import { sql } from 'kysely';
 import { createPage, type Cursor } from '../community/paging';
 import type { Database } from '../database/schema';
+import { PLAYER_JSON } from '../users/userRepository';
 import { selectOpenReports, selectReportedPage, type ReportSource } from './openReports';
 
 const PLAYER_REPORTS: ReportSource = {
@@ -16,8 +17,7 @@ export async function listReportedPlayers(
   cursor: Cursor | null,
 ): Promise<Page<ReportedPlayer>> {
   const { rows } = await sql<Cursor & Omit<ReportedPlayer, 'isOwn'>>`
-    select page.id, page.time,
-      json_build_object('id', page.id, 'displayName', display_name, 'avatarId', avatar_id) as player,
+    select page.id, page.time, ${PLAYER_JSON} as player,
       ${selectOpenReports(PLAYER_REPORTS, sql`reported_id = page.id`)}
     from (${selectReportedPage(PLAYER_REPORTS, cursor)}) as page join users on users.id = page.id
     order by page.time, page.id

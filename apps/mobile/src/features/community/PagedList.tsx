@@ -6,7 +6,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-nativ
 import { Button, colors, SkeletonGroup, spacing, Text, useWindowLayout } from '../../ui';
 import { ShrinkableList } from '../../ui/ShrinkableList';
 import { LoadError, StaleBanner } from '../friends/ListStates';
-import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
+import { useCardColumnCount } from '../myGames/useCardColumnCount';
 import { GameCardSkeleton } from './GameCardSkeleton';
 import type { PagedQuery } from './usePagedQuery';
 
@@ -63,7 +63,7 @@ function ListFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
 export function PagedList<Entry>(props: PagedListProps<Entry>): ReactNode {
   const { query, getKey, renderEntry, emptyState, header } = props;
   const { sideMargin } = useWindowLayout();
-  const { columnCount } = useCustomGameLayout();
+  const columnCount = useCardColumnCount();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: entries, error } = query;
   const refetch = (): void => void query.refetch();

@@ -4,11 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGameText } from '../../i18n';
-import { Button, ConfirmDialog, Panel, Sheet } from '../../ui';
+import { Button, ConfirmDialog, Panel, Sheet, useWindowLayout } from '../../ui';
 import { describeDifferences } from '../game/describeDifferences';
 import { RuleDifferences } from '../game/RuleDifferences';
 import { discardWorkingCopy } from '../myGames/libraryActions';
-import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
 import { formatNumber } from '../table/text/formatMessage';
 import type { Editor } from './useEditor';
 
@@ -57,7 +56,7 @@ export function ChangesPanel({ editor }: { editor: Editor }): ReactNode {
 /** Counts the changes from the base game, and lists them in a sheet. */
 export function ChangesButton({ editor }: { editor: Editor }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useCustomGameLayout();
+  const { isNarrow } = useWindowLayout();
   const [isOpen, setIsOpen] = useState(false);
   const count = describeDifferences(t, editor.content.rules).length;
   const countLabel = t('editor.preview.changeCount', { count });
@@ -65,9 +64,9 @@ export function ChangesButton({ editor }: { editor: Editor }): ReactNode {
   return (
     <>
       <Button
-        label={isCompact ? formatNumber(count) : countLabel}
+        label={isNarrow ? formatNumber(count) : countLabel}
         accessibilityLabel={countLabel}
-        icon={isCompact ? ListChecks : undefined}
+        icon={isNarrow ? ListChecks : undefined}
         variant="secondary"
         size="small"
         onPress={() => setIsOpen(true)}

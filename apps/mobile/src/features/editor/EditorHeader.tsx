@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 
 import { getGameText } from '../../i18n';
 import { Button, IconButton, ScreenHeader, useWindowLayout } from '../../ui';
-import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
 import type { Editor } from './useEditor';
 
 interface EditorHeaderProps {
@@ -16,11 +15,10 @@ interface EditorHeaderProps {
 
 function SaveButton({ editor: { isSaved }, onSave }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
-  const { isCompact } = useCustomGameLayout();
+  const { isWide, isNarrow } = useWindowLayout();
   const accessibilityLabel = isSaved ? t('editor.saved') : t('editor.saveDraft');
 
-  if (isCompact && !isWide) {
+  if (isNarrow && !isWide) {
     return (
       <IconButton
         icon={isSaved ? Check : Save}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FormScrollView, Screen, spacing, useIsKeyboardVisible, useWindowLayout } from '../../ui';
-import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
 import type { StepId } from './editorSteps';
 
 /** In a lower window, the preview follows the step's controls. */
@@ -30,9 +29,9 @@ function TabletSideColumn({ preview, changes }: EditorLayoutProps): ReactNode {
 }
 
 function PhoneSideColumn({ stepBar, preview, footer }: EditorLayoutProps): ReactNode {
-  const { isCompact } = useCustomGameLayout();
+  const { isNarrow } = useWindowLayout();
   return (
-    <View style={isCompact ? styles.compactSideColumn : styles.phoneSideColumn}>
+    <View style={isNarrow ? styles.narrowSideColumn : styles.phoneSideColumn}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.phoneSideContent}>
         {stepBar}
         {preview}
@@ -77,7 +76,7 @@ export function EditorLayout(props: EditorLayoutProps): ReactNode {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   phoneSideColumn: { flex: 1 },
-  compactSideColumn: { width: '42%' },
+  narrowSideColumn: { width: '42%' },
   phoneSideContent: { flexGrow: 1, gap: spacing.sm },
   phonePreview: { height: 140 },
   tabletPreview: { height: 220 },

@@ -6,8 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, type ButtonProps } from '../../ui';
-import { useCustomGameLayout } from '../myGames/useCustomGameLayout';
+import { Button, ButtonRow, type ButtonProps, useWindowLayout } from '../../ui';
 
 const BUTTON_STYLES = {
   approve: { icon: Check, variant: 'primary' },
@@ -30,7 +29,7 @@ export function DecisionButtons<Decision extends GameDecision>(
 ): ReactNode {
   const { decisions, name, pendingDecision, size, onPress } = props;
   const { t } = useTranslation();
-  const { isCompact } = useCustomGameLayout();
+  const { isNarrow } = useWindowLayout();
 
   function getTexts(decision: GameDecision): Pick<ButtonProps, 'label' | 'accessibilityLabel'> {
     return {
@@ -45,7 +44,7 @@ export function DecisionButtons<Decision extends GameDecision>(
         <Button
           key={decision}
           variant={BUTTON_STYLES[decision].variant}
-          icon={isCompact ? undefined : BUTTON_STYLES[decision].icon}
+          icon={isNarrow ? undefined : BUTTON_STYLES[decision].icon}
           {...getTexts(decision)}
           size={size}
           isLoading={decision === pendingDecision}

@@ -3,13 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, Text } from '../../ui';
+import { colors, radii, sizes, spacing, Text, useWindowLayout } from '../../ui';
 import { GameCover } from '../catalog/GameCover';
-import { useCustomGameLayout } from './useCustomGameLayout';
 
 export const COVER_SIZE = { width: 96, height: 68 };
 
-const COMPACT_COVER_SIZE = { width: 72, height: 52 };
+const NARROW_COVER_SIZE = { width: 72, height: 52 };
 const MAX_NAME_SCALE = 1.1;
 
 export interface CustomGameHeadingProps {
@@ -25,7 +24,7 @@ export interface CustomGameHeadingProps {
 /** A custom game's name, beside the cover of its base game. */
 export function CustomGameHeading(props: CustomGameHeadingProps): ReactNode {
   const { name, baseGameId, nameInset = 0, hasChevron = false, children } = props;
-  const { width, height } = useCustomGameLayout().isCompact ? COMPACT_COVER_SIZE : COVER_SIZE;
+  const { width, height } = useWindowLayout().isNarrow ? NARROW_COVER_SIZE : COVER_SIZE;
 
   return (
     <View style={styles.row}>

@@ -5,10 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmDialog, IconButton, spacing } from '../../ui';
+import { Button, ConfirmDialog, IconButton, spacing, useWindowLayout } from '../../ui';
 import { deleteGame } from './libraryActions';
 import type { MyGame } from './myGame';
-import { useCustomGameLayout } from './useCustomGameLayout';
 import { findWithdrawableVersion, WithdrawButton } from './WithdrawButton';
 
 interface EditButtonProps {
@@ -38,7 +37,7 @@ function EditButton({ id, name, isIconOnly }: EditButtonProps): ReactNode {
 
 export function MyGameActions({ myGame, name }: { myGame: MyGame; name: string }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useCustomGameLayout();
+  const { isNarrow } = useWindowLayout();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id, status, serverGame } = myGame;
   const withdrawableVersion = serverGame && findWithdrawableVersion(serverGame);
@@ -47,7 +46,7 @@ export function MyGameActions({ myGame, name }: { myGame: MyGame; name: string }
 
   return (
     <View style={styles.actions}>
-      <EditButton id={id} name={name} isIconOnly={isCompact && hasStatusAction} />
+      <EditButton id={id} name={name} isIconOnly={isNarrow && hasStatusAction} />
       {status === 'draft' && (
         <Button
           label={t('myGames.publish')}
@@ -81,6 +80,6 @@ export function MyGameActions({ myGame, name }: { myGame: MyGame; name: string }
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -21,13 +21,13 @@ import { GameCardSkeleton } from '../community/GameCardSkeleton';
 import { listMyGames } from './myGame';
 import { MyGameCard } from './MyGameCard';
 import { StatusNote } from './StatusNote';
-import { useCustomGameLayout } from './useCustomGameLayout';
+import { useCardColumnCount } from './useCardColumnCount';
 import { useLibrary, useMyGamesSync, useWorkingCopies } from './useMyGames';
 
 const SKELETON_COUNT = 4;
 
 function CardColumns({ cards }: { cards: ReactElement[] }): ReactNode {
-  const { columnCount } = useCustomGameLayout();
+  const columnCount = useCardColumnCount();
   if (columnCount === 1) return cards;
   return (
     <Columns

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, Text, Touchable } from '../../../ui';
-import { useCustomGameLayout } from '../../myGames/useCustomGameLayout';
+import { colors, radii, spacing, Text, Touchable, useWindowLayout } from '../../../ui';
 
 export interface ChoiceTile<Value> {
   value: Value;
@@ -19,7 +18,7 @@ interface ChoiceTilesProps<Value> {
 
 /** Mutually exclusive choices, each with a picture. */
 export function ChoiceTiles<Value>(props: ChoiceTilesProps<Value>): ReactNode {
-  const { isCompact } = useCustomGameLayout();
+  const { isNarrow } = useWindowLayout();
 
   function renderTile({ value, label, picture }: ChoiceTile<Value>): ReactNode {
     const isSelected = value === props.value;
@@ -30,7 +29,7 @@ export function ChoiceTiles<Value>(props: ChoiceTilesProps<Value>): ReactNode {
         aria-checked={isSelected}
         accessibilityLabel={label}
         onPress={() => props.onChange(value)}
-        style={[styles.tile, isCompact && styles.wideTile, isSelected && styles.selected]}
+        style={[styles.tile, isNarrow && styles.wideTile, isSelected && styles.selected]}
       >
         <View aria-hidden>{picture}</View>
         <Text

@@ -10,8 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFan, FittedText, getCardName, spacing } from '../../../ui';
-import { useCustomGameLayout } from '../../myGames/useCustomGameLayout';
+import { CardFan, FittedText, getCardName, spacing, useWindowLayout } from '../../../ui';
 import { CardTableau } from '../controls/CardTableau';
 import { Hint, UnavailableNote } from '../controls/Notes';
 import { SettingPanel } from '../controls/SettingPanel';
@@ -35,7 +34,7 @@ function listPictureCards(settingId: CountRowProps['settingId'], count: number):
 
 function CountRow({ editor, settingId }: CountRowProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useCustomGameLayout();
+  const { isNarrow } = useWindowLayout();
   const declaration = editor.declarations[settingId];
   const count = editor.settings[settingId];
   const label = t(`editor.deck.${settingId}`);
@@ -45,7 +44,7 @@ function CountRow({ editor, settingId }: CountRowProps): ReactNode {
 
   return (
     <View style={styles.row}>
-      {!isCompact && (
+      {!isNarrow && (
         <View style={[styles.picture, count === 0 && styles.absent]}>
           <CardFan
             cards={listPictureCards(settingId, count)}
