@@ -56,7 +56,10 @@ function listOffers(description: TableDescription, selection: Selection): Offer[
   ];
 }
 
-/** Lists each distinct move with `card` that `description` offers while `card` is selected. */
+/**
+ * Lists each distinct move with `card` that `description` offers while `card` is selected. A meld
+ * is listed beside a button that makes the same move, since the button does not name the meld.
+ */
 export function listCardOffers(
   description: TableDescription,
   card: Card,
@@ -64,7 +67,14 @@ export function listCardOffers(
   const offers = listOffers(description, { cards: [card], choices: {} }).flatMap(
     ({ control, move }) => (move?.cards.includes(card) ? [{ control, move }] : []),
   );
-  const offersByMove = groupBy(offers, ({ move }) => serializeMove(move));
+  const isPlayedDirectly = offers.some(({ control }) => control.kind === 'handCard');
+  const meldZoneIds = description.areas.flatMap((area) =>
+    area.kind === 'meld' ? [area.zoneId] : [],
+  );
+  const offersByMove = groupBy(offers, ({ control, move }) => {
+    const isMeld = control.kind === 'area' && meldZoneIds.includes(control.zoneId);
+    return isMeld && !isPlayedDirectly ? control.zoneId : serializeMove(move);
+  });
   return [...offersByMove.values()].map((equalOffers) => getItem(equalOffers, 0));
 }
 

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Badge, Chip, Panel, spacing } from '../../ui';
+import { Badge, Chip, Panel, spacing, useWindowLayout } from '../../ui';
 import { CardStrip } from './CardStrip';
 
 interface DealComparisonProps {
@@ -17,6 +17,7 @@ interface DealComparisonProps {
 /** Shows one deal at a time, starting with the first that differs. */
 export function DealComparison({ deals, deckStyle }: DealComparisonProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const [selectedDeal, setSelectedDeal] = useState(
     deals.find((deal) => !deal.isMatching) ?? getItem(deals, 0),
   );
@@ -34,7 +35,8 @@ export function DealComparison({ deals, deckStyle }: DealComparisonProps): React
   );
 
   return (
-    <Panel title={t('fairness.deals.title')} accessory={badge}>
+    <Panel title={t('fairness.deals.title')} accessory={!isNarrow && badge}>
+      {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
       {deals.length > 1 && (
         <ScrollView
           horizontal
@@ -68,5 +70,6 @@ export function DealComparison({ deals, deckStyle }: DealComparisonProps): React
 }
 
 const styles = StyleSheet.create({
+  badgeLine: { alignItems: 'flex-start' },
   chips: { gap: spacing.sm },
 });

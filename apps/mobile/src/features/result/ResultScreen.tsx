@@ -1,5 +1,4 @@
 import type { Player } from '@card-table/protocol';
-import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,10 @@ import { useSnapshot } from 'valtio';
 
 import {
   Button,
-  ButtonRow,
   colors,
   getSizeClass,
   Panel,
   RadialBackground,
-  spacing,
   SplitScreen,
   useFeedback,
   useWindowLayout,
@@ -25,6 +22,7 @@ import { XpBadge } from '../progress/XpBadge';
 import { ScoreSheet, type TableSession } from '../table';
 import { useBackHandler } from '../table/useBackHandler';
 import { getOutcome, isVictory } from './matchOutcome';
+import { ResultFooter } from './ResultFooter';
 import { ResultHero } from './ResultHero';
 import { ResultTiles } from './ResultTiles';
 
@@ -84,27 +82,18 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
       onSelectPlayer={setSelectedPlayer}
     />
   );
-  // A small screen scrolls these with the scores, which a fixed footer would hide.
-  const hasFooterRoom = Math.min(layout.width, layout.height) >= MIN_FULL_FOOTER_SIDE;
-  const buttonSize = layout.isNarrow ? 'compact' : 'regular';
-  const secondaryActions = (
-    <ButtonRow>
-      <Button
-        label={t('fairness.title')}
-        variant="secondary"
-        size={buttonSize}
-        icon={ShieldCheck}
-        iconColor="success"
-        onPress={() => setIsVerifying(true)}
-      />
-      <Button
-        label={t('result.leave')}
-        variant="secondary"
-        size={buttonSize}
-        icon={LogOut}
-        onPress={session.leave}
-      />
-    </ButtonRow>
+  // A small screen scrolls the button with the scores, which a taller footer would hide.
+  const hasFooterRoom =
+    !rematchAction || Math.min(layout.width, layout.height) >= MIN_FULL_FOOTER_SIDE;
+  const verifyButton = (
+    <Button
+      label={t('fairness.title')}
+      variant="secondary"
+      size={layout.isNarrow ? 'compact' : 'regular'}
+      icon={ShieldCheck}
+      iconColor="success"
+      onPress={() => setIsVerifying(true)}
+    />
   );
   return (
     <>
@@ -139,14 +128,15 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
             </Panel>
             {panel}
             {!isLandscape && tiles}
-            {!hasFooterRoom && secondaryActions}
+            {!hasFooterRoom && verifyButton}
           </>
         }
         footer={
-          <>
-            {rematchAction}
-            {hasFooterRoom && secondaryActions}
-          </>
+          <ResultFooter
+            rematchAction={rematchAction}
+            verifyButton={hasFooterRoom && verifyButton}
+            onLeave={session.leave}
+          />
         }
       />
       {selectedPlayer && (

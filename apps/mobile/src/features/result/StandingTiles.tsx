@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, surfaceStyle, Text, type ColorName } from '../../ui';
+import { FittedText, spacing, surfaceStyle, Text, type ColorName } from '../../ui';
 import { formatNumber } from '../table/text/formatMessage';
 import { getStanding, type Standing } from './matchOutcome';
 
@@ -19,9 +19,9 @@ function Tile({ value, label, color }: TileProps): ReactNode {
       <Text variant="title" color={color} align="center">
         {value}
       </Text>
-      <Text variant="caption" color="textMuted" align="center">
+      <FittedText variant="caption" color="textMuted" align="center" maxLineCount={2}>
         {label}
-      </Text>
+      </FittedText>
     </View>
   );
 }
@@ -56,6 +56,6 @@ export function StandingTiles({ view, gameId }: { view: MatchView; gameId: strin
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
   tile: { ...surfaceStyle, flex: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
 });

@@ -51,6 +51,7 @@ export function Board(props: BoardProps): ReactNode {
         <LastTrickButton
           {...lastTrickRect}
           winnerIndex={lastTrick.winnerIndex}
+          showsLabel={!regions.isSplit}
           onPress={onShowLastTrick}
         />
       )}

@@ -12,6 +12,7 @@ const CARD_WIDTH = 30;
 
 interface LastTrickButtonProps extends Rect {
   winnerIndex: number;
+  showsLabel: boolean;
   onPress: () => void;
 }
 
@@ -32,9 +33,11 @@ export const LastTrickButton = memo(function LastTrickButton(
         stepRatio={0.12}
         stepDegrees={10}
       />
-      <FittedText variant="caption" color="textOnMat" maxFontSizeMultiplier={MAT_FONT_SCALE}>
-        {t('table.lastTrick')}
-      </FittedText>
+      {props.showsLabel && (
+        <FittedText variant="caption" color="textOnMat" maxFontSizeMultiplier={MAT_FONT_SCALE}>
+          {t('table.lastTrick')}
+        </FittedText>
+      )}
     </Touchable>
   );
 });

@@ -5,7 +5,7 @@ import { Chip, colors, radii, shadows, spacing } from '../../../ui';
 import { LAYERS } from '../layers';
 import { getBottom, getRectStyle } from '../layout/geometry';
 import type { Regions } from '../layout/regions';
-import { getSplitPickerRect } from '../layout/splitRegions';
+import { findDetachedPickerRect } from '../layout/splitRegions';
 import type { TableController } from '../state/tableController';
 import { getHintedControl } from '../state/tableHint';
 import { useMessageContext } from '../text/MessageText';
@@ -47,7 +47,8 @@ export function Controls(props: ControlsProps): ReactNode {
   const { controls, isInline, isDocked, isSplit } = regions;
   const { question, pickers = [], buttons = [] } = description;
   const isCompact = regions.avatarSize <= MAX_COMPACT_AVATAR_SIZE;
-  const isOnPanel = !isInline && (question !== undefined || pickers.length > 0);
+  const isOnPanel = !isInline && (question !== undefined || (pickers.length > 0 && !isSplit));
+  const detachedPickerRect = findDetachedPickerRect(regions, description);
   const isOneLine = isInline && !isDocked;
 
   const pickerRows = pickers.map((picker) => (
@@ -88,7 +89,7 @@ export function Controls(props: ControlsProps): ReactNode {
           </SeatPrompt>
         )}
         {isDocked && <InlinePrompt {...props} />}
-        {isSplit ? pickerRows.slice(1) : pickerRows}
+        {detachedPickerRect ? pickerRows.slice(1) : pickerRows}
         {isOneLine ? (
           <View style={styles.inlineRow}>
             <InlinePrompt {...props} />
@@ -106,10 +107,8 @@ export function Controls(props: ControlsProps): ReactNode {
           />
         )}
       </View>
-      {isSplit && pickers.length > 0 && (
-        <View style={[getRectStyle(getSplitPickerRect(regions)), styles.controls]}>
-          {pickerRows[0]}
-        </View>
+      {detachedPickerRect && (
+        <View style={[getRectStyle(detachedPickerRect), styles.controls]}>{pickerRows[0]}</View>
       )}
       {isInline && (
         <View style={[styles.inlineSeat, seatPosition]}>

@@ -30,11 +30,17 @@ function getLabelVariant({ buttons, isSplit, isCompact }: MoveButtonsProps): Tex
 
 /** The game's buttons. One whose move is illegal looks disabled, and a tap states the reason. */
 export function MoveButtons(props: MoveButtonsProps): ReactNode {
-  const { buttons, controller, hintedControl, isInline, isCompact, isOnPanel } = props;
+  const { buttons, controller, hintedControl, isInline, isSplit, isCompact, isOnPanel } = props;
+  const showsCardsOnly =
+    isCompact &&
+    buttons.length >= SMALL_LABEL_BUTTON_COUNT &&
+    buttons.every(({ label }) => label.cards);
   const context = useMessageContext();
 
   return (
-    <View style={[styles.row, !isInline && styles.wrapping, isCompact && styles.compactRow]}>
+    <View
+      style={[styles.row, !isInline && !isSplit && styles.wrapping, isCompact && styles.compactRow]}
+    >
       {buttons.map(({ label, move, isPrimary }, index) => {
         const isLegal = controller.validateMove(move) === null;
         const isGold = isPrimary === true && isLegal;
@@ -50,6 +56,7 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
               { backgroundColor: isOnPanel ? colors.raised : colors.tintDark },
               isCompact && styles.compact,
               isInline ? styles.inline : { flexGrow: isPrimary ? 2 : 1 },
+              isSplit && styles.shrinking,
               !isLegal && styles.illegal,
             ]}
           >
@@ -59,15 +66,18 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
                 style={StyleSheet.absoluteFill}
               />
             )}
-            <View style={[styles.content, props.isSplit && styles.splitContent]}>
-              <MessageText
-                message={label}
-                variant={getLabelVariant(props)}
-                color={isGold ? 'onAccent' : idleColor}
-                align="center"
-                maxFontSizeMultiplier={getControlsFontScale(isCompact)}
-                isOnLight={isGold}
-              />
+            <View style={[styles.content, isSplit && styles.splitContent]}>
+              {!showsCardsOnly && (
+                <MessageText
+                  {...(isSplit && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+                  message={label}
+                  variant={getLabelVariant(props)}
+                  color={isGold ? 'onAccent' : idleColor}
+                  align="center"
+                  maxFontSizeMultiplier={getControlsFontScale(isCompact)}
+                  isOnLight={isGold}
+                />
+              )}
               {label.cards && (
                 <SmallCards cards={label.cards} deckStyle={context.game.catalog.deckStyle} />
               )}
@@ -101,6 +111,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   inline: { paddingHorizontal: 14 },
+  shrinking: { flexShrink: 1, paddingHorizontal: spacing.xs },
   splitContent: { gap: spacing.xs },
   illegal: { opacity: 0.7 },
   content: {

@@ -1,6 +1,6 @@
 import type { Picker } from '@card-table/engine';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Touchable, colors, radii, sizes, spacing } from '../../../ui';
 import type { TableController } from '../state/tableController';
@@ -12,6 +12,7 @@ import { MAT_FONT_SCALE } from '../text/textScale';
 const MAX_STRETCHED_CHOICE_COUNT = 6;
 const MAX_LINE_LENGTH = 7;
 const GAP_PERCENT = 1.2;
+const REVEAL_OFFSET = 170;
 
 interface PickerRowProps {
   picker: Picker;
@@ -30,6 +31,13 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
   const wrappedWidth = isSingleLine
     ? null
     : ({ minWidth: `${100 / lineLength - GAP_PERCENT}%` } as const);
+  const scrollView = useRef<ScrollView>(null);
+  // After a rotation, the selected choice may lie beyond the end of the line.
+  const revealChoice = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scrollView.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - REVEAL_OFFSET),
+      animated: false,
+    });
   const choices = picker.choices.map(({ value, label }) => {
     const isSelected = value === picker.selectedValue;
     return (
@@ -39,6 +47,7 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
         role="radio"
         aria-checked={isSelected}
         accessibilityLabel={formatSpokenMessage(context, label)}
+        onLayout={(event) => isSelected && revealChoice(event)}
         onPress={() => controller.selectChoice(picker.id, value)}
         style={[
           styles.choice,
@@ -62,7 +71,12 @@ export function PickerRow({ picker, controller, isSingleLine }: PickerRowProps):
 
   if (!isSingleLine) return <View style={[styles.choices, styles.wrapping]}>{choices}</View>;
   return (
-    <ScrollView horizontal style={styles.scrollView} contentContainerStyle={styles.choices}>
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      style={styles.scrollView}
+      contentContainerStyle={styles.choices}
+    >
       {choices}
     </ScrollView>
   );

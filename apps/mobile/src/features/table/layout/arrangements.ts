@@ -8,7 +8,7 @@ import {
   type Zones,
 } from '@card-table/engine';
 
-import { spacing } from '../../../ui/tokens';
+import { sizes, spacing } from '../../../ui/tokens';
 import type { ZoneArea } from './areaShapes';
 import { createRect, getBottom, getRight, type Rect } from './geometry';
 import { layoutFlow, type AreaLayout } from './layoutFlow';
@@ -42,6 +42,7 @@ export interface Arrangement {
 export const CAPTION_HEIGHT = 30;
 export const TWO_LINE_CAPTION_HEIGHT = 48;
 const MIN_ONE_LINE_CAPTION_WIDTH = 240;
+const SPLIT_CORNER_HEIGHT = 50;
 const MIN_LAST_TRICK_WIDTH = 96;
 const MIN_LABELLED_OVERFLOW_WIDTH = 340;
 const PEG_LANE_HEIGHT = 20;
@@ -77,19 +78,24 @@ function seatOpponents(input: ArrangementInput, cornerHeight: number): Arrangeme
 function arrangeTrick(input: ArrangementInput): Arrangement {
   const { regions, areas, zones } = input;
   const { maxCardWidth, isInline, table } = regions;
-  const [width, height] = [CORNER_WIDTH_RATIO * maxCardWidth, CORNER_HEIGHT_RATIO * maxCardWidth];
+  const width = CORNER_WIDTH_RATIO * maxCardWidth;
+  const height = regions.isSplit ? SPLIT_CORNER_HEIGHT : CORNER_HEIGHT_RATIO * maxCardWidth;
   const { opponents, center } = seatOpponents(input, isInline ? 0 : height + spacing.sm);
   const bounds = isInline ? center : table;
   const bottom = Math.min(input.controlsTop, getBottom(regions.controls));
   const y = isInline ? center.y + (center.height - height) / 2 : bottom - height;
 
-  const stacks = areas.filter((area) => area.kind === 'stack');
+  const stacks = areas
+    .filter((area) => area.kind === 'stack')
+    .map((area) => (regions.isSplit ? { ...area, label: undefined } : area));
   const spreads = areas.filter((area) => area.kind !== 'stack');
   const stackRect = { x: bounds.x + spacing.xs, y, width, height };
   // Inline, the corners lie at both ends of the centre.
   const inlineInset = isInline && !regions.isDocked ? width : 0;
   const inset = regions.isSplit ? Math.max(0, table.x + width - center.x) : inlineInset;
-  const lastTrickWidth = Math.max(height, MIN_LAST_TRICK_WIDTH);
+  const lastTrickWidth = regions.isSplit
+    ? sizes.touchTarget
+    : Math.max(height, MIN_LAST_TRICK_WIDTH);
   return {
     opponents,
     center: { ...center, x: center.x + inset, width: center.width - 2 * inset },
@@ -130,17 +136,6 @@ function listSharedAreas({ areas }: ArrangementInput): ZoneArea[] {
   return areas.filter((area) => area.kind !== 'grid');
 }
 
-/** The opponents' grids as tiles, beside the centre of a short screen. */
-function arrangeSideGrids(input: ArrangementInput, grids: SpreadArea[], center: Rect): Arrangement {
-  const { regions, zones } = input;
-  const { maxCardWidth, table: bounds } = regions;
-  const spareHeight = getBottom(bounds) - layoutGrids(grids, zones, bounds, maxCardWidth).bottom;
-  const centered = { ...bounds, y: bounds.y + spareHeight / 2 };
-  const { opponents, areas } = layoutGrids(grids, zones, centered, maxCardWidth);
-  const sharedAreas = layoutFlow(listSharedAreas(input), zones, center, maxCardWidth);
-  return { opponents, center: bounds, areas: [...areas, ...sharedAreas] };
-}
-
 /** The opponents' grids as tiles. The shared stacks go beneath them while the cards stay legible. */
 function arrangeGrids(input: ArrangementInput, grids: SpreadArea[]): Arrangement {
   const { regions, zones } = input;
@@ -179,8 +174,6 @@ export function arrangeTable(input: ArrangementInput): Arrangement {
       (area): area is SpreadArea => area.kind === 'grid' && getZoneOwner(area.zoneId) === seatIndex,
     ),
   );
-  const { sideCenter } = input.regions;
-  if (sideCenter) return arrangeSideGrids(input, grids, sideCenter);
   if (grids.length > 0) return arrangeGrids(input, grids);
   const kinds = input.description.areas.map((area) => area.kind);
   const hasRing = kinds.includes('trick') && input.description.seats.length <= MAX_RING_SEAT_COUNT;

@@ -43,6 +43,7 @@ const FULL_COLUMN_SEAT_COUNT = 3;
 /** The room at each end of an inline top row for the header's buttons and status. */
 export const INLINE_HEADER_WIDTH = 184;
 const MIN_AVATAR_SIZE = 28;
+const MIN_SIDE_FAN_AVATAR_SIZE = 32;
 const MIN_LARGE_AVATAR_SIZE = 72;
 const MIN_SIDE_WIDTH = 74;
 const MIN_REGULAR_PLATE_WIDTH = 80;
@@ -75,7 +76,7 @@ export function isNarrowSeat({ edge, width, avatarSize }: SeatLayout): boolean {
 
 /** The smallest side seats stand so close that a fan would cover the name above it. */
 export function hasFanRoom({ edge, avatarSize }: SeatLayout): boolean {
-  return edge === 'top' || avatarSize > MIN_AVATAR_SIZE;
+  return edge === 'top' || avatarSize >= MIN_SIDE_FAN_AVATAR_SIZE;
 }
 
 export function getPlateHeight({ hasNote }: SeatSize): number {

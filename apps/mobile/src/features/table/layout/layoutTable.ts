@@ -21,7 +21,7 @@ import { layoutBottomSeat, type SeatLayout } from './layoutSeats';
 import { layoutTrick, type TrickLayout } from './layoutTrick';
 import { computeRegions, type RegionNeeds, type Regions, type Viewport } from './regions';
 import { computeDisplayRegions } from './spectatorRegions';
-import { computeSplitRegions, getSplitPickerRect, needsSplitRegions } from './splitRegions';
+import { computeSplitRegions, findDetachedPickerRect, needsSplitRegions } from './splitRegions';
 
 export interface TableLayoutInput {
   viewport: Viewport;
@@ -83,8 +83,8 @@ function computePlayerRegions(input: TableLayoutInput, ownAreas: readonly ZoneAr
     : computeRegions(viewport, needs);
 }
 
-function getSplitTableBottom(regions: Regions, { pickers = [] }: TableDescription): number {
-  return pickers.length > 0 ? getSplitPickerRect(regions).y : getBottom(regions.table);
+function getSplitTableBottom(regions: Regions, description: TableDescription): number {
+  return findDetachedPickerRect(regions, description)?.y ?? getBottom(regions.table);
 }
 
 export function layoutTable(input: TableLayoutInput): TableLayout {

@@ -29,8 +29,6 @@ export interface Regions extends DeviceSizing {
   controls: Rect;
   /** The hand, or the viewer's own zones in a game without one. */
   own: Rect;
-  /** Set when grids on a short screen push the centre out of `table`. */
-  sideCenter: Rect | null;
 }
 
 const MAX_SHORT_HEIGHT = 480;
@@ -140,6 +138,6 @@ export function computeRegions(viewport: Viewport, needs: RegionNeeds): Regions 
   const tableTop = isInline ? header.y : getBottom(header) + spacing.xs;
   const tableRow = createRect(safe.x, tableTop, getRight(safe), controlsTop);
   const table = centerColumn(tableRow, spacing.xs, sizes.contentWidth);
-  const flags = { isInline, isDocked, isSplit: false, sideCenter: null };
+  const flags = { isInline, isDocked, isSplit: false };
   return { ...sizing, ...flags, header, table, controls, own };
 }

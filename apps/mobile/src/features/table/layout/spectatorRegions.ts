@@ -42,7 +42,7 @@ export function computeDisplayRegions(viewport: Viewport, hasBottomSeat: boolean
   const controlsBottom = isPromptBesideSeat ? getBottom(safe) + spacing.sm : own.y;
   const controls = { ...header, y: controlsBottom - controlsHeight, height: controlsHeight };
   const table = createRect(header.x, getBottom(header) + spacing.xs, getRight(header), controls.y);
-  const flags = { isInline: false, isDocked: false, isSplit: false, sideCenter: null };
+  const flags = { isInline: false, isDocked: false, isSplit: false };
   return { ...sizing, ...flags, controlsHeight, header, table, controls, own };
 }
 
@@ -55,7 +55,7 @@ export function computeReplayRegions(viewport: Viewport): Regions {
   const controlsRow = { ...header, y: getBottom(safe) - controlsHeight, height: controlsHeight };
   const controls = centerColumn(controlsRow, 0, sizes.columnWidth);
   const table = createRect(header.x, getBottom(header) + spacing.sm, getRight(header), controls.y);
-  const flags = { isInline: false, isDocked: false, isSplit: false, sideCenter: null };
+  const flags = { isInline: false, isDocked: false, isSplit: false };
   return {
     ...sizing,
     ...flags,

@@ -1,4 +1,6 @@
 // Divides a short screen that has no room for inline controls: the table left, the controls right.
+import type { TableDescription } from '@card-table/engine';
+
 import { sizes, spacing } from '../../../ui/tokens';
 import { createRect, getBottom, getRight, type Rect } from './geometry';
 import { LIFT_RATIO, measureHandHeight } from './layoutHand';
@@ -18,6 +20,8 @@ import {
 /** On a narrower screen, the prompt and the buttons do not fit one line between the side seats. */
 const MIN_INLINE_WIDTH = 700;
 const TABLE_WIDTH_SHARE = 0.56;
+/** The prompt, one picker and the buttons. */
+const MIN_PICKER_COLUMN_HEIGHT = 164;
 const WIDE_SIZING = { ...SIZINGS.short, controlsHeight: SIZINGS.small.controlsHeight };
 const NARROW_SIZING = { ...WIDE_SIZING, maxCardWidth: 64, visibleHeightRatio: 1.1, avatarSize: 32 };
 
@@ -29,9 +33,15 @@ export function needsSplitRegions(viewport: Viewport, { ownContent }: RegionNeed
   return getSizing(viewport) === SIZINGS.short && (isNarrow(viewport) || ownContent === 'grid');
 }
 
-/** The column is too low for a picker, so the first one lies along the bottom of the table. */
-export function getSplitPickerRect({ table, controls }: Regions): Rect {
+/** Where the column is too low for it, the first picker lies along the bottom of the table. */
+export function findDetachedPickerRect(
+  { isSplit, table, controls }: Regions,
+  { question, pickers = [] }: TableDescription,
+): Rect | null {
   const bottom = getBottom(controls);
+  const fitsColumn =
+    !question && pickers.length === 1 && bottom - table.y >= MIN_PICKER_COLUMN_HEIGHT;
+  if (!isSplit || pickers.length === 0 || fitsColumn) return null;
   return createRect(
     table.x + spacing.xs,
     bottom - sizes.touchTarget,
@@ -63,7 +73,6 @@ export function computeSplitRegions(viewport: Viewport, needs: RegionNeeds): Reg
   const controls = createColumnRect(controlsBottom - sizing.controlsHeight, controlsBottom);
   const tableBottom = hasHand ? own.y - spacing.sm : getBottom(safe);
   const table = createRect(safe.x + spacing.xs, top, splitX, tableBottom);
-  const sideCenter = isNarrow(viewport) ? null : createColumnRect(top, controls.y);
   const flags = { isInline: false, isDocked: false, isSplit: true };
-  return { ...sizing, ...flags, header, table, controls, own, sideCenter };
+  return { ...sizing, ...flags, header, table, controls, own };
 }

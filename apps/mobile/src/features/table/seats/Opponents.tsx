@@ -17,6 +17,7 @@ import { getRight, type Rect } from '../layout/geometry';
 import {
   NAME_HEIGHT,
   getPlateHeight,
+  hasFanRoom,
   isLargeSeat,
   isNarrowSeat,
   type SeatLayout,
@@ -48,7 +49,8 @@ function getBubbleTop(seat: SeatLayout, remark: Remark): number {
   if (edge === 'tile') return plateTop + spacing.xs;
   if (seat.hasBubbleRoom) return plateTop + getPlateHeight(seat) + spacing.xs;
   const isOneLine = 'message' in remark && remark.message.cards === undefined;
-  return seat.hasNote && isOneLine ? plateTop + NAME_HEIGHT : y - avatarSize;
+  if (seat.hasNote && isOneLine) return plateTop + NAME_HEIGHT;
+  return y - (hasFanRoom(seat) ? avatarSize : avatarSize / 2);
 }
 
 /** A bubble is centred on its seat as far as the edge of the table allows. */

@@ -9,6 +9,7 @@ import { Text, colors } from '../../../ui';
 import { MessageText } from '../text/MessageText';
 
 const HEART_SIZE = 11;
+const NARROW_HEART_SIZE = 9;
 const NOTE_TEXT = {
   variant: 'caption',
   color: 'textOnMat',
@@ -28,8 +29,8 @@ interface SeatNoteProps {
   isNarrow?: boolean;
 }
 
-const Life = memo(function Life(): ReactNode {
-  return <Heart size={HEART_SIZE} color={colors.danger} fill={colors.danger} />;
+const Life = memo(function Life({ size }: { size: number }): ReactNode {
+  return <Heart size={size} color={colors.danger} fill={colors.danger} />;
 });
 
 function SeatNoteView({ seat, defaultText, isNarrow }: SeatNoteProps): ReactNode {
@@ -43,7 +44,7 @@ function SeatNoteView({ seat, defaultText, isNarrow }: SeatNoteProps): ReactNode
       {lifeCount > 0 && (
         <View accessible aria-label={t('table.lives', { count: lifeCount })} style={styles.hearts}>
           {createRange(lifeCount).map((index) => (
-            <Life key={index} />
+            <Life key={index} size={isNarrow ? NARROW_HEART_SIZE : HEART_SIZE} />
           ))}
         </View>
       )}

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayingCard, Text, getCardName, spacing } from '../../../ui';
-import { joinParts } from '../accessibility/spokenNames';
+import { getSeatName, joinParts } from '../accessibility/spokenNames';
 import { useMessageContext } from '../text/MessageText';
-import { getPlayerName } from '../text/playerNames';
+import { MAT_FONT_SCALE } from '../text/textScale';
 
-const CARD_WIDTH = 64;
+const CARD_WIDTH = 60;
 
 /** The cards of a trick in the order played, each with its player. */
 export function LastTrick({
@@ -15,14 +15,14 @@ export function LastTrick({
 }: {
   trick: NonNullable<TableDescription['lastTrick']>;
 }): ReactNode {
-  const { t, game, players, seatIndex } = useMessageContext();
+  const context = useMessageContext();
+  const { t, game, players } = context;
   const { deckStyle } = game.catalog;
   return (
     <View style={styles.plays}>
       {trick.cards.map((card, index) => {
         const playerIndex = getItem(trick.seatIndexes, index);
-        const name =
-          playerIndex === seatIndex ? t('table.you') : getPlayerName(t, players, playerIndex);
+        const name = getSeatName(context, playerIndex);
         const isWinner = playerIndex === trick.winnerIndex;
         return (
           <View
@@ -45,6 +45,7 @@ export function LastTrick({
               variant="captionStrong"
               color={isWinner ? 'accent' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAT_FONT_SCALE}
             >
               {name}
             </Text>
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
   play: { width: CARD_WIDTH + spacing.sm, alignItems: 'center', gap: spacing.xs },
