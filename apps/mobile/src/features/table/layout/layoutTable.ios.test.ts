@@ -8,6 +8,7 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844, insets: { top: 54, bottom: 34, left: 0, right: 0 } },
   landscape: { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 54, right: 54 } },
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
+  smallLandscape: { width: 568, height: 320, insets: { top: 0, bottom: 0, left: 0, right: 0 } },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20, left: 0, right: 0 } },
 };
 
@@ -16,6 +17,7 @@ function createLayout({
   seatCount = 4,
   cardCount = 5,
   hand,
+  areas = [{ kind: 'stack', zoneId: 'discard' }],
   ...input
 }) {
   const cards = ALL_CARDS.slice(0, cardCount).map((card) => ({
@@ -26,7 +28,7 @@ function createLayout({
   const description = {
     status: [],
     seats: createRange(seatCount).map(() => ({})),
-    areas: [{ kind: 'stack', zoneId: 'discard' }],
+    areas,
     hand: { cards, maxSelectionCount: 1, ...hand },
   };
   return layoutTable({
@@ -122,6 +124,29 @@ test('the side seats keep room for their bids above tall controls', () => {
 
   const sideSeats = opponents.filter((seat) => seat.edge !== 'top');
   expect(sideSeats.map((seat) => seat.hasBubbleRoom)).toEqual([true, true]);
+});
+
+test('tall controls on a small sideways phone take no room from the centre', () => {
+  const viewport = VIEWPORTS.smallLandscape;
+
+  const { center } = createLayout({ viewport, controlsHeight: 170 });
+
+  expect(center).toEqual(createLayout({ viewport }).center);
+});
+
+test("a small phone shows ten seats' grids as miniatures, except the viewer's", () => {
+  const zoneIds = createRange(10).map((seatIndex) => `grid:${seatIndex}`);
+
+  const { areas } = createLayout({
+    viewport: VIEWPORTS.small,
+    seatCount: 10,
+    cardCount: 0,
+    areas: zoneIds.map((zoneId) => ({ kind: 'grid', zoneId, columnCount: 3 })),
+    zones: Object.fromEntries(zoneIds.map((zoneId) => [zoneId, ALL_CARDS.slice(0, 6)])),
+  });
+
+  const printedAreas = areas.filter(({ slots }) => !slots[0].isMiniature);
+  expect(printedAreas.map(({ area }) => area.zoneId)).toEqual(['grid:0']);
 });
 
 test('thirteen cards fit one row on a phone', () => {
