@@ -159,7 +159,8 @@ export const scenes: Scene[] = [
     run: async ({ page, capture }) => {
       await winSoloMatch(page);
       await capture('top', ALL_VIEWPORTS);
-      await page.getByText('rounds won').scrollIntoViewIfNeeded();
+      // Rotating back remounts the tile, and `hover` retries on a detached element.
+      await page.getByText('rounds won').hover();
     },
   },
   {

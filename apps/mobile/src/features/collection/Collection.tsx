@@ -21,10 +21,11 @@ const MIN_TILE_WIDTHS = {
   mat: { phone: 140, tablet: 200 },
 };
 
-function useTileWidth(type: CosmeticType): number {
+function useTileWidth(type: CosmeticType, tileCount: number): number {
   const { contentWidth, isTablet } = useWindowLayout();
   const minWidth = MIN_TILE_WIDTHS[type][isTablet ? 'tablet' : 'phone'];
-  const columnCount = Math.floor((contentWidth + TILE_GAP) / (minWidth + TILE_GAP));
+  const fittingCount = Math.floor((contentWidth + TILE_GAP) / (minWidth + TILE_GAP));
+  const columnCount = Math.min(fittingCount, tileCount);
   return Math.floor((contentWidth + TILE_GAP) / columnCount) - TILE_GAP;
 }
 
@@ -36,11 +37,11 @@ export function Collection(): ReactNode {
   const { isShort } = useWindowLayout();
   const designs = useDesigns();
   const access = useCosmeticAccess();
-  const tileWidth = useTileWidth(type);
   const cosmetics = sortBy(
     COSMETICS.filter((cosmetic) => cosmetic.type === type),
     (cosmetic) => (isCosmeticOwned(cosmetic, access.earnedIds) ? 0 : 1),
   );
+  const tileWidth = useTileWidth(type, cosmetics.length);
 
   return (
     <>

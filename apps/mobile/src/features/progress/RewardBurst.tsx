@@ -28,9 +28,9 @@ interface FlyingSymbol {
 const SYMBOLS: FlyingSymbol[] = [
   { suit: 'hearts', x: -0.62, y: -0.08, size: 18 },
   { suit: 'spades', x: -0.52, y: -0.42, size: 24 },
-  { suit: 'diamonds', x: -0.26, y: -0.56, size: 14 },
-  { suit: 'clubs', x: 0.04, y: -0.6, size: 18 },
-  { suit: 'hearts', x: 0.34, y: -0.54, size: 20 },
+  { suit: 'diamonds', x: -0.26, y: -0.52, size: 14 },
+  { suit: 'clubs', x: 0.04, y: -0.55, size: 18 },
+  { suit: 'hearts', x: 0.34, y: -0.5, size: 20 },
   { suit: 'diamonds', x: 0.58, y: -0.3, size: 24 },
   { suit: 'spades', x: 0.62, y: 0.1, size: 15 },
   { suit: 'clubs', x: -0.58, y: 0.24, size: 13 },

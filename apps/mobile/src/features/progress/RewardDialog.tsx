@@ -83,7 +83,7 @@ export function RewardDialog(props: RewardDialogProps): ReactNode {
             contentContainerStyle={styles.content}
           >
             <View>
-              <Text variant="overline" color="textSecondary" role="heading" align="center">
+              <Text variant="overline" role="heading" align="center">
                 {title}
               </Text>
               <Text variant="display" color="accent" align="center" style={styles.xp}>
