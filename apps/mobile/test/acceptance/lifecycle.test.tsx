@@ -12,8 +12,11 @@ import { mockAppState } from '../appState';
 import { OnlineFixture, pressButton } from '../onlineFixture';
 import { renderApp } from '../renderApp';
 import { createStoredValue, findSoloMatch, SOLO_STORAGE_KEY } from '../soloMatch';
-import { flushUpdates, getSoloMatch } from '../tableDriver';
+import { flushUpdates, getSoloMatch, openSoloMatch } from '../tableDriver';
 import { createMemoryStorage } from '../testServices';
+
+/** More tasks than a bot without delays needs for a move. */
+const BOT_MOVE_TASK_COUNT = 10;
 
 const renderFault = proxy({ isActive: false });
 
@@ -236,6 +239,16 @@ describe.each([
   });
 });
 
+test('a saved match in which a bot cannot move offers a way out at launch', async () => {
+  const saved = findSoloMatch(getGame('hearts'), (match) => match.seq === 1);
+  const match = { ...saved.match, round: { ...saved.match.round, zones: {} } };
+  console.error = jest.fn();
+
+  await openSoloMatch({ ...saved, match });
+
+  expect(await screen.findByRole('button', { name: 'End match' })).toBeOnTheScreen();
+});
+
 test('Retry reopens a menu screen after a render error', async () => {
   await renderApp();
   act(() => router.push('/quick-match/search'));
@@ -261,7 +274,7 @@ describe('the background', () => {
   test('stops the bots of a solo match', async () => {
     const seq = await suspendBeforeBotMove();
 
-    for (let index = 0; index < 10; index += 1) await flushUpdates();
+    for (let index = 0; index < BOT_MOVE_TASK_COUNT; index += 1) await flushUpdates();
 
     expect(getSoloMatch().seq).toBe(seq);
   });
