@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { mockAppState } from '../../../test/appState';
 import { renderApp } from '../../../test/renderApp';
@@ -104,4 +105,12 @@ test('leads to the credits', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'About and credits' }));
 
   expect(await screen.findByText(/Adrian Kennard/)).toBeOnTheScreen();
+});
+
+test('About opens the support page in the language of the app', async () => {
+  const app = await renderApp({ initialUrl: '/about', getPreferredLanguages: () => ['de'] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Hilfe und Kontakt' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(`${app.services.serverUrl}/support?language=de`);
 });
