@@ -108,6 +108,7 @@ test('leads to the credits', async () => {
 });
 
 test('About opens the support page in the language of the app', async () => {
+  Linking.openURL.mockResolvedValue(true);
   const app = await renderApp({ initialUrl: '/about', getPreferredLanguages: () => ['de'] });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Hilfe und Kontakt' }));
