@@ -1,10 +1,10 @@
 import { planRematch } from '@card-table/protocol';
-import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing, useWindowLayout } from '../../ui';
+import { spacing } from '../../ui';
+import { ChangeGameButton } from '../gameNight/ChangeGameButton';
 import { RematchRoster } from '../gameNight/RematchRoster';
 import { VacatedSeatsSheet } from '../gameNight/VacatedSeatsSheet';
 import type { Lobby } from '../lobby/lobby';
@@ -17,7 +17,6 @@ export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
   const { table, rules, ownSeat, isHost, isOffline, isBusy, send, showCover } = lobby;
   const { t } = useTranslation();
   const { seatLimit } = useEntitlements();
-  const { isNarrow } = useWindowLayout();
   const [isChoosingSeats, setIsChoosingSeats] = useState(false);
   if (isOffline) return <OfflineBanner />;
 
@@ -40,14 +39,7 @@ export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
       <RematchRoster lobby={lobby} plan={plan} />
       <View style={styles.buttons}>
         {isHost && !table.isQuickMatch && (
-          <Button
-            label={t('gameNight.changeGame.title')}
-            variant="secondary"
-            size={isNarrow ? 'compact' : 'regular'}
-            icon={isNarrow ? undefined : Layers}
-            style={isNarrow ? styles.narrowButton : styles.button}
-            onPress={() => showCover('changeGame')}
-          />
+          <ChangeGameButton onPress={() => showCover('changeGame')} />
         )}
         <View style={styles.button}>
           <RematchButton
@@ -72,5 +64,4 @@ export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
-  narrowButton: { width: '40%' },
 });
