@@ -6,7 +6,7 @@ import { isFinished, playPendingMoves, toMatchView } from '../../apps/server/tes
 import { TestClient } from '../../apps/server/test/TestClient';
 import { createAccount, INES, LUCA, MAXIMILIAN, signInCamille } from '../harness/accountSteps';
 import { createProfileStorage, createTable, pressButton } from '../harness/onlineSteps';
-import type { Scene, SceneContext } from '../harness/scene';
+import type { Scene } from '../harness/scene';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');

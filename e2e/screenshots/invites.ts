@@ -3,7 +3,7 @@ import { makeFriends } from '../../apps/server/test/friends';
 import type { TestClient } from '../../apps/server/test/TestClient';
 import { createAccount, INES, LUCA, MAXIMILIAN, signInCamille } from '../harness/accountSteps';
 import { createProfileStorage, createTable, pressButton } from '../harness/onlineSteps';
-import type { Scene, SceneContext } from '../harness/scene';
+import type { Scene } from '../harness/scene';
 import { ALL_VIEWPORTS } from '../harness/viewports';
 
 const storage = createProfileStorage('Camille');
@@ -80,7 +80,7 @@ export const scenes: Scene[] = [
 
       await page.route(inboxUrl, () => undefined);
       const camille = await signInCamille(context);
-      await page.goto('/inbox');
+      await pressButton(page, 'Inbox');
       await page.getByRole('progressbar').waitFor();
       await capture('loading');
       await page.route(inboxUrl, (route) => route.abort());

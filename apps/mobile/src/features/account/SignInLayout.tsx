@@ -54,7 +54,7 @@ export function SignInLayout(props: SignInLayoutProps): ReactNode {
 
   const titles = (
     <View style={styles.titles}>
-      {!isShort && (
+      {!(isShort && isNarrow) && (
         <Text variant="display" role="heading" align="center">
           {heading}
         </Text>

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   halves: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center' },
-  shortRow: { alignItems: 'flex-start' },
+  // The taller half may scroll, and must not push the other one down.
+  shortRow: { flexGrow: 0, alignItems: 'flex-start', marginVertical: 'auto' },
   half: { gap: spacing.md },
   tabletHalf: { gap: spacing.xl },
   column: { flex: 1 },

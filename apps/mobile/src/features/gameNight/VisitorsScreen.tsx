@@ -38,7 +38,7 @@ export function VisitorsScreen({ controls }: { controls: TableControls }): React
       footer={!isShort && <Button label={t('gameNight.visitors.back')} onPress={close} />}
     >
       <View style={[styles.content, isLandscape && styles.row]}>
-        <View style={isLandscape ? styles.column : styles.content}>
+        <View style={[isLandscape ? styles.column : styles.content, isShort && styles.top]}>
           <InvitePanel controls={controls} />
         </View>
         <View style={[styles.panels, isLandscape && styles.column]}>
@@ -54,7 +54,8 @@ export function VisitorsScreen({ controls }: { controls: TableControls }): React
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1 },
+  top: { alignSelf: 'flex-start' },
   panels: { gap: spacing.md },
 });
