@@ -53,11 +53,7 @@ export function RejectSheet({
       discardQuestion={t('moderation.reject.discard', { returnObjects: true })}
       onClose={onClose}
     >
-      <View
-        role="radiogroup"
-        accessibilityLabel={t('moderation.reject.field')}
-        style={styles.suggestions}
-      >
+      <View role="radiogroup" style={styles.suggestions}>
         {suggestions.map(({ label, text }) => (
           <Chip
             key={label}

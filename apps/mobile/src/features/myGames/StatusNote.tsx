@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   text: { flex: 1, paddingVertical: 10 },
-  action: { paddingHorizontal: spacing.xs },
+  action: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
 });
