@@ -47,7 +47,7 @@ export function EntryRow({ entry, isOwn, style }: EntryRowProps): ReactNode {
       <Avatar avatarId={player.avatarId} size={AVATAR_SIZE} />
       <View style={styles.labels}>
         <Text variant="bodyStrong" numberOfLines={1}>
-          {getEntryName(t, entry, isOwn)}
+          {isNarrow ? player.displayName : getEntryName(t, entry, isOwn)}
         </Text>
         <FittedText variant="caption" color={isOwn ? 'textSecondary' : 'textMuted'}>
           {wins}

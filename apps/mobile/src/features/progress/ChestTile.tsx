@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
   useFeedback,
+  useWindowLayout,
 } from '../../ui';
 import { ChestDialog } from './ChestDialog';
 import { getRemainingMs, usePlayerClock } from './playerClock';
@@ -26,6 +27,7 @@ const READY_GLOW = ['#6A5220', '#3B3116', '#262413'];
 export function ChestTile(): ReactNode {
   const { t } = useTranslation();
   const { triggerHaptic } = useFeedback();
+  const { isNarrow } = useWindowLayout();
   const progress = useProgress();
   const clock = usePlayerClock();
   const [reward, setReward] = useState<Reward | null>(null);
@@ -62,7 +64,7 @@ export function ChestTile(): ReactNode {
           {t('progress.chest.title')}
         </FittedText>
         <View style={styles.status}>
-          {!isReady && <Clock size={13} color={colors.textMuted} />}
+          {!isReady && !isNarrow && <Clock size={13} color={colors.textMuted} />}
           <Text
             variant="caption"
             color={isReady ? 'accent' : 'textMuted'}

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { decorations, suitSymbols } from '../../../generated';
-import { colors, Mat, radii, spacing, Text } from '../../ui';
+import { suitSymbols } from '../../../generated';
+import { colors, Laurel, Mat, radii, spacing, Text, useWindowLayout } from '../../ui';
 import { getRemainingMs, usePlayerClock } from './playerClock';
 import { ProgressBar } from './ProgressBar';
 import { describeNextTier, formatTimeLeft } from './progressText';
@@ -20,7 +20,7 @@ const SEASON_THEMES = [
   { suit: 'diamonds', matId: 'green' },
 ] as const;
 
-const EMBLEM_SIZE = 92;
+const EMBLEM_SIZES = { narrow: 76, regular: 92 };
 
 export function SeasonCard(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +28,7 @@ export function SeasonCard(): ReactNode {
   const status = useTierStatus();
   const season = getSeason(clock.today);
   const { suit, matId } = getItem(SEASON_THEMES, season.quarterIndex);
+  const { isNarrow } = useWindowLayout();
 
   return (
     <Mat matId={matId} style={styles.card}>
@@ -38,8 +39,12 @@ export function SeasonCard(): ReactNode {
           accessibilityLabel={t('progress.tier', { tier: status.tier })}
           style={styles.emblem}
         >
-          <Image source={decorations.laurel} style={styles.laurel} />
-          <Text variant="display" allowFontScaling={false} style={styles.tier}>
+          <Laurel size={isNarrow ? EMBLEM_SIZES.narrow : EMBLEM_SIZES.regular} />
+          <Text
+            variant={isNarrow ? 'title' : 'display'}
+            allowFontScaling={false}
+            style={styles.tier}
+          >
             {status.tier}
           </Text>
         </View>
@@ -72,15 +77,9 @@ const styles = StyleSheet.create({
     opacity: 0.07,
     transform: [{ rotate: '16deg' }],
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  emblem: {
-    width: EMBLEM_SIZE,
-    height: EMBLEM_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  laurel: { position: 'absolute', width: EMBLEM_SIZE, height: EMBLEM_SIZE },
-  tier: { marginBottom: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  emblem: { alignItems: 'center', justifyContent: 'center' },
+  tier: { position: 'absolute', paddingBottom: spacing.sm },
   labels: { flex: 1, gap: 2 },
   bar: { height: 8, marginTop: 6, marginBottom: spacing.xs },
 });

@@ -70,7 +70,12 @@ export function PassEmblem({ cardWidth }: { cardWidth: number }): ReactNode {
         backId={BACK_ID}
         style={{ marginBottom: cardWidth * FAN_OVERHANG_RATIO }}
       />
-      <Text variant="display" role="heading" color="accentLight" align="center">
+      <Text
+        variant={isCompact ? 'title' : 'display'}
+        role="heading"
+        color="accentLight"
+        align="center"
+      >
         {t('shop.pass.name')}
       </Text>
       {!isCompact && (
