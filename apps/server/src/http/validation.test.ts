@@ -163,7 +163,7 @@ describe('with MIN_PROTOCOL_VERSION=2', () => {
     });
   });
 
-  test.each(['2', '3'])('version %s is served', async (version) => {
+  test.each(['2', '3', '999'])('version %s is served', async (version) => {
     const headers = { Authorization: `Bearer ${client.token}`, 'X-Protocol-Version': version };
 
     expect((await fetch(`${server.url}/me`, { headers })).status).toBe(200);

@@ -9,7 +9,6 @@ import {
   getSessionRoom,
   getTableRoom,
   getUserRoom,
-  getViewChannel,
   type ViewFormat,
 } from './rooms';
 
@@ -110,8 +109,7 @@ export class TableSubscription {
   /** A display's user may hold a seat on another device, whose hand must not reach the display. */
   private joinTableRoom(tableId: string): Unsubscribe {
     const handChannels = this.isDisplay ? [] : [getHandChannel(this.identity.userId)];
-    const publicChannels = [getTableRoom(tableId), getViewChannel(tableId, this.viewFormat)];
-    const unsubscribers = [...handChannels, ...publicChannels].map((channel) =>
+    const unsubscribers = [...handChannels, getTableRoom(tableId, this.viewFormat)].map((channel) =>
       this.components.pubSub.subscribe(channel, this.forwardEvent),
     );
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

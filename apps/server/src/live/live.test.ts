@@ -78,6 +78,16 @@ test("a device's new socket replaces its old one, and the seat stays connected",
   expect((await host.getState()).table.seats[1].isConnected).toBe(true);
 });
 
+test('a socket of protocol version 3 receives each table event once', async () => {
+  const { host, guest } = await server.createLobby();
+  await guest.connect(3);
+
+  await host.post('emojis', { emojiId: 'fire' });
+
+  await server.receiveEvents();
+  expect(guest.socket.listMessages('emoji')).toHaveLength(1);
+});
+
 test('subscribing twice delivers each event once', async () => {
   const { host, guest } = await server.createLobby();
   await guest.socket.subscribe(guest.tableId);

@@ -6,16 +6,17 @@ import type {
 } from '@card-table/protocol';
 import type { PubSub } from '../pubSub';
 
-export function getTableRoom(tableId: string): string {
-  return `table:${tableId}`;
-}
+const VIEW_FORMATS = ['whole', 'patch'] as const;
 
 /** How a socket receives the public view after a move: whole, or as what has changed. */
-export type ViewFormat = 'whole' | 'patch';
+export type ViewFormat = (typeof VIEW_FORMATS)[number];
 
-/** The part of a table's room that carries its moves in `format`. */
-export function getViewChannel(tableId: string, format: ViewFormat): string {
-  return `${getTableRoom(tableId)}:${format}`;
+/**
+ * A table has one room for each format. During a rolling upgrade, a process of release 1.1 expects
+ * whole views in `table:{id}`.
+ */
+export function getTableRoom(tableId: string, format: ViewFormat): string {
+  return format === 'whole' ? `table:${tableId}` : `table:${tableId}:${format}`;
 }
 
 export function getUserRoom(userId: string): string {
@@ -53,13 +54,14 @@ export function getSessionEndChannel(sessionId: string): string {
 }
 
 export function publishToTable(pubSub: PubSub, tableId: string, event: TableRoomEvent): void {
-  pubSub.publish(getTableRoom(tableId), JSON.stringify(event));
+  const message = JSON.stringify(event);
+  for (const format of VIEW_FORMATS) pubSub.publish(getTableRoom(tableId, format), message);
 }
 
-/** Serializes `events` only if a socket may be subscribed in the format of `viewChannel`. */
-export function publishView(pubSub: PubSub, viewChannel: string, events: ViewEvent[]): void {
-  if (!pubSub.mayHaveListeners(viewChannel)) return;
-  for (const event of events) pubSub.publish(viewChannel, JSON.stringify(event));
+/** Serializes `events` only if a socket may be subscribed to `tableRoom`. */
+export function publishView(pubSub: PubSub, tableRoom: string, events: ViewEvent[]): void {
+  if (!pubSub.mayHaveListeners(tableRoom)) return;
+  for (const event of events) pubSub.publish(tableRoom, JSON.stringify(event));
 }
 
 export function publishToUser(pubSub: PubSub, userId: string, event: UserRoomEvent): void {

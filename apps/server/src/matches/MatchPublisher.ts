@@ -10,7 +10,7 @@ import {
 } from '@card-table/engine';
 import { EMPTY_HAND, type SeatMatchState, type ViewEvent } from '@card-table/protocol';
 import type { Clock } from '../clock';
-import { getViewChannel, publishToUser, publishView } from '../live/rooms';
+import { getTableRoom, publishToUser, publishView } from '../live/rooms';
 import type { PubSub } from '../pubSub';
 import type { Table } from '../tables/table';
 import type { ProgressStep } from './matchLifecycle';
@@ -87,7 +87,7 @@ export class MatchPublisher {
     const patchEvents: ViewEvent[] = patch
       ? [{ type: 'patch', tableId, matchId, seq, events, patch, timer }]
       : wholeEvents;
-    publishView(this.pubSub, getViewChannel(tableId, 'whole'), wholeEvents);
-    publishView(this.pubSub, getViewChannel(tableId, 'patch'), patchEvents);
+    publishView(this.pubSub, getTableRoom(tableId, 'whole'), wholeEvents);
+    publishView(this.pubSub, getTableRoom(tableId, 'patch'), patchEvents);
   }
 }
