@@ -112,6 +112,22 @@ test('fetches the state instead of applying a patch after a gap', async () => {
   expect([getState.mock.calls.length, listSeqs()]).toEqual([2, [3]]);
 });
 
+test('fetches the hand again after the first move that follows a takeover', async () => {
+  const { getState, deliver, deliverMove, listener } = connect();
+  getState.mockResolvedValueOnce({ ...createSnapshot(3), seatIndex: null });
+  deliver({ type: 'subscribed', tableId });
+  await flushPromises();
+  deliver({ type: 'seat-update', table: { ...table, version: 6 } });
+  await flushPromises();
+  const hand = { zones: { 'hand:0': ['QS'] } };
+  getState.mockResolvedValue({ ...createSnapshot(4), match: { matchId, seq: 4, view, hand } });
+
+  deliverMove(4);
+  await flushPromises();
+
+  expect(listener.onUpdate.mock.lastCall[0].snapshot.match.hand).toEqual(hand);
+});
+
 test('fetches the state after a gap in the moves', async () => {
   const { getState, deliverMove, listSeqs } = await connectAtSeq3();
   getState.mockResolvedValue(createSnapshot(5));

@@ -59,6 +59,7 @@ export function connectToTable(
   // Stays true once the device has been a display, approved or not.
   let isDisplay = false;
   let isSubscribed = false;
+  let isFirstMoveAfterTakeover = false;
   let snapshot: TableSnapshot | null = null;
   const pendingEvents: PendingEvents = {};
   // Holds the events that arrive while the state is being fetched; null at any other time.
@@ -129,8 +130,11 @@ export function connectToTable(
   }
 
   function handleOutcome(outcome: EventOutcome): void {
-    if (outcome === 'gap') refetch();
-    else if (outcome !== 'duplicate') publish(outcome);
+    if (outcome === 'duplicate') return;
+    if (outcome !== 'gap') publish(outcome);
+    // A move that another server process commits during a takeover has no `hand` for that seat.
+    if (outcome === 'gap' || isFirstMoveAfterTakeover) refetch();
+    isFirstMoveAfterTakeover = false;
   }
 
   function handleTableView(currentSnapshot: TableSnapshot, table: TableView): void {
@@ -141,7 +145,8 @@ export function connectToTable(
     const nextSnapshot = applyTableView(currentSnapshot, table);
     if (nextSnapshot === currentSnapshot) return;
     const needsHand = isTakeover(currentSnapshot, nextSnapshot);
-    if (!needsHand) publish({ snapshot: nextSnapshot, events: [] });
+    if (needsHand) isFirstMoveAfterTakeover = true;
+    else publish({ snapshot: nextSnapshot, events: [] });
     // Only the state carries the timer, which a pause stops and a resume restarts.
     if (needsHand || table.pausedBySeatIndex !== currentSnapshot.table.pausedBySeatIndex) refetch();
   }
