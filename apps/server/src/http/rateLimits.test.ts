@@ -36,6 +36,16 @@ test('X-Forwarded-For identifies the client behind a trusted proxy', async () =>
   expect(await collectStatuses(ADDRESSES, signInFrom)).toEqual([200, 200, 200]);
 });
 
+test.each([
+  ['one IPv6 /64 share', ['2001:db8::1', '2001:db8::2', '2001:db8::3'], 429],
+  ['different IPv6 /64s do not share', ['2001:db8::1', '2001:db8:0:1::1', '2001:db8:0:2::1'], 200],
+  ['IPv4 mapped to IPv6 do not share', ADDRESSES.map((address) => `::ffff:${address}`), 200],
+])('the addresses of %s a limit', async (_title, addresses, expectedLastStatus) => {
+  await server.restart({ variables: { ...variables, TRUSTED_PROXIES: '127.0.0.1' } });
+
+  expect(await collectStatuses(addresses, signInFrom)).toEqual([200, 200, expectedLastStatus]);
+});
+
 test('an X-Forwarded-For that is no address is refused behind a trusted proxy', async () => {
   await server.restart({ variables: { ...variables, TRUSTED_PROXIES: '127.0.0.1' } });
 
