@@ -1,15 +1,14 @@
 import type { Components } from '../components';
+import { repeatTask, type StopTask } from '../repeatTask';
 import { deleteExpiredBatch, EXPIRY_RULES, type ExpiryRule } from './expiredRows';
 
 export const CLEANUP_INTERVAL_MS = 10 * 60_000;
 export const CLEANUP_BATCH_SIZE = 1_000;
 
 /** Deletes expired rows at an interval. Returns the function that stops it after one batch. */
-export function startCleanup(components: Components): () => Promise<void> {
+export function startCleanup(components: Components): StopTask {
   const { database, clock, logger, metrics } = components;
   let isStopped = false;
-  let runningCleanup = Promise.resolve();
-  let cancelTimer = clock.setTimer(clock.now() + CLEANUP_INTERVAL_MS, handleTimer);
 
   async function deleteExpiredRows(rule: ExpiryRule): Promise<void> {
     let rowCount = CLEANUP_BATCH_SIZE;
@@ -27,15 +26,10 @@ export function startCleanup(components: Components): () => Promise<void> {
     }
   }
 
-  async function handleTimer(): Promise<void> {
-    runningCleanup = runCleanup();
-    await runningCleanup;
-    if (!isStopped) cancelTimer = clock.setTimer(clock.now() + CLEANUP_INTERVAL_MS, handleTimer);
-  }
-
-  return async () => {
+  const schedule = { initialDelayMs: CLEANUP_INTERVAL_MS, intervalMs: CLEANUP_INTERVAL_MS };
+  const stopTask = repeatTask(clock, schedule, runCleanup);
+  return () => {
     isStopped = true;
-    cancelTimer();
-    await runningCleanup;
+    return stopTask();
   };
 }
