@@ -12,7 +12,7 @@ export const accountSuite: Suite = {
   name: 'Accounts on two servers',
   serverCount: 2,
   tests: {
-    async 'a friend on the other server is announced and listed as online'(deployment) {
+    async 'a friend on the other server is announced as online'(deployment) {
       const { friend, observer } = await createFriends(deployment);
 
       await friend.openSocket();
@@ -21,6 +21,13 @@ export const accountSuite: Suite = {
         observer.socket,
         (message) => message.type === 'friend-status' && message.isOnline,
       );
+    },
+
+    async 'a friend on the other server is listed as online'(deployment) {
+      const { friend, observer } = await createFriends(deployment);
+
+      await (await friend.openSocket()).ping();
+
       assert.equal((await listFriends(observer)).friends[0]?.isOnline, true);
     },
 
@@ -69,13 +76,23 @@ export const accountSuite: Suite = {
       assert.equal(await countAcceptedEmojis([first, second]), DEFAULT_EMOJIS_PER_MINUTE);
     },
 
-    async "a sign-out ends the other server's socket and cached token"(deployment) {
+    async "a sign-out closes the other server's socket"(deployment) {
       const [first, second] = await signInOnBothServers(deployment);
       await second.openSocket();
 
       await first.requestBody('POST', '/auth/sign-out');
 
       assert.equal(await second.socket.closeCode, CLOSE_CODES.unauthorized);
+    },
+
+    async "a sign-out evicts the other server's cached token"(deployment) {
+      const [first, second] = await signInOnBothServers(deployment);
+      await second.openSocket();
+
+      await first.requestBody('POST', '/auth/sign-out');
+
+      // The close shows that the revocation has reached the other server.
+      await second.socket.closeCode;
       assert.equal((await second.request('GET', '/me')).body.error?.code, 'unauthorized');
     },
 
