@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing, Text } from '../../ui';
+import { colors, radii, sizes, spacing, Text, useWindowLayout } from '../../ui';
 import { getSeatName } from '../lobby/lobby';
 import { getBotName } from '../table';
 import { PlayerToken, type PlayerMark } from './PlayerToken';
 
-const MAX_COLUMN_COUNT = 5;
+const MAX_COLUMN_COUNTS = { narrow: 4, regular: 5 };
 /** Of the avatar's size. */
 const MAX_CELL_WIDTH_RATIO = 1.75;
 const LARGE_AVATAR_SIZE = 72;
@@ -77,10 +77,12 @@ function SeatCell(props: SeatGridProps & { seat: Seat; columnCount: number }): R
   );
 }
 
-/** Everyone at the table, as avatars on a mat, in rows of equal length. */
+/** Everyone at the table, as avatars on a mat, in balanced rows. */
 export function SeatGrid(props: SeatGridProps): ReactNode {
   const { seats, avatarSize } = props;
-  const rowCount = Math.ceil(seats.length / MAX_COLUMN_COUNT);
+  const { isNarrow, isTablet } = useWindowLayout();
+  const maxColumnCount = MAX_COLUMN_COUNTS[isNarrow && !isTablet ? 'narrow' : 'regular'];
+  const rowCount = Math.ceil(seats.length / maxColumnCount);
   const columnCount = Math.ceil(seats.length / rowCount);
   return (
     <View style={[styles.grid, { maxWidth: columnCount * avatarSize * MAX_CELL_WIDTH_RATIO }]}>
