@@ -4,6 +4,7 @@ import { GAMES, getGame, groupBy, type CustomRules, type Game } from '@card-tabl
 import fc from 'fast-check';
 import { createCustomRulesArbitrary } from '../packages/engine/test/createCustomRulesArbitrary';
 import { playCustomRules } from '../packages/engine/test/playCustomRules';
+import { parseCount } from './parseGameArguments';
 
 const { values } = parseArgs({
   options: {
@@ -38,9 +39,8 @@ function runGame(game: Game, ruleSetCount: number): string[] {
 }
 
 const games = values.game === undefined ? GAMES : [getGame(values.game)];
-const outcomes = games.flatMap((game) =>
-  runGame(game, Math.ceil(Number(values.count) / games.length)),
-);
+const ruleSetsPerGame = Math.ceil(parseCount('--count', values.count) / games.length);
+const outcomes = games.flatMap((game) => runGame(game, ruleSetsPerGame));
 
 console.log(JSON.stringify({ ruleSetCount: outcomes.length, ...countOutcomes(outcomes) }));
 process.exitCode = outcomes.includes('failed') ? 1 : 0;

@@ -18,7 +18,7 @@ export interface TestServerOptions {
   paceScale?: number;
   /** Multiplies the Hard bots' playout budgets. Defaults to 0.01. */
   playoutBudgetScale?: number;
-  /** Environment variables, as in docs/server.md. By default no rate limit is within reach. */
+  /** Environment variables, as in docs/deployment.md. By default no rate limit is reached. */
   variables?: Record<string, string>;
   /** Replaces services, such as the clock. */
   services?: Partial<Services>;
