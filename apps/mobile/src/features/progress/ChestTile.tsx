@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     paddingBottom: spacing.md,
   },
   readyTile: { borderColor: colors.accentBorder },
