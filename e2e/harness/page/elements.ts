@@ -13,10 +13,14 @@ type NativeProps = {
 
 type Fiber = { type: unknown; memoizedProps: NativeProps | null; return: Fiber | null };
 
+function isFiber(value: unknown): value is Fiber {
+  return typeof value === 'object' && value !== null && 'memoizedProps' in value;
+}
+
 /** Returns the props of the components between `element` and its parent element. */
 export function getNativeProps(element: Element): NativeProps {
-  const entries: [string, Fiber][] = Object.entries(element);
-  const hostFiber = entries.find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+  // React stores the fiber on the element, under a key with a random suffix.
+  const hostFiber = Object.values(element).find(isFiber);
   let props: NativeProps = {};
   for (let fiber = hostFiber?.return; fiber; fiber = fiber.return) {
     if (typeof fiber.type === 'string') break;
@@ -54,7 +58,7 @@ export function getContentBounds(element: HTMLElement): DOMRect {
   return range.getBoundingClientRect();
 }
 
-const WIDTH_TOLERANCE = 0.1;
+const WIDTH_TOLERANCE = 0.02;
 
 /** True if `numberOfLines` cuts the text of `element`. */
 export function isTruncated(element: HTMLElement): boolean {

@@ -98,7 +98,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', overflow: 'hidden', paddingVertical: spacing.xs },
+  button: {
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    paddingVertical: spacing.xs,
+  },
   regular: {
     minHeight: sizes.buttonHeight,
     borderRadius: radii.button,

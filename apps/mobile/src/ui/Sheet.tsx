@@ -145,8 +145,8 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
   rowScrollView: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
-  aboveFooter: { paddingBottom: spacing.md },
-  footer: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  aboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
   sideFooter: {
     width: sizes.sideFooterWidth,
     justifyContent: 'center',

@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-  action: { maxWidth: 110, paddingHorizontal: 0, minWidth: sizes.touchTarget },
+  action: { maxWidth: 110, paddingHorizontal: 0 },
   inert: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -175,11 +175,11 @@ describe('Lobby', () => {
   });
 
   test('keeps the screen awake', async () => {
-    const useKeepAwake = jest.spyOn(KeepAwake, 'useKeepAwake');
+    const activateKeepAwake = jest.spyOn(KeepAwake, 'activateKeepAwakeAsync');
 
     await joinLucasTable('war');
 
-    expect(useKeepAwake).toHaveBeenCalled();
+    expect(activateKeepAwake).toHaveBeenCalled();
   });
 
   test('does not reopen the sheet of a player who leaves and joins again', async () => {

@@ -1,7 +1,7 @@
 import { getGame } from '@card-table/engine';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import {
   createDraftStorage,
@@ -23,6 +23,18 @@ test.each([
   fireEvent.press(await screen.findByRole('tab', { name: tabName }));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('keeps the selected tab when the phone rotates and rotates back', async () => {
+  const portrait = Dimensions.get('window');
+  const landscape = { ...portrait, width: portrait.height, height: portrait.width };
+  await renderApp({ initialUrl: '/games/hearts' });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Rules' }));
+
+  act(() => Dimensions.set({ window: landscape }));
+  act(() => Dimensions.set({ window: portrait }));
+
+  expect(screen.getByRole('tab', { name: 'Rules' })).toBeSelected();
 });
 
 test.each([

@@ -16,7 +16,7 @@ import { ReportGameButton } from '../community/ReportGame';
 import { GameActions } from './GameActions';
 import { GameBanner } from './GameBanner';
 import { GameIntroduction } from './GameIntroduction';
-import { GameSections } from './GameSections';
+import { GameSections, type GameSectionsProps, type SectionId } from './GameSections';
 import { getSubjectName, type GameSubject } from './gameSubject';
 
 const MAX_CARD_WIDTH = 130;
@@ -40,7 +40,8 @@ function BannerButtons(subject: GameSubject): ReactNode {
 }
 
 /** One scrolling page. An opaque header replaces the banner as that scrolls away. */
-function StackedLayout(subject: GameSubject): ReactNode {
+function StackedLayout(props: GameSectionsProps): ReactNode {
+  const { subject } = props;
   const top = Math.max(useSafeAreaInsets().top, spacing.md);
   const { width, height, sideMargin } = useWindowLayout();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -71,7 +72,7 @@ function StackedLayout(subject: GameSubject): ReactNode {
         />
         <View style={[styles.content, margins]}>
           <GameIntroduction {...subject} />
-          <GameSections {...subject} />
+          <GameSections {...props} />
         </View>
       </ScrollView>
       <ScreenFooter>
@@ -82,7 +83,8 @@ function StackedLayout(subject: GameSubject): ReactNode {
 }
 
 /** For a phone in landscape: the cover and the actions beside the text. */
-function SplitLayout(subject: GameSubject): ReactNode {
+function SplitLayout(props: GameSectionsProps): ReactNode {
+  const { subject } = props;
   const insets = useSafeAreaInsets();
   const { width, sideMargin } = useWindowLayout();
   const paddingTop = Math.max(insets.top, spacing.lg);
@@ -107,7 +109,7 @@ function SplitLayout(subject: GameSubject): ReactNode {
             <GameIntroduction {...subject} />
           </View>
         </ScrollView>
-        <View style={[leftMargins, { paddingBottom }]}>
+        <View style={[leftMargins, { paddingTop: spacing.xs, paddingBottom }]}>
           <FooterFade />
           <GameActions {...subject} />
         </View>
@@ -116,7 +118,7 @@ function SplitLayout(subject: GameSubject): ReactNode {
         style={styles.pane}
         contentContainerStyle={[styles.content, rightMargins, { paddingTop, paddingBottom }]}
       >
-        <GameSections {...subject} />
+        <GameSections {...props} />
       </ScrollView>
     </View>
   );
@@ -124,7 +126,10 @@ function SplitLayout(subject: GameSubject): ReactNode {
 
 export function GameScreen(subject: GameSubject): ReactNode {
   const { isShort, isWide } = useWindowLayout();
-  return isShort && isWide ? <SplitLayout {...subject} /> : <StackedLayout {...subject} />;
+  // Held here, since a rotation replaces the layout.
+  const [sectionId, setSectionId] = useState<SectionId>('overview');
+  const Layout = isShort && isWide ? SplitLayout : StackedLayout;
+  return <Layout subject={subject} sectionId={sectionId} onSelectSection={setSectionId} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { Game } from '@card-table/engine';
 import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +14,14 @@ import { IconLine } from './IconLine';
 import { RuleDifferences } from './RuleDifferences';
 
 const SECTION_IDS = ['overview', 'rules', 'tips'] as const;
+
+export type SectionId = (typeof SECTION_IDS)[number];
+
+export interface GameSectionsProps {
+  subject: GameSubject;
+  sectionId: SectionId;
+  onSelectSection: (sectionId: SectionId) => void;
+}
 
 function ClassicOverview({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
@@ -71,9 +79,8 @@ function Tips({ game, custom, title }: GameSubject & { title?: string }): ReactN
   );
 }
 
-function SectionTabs(subject: GameSubject): ReactNode {
+function SectionTabs({ subject, sectionId, onSelectSection }: GameSectionsProps): ReactNode {
   const { t } = useTranslation();
-  const [sectionId, setSectionId] = useState<(typeof SECTION_IDS)[number]>('overview');
 
   return (
     <>
@@ -82,7 +89,7 @@ function SectionTabs(subject: GameSubject): ReactNode {
         accessibilityLabel={t('gamePage.sections.label')}
         options={SECTION_IDS.map((id) => ({ value: id, label: t(`gamePage.sections.${id}`) }))}
         value={sectionId}
-        onChange={setSectionId}
+        onChange={onSelectSection}
       />
       {sectionId === 'overview' && <Overview {...subject} />}
       {sectionId === 'rules' && (
@@ -96,10 +103,11 @@ function SectionTabs(subject: GameSubject): ReactNode {
 }
 
 /** The overview, rules and tips of a game: all at once on a tablet, in tabs on a phone. */
-export function GameSections(subject: GameSubject): ReactNode {
+export function GameSections(props: GameSectionsProps): ReactNode {
+  const { subject } = props;
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
-  if (!isTablet) return <SectionTabs {...subject} />;
+  if (!isTablet) return <SectionTabs {...props} />;
 
   return (
     <Columns

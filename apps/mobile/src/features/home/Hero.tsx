@@ -13,7 +13,6 @@ import {
   Mat,
   radii,
   spacing,
-  Text,
   useWindowLayout,
 } from '../../ui';
 
@@ -39,9 +38,9 @@ function Titles({ variant }: { variant: 'display' | 'title' }): ReactNode {
       >
         {t('home.hero.title')}
       </FittedText>
-      <Text variant={variant === 'title' ? 'caption' : 'body'} color="textOnMat">
+      <FittedText variant={variant === 'title' ? 'caption' : 'body'} color="textOnMat">
         {t('home.hero.subtitle', { count: GAMES.length })}
-      </Text>
+      </FittedText>
     </View>
   );
 }
@@ -125,9 +124,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   tabletHero: { minHeight: 340, paddingLeft: 48, paddingRight: 72 },
-  tabletTitle: { maxWidth: 320, fontSize: 52 },
+  tabletTitle: { maxWidth: 300, marginRight: spacing.lg, fontSize: 52 },
   fill: { flex: 1 },
-  titles: { gap: 2 },
+  titles: { gap: spacing.xs, marginRight: spacing.sm },
   button: { width: '92%', maxWidth: 160, marginTop: spacing.md },
   bannerButton: { minWidth: 132 },
 });

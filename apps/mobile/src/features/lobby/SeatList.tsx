@@ -71,7 +71,9 @@ function SeatRow({ lobby, seat, onPress }: SeatProps & { onPress: () => void }):
     </>
   );
   const isOtherPlayer = seat.player !== null && seat.index !== lobby.ownSeat.index;
-  if (!lobby.isHost && !isOtherPlayer) return <View style={seatRowStyle}>{content}</View>;
+  if (!lobby.isHost && !isOtherPlayer) {
+    return <View style={[seatRowStyle, styles.withoutMenu]}>{content}</View>;
+  }
 
   return (
     <Touchable
@@ -128,5 +130,7 @@ export function SeatList({ lobby, onSelectSeat }: SeatListProps): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { gap: 6 },
+  // Aligns the status with those of the rows that have a menu icon.
+  withoutMenu: { paddingRight: 20 },
   menuIcon: { marginHorizontal: -spacing.xs },
 });
