@@ -18,6 +18,8 @@ export const colors = {
   textOnMat: '#EAF3EE',
 
   accent: '#F0C05A',
+  /** For text on a bare mat, where `accent` falls short of a 4.5:1 contrast. */
+  accentOnMat: '#FFE199',
   accentLight: '#F7D27C',
   accentDark: '#E8B146',
   accentTint: 'rgba(240, 192, 90, 0.15)',
