@@ -101,7 +101,7 @@ const page = {
   rankOrder: 'Du plus fort au plus faible : {{ranks}}.',
   ranks: 'Rangs : {{ranks}}.',
   removed: 'Cartes retirées : {{cards}}.',
-  cardsOfValue: 'Valeur {{value}} : {{cards}}.',
+  cardsOfValue: 'Cartes qui valent {{value}} : {{cards}}.',
   list: '{{first}} et {{last}}',
   valuePrecedence:
     'La valeur d’une carte précise prime sur celle de son rang, et celle du rang sur celle de la couleur.',

@@ -101,7 +101,7 @@ const page = {
   rankOrder: 'Dalla più alta alla più bassa: {{ranks}}.',
   ranks: 'I valori sono {{ranks}}.',
   removed: 'Carte escluse: {{cards}}.',
-  cardsOfValue: 'Valore {{value}}: {{cards}}.',
+  cardsOfValue: 'Carte che valgono {{value}}: {{cards}}.',
   list: '{{first}} e {{last}}',
   valuePrecedence:
     'I punti della singola carta prevalgono su quelli del suo valore, e questi su quelli del seme.',
