@@ -30,7 +30,7 @@ const VICTORY_GLOW = ['#3F3C1C', '#1D2518', colors.background];
 const NEUTRAL_GLOW = ['#1C4535', '#12281F', colors.background];
 
 /** Each ends within a row, which shows that more rounds follow. */
-const MAX_ROWS_HEIGHTS = { compact: 102, phone: 131, tablet: 360 };
+const MAX_ROWS_HEIGHTS = { short: 64, compact: 102, phone: 131, tablet: 360 };
 
 const MIN_FULL_FOOTER_SIDE = 360;
 
@@ -122,7 +122,7 @@ export function ResultScreen(props: ResultScreenProps): ReactNode {
               <ScoreSheet
                 view={view}
                 players={players}
-                maxRowsHeight={MAX_ROWS_HEIGHTS[getSizeClass(layout)]}
+                maxRowsHeight={MAX_ROWS_HEIGHTS[layout.isShort ? 'short' : getSizeClass(layout)]}
               />
               {matchId !== undefined && <ReplayButton matchId={matchId} />}
             </Panel>

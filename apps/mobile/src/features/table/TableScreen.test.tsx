@@ -151,6 +151,16 @@ describe('with a screen reader', () => {
     expect(screen.getByTestId('seat-1')).toHaveAccessibleName('Bot Ben, 2 cards, 0 pts');
   });
 
+  test('a pile of one rank in a very large hand is one element', async () => {
+    const hand = ['2', '3', '4', '5', '6', '7', '8'].map(
+      (rank) => `${rank}C ${rank}D ${rank}S ${rank}H`,
+    );
+    const setup = { hands: [hand.join(' '), 'KS', 'KH'], state: { currentSeatIndex: 0 } };
+    await openPosition('cheat', setup, SCREEN_READER);
+
+    expect(getButton(/^3 of /)).toHaveAccessibleName('3 of hearts, 4 cards');
+  });
+
   test('an action lays a card off on a meld', async () => {
     await openPosition('rummy', RUMMY_AFTER_DRAW, SCREEN_READER);
 

@@ -74,6 +74,8 @@ export function Controls(props: ControlsProps): ReactNode {
   return (
     <>
       <View
+        // A rotation discards the measured height, even where the controls keep their size.
+        key={screenHeight}
         onLayout={(event) => props.onHeightChange(event.nativeEvent.layout.height)}
         style={[
           styles.controls,

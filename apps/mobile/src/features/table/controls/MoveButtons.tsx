@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable, colors, radii, sizes, spacing, type TextProps } from '../../../ui';
 import type { TableController } from '../state/tableController';
-import { formatSpokenMessage } from '../text/formatMessage';
+import { SUIT_ICON_MARKER, formatMessage, formatSpokenMessage } from '../text/formatMessage';
 import { MessageText, SmallCards, useMessageContext } from '../text/MessageText';
 import { getControlsFontScale } from '../text/textScale';
 import { HintRing } from './HintRing';
@@ -26,6 +26,12 @@ interface MoveButtonsProps {
 function getLabelVariant({ buttons, isSplit, isCompact }: MoveButtonsProps): TextProps['variant'] {
   if (isSplit && buttons.length > 1) return 'captionStrong';
   return isCompact || buttons.length >= SMALL_LABEL_BUTTON_COUNT ? 'bodyStrong' : 'heading';
+}
+
+/** A label of several words wraps once before it shrinks. A single word only shrinks. */
+function getFittingProps(label: string): TextProps {
+  const hasSeveralWords = label.replace(SUIT_ICON_MARKER, '').trim().includes(' ');
+  return { numberOfLines: hasSeveralWords ? 2 : 1, adjustsFontSizeToFit: true };
 }
 
 /** The game's buttons. One whose move is illegal looks disabled, and a tap states the reason. */
@@ -69,7 +75,7 @@ export function MoveButtons(props: MoveButtonsProps): ReactNode {
             <View style={[styles.content, isSplit && styles.splitContent]}>
               {!showsCardsOnly && (
                 <MessageText
-                  {...(isSplit && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+                  {...(isSplit && getFittingProps(formatMessage(context, label)))}
                   message={label}
                   variant={getLabelVariant(props)}
                   color={isGold ? 'onAccent' : idleColor}

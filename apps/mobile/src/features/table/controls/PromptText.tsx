@@ -34,7 +34,7 @@ export function PromptTitle(props: OwnSeatProps & TextSize): ReactNode {
   return (
     <Text
       {...size}
-      color={isViewerActive(props) ? 'accent' : 'textPrimary'}
+      color={isViewerActive(props) ? 'accentOnMat' : 'textPrimary'}
       numberOfLines={2}
       style={{ flexShrink: 1 }}
     >

@@ -27,6 +27,7 @@ interface ScoreTableProps {
 // Widths of a side's column at the default text size.
 const MIN_REGULAR_COLUMN_WIDTH = 40;
 const MIN_FULL_NAME_WIDTH = 52;
+const MIN_SCALED_NAME_WIDTH = 60;
 const MIN_LABEL_WIDTH = 42;
 const AVATAR_SIZE = 26;
 
@@ -93,7 +94,7 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
               variant="caption"
               color="textSecondary"
               numberOfLines={1}
-              allowFontScaling={isRegularSize}
+              allowFontScaling={columnWidth >= MIN_SCALED_NAME_WIDTH}
               style={!isRegularSize && styles.tinyName}
             >
               {columnWidth >= MIN_FULL_NAME_WIDTH ? name : shortName}

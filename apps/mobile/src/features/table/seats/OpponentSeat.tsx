@@ -99,7 +99,7 @@ function OpponentSeatView(props: OpponentSeatProps): ReactNode {
       <View style={isTile ? styles.tilePlate : [styles.plate, isNarrow && styles.narrowPlate]}>
         <Text
           variant={isLargeSeat(layout) ? 'heading' : 'captionStrong'}
-          color={isActive ? 'accent' : 'textPrimary'}
+          color={isActive ? 'accentOnMat' : 'textPrimary'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
           style={styles.name}
