@@ -1,5 +1,6 @@
 export * from './Avatar';
 export * from './Badge';
+export * from './Banner';
 export * from './Button';
 export * from './ButtonRow';
 export * from './cards';
@@ -16,6 +17,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './Mat';
 export * from './Panel';
+export * from './ProgressBar';
 export * from './RadioGroup';
 export * from './Screen';
 export * from './ScreenFooter';

@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, colors, IconButton, radii, sizes, spacing, Text, useWindowLayout } from '../../ui';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { colors, radii, sizes, spacing } from './tokens';
+import { useWindowLayout } from './useWindowLayout';
 
 const TONES = {
   neutral: { iconColor: colors.textSecondary, backgroundColor: colors.border },

@@ -7,8 +7,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useServices } from '../../services';
-import { colors, radii, useReducedMotion } from '../../ui';
+import { useServices } from '../services';
+import { colors, radii } from './tokens';
+import { useReducedMotion } from './useReducedMotion';
 
 const FILL_DURATION_MS = 900;
 
