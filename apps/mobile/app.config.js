@@ -18,7 +18,7 @@ const withoutMicrophone = { microphonePermission: false, recordAudioAndroid: fal
 module.exports = {
   name: 'Card Table',
   slug: 'card-table',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'cardtable',
   platforms: ['ios', 'android'],
   orientation: 'default',

@@ -4,8 +4,8 @@ import { filterGames } from './filterGames';
 import { formatSeatCounts } from './seatCounts';
 
 const games = [
-  { game: getGame('hearts'), name: 'Dame de cœur américaine' },
-  { game: getGame('war'), name: 'Trente-et-un' },
+  { game: getGame('hearts'), name: 'Dame de cœur américaine', presetNames: ['Omnibus'] },
+  { game: getGame('war'), name: 'Trente-et-un', presetNames: [] },
 ];
 
 const listIds = (filterId, query) => filterGames(games, filterId, query).map(({ game }) => game.id);
@@ -15,6 +15,7 @@ test.each([
   ['américaine', ['hearts']],
   [' trente et un ', ['war']],
   ['hearts', ['hearts']],
+  ['omnibus', ['hearts']],
   ['w', []],
   ['(.*', []],
   ['', ['hearts', 'war']],

@@ -10,6 +10,8 @@ export type FilterId = (typeof FILTER_IDS)[number];
 export interface NamedGame {
   game: Game;
   name: string;
+  /** Players know a preset, such as Mau-Mau or Escoba, as a game of its own. */
+  presetNames: string[];
 }
 
 const FILTERS: Record<FilterId, (game: Game) => boolean> = {
@@ -21,8 +23,9 @@ const FILTERS: Record<FilterId, (game: Game) => boolean> = {
 };
 
 /** A game's id spells its English name, which players also know in other languages. */
-function matchesQuery({ game, name }: NamedGame, normalizedQuery: string): boolean {
-  if (normalizeSearchText(name).includes(normalizedQuery)) return true;
+function matchesQuery({ game, name, presetNames }: NamedGame, normalizedQuery: string): boolean {
+  const names = [name, ...presetNames].map(normalizeSearchText);
+  if (names.some((normalizedName) => normalizedName.includes(normalizedQuery))) return true;
   return (
     normalizedQuery.length >= MIN_ID_QUERY_LENGTH &&
     normalizeSearchText(game.id).startsWith(normalizedQuery)

@@ -11,7 +11,10 @@ const TIER_ORDER = { free: 0, premium: 1 };
 export function useCatalogGames(): NamedGame[] {
   const { i18n } = useTranslation();
   return useMemo(() => {
-    const games = GAMES.map((game) => ({ game, name: getGameText(game.id).name }));
+    const games = GAMES.map((game) => {
+      const { name, presets } = getGameText(game.id);
+      return { game, name, presetNames: Object.values(presets) };
+    });
     return games.sort(
       (first, second) =>
         TIER_ORDER[first.game.catalog.tier] - TIER_ORDER[second.game.catalog.tier] ||

@@ -146,7 +146,7 @@ export const progress = {
     },
     emptyHanded: {
       name: 'Schon fertig',
-      goal: 'Werde {{target, number}}-mal zuerst fertig, etwa bei Mau-Mau, Präsident oder Rommé.',
+      goal: 'Werde {{target, number}}-mal zuerst fertig, etwa bei Crazy Eights, Präsident oder Rommé.',
     },
     cleanHands: {
       name: 'Weiße Weste',

@@ -11,7 +11,7 @@ export const de: PageText = {
     briscola: 'Briscola',
     cheat: 'Mogeln',
     coinche: 'Coinche',
-    crazyEights: 'Mau-Mau',
+    crazyEights: 'Crazy Eights',
     cribbage: 'Cribbage',
     cuckoo: 'Kuckuck',
     durak: 'Durak',

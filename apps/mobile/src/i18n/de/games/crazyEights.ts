@@ -1,12 +1,12 @@
 import type { GameText } from '../../gameText';
 
 export const crazyEights: GameText = {
-  name: 'Mau-Mau',
+  name: 'Crazy Eights',
   tagline: 'Farbe auf Farbe, Wert auf Wert, und die Wunschkarte erst dann, wenn es richtig wehtut.',
   rules: [
     {
       title: 'Ziel',
-      body: 'Werde vor den anderen alle Karten los. Was du noch auf der Hand hast, zählt gegen dich. Erreicht jemand das Punkteziel, gewinnt, wer die wenigsten Punkte hat. Als Standard gelten die amerikanischen Regeln, Crazy Eights. Deutsches Mau-Mau wählst du in den Hausregeln.',
+      body: 'Werde vor den anderen alle Karten los. Was du noch auf der Hand hast, zählt gegen dich. Erreicht jemand das Punkteziel, gewinnt, wer die wenigsten Punkte hat. Das verwandte Mau-Mau wählst du in den Hausregeln.',
     },
     {
       title: 'Das Geben',
@@ -33,7 +33,7 @@ export const crazyEights: GameText = {
       body: 'Mit den Hausregeln muss der Nächste nach einer Zwei zwei Karten ziehen und aussetzen, außer er legt selbst eine Zwei und gibt die Summe weiter. Bei einer Dame setzt der Nächste aus, ein Ass wechselt die Richtung, und nach einer Zehn bist du noch einmal dran. Zu zweit wirkt ein Richtungswechsel wie Aussetzen. Deine allerletzte Karte hat keine Wirkung.',
     },
     {
-      title: 'Deutsches Mau-Mau',
+      title: 'Mau-Mau',
       body: 'Alle bekommen fünf von 32 Karten. Buben sind Wunschkarten, Sieben heißt zwei ziehen und Acht aussetzen. Auf Wunsch wechselt die Neun die Richtung, und nach einem Ass legst du noch einmal. Ein Bube kostet 20, ein Ass 11, ein König 4 und eine Dame 3. Ab fünf Spielern gibt es zwei Decks.',
     },
     {
@@ -105,7 +105,7 @@ export const crazyEights: GameText = {
       description: 'Nach einer Zehn (deutsch: Ass) bist du noch einmal dran.',
     },
   },
-  presets: { mauMau: 'Deutsches Mau-Mau', huitAmericain: 'Huit américain' },
+  presets: { mauMau: 'Mau-Mau', huitAmericain: 'Huit américain' },
   messages: {
     activeSuit: '{{suitIcon}} gefragt',
     pendingDraw: '{{value}} ziehen',
