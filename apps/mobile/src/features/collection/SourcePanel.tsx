@@ -19,8 +19,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { colors, ListRow, Panel, sizes } from '../../ui';
-import { ProgressBar } from '../progress/ProgressBar';
+import { colors, ListRow, Panel, ProgressBar, sizes } from '../../ui';
 import { usePlayerClock } from '../progress/playerClock';
 import { useProgress } from '../progress/useProgress';
 

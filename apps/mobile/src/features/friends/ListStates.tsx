@@ -5,8 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
-import { EmptyState, Panel, radii, sizes, Skeleton, SkeletonGroup, spacing } from '../../ui';
-import { Banner } from '../banner/Banner';
+import {
+  Banner,
+  EmptyState,
+  Panel,
+  radii,
+  sizes,
+  Skeleton,
+  SkeletonGroup,
+  spacing,
+} from '../../ui';
 
 const SKELETON_ROW_COUNT = 4;
 

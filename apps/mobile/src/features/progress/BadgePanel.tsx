@@ -4,10 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { FittedText, Panel, spacing, Touchable, useWindowLayout } from '../../ui';
+import { FittedText, Panel, ProgressBar, spacing, Touchable, useWindowLayout } from '../../ui';
 import { BadgeSheet } from './BadgeSheet';
 import { CountText } from './CountText';
-import { ProgressBar } from './ProgressBar';
 import { useBadgeStatus } from './useBadgeStatus';
 import { useProgress } from './useProgress';
 

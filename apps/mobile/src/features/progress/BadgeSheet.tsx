@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { Badge, Sheet, spacing, Text, useWindowLayout } from '../../ui';
+import { Badge, ProgressBar, Sheet, spacing, Text, useWindowLayout } from '../../ui';
 import { CosmeticUnlock } from './CosmeticUnlock';
 import { CountText } from './CountText';
-import { ProgressBar } from './ProgressBar';
 import { useBadgeStatus } from './useBadgeStatus';
 
 interface BadgeSheetProps {

@@ -9,10 +9,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing, surfaceStyle, Text, Touchable } from '../../ui';
+import { colors, ProgressBar, spacing, surfaceStyle, Text, Touchable } from '../../ui';
 import { CountText } from './CountText';
 import { getRemainingMs, usePlayerClock } from './playerClock';
-import { ProgressBar } from './ProgressBar';
 import { describeGoal, formatTimeLeft } from './progressText';
 import { useProgress } from './useProgress';
 

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing, Text, useWindowLayout } from '../../ui';
+import { colors, ProgressBar, sizes, spacing, Text, useWindowLayout } from '../../ui';
 import { CountText } from './CountText';
-import { ProgressBar } from './ProgressBar';
 import { describeGoal } from './progressText';
 
 /** At the default text size. With less room for the goal, its status wraps to a line of its own. */

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { suitSymbols } from '../../../generated';
-import { colors, Laurel, Mat, radii, spacing, Text, useWindowLayout } from '../../ui';
+import { colors, Laurel, Mat, ProgressBar, radii, spacing, Text, useWindowLayout } from '../../ui';
 import { getRemainingMs, usePlayerClock } from './playerClock';
-import { ProgressBar } from './ProgressBar';
 import { describeNextTier, formatTimeLeft } from './progressText';
 import { SeasonTrack } from './SeasonTrack';
 import { useTierStatus } from './useTierStatus';

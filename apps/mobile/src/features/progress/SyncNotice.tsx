@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../banner/Banner';
+import { Banner } from '../../ui';
 import { requestSync, useSyncErrorCode } from './syncState';
 
 /** Tells an account that its progress is not reaching the server. */

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '../../ui';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar, spacing, Text } from '../../ui';
 import { describeNextTier } from './progressText';
 
 export function hasReachedTier({ xp, seasonXp }: Reward): boolean {

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, Text } from '../../ui';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar, spacing, Text } from '../../ui';
 import { useTierStatus } from './useTierStatus';
 
 /** The tier and its bar, under the player's name on Home. */

@@ -7,7 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Banner } from '../banner/Banner';
+import { Banner } from '../../ui';
 import type { PurchaseOutcome } from './purchaseFlow';
 import type { StorePrices } from './usePrices';
 

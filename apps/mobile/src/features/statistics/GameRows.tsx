@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getGameText } from '../../i18n';
-import { Panel, Sheet, spacing, Text, Touchable } from '../../ui';
+import { Panel, ProgressBar, Sheet, spacing, Text, Touchable } from '../../ui';
 import { GameThumbnail } from '../catalog/GameCover';
-import { ProgressBar } from '../progress/ProgressBar';
 import { SummaryPanel } from './SummaryPanel';
 import { WeeksChart } from './WeeksChart';
 import { formatRate, getWinRate } from './winRate';
