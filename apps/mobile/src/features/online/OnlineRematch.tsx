@@ -1,6 +1,5 @@
 import { planRematch } from '@card-table/protocol';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../ui';
@@ -15,7 +14,6 @@ import { useEntitlements } from '../shop';
 /** The host's Rematch deals again at once. Any other player's accepts it. */
 export function OnlineRematch({ lobby }: { lobby: Lobby }): ReactNode {
   const { table, rules, ownSeat, isHost, isOffline, isBusy, send, showCover } = lobby;
-  const { t } = useTranslation();
   const { seatLimit } = useEntitlements();
   const [isChoosingSeats, setIsChoosingSeats] = useState(false);
   if (isOffline) return <OfflineBanner />;
