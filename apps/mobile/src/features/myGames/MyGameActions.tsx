@@ -80,6 +80,6 @@ export function MyGameActions({ myGame, name }: { myGame: MyGame; name: string }
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { marginTop: 'auto', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -27,7 +27,7 @@ export function MyGameCard({
   const path = status === 'unsaved' ? `/editor?id=${id}` : `/custom/${id}`;
 
   return (
-    <Panel>
+    <Panel style={styles.card}>
       <Touchable
         accessibilityLabel={t('myGames.open', { name, status: t(`myGames.statuses.${status}`) })}
         onPress={() => router.navigate(path)}
@@ -51,6 +51,7 @@ export function MyGameCard({
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   summary: { marginBottom: spacing.xs },
   status: { alignItems: 'flex-start' },
 });

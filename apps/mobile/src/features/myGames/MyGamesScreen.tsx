@@ -4,18 +4,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '../../api';
-import {
-  Button,
-  Columns,
-  EmptyState,
-  Screen,
-  ScreenHeader,
-  SkeletonGroup,
-  spacing,
-} from '../../ui';
+import { Button, EmptyState, Screen, ScreenHeader, SkeletonGroup, spacing } from '../../ui';
 import { GamePickerSheet } from '../catalog/GamePickerSheet';
 import { GameCardSkeleton } from '../community/GameCardSkeleton';
 import { listMyGames } from './myGame';
@@ -26,22 +18,25 @@ import { useLibrary, useMyGamesSync, useWorkingCopies } from './useMyGames';
 
 const SKELETON_COUNT = 4;
 
-function CardColumns({ cards }: { cards: ReactElement[] }): ReactNode {
+/** Has the same tree at any column count, so that a rotation keeps a card's dialog open. */
+function CardGrid({ cards }: { cards: ReactElement[] }): ReactNode {
   const columnCount = useCardColumnCount();
-  if (columnCount === 1) return cards;
   return (
-    <Columns
-      left={cards.filter((_card, index) => index % 2 === 0)}
-      right={cards.filter((_card, index) => index % 2 === 1)}
-    />
+    <View style={styles.grid}>
+      {cards.map((card) => (
+        <View key={card.key} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          {card}
+        </View>
+      ))}
+    </View>
   );
 }
 
 function ListSkeleton(): ReactNode {
   const cards = createRange(SKELETON_COUNT).map((index) => <GameCardSkeleton key={index} />);
   return (
-    <SkeletonGroup style={styles.list}>
-      <CardColumns cards={cards} />
+    <SkeletonGroup>
+      <CardGrid cards={cards} />
     </SkeletonGroup>
   );
 }
@@ -63,7 +58,7 @@ function GameList(): ReactNode {
     return (
       <>
         {staleNote}
-        <CardColumns cards={cards} />
+        <CardGrid cards={cards} />
       </>
     );
   }
@@ -114,5 +109,6 @@ export function MyGamesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  cell: { padding: spacing.md / 2 },
 });
