@@ -167,6 +167,18 @@ describe('in a round of Hearts', () => {
     expect(session.getSaved().match.seq).toBe(relaunched.match.seq + 1);
   });
 
+  test('undo becomes unavailable when the stored moves do not replay', async () => {
+    const relaunched = (await playUntilNextTurn()).getSaved();
+    const session = openSession({ ...relaunched, moves: relaunched.moves.slice(1) });
+    jest.useFakeTimers();
+
+    session.solo.undo();
+    jest.runAllTimers();
+    jest.useRealTimers();
+
+    expect(session.solo.state.canUndo).toBe(false);
+  });
+
   test('undo forgets the cards that the shuffle check saw after the move', async () => {
     const session = await playUntilNextTurn();
 

@@ -20,7 +20,6 @@ import {
   type Move,
   type MoveRejection,
   type SeatControl,
-  type Timeline,
 } from '@card-table/engine';
 import { getDefaultCardBackId } from '@card-table/protocol';
 import { proxy } from 'valtio';
@@ -165,7 +164,13 @@ export function createSoloSession(initial: SavedMatch, options: SoloSessionOptio
     if (checkpoints.length === 0) {
       cancelPendingTask?.();
       const replay = buildTimeline({ config, moves: saved.moves });
-      cancelPendingTask = runInSlices<Timeline>(replay, (timeline) => {
+      cancelPendingTask = runInSlices(replay, (timeline) => {
+        if (timeline === null) {
+          // A log that does not replay costs the undo history, but not the match.
+          saveMatch({ ...saved, undoSeqs: [] });
+          scheduleAutomaticMove();
+          return;
+        }
         checkpoints = timeline.checkpoints;
         undoDecision();
       });
