@@ -59,7 +59,7 @@ export function startAccountSync(api: ApiClient, queryClient: QueryClient): () =
   let isStopped = false;
 
   async function refreshAccount(): Promise<void> {
-    if (writeQueue.writes.length > 0) return;
+    const hasUnsentWrites = writeQueue.writes.length > 0;
     const { lastWriteId } = writeQueue;
     const { account } = accountState;
     // Without a reply, the stored values stay in use.
@@ -68,7 +68,7 @@ export function startAccountSync(api: ApiClient, queryClient: QueryClient): () =
     if (!response || isOutdated || isStopped) return;
 
     if (response.account) {
-      applyAccount(response);
+      if (!hasUnsentWrites) applyAccount(response);
     } else if (account) {
       retainEdits(account.friendCode);
       resetToGuest(queryClient);

@@ -33,9 +33,7 @@ type SessionGuard = (sessionAccount: Account | null) => boolean;
 
 export interface ApiClient {
   request: Requester;
-  /** Skips the write if it has left the queue by the time there is a token, as at a sign-in. */
-  sendWrite: (write: ApiRequest, isQueued: () => boolean) => Promise<void>;
-  /** For one user's data: it rejects with `unauthorized` instead of an attempt that `canSend` refuses. */
+  /** Its requester rejects with `unauthorized` instead of an attempt that `canSend` refuses. */
   createGuardedRequester: (canSend: SessionGuard) => Requester;
   account: AccountApi;
   updateProfile: (body: UpdateProfileRequest) => Promise<UserResponse>;
@@ -54,26 +52,19 @@ export type Requester = <ResponseBody>(
   timeoutMs?: number,
 ) => Promise<ResponseBody>;
 
-/** Calls `send` with the session's token, and once more with a new one if that is refused. */
-async function sendWithToken<Result>(
-  session: TokenSource,
-  send: (token: string) => Promise<Result>,
-): Promise<Result> {
-  const token = await session.getToken();
-  try {
-    return await send(token);
-  } catch (error) {
-    if (getErrorCode(error) !== 'unauthorized') throw error;
-    session.discardToken(token);
-    return send(await session.getToken());
-  }
-}
-
+/** Returns a function that sends authenticated requests and renews a refused session once. */
 function createRequester(serverUrl: string, session: TokenSource): Requester {
-  return (method, path, body, timeoutMs) =>
-    sendWithToken(session, (token) =>
-      sendRequest(serverUrl, { method, path, body, timeoutMs }, token),
-    );
+  return async (method, path, body, timeoutMs) => {
+    const request = { method, path, body, timeoutMs };
+    const token = await session.getToken();
+    try {
+      return await sendRequest(serverUrl, request, token);
+    } catch (error) {
+      if (getErrorCode(error) !== 'unauthorized') throw error;
+      session.discardToken(token);
+      return sendRequest(serverUrl, request, await session.getToken());
+    }
+  };
 }
 
 function guardSession(session: DeviceSession, canSend: SessionGuard): TokenSource {
@@ -95,10 +86,6 @@ export function createApiClient(
   const request = createRequester(services.serverUrl, session);
   return {
     request,
-    sendWrite: (write, isQueued) =>
-      sendWithToken(session, async (token) => {
-        if (isQueued()) await sendRequest(services.serverUrl, write, token);
-      }),
     createGuardedRequester: (canSend) =>
       createRequester(services.serverUrl, guardSession(session, canSend)),
     account: createAccountApi(services.serverUrl, session, request),

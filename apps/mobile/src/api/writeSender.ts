@@ -9,6 +9,7 @@ import { getBackoffDelayMs } from './backoff';
 import { showErrorToast } from './errorMessage';
 import { subscribeToResume } from './resumeEvents';
 import { revertDisplayName } from './syncProfile';
+import { createUserRequester } from './userRequester';
 
 function showRetryToast(onPress: () => void): void {
   const action = { label: i18n.t('common.retry'), onPress };
@@ -16,10 +17,10 @@ function showRetryToast(onPress: () => void): void {
 }
 
 /**
- * Sends the queued writes one at a time, in order, and calls `onDrained` after the last. Returns
- * the function that stops it.
+ * Sends the queued writes one at a time, in order, and calls `onIdle` when it has no more
+ * that it can send. Returns the function that stops it.
  */
-export function startWriteSender(api: ApiClient, onDrained: () => void): () => void {
+export function startWriteSender(api: ApiClient, onIdle: () => void): () => void {
   let isSending = false;
   let isStopped = false;
   let retryCount = 0;
@@ -28,13 +29,16 @@ export function startWriteSender(api: ApiClient, onDrained: () => void): () => v
   function finishWrite(write: QueuedWrite): void {
     retryCount = 0;
     removeWrite(write.id);
-    if (writeQueue.writes.length === 0) onDrained();
+    if (writeQueue.writes.length === 0) onIdle();
   }
 
   function handleFailure(write: QueuedWrite, error: unknown): void {
     const code = getErrorCode(error);
     // The write stays queued for the updated app, and is tried again when this one resumes.
     if (code === 'updateRequired') return;
+    if (!isWriteQueued(write.id)) return finishWrite(write);
+    // The write's account has lost its session, which the account sync handles.
+    if (code === 'unauthorized') return onIdle();
     if (isTransientError(error) || code === 'rateLimited') {
       if (code !== 'offline' && retryCount === 0) showRetryToast(retryNow);
       retryTimer = setTimeout(sendNextWrite, getBackoffDelayMs(retryCount));
@@ -53,8 +57,8 @@ export function startWriteSender(api: ApiClient, onDrained: () => void): () => v
     if (isSending || !write) return;
     clearTimeout(retryTimer);
     isSending = true;
-    const isQueued = (): boolean => isWriteQueued(write.id);
-    api.sendWrite(write, isQueued).then(
+    const request = createUserRequester(api, () => !isWriteQueued(write.id));
+    request(write.method, write.path, write.body).then(
       () => {
         isSending = false;
         if (!isStopped) finishWrite(write);

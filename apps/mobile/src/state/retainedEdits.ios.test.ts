@@ -10,6 +10,7 @@ import {
   updateLibrary,
 } from './myGames';
 import { restoreEdits, retainedEditsStore, retainEdits } from './retainedEdits';
+import { enqueueWrite, writeQueue } from './writeQueue';
 
 const FRIEND_CODE = 'K7QM2XAB';
 
@@ -26,6 +27,7 @@ function throwError(error) {
 
 async function revokeSessionAndRelaunch() {
   retainEdits(FRIEND_CODE);
+  writeQueue.writes = [];
   clearMyGames();
   // valtio notifies the subscriber that writes to storage in a microtask.
   await Promise.resolve();
@@ -46,6 +48,16 @@ test("restores a working copy beside the guest's", async () => {
   restoreEdits(FRIEND_CODE);
 
   expect(getWorkingCopies()).toEqual([createEdit('guest'), createEdit('account')]);
+});
+
+test('restores the queued write of a house-rule set', async () => {
+  const write = { method: 'POST', path: '/me/house-rule-sets', body: { name: 'Sunday rules' } };
+  enqueueWrite(write);
+  await revokeSessionAndRelaunch();
+
+  restoreEdits(FRIEND_CODE);
+
+  expect(writeQueue.writes).toMatchObject([write]);
 });
 
 test('restores a deletion only once', async () => {

@@ -1,8 +1,9 @@
-// Changes to an account's games that had not reached the server when its session was revoked.
+// Changes to an account's games and house-rule sets that were unsent when its session was revoked.
 import { ref } from 'valtio';
 import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
+import { isHouseRuleSetWrite } from './houseRuleSets';
 import {
   editSchema,
   getLibrary,
@@ -11,6 +12,7 @@ import {
   unsentDraftSchema,
   updateLibrary,
 } from './myGames';
+import { writeQueue, writeSchema } from './writeQueue';
 
 const accountEditsSchema = z.object({
   /** Identifies the account: unlike its email address, it never passes to a later account. */
@@ -18,6 +20,7 @@ const accountEditsSchema = z.object({
   unsentDrafts: z.array(unsentDraftSchema),
   deletedIds: z.array(z.string()),
   workingCopies: z.array(editSchema),
+  setWrites: z.array(writeSchema),
 });
 
 type AccountEdits = z.infer<typeof accountEditsSchema>;
@@ -34,12 +37,11 @@ export const retainedEditsStore = createPersistedStore({
 export function retainEdits(friendCode: string): void {
   const { unsentDrafts, deletedIds } = getLibrary();
   const workingCopies = getWorkingCopies();
-  if (unsentDrafts.length + deletedIds.length + workingCopies.length === 0) return;
+  const setWrites = writeQueue.writes.filter(isHouseRuleSetWrite);
+  const edits = { unsentDrafts, deletedIds, workingCopies, setWrites };
+  if (Object.values(edits).every((changes) => changes.length === 0)) return;
   const { state } = retainedEditsStore;
-  state.accounts = ref([
-    ...state.accounts,
-    { friendCode, unsentDrafts, deletedIds, workingCopies },
-  ]);
+  state.accounts = ref([...state.accounts, { friendCode, ...edits }]);
 }
 
 /** Adds the changes retained for `friendCode` to those that the device has now. */
@@ -53,5 +55,6 @@ export function restoreEdits(friendCode: string): void {
     deletedIds: [...deletedIds, ...edits.deletedIds],
   });
   setWorkingCopies([...getWorkingCopies(), ...edits.workingCopies]);
+  writeQueue.writes.push(...edits.setWrites);
   state.accounts = ref(state.accounts.filter((account) => account !== edits));
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
 
-const writeSchema = z.object({
+export const writeSchema = z.object({
   id: z.int(),
   method: z.enum(['POST', 'PATCH', 'DELETE']),
   path: z.string(),

@@ -13,7 +13,14 @@ import {
 } from '../../../server/test/accounts';
 import { TestClient } from '../../../server/test/TestClient';
 import { DEVICE_ID_KEY } from '../../src/api/guestSession';
-import { profile, settings, updateProfile, updateSettings, writeQueue } from '../../src/state';
+import {
+  accountState,
+  profile,
+  settings,
+  updateProfile,
+  updateSettings,
+  writeQueue,
+} from '../../src/state';
 import { OnlineFixture, pressButton } from '../onlineFixture';
 import { renderApp } from '../renderApp';
 
@@ -386,4 +393,17 @@ describe('an app whose version the server refuses', () => {
 
     await waitForSavedUser(client, { settings: { sounds: false } });
   });
+});
+
+test("a revoked account's queued write does not reach the device's new guest", async () => {
+  const { app, client } = await server.launchSignedInApp('/settings');
+  await waitFor(() => expect(writeQueue.writes).toEqual([]));
+  await client.requestBody('POST', '/auth/sign-out');
+
+  act(() => updateProfile({ displayName: 'Private Name' }));
+
+  await waitFor(() => expect(accountState.account).toBeNull());
+  const deviceId = await app.services.secureStorage.getItem(DEVICE_ID_KEY);
+  const guest = await TestClient.signIn(server, { deviceId });
+  expect(guest.user.displayName).not.toBe('Private Name');
 });

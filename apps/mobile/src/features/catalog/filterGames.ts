@@ -10,6 +10,9 @@ export type FilterId = (typeof FILTER_IDS)[number];
 export interface NamedGame {
   game: Game;
   name: string;
+}
+
+export interface CatalogGame extends NamedGame {
   /** Players know a preset, such as Mau-Mau or Escoba, as a game of its own. */
   presetNames: string[];
 }
@@ -23,7 +26,7 @@ const FILTERS: Record<FilterId, (game: Game) => boolean> = {
 };
 
 /** A game's id spells its English name, which players also know in other languages. */
-function matchesQuery({ game, name, presetNames }: NamedGame, normalizedQuery: string): boolean {
+function matchesQuery({ game, name, presetNames }: CatalogGame, normalizedQuery: string): boolean {
   const names = [name, ...presetNames].map(normalizeSearchText);
   if (names.some((normalizedName) => normalizedName.includes(normalizedQuery))) return true;
   return (
@@ -32,7 +35,11 @@ function matchesQuery({ game, name, presetNames }: NamedGame, normalizedQuery: s
   );
 }
 
-export function filterGames(games: NamedGame[], filterId: FilterId, query: string): NamedGame[] {
+export function filterGames(
+  games: CatalogGame[],
+  filterId: FilterId,
+  query: string,
+): CatalogGame[] {
   const normalizedQuery = parseSearchQuery(query);
   if (normalizedQuery === null) return [];
   return games.filter(

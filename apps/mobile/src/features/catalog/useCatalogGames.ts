@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGameText } from '../../i18n';
-import type { NamedGame } from './filterGames';
+import type { CatalogGame } from './filterGames';
 
 const TIER_ORDER = { free: 0, premium: 1 };
 
 /** Returns every game with its translated name: the free ones first, then by name. */
-export function useCatalogGames(): NamedGame[] {
+export function useCatalogGames(): CatalogGame[] {
   const { i18n } = useTranslation();
   return useMemo(() => {
     const games = GAMES.map((game) => {

@@ -7,7 +7,7 @@ import type {
 
 import type { ApiClient, Requester } from '../../api/apiClient';
 import { ApiError, isTransientError } from '../../api/apiError';
-import { accountState } from '../../state/account';
+import { createUserRequester } from '../../api/userRequester';
 import { getLibrary, updateLibrary, type GameLibrary, type UnsentDraft } from '../../state/myGames';
 import { confirmDeletion, confirmDraft, rebaseOnOwnSave, setDraftRefusal } from './libraryActions';
 import { findById } from './myGame';
@@ -80,12 +80,7 @@ async function refreshServerGames(request: Requester, signal: AbortSignal): Prom
  */
 export async function syncMyGames(api: ApiClient, options: SyncOptions): Promise<void> {
   const { signal } = options;
-  const author = accountState.account;
-  // After a sign-out or a revocation, the device's next session belongs to a new guest.
-  const request = api.createGuardedRequester((sessionAccount) => {
-    if (signal.aborted) return false;
-    return author === null || author.friendCode === sessionAccount?.friendCode;
-  });
+  const request = createUserRequester(api, () => signal.aborted);
 
   while (!signal.aborted) {
     const [deletedId] = getLibrary().deletedIds;
