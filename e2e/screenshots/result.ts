@@ -90,10 +90,12 @@ export const scenes: Scene[] = [
       await page.getByText('Luca wants a rematch').waitFor();
       await capture('rematch-request', ['phone', 'landscape']);
 
-      await page.route(`${serverUrl}/matches/*`, (route) => route.abort(), { times: 1 });
+      await page.route(`${serverUrl}/matches/*`, (route) => route.abort());
       await pressButton(page, 'Verify shuffle');
       await page.getByText('The seed could not be loaded').waitFor();
       await capture('verify-offline');
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+      await page.unroute(`${serverUrl}/matches/*`);
       await pressButton(page, 'Retry');
       await page.getByText('Partly verified').waitFor();
       await capture('verify-partly');

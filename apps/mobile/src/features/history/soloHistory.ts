@@ -8,7 +8,7 @@ import { soloHistoryStore } from '../../state/soloHistory';
 import type { SavedMatch } from '../../state/soloMatch';
 import { summarizeSoloMatch } from './summarizeSoloMatch';
 
-export const MAX_SOLO_HISTORY_COUNT = 30;
+const MAX_SOLO_HISTORY_COUNT = 30;
 
 // A replay validates every move, so the engine's own data is not checked here.
 const recordSchema = z.object({

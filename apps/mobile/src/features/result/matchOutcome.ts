@@ -1,7 +1,7 @@
 import { getItem, getSeatSide, listLeadingSides, type MatchView } from '@card-table/engine';
 
 /** `sharedWin` and `sharedLoss` are ties for first, with and without the viewer's side. */
-export type Outcome = 'win' | 'loss' | 'sharedWin' | 'sharedLoss' | 'draw' | 'abandoned';
+type Outcome = 'win' | 'loss' | 'sharedWin' | 'sharedLoss' | 'draw' | 'abandoned';
 
 export interface Standing {
   /** Counts from 1. Sides with equal scores share a rank. */

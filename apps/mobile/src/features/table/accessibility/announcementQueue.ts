@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { joinSentences } from './spokenNames';
 
-export interface AnnouncementQueue {
+interface AnnouncementQueue {
   /** Speaks `sentences` once the previous announcement should have ended. */
   enqueue: (sentences: readonly string[]) => void;
   /** Speaks `sentences` now, after those that are waiting. None of them is ever dropped. */

@@ -55,10 +55,15 @@ export function SeatPrompt({ regions, isCompact, children, ...seat }: SeatPrompt
           </View>
           {!isCompact && detail}
         </View>
-        {!(isCompact && question) && <OwnBubble {...seat} />}
+        {!isCompact && <OwnBubble {...seat} />}
         {children}
       </View>
-      {isCompact && detail}
+      {isCompact && (
+        <View style={styles.detailLine}>
+          {detail}
+          {!question && <OwnBubble {...seat} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -87,6 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  detailLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   compactRow: { minHeight: sizes.touchTarget },
   texts: { flex: 1, paddingLeft: spacing.xs, gap: 1 },
   titleLine: {

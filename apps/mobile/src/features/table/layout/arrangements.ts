@@ -10,14 +10,14 @@ import {
 
 import { sizes, spacing } from '../../../ui/tokens';
 import type { ZoneArea } from './areaShapes';
-import { createRect, getBottom, getRight, type Rect } from './geometry';
+import { createRect, getBottom, getRight, isFlatRect, type Rect } from './geometry';
 import { layoutFlow, type AreaLayout } from './layoutFlow';
 import { layoutGrids } from './layoutGrids';
 import { layoutSeats, type SeatLayout } from './layoutSeats';
 import { MAX_RING_SEAT_COUNT } from './layoutTrick';
 import type { Regions } from './regions';
 
-export interface ArrangementInput {
+interface ArrangementInput {
   regions: Regions;
   description: TableDescription;
   /** Every stack and spread that is not drawn among the viewer's own cards. */
@@ -42,7 +42,8 @@ export interface Arrangement {
 export const CAPTION_HEIGHT = 30;
 export const TWO_LINE_CAPTION_HEIGHT = 48;
 const MIN_ONE_LINE_CAPTION_WIDTH = 240;
-const SPLIT_CORNER_HEIGHT = 50;
+const SMALL_CORNER_HEIGHT = 50;
+const MIN_REGULAR_TABLE_HEIGHT = 200;
 const MIN_LAST_TRICK_WIDTH = 96;
 const MIN_LABELLED_OVERFLOW_WIDTH = 340;
 const PEG_LANE_HEIGHT = 20;
@@ -79,7 +80,9 @@ function arrangeTrick(input: ArrangementInput): Arrangement {
   const { regions, areas, zones } = input;
   const { maxCardWidth, isInline, table } = regions;
   const width = CORNER_WIDTH_RATIO * maxCardWidth;
-  const height = regions.isSplit ? SPLIT_CORNER_HEIGHT : CORNER_HEIGHT_RATIO * maxCardWidth;
+  const isLow = !isInline && table.height < MIN_REGULAR_TABLE_HEIGHT && isFlatRect(table);
+  const hasSmallCorners = regions.isSplit || isLow;
+  const height = hasSmallCorners ? SMALL_CORNER_HEIGHT : CORNER_HEIGHT_RATIO * maxCardWidth;
   const { opponents, center } = seatOpponents(input, isInline ? 0 : height + spacing.sm);
   const bounds = isInline ? center : table;
   const bottom = Math.min(input.controlsTop, getBottom(regions.controls));
@@ -87,7 +90,7 @@ function arrangeTrick(input: ArrangementInput): Arrangement {
 
   const stacks = areas
     .filter((area) => area.kind === 'stack')
-    .map((area) => (regions.isSplit ? { ...area, label: undefined } : area));
+    .map((area) => (hasSmallCorners ? { ...area, label: undefined } : area));
   const spreads = areas.filter((area) => area.kind !== 'stack');
   const stackRect = { x: bounds.x + spacing.xs, y, width, height };
   // Inline, the corners lie at both ends of the centre.

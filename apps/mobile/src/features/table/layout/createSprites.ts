@@ -37,7 +37,7 @@ export interface Sprite {
   hand: { isMarked: boolean; pileSize: number } | null;
 }
 
-export interface SpriteInput {
+interface SpriteInput {
   layout: TableLayout;
   frame: Frame;
   frameId: number;

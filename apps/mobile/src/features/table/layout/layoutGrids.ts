@@ -17,11 +17,11 @@ import type { SeatLayout } from './layoutSeats';
 export const TILE_AVATAR_SIZE = 22;
 export const MIN_NOTE_TILE_WIDTH = 120;
 const NAME_LINE_HEIGHT = TILE_AVATAR_SIZE + spacing.sm;
-const TILE_GAP = 8;
+const TILE_GAP_RATIO = 0.45;
 /** Opponents' cards stay smaller than the viewer's. */
 const MAX_WIDTH_SCALE = 0.62;
 
-export interface GridTiling {
+interface GridTiling {
   opponents: SeatLayout[];
   areas: AreaLayout[];
   cardWidth: number;
@@ -43,7 +43,7 @@ export function layoutGrids(
   const getCardWidth = (columnCount: number): number =>
     Math.min(
       maxCardWidth * MAX_WIDTH_SCALE,
-      (rect.width / columnCount - TILE_GAP) / unitWidth,
+      rect.width / columnCount / (unitWidth + TILE_GAP_RATIO),
       (rect.height / countRows(columnCount) - NAME_LINE_HEIGHT - spacing.xs) / unitHeight,
     );
   const columnCounts = createRange(grids.length).map((index) => grids.length - index);

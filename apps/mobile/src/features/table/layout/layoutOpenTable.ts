@@ -27,7 +27,7 @@ import type { TableLayout } from './layoutTable';
 import type { Viewport } from './regions';
 import { computeReplayRegions } from './spectatorRegions';
 
-export interface OpenTableInput {
+interface OpenTableInput {
   viewport: Viewport;
   description: TableDescription;
   zones: Zones;
@@ -35,7 +35,7 @@ export interface OpenTableInput {
   dealtHandSize: number;
 }
 
-export interface OpenTableLayout extends TableLayout {
+interface OpenTableLayout extends TableLayout {
   /** Indexed by seat. */
   tiles: Rect[];
 }

@@ -27,7 +27,7 @@ export interface SeatLayout extends Point {
   bubbleCorner?: Point;
 }
 
-export interface Seating {
+interface Seating {
   /** From the viewer's left to the viewer's right. */
   opponents: SeatLayout[];
   /** What the seats leave free. */
@@ -155,7 +155,7 @@ export function layoutBottomSeat({ controls, avatarSize }: Regions): SeatLayout 
   };
 }
 
-export interface SeatingNeeds {
+interface SeatingNeeds {
   opponentCount: number;
   hasWideCenter: boolean;
   /** Where the controls begin, which is above the table's bottom while they are tall. */

@@ -23,7 +23,7 @@ import { computeRegions, type RegionNeeds, type Regions, type Viewport } from '.
 import { computeDisplayRegions } from './spectatorRegions';
 import { computeSplitRegions, findDetachedPickerRect, needsSplitRegions } from './splitRegions';
 
-export interface TableLayoutInput {
+interface TableLayoutInput {
   viewport: Viewport;
   description: TableDescription;
   zones: Zones;

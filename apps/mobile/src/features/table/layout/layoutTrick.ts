@@ -28,7 +28,7 @@ export interface TrickLayout {
   ownPlacement: Placement | null;
 }
 
-export interface TrickInput {
+interface TrickInput {
   /** Clockwise from the viewer, with the centre of each seat's avatar. */
   seats: { seatIndex: number; point: Point }[];
   zones: Zones;

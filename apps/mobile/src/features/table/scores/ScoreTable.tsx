@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 
 import { Avatar, Text, colors, spacing, useWindowLayout } from '../../../ui';
 import type { Side } from '../text/playerNames';
 import { ScrollingRows } from './ScrollingRows';
 
-export interface ScoreRow {
+interface ScoreRow {
   label: ReactNode;
   /** Indexed by side. */
   cells: string[];
@@ -29,11 +29,20 @@ const MIN_REGULAR_COLUMN_WIDTH = 40;
 const MIN_FULL_NAME_WIDTH = 52;
 const MIN_SCALED_NAME_WIDTH = 60;
 const MIN_LABEL_WIDTH = 42;
+const MIN_ONE_LINE_NAME_WIDTH = 27;
 const AVATAR_SIZE = 26;
+const SMALL_AVATAR_SIZE = 22;
 
 /** A row is read as one element, away from the headings, so each number names its side. */
 function getCellLabel(sideName: string, cell = ''): string | undefined {
   return cell === '' ? undefined : `${sideName} ${cell}`;
+}
+
+/** The names of very narrow columns alternate between two lines, each two columns wide. */
+function getNameStyle(cellWidth: number, columnIndex: number): TextStyle | null {
+  if (cellWidth >= MIN_ONE_LINE_NAME_WIDTH) return null;
+  const width = 2 * cellWidth;
+  return { width, maxWidth: width, marginTop: (columnIndex % 2) * spacing.md };
 }
 
 export function ScoreTable(props: ScoreTableProps): ReactNode {
@@ -41,7 +50,8 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
   const { contentWidth, fontScale } = useWindowLayout();
   const [width, setWidth] = useState(contentWidth);
   const labelWidth = Math.max(MIN_LABEL_WIDTH, (width * labelFlex) / (sides.length + labelFlex));
-  const columnWidth = (width - labelWidth) / sides.length / fontScale;
+  const cellWidth = (width - labelWidth) / sides.length;
+  const columnWidth = cellWidth / fontScale;
   const isRegularSize = columnWidth >= MIN_REGULAR_COLUMN_WIDTH;
   const variants = isRegularSize
     ? ({ regular: 'body', strong: 'bodyStrong', total: 'heading' } as const)
@@ -78,14 +88,14 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.table}>
       <View style={styles.row}>
         <View style={labelStyle} />
-        {sides.map(({ sideIndex, name, shortName, avatarIds }) => (
+        {sides.map(({ sideIndex, name, shortName, avatarIds }, columnIndex) => (
           <View key={sideIndex} accessible aria-label={name} style={styles.heading}>
             <View style={styles.avatars}>
               {avatarIds.map((avatarId, index) => (
                 <View key={index} style={index > 0 && styles.overlapping}>
                   <Avatar
                     avatarId={avatarId}
-                    size={isRegularSize ? AVATAR_SIZE : AVATAR_SIZE - 4}
+                    size={isRegularSize ? AVATAR_SIZE : Math.min(SMALL_AVATAR_SIZE, cellWidth)}
                   />
                 </View>
               ))}
@@ -95,7 +105,8 @@ export function ScoreTable(props: ScoreTableProps): ReactNode {
               color="textSecondary"
               numberOfLines={1}
               allowFontScaling={columnWidth >= MIN_SCALED_NAME_WIDTH}
-              style={!isRegularSize && styles.tinyName}
+              align="center"
+              style={[!isRegularSize && styles.tinyName, getNameStyle(cellWidth, columnIndex)]}
             >
               {columnWidth >= MIN_FULL_NAME_WIDTH ? name : shortName}
             </Text>
@@ -120,7 +131,7 @@ const styles = StyleSheet.create({
   },
   label: { alignItems: 'flex-start', gap: 2 },
   cell: { flex: 1, marginHorizontal: 1 },
-  heading: { flex: 1, alignItems: 'center', gap: 2, overflow: 'hidden' },
+  heading: { flex: 1, alignItems: 'center', alignSelf: 'flex-start', gap: 2 },
   avatars: { flexDirection: 'row' },
   overlapping: { marginLeft: -spacing.sm },
   tinyName: { fontSize: 11 },

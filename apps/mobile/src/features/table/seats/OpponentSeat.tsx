@@ -21,7 +21,7 @@ const MAX_FAN_SIZE = 5;
 const FAN_CARD_RATIO = 0.56;
 const FAN_RISE_RATIO = 0.34;
 
-export interface OpponentSeatProps {
+interface OpponentSeatProps {
   layout: SeatLayout;
   player: TablePlayer;
   name: string;
