@@ -3,7 +3,7 @@ import { GAMES, findGame, resolveRules, type Game, type OptionSelection } from '
 
 export const MAX_SEED_NUMBER = 2 ** 31;
 
-export interface GameArguments {
+interface GameArguments {
   game: Game;
   matchCount: number;
   options: OptionSelection;

@@ -115,7 +115,7 @@ async function verifyMatch(
  * Stops play, and asserts that every client converges, that every acknowledged move is stored, that
  * none is applied twice, and that every state that a client was shown agrees with the log.
  */
-export async function verifyConsistency(
+async function verifyConsistency(
   { database }: Deployment,
   tables: SimulatedTable[],
 ): Promise<void> {

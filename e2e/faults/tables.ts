@@ -16,7 +16,7 @@ export interface SimulatedTable {
   players: SimulatedPlayer[];
 }
 
-export interface TableOptions {
+interface TableOptions {
   playerCount: number;
   /** Off by default, so that no timeout move hides a client that is stuck. */
   turnTimeoutSeconds?: TurnTimeoutSeconds;

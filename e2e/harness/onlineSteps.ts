@@ -9,7 +9,7 @@ const PROFILES = {
   'Maximilian Alexander': 'lion',
 };
 
-export type PlayerName = keyof typeof PROFILES;
+type PlayerName = keyof typeof PROFILES;
 
 /** Returns the device storage of a player who has already chosen `displayName`. */
 export function createProfileStorage(displayName: PlayerName): Record<string, unknown> {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 
-export type StaticServer = { url: string; stop: () => void };
+type StaticServer = { url: string; stop: () => void };
 
 /** Serves a single-page app from directory on a free loopback port. */
 export async function startStaticServer(directory: string): Promise<StaticServer> {

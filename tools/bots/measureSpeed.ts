@@ -5,7 +5,7 @@ import type { Game, MatchConfig, Random, SeatView } from '@card-table/engine';
 import { simulateMatch } from '../../packages/engine/test/simulateMatch';
 import { getPercentile } from './statistics';
 
-export interface SpeedSetup {
+interface SpeedSetup {
   /** Each match replaces its seed. */
   config: MatchConfig;
   decisionCount: number;
@@ -13,7 +13,7 @@ export interface SpeedSetup {
   getTimeMs: () => number;
 }
 
-export interface SpeedReport {
+interface SpeedReport {
   decisionCount: number;
   decisionP50Ms: number;
   decisionP95Ms: number;

@@ -1,12 +1,12 @@
 import { getItem, sortBy, sumBy } from '@card-table/engine';
 
 /** The sum of `count` observations that depend on each other, such as the replays of one deal. */
-export interface Cluster {
+interface Cluster {
   total: number;
   count: number;
 }
 
-export interface Estimate {
+interface Estimate {
   mean: number;
   standardError: number;
 }

@@ -27,7 +27,7 @@ export interface RatedGame {
   evaluateRound(round: Round, seatIndex: number): number;
 }
 
-export interface SampledTurn {
+interface SampledTurn {
   roleIndex: number;
   outcomes: Outcome[];
 }

@@ -13,7 +13,7 @@ import { startMetricsServer } from './operations/startMetricsServer';
 import { deletePushToken } from './push/pushTokenRepository';
 import type { Services } from './services';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests in flight, then releases the port, the workers and the database. */
   stop(): Promise<void>;

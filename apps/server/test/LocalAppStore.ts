@@ -10,7 +10,7 @@ const APP_APPLE_ID = 1234567890;
 const MAX_TRANSACTION_ID = 2 ** 47;
 const NOT_FOUND_BODY = { errorCode: 4040010, errorMessage: 'Transaction id not found.' };
 
-export interface AppleTransaction {
+interface AppleTransaction {
   originalTransactionId: string;
   bundleId: string;
   environment: string;

@@ -14,8 +14,8 @@ const KEY_ID = 'push-key';
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APP_ID}/purchases`;
 const INVALID_TOKEN_BODY = { error: { code: 400, message: 'Invalid Value' } };
 
-export type PlayProduct = androidpublisher_v3.Schema$ProductPurchase;
-export type PlaySubscription = androidpublisher_v3.Schema$SubscriptionPurchaseV2;
+type PlayProduct = androidpublisher_v3.Schema$ProductPurchase;
+type PlaySubscription = androidpublisher_v3.Schema$SubscriptionPurchaseV2;
 
 export class LocalPlayStore {
   readonly app = new Hono();

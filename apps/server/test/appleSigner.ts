@@ -39,7 +39,7 @@ function issueCertificate(subject: Subject, issuer: Subject, extensions: Extensi
   return new X509Certificate(certificate.getPEM()).raw;
 }
 
-export interface AppleSigner {
+interface AppleSigner {
   rootCertificate: Buffer;
   sign: (payload: object) => Promise<string>;
 }

@@ -1,7 +1,7 @@
 import { serve } from '@hono/node-server';
 import type { Hono } from 'hono';
 
-export interface LocalHttpServer {
+interface LocalHttpServer {
   origin: string;
   stop: () => void;
 }

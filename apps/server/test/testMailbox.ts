@@ -2,7 +2,7 @@ import type { MiddlewareHandler } from 'hono';
 import { startSmtpListener, type Delivery, type SmtpListener } from '../dev/smtpListener';
 import { MAILBOX_PATH } from './accounts';
 
-export interface TestMailbox extends SmtpListener {
+interface TestMailbox extends SmtpListener {
   /** Serves the deliveries to one recipient, so that a test in another process can read them. */
   middleware: MiddlewareHandler;
 }

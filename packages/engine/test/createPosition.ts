@@ -11,7 +11,7 @@ import { STOCK_ZONE, getHandZone, type ZoneId } from '../src/round/zones';
 import { getDeck, type GameOptions } from '../src/rules/rules';
 import { createTestRound, parseCards, type TestRoundSetup } from './createTestRound';
 
-export interface PositionSetup extends TestRoundSetup<object, GameOptions, unknown> {
+interface PositionSetup extends TestRoundSetup<object, GameOptions, unknown> {
   /** The hand of the seat that is in turn after `plays`. */
   hand: string;
   /** The cards played so far, one to a move. Seat 0 plays the first. */

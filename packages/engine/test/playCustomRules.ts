@@ -27,7 +27,7 @@ import {
 } from './simulateMatch';
 
 /** `capped` is a match that the stall check accepted and the move cap ended. */
-export type CustomRulesOutcome = 'finished' | 'capped' | CustomRulesErrorCode;
+type CustomRulesOutcome = 'finished' | 'capped' | CustomRulesErrorCode;
 
 /** The costlier invariants are checked on every move whose `seq` is a multiple of this prime. */
 const SAMPLE_INTERVAL = 23;

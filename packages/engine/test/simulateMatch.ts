@@ -67,7 +67,7 @@ export function choosePolicyMove(
   return finishSearch(chooseBotMove(game, view, { level: policy, botSeed, playoutBudgetScale }));
 }
 
-export interface SimulatedPlayers {
+interface SimulatedPlayers {
   /** Indexed by seat; Easy by default. */
   policies?: readonly Policy[];
   botSeed?: number;

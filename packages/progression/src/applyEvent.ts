@@ -30,7 +30,7 @@ export interface Reward {
 export type EventResult =
   { isApplied: true; reward: Reward } | { isApplied: false; reason: RejectionReason };
 
-export interface ProgressStep {
+interface ProgressStep {
   progress: Progress;
   result: EventResult;
 }

@@ -40,7 +40,7 @@ export type BadgeId = (typeof BADGE_IDS)[number];
 export type BadgeGrade = 'bronze' | 'silver' | 'gold';
 
 /** A badge is earned when the lifetime counter `counterId` reaches `target`. */
-export interface Badge {
+interface Badge {
   counterId: CounterId;
   target: number;
   grade: BadgeGrade;

@@ -8,7 +8,7 @@ const SECOND_TIER_XP = 200;
 const TIER_XP_INCREMENT = 25;
 
 /** A quarter of the calendar year. */
-export interface Season extends DateRange {
+interface Season extends DateRange {
   /** Such as `2027-1`. */
   id: string;
   year: number;

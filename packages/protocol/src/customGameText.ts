@@ -1,5 +1,5 @@
 // Every length counts Unicode code points, as PostgreSQL's `char_length` does.
-export const GAME_NAME_MIN_LENGTH = 3;
+const GAME_NAME_MIN_LENGTH = 3;
 export const GAME_NAME_MAX_LENGTH = 40;
 export const GAME_NOTES_MAX_LENGTH = 500;
 export const GAME_TIP_MAX_LENGTH = 160;
@@ -12,7 +12,7 @@ export interface GameText {
   tips: string[];
 }
 
-export interface GameTextError {
+interface GameTextError {
   field: keyof GameText;
   problem: 'tooShort' | 'tooLong' | 'tooMany' | 'noLetter';
   /** The bound that the field breaks. */

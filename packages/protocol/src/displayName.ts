@@ -2,7 +2,7 @@
 export const DISPLAY_NAME_MIN_LENGTH = 3;
 export const DISPLAY_NAME_MAX_LENGTH = 20;
 
-export type DisplayNameErrorCode = 'nameTooShort' | 'nameTooLong' | 'nameInvalid';
+type DisplayNameErrorCode = 'nameTooShort' | 'nameTooLong' | 'nameInvalid';
 
 // Control characters, unpaired surrogates, zero-width spaces and bidirectional overrides.
 // Joiners stay allowed, since Persian and emoji sequences need them.

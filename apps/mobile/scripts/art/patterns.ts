@@ -2,7 +2,7 @@
 
 const FULL_TURN_DEGREES = 360;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

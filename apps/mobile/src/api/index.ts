@@ -4,7 +4,6 @@ export * from './apiError';
 export * from './ApiProvider';
 export { retryRequest } from './backoff';
 export * from './errorMessage';
-export type { LiveSocket, LiveSocketListener } from './liveSocket';
 export { CACHED_QUERY_OPTIONS } from './queryClient';
 export * from './randomValue';
 export * from './syncProfile';

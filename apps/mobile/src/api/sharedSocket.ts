@@ -2,7 +2,7 @@ import type { ServerMessage } from '@card-table/protocol';
 
 import type { LiveSocket, LiveSocketListener } from './liveSocket';
 
-export type OpenSocket = (listener: LiveSocketListener) => LiveSocket;
+type OpenSocket = (listener: LiveSocketListener) => LiveSocket;
 
 interface SocketClient {
   listener: LiveSocketListener;

@@ -1,7 +1,7 @@
 import type { PlatformGames } from './platformGames';
 
 /** The functions of modules/game-center/ios/GameCenterModule.swift. */
-export interface GameCenterModule {
+interface GameCenterModule {
   authenticate: () => Promise<boolean>;
   presentSignIn: () => Promise<boolean>;
   reportAchievements: (achievementIds: string[]) => Promise<void>;

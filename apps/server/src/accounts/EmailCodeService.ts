@@ -19,7 +19,7 @@ interface CodeKey {
 }
 
 /** A code that `checkCode` accepted, and that `consumeCode` has yet to use up. */
-export interface CheckedCode extends CodeKey {
+interface CheckedCode extends CodeKey {
   codeHash: string;
 }
 

@@ -11,7 +11,7 @@ import { findWorkingVersion, WORKING_STATUSES, type StoredGame } from './storedG
 type VersionKey = Pick<CustomGame, 'id' | 'version'>;
 
 /** The columns of a version that can change. Its content never does. */
-export type VersionState = Pick<
+type VersionState = Pick<
   Updateable<GameDefRow>,
   'status' | 'reject_reason' | 'is_simulated' | 'submitted_at' | 'published_at' | 'hidden_at'
 >;

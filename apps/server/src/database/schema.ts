@@ -35,7 +35,7 @@ import type { ProgressTables } from '../progress/progressTables';
 type Json<Value> = ColumnType<Value, string, string>;
 type NullableJson<Value> = ColumnType<Value | null, string | undefined, string>;
 
-export type MatchStatus = 'playing' | 'finished' | 'abandoned';
+type MatchStatus = 'playing' | 'finished' | 'abandoned';
 export type MatchOutcome = 'win' | 'draw' | 'loss';
 export type CodePurpose = 'signIn' | 'deletion';
 export type MoveSource = 'player' | 'bot' | 'timeout';

@@ -3,14 +3,14 @@ import { sql, type RawBuilder } from 'kysely';
 import { acquireAdvisoryLock } from '../advisoryLock';
 import type { Database } from '../database/schema';
 
-export interface Friendship {
+interface Friendship {
   id: string;
   requesterId: string;
   status: FriendshipStatus;
 }
 
 /** A friendship as one of its two users sees it. */
-export interface FriendshipView extends Pick<Friend, 'headToHead'> {
+interface FriendshipView extends Pick<Friend, 'headToHead'> {
   player: Player;
   status: FriendshipStatus;
   isRequester: boolean;

@@ -5,7 +5,7 @@ import type { MatchProgress } from '../matches/matchProgress';
 import { listMatchSeats } from '../matches/matchRepository';
 import { lockFriendshipsAmong, recordWin } from './friendshipRepository';
 
-export interface Participant {
+interface Participant {
   userId: string;
   sideIndex: number;
   score: number;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { PLAYER_COLUMNS } from '../users/userRepository';
 
-export interface KnownPlayer extends Player {
+interface KnownPlayer extends Player {
   isGuest: boolean;
 }
 

@@ -5,7 +5,7 @@ import type { Services } from '../services';
 /** Bounds how long a socket outlives its session when the revocation's message is lost. */
 const SESSION_CHECK_INTERVAL_MS = 15_000;
 
-export interface AuthenticatedConnection {
+interface AuthenticatedConnection {
   session: Session;
   /** Closes the socket, so that its client connects again and fetches what it has missed. */
   requestReconnect: () => void;

@@ -2,7 +2,7 @@ import type { WSContext } from 'hono/ws';
 import type { Socket } from 'node:net';
 
 /** Unsent bytes beyond the kernel's buffer, at which the client counts as no longer reading. */
-export const MAX_BUFFERED_BYTES = 262_144;
+const MAX_BUFFERED_BYTES = 262_144;
 
 export interface LiveSocket {
   send(frame: string): void;

@@ -20,7 +20,7 @@ const SENSITIVE_PATTERNS = [
 ];
 const SENSITIVE_TEXT = new RegExp(SENSITIVE_PATTERNS.map(({ source }) => source).join('|'), 'g');
 
-export interface SerializedError {
+interface SerializedError {
   type: string;
   message: string;
   code?: string;

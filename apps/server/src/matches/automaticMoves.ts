@@ -16,7 +16,7 @@ import type { MatchDependencies } from './matchDependencies';
 import { planNextMove, type MatchProgress } from './matchProgress';
 
 /** A bot or timeout move whose time has come, and the match that it was planned for. */
-export interface DueMove {
+interface DueMove {
   plan: AutomaticMove;
   progress: MatchProgress;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 
-export interface MatchSeat {
+interface MatchSeat {
   seatIndex: number;
   /** The user held the seat when the match finished. */
   hasFinished: boolean;

@@ -1,7 +1,7 @@
 import type { Language } from '@card-table/protocol';
 import type { Database } from '../database/schema';
 
-export interface PushTarget {
+interface PushTarget {
   token: string;
   language: Language;
 }

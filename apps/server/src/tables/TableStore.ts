@@ -15,7 +15,7 @@ export interface TableTransaction {
   onCommit(callback: () => void): void;
 }
 
-export type ChangeTable = (table: Table, transaction: TableTransaction) => void | Promise<void>;
+type ChangeTable = (table: Table, transaction: TableTransaction) => void | Promise<void>;
 
 /** The only writer of tables and seats: it locks, saves, increments `version` and publishes. */
 export class TableStore {

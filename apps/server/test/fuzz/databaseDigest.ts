@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../src/database/schema';
 
-export type ReadDigest = () => Promise<unknown>;
+type ReadDigest = () => Promise<unknown>;
 
 /**
  * Returns a function whose result changes with any committed insert, update or delete, because

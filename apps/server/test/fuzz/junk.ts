@@ -25,13 +25,13 @@ function corruptText(original: string): Arbitrary<string> {
     .map(([index, character]) => original.slice(0, index) + character + original.slice(index + 1));
 }
 
-export const junkText = fc.oneof(
+const junkText = fc.oneof(
   fc.constantFrom(...JUNK_CHARACTERS, ...JUNK_WORDS, 'x'.repeat(5_000)),
   fc.string({ unit: 'binary' }),
 );
 
 /** No field of the API takes an array of arrays. */
-export const nestedArrays = fc
+const nestedArrays = fc
   .constantFrom(2, 100, 5_000)
   .map((depth) => '['.repeat(depth) + ']'.repeat(depth));
 

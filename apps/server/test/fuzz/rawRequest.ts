@@ -13,7 +13,7 @@ export interface RawRequest {
   body?: string | Buffer;
 }
 
-export interface RawResponse {
+interface RawResponse {
   status: number;
   text: string;
 }

@@ -8,7 +8,7 @@ import { isFinished, playUntil } from '../playMatch';
 import { TestClient } from '../TestClient';
 import type { CreateSample, FuzzServer, Sample } from './sample';
 
-export interface Pair {
+interface Pair {
   host: TestClient;
   guest: TestClient;
 }

@@ -11,7 +11,7 @@ export interface BotContext {
   playoutBudget: number;
 }
 
-export interface BotRequest {
+interface BotRequest {
   level: BotLevel;
   /** Seeds the bot's choices. It must be independent of the shuffle. */
   botSeed: number;

@@ -10,7 +10,7 @@ import type { RulesError } from '../rules/validateDeckSize';
 import type { Selection, TableDescription } from '../table/tableDescription';
 
 export type DeckStyle = 'french' | 'latin' | 'tarot';
-export type GameTag = 'tricks' | 'teams' | 'shedding' | 'melds' | 'bluffing' | 'quick';
+type GameTag = 'tricks' | 'teams' | 'shedding' | 'melds' | 'bluffing' | 'quick';
 
 export interface CatalogEntry {
   tier: 'free' | 'premium';

@@ -13,7 +13,7 @@ import { dealNextRound, finishMatch, settleRound } from './settleRound';
 /** Bounds every match. At this many moves, the current scores decide. */
 export const MAX_MOVE_COUNT = 20_000;
 
-export type MoveOutcome =
+type MoveOutcome =
   ({ isAccepted: true } & MatchStep) | { isAccepted: false; rejection: MoveRejection };
 
 function hasDistinctValidCards(move: Move): boolean {

@@ -22,7 +22,7 @@ export interface MatchClock {
 export const BOT_SPEEDS = ['slow', 'normal', 'fast'] as const;
 export type BotSpeed = (typeof BOT_SPEEDS)[number];
 
-export interface Pacing {
+interface Pacing {
   /** Null when the turn timer is off. A race keeps its own timeout. */
   turnTimeoutMs: number | null;
   /** Multiplies bot delays and animation time; 1 in play. */

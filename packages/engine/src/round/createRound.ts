@@ -42,7 +42,7 @@ export function createRound<State, Options extends GameOptions, PrivateState = n
   return round;
 }
 
-export interface DealOptions {
+interface DealOptions {
   /** Cards for each seat; the rules' deal size by default. */
   cardCount?: number;
   /** The seats to deal to, in order; by default all, from the seat after the dealer. */

@@ -4,7 +4,7 @@ import type { Message } from './message';
 import type { ZoneId } from './zones';
 
 /** A new round begins with `cardCount` cards in the stock. */
-export interface DealEvent {
+interface DealEvent {
   kind: 'deal';
   cardCount: number;
 }
@@ -20,7 +20,7 @@ export interface TransferEvent {
   toIndex?: number;
 }
 
-export interface ShuffleEvent {
+interface ShuffleEvent {
   kind: 'shuffle';
   zoneId: ZoneId;
 }
@@ -51,7 +51,7 @@ export type RoundEvent =
 
 export const DEAL_DURATION_MS = 1100;
 export const TRANSFER_DURATION_MS = 250;
-export const HOLD_DURATION_MS = 750;
+const HOLD_DURATION_MS = 750;
 /** For cards that are shown once and take reading, such as a challenged claim. */
 export const LONG_HOLD_DURATION_MS = 2000;
 

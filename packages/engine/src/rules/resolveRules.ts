@@ -4,7 +4,7 @@ import type { OptionValue, Rules } from './rules';
 /** A table's house rules: the options that it sets. The others keep their defaults. */
 export type OptionSelection = Record<string, OptionValue>;
 
-export type RulesResolution =
+type RulesResolution =
   { isValid: true; rules: Rules } | { isValid: false; invalidOptionId: string };
 
 /** Returns the rules in force for `selection`, or the first option that `game` does not offer. */

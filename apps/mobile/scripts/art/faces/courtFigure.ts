@@ -9,7 +9,7 @@ export const COURT_FRAME = 'x="36" y="6" width="58" height="128"';
 const KNIGHT_PICTURE = { centerX: 65, centerY: 44, size: 52 };
 
 /** The colours that replace the four fills and the line of the source figures. */
-export interface CourtColors {
+interface CourtColors {
   gold: string;
   red: string;
   blue: string;

@@ -30,7 +30,7 @@ export function getMatchLengthLabel(game: Game, matchLength: OptionValue): strin
   return getGameText(game.id).matchLengths[String(matchLength)] ?? String(matchLength);
 }
 
-export interface ChangedRule {
+interface ChangedRule {
   label: string;
   /** Absent for a rule that is switched off, since its description would not hold. */
   description?: string;

@@ -8,7 +8,7 @@ import { PlayerRow } from '../friends/PlayerRow';
 import { formatAge, getInviteGameName } from './inviteText';
 import { useDeleteInboxItem } from './useInbox';
 
-export interface PastInvite extends Invite {
+interface PastInvite extends Invite {
   status: Exclude<InviteStatus, 'open' | 'joined'>;
 }
 

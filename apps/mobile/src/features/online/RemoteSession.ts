@@ -21,7 +21,7 @@ import type { TableSnapshot } from './tableSnapshot';
 type UpdateListener = (update: TableUpdate) => void;
 type EmojiListener = (seatIndex: number, emojiId: EmojiId) => void;
 
-export interface RemoteSessionOptions {
+interface RemoteSessionOptions {
   game: Game;
   matchId: string;
   api: ApiClient;

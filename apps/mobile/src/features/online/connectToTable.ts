@@ -25,7 +25,7 @@ export type ConnectionStatus =
 /** Why the table is no longer open to the player. */
 export type ExitReason = 'left' | 'removed' | 'displayRemoved' | 'notMember' | 'tableNotFound';
 
-export interface TableListener {
+interface TableListener {
   onUpdate: (update: SnapshotUpdate) => void;
   onStatusChange: (status: ConnectionStatus) => void;
   onEmoji: (event: EmojiEvent) => void;

@@ -9,7 +9,7 @@ interface SearchListener {
 }
 
 /** Resolves with the table if the match started before the entry could be deleted. */
-export type StopSearch = () => Promise<string | null>;
+type StopSearch = () => Promise<string | null>;
 
 /** Each poll creates or renews the queue entry, so the first one after an outage queues again. */
 export function startSearch(

@@ -42,7 +42,7 @@ function subscribeToPassExpiry(listener: () => void): () => void {
   };
 }
 
-export interface Access {
+interface Access {
   /** Its `pass` is null once expired. */
   entitlements: Entitlements;
   hasPass: boolean;

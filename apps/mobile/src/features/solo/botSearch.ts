@@ -6,7 +6,7 @@ import { runInSlices } from './runInSlices';
 /** A slow phone plays the best move found by then. */
 const MAX_SEARCH_MS = 1500;
 
-export interface BotSearchRequest {
+interface BotSearchRequest {
   game: Game;
   view: SeatView;
   level: BotLevel;

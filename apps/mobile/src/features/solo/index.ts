@@ -1,2 +1,1 @@
 export { LocalMatch } from './LocalMatch';
-export { useSavedSoloMatch, useStartSoloMatch } from './useSoloMatch';

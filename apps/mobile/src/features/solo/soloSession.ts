@@ -37,7 +37,7 @@ import { SOLO_SEAT_INDEX } from './createSoloMatch';
 import { runInSlices } from './runInSlices';
 import { getUndoSeqs, rewindMatch } from './undoHistory';
 
-export interface SoloSession extends TableSession {
+interface SoloSession extends TableSession {
   getSaved: () => SavedMatch;
   /** Lets the bots and the timers run. Nothing moves by itself before this, or after `pause`. */
   resume: () => void;

@@ -30,7 +30,7 @@ export interface Position {
   shooterIndex: number | null;
 }
 
-export interface TrickOdds {
+interface TrickOdds {
   /** The probability of taking the trick if the later seats duck whenever they can. */
   winAgainstDucking: number;
   /** The same, if they play any legal card. */

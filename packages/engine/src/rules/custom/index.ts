@@ -1,14 +1,7 @@
 export * from './checkForStall';
 export * from './customRules';
 export type { CustomRulesError, CustomRulesErrorCode, CustomRulesField } from './customRulesError';
-export type {
-  CardValueScope,
-  Customization,
-  JokerRole,
-  Setting,
-  SettingDeclarations,
-  UnavailableReason,
-} from './declaration';
+export type { JokerRole, SettingDeclarations, UnavailableReason } from './declaration';
 export { getHandSize, listSpareCards } from './deckMeasures';
 export { dropUnusedInvalidValues } from './dropUnusedInvalidValues';
 export { hashJson, hashRules } from './hashRules';

@@ -9,7 +9,7 @@ import { SETTING_IDS, type CustomRules } from './customRules';
 import { createError, type CustomRulesError } from './customRulesError';
 import { getRuleSettings } from './ruleSettings';
 
-export type CustomRulesResolution =
+type CustomRulesResolution =
   { isValid: true; rules: Rules } | { isValid: false; errors: CustomRulesError[] };
 
 function reject(...errors: CustomRulesError[]): CustomRulesResolution {

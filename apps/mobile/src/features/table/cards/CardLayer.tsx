@@ -21,7 +21,7 @@ const NEUTRAL_BACK_ID = 'green';
 const FLICK_VELOCITY = 700;
 
 /** Finds what lies under a card of the hand that was dragged by `release`. */
-export function locateDrop(layout: TableLayout, card: Card, release: Release): Drop {
+function locateDrop(layout: TableLayout, card: Card, release: Release): Drop {
   const slot = layout.hand.find(({ handCard }) => handCard.card === card);
   if (!slot) return { target: null, isOnTable: false, nearestCard: null };
   const point = {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { Sprite } from '../layout/createSprites';
 
 /** By card, the seat whose face design it shows. Null or absent is the neutral design. */
-export type CardPlayers = Partial<Record<Card, number | null>>;
+type CardPlayers = Partial<Record<Card, number | null>>;
 
 type CardPosition = Pick<Sprite, 'card' | 'ownerIndex' | 'sourceZoneId'>;
 

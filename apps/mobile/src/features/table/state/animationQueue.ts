@@ -13,7 +13,7 @@ export interface Scene {
   timer: TurnTimer | null;
 }
 
-export interface AnimationQueue {
+interface AnimationQueue {
   enqueue: (update: TableUpdate) => void;
   stop: () => void;
 }

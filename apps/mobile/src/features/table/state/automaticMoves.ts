@@ -5,7 +5,7 @@ import type { TableStore } from './tableState';
 
 const AUTOMATIC_MOVE_DELAY_MS = 450;
 
-export interface AutomaticMoves {
+interface AutomaticMoves {
   /** Makes the viewer's move after a short delay, if it needs no decision. */
   schedule: () => void;
   stop: () => void;

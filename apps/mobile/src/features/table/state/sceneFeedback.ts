@@ -19,7 +19,7 @@ function isOwnTurn({ phase, prompt, round }: MatchView): boolean {
   return phase === 'playing' && prompt?.kind !== 'race' && isPending;
 }
 
-export interface SceneFeedback {
+interface SceneFeedback {
   play: (scene: Scene) => void;
   stop: () => void;
 }

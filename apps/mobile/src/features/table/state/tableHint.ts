@@ -4,7 +4,7 @@ import { dequal } from 'dequal/lite';
 import type { PlayableSession } from '../tableSession';
 import type { TableState, TableStore } from './tableState';
 
-export interface TableHint {
+interface TableHint {
   requestHint: () => void;
   /** Stops the search, and removes the hint from the table. */
   clearHint: () => void;
