@@ -53,7 +53,7 @@ function MatchList({ source, matches, isLoadingMore, onEndReached }: MatchListPr
 }
 
 function OnlineMatches(): ReactNode {
-  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage } =
+  const { data, error, refetch, fetchNextPage, hasNextPage, isFetchingNextPage } =
     useOnlineHistory();
   const retry = (): void => void refetch();
   if (!data) return error ? <LoadError error={error} onRetry={retry} /> : <PlayerListSkeleton />;
@@ -64,7 +64,7 @@ function OnlineMatches(): ReactNode {
         source="online"
         matches={data.pages.flatMap((page) => page.matches)}
         isLoadingMore={isFetchingNextPage}
-        onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
+        onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
       />
     </>
   );

@@ -54,7 +54,7 @@ export function Leaderboard(selection: BoardSelection): ReactNode {
   }
 
   function loadNextPage(): void {
-    if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
+    if (pages.hasNextPage && !pages.isFetchingNextPage) void pages.fetchNextPage();
   }
 
   if (!entries?.length) {
