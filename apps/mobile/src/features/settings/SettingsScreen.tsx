@@ -33,14 +33,14 @@ export function SettingsScreen(): ReactNode {
               <HistoryRow />
             </Panel>
             <ModerationPanel />
+            <Panel>
+              <LanguageRow />
+            </Panel>
             <CardSettings />
           </>
         }
         right={
           <>
-            <Panel>
-              <LanguageRow />
-            </Panel>
             <Panel title={t('settings.feedback')}>
               <FeedbackToggles />
             </Panel>
