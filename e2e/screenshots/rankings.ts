@@ -22,6 +22,8 @@ import { ALL_VIEWPORTS } from '../harness/viewports';
 const storage = createProfileStorage('Camille');
 const NAMES = ['Luca', 'Maximilian Alexander', 'Inès', 'Giulia', 'Noé', 'Tom', 'Søren', 'Amara'];
 const GAME_IDS = ['belote', 'hearts', 'belote', 'tarot', 'rummy', 'belote', 'hearts'];
+/** Enough turns of the wheel to reach the end of a leaderboard's page. */
+const SCROLL_COUNT = 10;
 const SOLO_MATCH_COUNT = 4 * SYNC_BATCH_SIZE;
 
 function createEntry(rank: number): LeaderboardEntry {
@@ -94,9 +96,11 @@ const leaderboardScene: Scene = {
     await page.getByRole('radio', { name: 'Season' }).click();
     await page.getByText('1,284').waitFor();
     await capture('season', ALL_VIEWPORTS);
-    await page.getByTestId('leaderboard').hover();
     const retryButton = page.getByRole('button', { name: /^Could not load more/ });
-    while (!(await retryButton.isVisible())) await page.mouse.wheel(0, 1000);
+    for (let scrollIndex = 0; scrollIndex < SCROLL_COUNT; scrollIndex += 1) {
+      await page.getByTestId('leaderboard').hover();
+      await page.mouse.wheel(0, 1000);
+    }
     await retryButton.scrollIntoViewIfNeeded();
     await capture('more-failed');
     await pressButton(page, 'How points work');

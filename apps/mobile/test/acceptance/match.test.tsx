@@ -1,5 +1,6 @@
 import { createPlayMove, getHand, getSuit, listPendingSeats } from '@card-table/engine';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { isFinished, playPendingMoves, toMatchView } from '../../../server/test/playMatch';
 import { createMemoryStorage } from '../testServices';
@@ -186,6 +187,17 @@ test('a link to another table leads back to the match in progress', async () => 
 
   expect(reopenedApp.getPathname()).toBe(`/tables/${host.tableId}`);
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the emoji bar', async () => {
+    await startHearts();
+    await pressButton('Send an emoji');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByRole('button', { name: 'Applause', hidden: true })).toBeNull();
+  });
+}
 
 test('an emoji reaches the other player', async () => {
   const { host } = await startHearts();
