@@ -2,7 +2,6 @@ import { getGame, listPendingSeats, type Match } from '@card-table/engine';
 import { getUtcDate } from '@card-table/progression';
 import type { EquippedCosmetics } from '@card-table/protocol';
 import type { Page } from 'playwright-core';
-import type { Page } from 'playwright-core';
 import { createCollectionStorage } from '../../apps/mobile/test/collection';
 import { createProgressStorage } from '../../apps/mobile/test/progressStorage';
 import { createPurchaseStorage } from '../../apps/mobile/test/purchases';

@@ -36,9 +36,12 @@ export function startWriteSender(api: ApiClient, onIdle: () => void): () => void
     const code = getErrorCode(error);
     // The write stays queued for the updated app, and is tried again when this one resumes.
     if (code === 'updateRequired') return;
-    if (!isWriteQueued(write.id)) return finishWrite(write);
-    // The write's account has lost its session, which the account sync handles.
-    if (code === 'unauthorized') return onIdle();
+    if (code === 'unauthorized') {
+      // Either its account has lost the session, which the account sync handles, or it was dropped.
+      if (isWriteQueued(write.id)) onIdle();
+      else finishWrite(write);
+      return;
+    }
     if (isTransientError(error) || code === 'rateLimited') {
       if (code !== 'offline' && retryCount === 0) showRetryToast(retryNow);
       retryTimer = setTimeout(sendNextWrite, getBackoffDelayMs(retryCount));
